@@ -1,0 +1,18 @@
+export const CONTENT_RULES = [
+  'hate',
+  'harassment',
+  'threat',
+  'self_harm',
+  'sexual',
+  'sextortion',
+  'paid_sex',
+  'scam',
+  'minor',
+] as const;
+
+/** The rule that a rejected or flagged text falls under. */
+export type ContentRule = (typeof CONTENT_RULES)[number];
+
+export type Verdict = 'allow' | 'flag' | 'reject';
+
+export type ContactKind = 'phone' | 'email' | 'link' | 'handle';

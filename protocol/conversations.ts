@@ -1,0 +1,64 @@
+import { z } from 'zod';
+import { id, instant } from './fields';
+
+/** The reveal, from the caller's side: `waiting` means I asked, `asked` means they did. */
+export const revealState = z.enum(['none', 'waiting', 'asked', 'revealed']);
+export type RevealState = z.infer<typeof revealState>;
+
+export const revealCard = z.object({
+  firstName: z.string(),
+  age: z.int(),
+  /** A path that needs the bearer token. */
+  photoUrl: z.string(),
+  socialLinks: z.array(z.string()),
+  bio: z.string(),
+});
+export type RevealCard = z.infer<typeof revealCard>;
+
+export const conversation = z.object({
+  id,
+  /** The partner's alias, such as `Wave #4821`. */
+  alias: z.string(),
+  state: z.enum(['active', 'closed']),
+  /** Empty once the bottle's author has deleted their account. */
+  bottleText: z.string(),
+  bottleIsMine: z.boolean(),
+  messageCount: z.int(),
+  reveal: revealState,
+  card: revealCard.nullable(),
+  /** Closed by anything but the caller's own doing. It never says why. */
+  partnerLeft: z.boolean(),
+  /** Whether the caller can still report it. */
+  reportable: z.boolean(),
+  createdAt: instant,
+  closedAt: instant.nullable(),
+});
+export type Conversation = z.infer<typeof conversation>;
+
+export const conversationsQuery = z.object({ cursor: id.optional() });
+
+export const conversationPage = z.object({
+  conversations: z.array(conversation),
+  /** The `cursor` of the next, older page. */
+  nextCursor: id.nullable(),
+});
+export type ConversationPage = z.infer<typeof conversationPage>;
+
+export const message = z.object({
+  id,
+  seq: z.int(),
+  mine: z.boolean(),
+  /** On the caller's own messages only, to match them with its outbox. */
+  clientId: z.string().optional(),
+  text: z.string(),
+  createdAt: instant,
+});
+export type Message = z.infer<typeof message>;
+
+const seq = z.coerce.number().pipe(z.int32().min(0));
+
+export const messagesQuery = z.object({ after: seq.optional(), before: seq.optional() });
+export type MessagesQuery = z.infer<typeof messagesQuery>;
+
+export const messagePage = z.object({ messages: z.array(message) });
+export type MessagePage = z.infer<typeof messagePage>;

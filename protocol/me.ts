@@ -1,0 +1,34 @@
+import { z } from 'zod';
+import { id } from './fields';
+import { heldBottle, quota } from './ocean';
+
+export const verificationState = z.enum(['none', 'pending', 'passed', 'failed', 'review']);
+export type VerificationState = z.infer<typeof verificationState>;
+
+/** The first step of getting in that is still to do. */
+export const onboardingStep = z.enum(['birth_date', 'verification', 'profile', 'complete']);
+export type OnboardingStep = z.infer<typeof onboardingStep>;
+
+export const me = z.object({
+  onboarding: onboardingStep,
+  verification: verificationState,
+  /** Why the last face check needs other pictures, if it does. */
+  retake: z.string().nullable(),
+  trustScore: z.int(),
+  isPremium: z.boolean(),
+  isSample: z.boolean(),
+  quota,
+  activeConversationId: id.nullable(),
+  heldBottle: heldBottle.nullable(),
+});
+export type Me = z.infer<typeof me>;
+
+/** `GET /config`: what the app needs to know before anyone signs in. */
+export const serverConfig = z.object({
+  mode: z.enum(['local', 'production']),
+  contactEmail: z.string().nullable(),
+});
+export type ServerConfig = z.infer<typeof serverConfig>;
+
+export const tokenAnswer = z.object({ token: z.string() });
+export type TokenAnswer = z.infer<typeof tokenAnswer>;

@@ -1,0 +1,45 @@
+import { z } from 'zod';
+import { id, instant, memberText } from './fields';
+import { BOTTLE_LENGTH } from './limits';
+
+export const throwRequest = z.object({ text: memberText(BOTTLE_LENGTH), clientId: id });
+export type ThrowRequest = z.infer<typeof throwRequest>;
+
+export const thrownBottle = z.object({ id, expiresAt: instant });
+export type ThrownBottle = z.infer<typeof thrownBottle>;
+
+export const heldBottle = z.object({ id, text: z.string(), heldUntil: instant });
+export type HeldBottle = z.infer<typeof heldBottle>;
+
+export const pickupAnswer = z.object({ bottle: heldBottle.nullable() });
+export type PickupAnswer = z.infer<typeof pickupAnswer>;
+
+export const openAnswer = z.object({ conversationId: id });
+export type OpenAnswer = z.infer<typeof openAnswer>;
+
+export const ownBottle = z.object({
+  id,
+  text: z.string(),
+  state: z.enum(['drifting', 'opened', 'expired', 'removed']),
+  /** Drifting, but out of reach while its author is in a conversation or low on trust. */
+  anchored: z.boolean(),
+  timesFound: z.int(),
+  createdAt: instant,
+  expiresAt: instant,
+});
+export type OwnBottle = z.infer<typeof ownBottle>;
+
+export const ownBottles = z.object({ bottles: z.array(ownBottle) });
+export type OwnBottles = z.infer<typeof ownBottles>;
+
+/** `GET /ocean`: roughly how many bottles the caller could find. */
+export const oceanView = z.object({ bottles: z.enum(['none', 'few', 'many']) });
+export type OceanView = z.infer<typeof oceanView>;
+
+export const quota = z.object({
+  bottlesLeft: z.int(),
+  pickupsLeft: z.int(),
+  bottlesRefillAt: instant,
+  pickupsRefillAt: instant,
+});
+export type Quota = z.infer<typeof quota>;

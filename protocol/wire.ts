@@ -1,0 +1,10 @@
+/** On every answer: the server's clock in ISO 8601, so that the app need not trust the phone's. */
+export const SERVER_TIME_HEADER = 'server-time';
+
+export const SOCKET_PATH = '/ws';
+export const SOCKET_PROTOCOL = 'bottle.v1';
+/** Browsers can't set headers on a WebSocket, so they offer this prefix and the token. */
+export const BEARER_PROTOCOL_PREFIX = 'bearer.';
+
+/** The close code of a socket whose session ended, or whose member was suspended or deleted. */
+export const SOCKET_SESSION_ENDED = 4401;
