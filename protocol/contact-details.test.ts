@@ -1,0 +1,145 @@
+import { describe, expect, test } from 'vitest';
+import { findContactDetails } from './contact-details';
+
+const found = {
+  phone: [
+    '079 123 45 67',
+    'appelle-moi au 0791234567 !',
+    'tel0791234567',
+    '079/123.45.67',
+    '(022) 345 67 89',
+    '06.12.34.56.78',
+    '06-12-34-56-78',
+    '06 12 34 56 78',
+    '06, 12, 34, 56, 78',
+    '0 6 1 2 3 4 5 6 7 8',
+    '06\n12\n34\n56\n78',
+    '+41 (0)79 123 45 67',
+    '(+41) 79 123 45 67',
+    '+33 6 12 34 56 78',
+    '0033 6 12 34 56 78',
+    '0041791234567',
+    '41 79 123 45 67',
+    '79 123 45 67',
+    '+49 151 23456789',
+    '0151 23456789',
+    '+1 (415) 555-2671',
+    '333 123 4567',
+    '０７９ １２３ ４５ ６７',
+    '0️⃣7️⃣9️⃣1️⃣2️⃣3️⃣4️⃣5️⃣6️⃣7️⃣',
+    '07\u200b9 12\u20603 45\u00a067',
+    'O79 123 45 67',
+    'dès le 12.03.2027 079 123 45 67',
+    '079 123 45 67 18h',
+    'zéro six douze trente-quatre cinquante-six soixante-dix-huit',
+    'zéro sept quatre-vingt-douze vingt et un quatre-vingts onze',
+    'zéro septante-neuf cent vingt-trois quarante-cinq soixante-sept',
+    'null sieben neun eins zwei drei vier fünf sechs sieben',
+    'null neunundsiebzig 123 fünfundvierzig siebenundsechzig',
+    'zero sette nove uno due tre quarantacinque sessantotto',
+    'zero seven nine, one two three, four five, six seven',
+    '06 douze 34 cinquante-six 78',
+  ],
+  email: [
+    'lea@example.ch',
+    'Écris à Lea.Muster+x@Example.co.uk.',
+    'lea (at) example point ch',
+    'lea[at]example[dot]com',
+    'lea at example dot com',
+    'lea arobase example point fr',
+    'lea @ example . ch',
+    'lea＠example．ch',
+    'lea92@gmail',
+    'lea92 at gmail',
+    'lea gmail com',
+    'lea chiocciola example punto it',
+  ],
+  link: [
+    'https://example.org/me',
+    'www.example.de ist meine Seite',
+    'va sur example.ch pour voir',
+    'instagram.com/lea',
+    't.me/lea92',
+    'wa.me/41791234567',
+    'linktr.ee/lea',
+    'example.de',
+    'schau auf example.de vorbei',
+    'example point com',
+    'example[.]com',
+    'EXAMPLE.FR',
+  ],
+  handle: [
+    '@lea_92',
+    'find me: @lea.muster',
+    'insta: lea.92',
+    'IG lea_92',
+    'snap 👉 lea92',
+    'Snap : leamuster',
+    "mon snap c'est leamuster",
+    'mon insta c’est lea.muster si tu veux',
+    'my instagram is leamuster',
+    'mein Insta ist lea_m',
+    'il mio instagram è lea.rossi',
+    'lea_92 sur insta',
+    'add me lea_92',
+    'add me on snapchat, I am lea92',
+    'lea#1234',
+  ],
+};
+
+const harmless = [
+  'On se voit le 06.01.2027 à 18h30 ?',
+  '06.01.2027 18.30',
+  '06/01/27 18:30',
+  'du 01.07.2027 - 08.07.2027',
+  '2027-01-06T06:52:14.000Z',
+  'ouvert 09.00-12.00 14.00-18.00',
+  '08.30, 09.30, 10.30',
+  "CHF 1'250.50, 20.fr ou 1 000 000 000 €",
+  'de 1998 à 2004, puis 2010 2015 2020',
+  '1003 Lausanne, 75011 Paris, 06000 Nice',
+  '6-4 6-3 7-6 6-0, puis 0-0 2-1 3-0',
+  '1 2 3 4 5 6 7 8 9 10',
+  'un, deux, trois, zéro souci',
+  'message 1767682334000 0.791234567',
+  '01234567-0612-4345-8678-061234567890',
+  'Salut.Ça va',
+  'ok.de toute façon',
+  'bien.tu viens',
+  'great.it was',
+  "ok.ch'uis là",
+  'Gut.Es geht',
+  'va bene.mi piace',
+  'z.B. morgen, d.h. um 8',
+  'wait...me too',
+  'I was at home. It was late',
+  'At that point it was over',
+  'à quel point de vue',
+  'see you @ 8 or @5pm, @+',
+  'chèr·e·s ami·e·s',
+  "Je n'ai pas Instagram",
+  'Tu es sur insta ?',
+  'my instagram is private',
+  'my insta is full of cats',
+  "mon insta c'est surtout des chats",
+  'Instagram: never again',
+  'I quit Facebook in 2019',
+  'I use gmail at work',
+  '<img src=x onerror=alert(1)>',
+];
+
+describe('findContactDetails', () => {
+  for (const [kind, texts] of Object.entries(found)) {
+    test.each(texts)(`finds the ${kind} in %j`, (text) => {
+      expect(findContactDetails(text)).toBe(kind);
+    });
+  }
+
+  test.each(harmless)('lets %j pass', (text) => {
+    expect(findContactDetails(text)).toBeNull();
+  });
+
+  test('finds a detail at the end of a long text', () => {
+    expect(findContactDetails(`${'la mer. '.repeat(120)}079 123 45 67`)).toBe('phone');
+  });
+});
