@@ -1,0 +1,69 @@
+import { useMemo, type ReactElement } from 'react';
+import Animated from 'react-native-reanimated';
+import { BOTTLE, BottleArt } from './bottle-art';
+import { Layer } from './layer';
+import { crestAt, type Seascape, type Swell } from './seascape';
+import { sample } from './track';
+
+export interface Mooring {
+  /** From -1 at the left of the picture to 1 at the right. */
+  across: number;
+  height: number;
+  lean: number;
+}
+
+/** The share of a bottle that stays out of the water. */
+const FREEBOARD = 0.76;
+
+interface FloatingBottleProps extends Mooring {
+  scape: Seascape;
+  /** The swell in front of the bottle, which it rides. */
+  swell: Swell;
+  afloat: boolean;
+  /** False makes the bottle come and go without moving. */
+  surfaces: boolean;
+}
+
+/** A bottle that isn't afloat waits under water, so that it keeps time with its wave. */
+export function FloatingBottle(props: FloatingBottleProps): ReactElement {
+  const { scape, swell, across, lean, afloat, surfaces } = props;
+  const height = props.height * scape.scale;
+  const width = (height * BOTTLE.width) / BOTTLE.height;
+  const x = scape.width / 2 + across * scape.spread;
+
+  const track = useMemo(
+    () =>
+      sample(
+        0,
+        swell.period,
+        (progress) => {
+          const under = x - swell.direction * swell.length * progress;
+          const slope = (crestAt(swell, under + 8) - crestAt(swell, under - 8)) / 16;
+          return { y: crestAt(swell, under), turn: slope * 26 };
+        },
+        48,
+      ),
+    [swell, x],
+  );
+
+  return (
+    <Layer
+      loop
+      track={track}
+      style={{ left: x - width / 2, top: swell.level - height * FREEBOARD, width, height }}
+    >
+      <Animated.View
+        testID={afloat ? 'floating-bottle' : undefined}
+        style={{
+          opacity: afloat ? 1 : 0,
+          transform: [{ translateY: afloat ? 0 : height * FREEBOARD }, { rotate: `${lean}deg` }],
+          transitionProperty: ['transform', 'opacity'],
+          transitionDuration: surfaces ? 700 : 0,
+          transitionTimingFunction: 'ease-in-out',
+        }}
+      >
+        <BottleArt height={height} />
+      </Animated.View>
+    </Layer>
+  );
+}

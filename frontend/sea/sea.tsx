@@ -1,0 +1,81 @@
+import type { OceanView } from '@bottle/protocol/ocean';
+import { LinearGradient } from 'expo-linear-gradient';
+import { Fragment, memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { NIGHT_SEA, WELCOME_SEA } from '../theme/sea-colours';
+import { FloatingBottle, type Mooring } from './floating-bottle';
+import { Stillness } from './layer';
+import type { SeaVariant } from './seascape';
+import { Glints, Sky } from './sky';
+import { useSeaColours, useSeascape } from './use-seascape';
+import { Wave } from './wave';
+
+/** In order of appearance as the ocean fills. `behind` is the swell that each bottle rides. */
+const MOORINGS: readonly (Mooring & { behind: number })[] = [
+  { behind: 2, across: 0.04, height: 138, lean: 24 },
+  { behind: 1, across: -0.42, height: 46, lean: -38 },
+  { behind: 1, across: 0.8, height: 50, lean: 34 },
+  { behind: 2, across: 0.62, height: 72, lean: -26 },
+  { behind: 1, across: -0.84, height: 38, lean: 42 },
+];
+
+const AFLOAT: Record<OceanView['bottles'], number> = { none: 0, few: 2, many: MOORINGS.length };
+
+interface SeaProps {
+  variant?: SeaVariant;
+  bottles?: OceanView['bottles'];
+  /** Stops all motion while nobody is looking. */
+  resting?: boolean;
+}
+
+/** The backdrop of a whole window. It fills its parent and takes no touches. */
+export const Sea = memo(function Sea({
+  variant = 'ocean',
+  bottles = 'none',
+  resting = false,
+}: SeaProps): ReactElement {
+  const scape = useSeascape(variant);
+  const reducedMotion = useReducedMotion();
+  const natural = useSeaColours();
+  const welcome = variant === 'welcome';
+  const colours = welcome ? WELCOME_SEA : natural;
+  const moorings = { ocean: MOORINGS, welcome: MOORINGS.slice(0, 1), reading: [] }[variant];
+  const afloat = welcome ? 1 : AFLOAT[bottles];
+
+  return (
+    <View aria-hidden testID="sea" style={styles.sea}>
+      {/* A new size restarts waves and bottles together, which keeps them in step. */}
+      <Stillness key={`${scape.width}x${scape.height}`} value={resting || reducedMotion}>
+        <LinearGradient colors={colours.sky} style={{ height: scape.horizon + 20 }} />
+        {!welcome && <Sky scape={scape} colours={colours} night={colours === NIGHT_SEA} />}
+        {colours.waves.map((colour, depth) => {
+          const swell = scape.swells[depth as 0 | 1 | 2 | 3];
+          return (
+            <Fragment key={depth}>
+              {moorings.map(
+                ({ behind, ...mooring }, rank) =>
+                  behind === depth && (
+                    <FloatingBottle
+                      key={rank}
+                      {...mooring}
+                      scape={scape}
+                      swell={swell}
+                      afloat={rank < afloat}
+                      surfaces={!reducedMotion}
+                    />
+                  ),
+              )}
+              <Wave scape={scape} swell={swell} colour={colour} foam={colours.foam} />
+              {depth === 0 && !welcome && <Glints scape={scape} />}
+            </Fragment>
+          );
+        })}
+      </Stillness>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  sea: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },
+});

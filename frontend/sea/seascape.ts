@@ -1,0 +1,71 @@
+export type SeaVariant = 'ocean' | 'welcome' | 'reading';
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+export interface Point {
+  x: number;
+  y: number;
+}
+
+export interface Swell {
+  /** The mean height of the crest, from the top of the window. */
+  level: number;
+  amplitude: number;
+  /** The distance after which the crest repeats. */
+  length: number;
+  /** The time that the crest takes to travel one `length`. */
+  period: number;
+  direction: 1 | -1;
+  phase: number;
+}
+
+export interface Seascape extends Size {
+  horizon: number;
+  /** 1 on a common phone. The picture shrinks and grows with the window's height. */
+  scale: number;
+  /** Half the width across which the sun, the island and the bottles are spread. */
+  spread: number;
+  swells: readonly [Swell, Swell, Swell, Swell];
+}
+
+const HORIZON: Record<SeaVariant, number> = { ocean: 0.41, welcome: 0.5, reading: 0.2 };
+
+/** Where everything in the picture goes, for a window of this size. */
+export function seascapeOf(variant: SeaVariant, { width, height }: Size): Seascape {
+  const scale = Math.min(1.2, Math.max(0.62, height / 844));
+  const horizon = Math.round(height * HORIZON[variant]);
+
+  // Nearer swells are taller, longer and faster, which is what reads as depth.
+  const swell = (depth: number, below: number, period: number): Swell => ({
+    level: Math.round(horizon + below * scale),
+    amplitude: (6 + depth * 2.6) * scale,
+    length: Math.round((190 + depth * 75) * scale),
+    period,
+    direction: depth % 2 === 0 ? -1 : 1,
+    phase: depth * 1.9,
+  });
+
+  return {
+    width,
+    height,
+    horizon,
+    scale,
+    spread: Math.min(width / 2, 520),
+    swells: [
+      swell(0, 0, 19_000),
+      swell(1, 44, 15_000),
+      swell(2, 116, 12_000),
+      swell(3, 186, 11_000),
+    ],
+  };
+}
+
+/** How far the crest is below its mean level at `x`, before it has travelled. */
+export function crestAt(swell: Swell, x: number): number {
+  const angle = (x / swell.length) * 2 * Math.PI + swell.phase;
+  // The second harmonic keeps the crest from looking like a textbook sine.
+  return swell.amplitude * (0.92 * Math.sin(angle) + 0.14 * Math.sin(2 * angle + 1));
+}
