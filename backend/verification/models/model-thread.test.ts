@@ -1,0 +1,79 @@
+import { afterAll, describe, expect, onTestFinished, test } from 'vitest';
+import { decide, isSameFace, THRESHOLDS } from '../decision';
+import { FRAME_SIDE, pixelsOf, takeIn } from '../pictures';
+import { facePicture, canUseFaces, posing } from '../testing/pictures';
+import { ModelsBusy, ModelThread } from './model-thread';
+
+describe('the thread', () => {
+  const [FINE, THROWS, EXITS, HANGS] = [0, 1, 2, 3].map((length) => Array(length).fill(null));
+  function unreliable(options) {
+    const entry = new URL('../testing/unreliable-worker.js', import.meta.url);
+    const thread = new ModelThread({ entry, ...options });
+    onTestFinished(() => thread.close());
+    return thread;
+  }
+
+  test.each([
+    ['throws', THROWS],
+    ['exits', EXITS],
+    ['hangs', HANGS],
+  ])('is replaced when it %s, and waiting tasks still run', async (_, bad) => {
+    const thread = unreliable({ timeoutMs: 4000 });
+    const [first, second, failed, after] = await Promise.allSettled(
+      [FINE, FINE, bad, FINE].map((frames) => thread.measureFrames(frames)),
+    );
+    expect(second).toEqual(first);
+    expect(failed.status).toBe('rejected');
+    expect(after.value).toBeGreaterThan(first.value);
+  });
+
+  test('refuses what its queue has no room for, until there is room', async () => {
+    const thread = unreliable({ capacity: 2 });
+    const queued = [thread.measureFrames(FINE), thread.measureFrames(FINE)];
+    await expect(thread.measureFrames(FINE)).rejects.toThrow(ModelsBusy);
+    await Promise.all(queued);
+    await expect(thread.measureFrames(FINE)).resolves.toBeTypeOf('number');
+  });
+
+  test('closes without waiting for its tasks', async () => {
+    const thread = unreliable();
+    await thread.measureFrames(FINE);
+    const tasks = Promise.allSettled([thread.measureFrames(HANGS), thread.measureFrames(FINE)]);
+    await new Promise(setImmediate);
+    await thread.close();
+    expect((await tasks).map(({ status }) => status)).toEqual(['rejected', 'rejected']);
+  });
+});
+
+describe.skipIf(!canUseFaces())('the real models', () => {
+  const thread = new ModelThread();
+  afterAll(() => thread.close());
+  const read = async (file) => pixelsOf((await takeIn(file, FRAME_SIDE)).jpeg);
+  const measure = async (files) => thread.measureFrames(await Promise.all(files.map(read)));
+  const steps = ['front', 'left', 'right', 'front'];
+
+  test.each(['a', 'b', 'c', 'd'])('pass person %s, whose left is negative yaw', async (person) => {
+    const measured = await measure(posing(person, steps));
+    expect(decide(steps, measured).finding).toBe('passed');
+    expect(measured[1].faces[0].yaw).toBeLessThan(0);
+  });
+
+  test('know one person in four settings from another person', async () => {
+    const names = [
+      'selfie-front',
+      'selfie-close',
+      'selfie-other-setting',
+      'selfie-tilted',
+      'portrait',
+    ];
+    const [own, ...others] = (await measure(names.map(facePicture))).map(({ faces }) => faces[0]);
+    const matches = others.map(({ embedding }) => isSameFace(embedding, own.embedding));
+    expect(matches).toEqual([true, true, true, false]);
+  });
+
+  test('see no nudity in a portrait', async () => {
+    const { nudity } = await thread.measurePhoto(await read(facePicture('portrait')));
+    expect(nudity).toBeGreaterThan(0);
+    expect(nudity).toBeLessThan(THRESHOLDS.nudity);
+  });
+});

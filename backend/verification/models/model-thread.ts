@@ -1,0 +1,92 @@
+import { once } from 'node:events';
+import { Worker } from 'node:worker_threads';
+import type {
+  Measurement,
+  ModelResults,
+  ModelTask,
+  PhotoMeasurement,
+  Pixels,
+} from './measurements';
+
+export interface ModelThreadOptions {
+  /** How many tasks may be running or waiting. */
+  capacity?: number;
+  /** How long a task may run, loading included, before the thread is taken for stuck. */
+  timeoutMs?: number;
+  entry?: URL;
+}
+
+export class ModelsBusy extends Error {}
+
+/** Runs the models one task at a time, in a thread that starts on first use and after a crash. */
+export class ModelThread {
+  readonly #options: Required<ModelThreadOptions>;
+  readonly #closing = new AbortController();
+  #worker: Worker | null = null;
+  #queue: Promise<unknown> = Promise.resolve();
+  #queued = 0;
+
+  constructor({
+    capacity = 8,
+    timeoutMs = 90_000,
+    entry = new URL('./worker-entry.js', import.meta.url),
+  }: ModelThreadOptions = {}) {
+    this.#options = { capacity, timeoutMs, entry };
+  }
+
+  measureFrames(frames: Pixels[]): Promise<Measurement[]> {
+    return this.#enqueue({ kind: 'frames', frames });
+  }
+
+  measurePhoto(photo: Pixels): Promise<PhotoMeasurement> {
+    return this.#enqueue({ kind: 'photo', photo });
+  }
+
+  /** Fails the tasks in hand and refuses later ones. */
+  async close(): Promise<void> {
+    this.#closing.abort();
+    await this.#queue;
+    await this.#worker?.terminate();
+  }
+
+  async #enqueue<T extends ModelTask>(task: T): Promise<ModelResults[T['kind']]> {
+    if (this.#queued >= this.#options.capacity) throw new ModelsBusy('The model queue is full');
+    this.#queued += 1;
+    const result = this.#queue.then(() => this.#run(task)).finally(() => (this.#queued -= 1));
+    this.#queue = result.catch(() => undefined);
+    return result;
+  }
+
+  async #run<T extends ModelTask>(task: T): Promise<ModelResults[T['kind']]> {
+    this.#closing.signal.throwIfAborted();
+    const worker = (this.#worker ??= this.#start());
+    const stop = (): void => void worker.terminate();
+    const timer = setTimeout(stop, this.#options.timeoutMs);
+    const done = new AbortController();
+    const { signal } = done;
+    this.#closing.signal.addEventListener('abort', stop, { signal });
+    try {
+      worker.postMessage(task);
+      const [result] = await Promise.race([
+        once(worker, 'message', { signal }),
+        once(worker, 'exit', { signal }).then(() => {
+          throw new Error('The model thread stopped before it answered');
+        }),
+      ]);
+      return result;
+    } finally {
+      clearTimeout(timer);
+      done.abort();
+    }
+  }
+
+  #start(): Worker {
+    // The libraries print banners, which must stay out of the server's log.
+    const worker = new Worker(this.#options.entry, { execArgv: [], stdout: true });
+    const forget = (): void => {
+      if (this.#worker === worker) this.#worker = null;
+    };
+    worker.stdout.resume();
+    return worker.on('error', forget).on('exit', forget);
+  }
+}
