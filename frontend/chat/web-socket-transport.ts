@@ -1,0 +1,11 @@
+import { SOCKET_PATH } from '@bottle/protocol/wire';
+import { serverUrl } from '../api/server-url';
+import { openWebSocket } from './handshake';
+import type { Transport } from './transport';
+
+export const webSocketTransport: Transport = (token, { onFrame, onClose }) => {
+  const socket = openWebSocket(serverUrl(SOCKET_PATH).replace(/^http/, 'ws'), token);
+  socket.onmessage = (event) => onFrame(String(event.data));
+  socket.onclose = (event) => onClose(event.code);
+  return socket;
+};

@@ -1,0 +1,101 @@
+import { useState, type ReactElement, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import type { Failure } from '../api/failure';
+import { CONTROL_HEIGHT, RADIUS, SPACE } from '../theme/measures';
+import { themedStyles, useTheme } from '../theme/theme';
+import { TYPE } from '../theme/typography';
+import { ErrorText } from './error-text';
+import { Text } from './text';
+
+interface FieldProps extends TextInputProps {
+  label: string;
+  hint?: string;
+  error?: string | Failure | null;
+  /** The length comes from `checkText`, so that it counts as the server does. */
+  counter?: { length: number; max: number };
+  ref?: Ref<TextInput>;
+}
+
+export function Field({ label, hint, error, counter, style, ...input }: FieldProps): ReactElement {
+  const { t } = useTranslation();
+  const { colours, scheme } = useTheme();
+  const styles = useStyles();
+  const [focused, setFocused] = useState(false);
+
+  return (
+    <View style={styles.field}>
+      <Text aria-hidden variant="small" bold>
+        {label}
+      </Text>
+      <TextInput
+        aria-label={label}
+        aria-invalid={Boolean(error)}
+        accessibilityHint={hint}
+        placeholderTextColor={colours.hint}
+        keyboardAppearance={scheme}
+        {...input}
+        onFocus={(event) => {
+          setFocused(true);
+          input.onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setFocused(false);
+          input.onBlur?.(event);
+        }}
+        style={[
+          styles.input,
+          input.multiline && styles.multiline,
+          Boolean(error) && styles.invalid,
+          focused && styles.focused,
+          style,
+        ]}
+      />
+      {Boolean(error || hint || counter) && (
+        <View style={styles.notes}>
+          <View style={styles.note}>
+            <ErrorText error={error} />
+            {!error && hint !== undefined && (
+              <Text variant="small" colour="hint">
+                {hint}
+              </Text>
+            )}
+          </View>
+          {counter && (
+            <Text variant="small" colour={counter.length > counter.max ? 'danger' : 'hint'}>
+              {t('counter', { length: counter.length, max: counter.max })}
+            </Text>
+          )}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colours }) => ({
+  field: { gap: 6 },
+  input: {
+    fontFamily: TYPE.body.fontFamily,
+    fontSize: TYPE.body.fontSize,
+    color: colours.text,
+    backgroundColor: colours.field,
+    minHeight: CONTROL_HEIGHT,
+    paddingHorizontal: SPACE.m,
+    borderRadius: RADIUS,
+    borderWidth: 2,
+    borderColor: colours.field,
+    // The border shows the focus, so the browser's own ring would double it.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  multiline: {
+    minHeight: 120,
+    paddingVertical: SPACE.m,
+    lineHeight: TYPE.body.lineHeight,
+    textAlignVertical: 'top',
+  },
+  invalid: { borderColor: colours.danger },
+  focused: { borderColor: colours.accent },
+  notes: { flexDirection: 'row', gap: SPACE.m },
+  note: { flex: 1 },
+}));

@@ -1,0 +1,64 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { use, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { SafeAreaView, type Edge } from 'react-native-safe-area-context';
+import { SPACE } from '../theme/measures';
+import { themedStyles } from '../theme/theme';
+import { Column } from './column';
+
+interface ScreenProps {
+  children: ReactNode;
+  /** A `TopBar`. */
+  header?: ReactNode;
+  /** The main actions. They stay in view above the keyboard. */
+  footer?: ReactNode;
+  /** Fills the window behind everything, as the sea does. */
+  backdrop?: ReactNode;
+  /** Turn off for a screen that brings its own list, which then gets the window's full width. */
+  scrolls?: boolean;
+  /** The style of the scrolling column. */
+  style?: StyleProp<ViewStyle>;
+}
+
+const EDGES: Edge[] = ['top', 'left', 'right', 'bottom'];
+const EDGES_ABOVE_TABS: Edge[] = ['top', 'left', 'right'];
+
+export function Screen({
+  children,
+  header,
+  footer,
+  backdrop,
+  scrolls = true,
+  style,
+}: ScreenProps): ReactElement {
+  const styles = useStyles();
+  const aboveTabs = use(BottomTabBarHeightContext) !== undefined;
+
+  return (
+    <View style={styles.screen}>
+      {backdrop}
+      <SafeAreaView edges={aboveTabs ? EDGES_ABOVE_TABS : EDGES} style={styles.fill}>
+        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+          {header}
+          {scrolls ? (
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.grow}>
+              <Column style={[styles.content, style]}>{children}</Column>
+            </ScrollView>
+          ) : (
+            <View style={styles.fill}>{children}</View>
+          )}
+          {Boolean(footer) && <Column style={styles.footer}>{footer}</Column>}
+        </KeyboardAvoidingView>
+      </SafeAreaView>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colours }) => ({
+  screen: { flex: 1, backgroundColor: colours.ground },
+  fill: { flex: 1 },
+  grow: { flexGrow: 1 },
+  content: { flexGrow: 1, gap: SPACE.l, paddingVertical: SPACE.m },
+  footer: { gap: SPACE.m, paddingTop: SPACE.s, paddingBottom: SPACE.l },
+}));

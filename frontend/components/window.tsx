@@ -1,0 +1,75 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useReducedMotion } from 'react-native-reanimated';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { CARD_EDGE, SPACE } from '../theme/measures';
+import { themedStyles } from '../theme/theme';
+import { Text } from './text';
+
+interface WindowProps {
+  title: string;
+  children?: ReactNode;
+  /** Buttons, which stay in view while the content scrolls. */
+  actions?: ReactNode;
+  /** Called by Escape, the back button and a tap outside. Leave it out to insist on an answer. */
+  onClose?: () => void;
+}
+
+/** A themed dialog. It is open for as long as it is rendered. */
+export function Window({ title, children, actions, onClose }: WindowProps): ReactElement {
+  const styles = useStyles();
+  const reducedMotion = useReducedMotion();
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      animationType={reducedMotion ? 'none' : 'fade'}
+      onRequestClose={() => onClose?.()}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <SafeAreaView style={styles.stage}>
+          <View style={styles.window} onAccessibilityEscape={onClose}>
+            <Text role="heading" variant="title" centred style={styles.inset}>
+              {title}
+            </Text>
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+            {Boolean(actions) && <View style={[styles.inset, styles.actions]}>{actions}</View>}
+          </View>
+          <Pressable
+            aria-hidden
+            accessible={false}
+            tabIndex={-1}
+            onPress={onClose}
+            style={styles.outside}
+          />
+        </SafeAreaView>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles(({ colours }) => ({
+  scrim: { flex: 1, backgroundColor: colours.scrim },
+  stage: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: SPACE.l },
+  outside: { ...StyleSheet.absoluteFill, cursor: 'auto' },
+  window: {
+    ...CARD_EDGE,
+    zIndex: 1,
+    width: '100%',
+    maxWidth: 420,
+    flexShrink: 1,
+    gap: SPACE.m,
+    paddingVertical: SPACE.gutter,
+    borderColor: colours.cardEdge,
+    backgroundColor: colours.card,
+  },
+  inset: { paddingHorizontal: SPACE.gutter },
+  content: { gap: SPACE.m, paddingHorizontal: SPACE.gutter, paddingVertical: SPACE.xs },
+  actions: { gap: SPACE.s },
+}));

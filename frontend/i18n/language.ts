@@ -1,0 +1,41 @@
+import { pickLanguage, type Language } from '@bottle/protocol/languages';
+import { getLocales } from 'expo-localization';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+import { deviceStorage } from '../storage/storage';
+import { CATALOGUES } from './catalogues';
+import { i18n } from './i18n';
+
+const SAVED_CHOICE = 'language';
+
+/** Each language under its own name, for a picker. */
+export const LANGUAGE_NAMES = Object.entries(CATALOGUES).map(([language, { common }]) => ({
+  language: language as Language,
+  name: common.languageName,
+}));
+
+let choice: Language | null = null;
+
+async function apply(chosen: Language | null): Promise<void> {
+  choice = chosen;
+  const language = chosen ?? pickLanguage(getLocales().map((locale) => locale.languageTag));
+  await i18n.changeLanguage(language);
+  if (Platform.OS === 'web') document.documentElement.lang = i18n.resolvedLanguage ?? language;
+}
+
+export async function restoreLanguage(): Promise<void> {
+  await apply(await deviceStorage.get<Language>(SAVED_CHOICE));
+}
+
+/** Null follows the phone's language again. */
+export async function chooseLanguage(chosen: Language | null): Promise<void> {
+  await apply(chosen);
+  await deviceStorage.set(SAVED_CHOICE, chosen);
+}
+
+/** The language that overrides the phone's, if any. */
+export function useLanguageChoice(): Language | null {
+  // Every choice goes through `changeLanguage`, which renders this hook's component again.
+  useTranslation();
+  return choice;
+}

@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const conversationSlice = createSlice({
+  name: 'conversation',
+  initialState: {},
+  reducers: {},
+});

@@ -1,0 +1,3 @@
+import type { Listen } from './store';
+
+export function moderationListeners(_listen: Listen): void {}

@@ -1,0 +1,3 @@
+import type { Listen } from './store';
+
+export function oceanListeners(_listen: Listen): void {}

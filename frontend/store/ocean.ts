@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const oceanSlice = createSlice({ name: 'ocean', initialState: {}, reducers: {} });

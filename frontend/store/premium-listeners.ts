@@ -1,0 +1,3 @@
+import type { Listen } from './store';
+
+export function premiumListeners(_listen: Listen): void {}

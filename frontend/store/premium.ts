@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const premiumSlice = createSlice({ name: 'premium', initialState: {}, reducers: {} });

@@ -1,0 +1,3 @@
+import type { Listen } from './store';
+
+export function profileListeners(_listen: Listen): void {}

@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const settingsSlice = createSlice({ name: 'settings', initialState: {}, reducers: {} });

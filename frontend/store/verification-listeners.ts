@@ -1,0 +1,3 @@
+import type { Listen } from './store';
+
+export function verificationListeners(_listen: Listen): void {}

@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const verificationSlice = createSlice({
+  name: 'verification',
+  initialState: {},
+  reducers: {},
+});

@@ -1,0 +1,9 @@
+export const SPACE = { xs: 4, s: 8, m: 12, l: 16, gutter: 20, xl: 24, xxl: 32 } as const;
+
+export const RADIUS = 10;
+export const CONTROL_HEIGHT = 50;
+export const TOUCH_TARGET = 44;
+export const COLUMN_WIDTH = 600;
+
+/** The outline that cards and paper share: thin, with a heavier bottom edge. */
+export const CARD_EDGE = { borderRadius: RADIUS, borderWidth: 1, borderBottomWidth: 3 } as const;
