@@ -1,0 +1,41 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type PremiumReason = 'bottle_quota' | 'pickup_quota' | 'find_limit';
+
+export type PageName = 'rules' | 'safety' | 'privacy' | 'terms' | 'contact';
+
+export type TabRoutes = {
+  Ocean: undefined;
+  History: undefined;
+  Settings: undefined;
+};
+
+export type Routes = {
+  Welcome: undefined;
+  SignIn: { intent: 'create' | 'return' };
+  Underage: undefined;
+  Sanction: undefined;
+  Starting: undefined;
+  AgeGate: undefined;
+  Verification: undefined;
+  ProfileSetup: undefined;
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  FoundBottle: undefined;
+  MyBottles: undefined;
+  Conversation: { conversationId: string };
+  Premium: { reason?: PremiumReason } | undefined;
+  EditProfile: undefined;
+  Trust: undefined;
+  Page: { page: PageName };
+};
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+
+declare global {
+  // Types `useNavigation()` everywhere, as React Navigation's guide has it.
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends Routes {}
+  }
+}

@@ -1,0 +1,56 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { Column } from '../components/column';
+import { Text } from '../components/text';
+import { Touchable } from '../components/touchable';
+import { CONTROL_HEIGHT, SPACE } from '../theme/measures';
+import { themedStyles } from '../theme/theme';
+import type { TabRoutes } from './routes';
+import { TabIcon } from './tab-icon';
+
+export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+
+  return (
+    <SafeAreaView edges={['bottom', 'left', 'right']} style={styles.bar}>
+      <Column role="tablist" style={styles.tabs}>
+        {state.routes.map((route, index) => {
+          const tab = route.name as keyof TabRoutes;
+          const current = index === state.index;
+          return (
+            <Touchable
+              key={route.key}
+              role="tab"
+              aria-selected={current}
+              style={styles.tab}
+              onPress={() => {
+                navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+                navigation.navigate(tab);
+              }}
+            >
+              <TabIcon tab={tab} filled={current} />
+              <Text variant="caption" bold={current} maxFontSizeMultiplier={1.4} numberOfLines={1}>
+                {t(`tabs.${tab}`)}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </Column>
+    </SafeAreaView>
+  );
+}
+
+const useStyles = themedStyles(({ colours }) => ({
+  bar: { backgroundColor: colours.ground, borderTopWidth: 1, borderColor: colours.line },
+  tabs: { flexDirection: 'row', paddingHorizontal: 0 },
+  tab: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    minHeight: CONTROL_HEIGHT,
+    paddingVertical: SPACE.xs,
+  },
+}));

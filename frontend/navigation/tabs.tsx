@@ -1,0 +1,17 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import type { TabRoutes } from './routes';
+import { History, Ocean, Settings } from './screens';
+import { TabBar } from './tab-bar';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+export function Tabs(): ReactElement {
+  return (
+    <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+      <Tab.Screen name="Ocean" component={Ocean} />
+      <Tab.Screen name="History" component={History} />
+      <Tab.Screen name="Settings" component={Settings} />
+    </Tab.Navigator>
+  );
+}

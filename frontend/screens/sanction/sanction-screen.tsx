@@ -1,0 +1,11 @@
+import type { ReactElement } from 'react';
+import { Screen } from '../../components/screen';
+import { LoadingState } from '../../components/states';
+
+export function SanctionScreen(): ReactElement {
+  return (
+    <Screen>
+      <LoadingState />
+    </Screen>
+  );
+}

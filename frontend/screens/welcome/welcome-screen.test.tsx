@@ -1,0 +1,31 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { renderScreen } from '../../testing/render';
+import { settle } from '../../testing/test-app';
+import { WelcomeScreen } from './welcome-screen';
+
+test('local mode lets a visitor become a sample member', async () => {
+  const { host } = await renderScreen(WelcomeScreen, {
+    me: null,
+    routes: {
+      'GET /local/samples': { samples: [{ id: 'lea', firstName: 'Léa', photoUrl: '/lea' }] },
+      'POST /local/samples/lea/session': { token: 'token-of-lea' },
+    },
+  });
+
+  fireEvent.press(screen.getByRole('button', { name: 'Try as a sample member' }));
+  fireEvent.press(await screen.findByRole('button', { name: /Léa/ }));
+  await act(settle);
+
+  expect(host.current().store.getState().session.token).toBe('token-of-lea');
+});
+
+test('production offers no sample members', async () => {
+  const { currentRoute } = await renderScreen(WelcomeScreen, {
+    me: null,
+    routes: { 'GET /config': { mode: 'production', contactEmail: null } },
+  });
+
+  expect(screen.queryByText('Try as a sample member')).toBeNull();
+  fireEvent.press(screen.getByRole('button', { name: 'Create account' }));
+  expect(currentRoute()).toMatchObject({ name: 'SignIn', params: { intent: 'create' } });
+});

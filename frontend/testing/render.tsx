@@ -1,0 +1,48 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { act, render } from '@testing-library/react-native';
+import type { ComponentType } from 'react';
+import { Providers } from '../components/providers';
+import { navigationRef } from '../navigation/navigation-ref';
+import type { Routes } from '../navigation/routes';
+import { settle, startApp, type TestAppOptions } from './test-app';
+
+const Stack = createNativeStackNavigator();
+
+const DESTINATIONS: (keyof Routes)[] = [
+  'Tabs',
+  'SignIn',
+  'FoundBottle',
+  'MyBottles',
+  'Conversation',
+  'Premium',
+  'EditProfile',
+  'Trust',
+  'Page',
+];
+
+const Blank = () => null;
+
+/** Renders one screen, pushed above `Tabs`, in a real navigator whose other screens are blank. */
+export async function renderScreen<Props extends object>(
+  Screen: ComponentType<Props>,
+  { params, ...options }: TestAppOptions & { params?: object } = {},
+) {
+  const app = await startApp(options);
+  const initialState = { index: 1, routes: [{ name: 'Tabs' }, { name: 'Subject', params }] };
+
+  render(
+    <Providers runtime={app}>
+      <NavigationContainer ref={navigationRef} initialState={initialState}>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="Subject" component={Screen as ComponentType} />
+          {DESTINATIONS.map((name) => (
+            <Stack.Screen key={name} name={name} component={Blank} />
+          ))}
+        </Stack.Navigator>
+      </NavigationContainer>
+    </Providers>,
+  );
+  await act(settle);
+  return { ...app, currentRoute: () => navigationRef.getCurrentRoute() };
+}

@@ -1,0 +1,58 @@
+import type { Me } from '@bottle/protocol/me';
+import { setImmediate } from 'node:timers/promises';
+import type { Transport } from '../chat/transport';
+import { saveToken } from '../storage/token';
+import { startHost, type Host } from '../store/host';
+import { createFakeLinks } from './fake-links';
+import { createFakeServer, type Answer } from './fake-server';
+
+export const TOKEN = 'token-of-the-first-member';
+
+export const aMember = (changes: Partial<Me> = {}): Me => ({
+  onboarding: 'complete',
+  verification: 'passed',
+  retake: null,
+  trustScore: 70,
+  isPremium: false,
+  isSample: false,
+  quota: {
+    bottlesLeft: 1,
+    pickupsLeft: 3,
+    bottlesRefillAt: '2099-01-31T23:00:00.000Z',
+    pickupsRefillAt: '2099-01-06T23:00:00.000Z',
+  },
+  activeConversationId: null,
+  heldBottle: null,
+  ...changes,
+});
+
+export interface TestAppOptions {
+  /** Null starts signed out. */
+  me?: Partial<Me> | null;
+  routes?: Record<string, Answer>;
+  transport?: Transport;
+}
+
+const hosts: Host[] = [];
+afterEach(() => hosts.splice(0).forEach((host) => host.stop()));
+
+/** Lets answers and storage reads land. It works under fake timers too. */
+export async function settle() {
+  for (let turn = 0; turn < 10; turn++) await setImmediate();
+}
+
+/** The real store, client, socket layer and storage, over a fake network. */
+export async function startApp({ me = {}, routes, transport }: TestAppOptions = {}) {
+  const links = createFakeLinks();
+  const server = createFakeServer({
+    'GET /config': { mode: 'local', contactEmail: null },
+    'GET /me': aMember(me ?? {}),
+    ...routes,
+  });
+  if (me) await saveToken(TOKEN, { thisWindowOnly: false });
+
+  const host = await startHost({ fetch: server.fetch, transport: transport ?? links.transport });
+  hosts.push(host);
+  await settle();
+  return { host, server, links, ...host.current() };
+}
