@@ -1,0 +1,65 @@
+import type { DestinationStream } from 'pino';
+import { transact } from '../database/transaction';
+import { smtpMailer } from '../notifications/mailer';
+import { createLog } from '../server/log';
+import { readSettings, type Environment } from '../server/settings';
+import { startServer, type Server } from '../server/start';
+import type { Topic } from '../server/topic';
+import { webApp } from '../server/web-app';
+import { movableClock, type MovableClock } from './clock';
+import { localControls } from './controls';
+import { localMailbox, type Mailbox } from './mailbox';
+import { localPush, type LocalPush } from './push';
+import { stockSamples } from './samples';
+
+/** Who may enter the back office when `MODERATOR_EMAILS` names nobody. */
+const LOCAL_MODERATOR = 'moderator@bottle.example';
+
+export interface LocalServer extends Server {
+  clock: MovableClock;
+  mailbox: Mailbox;
+  push: LocalPush;
+}
+
+export interface StandInOptions {
+  print?(line: string): void;
+  logTo?: DestinationStream;
+  extraTopics?: Topic[];
+}
+
+/** The real routes and rules with the local controls, in memory unless the settings say otherwise. */
+export async function startStandIn(
+  environment: Environment,
+  { print = console.log, logTo, extraTopics = [] }: StandInOptions = {},
+): Promise<LocalServer> {
+  const settings = readSettings('local', {
+    ...environment,
+    MODERATOR_EMAILS: environment.MODERATOR_EMAILS || LOCAL_MODERATOR,
+  });
+  const clock = movableClock();
+  const mailbox = localMailbox(print);
+  const push = localPush();
+
+  const server: Server = await startServer({
+    settings,
+    clock,
+    mailer: settings.smtpUrl ? smtpMailer(settings) : mailbox,
+    push,
+    log: createLog(settings.logLevel, logTo),
+    extraTopics: [
+      localControls({ clock, mailbox, runJobs: () => server.runJobs() }),
+      ...extraTopics,
+    ],
+  });
+  return { ...server, clock, mailbox, push };
+}
+
+/** Local mode: the stand-in with the web app, a database in `.data/` and sample members. */
+export async function startLocal(environment: Environment): Promise<LocalServer> {
+  const server = await startStandIn(
+    { ...environment, DATA_DIR: environment.DATA_DIR?.trim() || '.data' },
+    { extraTopics: [webApp] },
+  );
+  await transact(server.context, stockSamples);
+  return server;
+}

@@ -1,0 +1,60 @@
+import { SESSION_IDLE_DAYS } from '@bottle/protocol/limits';
+import type { OnboardingStep } from '@bottle/protocol/me';
+import { sql } from 'kysely';
+import type { Scope } from '../database/transaction';
+import { daysAfter, HOUR_MS } from '../server/calendar';
+import { hashToken, newToken } from '../server/secrets';
+import type { MemberStatus, StoredSanction } from './tables';
+
+/** Who is calling. */
+export interface Caller {
+  id: string;
+  sessionId: string;
+  status: MemberStatus;
+  sanction: StoredSanction | null;
+  onboarding: OnboardingStep;
+}
+
+export async function startSession({ db, now }: Scope, memberId: string): Promise<string> {
+  const token = newToken();
+  await db
+    .insertInto('sessions')
+    .values({ user_id: memberId, token_hash: hashToken(token), created_at: now, last_used_at: now })
+    .execute();
+  return token;
+}
+
+export async function findCaller({ db, now }: Scope, token: string): Promise<Caller | null> {
+  const { rows } = await sql<Caller & { lastUsedAt: Date }>`
+    select u.id, s.id as "sessionId", u.status, u.sanction, s.last_used_at as "lastUsedAt",
+      case
+        when u.birth_date is null then 'birth_date'
+        when u.verification <> 'passed' then 'verification'
+        when p.first_name is null or p.photo is null then 'profile'
+        else 'complete'
+      end as onboarding
+    from sessions s
+    join users u on u.id = s.user_id
+    left join profiles p on p.user_id = u.id
+    where s.token_hash = ${hashToken(token)} and s.last_used_at > ${idleCutoff(now)}`.execute(db);
+  if (!rows[0]) return null;
+
+  const { lastUsedAt, ...caller } = rows[0];
+  // Hourly is precise enough for a limit in days, and spares a write on every call.
+  if (now.getTime() - lastUsedAt.getTime() > HOUR_MS) {
+    await db
+      .updateTable('sessions')
+      .set({ last_used_at: now })
+      .where('id', '=', caller.sessionId)
+      .execute();
+  }
+  return caller;
+}
+
+export async function dropIdleSessions({ db, now }: Scope): Promise<void> {
+  await db.deleteFrom('sessions').where('last_used_at', '<=', idleCutoff(now)).execute();
+}
+
+function idleCutoff(now: Date): Date {
+  return daysAfter(now, -SESSION_IDLE_DAYS);
+}

@@ -1,0 +1,35 @@
+import type { Sanction } from '@bottle/protocol/errors';
+import type { Language } from '@bottle/protocol/languages';
+import type { VerificationState } from '@bottle/protocol/me';
+import type { Generated } from 'kysely';
+
+export type MemberStatus = 'active' | 'suspended' | 'banned' | 'deleted';
+export type Country = 'CH' | 'FR';
+export type StoredSanction = Omit<Sanction, 'appealTo'>;
+
+export interface MemberTables {
+  users: {
+    id: Generated<string>;
+    email: string | null;
+    birth_date: string | null;
+    country: Country | null;
+    language: Generated<Language>;
+    verification: Generated<VerificationState>;
+    retake: string | null;
+    trust_score: number;
+    status: Generated<MemberStatus>;
+    sanction: StoredSanction | null;
+    mail_notifications: Generated<boolean>;
+    is_sample: Generated<boolean>;
+    created_at: Date;
+    deleted_at: Date | null;
+  };
+  sessions: {
+    id: Generated<string>;
+    user_id: string;
+    token_hash: Buffer;
+    created_at: Date;
+    last_used_at: Date;
+  };
+  blocks: { blocker_id: string; blocked_id: string; created_at: Date };
+}

@@ -1,0 +1,70 @@
+import { findContactDetails } from '@bottle/protocol/contact-details';
+import type { ContentRule } from '@bottle/protocol/content';
+import { TRUST } from '@bottle/protocol/limits';
+import { transact, type Tx } from '../database/transaction';
+import { lockWithPartners } from '../members/locks';
+import type { Context } from '../server/context';
+import { Refusal } from '../server/errors';
+import { openCase } from './cases';
+import { changeTrust } from './trust';
+
+/** A text that the content check didn't allow, and where it was written. */
+export interface Finding {
+  authorId: string;
+  source: 'bottle' | 'message' | 'bio' | 'name';
+  text: string;
+  rule: ContentRule;
+  score: number;
+  bottleId?: string;
+  conversationId?: string;
+}
+
+/** Contact details would make a reveal one-sided. Sharing them is no offence and costs no trust. */
+export function contactRefusal(text: string): Refusal | null {
+  const contact = findContactDetails(text);
+  if (contact === null) return null;
+  const message = `Leave out contact details (${contact}) until you have both revealed yourselves.`;
+  return new Refusal('contact_details', message, { contact });
+}
+
+/** Queues a text that was let through for a moderator. */
+export async function recordFlag(tx: Tx, finding: Finding): Promise<void> {
+  await queue(tx, 'flag', finding);
+}
+
+/**
+ * Charges for a rejected text, once however often it is sent, and gives the refusal to answer with.
+ * It commits by itself, because the refusal undoes the caller's own transaction.
+ */
+export async function recordRejection(context: Context, finding: Finding): Promise<Refusal> {
+  const { authorId, text, rule, source } = finding;
+  const sameText = text.toLowerCase().replace(/\s+/g, ' ');
+  const eventKey = `rejection:${context.secrets.fingerprint('rejection', sameText)}`;
+
+  if (source !== 'name') {
+    await transact(context, async (tx) => {
+      await lockWithPartners(tx, [authorId]);
+      const change = { memberId: authorId, delta: TRUST.rejection, eventKey };
+      if (await changeTrust(tx, { ...change, reason: 'rejection' })) {
+        await queue(tx, 'rejection', finding, { eventKey });
+      }
+    });
+  }
+  return new Refusal('content_rejected', `This text breaks the rules (${rule}).`, { rule });
+}
+
+async function queue(
+  tx: Tx,
+  kind: 'flag' | 'rejection',
+  finding: Finding,
+  more = {},
+): Promise<void> {
+  const { authorId, score, ...evidence } = finding;
+  await openCase(tx, {
+    kind,
+    subjectId: authorId,
+    suspectedMinor: finding.rule === 'minor',
+    score,
+    evidence: { ...evidence, ...more },
+  });
+}

@@ -1,0 +1,48 @@
+import { TRUST } from '@bottle/protocol/limits';
+import type { Tx } from '../database/transaction';
+import { settleBottles } from '../ocean/availability';
+import { sanction } from './sanctions';
+import type { TrustReason } from './tables';
+
+export interface TrustChange {
+  memberId: string;
+  delta: number;
+  reason: TrustReason;
+  /** Names the event behind the change. A key counts once for each member. */
+  eventKey: string;
+}
+
+/** Records a change and applies its consequences. Call `lockWithPartners` first. False on a repeat. */
+export async function changeTrust(tx: Tx, change: TrustChange): Promise<boolean> {
+  const { memberId, delta, reason, eventKey } = change;
+  const member = await tx.db
+    .selectFrom('users')
+    .select(['trust_score', 'status'])
+    .where('id', '=', memberId)
+    .executeTakeFirstOrThrow();
+  const score = Math.min(TRUST.max, Math.max(0, member.trust_score + delta));
+
+  const recorded = await tx.db
+    .insertInto('trust_changes')
+    .values({
+      user_id: memberId,
+      delta: score - member.trust_score,
+      score_after: score,
+      reason,
+      event_key: eventKey,
+      created_at: tx.now,
+    })
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('id')
+    .executeTakeFirst();
+  if (!recorded) return false;
+
+  await tx.db.updateTable('users').set({ trust_score: score }).where('id', '=', memberId).execute();
+  tx.tell(memberId, { type: 'me.changed' });
+  if (delta < 0 && score < TRUST.suspendedBelow && member.status === 'active') {
+    await sanction(tx, memberId, 'suspended', { reason: 'low_trust', note: null, automatic: true });
+  } else {
+    await settleBottles(tx, [memberId]);
+  }
+  return true;
+}

@@ -1,0 +1,53 @@
+import { TRUST } from '@bottle/protocol/limits';
+import { sql, type Expression, type RawBuilder } from 'kysely';
+
+// Who may find what, as SQL over `bottles b`. States are spelled out, not bound, so that the
+// planner can match the partial indexes.
+
+export const ADRIFT = sql<boolean>`b.state in ('drifting', 'held')`;
+
+/** Adrift with an author who can be reached: the rows of the `bottles_afloat` index. */
+export const AFLOAT = sql<boolean>`${ADRIFT} and not b.anchored`;
+
+type Member = string | Expression<unknown>;
+
+/** Whether a member could start a conversation now. */
+export function isFree(member: Member): RawBuilder<boolean> {
+  return sql`(
+    exists (select from users where id = ${member} and status = 'active')
+    and not exists (select from active_members where user_id = ${member})
+  )`;
+}
+
+/** Whether an author's bottles are out of reach. `bottles.anchored` stores this. */
+export function isAnchored(author: Member): RawBuilder<boolean> {
+  return sql`(
+    not ${isFree(author)}
+    or (select trust_score from users where id = ${author}) < ${sql.lit(TRUST.hiddenBelow)}
+  )`;
+}
+
+/** Everyone whom a member has blocked, been blocked by, or talked with. */
+export function keptApartFrom(member: Member): RawBuilder<unknown> {
+  return sql`(
+    select blocked_id from blocks where blocker_id = ${member}
+    union all select blocker_id from blocks where blocked_id = ${member}
+    union all select user_b from conversations where user_a = ${member}
+    union all select user_a from conversations where user_b = ${member}
+  )`;
+}
+
+/** Holds and expiry are judged by the clock here, whether or not a job has swept them. */
+export function findableBy(finderId: string, now: Date): RawBuilder<boolean> {
+  return sql`${AFLOAT}
+    and (b.held_until is null or b.held_until <= ${now})
+    and b.expires_at > ${now}
+    and b.author_id <> ${finderId}
+    and b.author_id not in ${keptApartFrom(finderId)}
+    and (select outcome from finds where finder_id = ${finderId} and bottle_id = b.id)
+      is distinct from 'reported'`;
+}
+
+export function thrownBackBy(finderId: string): RawBuilder<boolean> {
+  return sql`((select thrown_back from finds where finder_id = ${finderId} and bottle_id = b.id) is true)`;
+}

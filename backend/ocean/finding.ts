@@ -1,0 +1,105 @@
+import { HOLD_MINUTES } from '@bottle/protocol/limits';
+import type { HeldBottle, OceanView } from '@bottle/protocol/ocean';
+import { sql } from 'kysely';
+import { activeConversationId } from '../conversations/active';
+import { startConversation } from '../conversations/lifecycle';
+import type { Scope, Tx } from '../database/transaction';
+import { lockMember, lockWithPartners } from '../members/locks';
+import { minutesAfter, secondsUntil } from '../server/calendar';
+import { Refusal, TryLater } from '../server/errors';
+import { lockBottlesOf } from './availability';
+import { drawBottle, type Drawn } from './draw';
+import { findableBy } from './eligibility';
+import { currentHold, endHold, readFind, UNHELD, type Hold } from './holds';
+import { readAllowance, spendPickup } from './quotas';
+
+/** From this many findable bottles on, the app draws a full sea. */
+const MANY = 6;
+
+export async function pickUpBottle(tx: Tx, finderId: string): Promise<HeldBottle | null> {
+  await lockMember(tx, finderId);
+  await refuseIfTalking(tx, finderId);
+  const held = await currentHold(tx, finderId);
+  if (held) return held;
+
+  await refuseIfSpent(tx, finderId);
+  await tx.db
+    .updateTable('bottles')
+    .set({ state: 'drifting', ...UNHELD })
+    .where('held_by', '=', finderId)
+    .execute();
+
+  const bottle = await drawBottle(tx, finderId);
+  return bottle ? startHold(tx, finderId, bottle) : null;
+}
+
+async function startHold(tx: Tx, finderId: string, bottle: Drawn): Promise<HeldBottle> {
+  const { id, text, authorId, expiresAt } = bottle;
+  const fullHold = minutesAfter(tx.now, HOLD_MINUTES);
+  // A hold never outlives its bottle, so the countdown that the finder sees is true.
+  const heldUntil = fullHold < expiresAt ? fullHold : expiresAt;
+
+  await sql`
+    with held as (
+      update bottles
+      set state = 'held', held_by = ${finderId}, held_until = ${heldUntil},
+        times_found = times_found + 1
+      where id = ${id}
+    )
+    insert into finds (finder_id, bottle_id, outcome, found_at)
+    values (${finderId}, ${id}, 'held', ${tx.now})
+    on conflict (finder_id, bottle_id) do update set outcome = 'held', found_at = ${tx.now}
+  `.execute(tx.db);
+  await spendPickup(tx, finderId);
+  tx.tell(authorId, { type: 'bottles.changed' });
+  return { id, text, heldUntil: heldUntil.toISOString() };
+}
+
+export async function returnBottle(tx: Tx, hold: Hold): Promise<void> {
+  await lockMember(tx, hold.finderId);
+  await endHold(tx, hold, 'returned');
+}
+
+/** Starts the conversation and gives its id, the same one if the call is repeated. */
+export async function openBottle(tx: Tx, hold: Hold): Promise<string> {
+  const { bottleId, finderId } = hold;
+  const { authorId } = await readFind(tx, hold);
+  await lockWithPartners(tx, [finderId, authorId]);
+
+  const earlier = await tx.db
+    .selectFrom('conversations')
+    .select('id')
+    .where('bottle_id', '=', bottleId)
+    .where('user_b', '=', finderId)
+    .executeTakeFirst();
+  if (earlier) return earlier.id;
+
+  await refuseIfTalking(tx, finderId);
+  await lockBottlesOf(tx, [finderId, authorId]);
+  // A hold still running means that its author is free: `settleBottles` ends all the others.
+  await endHold(tx, hold, 'opened');
+  tx.tell(authorId, { type: 'bottles.changed' });
+  return startConversation(tx, { bottleId, authorId, finderId });
+}
+
+export async function viewOcean({ db, now }: Scope, finderId: string): Promise<OceanView> {
+  const { rows } = await sql`
+    select 1 from bottles b where ${findableBy(finderId, now)}
+    order by slot desc limit ${sql.lit(MANY)}`.execute(db);
+  if (rows.length === 0) return { bottles: 'none' };
+  return { bottles: rows.length < MANY ? 'few' : 'many' };
+}
+
+async function refuseIfTalking(tx: Tx, memberId: string): Promise<void> {
+  if (await activeConversationId(tx, memberId)) {
+    throw new Refusal('conversation_active', 'Leave your conversation before starting another.');
+  }
+}
+
+async function refuseIfSpent(tx: Tx, finderId: string): Promise<void> {
+  const { pickupsLeft, findsLeft, pickupsRefillAt } = await readAllowance(tx, finderId);
+  const wait = secondsUntil(pickupsRefillAt, tx.now);
+  if (pickupsLeft === 0) throw new TryLater('pickup_quota', 'You have no pickup left today.', wait);
+  if (findsLeft === 0)
+    throw new TryLater('find_limit', 'You have read enough bottles for today.', wait);
+}

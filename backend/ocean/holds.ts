@@ -1,0 +1,72 @@
+import type { HeldBottle } from '@bottle/protocol/ocean';
+import { sql } from 'kysely';
+import type { Scope, Tx } from '../database/transaction';
+import { notFound, Refusal } from '../server/errors';
+import { refundPickup } from './quotas';
+import type { FindOutcome } from './tables';
+
+export interface Hold {
+  bottleId: string;
+  finderId: string;
+}
+
+export const UNHELD = { held_by: null, held_until: null } as const;
+
+export async function currentHold(
+  { db, now }: Scope,
+  finderId: string,
+): Promise<HeldBottle | null> {
+  const bottle = await db
+    .selectFrom('bottles')
+    .select(['id', 'text', 'held_until'])
+    .where('held_by', '=', finderId)
+    .where('held_until', '>', now)
+    .$narrowType<{ held_until: Date }>()
+    .executeTakeFirst();
+  if (!bottle) return null;
+  return { id: bottle.id, text: bottle.text, heldUntil: bottle.held_until.toISOString() };
+}
+
+/** A bottle that this member has found at some time. Any other is none of their business. */
+export async function readFind(
+  { db }: Scope,
+  { bottleId, finderId }: Hold,
+): Promise<{ outcome: FindOutcome; authorId: string; text: string }> {
+  return db
+    .selectFrom('finds as f')
+    .innerJoin('bottles as b', 'b.id', 'f.bottle_id')
+    .select(['f.outcome', 'b.author_id as authorId', 'b.text'])
+    .where('f.finder_id', '=', finderId)
+    .where('f.bottle_id', '=', bottleId)
+    .executeTakeFirstOrThrow(notFound);
+}
+
+/** Ends a running hold, or refuses with the reason why there is none. */
+export async function endHold(
+  tx: Tx,
+  hold: Hold,
+  outcome: Exclude<FindOutcome, 'held'>,
+): Promise<void> {
+  const { bottleId, finderId } = hold;
+  const { rows } = await sql<{ found_at: Date }>`
+    with released as (
+      update bottles
+      set state = ${outcome === 'opened' ? 'opened' : 'drifting'}, held_by = null, held_until = null
+      where id = ${bottleId} and held_by = ${finderId} and held_until > ${tx.now}
+      returning id
+    )
+    update finds set outcome = ${outcome}, thrown_back = thrown_back or ${outcome === 'returned'}
+    where finder_id = ${finderId} and bottle_id in (select id from released)
+    returning found_at`.execute(tx.db);
+  if (!rows[0]) throw whyNotHeld((await readFind(tx, hold)).outcome);
+
+  if (outcome === 'returned' || outcome === 'lost')
+    await refundPickup(tx, finderId, rows[0].found_at);
+  if (outcome === 'lost') tx.tell(finderId, { type: 'hold.lost', bottleId });
+}
+
+function whyNotHeld(outcome: FindOutcome): Refusal {
+  return outcome === 'lost'
+    ? new Refusal('bottle_unavailable', "This bottle can't be opened now. Your pickup is back.")
+    : new Refusal('hold_lapsed', 'You no longer hold this bottle.');
+}

@@ -1,0 +1,70 @@
+import { FREE_PLAN, PREMIUM_PLAN } from '@bottle/protocol/limits';
+import { sql } from 'kysely';
+import type { Scope, Tx } from '../database/transaction';
+import { hasPremium } from '../premium/subscriptions';
+import { zurichDay } from '../server/calendar';
+
+export interface Allowance {
+  isPremium: boolean;
+  bottlesLeft: number;
+  pickupsLeft: number;
+  findsLeft: number;
+  bottlesRefillAt: Date;
+  pickupsRefillAt: Date;
+}
+
+interface Usage {
+  premium: boolean;
+  bottles: number | null;
+  pickups: number | null;
+  finds: number | null;
+}
+
+export async function readAllowance({ db, now }: Scope, memberId: string): Promise<Allowance> {
+  const { day, month, nextDay, nextMonth } = zurichDay(now);
+  const { rows } = await sql<Usage>`
+    select ${hasPremium(memberId, now)} as premium,
+      max(bottles_used) as bottles,
+      max(pickups_used) filter (where pickups_day = ${day}) as pickups,
+      max(finds_used) filter (where pickups_day = ${day}) as finds
+    from quotas
+    where user_id = ${memberId} and month = ${month}`.execute(db);
+
+  const [used] = rows;
+  const plan = used?.premium ? PREMIUM_PLAN : FREE_PLAN;
+  // Someone whose Premium ended may have used more than the free plan gives.
+  const left = (limit: number, spent?: number | null): number => Math.max(0, limit - (spent ?? 0));
+  return {
+    isPremium: plan === PREMIUM_PLAN,
+    bottlesLeft: left(plan.bottlesPerMonth, used?.bottles),
+    pickupsLeft: left(plan.pickupsPerDay, used?.pickups),
+    findsLeft: left(plan.findsPerDay, used?.finds),
+    bottlesRefillAt: nextMonth,
+    pickupsRefillAt: nextDay,
+  };
+}
+
+export async function spendBottle({ db, now }: Tx, memberId: string): Promise<void> {
+  await sql`
+    insert into quotas as q (user_id, month, bottles_used)
+    values (${memberId}, ${zurichDay(now).month}, 1)
+    on conflict (user_id, month) do update set bottles_used = q.bottles_used + 1`.execute(db);
+}
+
+export async function spendPickup({ db, now }: Tx, memberId: string): Promise<void> {
+  const { day, month } = zurichDay(now);
+  await sql`
+    insert into quotas as q (user_id, month, pickups_day, pickups_used, finds_used)
+    values (${memberId}, ${month}, ${day}, 1, 1)
+    on conflict (user_id, month) do update set
+      pickups_day = ${day},
+      pickups_used = case when q.pickups_day = ${day} then q.pickups_used + 1 else 1 end,
+      finds_used = case when q.pickups_day = ${day} then q.finds_used + 1 else 1 end`.execute(db);
+}
+
+/** Goes back to the day it was spent on, so a hold across midnight earns no extra pickup. */
+export async function refundPickup({ db }: Tx, memberId: string, foundAt: Date): Promise<void> {
+  await sql`
+    update quotas set pickups_used = pickups_used - 1
+    where user_id = ${memberId} and pickups_day = ${zurichDay(foundAt).day}`.execute(db);
+}

@@ -1,0 +1,84 @@
+import { idParams } from '@bottle/protocol/fields';
+import {
+  oceanView,
+  openAnswer,
+  ownBottles,
+  pickupAnswer,
+  thrownBottle,
+  throwRequest,
+} from '@bottle/protocol/ocean';
+import { reading, transact } from '../database/transaction';
+import type { Topic } from '../server/topic';
+import { openBottle, pickUpBottle, returnBottle, viewOcean } from './finding';
+import { listOwnBottles, takeBack } from './own-bottles';
+import { sweepExpiredBottles, sweepLapsedHolds } from './sweeps';
+import { throwBottle } from './throwing';
+
+export const ocean: Topic = {
+  routes(api, context) {
+    api.get(
+      '/ocean',
+      {
+        schema: { summary: 'Roughly how many bottles can be found', response: { 200: oceanView } },
+      },
+      ({ caller }) => viewOcean(reading(context), caller.id),
+    );
+
+    api.post(
+      '/bottles',
+      {
+        schema: { summary: 'Throw a bottle', body: throwRequest, response: { 200: thrownBottle } },
+      },
+      ({ caller, body }) => throwBottle(context, caller.id, body),
+    );
+
+    api.get(
+      '/bottles/mine',
+      { schema: { summary: "The fate of the caller's bottles", response: { 200: ownBottles } } },
+      async ({ caller }) => ({ bottles: await listOwnBottles(reading(context), caller.id) }),
+    );
+
+    api.delete(
+      '/bottles/:id',
+      { schema: { summary: 'Take a drifting bottle back', params: idParams } },
+      async ({ caller, params }, reply) => {
+        await transact(context, (tx) => takeBack(tx, caller.id, params.id));
+        return reply.code(204).send();
+      },
+    );
+
+    api.post(
+      '/bottles/pickup',
+      { schema: { summary: 'Find a random bottle and hold it', response: { 200: pickupAnswer } } },
+      async ({ caller }) => ({
+        bottle: await transact(context, (tx) => pickUpBottle(tx, caller.id)),
+      }),
+    );
+
+    api.post(
+      '/bottles/:id/return',
+      { schema: { summary: 'Throw the held bottle back', params: idParams } },
+      async ({ caller, params }, reply) => {
+        const hold = { bottleId: params.id, finderId: caller.id };
+        await transact(context, (tx) => returnBottle(tx, hold));
+        return reply.code(204).send();
+      },
+    );
+
+    api.post(
+      '/bottles/:id/open',
+      {
+        schema: {
+          summary: 'Open the held bottle',
+          params: idParams,
+          response: { 200: openAnswer },
+        },
+      },
+      async ({ caller, params }) => {
+        const hold = { bottleId: params.id, finderId: caller.id };
+        return { conversationId: await transact(context, (tx) => openBottle(tx, hold)) };
+      },
+    );
+  },
+  jobs: { sweepLapsedHolds, sweepExpiredBottles },
+};

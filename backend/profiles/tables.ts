@@ -1,0 +1,11 @@
+import type { Generated } from 'kysely';
+
+export interface ProfileTables {
+  profiles: {
+    user_id: string;
+    first_name: string | null;
+    bio: Generated<string>;
+    social_links: Generated<string[]>;
+    photo: Buffer | null;
+  };
+}

@@ -1,0 +1,3 @@
+import type { Topic } from '../server/topic';
+
+export const realtime: Topic = {};

@@ -1,0 +1,34 @@
+import type { ErrorBody, ErrorCode, ErrorDetails } from '@bottle/protocol/errors';
+
+/** A "no" that the caller is meant to read. Anything else thrown is a fault, and is logged. */
+export class Refusal extends Error {
+  constructor(
+    readonly code: ErrorCode,
+    message: string,
+    readonly details: ErrorDetails = {},
+  ) {
+    super(message);
+  }
+
+  get body(): ErrorBody {
+    return { error: { code: this.code, message: this.message, ...this.details } };
+  }
+}
+
+/** A refusal that time cures. It is answered with `Retry-After`. */
+export class TryLater extends Refusal {
+  readonly seconds: number;
+
+  constructor(code: ErrorCode, message: string, seconds: number) {
+    super(code, message);
+    this.seconds = Math.max(1, Math.ceil(seconds));
+  }
+}
+
+/** Also the answer for what belongs to someone else, so that ids can't be probed. */
+export function notFound(): Refusal {
+  return new Refusal('not_found', 'There is nothing here.');
+}
+
+/** A reason not to start, printed as one line without a stack. */
+export class StartupError extends Error {}

@@ -1,0 +1,51 @@
+import { SERVER_TIME_HEADER } from '@bottle/protocol/wire';
+import Fastify, { LogController, type FastifyBaseLogger } from 'fastify';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import type { Context } from './context';
+import { notFound } from './errors';
+import { guard } from './guard';
+import { sendError } from './http-errors';
+import { acceptJson } from './json-body';
+import { addSecurityHeaders } from './security-headers';
+import type { Api, Topic } from './topic';
+
+/** Room for the largest text even when every character of it is escaped. */
+const BODY_LIMIT = 256 * 1024;
+
+/** The HTTP server with every topic's routes. They load when it is first awaited or listens. */
+export function createHttp(context: Context, topics: Topic[]): Api {
+  const { trustedProxies } = context.settings;
+  const app: Api = Fastify({
+    loggerInstance: context.log as FastifyBaseLogger,
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: BODY_LIMIT,
+    requestTimeout: 120_000,
+    trustProxy: trustedProxies.length > 0 && trustedProxies,
+    frameworkErrors: sendError,
+  });
+
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(sendError);
+  app.setNotFoundHandler((request, reply) => sendError(notFound(), request, reply));
+  acceptJson(app);
+  addSecurityHeaders(app, context);
+
+  app.addHook('onRequest', (_request, reply, done) => {
+    reply.header(SERVER_TIME_HEADER, context.clock.now().toISOString());
+    done();
+  });
+  // The route's pattern, never its URL: paths and queries hold ids and addresses.
+  app.addHook('onResponse', ({ log, method, routeOptions }, reply, done) => {
+    const ms = Math.round(reply.elapsedTime);
+    log.info({ method, route: routeOptions.url, status: reply.statusCode, ms }, 'request');
+    done();
+  });
+
+  app.register(async (api: Api) => {
+    guard(api, context);
+    for (const topic of topics) api.register(async (scope: Api) => topic.routes?.(scope, context));
+  });
+  for (const topic of topics) app.register(async (scope: Api) => topic.unguarded?.(scope, context));
+  return app;
+}

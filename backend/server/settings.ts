@@ -1,0 +1,118 @@
+import { resolve } from 'node:path';
+import { z } from 'zod';
+import { StartupError } from './errors';
+
+export type Mode = 'local' | 'production';
+export type Environment = Record<string, string | undefined>;
+
+export interface Settings {
+  mode: Mode;
+  port: number;
+  host: string;
+  /** Where the embedded database lives. Null keeps it in memory. */
+  dataDir: string | null;
+  databaseUrl: string | null;
+  smtpUrl: string | null;
+  publicUrl: string | null;
+  secretKey: string | null;
+  moderatorEmails: string[];
+  contactEmail: string | null;
+  /** Addresses or ranges whose `X-Forwarded-For` is believed. */
+  trustedProxies: string[];
+  /** For passkeys on phones: `<team id>.<bundle id>`, and the signing certificates' SHA-256. */
+  appleAppId: string | null;
+  androidCertificates: string[];
+  rateLimits: boolean;
+  logLevel: string;
+}
+
+const email = z.string().toLowerCase().pipe(z.email('must be an e-mail address'));
+const url = (protocol: RegExp, example: string): z.ZodURL =>
+  z.url({ protocol, error: `must be a URL such as ${example}` });
+const listOf = (item: z.ZodType<string, string>): z.ZodType<string[]> =>
+  z
+    .string()
+    .transform((list) => list.split(/[\s,;]+/).filter(Boolean))
+    .pipe(z.array(item))
+    .default([]);
+
+const PORT_RULE = 'must be a number from 0 to 65535';
+
+const variables = z.object({
+  PORT: z.coerce
+    .number(PORT_RULE)
+    .int(PORT_RULE)
+    .min(0, PORT_RULE)
+    .max(65_535, PORT_RULE)
+    .default(8080),
+  HOST: z.string().default('127.0.0.1'),
+  DATA_DIR: z.string().optional(),
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
+    .optional(),
+  SMTP_URL: url(/^smtps?$/, 'smtps://user:password@mail.example.org').optional(),
+  PUBLIC_URL: url(/^https?$/, 'https://bottle.example.org').optional(),
+  SECRET_KEY: z.string().min(32, 'must have at least 32 characters').optional(),
+  MODERATOR_EMAILS: listOf(email),
+  CONTACT_EMAIL: email.optional(),
+  TRUSTED_PROXIES: listOf(
+    z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'must be addresses or CIDR ranges'),
+  ),
+  APPLE_APP_ID: z.string().optional(),
+  ANDROID_CERTIFICATES: listOf(z.string()),
+  RATE_LIMITS: z.enum(['on', 'off'], 'must be on or off').default('on'),
+  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).optional(),
+});
+
+const NEEDED_IN_PRODUCTION = [
+  'SMTP_URL',
+  'PUBLIC_URL',
+  'SECRET_KEY',
+  'MODERATOR_EMAILS',
+  'CONTACT_EMAIL',
+];
+
+/** Reads the environment, or names everything that is missing or wrong in it. */
+export function readSettings(mode: Mode, environment: Environment): Settings {
+  const given = Object.fromEntries(
+    Object.entries(environment).map(([name, value]) => [name, value?.trim() || undefined]),
+  );
+  const parsed = variables.safeParse(given);
+  const problems = [
+    ...(mode === 'production' ? missingInProduction(given) : []).map(
+      (name) => `${name} is missing`,
+    ),
+    ...(parsed.error?.issues ?? []).map(({ path, message }) => `${String(path[0])} ${message}`),
+  ];
+  if (!parsed.success || problems.length > 0) {
+    throw new StartupError(`Check the settings: ${problems.join('; ')}.`);
+  }
+
+  const { data } = parsed;
+  return {
+    mode,
+    port: data.PORT,
+    host: data.HOST,
+    dataDir: data.DATA_DIR ? resolve(data.DATA_DIR) : null,
+    databaseUrl: data.DATABASE_URL ?? null,
+    smtpUrl: data.SMTP_URL ?? null,
+    publicUrl: data.PUBLIC_URL ? new URL(data.PUBLIC_URL).origin : null,
+    secretKey: data.SECRET_KEY ?? null,
+    moderatorEmails: data.MODERATOR_EMAILS,
+    contactEmail: data.CONTACT_EMAIL ?? null,
+    trustedProxies: data.TRUSTED_PROXIES,
+    appleAppId: data.APPLE_APP_ID ?? null,
+    androidCertificates: data.ANDROID_CERTIFICATES,
+    rateLimits: mode === 'production' || data.RATE_LIMITS === 'on',
+    logLevel: data.LOG_LEVEL ?? (mode === 'production' ? 'info' : 'warn'),
+  };
+}
+
+function missingInProduction(given: Environment): string[] {
+  const missing = NEEDED_IN_PRODUCTION.filter((name) => !given[name]);
+  // Real members' data never goes to a folder that nobody chose.
+  return given.DATABASE_URL || given.DATA_DIR
+    ? missing
+    : ['DATABASE_URL (or DATA_DIR, for the embedded database)', ...missing];
+}

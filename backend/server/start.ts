@@ -1,0 +1,88 @@
+import { Cron } from 'croner';
+import type { AddressInfo } from 'node:net';
+import { openDatabase, tidyEmbedded } from '../database/open';
+import { openBus } from '../realtime/bus';
+import type { Context } from './context';
+import { StartupError } from './errors';
+import { createHttp } from './http';
+import { jobRunner } from './jobs';
+import { deriveSecrets } from './secrets';
+import type { Settings } from './settings';
+import type { Api, Topic } from './topic';
+import { TOPICS } from './topics';
+
+/** What differs between production, local mode and tests. */
+export interface Parts extends Pick<Context, 'settings' | 'clock' | 'mailer' | 'push' | 'log'> {
+  extraTopics: Topic[];
+}
+
+export interface Server {
+  url: string;
+  context: Context;
+  runJobs(): Promise<void>;
+  /** Resolves once no background work is under way. */
+  idle(): Promise<void>;
+  close(): Promise<void>;
+}
+
+export async function startServer({ extraTopics, ...parts }: Parts): Promise<Server> {
+  const { settings, log } = parts;
+  const database = await openDatabase(settings, log);
+  const underWay = new Set<Promise<unknown>>();
+
+  const context: Context = {
+    ...parts,
+    db: database.db,
+    bus: await openBus(database.engine),
+    secrets: deriveSecrets(database.secret),
+    // `localhost`, because a passkey can't belong to an IP address.
+    publicUrl: () => settings.publicUrl ?? `http://localhost:${address().port}`,
+    inBackground(name, work) {
+      const task = work(context)
+        .catch((err: unknown) => log.error({ err, task: name }, 'background work failed'))
+        .finally(() => underWay.delete(task));
+      underWay.add(task);
+    },
+  };
+
+  const topics = [...TOPICS, ...extraTopics];
+  const app = createHttp(context, topics);
+  const address = (): AddressInfo => app.server.address() as AddressInfo;
+  const runJobs = jobRunner(context, topics);
+  const schedules: Cron[] = [];
+
+  async function idle(): Promise<void> {
+    while (underWay.size > 0) await Promise.all(underWay);
+  }
+
+  async function close(): Promise<void> {
+    for (const schedule of schedules) schedule.stop();
+    await app.close();
+    await idle();
+    await database.close();
+  }
+
+  await listen(app, settings).catch(async (error: unknown) => {
+    await close();
+    throw error;
+  });
+
+  const url = context.publicUrl();
+  context.inBackground('jobs', runJobs);
+  schedules.push(new Cron('* * * * *', () => context.inBackground('jobs', runJobs)));
+  if (!settings.databaseUrl) {
+    const tidy = (): void => context.inBackground('vacuum', ({ db }) => tidyEmbedded(db));
+    schedules.push(new Cron('*/5 * * * *', tidy));
+  }
+  return { url, context, runJobs, idle, close };
+}
+
+async function listen(app: Api, { host, port }: Settings): Promise<void> {
+  await app.listen({ host, port }).catch((error: NodeJS.ErrnoException) => {
+    if (error.code === 'EADDRINUSE') {
+      throw new StartupError(`Port ${port} is in use. Stop what is using it, or set PORT.`);
+    }
+    if (error.syscall !== 'listen' && error.syscall !== 'getaddrinfo') throw error;
+    throw new StartupError(`Can't listen on ${host}:${port} (${error.code}). Check HOST and PORT.`);
+  });
+}

@@ -1,0 +1,35 @@
+import { serverConfig } from '@bottle/protocol/me';
+import { sql } from 'kysely';
+import { z } from 'zod';
+import { Refusal } from './errors';
+import type { Topic } from './topic';
+
+export const status: Topic = {
+  routes(api, { db, settings }) {
+    api.get(
+      '/health',
+      {
+        config: { access: 'public' },
+        schema: {
+          summary: 'Whether this node is ready',
+          response: { 200: z.object({ status: z.literal('ok') }) },
+        },
+      },
+      async () => {
+        await sql`select 1`.execute(db).catch(() => {
+          throw new Refusal('unavailable', "The database can't be reached.");
+        });
+        return { status: 'ok' as const };
+      },
+    );
+
+    api.get(
+      '/config',
+      {
+        config: { access: 'public' },
+        schema: { summary: 'What the app needs before sign-in', response: { 200: serverConfig } },
+      },
+      () => ({ mode: settings.mode, contactEmail: settings.contactEmail }),
+    );
+  },
+};

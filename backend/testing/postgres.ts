@@ -1,0 +1,19 @@
+import { randomBytes } from 'node:crypto';
+import pg from 'pg';
+
+/** A PostgreSQL server on which tests may create databases. Without it they use PGlite alone. */
+export const TEST_DATABASE_URL = process.env.TEST_DATABASE_URL;
+
+async function administer(statement: string) {
+  const client = new pg.Client(TEST_DATABASE_URL);
+  await client.connect();
+  await client.query(statement).finally(() => client.end());
+}
+
+export async function scratchDatabase() {
+  const name = `bottle_test_${randomBytes(6).toString('hex')}`;
+  await administer(`create database ${name}`);
+  const url = new URL(TEST_DATABASE_URL ?? '');
+  url.pathname = name;
+  return { url: url.href, drop: () => administer(`drop database ${name} with (force)`) };
+}
