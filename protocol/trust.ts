@@ -1,0 +1,25 @@
+import { z } from 'zod';
+import { instant } from './fields';
+
+export const trustReason = z.enum([
+  'rejection',
+  'rejection_overturned',
+  'confirmed_report',
+  'bad_faith_report',
+  'clean_week',
+  'reinstated',
+]);
+export type TrustReason = z.infer<typeof trustReason>;
+
+export const trustEntry = z.object({
+  /** What the score really moved by: it never leaves 0 to 100. */
+  delta: z.int(),
+  scoreAfter: z.int(),
+  reason: trustReason,
+  createdAt: instant,
+});
+export type TrustEntry = z.infer<typeof trustEntry>;
+
+/** `GET /me/trust`: the score and its latest changes, newest first. */
+export const trustRecord = z.object({ score: z.int(), changes: z.array(trustEntry) });
+export type TrustRecord = z.infer<typeof trustRecord>;
