@@ -1,0 +1,134 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { selectStage } from '../navigation/stage';
+import { deviceStorage } from '../storage/storage';
+import { offline, refusal } from '../testing/fake-server';
+import { keychain } from '../testing/keychain';
+import { aMember, settle, startApp, TOKEN } from '../testing/test-app';
+import { appResumed } from './events';
+import { mePatched, refreshMe, signOut } from './session';
+
+const SANCTION = { reason: 'rules', note: null, automatic: false, appealTo: 'help@example.ch' };
+
+const stateOf = (host) => host.current().store.getState();
+
+test('resumes the saved session, and keeps its token out of ordinary storage', async () => {
+  const { store, links } = await startApp();
+
+  expect(selectStage(store.getState())).toBe('complete');
+  expect(store.getState().quotas).toMatchObject({ bottlesLeft: 1, pickupsLeft: 3 });
+  expect(links.all.map((link) => link.token)).toEqual([TOKEN]);
+  const stored = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  expect(JSON.stringify(stored)).not.toContain(TOKEN);
+});
+
+test('opens without a connection, as the member last seen', async () => {
+  (await startApp({ me: { trustScore: 55 } })).host.stop();
+  const { store } = await startApp({ routes: { 'GET /me': offline, 'GET /config': offline } });
+
+  expect(store.getState().session.me).toMatchObject({ onboarding: 'complete', trustScore: 55 });
+});
+
+test('connects only once onboarding is complete', async () => {
+  const { store, server, links } = await startApp({ me: { onboarding: 'profile' } });
+  expect(selectStage(store.getState())).toBe('profile');
+  expect(links.all).toHaveLength(0);
+
+  server.routes['GET /me'] = aMember();
+  await store.dispatch(refreshMe());
+  await settle();
+  expect(links.all).toHaveLength(1);
+});
+
+test.each(['ready', 'me.changed', 'conversation.opened', 'conversation.closed', 'hold.lost'])(
+  'asks again who the member is on %s',
+  async (type) => {
+    const { store, server, links } = await startApp();
+    server.routes['GET /me'] = aMember({ trustScore: 12 });
+    links.latest().emit({ type, conversationId: 'c1', bottleId: 'b1' });
+    await settle();
+
+    expect(store.getState().session.me.trustScore).toBe(12);
+  },
+);
+
+test('coming back to the foreground refetches the member and reconnects at once', async () => {
+  const { store, server, links } = await startApp();
+  links.latest().emit({ type: 'ready' });
+  links.latest().drop();
+  server.routes['GET /me'] = aMember({ isPremium: true });
+
+  store.dispatch(appResumed());
+  expect(links.all).toHaveLength(2);
+  await settle();
+  expect(store.getState().session.me.isPremium).toBe(true);
+});
+
+test('a slow answer doesn’t undo what is known since', async () => {
+  const { store, server } = await startApp();
+  let answerLate;
+  server.routes['GET /me'] = () => new Promise((resolve) => (answerLate = resolve));
+  const slow = store.dispatch(refreshMe());
+  await settle();
+
+  server.routes['GET /me'] = offline;
+  store.dispatch(mePatched({ activeConversationId: 'c1' }));
+  answerLate(aMember());
+  await slow;
+
+  expect(store.getState().session.me.activeConversationId).toBe('c1');
+});
+
+test('signing out leaves nothing of the member, even offline or with a write under way', async () => {
+  const { host, store, services, server, links } = await startApp({
+    routes: { 'POST /auth/sign-out': offline },
+  });
+  await deviceStorage.set('language', 'fr');
+  await services.storage.set('draft', 'A secret');
+
+  await store.dispatch(signOut());
+  await services.storage.set('outbox', ['Written too late']);
+
+  expect(server.callsTo('POST /auth/sign-out')).toMatchObject([{ token: TOKEN }]);
+  expect(stateOf(host)).toMatchObject({ session: { token: null, me: null }, quotas: null });
+  expect(await AsyncStorage.getAllKeys()).toEqual(['bottle.device.language']);
+  expect(keychain.size).toBe(0);
+  expect(links.latest().closed).toBe(true);
+});
+
+test('a late refusal of the previous member doesn’t sign out the next', async () => {
+  const { host, services, server } = await startApp();
+  await services.account.begin('token-of-the-second-member');
+  await settle();
+
+  server.routes['GET /bottles/mine'] = refusal('unauthenticated');
+  await expect(services.http.get('/bottles/mine')).rejects.toThrow();
+  await settle();
+
+  expect(stateOf(host).session.token).toBe('token-of-the-second-member');
+  expect([...keychain.values()]).toEqual(['token-of-the-second-member']);
+});
+
+test('a session that the server ended signs out and says so', async () => {
+  const { host } = await startApp({ routes: { 'GET /me': refusal('unauthenticated') } });
+
+  expect(selectStage(stateOf(host))).toBe('signed_out');
+  expect(stateOf(host).toast.message).toBe('Your session has ended. Please sign in again.');
+});
+
+test.each([4401, 1006])(
+  'a suspension behind close code %i signs out with the explanation, and export still works',
+  async (code) => {
+    const { host, server, links } = await startApp({ routes: { 'GET /me/export': {} } });
+    server.routes['GET /me'] = refusal('suspended', { sanction: SANCTION });
+    links.latest().drop(code);
+    await settle();
+
+    expect(stateOf(host).session).toMatchObject({
+      token: null,
+      sanction: { ...SANCTION, status: 'suspended' },
+    });
+    expect(keychain.size).toBe(0);
+    await host.current().services.http.get('/me/export');
+    expect(server.callsTo('GET /me/export')).toMatchObject([{ token: TOKEN }]);
+  },
+);
