@@ -70,6 +70,8 @@ function lastPageOf(thread: Thread): Thread {
 }
 
 const mayHaveMissedEvents = isAnyOf(conversationRestored, appResumed, isServerEvent('ready'));
+const changesState = isServerEvent('reveal.state', 'conversation.closed', 'partner.left');
+const bringsMessage = isServerEvent('message.accepted', 'message.received');
 
 function keepUpToDate(listen: Listen): void {
   listen({
@@ -83,13 +85,13 @@ function keepUpToDate(listen: Listen): void {
   });
 
   listen({
-    matcher: isServerEvent('reveal.state', 'conversation.closed', 'partner.left'),
+    matcher: changesState,
     effect: ({ payload }, { dispatch }) =>
       void dispatch(refreshConversation(payload.conversationId)),
   });
 
   listen({
-    matcher: isServerEvent('message.accepted', 'message.received'),
+    matcher: bringsMessage,
     effect({ payload: { conversationId, message } }, { dispatch, getOriginalState }) {
       const { loaded, messages } = selectThread(getOriginalState(), conversationId);
       const gapless = lastUnbrokenSeq(messages) === (messages.at(-1)?.seq ?? 0);
