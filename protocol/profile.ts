@@ -2,7 +2,6 @@ import { z } from 'zod';
 import { memberText } from './fields';
 import { BIO_LENGTH, FIRST_NAME_LENGTH, MAX_SOCIAL_LINKS } from './limits';
 import { checkSocialLink, MAX_LINK_LENGTH, type LinkProblem } from './social-links';
-import type { PictureCause } from './verification';
 
 const LINK_MESSAGES: Record<LinkProblem, string> = {
   not_https: 'must be an https link',
@@ -44,5 +43,3 @@ export type OwnProfile = z.infer<typeof ownProfile>;
 
 /** The `cause` of a `photo_mismatch`. With `in_review`, a moderator will decide on the photo. */
 export type MismatchCause = 'no_face' | 'two_faces' | 'other_face' | 'in_review';
-
-export type PhotoCause = PictureCause | MismatchCause;

@@ -8,4 +8,5 @@ export interface ProfileTables {
     social_links: Generated<string[]>;
     photo: Buffer | null;
   };
+  photo_reviews: { user_id: string; mismatches: number; case_id: string | null };
 }

@@ -1,3 +1,58 @@
+import { ownProfile, profileRequest } from '@bottle/protocol/profile';
+import { reading } from '../database/transaction';
+import { notFound } from '../server/errors';
 import type { Topic } from '../server/topic';
+import { PHOTO_SIDE } from '../verification/pictures';
+import { pictureReader } from '../verification/uploads';
+import { changePhoto, readPhoto } from './photo';
+import { readProfile, saveProfile } from './profile';
 
-export const profiles: Topic = {};
+const config = { access: 'joining' } as const;
+
+export const profiles: Topic = {
+  async routes(api, context) {
+    const form = { field: 'photo', count: 1, side: PHOTO_SIDE };
+    const readUpload = await pictureReader(api, context, form);
+
+    api.get(
+      '/me/profile',
+      { config, schema: { summary: "The caller's own profile", response: { 200: ownProfile } } },
+      ({ caller }) => readProfile(reading(context), caller.id),
+    );
+
+    api.put(
+      '/me/profile',
+      { config, schema: { summary: 'Set the first name, bio and links', body: profileRequest } },
+      async ({ caller, body }, reply) => {
+        await saveProfile(context, caller, body);
+        return reply.code(204).send();
+      },
+    );
+
+    api.get(
+      '/me/photo',
+      { config, schema: { summary: "The caller's own photo", produces: ['image/jpeg'] } },
+      async ({ caller }, reply) => {
+        const photo = await readPhoto(reading(context), caller.id);
+        if (!photo) throw notFound();
+        return reply.type('image/jpeg').send(photo);
+      },
+    );
+
+    api.put(
+      '/me/photo',
+      {
+        config,
+        schema: {
+          summary: 'Set the photo from one `photo` file that shows the verified face',
+          consumes: ['multipart/form-data'],
+        },
+      },
+      async (request, reply) => {
+        const [photo] = await readUpload(request);
+        await changePhoto(context, request.caller, photo);
+        return reply.code(204).send();
+      },
+    );
+  },
+};

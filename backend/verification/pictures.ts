@@ -1,4 +1,3 @@
-import sharp from 'sharp';
 import { MAX_PICTURE_BYTES, MAX_PICTURE_PIXELS } from '@bottle/protocol/limits';
 import type { PictureCause } from '@bottle/protocol/verification';
 import type { Pixels } from './models/measurements';
@@ -21,6 +20,7 @@ export async function takeIn(upload: Buffer, side: number): Promise<Intake> {
   const signature = upload.toString('latin1', 0, 12);
   if (!ACCEPTED.test(signature)) return refuse(HEIC.test(signature) ? 'heic' : 'not_a_picture');
 
+  const { default: sharp } = await import('sharp');
   try {
     const { width, height } = await sharp(upload, { limitInputPixels: false }).metadata();
     if (width * height > MAX_PICTURE_PIXELS) return refuse('pixel_count');
@@ -39,6 +39,7 @@ export async function takeIn(upload: Buffer, side: number): Promise<Intake> {
 
 /** Decodes what `takeIn` made. */
 export async function pixelsOf(jpeg: Buffer): Promise<Pixels> {
+  const { default: sharp } = await import('sharp');
   const { data, info } = await sharp(jpeg).raw().toBuffer({ resolveWithObject: true });
   return { data, width: info.width, height: info.height };
 }

@@ -1,5 +1,7 @@
 import { once } from 'node:events';
 import { Worker } from 'node:worker_threads';
+import type { Context } from '../../server/context';
+import { TryLater } from '../../server/errors';
 import type {
   Measurement,
   ModelResults,
@@ -16,7 +18,11 @@ export interface ModelThreadOptions {
   entry?: URL;
 }
 
-export class ModelsBusy extends Error {}
+export class ModelsBusy extends TryLater {
+  constructor() {
+    super('unavailable', 'Too many pictures are being checked. Try again in a moment.', 10);
+  }
+}
 
 /** Runs the models one task at a time, in a thread that starts on first use and after a crash. */
 export class ModelThread {
@@ -32,6 +38,10 @@ export class ModelThread {
     entry = new URL('./worker-entry.js', import.meta.url),
   }: ModelThreadOptions = {}) {
     this.#options = { capacity, timeoutMs, entry };
+  }
+
+  get closed(): boolean {
+    return this.#closing.signal.aborted;
   }
 
   measureFrames(frames: Pixels[]): Promise<Measurement[]> {
@@ -50,7 +60,7 @@ export class ModelThread {
   }
 
   async #enqueue<T extends ModelTask>(task: T): Promise<ModelResults[T['kind']]> {
-    if (this.#queued >= this.#options.capacity) throw new ModelsBusy('The model queue is full');
+    if (this.#queued >= this.#options.capacity) throw new ModelsBusy();
     this.#queued += 1;
     const result = this.#queue.then(() => this.#run(task)).finally(() => (this.#queued -= 1));
     this.#queue = result.catch(() => undefined);
@@ -89,4 +99,13 @@ export class ModelThread {
     worker.stdout.resume();
     return worker.on('error', forget).on('exit', forget);
   }
+}
+
+const threads = new WeakMap<Context, ModelThread>();
+
+/** The one thread of a server, shared by face checks and profile photos. */
+export function modelsOf(context: Context): ModelThread {
+  const thread = threads.get(context) ?? new ModelThread();
+  threads.set(context, thread);
+  return thread;
 }

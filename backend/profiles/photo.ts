@@ -1,0 +1,113 @@
+import type { MismatchCause } from '@bottle/protocol/profile';
+import { transact, type Scope, type Tx } from '../database/transaction';
+import type { Caller } from '../members/sessions';
+import type { Context } from '../server/context';
+import { Refusal } from '../server/errors';
+import { openPictureCase, type CasePicture } from '../verification/case-pictures';
+import { modelsOf } from '../verification/models/model-thread';
+import { pixelsOf } from '../verification/pictures';
+import { lockVerification } from '../verification/state';
+import { unsealTemplate } from '../verification/vault';
+import { decidePhoto, type Mismatch } from './photo-decision';
+import { requireVerified } from './profile';
+
+const MISMATCHES_BEFORE_REVIEW = 3;
+
+const MESSAGES: Record<MismatchCause, string> = {
+  no_face: 'No face was found in that photo.',
+  two_faces: 'That photo shows more than one face.',
+  other_face: "That photo doesn't match your verified face.",
+  in_review: "That photo doesn't match your verified face, so a moderator will look at it.",
+};
+
+export async function readPhoto({ db }: Scope, memberId: string): Promise<Buffer | null> {
+  const row = await db
+    .selectFrom('profiles')
+    .select('photo')
+    .where('user_id', '=', memberId)
+    .executeTakeFirst();
+  return row?.photo ?? null;
+}
+
+export async function changePhoto(context: Context, caller: Caller, jpeg: Buffer): Promise<void> {
+  requireVerified(caller);
+  const measured = await modelsOf(context).measurePhoto(await pixelsOf(jpeg));
+
+  // A refusal is thrown after the commit, since it would otherwise undo the count of mismatches.
+  const cause = await transact(context, async (tx) => {
+    await lockVerification(tx, caller.id);
+    const verdict = decidePhoto(measured, await readTemplate(tx, caller.id), context.settings.mode);
+    if (verdict === 'nudity') {
+      const details = { rule: 'sexual', field: 'photo' } as const;
+      throw new Refusal('content_rejected', 'That photo seems to show nudity.', details);
+    }
+    if (verdict !== 'accepted') return countMismatch(tx, caller.id, jpeg, verdict);
+    await storePhoto(tx, caller.id, jpeg);
+    return null;
+  });
+  if (cause) throw new Refusal('photo_mismatch', MESSAGES[cause], { field: 'photo', cause });
+}
+
+/** An approval comes too late, and changes nothing, once the member has a newer photo. */
+export async function settlePhotoReview(
+  tx: Tx,
+  caseId: string,
+  approved: Buffer | null,
+): Promise<void> {
+  const review = await tx.db
+    .deleteFrom('photo_reviews')
+    .where('case_id', '=', caseId)
+    .returning('user_id')
+    .executeTakeFirst();
+  if (review && approved) await storePhoto(tx, review.user_id, approved);
+}
+
+async function readTemplate(tx: Tx, memberId: string): Promise<number[] | null> {
+  const check = await tx.db
+    .selectFrom('face_checks')
+    .select('template')
+    .where('user_id', '=', memberId)
+    .executeTakeFirst();
+  return check?.template ? unsealTemplate(tx.context.secrets, memberId, check.template) : null;
+}
+
+async function storePhoto(tx: Tx, memberId: string, photo: Buffer): Promise<void> {
+  await tx.db
+    .insertInto('profiles')
+    .values({ user_id: memberId, photo })
+    .onConflict((conflict) => conflict.column('user_id').doUpdateSet({ photo }))
+    .execute();
+  await tx.db.deleteFrom('photo_reviews').where('user_id', '=', memberId).execute();
+  tx.tell(memberId, { type: 'me.changed' });
+}
+
+/** A face that the detector misses counts too, or its owner could never reach a moderator. */
+async function countMismatch(
+  tx: Tx,
+  memberId: string,
+  jpeg: Buffer,
+  finding: Mismatch,
+): Promise<MismatchCause> {
+  const review = await tx.db
+    .insertInto('photo_reviews')
+    .values({ user_id: memberId, mismatches: 1 })
+    .onConflict((conflict) =>
+      conflict
+        .column('user_id')
+        .doUpdateSet((row) => ({ mismatches: row('photo_reviews.mismatches', '+', 1) })),
+    )
+    .returning(['mismatches', 'case_id'])
+    .executeTakeFirstOrThrow();
+  if (review.case_id || review.mismatches < MISMATCHES_BEFORE_REVIEW) return finding;
+
+  const pictures: CasePicture[] = [{ label: 'new_photo', jpeg }];
+  const current = await readPhoto(tx, memberId);
+  if (current) pictures.push({ label: 'current_photo', jpeg: current });
+  const newCase = { kind: 'photo', subjectId: memberId, evidence: { finding } } as const;
+  await tx.db
+    .updateTable('photo_reviews')
+    .set({ case_id: await openPictureCase(tx, newCase, pictures) })
+    .where('user_id', '=', memberId)
+    .execute();
+  return 'in_review';
+}

@@ -1,0 +1,79 @@
+import type { OwnProfile, ProfileRequest } from '@bottle/protocol/profile';
+import { sql } from 'kysely';
+import { checkContent } from '../content/check';
+import { reading, transact, type Scope } from '../database/transaction';
+import type { Caller } from '../members/sessions';
+import { recordFlag, recordRejection, type Finding } from '../moderation/screening';
+import type { Context } from '../server/context';
+import { Refusal } from '../server/errors';
+import { lockVerification } from '../verification/state';
+
+const TEXTS = [
+  ['firstName', 'name'],
+  ['bio', 'bio'],
+] as const;
+
+export function requireVerified({ onboarding }: Caller): void {
+  if (onboarding !== 'profile' && onboarding !== 'complete') {
+    throw new Refusal('onboarding_incomplete', 'Pass the face check first.');
+  }
+}
+
+export async function readProfile({ db }: Scope, memberId: string): Promise<OwnProfile> {
+  const row = await db
+    .selectFrom('users')
+    .leftJoin('profiles', 'profiles.user_id', 'id')
+    .leftJoin('photo_reviews', 'photo_reviews.user_id', 'id')
+    .select(['first_name', 'bio', 'social_links', 'case_id'])
+    .select(sql<string | null>`left(encode(sha256(photo), 'hex'), 16)`.as('version'))
+    .where('id', '=', memberId)
+    .executeTakeFirstOrThrow();
+  return {
+    firstName: row.first_name ?? '',
+    bio: row.bio ?? '',
+    socialLinks: row.social_links ?? [],
+    photoUrl: row.version && `/me/photo?v=${row.version}`,
+    photoInReview: row.case_id !== null,
+  };
+}
+
+export async function saveProfile(
+  context: Context,
+  caller: Caller,
+  profile: ProfileRequest,
+): Promise<void> {
+  requireVerified(caller);
+  const saved = await readProfile(reading(context), caller.id);
+
+  const flags: Finding[] = [];
+  for (const [field, source] of TEXTS) {
+    const text = profile[field];
+    // Changing a link must not put the same bio before a moderator again.
+    if (text === saved[field]) continue;
+    const { verdict, rule, score } = checkContent(text);
+    if (verdict === 'allow') continue;
+
+    const finding = { authorId: caller.id, source, text, rule, score };
+    if (verdict === 'reject') {
+      const { code, message, details } = await recordRejection(context, finding);
+      throw new Refusal(code, `${field}: ${message}`, { ...details, field });
+    }
+    flags.push(finding);
+  }
+
+  const row = {
+    first_name: profile.firstName,
+    bio: profile.bio,
+    social_links: profile.socialLinks,
+  };
+  await transact(context, async (tx) => {
+    await lockVerification(tx, caller.id);
+    await tx.db
+      .insertInto('profiles')
+      .values({ user_id: caller.id, ...row })
+      .onConflict((conflict) => conflict.column('user_id').doUpdateSet(row))
+      .execute();
+    for (const flag of flags) await recordFlag(tx, flag);
+    tx.tell(caller.id, { type: 'me.changed' });
+  });
+}

@@ -1,0 +1,41 @@
+import type { Scope, Tx } from '../database/transaction';
+import { openCase, type NewCase } from '../moderation/cases';
+import type { Secrets } from '../server/secrets';
+import type { PictureLabel } from './tables';
+import { seal, unseal } from './vault';
+
+export interface CasePicture {
+  label: PictureLabel;
+  jpeg: Buffer;
+}
+
+export async function openPictureCase(
+  tx: Tx,
+  newCase: NewCase,
+  pictures: CasePicture[],
+): Promise<string> {
+  const caseId = await openCase(tx, newCase);
+  const rows = pictures.map(({ label, jpeg }, position) => ({
+    case_id: caseId,
+    position,
+    label,
+    picture: seal(tx.context.secrets, caseId, jpeg),
+  }));
+  await tx.db.insertInto('case_pictures').values(rows).execute();
+  return caseId;
+}
+
+/** In the order they were taken. Empty once the case is settled. */
+export async function readCasePictures(
+  { db }: Scope,
+  secrets: Secrets,
+  caseId: string,
+): Promise<CasePicture[]> {
+  const rows = await db
+    .selectFrom('case_pictures')
+    .select(['label', 'picture'])
+    .where('case_id', '=', caseId)
+    .orderBy('position')
+    .execute();
+  return rows.map(({ label, picture }) => ({ label, jpeg: unseal(secrets, caseId, picture) }));
+}

@@ -1,0 +1,55 @@
+import type { TestApp } from '../../testing/harness';
+import { posing } from './pictures';
+
+export function formOf(field: string, files: Buffer[]) {
+  const form = new FormData();
+  for (const file of files) form.append(field, new Blob([file], { type: 'image/jpeg' }), 'a.jpg');
+  return form;
+}
+
+/** A member who has given their date of birth and nothing else yet. */
+export async function newcomer(app: TestApp) {
+  const member = await app.member();
+  await app.db.deleteFrom('profiles').where('user_id', '=', member.id).execute();
+  await app.db
+    .updateTable('users')
+    .set({ verification: 'none' })
+    .where('id', '=', member.id)
+    .execute();
+
+  const begin = async (): Promise<string[]> =>
+    (await member.ok('POST', '/me/verification', { consent: true })).steps;
+  const send = (frames: Buffer[]) => member.put('/me/verification', formOf('frames', frames));
+
+  /** Makes one attempt with the frames that `shoot` gives for the steps, and waits for its result. */
+  async function attempt(shoot: (steps: string[]) => (Buffer | Promise<Buffer>)[]) {
+    const frames = await Promise.all(shoot(await begin()));
+    await member.ok('PUT', '/me/verification', formOf('frames', frames));
+    await app.server.idle();
+    return frames;
+  }
+
+  return {
+    ...member,
+    begin,
+    send,
+    attempt,
+    pass: (person = 'a') => attempt((steps) => posing(person, steps)),
+    attemptsLeft: async () => (await member.ok('GET', '/me/verification')).attemptsLeft,
+    sendPhoto: (photo: Buffer) => member.put('/me/photo', formOf('photo', [photo])),
+  };
+}
+
+export function casesOf(app: TestApp) {
+  return app.db.selectFrom('cases').selectAll().orderBy('created_at').execute();
+}
+
+/** Every picture that is stored for the models or for a moderator. */
+export async function storedPictures(app: TestApp): Promise<Buffer[]> {
+  const rows = await app.db
+    .selectFrom('face_frames')
+    .select('picture')
+    .unionAll(app.db.selectFrom('case_pictures').select('picture'))
+    .execute();
+  return rows.map(({ picture }) => picture);
+}

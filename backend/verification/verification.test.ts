@@ -1,0 +1,201 @@
+import sharp from 'sharp';
+import { describe, expect, test, vi } from 'vitest';
+import { reading, transact } from '../database/transaction';
+import { MINUTE_MS } from '../server/calendar';
+import { onBothDatabases } from '../testing/harness';
+import { MAX_WAITING_ATTEMPTS } from './attempts';
+import { readCasePictures } from './case-pictures';
+import { modelsOf } from './models/model-thread';
+import { eraseFaceAndProfile, settleFaceCase } from './review';
+import { casesOf, formOf, newcomer, storedPictures } from './testing/joining';
+import {
+  blankPicture,
+  canUseFaces,
+  facePicture,
+  HEIC_FILE,
+  posing,
+  reshot,
+  sideBySide,
+} from './testing/pictures';
+
+const blank = await blankPicture().jpeg().toBuffer();
+const blanks = Array(4).fill(blank);
+const keepingStill = (take) => (steps) =>
+  steps.map(() => reshot(facePicture('composite-a-front'), take));
+const withFaces = canUseFaces();
+
+onBothDatabases('face verification', (app) => {
+  const settle = (id, outcome) =>
+    transact(app.server.context, (tx) => settleFaceCase(tx, id, outcome));
+  const picturesOf = (id) =>
+    readCasePictures(reading(app.server.context), app.server.context.secrets, id);
+
+  test('needs a date of birth, explicit consent and fresh steps', async () => {
+    const member = await newcomer(app);
+    for (const body of [undefined, {}, { consent: false }, { consent: 'true' }]) {
+      expect((await member.post('/me/verification', body)).code).toBe('invalid');
+    }
+    expect((await member.send(blanks)).body.error.cause).toBe('no_steps');
+
+    await member.begin();
+    app.skip(16 * MINUTE_MS);
+    expect((await member.send(blanks)).body.error.cause).toBe('no_steps');
+
+    await app.db.updateTable('users').set({ birth_date: null }).execute();
+    await expect(member.begin()).rejects.toThrow('onboarding_incomplete');
+  });
+
+  test.each([
+    ['text', () => Buffer.from('hello'), 400, /not a picture/],
+    ['HEIC named .jpg', () => HEIC_FILE, 400, /HEIC/],
+    ['half a picture', () => blank.subarray(0, blank.length / 2), 400, /truncated/],
+    ['11 MB', () => Buffer.alloc(11 << 20), 413, /10 MB/],
+    ['60 MB', () => Buffer.alloc(60 << 20), 413, /10 MB/],
+    ['51 megapixels', () => blankPicture(7200, 7100).jpeg().toBuffer(), 413, /50 megapixels/],
+  ])('%s is refused by name and uses no attempt', async (_, make, status, message) => {
+    const member = await newcomer(app);
+    await member.begin();
+    const answer = await member.send(blanks.with(1, await make()));
+
+    expect(answer.status).toBe(status);
+    expect(answer.body.error.message).toMatch(message);
+    expect((await member.me()).verification).toBe('none');
+    expect(await member.attemptsLeft()).toBe(3);
+  });
+
+  test('anything but one `frames` file a step is refused', async () => {
+    const member = await newcomer(app);
+    await member.begin();
+    const forms = [blanks.slice(1), [...blanks, blank], []].map((all) => formOf('frames', all));
+    for (const body of [...forms, formOf('photo', blanks), { frames: [] }, undefined]) {
+      const { status, body: answer } = await member.put('/me/verification', body);
+      expect([status, answer.error.field]).toEqual([400, 'frames']);
+    }
+  });
+
+  test('a full queue asks to come back, and costs nothing', async () => {
+    const member = await newcomer(app);
+    const steps = await member.begin();
+    const now = app.server.clock.now();
+    const users = Array(MAX_WAITING_ATTEMPTS).fill({ trust_score: 70, created_at: now });
+    const ids = await app.db.insertInto('users').values(users).returning('id as user_id').execute();
+    const rows = (more) => ids.map((id) => ({ ...id, ...more }));
+    await app.db
+      .insertInto('face_checks')
+      .values(rows({ consented_at: now }))
+      .execute();
+    await app.db
+      .insertInto('face_attempts')
+      .values(rows({ steps, created_at: now }))
+      .execute();
+
+    const answer = await member.send(blanks);
+    expect([answer.code, answer.headers.get('retry-after')]).toEqual(['unavailable', '10']);
+    expect((await member.me()).verification).toBe('none');
+  });
+
+  test('a crash of the models asks for a retake and uses no attempt', async () => {
+    const member = await newcomer(app);
+    vi.spyOn(modelsOf(app.server.context), 'measureFrames').mockRejectedValueOnce(new Error('OOM'));
+    await member.attempt(() => blanks);
+
+    expect(await member.me()).toMatchObject({ verification: 'none', retake: 'interrupted' });
+    expect(await member.attemptsLeft()).toBe(3);
+    expect(app.logs.splice(0).join()).toContain('face check failed');
+  });
+
+  describe.skipIf(!withFaces)('with the real models', () => {
+    test('following the steps passes, leaving an encrypted template and no frames', async () => {
+      const member = await newcomer(app);
+      const frames = posing('a', await member.begin());
+      expect(await member.send(frames)).toMatchObject({ status: 202 });
+      expect((await member.me()).verification).toBe('pending');
+      expect((await member.send(frames)).body.error.cause).toBe('not_open');
+
+      await app.server.idle();
+      expect(await member.me()).toMatchObject({ verification: 'passed', onboarding: 'profile' });
+      expect((await member.send(frames)).body.error.cause).toBe('not_open');
+      expect(await storedPictures(app)).toEqual([]);
+      const [{ template }] = await app.db.selectFrom('face_checks').selectAll().execute();
+      expect(template.toString('latin1')).not.toMatch(/0\.\d{5}/);
+    });
+
+    test('bad pictures restore the earlier state and use no attempt', async () => {
+      const member = await newcomer(app);
+      const [a, b] = ['a', 'b'].map((person) => facePicture(`composite-${person}-front`));
+      const dark = sharp(a).linear(0.15, 0).toBuffer();
+      const spoilt = (frame) => (steps) => posing('a', steps).with(2, frame);
+
+      for (const [retake, frame] of Object.entries({ no_face: blank, too_dark: dark })) {
+        await member.attempt(spoilt(frame));
+        expect(await member.me()).toMatchObject({ verification: 'none', retake });
+      }
+      await member.attempt(keepingStill(1));
+      await member.attempt(spoilt(sideBySide(a, b)));
+      expect(await member.me()).toMatchObject({ verification: 'failed', retake: 'two_faces' });
+      expect(await member.attemptsLeft()).toBe(2);
+
+      await member.pass();
+      expect(await member.me()).toMatchObject({ verification: 'passed', retake: null });
+    });
+
+    test('a second face fails, and the frames of a failed attempt are refused', async () => {
+      const member = await newcomer(app);
+      await member.attempt((steps) => posing('a', steps).with(3, posing('b', steps)[3]));
+      expect((await member.me()).verification).toBe('failed');
+
+      const again = posing('a', await member.begin());
+      const padded = again.map((frame) => Buffer.concat([frame, Buffer.from('new')]));
+      for (const frames of [again, padded]) {
+        expect((await member.send(frames)).body.error.cause).toBe('replayed');
+      }
+      expect(await member.attemptsLeft()).toBe(2);
+    });
+
+    test.each([
+      ['pass', 'passed', 204],
+      ['fail', 'failed', 403],
+    ])('the third failure goes to a moderator, who may %s it', async (outcome, state, photo) => {
+      const member = await newcomer(app);
+      for (const [take, expected] of ['failed', 'failed', 'review'].entries()) {
+        await member.attempt(keepingStill(take));
+        expect((await member.me()).verification).toBe(expected);
+      }
+      await expect(member.begin()).rejects.toThrow('not_open');
+
+      const [{ id, kind, evidence }] = await casesOf(app);
+      expect([kind, evidence.finding]).toEqual(['verification', 'steps_not_followed']);
+      const [first, ...others] = await picturesOf(id);
+      expect(others).toHaveLength(3);
+      expect(await sharp(first.jpeg).metadata()).toMatchObject({ format: 'jpeg', width: 640 });
+      for (const stored of await storedPictures(app)) {
+        expect(stored.includes(first.jpeg.subarray(0, 32))).toBe(false);
+      }
+
+      await settle(id, outcome);
+      await settle(id, outcome === 'pass' ? 'fail' : 'pass');
+      expect((await member.me()).verification).toBe(state);
+      expect(await storedPictures(app)).toEqual([]);
+      await expect(member.begin()).rejects.toThrow('not_open');
+      expect((await member.sendPhoto(facePicture('composite-a-front'))).status).toBe(photo);
+    });
+
+    test('an estimate under 18 suspends, and its frames outlast the account', async () => {
+      const member = await newcomer(app);
+      await member.attempt((steps) => steps.map(() => facePicture('composite-reads-17')));
+
+      expect((await member.get('/me')).body.error).toMatchObject({
+        code: 'suspended',
+        sanction: { reason: 'age_check', automatic: true },
+      });
+      const [found] = await casesOf(app);
+      expect(found).toMatchObject({ kind: 'age', suspected_minor: true });
+
+      await transact(app.server.context, (tx) => eraseFaceAndProfile(tx, member.id));
+      expect(await app.db.selectFrom('face_checks').selectAll().execute()).toEqual([]);
+      expect(await picturesOf(found.id)).toHaveLength(4);
+      await settle(found.id, 'pass');
+      expect(await storedPictures(app)).toEqual([]);
+    });
+  });
+});
