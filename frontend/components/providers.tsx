@@ -1,11 +1,10 @@
 import { PortalProvider } from '@gorhom/portal';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { Provider } from 'react-redux';
 import { ClockContext } from '../store/hooks';
 import type { Runtime } from '../store/host';
+import { InputRoot } from './input-root';
 import { Toast } from './toast';
 
 interface ProvidersProps {
@@ -18,12 +17,10 @@ export function Providers({ runtime, children }: ProvidersProps): ReactElement {
   return (
     <Provider store={runtime.store}>
       <ClockContext value={runtime.services.clock}>
-        <GestureHandlerRootView style={styles.root}>
-          <KeyboardProvider>
-            <PortalProvider>{children}</PortalProvider>
-            <Toast />
-          </KeyboardProvider>
-        </GestureHandlerRootView>
+        <InputRoot style={styles.root}>
+          <PortalProvider>{children}</PortalProvider>
+          <Toast />
+        </InputRoot>
       </ClockContext>
     </Provider>
   );

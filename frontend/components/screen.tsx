@@ -1,11 +1,11 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { SafeAreaView, type Edge } from 'react-native-safe-area-context';
 import { SPACE } from '../theme/measures';
 import { themedStyles } from '../theme/theme';
 import { Column } from './column';
+import { KeyboardAvoider } from './keyboard-avoider';
 
 interface ScreenProps {
   children: ReactNode;
@@ -39,7 +39,7 @@ export function Screen({
     <View style={styles.screen}>
       {backdrop}
       <SafeAreaView edges={aboveTabs ? EDGES_ABOVE_TABS : EDGES} style={styles.fill}>
-        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <KeyboardAvoider style={styles.fill}>
           {header}
           {scrolls ? (
             <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.grow}>
@@ -49,7 +49,7 @@ export function Screen({
             <View style={styles.fill}>{children}</View>
           )}
           {Boolean(footer) && <Column style={styles.footer}>{footer}</Column>}
-        </KeyboardAvoidingView>
+        </KeyboardAvoider>
       </SafeAreaView>
     </View>
   );

@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { CARD_EDGE, SPACE } from '../theme/measures';
 import { themedStyles } from '../theme/theme';
+import { KeyboardAvoider } from './keyboard-avoider';
 import { Text } from './text';
 
 interface WindowProps {
@@ -30,7 +30,7 @@ export function Window({ title, children, actions, onClose }: WindowProps): Reac
       animationType={reducedMotion ? 'none' : 'fade'}
       onRequestClose={() => onClose?.()}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+      <KeyboardAvoider style={styles.scrim}>
         <SafeAreaView style={styles.stage}>
           <View style={styles.window} onAccessibilityEscape={onClose}>
             <Text role="heading" variant="title" centred style={styles.inset}>
@@ -49,7 +49,7 @@ export function Window({ title, children, actions, onClose }: WindowProps): Reac
             style={styles.outside}
           />
         </SafeAreaView>
-      </KeyboardAvoidingView>
+      </KeyboardAvoider>
     </Modal>
   );
 }

@@ -13,29 +13,23 @@ export const Sanction = lazyScreen(
   async () => (await import('../screens/sanction/sanction-screen')).SanctionScreen,
 );
 export const Verification = lazyScreen(
-  async () => (await import('../screens/verification/verification-screen')).VerificationScreen,
+  async () => (await import('./profile-screens')).VerificationScreen,
 );
 export const ProfileSetup = lazyScreen(
-  async () => (await import('../screens/profile/profile-setup-screen')).ProfileSetupScreen,
+  async () => (await import('./profile-screens')).ProfileSetupScreen,
 );
 export const EditProfile = lazyScreen(
-  async () => (await import('../screens/profile/edit-profile-screen')).EditProfileScreen,
+  async () => (await import('./profile-screens')).EditProfileScreen,
 );
-export const Ocean = lazyScreen(
-  async () => (await import('../screens/ocean/ocean-screen')).OceanScreen,
-);
+export const Ocean = lazyScreen(async () => (await import('./core-screens')).OceanScreen);
 export const FoundBottle = lazyScreen(
-  async () => (await import('../screens/found-bottle/found-bottle-screen')).FoundBottleScreen,
+  async () => (await import('./core-screens')).FoundBottleScreen,
 );
-export const MyBottles = lazyScreen(
-  async () => (await import('../screens/my-bottles/my-bottles-screen')).MyBottlesScreen,
-);
+export const MyBottles = lazyScreen(async () => (await import('./core-screens')).MyBottlesScreen);
 export const Conversation = lazyScreen(
-  async () => (await import('../screens/conversation/conversation-screen')).ConversationScreen,
+  async () => (await import('./core-screens')).ConversationScreen,
 );
-export const History = lazyScreen(
-  async () => (await import('../screens/history/history-screen')).HistoryScreen,
-);
+export const History = lazyScreen(async () => (await import('./core-screens')).HistoryScreen);
 export const Premium = lazyScreen(
   async () => (await import('../screens/premium/premium-screen')).PremiumScreen,
 );
