@@ -1,5 +1,6 @@
 import type { ClientFrame, ServerEvent } from '@bottle/protocol/socket';
 import { SOCKET_SESSION_ENDED } from '@bottle/protocol/wire';
+import { retryDelay } from './backoff';
 import type { Link, Transport } from './transport';
 
 /** `waiting` is the pause before the next try. After `ended` the server won't have this session. */
@@ -20,15 +21,6 @@ export interface ChatSocket {
 // Together these notice a silent link within 18 s.
 const QUIET_MS = 10_000;
 const ANSWER_MS = 8_000;
-
-const FIRST_RETRY_MS = 500;
-const LONGEST_RETRY_MS = 15_000;
-
-/** Half of each pause is random, so that a restarted server isn't met by everyone at once. */
-function retryDelay(failures: number): number {
-  const ceiling = Math.min(FIRST_RETRY_MS * 2 ** failures, LONGEST_RETRY_MS);
-  return (ceiling / 2) * (1 + Math.random());
-}
 
 export function createSocket(transport: Transport, token: string | null): ChatSocket {
   const eventListeners = new Set<(event: ServerEvent) => void>();

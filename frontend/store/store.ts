@@ -7,6 +7,7 @@ import {
   type TypedStartListening,
   type UnknownAction,
 } from '@reduxjs/toolkit';
+import { historySlice } from './history';
 import { quotasSlice } from './quotas';
 import type { Services } from './services';
 import { toastSlice } from './toast';
@@ -33,6 +34,7 @@ const reducer = combineReducers({
   toast: toastSlice.reducer,
   ocean: oceanSlice.reducer,
   conversation: conversationSlice.reducer,
+  history: historySlice.reducer,
   verification: verificationSlice.reducer,
   profile: profileSlice.reducer,
   moderation: moderationSlice.reducer,
