@@ -25,12 +25,14 @@ const STAGES: Record<Stage, ReactElement> = {
     <>
       <Stack.Screen name="Welcome" component={WelcomeScreen} />
       <Stack.Screen name="SignIn" component={screens.SignIn} />
+      <Stack.Screen name="SignInCode" component={screens.SignInCode} />
     </>
   ),
   sanction: <Stack.Screen name="Sanction" component={screens.Sanction} />,
   underage: <Stack.Screen name="Underage" component={screens.Underage} />,
   starting: <Stack.Screen name="Starting" component={StartingScreen} />,
   birth_date: <Stack.Screen name="AgeGate" component={screens.AgeGate} />,
+  passkey_offer: <Stack.Screen name="PasskeyOffer" component={screens.PasskeyOffer} />,
   verification: <Stack.Screen name="Verification" component={screens.Verification} />,
   profile: <Stack.Screen name="ProfileSetup" component={screens.ProfileSetup} />,
   complete: (

@@ -14,6 +14,8 @@ export type TabRoutes = {
 export type Routes = {
   Welcome: undefined;
   SignIn: { intent: 'create' | 'return' };
+  SignInCode: { email: string; codeToken: string };
+  PasskeyOffer: undefined;
   Underage: undefined;
   Sanction: undefined;
   Starting: undefined;

@@ -1,14 +1,12 @@
 import { lazyScreen } from './lazy-screen';
 
-export const SignIn = lazyScreen(
-  async () => (await import('../screens/sign-in/sign-in-screen')).SignInScreen,
+export const SignIn = lazyScreen(async () => (await import('./sign-in-screens')).SignInScreen);
+export const SignInCode = lazyScreen(async () => (await import('./sign-in-screens')).CodeScreen);
+export const PasskeyOffer = lazyScreen(
+  async () => (await import('./sign-in-screens')).PasskeyOfferScreen,
 );
-export const AgeGate = lazyScreen(
-  async () => (await import('../screens/age-gate/age-gate-screen')).AgeGateScreen,
-);
-export const Underage = lazyScreen(
-  async () => (await import('../screens/age-gate/underage-screen')).UnderageScreen,
-);
+export const AgeGate = lazyScreen(async () => (await import('./sign-in-screens')).AgeGateScreen);
+export const Underage = lazyScreen(async () => (await import('./sign-in-screens')).UnderageScreen);
 export const Sanction = lazyScreen(
   async () => (await import('../screens/sanction/sanction-screen')).SanctionScreen,
 );

@@ -8,7 +8,7 @@ import { i18n } from '../i18n/i18n';
 import { createMemberStorage } from '../storage/storage';
 import { forgetToken, readToken, saveToken } from '../storage/token';
 import { serverEvent, sessionStarted, socketChanged } from './events';
-import type { Farewell, Services, Suspension } from './services';
+import type { Arrival, Farewell, Services, Suspension } from './services';
 import { loadConfig, signedOutSession } from './session';
 import { createStore, type AppStore } from './store';
 
@@ -30,7 +30,7 @@ interface Network {
   transport: Transport;
 }
 
-interface Opening extends Farewell {
+interface Opening extends Arrival, Farewell {
   token: string | null;
   /** With a sanction, `token` serves only to export and delete, and lives only in memory. */
   sanction?: Suspension;
@@ -43,19 +43,27 @@ export async function startHost({ fetch, transport }: Network): Promise<Host> {
   let runtime: Runtime | undefined;
   let lifetime: AbortController;
 
-  function open({ token, sanction, toast, underage = false }: Opening): Runtime {
+  function open({
+    token,
+    sanction,
+    toast,
+    underage = false,
+    offerPasskey = false,
+  }: Opening): Runtime {
     lifetime = new AbortController();
     const { signal } = lifetime;
     const sessionToken = sanction ? null : token;
     const storage = createMemberStorage(sessionToken);
     const socket = createSocket(transport, sessionToken);
 
-    async function replace(next: Opening, options = { thisWindowOnly: false }): Promise<void> {
+    async function replace(next: Opening): Promise<void> {
       if (signal.aborted) return;
       lifetime.abort();
       // The app moves on even if the disk refuses: a stale token is only refused again.
       await Promise.allSettled([storage.erase(), sessionToken && forgetToken(sessionToken)]);
-      if (next.token && !next.sanction) await saveToken(next.token, options).catch(console.error);
+      if (next.token && !next.sanction) {
+        await saveToken(next.token, { thisWindowOnly: next.sample === true }).catch(console.error);
+      }
       runtime = open(next);
       listeners.forEach((listener) => listener());
     }
@@ -73,8 +81,7 @@ export async function startHost({ fetch, transport }: Network): Promise<Host> {
         onRefused: (failure) => void replace(afterRefusal(failure, token)),
       }),
       account: {
-        begin: (next, { sample = false } = {}) =>
-          replace({ token: next }, { thisWindowOnly: sample }),
+        begin: (next, arrival) => replace({ ...arrival, token: next }),
         end: (farewell) => replace({ ...farewell, token: null }),
       },
     };
@@ -86,6 +93,7 @@ export async function startHost({ fetch, transport }: Network): Promise<Host> {
         token: sessionToken,
         sanction: sanction ?? null,
         underage,
+        offerPasskey,
         config,
       },
       toast: toast ? { message: toast } : null,

@@ -14,9 +14,14 @@ export interface Farewell {
   underage?: boolean;
 }
 
+export interface Arrival {
+  sample?: boolean;
+  offerPasskey?: boolean;
+}
+
 /** Either call replaces the store, its services and the whole component tree. */
 export interface Account {
-  begin(token: string, options?: { sample?: boolean }): Promise<void>;
+  begin(token: string, arrival?: Arrival): Promise<void>;
   /** Forgets the session on this device, without telling the server. */
   end(farewell?: Farewell): Promise<void>;
 }

@@ -18,6 +18,7 @@ export interface SessionState {
   socket: SocketStatus;
   sanction: Suspension | null;
   underage: boolean;
+  offerPasskey: boolean;
 }
 
 export const signedOutSession: SessionState = {
@@ -29,6 +30,7 @@ export const signedOutSession: SessionState = {
   socket: 'idle',
   sanction: null,
   underage: false,
+  offerPasskey: false,
 };
 
 let turns = 0;
@@ -56,6 +58,12 @@ export const sessionSlice = createSlice({
   name: 'session',
   initialState: signedOutSession,
   reducers: {
+    underageAcknowledged(state) {
+      state.underage = false;
+    },
+    passkeyOfferClosed(state) {
+      state.offerPasskey = false;
+    },
     meReceived(state, { payload }: PayloadAction<{ me: Me; turn: number }>) {
       state.me = payload.me;
       state.meTurn = payload.turn;
@@ -85,7 +93,8 @@ export const sessionSlice = createSlice({
       }),
 });
 
-export const { meReceived, mePatched } = sessionSlice.actions;
+export const { meReceived, mePatched, passkeyOfferClosed, underageAcknowledged } =
+  sessionSlice.actions;
 
 export const selectMe = (state: RootState): Me | null => state.session.me;
 

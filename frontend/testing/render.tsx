@@ -12,6 +12,7 @@ const Stack = createNativeStackNavigator();
 const DESTINATIONS: (keyof Routes)[] = [
   'Tabs',
   'SignIn',
+  'SignInCode',
   'FoundBottle',
   'MyBottles',
   'Conversation',

@@ -17,7 +17,7 @@ export const common: Catalogue<typeof en.common> = {
   tabs: { Ocean: 'Océan', History: 'Historique', Settings: 'Réglages' },
   errors: {
     offline: 'Pas de connexion',
-    timeout: 'Pas de connexion : le serveur met trop de temps à répondre.',
+    timeout: 'Pas de connexion : le serveur met trop de temps à répondre.',
     invalid: 'Quelque chose n’est pas valide. Vérifie, puis réessaie.',
     unauthenticated: 'Ta session a pris fin. Reconnecte-toi.',
     wrong_code: 'Ce code est incorrect ou a expiré.',

@@ -1,11 +1,64 @@
-import type { ReactElement } from 'react';
+import { ADULT_AGE } from '@bottle/protocol/limits';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/button';
+import { ConfirmWindow } from '../../components/confirm-window';
+import { ErrorText } from '../../components/error-text';
+import { Question } from '../../components/question';
 import { Screen } from '../../components/screen';
-import { LoadingState } from '../../components/states';
+import { SignOutLink } from '../../components/sign-out-link';
+import { TopBar } from '../../components/top-bar';
+import { useRequest, useServerClock } from '../../store/hooks';
+import { saveBirthDate } from '../../store/sign-in';
+import { isPossibleBirthDate, spellOut, toDay, type Day } from './birth-date';
+import { BirthDateInput } from './birth-date-input';
 
 export function AgeGateScreen(): ReactElement {
+  const { t, i18n } = useTranslation(['signIn', 'common']);
+  const today = toDay(new Date(useServerClock().now()));
+  const saving = useRequest(saveBirthDate);
+  const [day, setDay] = useState<Day | null>(null);
+  const [submitted, setSubmitted] = useState(false);
+
+  const problem = day === null ? 'missing' : !isPossibleBirthDate(day, today) && 'impossible';
+  const submit = () => setSubmitted(true);
+
   return (
-    <Screen>
-      <LoadingState />
+    <Screen
+      header={<TopBar />}
+      footer={
+        <>
+          <Button label={t('common:continue')} onPress={submit} />
+          <SignOutLink />
+        </>
+      }
+    >
+      <Question title={t('age.title')} message={t('age.message', { age: ADULT_AGE })} />
+      <BirthDateInput
+        value={day}
+        today={today}
+        onSubmit={submit}
+        onChange={(next) => {
+          setDay(next);
+          setSubmitted(false);
+        }}
+      />
+      {submitted && problem && <ErrorText error={t(`age.${problem}`)} />}
+      {submitted && !problem && day && (
+        <ConfirmWindow
+          title={t('age.confirm.title', { date: spellOut(day, i18n.language) })}
+          message={t('age.confirm.message', { age: ADULT_AGE })}
+          confirmLabel={t('age.confirm.yes')}
+          cancelLabel={t('age.confirm.no')}
+          busy={saving.busy}
+          error={saving.failure}
+          onConfirm={() => void saving.run(day)}
+          onClose={() => {
+            setSubmitted(false);
+            saving.clearFailure();
+          }}
+        />
+      )}
     </Screen>
   );
 }

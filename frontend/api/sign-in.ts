@@ -1,0 +1,30 @@
+import type { Whereabouts } from '@bottle/protocol/countries';
+import type { TokenAnswer } from '@bottle/protocol/me';
+import type { CreationOptions, RequestOptions } from '../passkeys/prompts';
+import type { Http } from './http';
+
+export const postEmailCode = (
+  http: Http,
+  body: Whereabouts & { email: string },
+): Promise<TokenAnswer> => http.post('/auth/email-code', body);
+
+export const postCodeConfirmation = (
+  http: Http,
+  token: string,
+  code: string,
+): Promise<TokenAnswer> => http.post('/auth/email-code/confirm', { code }, { token });
+
+export const postPasskeyChallenge = (http: Http): Promise<RequestOptions> =>
+  http.post('/auth/passkey/options');
+
+export const postPasskeyAssertion = (http: Http, assertion: object): Promise<TokenAnswer> =>
+  http.post('/auth/passkey/verify', assertion);
+
+export const postNewPasskeyChallenge = (http: Http): Promise<CreationOptions> =>
+  http.post('/me/passkeys/options');
+
+export const postNewPasskey = (http: Http, attestation: object): Promise<void> =>
+  http.post('/me/passkeys', attestation);
+
+export const putBirthDate = (http: Http, birthDate: string): Promise<void> =>
+  http.put('/me/birth-date', { birthDate });
