@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { instant } from './fields';
+import { reportReason, warning } from './reports';
 
 export const trustReason = z.enum([
   'rejection',
@@ -23,3 +24,15 @@ export type TrustEntry = z.infer<typeof trustEntry>;
 /** `GET /me/trust`: the score and its latest changes, newest first. */
 export const trustRecord = z.object({ score: z.int(), changes: z.array(trustEntry) });
 export type TrustRecord = z.infer<typeof trustRecord>;
+
+/** Moderation's part of `GET /me/export`. */
+export const moderationExport = z.object({
+  trustChanges: z.array(trustEntry),
+  warnings: z.array(warning),
+  /** Those that the member made. */
+  reports: z.array(
+    z.object({ reason: reportReason, text: z.string(), state: z.string(), createdAt: instant }),
+  ),
+  rejectedTexts: z.array(z.object({ text: z.string(), rule: z.string(), createdAt: instant })),
+});
+export type ModerationExport = z.infer<typeof moderationExport>;

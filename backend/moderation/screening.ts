@@ -6,12 +6,13 @@ import { lockWithPartners } from '../members/locks';
 import type { Context } from '../server/context';
 import { Refusal } from '../server/errors';
 import { openCase } from './cases';
+import type { TextSource } from './tables';
 import { changeTrust } from './trust';
 
 /** A text that the content check didn't allow, and where it was written. */
 export interface Finding {
   authorId: string;
-  source: 'bottle' | 'message' | 'bio' | 'name';
+  source: TextSource;
   text: string;
   rule: ContentRule;
   score: number;
@@ -32,24 +33,29 @@ export async function recordFlag(tx: Tx, finding: Finding): Promise<void> {
   await queue(tx, 'flag', finding);
 }
 
+/** Charges for a rejected text, once however often it is sent. Call `lockWithPartners` first. */
+export async function chargeRejection(tx: Tx, finding: Finding): Promise<void> {
+  // A name is not a message to anyone, and a real one can look like an insult.
+  if (finding.source === 'name') return;
+
+  const sameText = finding.text.toLowerCase().replace(/\s+/g, ' ');
+  const eventKey = `rejection:${tx.context.secrets.fingerprint('rejection', sameText)}`;
+  const change = { memberId: finding.authorId, delta: TRUST.rejection, eventKey };
+  if (await changeTrust(tx, { ...change, reason: 'rejection' })) {
+    await queue(tx, 'rejection', finding, { eventKey });
+  }
+}
+
 /**
- * Charges for a rejected text, once however often it is sent, and gives the refusal to answer with.
- * It commits by itself, because the refusal undoes the caller's own transaction.
+ * Charges for a rejected text and gives the refusal to answer with. It commits by itself, because
+ * the refusal undoes the caller's own transaction.
  */
 export async function recordRejection(context: Context, finding: Finding): Promise<Refusal> {
-  const { authorId, text, rule, source } = finding;
-  const sameText = text.toLowerCase().replace(/\s+/g, ' ');
-  const eventKey = `rejection:${context.secrets.fingerprint('rejection', sameText)}`;
-
-  if (source !== 'name') {
-    await transact(context, async (tx) => {
-      await lockWithPartners(tx, [authorId]);
-      const change = { memberId: authorId, delta: TRUST.rejection, eventKey };
-      if (await changeTrust(tx, { ...change, reason: 'rejection' })) {
-        await queue(tx, 'rejection', finding, { eventKey });
-      }
-    });
-  }
+  const { authorId, rule } = finding;
+  await transact(context, async (tx) => {
+    await lockWithPartners(tx, [authorId]);
+    await chargeRejection(tx, finding);
+  });
   return new Refusal('content_rejected', `This text breaks the rules (${rule}).`, { rule });
 }
 

@@ -1,8 +1,10 @@
 import { TRUST } from '@bottle/protocol/limits';
-import type { Tx } from '../database/transaction';
+import type { TrustEntry, TrustReason, TrustRecord } from '@bottle/protocol/trust';
+import type { Scope, Tx } from '../database/transaction';
 import { settleBottles } from '../ocean/availability';
 import { sanction } from './sanctions';
-import type { TrustReason } from './tables';
+
+const RECENT_CHANGES = 20;
 
 export interface TrustChange {
   memberId: string;
@@ -45,4 +47,30 @@ export async function changeTrust(tx: Tx, change: TrustChange): Promise<boolean>
     await settleBottles(tx, [memberId]);
   }
   return true;
+}
+
+export async function readTrust(scope: Scope, memberId: string): Promise<TrustRecord> {
+  const { score } = await scope.db
+    .selectFrom('users')
+    .select('trust_score as score')
+    .where('id', '=', memberId)
+    .executeTakeFirstOrThrow();
+  return { score, changes: await listTrustChanges(scope, memberId, RECENT_CHANGES) };
+}
+
+/** Newest first. An event that left the score where it was, at 0 or 100, is no change. */
+export async function listTrustChanges(
+  { db }: Scope,
+  memberId: string,
+  limit: number | null = null,
+): Promise<TrustEntry[]> {
+  const rows = await db
+    .selectFrom('trust_changes')
+    .select(['delta', 'score_after as scoreAfter', 'reason', 'created_at'])
+    .where('user_id', '=', memberId)
+    .where('delta', '<>', 0)
+    .orderBy('id', 'desc')
+    .limit(limit)
+    .execute();
+  return rows.map(({ created_at, ...row }) => ({ ...row, createdAt: created_at.toISOString() }));
 }
