@@ -4,12 +4,24 @@ import type { ErrorCode, ErrorDetails } from './errors';
 import { id, memberText } from './fields';
 import { MESSAGE_LENGTH } from './limits';
 
+export const SOCKET_LIMITS = {
+  /** A larger frame closes the socket with 1009. */
+  frameBytes: 1024 * 1024,
+  /** For each member on each node. Pings don't count. */
+  rate: { frames: 300, perSeconds: 10 },
+  perMember: 50,
+  /** How long messages are turned away behind one that has to be sent again. */
+  stallMs: 3000,
+  /** A socket that stays silent from one of the server's pings to the next is dropped. */
+  probeMs: 20_000,
+} as const;
+
 export const clientFrame = z.discriminatedUnion('type', [
   z.object({
     type: z.literal('message.send'),
     conversationId: id,
     text: memberText(MESSAGE_LENGTH),
-    clientId: id,
+    clientId: z.string().regex(/^[ -~]{1,64}$/, 'takes 1 to 64 ASCII characters, such as a UUID'),
   }),
   z.object({ type: z.literal('reveal.set'), conversationId: id, requested: z.boolean() }),
   z.object({ type: z.literal('ping') }),

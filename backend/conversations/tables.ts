@@ -18,6 +18,8 @@ export interface ConversationTables {
     reveal_a: Generated<RevealFlag>;
     reveal_b: Generated<RevealFlag>;
     revealed_at: Date | null;
+    asked_a: Generated<boolean>;
+    asked_b: Generated<boolean>;
     hidden_a: Generated<boolean>;
     hidden_b: Generated<boolean>;
     message_count: Generated<number>;

@@ -1,1 +1,4 @@
-export type RealtimeTables = object;
+export interface RealtimeTables {
+  nodes: { id: string; seen_at: Date };
+  sockets: { id: string; node_id: string; user_id: string; session_id: string };
+}

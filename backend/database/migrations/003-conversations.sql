@@ -13,6 +13,9 @@ create table conversations (
   reveal_a text not null default 'none' check (reveal_a in ('none', 'requested')),
   reveal_b text not null default 'none' check (reveal_b in ('none', 'requested')),
   revealed_at timestamptz,
+  -- Whether that side has ever asked: only its first request notifies the other.
+  asked_a boolean not null default false,
+  asked_b boolean not null default false,
   hidden_a boolean not null default false,
   hidden_b boolean not null default false,
   message_count int not null default 0,
@@ -22,6 +25,8 @@ create table conversations (
 create index on conversations (user_a, user_b);
 create index on conversations (user_b, user_a);
 create index on conversations (bottle_id);
+create index history_a on conversations (user_a, created_at, id) where not hidden_a;
+create index history_b on conversations (user_b, created_at, id) where not hidden_b;
 
 -- The primary key is the guarantee of one active conversation for each member.
 create table active_members (
@@ -51,7 +56,7 @@ create table messages (
   conversation_id uuid not null references conversations on delete cascade,
   seq int not null,
   sender_id uuid not null,
-  client_id uuid not null,
+  client_id text collate "C" not null,
   text text not null,
   created_at timestamptz not null,
   primary key (conversation_id, seq),

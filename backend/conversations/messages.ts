@@ -1,0 +1,39 @@
+import type { Message, MessagesQuery } from '@bottle/protocol/conversations';
+import { MESSAGE_PAGE } from '@bottle/protocol/limits';
+import type { Selectable } from 'kysely';
+import type { Scope } from '../database/transaction';
+import { visibleConversation, type Seat } from './sides';
+import type { ConversationTables } from './tables';
+
+export type MessageRow = Selectable<ConversationTables['messages']>;
+
+/** The sender's id never leaves the server, and their `clientId` goes to them alone. */
+export function messageSeenBy(row: MessageRow, memberId: string): Message {
+  const mine = row.sender_id === memberId;
+  return {
+    id: row.id,
+    seq: row.seq,
+    mine,
+    clientId: mine ? row.client_id : undefined,
+    text: row.text,
+    createdAt: row.created_at.toISOString(),
+  };
+}
+
+/** One page, oldest first: the first ones past `after`, or else the last ones short of `before`. */
+export async function listMessages(
+  scope: Scope,
+  seat: Seat,
+  { after, before }: MessagesQuery,
+): Promise<Message[]> {
+  const { id } = await visibleConversation(scope, seat);
+  let query = scope.db.selectFrom('messages').selectAll().where('conversation_id', '=', id);
+  if (after !== undefined) query = query.where('seq', '>', after);
+  if (before !== undefined) query = query.where('seq', '<', before);
+
+  const rows = await query
+    .orderBy('seq', after === undefined ? 'desc' : 'asc')
+    .limit(MESSAGE_PAGE)
+    .execute();
+  return rows.sort((a, b) => a.seq - b.seq).map((row) => messageSeenBy(row, seat.memberId));
+}

@@ -1,0 +1,56 @@
+import type { Tx } from '../database/transaction';
+import { lockWithPartners } from '../members/locks';
+import { notifyAway } from '../notifications/notify';
+import { Refusal } from '../server/errors';
+import { cardsShownTo, keepCard } from './cards';
+import { ownConversation, revealSeenBy, sidesOf, type ConversationRow, type Seat } from './sides';
+
+export interface RevealWish extends Seat {
+  requested: boolean;
+}
+
+/** Asks for the reveal, accepts it or withdraws. Of wishes and leaves that race, the first wins. */
+export async function setReveal(tx: Tx, wish: RevealWish): Promise<void> {
+  const { conversationId, memberId, requested } = wish;
+  await lockWithPartners(tx, [memberId]);
+  const before = await ownConversation(tx, wish);
+  if (before.state === 'closed') {
+    throw new Refusal('conversation_closed', 'This conversation is closed.');
+  }
+
+  const { mine, theirs } = before;
+  const flag = requested ? 'requested' : 'none';
+  if (before.revealed_at || before[`reveal_${mine}`] === flag) {
+    return tellReveal(tx, before, memberId);
+  }
+
+  const partnerId = before[`user_${theirs}`];
+  const isMutual = requested && before[`reveal_${theirs}`] === 'requested';
+  const after = await tx.db
+    .updateTable('conversations')
+    .set(`reveal_${mine}`, flag)
+    .set(`asked_${mine}`, true)
+    .set('revealed_at', isMutual ? tx.now : null)
+    .where('id', '=', conversationId)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+
+  if (isMutual) {
+    await keepCard(tx, wish);
+    await keepCard(tx, { conversationId, memberId: partnerId });
+  } else if (!before[`asked_${mine}`]) {
+    await notifyAway(tx, [{ memberId: partnerId, kind: 'reveal_asked', conversationId }]);
+  }
+  await tellReveal(tx, after, memberId);
+  await tellReveal(tx, after, partnerId);
+}
+
+async function tellReveal(tx: Tx, row: ConversationRow, memberId: string): Promise<void> {
+  const cards = await cardsShownTo(tx, memberId, row.revealed_at ? [row.id] : []);
+  tx.tell(memberId, {
+    type: 'reveal.state',
+    conversationId: row.id,
+    reveal: revealSeenBy(row, sidesOf(row, memberId)),
+    card: cards.get(row.id) ?? null,
+  });
+}

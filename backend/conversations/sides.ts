@@ -1,0 +1,52 @@
+import type { RevealState } from '@bottle/protocol/conversations';
+import type { Selectable } from 'kysely';
+import type { Scope } from '../database/transaction';
+import { notFound } from '../server/errors';
+import type { ConversationTables } from './tables';
+
+export type ConversationRow = Selectable<ConversationTables['conversations']>;
+
+/** A member's place in a conversation. */
+export interface Seat {
+  conversationId: string;
+  memberId: string;
+}
+
+export interface Sides {
+  mine: 'a' | 'b';
+  theirs: 'a' | 'b';
+}
+
+export function sidesOf(row: Pick<ConversationRow, 'user_a'>, memberId: string): Sides {
+  return row.user_a === memberId ? { mine: 'a', theirs: 'b' } : { mine: 'b', theirs: 'a' };
+}
+
+export function revealSeenBy(
+  row: Pick<ConversationRow, 'revealed_at' | 'reveal_a' | 'reveal_b'>,
+  { mine, theirs }: Sides,
+): RevealState {
+  if (row.revealed_at) return 'revealed';
+  if (row[`reveal_${mine}`] === 'requested') return 'waiting';
+  return row[`reveal_${theirs}`] === 'requested' ? 'asked' : 'none';
+}
+
+/** A conversation of this member's, hidden or not. Anyone else's doesn't exist. */
+export async function ownConversation({ db }: Scope, seat: Seat): Promise<ConversationRow & Sides> {
+  const { conversationId, memberId } = seat;
+  const row = await db
+    .selectFrom('conversations')
+    .selectAll()
+    .where('id', '=', conversationId)
+    .where((where) => where('user_a', '=', memberId).or('user_b', '=', memberId))
+    .executeTakeFirstOrThrow(notFound);
+  return { ...row, ...sidesOf(row, memberId) };
+}
+
+export async function visibleConversation(
+  scope: Scope,
+  seat: Seat,
+): Promise<ConversationRow & Sides> {
+  const conversation = await ownConversation(scope, seat);
+  if (conversation[`hidden_${conversation.mine}`]) throw notFound();
+  return conversation;
+}

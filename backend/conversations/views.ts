@@ -1,0 +1,80 @@
+import type { Conversation, ConversationPage, RevealCard } from '@bottle/protocol/conversations';
+import { CONVERSATION_PAGE, REPORT_WINDOW_DAYS } from '@bottle/protocol/limits';
+import { sql, type RawBuilder } from 'kysely';
+import type { Scope } from '../database/transaction';
+import { daysAfter } from '../server/calendar';
+import { notFound } from '../server/errors';
+import { cardsShownTo } from './cards';
+import { ownConversation, revealSeenBy, sidesOf, type ConversationRow, type Seat } from './sides';
+
+type Row = ConversationRow & { bottle_text: string | null };
+
+export async function viewConversation(scope: Scope, seat: Seat): Promise<Conversation> {
+  const [conversation] = await newest(scope, seat.memberId, sql`id = ${seat.conversationId}`, 1);
+  if (!conversation) throw notFound();
+  return conversation;
+}
+
+/** Newest first, the active one included. The cursor is the last conversation of the page before. */
+export async function listConversations(
+  scope: Scope,
+  memberId: string,
+  cursor?: string,
+): Promise<ConversationPage> {
+  const last = cursor && (await ownConversation(scope, { conversationId: cursor, memberId }));
+  const older = last
+    ? sql`(created_at, id) < ((select created_at from conversations where id = ${last.id}), ${last.id})`
+    : sql`true`;
+  const found = await newest(scope, memberId, older, CONVERSATION_PAGE + 1);
+  const conversations = found.slice(0, CONVERSATION_PAGE);
+  const hasMore = found.length > conversations.length;
+  return { conversations, nextCursor: (hasMore && conversations.at(-1)?.id) || null };
+}
+
+async function newest(
+  scope: Scope,
+  memberId: string,
+  condition: RawBuilder<unknown>,
+  limit: number,
+): Promise<Conversation[]> {
+  const newestFirst = sql`order by created_at desc, id desc limit ${limit}`;
+  // One short index scan for each side, however long the History is.
+  const onSide = (side: 'a' | 'b'): RawBuilder<unknown> => sql`(
+    select * from conversations
+    where ${sql.ref(`user_${side}`)} = ${memberId} and not ${sql.ref(`hidden_${side}`)}
+      and ${condition}
+    ${newestFirst})`;
+  const { rows } = await sql<Row>`
+    select *, (select text from bottles where bottles.id = bottle_id) as bottle_text
+    from (${onSide('a')} union all ${onSide('b')}) as own
+    ${newestFirst}`.execute(scope.db);
+
+  const revealed = rows.filter((row) => row.revealed_at).map((row) => row.id);
+  const cards = await cardsShownTo(scope, memberId, revealed);
+  return rows.map((row) => present(row, memberId, cards.get(row.id) ?? null, scope.now));
+}
+
+function present(row: Row, memberId: string, card: RevealCard | null, now: Date): Conversation {
+  const sides = sidesOf(row, memberId);
+  return {
+    id: row.id,
+    alias: row[`alias_${sides.theirs}`],
+    state: row.state,
+    bottleText: row.bottle_text ?? '',
+    bottleIsMine: sides.mine === 'a',
+    messageCount: row.message_count,
+    reveal: revealSeenBy(row, sides),
+    card,
+    partnerLeft: row.state === 'closed' && row.closed_by !== memberId,
+    reportable: isReportable(row, now),
+    createdAt: row.created_at.toISOString(),
+    closedAt: row.closed_at?.toISOString() ?? null,
+  };
+}
+
+export function isReportable(
+  { closed_at }: Pick<ConversationRow, 'closed_at'>,
+  now: Date,
+): boolean {
+  return closed_at === null || now < daysAfter(closed_at, REPORT_WINDOW_DAYS);
+}

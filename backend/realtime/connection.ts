@@ -1,0 +1,59 @@
+import type { ServerEvent } from '@bottle/protocol/socket';
+import { randomUUID } from 'node:crypto';
+import type { WebSocket } from 'ws';
+import type { Visit } from './presence';
+
+/** Unsent bytes beyond which a client counts as no longer reading. */
+const MAX_BACKLOG_BYTES = 2 * 1024 * 1024;
+
+/** The server's end of one socket. A class, so that idle sockets share their methods. */
+export class Connection implements Visit {
+  readonly id = randomUUID();
+  /** Events that came before `ready`, which has to be the first frame. */
+  private early: ServerEvent[] | null = [];
+  private heard = true;
+  /** Closed by the server: nothing more that it sent is acted on. */
+  dismissed = false;
+
+  constructor(
+    readonly socket: WebSocket,
+    readonly memberId: string,
+    readonly sessionId: string,
+  ) {}
+
+  begin(): void {
+    const early = this.early ?? [];
+    this.early = null;
+    for (const event of [{ type: 'ready' } as const, ...early]) this.send(event);
+    this.socket.resume();
+  }
+
+  send(event: ServerEvent): void {
+    if (this.early) this.early.push(event);
+    else if (this.socket.bufferedAmount > MAX_BACKLOG_BYTES) this.drop();
+    else if (!this.dismissed) this.socket.send(JSON.stringify(event));
+  }
+
+  close(code: number): void {
+    this.dismissed = true;
+    this.socket.close(code);
+    // The closing handshake needs the client's answer to be read.
+    this.socket.resume();
+  }
+
+  noteSignOfLife(): void {
+    this.heard = true;
+  }
+
+  /** Drops a socket that has been silent since the last probe, and probes any other. */
+  probe(): void {
+    if (!this.heard) return this.drop();
+    this.heard = false;
+    this.socket.ping();
+  }
+
+  private drop(): void {
+    this.dismissed = true;
+    this.socket.terminate();
+  }
+}

@@ -1,0 +1,117 @@
+import { SOCKET_LIMITS } from '@bottle/protocol/socket';
+import { SOCKET_PROTOCOL, SOCKET_SESSION_ENDED } from '@bottle/protocol/wire';
+import { once } from 'node:events';
+import type { IncomingMessage } from 'node:http';
+import type { Duplex } from 'node:stream';
+import { WebSocketServer, type ServerOptions } from 'ws';
+import type { Context } from '../server/context';
+import { Refusal, TryLater } from '../server/errors';
+import { Connection } from './connection';
+import { admitUpgrade, refuseUpgrade } from './handshake';
+import { Hub } from './hub';
+import { Inbox, openDesk } from './inbox';
+import { NODE_BEAT_MS, trackPresence } from './presence';
+
+const GOING_AWAY = 1001;
+const TRY_AGAIN_LATER = 1013;
+
+const SERVER_OPTIONS: ServerOptions & { closeTimeout: number } = {
+  noServer: true,
+  maxPayload: SOCKET_LIMITS.frameBytes,
+  closeTimeout: 1000,
+  // Never the other offer, which holds the token.
+  handleProtocols: (offers) => offers.has(SOCKET_PROTOCOL) && SOCKET_PROTOCOL,
+};
+
+/** The life of this node's sockets, from the handshake to the close. */
+export interface Gateway {
+  start(): void;
+  upgrade(request: IncomingMessage, stream: Duplex, head: Buffer): Promise<void>;
+  stop(): Promise<void>;
+}
+
+export function createGateway(context: Context): Gateway {
+  const { bus, log, settings } = context;
+  const server = new WebSocketServer(SERVER_OPTIONS);
+  const hub = new Hub();
+  const presence = trackPresence(context);
+  const desk = openDesk(context, (memberId) => hub.of(memberId).length > 0);
+  const timers: NodeJS.Timeout[] = [];
+
+  const noteFailure = (err: unknown): void => log.warn({ err }, 'presence not recorded');
+
+  async function upgrade(request: IncomingMessage, stream: Duplex, head: Buffer): Promise<void> {
+    // Node leaves an upgraded stream with no listener, and an unheard error ends the process.
+    stream.on('error', ignore);
+    try {
+      const { id, sessionId } = await admitUpgrade(context, request);
+      if (!bus.isListening()) throw unavailable();
+      if (settings.rateLimits && hub.of(id).length >= SOCKET_LIMITS.perMember) {
+        throw new TryLater('rate_limited', 'Too many open sockets. Close one first.', 30);
+      }
+      server.handleUpgrade(request, stream, head, (socket) =>
+        welcome(new Connection(socket, id, sessionId)),
+      );
+    } catch (err) {
+      if (!(err instanceof Refusal)) log.error({ err }, 'handshake failed');
+      refuseUpgrade(stream, err instanceof Refusal ? err : unavailable());
+    }
+  }
+
+  function welcome(connection: Connection): void {
+    const { socket } = connection;
+    const inbox = new Inbox(desk, connection);
+    socket.pause();
+    // In the hub first, then the session once more: however it ends, one of the two notices.
+    hub.add(connection);
+    const arrival = presence.arrive(connection).then(
+      (isAdmitted) => (isAdmitted ? connection.begin() : connection.close(SOCKET_SESSION_ENDED)),
+      (err: unknown) => {
+        noteFailure(err);
+        connection.close(TRY_AGAIN_LATER);
+      },
+    );
+
+    // `ws` answers a broken or oversized frame by closing with the fitting code.
+    socket.on('error', ignore);
+    socket.on('pong', () => connection.noteSignOfLife());
+    socket.on('message', (frame: Buffer) => {
+      connection.noteSignOfLife();
+      inbox.receive(frame);
+    });
+    socket.on('close', () => {
+      hub.remove(connection);
+      context.inBackground('departure', () =>
+        arrival.then(() => presence.depart(connection)).catch(noteFailure),
+      );
+    });
+  }
+
+  function start(): void {
+    bus.events.on('deliveries', (deliveries) => {
+      for (const delivery of deliveries) hub.deliver(delivery);
+    });
+    bus.events.on('lost', () => hub.closeAll(TRY_AGAIN_LATER));
+
+    const beat = (): void => context.inBackground('beat', () => presence.beat().catch(noteFailure));
+    const probe = (): void => hub.all().forEach((connection) => connection.probe());
+    timers.push(setInterval(beat, NODE_BEAT_MS), setInterval(probe, SOCKET_LIMITS.probeMs));
+    beat();
+  }
+
+  async function stop(): Promise<void> {
+    for (const timer of timers) clearInterval(timer);
+    const closed = once(server, 'close');
+    server.close();
+    hub.closeAll(GOING_AWAY);
+    await closed;
+  }
+
+  return { start, upgrade, stop };
+}
+
+function unavailable(): Refusal {
+  return new TryLater('unavailable', "The server can't take sockets just now. Try again.", 1);
+}
+
+function ignore(): void {}
