@@ -1,27 +1,26 @@
-import type { create, get } from 'react-native-passkeys';
+import type * as Passkeys from 'react-native-passkeys';
 
-export type CreationOptions = Parameters<typeof create>[0];
-export type RequestOptions = Parameters<typeof get>[0];
+export type CreationOptions = Parameters<typeof Passkeys.create>[0];
+export type RequestOptions = Parameters<typeof Passkeys.get>[0];
 
 // The library throws as it loads where its native module is missing, so it loads only when used.
-const library = () => import('react-native-passkeys');
+// eslint-disable-next-line @typescript-eslint/no-require-imports
+const library = (): typeof Passkeys => require('react-native-passkeys');
 
-// Both give null when the system's prompt ends without a passkey. To protect privacy, it doesn't
-// say whether it was dismissed or found none.
+// It answers an extension that a browser lacks with `alert`, and the server needs none.
+const NO_EXTENSIONS = { extensions: undefined };
 
-export async function createPasskey(options: CreationOptions): Promise<object | null> {
-  try {
-    // The library answers an extension that a browser lacks with `alert`, and the server needs none.
-    return await (await library()).create({ ...options, extensions: undefined });
-  } catch {
-    return null;
-  }
+// For privacy's sake, a system doesn't say whether its prompt was dismissed or found no passkey.
+const nothing = () => null;
+
+export function createPasskey(options: CreationOptions): Promise<object | null> {
+  return library()
+    .create({ ...options, ...NO_EXTENSIONS })
+    .catch(nothing);
 }
 
-export async function choosePasskey(options: RequestOptions): Promise<object | null> {
-  try {
-    return await (await library()).get({ ...options, extensions: undefined });
-  } catch {
-    return null;
-  }
+export function choosePasskey(options: RequestOptions): Promise<object | null> {
+  return library()
+    .get({ ...options, ...NO_EXTENSIONS })
+    .catch(nothing);
 }

@@ -1,0 +1,86 @@
+import DateTimePicker from '@react-native-community/datetimepicker';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { selectStage } from '../../navigation/stage';
+import { refusal } from '../../testing/fake-server';
+import { keychain } from '../../testing/keychain';
+import { renderScreen } from '../../testing/render';
+import { settle } from '../../testing/test-app';
+import { AgeGateScreen } from './age-gate-screen';
+import { isPossibleBirthDate } from './birth-date';
+
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: () => null,
+}));
+
+const SAVE = 'PUT /me/birth-date';
+
+const open = (answer?) =>
+  renderScreen(AgeGateScreen, { me: { onboarding: 'birth_date' }, routes: { [SAVE]: answer } });
+
+async function press(name) {
+  fireEvent.press(screen.getByRole('button', { name }));
+  await act(settle);
+}
+
+async function wheels() {
+  if (Platform.OS === 'android') await press('Pick your date of birth');
+  return screen.UNSAFE_getByType(DateTimePicker).props;
+}
+
+async function pick(instant) {
+  const { onValueChange } = await wheels();
+  act(() => onValueChange({}, new Date(instant)));
+  await press('Continue');
+}
+
+test('the wheels ignore the phone’s time zone and reach back past 1970', async () => {
+  await open();
+  const { timeZoneName, minimumDate } = await wheels();
+
+  expect(timeZoneName).toBe('UTC');
+  expect(minimumDate.getTime()).toBeLessThan(Date.parse('1962-05-04'));
+});
+
+test.each([
+  ['2000-03-01T00:30:00Z', '2000-03-01', 'March 1, 2000'],
+  ['2000-03-01T23:30:00Z', '2000-03-01', 'March 1, 2000'],
+  ['1962-05-04T12:00:00Z', '1962-05-04', 'May 4, 1962'],
+])('%s is sent as %s, once confirmed', async (instant, birthDate, spelled) => {
+  const { server } = await open();
+  await pick(instant);
+  expect(screen.getByText(`Born on ${spelled}?`)).toBeOnTheScreen();
+  expect(server.callsTo(SAVE)).toEqual([]);
+
+  await press('Yes, that’s right');
+  expect(server.callsTo(SAVE)).toMatchObject([{ body: { birthDate } }]);
+});
+
+test('the date that the wheels start on is not an answer', async () => {
+  await open();
+  await press('Continue');
+
+  expect(screen.getByRole('alert')).toBeOnTheScreen();
+  expect(screen.queryByText(/Born on/)).toBeNull();
+});
+
+test('under 18 ends the session with the explanation', async () => {
+  const { host } = await open(refusal('underage'));
+  await pick('2015-06-01T12:00:00Z');
+  await press('Yes, that’s right');
+
+  expect(selectStage(host.current().store.getState())).toBe('underage');
+  expect(keychain.size).toBe(0);
+});
+
+test.each([
+  ['2000-02-29', true],
+  ['2001-02-29', false],
+  ['2000-04-31', false],
+  ['2000-13-01', false],
+  ['0199-05-04', false],
+  ['2027-01-07', false],
+])('whether someone can be born on %s: %s', (day, possible) => {
+  expect(isPossibleBirthDate(day, '2027-01-06')).toBe(possible);
+});

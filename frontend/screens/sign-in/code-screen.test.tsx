@@ -1,0 +1,68 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { offline, refusal } from '../../testing/fake-server';
+import { renderScreen } from '../../testing/render';
+import { settle } from '../../testing/test-app';
+import { CodeScreen } from './code-screen';
+
+jest.mock('expo-localization', () => ({
+  getLocales: () => [{ regionCode: 'CH' }],
+  getCalendars: () => [{ timeZone: 'Europe/Zurich' }],
+}));
+
+const CONFIRM = 'POST /auth/email-code/confirm';
+
+const open = (routes) =>
+  renderScreen(CodeScreen, {
+    me: null,
+    params: { email: 'lea@example.ch', codeToken: 'first' },
+    routes,
+  });
+
+const input = () => screen.getByLabelText('Sign-in code');
+
+async function type(typed) {
+  fireEvent.changeText(input(), typed);
+  await act(settle);
+}
+
+test('a pasted code is read without its spaces and signs in by itself', async () => {
+  const { host, server } = await open({ [CONFIRM]: { token: 'session' } });
+  await type(' 012 345');
+
+  expect(server.callsTo(CONFIRM)).toMatchObject([{ token: 'first', body: { code: '012345' } }]);
+  expect(host.current().store.getState().session.token).toBe('session');
+});
+
+test('a wrong code is cleared, and one that never arrived is kept', async () => {
+  const { server } = await open({ [CONFIRM]: refusal('wrong_code') });
+  await type('111111');
+  expect(screen.getByRole('alert')).toHaveTextContent(/wrong/);
+  expect(input()).toHaveDisplayValue('');
+
+  server.routes[CONFIRM] = offline;
+  await type('222222');
+  expect(screen.getByRole('alert')).toHaveTextContent('No connection');
+  expect(input()).toHaveDisplayValue('222222');
+});
+
+test('a new code replaces a spent one', async () => {
+  const { server } = await open({
+    [CONFIRM]: refusal('unauthenticated'),
+    'POST /auth/email-code': { token: 'second' },
+  });
+  await type('111111');
+  expect(screen.getByRole('alert')).toHaveTextContent(/Ask for a new one/);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Send a new code' }));
+  await act(settle);
+  await type('222222');
+  expect(server.callsTo(CONFIRM).map((call) => call.token)).toEqual(['first', 'second']);
+});
+
+test.each([
+  ['local', 1],
+  ['production', 0],
+])('%s mode mentions the terminal %i times', async (mode, times) => {
+  await open({ 'GET /config': { mode, contactEmail: null } });
+  expect(screen.queryAllByText(/in the terminal/)).toHaveLength(times);
+});

@@ -1,0 +1,105 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { getCalendars, getLocales } from 'expo-localization';
+import { get } from 'react-native-passkeys';
+import { passkeysAvailable } from '../../passkeys/available';
+import { offline, refusal } from '../../testing/fake-server';
+import { renderScreen } from '../../testing/render';
+import { settle } from '../../testing/test-app';
+import { SignInScreen } from './sign-in-screen';
+
+jest.mock('expo-localization', () => ({ getLocales: jest.fn(), getCalendars: jest.fn() }));
+jest.mock('react-native-passkeys', () => ({ get: jest.fn() }));
+jest.mock('../../passkeys/available');
+
+const PRODUCTION = { 'GET /config': { mode: 'production', contactEmail: 'hello@example.ch' } };
+
+function phoneIn(regionCode, timeZone) {
+  getLocales.mockReturnValue([{ regionCode }]);
+  getCalendars.mockReturnValue([{ timeZone }]);
+}
+
+const open = (routes, intent = 'create') =>
+  renderScreen(SignInScreen, { me: null, params: { intent }, routes });
+
+async function press(name) {
+  fireEvent.press(screen.getByRole('button', { name }));
+  await act(settle);
+}
+
+async function askForCode(typed) {
+  fireEvent.changeText(screen.getByLabelText('E-mail address'), typed);
+  await press('Send me a code');
+}
+
+beforeEach(() => {
+  phoneIn('US', 'America/Los_Angeles');
+  passkeysAvailable.mockReturnValue(false);
+});
+
+test('local mode asks for a code from any country, under the address’s one spelling', async () => {
+  const { server, currentRoute } = await open({ 'POST /auth/email-code': { token: 'for-a-code' } });
+  await askForCode(' Lea@Example.ch ');
+
+  expect(server.callsTo('POST /auth/email-code')[0].body).toEqual({
+    email: 'lea@example.ch',
+    locale: 'en-US',
+    storeRegion: 'CH',
+    timeZone: 'America/Los_Angeles',
+  });
+  expect(currentRoute()).toMatchObject({
+    name: 'SignInCode',
+    params: { email: 'lea@example.ch', codeToken: 'for-a-code' },
+  });
+});
+
+test.each([
+  ['lea@example', 'That doesn’t look like an e-mail address.'],
+  ['lea@example.ch', 'No connection'],
+])('keeps %s and says what went wrong', async (typed, message) => {
+  await open({ 'POST /auth/email-code': offline });
+  await askForCode(typed);
+
+  expect(screen.getByRole('alert')).toHaveTextContent(message);
+  expect(screen.getByDisplayValue(typed)).toBeOnTheScreen();
+});
+
+test('abroad, the waiting list takes the form’s place before anything is sent', async () => {
+  await open(PRODUCTION);
+
+  expect(screen.getByText(/waiting list, write to hello@example.ch/)).toBeOnTheScreen();
+  expect(screen.queryByLabelText('E-mail address')).toBeNull();
+});
+
+test('the server has the last word on the country', async () => {
+  phoneIn('US', 'Europe/Paris');
+  await open({ ...PRODUCTION, 'POST /auth/email-code': refusal('country_unavailable') });
+  await askForCode('lea@example.ch');
+
+  expect(screen.getByText('Not on your shore yet')).toBeOnTheScreen();
+});
+
+test('offers no passkey where the phone can’t use one', async () => {
+  await open({}, 'return');
+  expect(screen.queryByText('Sign in with a passkey')).toBeNull();
+});
+
+test('a dismissed passkey prompt points to the code, and can be tried again', async () => {
+  passkeysAvailable.mockReturnValue(true);
+  get.mockRejectedValueOnce(new Error('UserCancelled')).mockResolvedValueOnce({ id: 'key' });
+  const { host } = await open(
+    {
+      'POST /auth/passkey/options': { challenge: 'abc' },
+      'POST /auth/passkey/verify': { token: 'session' },
+    },
+    'return',
+  );
+
+  await press('Sign in with a passkey');
+  expect(screen.getByRole('alert')).toHaveTextContent(/get a code by e-mail/);
+
+  await press('Sign in with a passkey');
+  expect(host.current().store.getState().session).toMatchObject({
+    token: 'session',
+    offerPasskey: false,
+  });
+});
