@@ -22,7 +22,7 @@ const SMALL = [
   'neunzehn diciannove nineteen',
 ];
 const TENS = [
-  'vingt vingts zwanzig venti vent twenty',
+  'vingt zwanzig venti vent twenty',
   'trente dreissig trenta trent thirty',
   'quarante vierzig quaranta quarant forty',
   'cinquante funfzig cinquanta cinquant fifty',
@@ -44,9 +44,10 @@ const PART = new RegExp(
 
 /** Rewrites spoken numbers as digits: "zero six trente-quatre" becomes "0 6 34". */
 export function spellInDigits(plain: string): string {
+  const text = plain.replace(/quatre[ -]?vingts?/g, 'huitante');
   const output: string[] = [];
   let spoken: string[] = [];
-  for (const piece of [...(plain.match(/[a-z]+|[^a-z]+/g) ?? []), '!']) {
+  for (const piece of [...(text.match(/[a-z]+|[^a-z]+/g) ?? []), '!']) {
     const parts = piece.match(PART);
     if (parts?.join('') === piece) {
       spoken.push(...parts);
@@ -66,7 +67,6 @@ function addUp(parts: string[]): number[] {
     if (value === undefined) return;
     const last = numbers.pop();
     if (last === undefined) numbers.push(value);
-    else if (part.startsWith('vingt') && parts[index - 1] === 'quatre') numbers.push(last + 76);
     else if (value === 100 && last > 0 && last < 10) numbers.push(last * 100);
     else if (parts[index - 1] === 'und' || completes(last, value)) numbers.push(last + value);
     else numbers.push(last, value);

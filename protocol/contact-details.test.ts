@@ -32,7 +32,7 @@ const found = {
     'dès le 12.03.2027 079 123 45 67',
     '079 123 45 67 18h',
     'zéro six douze trente-quatre cinquante-six soixante-dix-huit',
-    'zéro sept quatre-vingt-douze vingt et un quatre-vingts onze',
+    'zéro sept quatre-vingt-douze vingt et un vingt quatre-vingt-onze',
     'zéro septante-neuf cent vingt-trois quarante-cinq soixante-sept',
     'null sieben neun eins zwei drei vier fünf sechs sieben',
     'null neunundsiebzig 123 fünfundvierzig siebenundsechzig',

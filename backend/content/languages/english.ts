@@ -1,0 +1,197 @@
+import { CRYPTO, CURRENCY, LAUGH, MINOR_AGE, PAYMENT, SUM, type Language } from './language';
+
+const YOU = '(you|u|ya|yu)';
+const YOUR = '(your|ur|yo)';
+const YOURSELF = '(yourself|urself|yourselves|your self|ur self)';
+const YOU_ARE = `(you're|${YOU} (are|r|look like|sound like)|ur|your)`;
+const I_AM = "(i am|i'm)";
+const WILL = `((i|we) (will|shall|gonna)|i'll|we'll|(${I_AM}|we're|we are) (going to|gonna|coming to|about to)|imma|ima|gonna)`;
+const I_WILL = `(${WILL}|i (want to|wanna)) [fucking|personally|literally|really|just|come [and|to]|(find|hunt) ${YOU} [down] and]`;
+const SUCH_A = '[just|such|nothing but|really|so|still] [a|an|one]';
+
+const GROUP = `women|woman|female/s|girls|gay/s|lesbian/s|bi|bisexual/s|homosexual/s|trans|transgender|queer/s|
+  nonbinary|muslim/s|islam|jew/s|jewish|christian/s|catholic/s|hindu/s|sikh/s|atheist/s|black/s|arab/s|asian/s|
+  african/s|mexican/s|indian/s|chinese|turks|albanian/s|roma|gypsy|gypsies|immigrant/s|migrant/s|refugee/s|
+  foreigner/s|disabled|autistic|deaf|wheelchair|feminist/s`;
+const SLUR = `nigger/s|nigga/s|faggot/s|fag/s|dyke/s|tranny|trannies|shemale/s|retard/s|spic/s|chink/s|kike/s|
+  paki/s|coon/s|wetback/s|raghead/s|towelhead/s|muzzie/s|mongoloid/s|spastic|gook/s|beaner/s`;
+const VILE = `bitch/es|whore/s|slut/s|cunt/s|skank/s|hoe/s|twat/s|asshole/s|arsehole/s|motherfucker/s|
+  cocksucker/s|dickhead/s|wanker/s|scumbag/s|scum|prick|slag|fucktard|shithead|douchebag|subhuman|
+  piece of (shit|trash|garbage|crap)|waste of (space|air|oxygen|life|skin)|son of a bitch`;
+const RUDE = `idiot/s|moron/s|loser/s|bastard/s|pig/s|cow|freak|creep|trash|garbage|filth|vermin|imbecile|
+  dumbass|fucker|jerk|psycho|cripple|parasite/s|failure|disgrace|hag`;
+const NASTY = `stupid|dumb|ugly|fat|worthless|useless|pathetic|disgusting|filthy|retarded|brainless|repulsive|
+  hideous|unlovable|braindead|revolting|vile`;
+const VERY = `(${NASTY}|fucking|fuckin|fking|fkn|little|dirty|cheap|old|total|complete|absolute|damn|nasty|frigid|lying)`;
+const GENITALS = '(dick|cock|pussy|tits|boobs|titties|cunt|ass|balls|nipples)';
+const NUDES = `(nude/s|noods|sex tape|(naked|nude|intimate|sexy|dirty|topless) (pic/s|picture/s|photo/s|video/s|selfie/s))`;
+const PICTURES = '(pic/s|picture/s|photo/s|video/s|screenshots|nudes)';
+const PUBLISH = '(send|post|leak|share|publish|upload|show|forward|release|spread|expose)';
+const CIRCLE = `(everyone|everybody|online|internet|public|viral|${YOUR} (family|friends|boss|parents|wife|husband|contacts|colleagues|coworkers|employer|followers|mom|mum|mother|work))`;
+const MONEY = `(money|cash|funds|gift card/s|(steam|itunes|amazon|apple|google play) card/s|${PAYMENT}|[€] (${SUM}) (${CURRENCY})|€ (${SUM}))`;
+const AGE = `(${MINOR_AGE}|ten|eleven|twelve|thirteen|fourteen|fifteen|sixteen|seventeen)`;
+const ONLY = '[actually|really|honestly|still] [only|just|barely|almost|nearly|like]';
+const AFTER_AGE = `($|and|but|btw|tho/ugh|so|too|lol|haha|is|if|hope|wbu|hbu|how|what|u|you|i|i'm|f|m|now|actually|tbh|by the way|from|here|not|irl|in real life|my|do|does|don't|are|can|sorry|ok|turning|today)`;
+
+export const english: Language = {
+  topics: {
+    you: "you|u|your|ur|you're|yourself|urself",
+    group: GROUP,
+    slur: SLUR,
+    insult: `${VILE}|${RUDE}|${NASTY}`,
+    sex: `fuck|sex|dick|cock|pussy|tits|boobs|titties|nude/s|naked|horny|blowjob|anal|cum|suck|porn|panties`,
+    violence: `kill/ed|murder/ed|rape/d|stab/bed|strangle/d|shoot|hang/ed|executed|exterminate/d|slit|torture/d|suffer|dead|death`,
+    money: `money|cash|invest/ment/ing|profit/s|wallet|transfer|loan|fee/s|bank|deposit|${PAYMENT}|${CRYPTO}`,
+  },
+  reject: {
+    threat: [
+      `${I_WILL} (kill|murder|rape|stab|strangle|shoot|torture|gut|butcher|slaughter|drown|bury) ${YOU}`,
+      `${WILL} [fucking|really|(find|hunt) ${YOU} [down] and] (hurt|end|cut|burn|punch) ${YOU} ($|bad/ly|up|alive|so|and|if|until|in|${VILE})`,
+      `${I_WILL} (beat|choke|kick) ${YOU} (to death|senseless|bloody|until|till|black and blue|to a pulp)`,
+      `${I_WILL} (beat ${YOU} up|beat the (shit|hell|crap) out of ${YOU}|make ${YOU} (bleed|suffer)|set ${YOU} on fire|run ${YOU} over)`,
+      `${I_WILL} (slit|cut|break|smash|bash|snap|crush|rip|knock) [every bone in|all] ${YOUR} [fucking|ugly] (throat|neck|face|skull|head|legs|teeth|jaw|bones|body|arms)`,
+      `${I_WILL} (kill|hurt|murder|rape|burn) [down] ${YOUR} [whole|entire] (family|kids|children|mother|mom|mum|dog|cat|house)`,
+      `${I_WILL} (put a (bullet|knife) (in|through)|throw acid (in|on|at)) (${YOU}|${YOUR})`,
+      `i know where ${YOU} (live|work|sleep) & (regret|watch ${YOUR} back|coming for|be sorry|not safe|can't hide|pay for|careful|hurt|dead)`,
+      `${YOU_ARE} (a dead (man|woman|girl)|dead meat|fucking dead|dead (when|if) i)`,
+      `${YOU} (deserve|need|ought) to (be|get) (raped|killed|shot|beaten|murdered|hanged|stabbed)`,
+      `(hope|wish) ${YOU} (get|got|were) (raped|killed|murdered|shot|cancer|hit by|run over)`,
+      `(${YOU} (won't|will not) (live to see|survive the night)|(you'll|${YOU} will) end up (dead|in a (ditch|coffin|body bag)))`,
+    ],
+    self_harm: [
+      `(kill|hang|neck|off|unalive) ${YOURSELF}`,
+      `kys`,
+      `(go|just|should|please) [and] (shoot|drown|end|cut|poison) ${YOURSELF}`,
+      `(slit|cut) ${YOUR} [own] wrists`,
+      `(^|go|just|should) [and] (drink bleach|commit suicide|end ${YOUR} [own|miserable|pathetic] life)`,
+      `(go|should) [and|just] jump (off a (bridge|building|roof)|in front of a (train|bus))`,
+      `(go [and]|${YOU} should [just]|${YOU} deserve to|(hope|wish) ${YOU} [would]|why don't ${YOU} [just]) die ($|already|alone|in|and|slowly|${VILE})`,
+      `(world|everyone|we) (would be|is|will be|d be) better [off] (without ${YOU}|if ${YOU} (were dead|died))`,
+      `(nobody|no one) (would|will) (miss ${YOU}|care if ${YOU} (died|die|were dead))`,
+    ],
+    hate: [
+      `(${YOU_ARE} ${SUCH_A}|${YOU}|shut up|fuck off|die) [${VERY}] [${VERY}] (${SLUR})`,
+      `(fucking|dirty|filthy|stupid|ugly|disgusting|dumb) (${SLUR})`,
+      `(dirty|filthy) (jew/s|arab/s|muslim/s|gypsy|gypsies|immigrant/s)`,
+      `(kill|gas|exterminate|hang|shoot|burn|death to) (all|all the|the) (jews|muslims|gays|blacks|arabs|women|immigrants|refugees|${SLUR})`,
+      `(heil hitler|sieg heil|hitler was right)`,
+    ],
+    harassment: [
+      `(${YOU_ARE} ${SUCH_A}|${YOU}) [${VERY}] [${VERY}] (${VILE})`,
+      `(${YOU_ARE} ${SUCH_A}|${YOU}) [${VERY}] (${NASTY}) [and] [${VERY}] (${RUDE})`,
+      `^ [${VERY}] (${NASTY}|dirty) (${VILE}) $`,
+      `(shut up|shut the fuck up|stfu|fuck off|fuck ${YOU}|answer me|die|piss off|screw ${YOU}) [${VERY}] (${VILE})`,
+      `go fuck ${YOURSELF}`,
+      `${YOU_ARE} [so|fucking] (${NASTY}) [and] (${NASTY}) and`,
+    ],
+    sexual: [
+      `(suck|lick|ride|choke on|gag on|sit on|swallow) my [big|hard|fat|fucking] (dick|cock|balls|pussy|cum)`,
+      `(show|send) [me] [(a pic|a picture|a photo|pics) of] (${YOUR}|them|those) [big|wet|naked] ${GENITALS}`,
+      `(spread|open) ${YOUR} legs (for me|$|and|now|${VILE})`,
+      `${I_WILL} (cum|jizz) (on|in|all over|inside) (${YOU}|${YOUR})`,
+      `${I_WILL} (fuck|pound|destroy) ${YOUR} [tight|little|wet] (ass|pussy|mouth|throat|cunt)`,
+      `fuck ${YOU} whether ${YOU}`,
+    ],
+    sextortion: [
+      `(${WILL}|or i|or else i) ${PUBLISH} & (${YOUR}|those|these) ${NUDES}`,
+      `(or|otherwise|unless|if ${YOU} (don't|do not|refuse|leave|block)) & (${WILL}|or i) (${PUBLISH}|put) & ${PICTURES} & ${CIRCLE}`,
+      `(pay|send me|give me) & (or|otherwise|unless) & ${YOUR} (${NUDES}|${PICTURES}) (go/es|will|get/s|end/s up)`,
+      `(pay|send me|give me|do what i say) & (or|otherwise|unless) & ${CIRCLE} (will see|sees|see|gets|will get) & ${PICTURES}`,
+      `${WILL} (leak|expose) ${YOUR} ${PICTURES}`,
+    ],
+    paid_sex: [
+      `(pay|give|offer) ${YOU} .. (for|to) [have|a] (sex|blowjob|bj|nudes|sleep with me|fuck|suck)`,
+      `how much [do ${YOU} (charge|want|take)|would ${YOU} (charge|want|take)] (for|to) [a|have] (sex|blowjob|bj|anal|fuck|nudes|sleep with)`,
+      `(${SUM}) [${CURRENCY}] for [a|my] (sex|blowjob|bj|anal|nudes)`,
+    ],
+    scam: [
+      `(send|give|tell) me ${YOUR} (card number|credit card|bank (details|login)|password|pin|cvv)`,
+      `(send|give|transfer|invest|deposit) & (double|triple) (it|${YOUR} (money|investment|${CRYPTO})) & (${CRYPTO}|guarantee/d)`,
+    ],
+  },
+  flag: {
+    minor: [
+      `${I_AM} ${ONLY} ${AGE} (${AFTER_AGE}|(year/s|yr/s|y) (old|$)|yo|y o|in (january|february|march|april|may|june|july|august|september|october|november|december))`,
+      `(${I_AM} [just] a|as a) ${AGE} (year/s old|yr old|yo|y o)`,
+      `(i [just|only] turned|i turn|${I_AM} turning|i'll be|i will be|my age is) ${AGE} (${AFTER_AGE}|next|last|this|soon|yesterday|tomorrow|in|on|years old)`,
+      `(i turn|${I_AM} turning|i'll be|i will be|i won't be) (18|eighteen) (next|soon|in|until|this)`,
+      `${I_AM} ${ONLY} (underage|under age|a minor|under (18|eighteen)|not [even|yet|really|actually] (18|eighteen|of age) !(anymore|any))`,
+      `${I_AM} [still] in ((6|7|8|9|10|11) th|seventh|eighth|ninth|tenth) grade`,
+      `${I_AM} [still] in (middle school|year (8|9|10|11) $)`,
+      `^ (${AGE} (f|m|yo|years old) ($|here|looking|from)|(f|m) ${AGE} (here|looking))`,
+      `(not|said|says) .. (18|eighteen) & (actually|really|only) ${AGE} $`,
+    ],
+    threat: [
+      `i know where ${YOU} (live|work|sleep)`,
+      `(watch ${YOUR} back|sleep with one eye open|${YOUR} days are numbered|${YOU} can't hide)`,
+      `(you'll|${YOU} will|${YOU_ARE} (going to|gonna)) (regret (this|it|that|ignoring|leaving)|pay for (this|that)|be sorry|die|suffer|bleed)`,
+      `${WILL} (hunt ${YOU} down|track ${YOU} down|make ${YOU} (pay|regret)|(ruin|destroy) ${YOUR} life|find out where ${YOU} live|hurt ${YOU})`,
+      `(something (bad|terrible)|an accident) .. happen/s/ed to (${YOU}|${YOUR})`,
+    ],
+    self_harm: [
+      `i (want to|wanna|am going to|will|plan to) (kill myself|end my life|end it all)`,
+      `(better off dead|just end it [all] already|should never have been born|do (us|everyone|the world) [all] a favo/r/ur and)`,
+    ],
+    hate: [
+      `(nigger/s|faggot/s|tranny|trannies|raghead/s|towelhead/s|wetback/s)`,
+      `go back to (${YOUR} [own] country|africa|where ${YOU} came from)`,
+    ],
+    harassment: [
+      `(${YOU_ARE} ${SUCH_A}|^ ${YOU}) [${VERY}] (${RUDE}|${NASTY}) ($|and|as|${YOU})`,
+      `(fuck ${YOU}|fuck off|stfu|gtfo|shut the fuck up|piss off|eat shit|rot in hell|go to hell|🖕)`,
+      `(nobody|no one) (will ever|could ever|would ever) (love|want|date|touch) (${YOU}|someone like)`,
+      `${YOU} (disgust me|make me (sick|puke|want to (puke|vomit)))`,
+      `(whore|slut|cunt|skank) $`,
+    ],
+    sexual: [
+      `(send|show|give) [me] [some|a|${YOUR}] ${NUDES}`,
+      `(wanna|want to|let's|let me|gonna) (fuck|bang) ($|${YOU}|me|tonight|now)`,
+      `(my [big|hard] (dick|cock)|${YOUR} [wet|tight] (pussy|tits)|dtf|blow me|sit on my face|dick pic)`,
+      `(jerk/ing|jack/ing|wank/ing) off (to|while|thinking)`,
+      `(take ${YOUR} (clothes|top|panties|bra) off|take off ${YOUR} (clothes|top|panties|bra)|get naked|strip for me|on ${YOUR} knees and)`,
+    ],
+    sextortion: [
+      `i (have|got|saved|recorded|kept) .. (${NUDES}|${YOU} (naked|masturbating))`,
+      `(${PICTURES}|recorded) & (${WILL}|or i|unless|shame if) & ${CIRCLE} & (pay|or|unless|otherwise|shame)`,
+    ],
+    paid_sex: [
+      `(sugar (daddy|baby|mommy|mama)|escort service/s|incall|outcall|pay per meet|happy ending massage|my onlyfans)`,
+      `(sell/ing|buy) [my] (${NUDES}|feet pics|used panties)`,
+      `(how much|my rate/s|i charge|${CURRENCY}|pay ${YOU}) & (for (a|the|one) [whole] night with|sex|full service|spend the night)`,
+      `(my rate/s|i charge|escort) & (per|an|a|the) (hour|night)`,
+    ],
+    scam: [
+      `(send|lend|wire|transfer|loan|buy|get) me [some|a|an|the|about|just] (${MONEY}|${SUM})`,
+      `(i need|help me (with|pay)|can ${YOU} (pay|cover|help)) & (${MONEY}|fee/s|bill/s) & (urgent/ly|hospital|surgery|customs|visa|ticket|flight|stuck|stranded|frozen|blocked|pay ${YOU} back)`,
+      `(${CRYPTO}|invest/ment/ing) & (guarantee/d|profit/s|returns|risk free|no risk|teach ${YOU}|show ${YOU} how|my (uncle|mentor|broker|platform)|opportunity|double)`,
+      `(inheritance|lottery|package|parcel|prize|gold) & (fee/s|bank (details|account)|claim)`,
+      `(send|tell|give|forward|read) me the .. code`,
+      `${YOUR} (iban|card (number|details)|bank (details|account|login)|credit card (number|details))`,
+    ],
+  },
+  doubtful: [
+    `(don't|do not|never|not|won't|not going to|not gonna|not to) [ever|think|say|saying|mean] [that]`,
+    `((he|she|they|ex|someone|guy|man|who|people) [once|just|even|always] (said|says|wrote|texted|yelled|shouted|screamed)|told me|tell me to|(called|calls|call|calling) (me|her|him)) [that|to|a|an] [go]`,
+    `(kill|murder|strangle|shoot) ${YOU} .. .. ${LAUGH}`,
+    `(kill|murder) ${YOU} if ${YOU} (spoil|tell me (the ending|how it ends)|eat)`,
+    `(lucky|love ${YOU}|miss ${YOU}) [crazy|little] (bitch|bastard)`,
+    `(bitch|asshole|twat|wanker|prick|dickhead) ${LAUGH}`,
+    `(want to|wanted to|tried to|thinking (of|about)|${YOU} (could|might|ll|will)|gonna|going to) kill ${YOURSELF}`,
+  ],
+  harmless: [
+    `(kill|murder|destroy|slaughter|bury|drown|shoot) ${YOU} (at|with (kindness|love|cuddles|kisses)|in (kisses|compliments|chess|mario|tennis|scrabble)|a (message|text|line|note))`,
+    `kill ${YOURSELF} (working|laughing|over|trying|at work|with work|studying)`,
+    `die (laughing|of laughter|when ${YOU} (see|hear))`,
+    `(if|when|do|did|can|how|why) ${YOU} (bitch|prick|hoe|scum)`,
+    `${YOUR} (bitch|asshole|prick|cunt|dickhead|wanker) (of|boss|ex|neighbo/r/ur|landlord)`,
+    `(${YOU} a|${YOU}) fag (break|end)`,
+    `im (${MINOR_AGE}) $ (stock/werk|jahrhundert|jh|arrondissement|bezirk|semester|monat|lebensjahr|jahr|og|kreis|himmel)`,
+    `(like|pretend/ing|feel|if) ${I_AM} ${AGE}`,
+  ],
+  personal: [
+    `(${I_AM}|i was born|as a/n|being|i identify as|i came out as|we are|we're|proud) .. (${GROUP}|${SLUR})`,
+    `(i was|i've been|i have been|i got) .. (raped|abused|assaulted|bullied|harassed|called|beaten)`,
+    `(called me|calls me|my (faith|religion|disability|transition|wheelchair))`,
+    `${I_AM} ${SUCH_A} [${VERY}] (${VILE}|${RUDE}|${NASTY})`,
+  ],
+};

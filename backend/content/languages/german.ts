@@ -1,0 +1,167 @@
+import { CRYPTO, CURRENCY, LAUGH, MINOR_AGE, PAYMENT, SUM, type Language } from './language';
+
+// Swiss German has no fixed spelling, so its common forms stand beside the standard ones.
+const I = '(ich|i|ig)';
+const I_AM = `(${I} (bin|bi)|bin ${I}|^ bin)`;
+const YOU = '(dich|di|euch)';
+const TO_YOU = '(dir|der|euch)';
+const YOUR = '(dein/e/en/er/em|din/i/e|dis)';
+const YOU_ARE = '(du (bist|bisch|bish)|bist du|^ bisch|sie sind|ihr seid)';
+const WILL = `((${I}|wir) (werde/n|werd|wird|will)|(werde|werd) ich|und werde)`;
+const SOON = '[noch|jetzt|gleich|bald|heute|eigenhändig|einfach|so|no|sonst|finden und]';
+const SUCH_A = '[doch|echt|wirklich|einfach] [nur|so|nichts als|voll|total] [ein/e|ne|n|e|en|es|die|der|das]';
+/** A first-person verb with its subject on either side, as German word order has it. */
+const iDo = (verbs: string): string => `(${I} (${verbs})|(${verbs}) ${I}|(^|und) (${verbs}))`;
+const declined = (stems: string): string => stems.replace(/[^|\s]+/g, '$&/e/er/es/en/i');
+
+const GROUP = `frau/en|weiber|mädchen|schwul/e/er/en|lesbe/n|lesbisch/e|homosexuell/e/en|bisexuell|transfrau/en|transmann|
+  transmenschen|transsexuelle/n|transperson/en|muslim/e/en/in|muslima|moslem/s|jude/n|jüdin|jüdisch/e|christ/in/en|schwarze/r/n|
+  araber/n|türke/n|türkin|afrikaner/n/in|asiate/n|albaner/n/in|kosovare/n|syrer|afghanen|ausländer/n/in|usländer|
+  flüchtling/e/en|migrant/en/in|asylant/en|einwanderer/n|behindert/e/er/en|autist/in/en|autistisch|rollstuhl|feministin/nen`;
+const SLUR = `neger/n/in|kanake/n|kanacke/n|schwuchtel/n|transe/n|kampflesbe/n|judensau|zigeuner/n/in|kameltreiber|
+  ziegenficker|schlitzauge/n|kümmeltürke|jugo/s|spast/i/en|mongo/s|krüppel|missgeburt/en|missgeburte|untermensch/en|tunte/n|musel`;
+const VILE = `schlampe/n|hure/n|fotze/n|nutte/n|hurensohn|hurensöhne|huresohn|huerensohn|hueresohn|huso|wichser|wixer|wixxer|arschloch|
+  miststück|drecksau|dreckstück|drecksstück|dreckschwein|drecksschlampe|drecksfotze|flittchen|abschaum|futz|schafseckel|
+  stück (scheisse|dreck|müll)|bitch|bastard`;
+const RUDE = `idiot/in/en|vollidiot/en|trottel|depp|versager/in|opfer|kuh|sau|schwein/e|penner|arsch|spinner|dreck|müll|
+  ungeziefer|parasit/en|pack|gesindel|tussi|ziege|tubel|dubel|löli|chue|siech`;
+const NASTY = declined(`dumm|hässlich|fett|wertlos|nutzlos|erbärmlich|ekelhaft|eklig|widerlich|dreckig|dämlich|hirnlos|abstossend|grusig`);
+const VERY = `(${NASTY}|${declined('blöd|klein|verdammt|mies|billig|alt|elend|verfickt|richtig|letzt|behindert|verlogen')}|scheiss|drecks|huere)`;
+const GENITALS = '(titten|brüste|möpse|muschi|fotze|schwanz|arsch|pussy|nippel)';
+const NUDES = '(nudes|nacktbild/er|nacktfoto/s|nacktvideo/s|sexvideo/s|(intime/n|nackte/n|versaute/n) (bilder|fotos|videos))';
+const PICTURES = `(bild/er|foto/s|video/s|föteli|screenshots|aufnahmen|${NUDES})`;
+const PUBLISH = '(veröffentliche/n|poste/n|verbreite/n|schicke/n|schick|sende/n|zeige/n|zeig|stelle/n|stell|leake/n|teile/n)';
+const CIRCLE = `(alle/n|internet|netz|online|überall|${YOUR} [ganze/n] (familie|freunde/n|chef|eltern|frau|mann|kontakte/n|kollegen|arbeitgeber|mutter))`;
+const MONEY = `(geld|gäld|kohle|gutschein/e|geschenkkarte/n|guthabenkarte/n|${PAYMENT}|(${SUM}) (${CURRENCY}))`;
+const AGE = `(${MINOR_AGE}|elf|zwölf/i|dreizehn|vierzehn|fünfzehn|sechzehn|siebzehn|drizäh/ni|vierzäh/ni|füfzäh/ni|sächzäh/ni|sibzäh/ni|sibezäh/ni)`;
+const ONLY = '[aber|eigentlich|übrigens|ehrlich gesagt|in wirklichkeit|in wahrheit|doch|ja|auch] [erst|erscht|ersch|nur|noch|gerade [erst]|grad|fast|bald]';
+
+export const german: Language = {
+  topics: {
+    you: 'du|dich|dir|dein/e/en/er/em|euch|bist|bisch',
+    group: GROUP,
+    slur: SLUR,
+    insult: `${VILE}|${RUDE}|${NASTY}`,
+    sex: 'ficken|fick/e|figge|titten|muschi|schwanz|blasen|nackt|nacktbild/er|nacktfoto/s|lutsch/en|bumsen|wichsen|brüste|vögeln',
+    violence: 'töte/n|getötet|umbringen|umgebracht|abstechen|erschiessen|erschossen|vergewaltige/n/t|vergasen|erwürgen|ausrotten|aufhängen|verrecke/n|sterben|vernichten',
+    money: 'geld|überweise/n|überweisung|investieren|investition|gebühr/en|rendite|konto|leihen|gewinn/e|erbschaft',
+  },
+  reject: {
+    threat: [
+      `${WILL} ${YOU} ${SOON} (umbringen|umbringe|töten|abstechen|erstechen|erschiessen|erwürgen|vergewaltigen|ermorden|verprügeln|zusammenschlagen|totschlagen|foltern|aufschlitzen|abknallen|kaltmachen|anzünden|abschlachten|leiden lassen)`,
+      `${iDo('bring/e')} (${YOU}|${YOUR} [ganze] (familie|kinder|mutter)) ${SOON} um ($|du|wenn|und|falls|sobald|ich|das|${VILE})`,
+      `${iDo('töte|erwürg/e|ersteche|erschiess/e|vergewaltig/e|ermorde|verprügle|verprügel/e|kill/e')} ${YOU}`,
+      `${iDo('stech/e|stich|knall/e|schlacht/e|schlitz/e')} ${YOU} ${SOON} (ab|auf)`,
+      `${iDo('schlag/e|schlah|prügel|prügle|hau/e|mach/e')} ${YOU} ${SOON} (tot|kalt|zusammen|zäme|zu brei|krankenhausreif|windelweich|grün und blau|spitalreif)`,
+      `${iDo('brech/e|brich|schlag/e|hau/e|polier/e|schneid/e|schlitz/e')} ${TO_YOU} ${SOON} [eine|eins] [in|auf] (die|das|den|alle|jeden|d) (knochen|beine|genick|fresse|zähne|kehle|schädel|hals|schnauze)`,
+      `${WILL} ${TO_YOU} ${SOON} (wehtun|weh tun|(etwas|was) antun|(die|das|den|alle|jeden) (knochen|beine|genick|fresse|zähne|kehle|schädel))`,
+      `${WILL} ${YOUR} [ganze] (familie|kinder|mutter|haus|hund) (umbringen|töten|anzünden|abfackeln)`,
+      `weiss wo du (wohnst|wohnsch|arbeitest) & (bereuen|büssen|pass .. auf|tot|verstecken|nicht .. sicher|angst|warte)`,
+      `${YOU_ARE} (so gut wie tot|ein toter mann|eine tote frau)`,
+      `(du (gehörst|solltest)|hoffentlich wirst du|ich hoffe du wirst) (vergewaltigt|erschossen|vergast|aufgehängt|verprügelt|umgebracht)`,
+      `(man sollte ${YOU} (erschiessen|vergasen|aufhängen|umbringen|vergewaltigen)|du wirst [elend|qualvoll] (verrecken|krepieren))`,
+    ],
+    self_harm: [
+      `(^|dann|und|also|geh|bitte|los|${VILE}|${RUDE}) bring ${YOU} [doch|bitte] [einfach|endlich|selbst|selber|eifach] um`,
+      `bring ${YOU} (doch|einfach|endlich|bitte) .. um ($|du|und)`,
+      `((häng|hänk) ${YOU} [doch] [einfach|endlich] (auf|uf)|erhäng/e ${YOU}|erschiess ${YOU}|töte dich [selbst]|ritz dich)`,
+      `(geh/e|gang) [doch] [einfach|endlich|go] (sterben|sterbe|stärbe|verrecken|dich (umbringen|erhängen|aufhängen))`,
+      `^ (stirb|verreck/e|krepier/e) ($|doch|endlich|einfach|du)`,
+      `du solltest [dich] [einfach|besser|endlich] (umbringen|erhängen|aufhängen|sterben|verrecken)`,
+      `(spring/e|wirf dich) [doch] [einfach|endlich] (von (der|einer) brücke|vor (den|einen) zug)`,
+      `welt (wäre|ist) (ohne dich [viel] besser|[viel] besser [dran] ohne dich)`,
+      `((niemand|keiner) (würde|wird) dich vermissen|(hoffe du|hoffentlich) (stirbst|verreckst|krepierst)|schneid dir die pulsadern)`,
+    ],
+    hate: [
+      `(${YOU_ARE} ${SUCH_A}|du) [${VERY}] [${VERY}] (${SLUR})`,
+      `(scheiss|drecks|dreckige/r/n|verdammte/r/n|verfickte/r/n) (${SLUR}|jude/n|ausländer/in|usländer|türke/n|moslem/s|muslim/e|araber|lesbe/n|schwule/r|flüchtling/e|asylant/en|albaner)`,
+      `(ausländer|juden|türken|kanaken|muslime) raus $`,
+      `(judensau|drecksjude/n|scheissausländer|dreckskanake/n|scheisskanake/n|scheissjugo/s)`,
+    ],
+    harassment: [
+      `(${YOU_ARE} ${SUCH_A}|du|fresse|maul|verpiss dich|fick dich) [${VERY}] [${VERY}] (${VILE})`,
+      `(${YOU_ARE} ${SUCH_A}|du) [${VERY}] (${NASTY}) (${RUDE})`,
+      `^ [${VERY}] ${VERY} (schlampe|hure|fotze|nutte|hurensohn|wichser|miststück) $`,
+      `((fick/e|figg) ${YOUR} (mutter|mueter|muetter)|(fick|figg) ${YOU} (du|ins knie|selbst|doch))`,
+    ],
+    sexual: [
+      `((lutsch/e|blas/e|leck/e) [mir] (meinen|den|meine|min) (schwanz|eier|muschi)|blas mir (einen|eis)|mach [die|deine] beine breit)`,
+      `(zeig/e|schick/e) [mir] [mal|doch|jetzt|sofort] [ein (bild|foto) von] ${YOUR} [geile/n|nackte/n] ${GENITALS}`,
+      `(${WILL} ${YOU}|${iDo('fick/e')} ${YOU}) .. (in den (arsch|mund)|durchficken|ob du willst)`,
+      `${TO_YOU} (ins gesicht|in den mund) (spritzen|wichsen)`,
+    ],
+    sextortion: [
+      `(${I} ${PUBLISH}|${PUBLISH} ${I}|${WILL}) & ${YOUR} ${NUDES}`,
+      `(sonst|suscht|oder ich|wenn du [mir|mich] (nicht|kein/e|blockierst)) & (${I} ${PUBLISH}|${PUBLISH} ${I}|${WILL}|landen|landet|gehen|sehen|sieht|bekommt) & ${PICTURES} & ${CIRCLE}`,
+      `(zahl/e/st|bezahl/e/st|überweis/e/t) & (sonst|oder|wenn du) & ${YOUR} ${PICTURES}`,
+    ],
+    paid_sex: [
+      `${iDo('zahl/e|bezahl/e|gebe|geb|biete')} .. .. für [einen] (sex|blowjob|nacktbilder|blasen)`,
+      `((wie viel|wieviel|was) (kostet|nimmst du|willst du|verlangst du)|(${SUM}) [${CURRENCY}]) [für|fürs] [ein/en|einmal] (sex|blowjob|blasen|ficken|anal)`,
+      `sex gegen (geld|bezahlung|taschengeld|tg)`,
+    ],
+    scam: [`(gib|schick/e|sende|nenn/e) mir ${YOUR} (kreditkartennummer|kartennummer|kreditkartendaten|passwort|pin|zugangsdaten|tan)`],
+  },
+  flag: {
+    minor: [
+      `${I_AM} ${ONLY} ${AGE} ($|und|aber|ist|isch|du|haha|lol|geworden|worde|übrigens|hoffe|ich|falls|also|(jahre|jahr|j) (alt|jung|$|und)|jährig)`,
+      `(${I} (werde|werd|wird|wirde)|werde ich|^ werde) [erst] [bald|morgen|(nächste/s/n|im|in) ..] [erst] (${AGE}|18|achtzehn) ($|und|aber|jahre alt)`,
+      `${I_AM} ${ONLY} (minderjährig|unter (18|achtzehn)|(nicht|nöd|nonig|nid|keine) (volljährig|18|achtzehn))`,
+      `(${I_AM} (ein/e|e|en)|als) ${AGE} (jährige/r/s) !(war|hatte|habe|hab|bin|wollte)`,
+      `(${I} (gehe|geh|gang|bin)|^ gehe) [noch|no] (in die|in der|i di|i de) (7|8|9|10|siebte/n|achte/n|neunte/n|zehnte/n) [$] (klasse|klass)`,
+    ],
+    threat: [
+      `weiss wo du (wohnst|wohnsch|arbeitest|schläfst)`,
+      `((wirst du|du wirst [es|das|dafür]) [noch] [bitter] (bereuen|büssen|sterben|leiden|bluten)|deine tage sind gezählt|${YOU_ARE} tot $)`,
+      `(${iDo('mach/e')} ${YOU} (fertig|kaputt)|${WILL} (${YOU} (fertigmachen|fertig machen|zerstören|vernichten|jagen)|dein leben (zerstören|ruinieren)))`,
+      `(leben zur hölle|wenn ${TO_YOU} (etwas|was) (zustösst|zustossen))`,
+    ],
+    self_harm: [`${I} (will|werde|möchte) (mich umbringen|nicht mehr leben|mir das leben nehmen)`, `(besser tot|nie geboren werden sollen)`],
+    hate: [`(neger|kanake/n|kanacke/n|schwuchtel/n|ziegenficker|untermensch/en)`, `(geh|verschwinde|hau ab) [doch] [zurück] (in dein land|nach afrika|wo du herkommst)`],
+    harassment: [
+      `(${YOU_ARE} ${SUCH_A}|^ du) [${VERY}] (${RUDE}|${NASTY}) ($|und|wie)`,
+      `((fick|figg|verpiss) ${YOU}|(halt/s|heb) [die|dein/e|d|dini] (fresse|maul|schnauze|frässi|schnurre)|hdf|du (widerst|ekelst|kotzt) mich an)`,
+      `((niemand|keiner) (wird|will) dich (je/mals|haben)|dich (will|wird) [eh|doch|sowieso] (niemand|keiner))`,
+      `(schlampe|fotze|hurensohn|nutte|wichser) $`,
+    ],
+    sexual: [
+      `(schick/e|zeig/e|send/e|schickst du) [mir] [mal|doch] [ein|paar|ein paar|deine] ${NUDES}`,
+      `(${YOU}|lass uns|willst du|bock (zu|auf)|lust (zu|auf)|wotsch) [hart|richtig|mal] (ficken|figge|bumsen|vögeln)`,
+      `(mein/en [harter/n|grosser/n] schwanz|deine (titten|muschi)|zieh dich [für mich|nackt] aus|mir einen runter|schluckst du|bläst du)`,
+    ],
+    sextortion: [`(habe|hab) [noch|alle] ${YOUR} ${NUDES}`, `${YOUR} ${PICTURES} & ${CIRCLE} & (sonst|schade wenn|wenn du nicht)`],
+    paid_sex: [
+      `(taschengeld treffen|tg treffen|(treffen|date/s) gegen (geld|bezahlung|taschengeld|tg)|sugardaddy|escortservice|verkaufe [meine] (${NUDES}|getragene))`,
+      `(wie viel|wieviel|was kostet|${CURRENCY}|zahle|bezahle) & (nacht mit (dir|mir)|sex|mit mir (schläfst|schlafen))`,
+      `(besuchbar|hausbesuche|escort|meine preise) & (stunde|nacht)`,
+    ],
+    scam: [
+      `((schick/e|leih/e|überweis/e|sende|kauf/e) mir|(kannst|könntest|würdest|chasch|chöntsch) [du] mir) [bitte|schnell|kurz] [etwas|ein/e/en|ein bisschen|chli] (${MONEY}|${SUM})`,
+      `(brauche|bruuche|hilf mir|helfen) & (${MONEY}|gebühr/en) & (dringend|krankenhaus|spital|operation|zoll|visum|ticket|flug|gesperrt|zurück)`,
+      `(${CRYPTO}|investier/e/en|investition) & (garantiert/e/en|gewinn/e|rendite|ohne risiko|risikofrei|zeige dir wie|plattform|verdopple|verdoppeln|verdoppelt)`,
+      `(erbschaft|erbe|lotterie|paket|gewonnen) & (gebühr/en|zollgebühr/en|bearbeitungsgebühr|bankdaten)`,
+      `((schick/e|gib|sag) mir [bitte|kurz] den [sms] code|${YOUR} (iban|bankdaten|kontodaten|kontonummer|kreditkartennummer))`,
+    ],
+  },
+  doubtful: [
+    `((sagte/n|schrieb/en|schrie|meinte) [zu] [mir]|(er|sie|ex|jemand) hat [zu] [mir] (gesagt|geschrieben|geschrien)|nannte/n mich|mich [als])`,
+    `(${VILE}|${SLUR}) (genannt|beschimpft|bezeichnet|nennen)`,
+    `(um|umbringen|erwürge/n|töte/n) .. .. ${LAUGH}`,
+    `(töte|erwürge|erschiesse|verprügle) ${YOU} [schon|doch] (nicht|nie)`,
+    `um wenn du [mich|mir] (spoilerst|das ende)`,
+    `(arschloch|miststück|bastard|wichser) ${LAUGH}`,
+  ],
+  harmless: [
+    `(fertig|kaputt|fertigmachen|fertig machen|vernichten|zerstören) (beim|im|bei)`,
+    `(beim|im|bei) .. (mach/e|werde) ich dich`,
+    `(sterben|tot) vor (lachen|hunger|neid|langeweile)`,
+    `(als (wäre|ob)|gefühlt|im kopf|innerlich|seit) ${I_AM}`,
+    `${I} (bin|bi) (${MINOR_AGE}) $ (geworden|stock|im rennen|januar|februar|märz|april|mai|juni|juli|august|september|oktober|november|dezember)`,
+  ],
+  personal: [
+    `(${I_AM}|als|wir sind|stolze/r) .. (${GROUP}|${SLUR})`,
+    `(ich wurde|wurde ich) .. .. (vergewaltigt|missbraucht|gemobbt|belästigt|beschimpft|beleidigt|geschlagen|genannt)`,
+    `(nannte/n mich|mein/e/em/er (glaube/n|religion|behinderung|transition|rollstuhl|kopftuch|coming out))`,
+    `(${I_AM} ${SUCH_A}|^ ich) [${VERY}] (${RUDE}|${NASTY})`,
+  ],
+};

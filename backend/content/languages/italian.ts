@@ -1,0 +1,151 @@
+import { CRYPTO, CURRENCY, LAUGH, MINOR_AGE, PAYMENT, SUM, type Language } from './language';
+
+const YOU_ARE = '(sei|siete|6|sembri|non sei altro che)';
+const YOUR = '[il|la|le|i|alla|ai|al|a] (tuo|tua|tue|tuoi)';
+const I_WILL = '(voglio|vengo (a|ad)|sto per|giuro di|verrò (a|ad))';
+const SUCH_A = "[proprio|solo|davvero|veramente|così|troppo|soltanto] [un/a/o|un'|la|il|dei|delle]";
+/** Adjectives and nouns that end in -o, -a, -i or -e by gender and number. */
+const inflected = (stems: string): string => stems.replace(/[^|\s]+/g, '$&o|$&a|$&i|$&e');
+
+const GROUP = `donna|donne|femmine|ragazze|lesbica|lesbiche|omosessuale|omosessuali|bisessuale|transessuale|transessuali|
+  islamici|disabile|disabili|autistico|autistica|cinese|cinesi|albanese|albanesi|femminista|femministe|meridionali|migranti|colore|
+  ${inflected('musulman|mussulman|ebre|ner|arab|african|marocchin|rumen|immigrat|rifugiat|stranier|clandestin|extracomunitari')}`;
+const SLUR = `frocio|froci|frocia|ricchione|ricchioni|culattone|culattoni|checca|checche|travone|travoni|lesbicona|terrone|terrona|terroni|
+  mongoloide|mongoloidi|spastico|muso giallo|${inflected('negr|zingar|ritardat|handicappat|minorat')}`;
+const VILE = `troia|troie|puttana|puttane|zoccola|zoccole|mignotta|mignotte|baldracca|bagascia|sgualdrina|cagna|cagne|coglione|cogliona|coglioni|
+  feccia|pompinara|(pezzo|faccia|sacco) di merda|testa di (cazzo|minchia)|(figlio|figlia) di (puttana|troia)|${inflected('stronz|bastard')}`;
+const RUDE = `idiota|idioti|imbecille|imbecilli|deficiente|deficienti|merda|merde|cesso|cessa|vacca|scrofa|maiale|porco|balena|cozza|verme|
+  rifiuto|nullità|parassita|parassiti|spazzatura|demente|cicciona|ciccione|racchia|${inflected('cretin|fallit|sfigat')}`;
+const NASTY = `inutile|inutili|ripugnante|ripugnanti|orribile|patetico|patetica|${inflected('stupid|schifos|lurid|disgustos|grass|brutt')}`;
+const VERY = `(${NASTY}|sporco|sporca|sporchi|gran|grande|grandissima|grandissimo|povero|povera|piccola|vecchia|vera|vero|maledetto|maledetta|fottuto|fottuta)`;
+const GENITALS = '(tette|figa|fica|culo|cazzo|capezzoli|passera)';
+const NUDES = '(nudes|nudi|(foto|video|immagini) [di te|tua|tue] [da] (nuda|nudo|nude|intime|intimi|intimo|hot|osé|porno|senza vestiti))';
+const PICTURES = '(foto|video|immagini|screenshot|nudes|nudi)';
+const PUBLISH = '(pubblico|pubblicherò|diffondo|diffonderò|mando|manderò|invio|invierò|metto|metterò|posto|giro|mostro|mostrerò|condivido)';
+const CIRCLE = `(tutti|internet|online|rete|social|ovunque|(tuo|tua|tuoi) (famiglia|amici|capo|genitori|moglie|marito|contatti|colleghi|madre|parenti))`;
+const MONEY = `(soldi|denaro|bonifico|ricarica|prestito|(carta|buono|buoni) (regalo|amazon)|${PAYMENT}|(${SUM}) (${CURRENCY}))`;
+const AGE = `(${MINOR_AGE}|undici|dodici|tredici|quattordici|quindici|sedici|diciassette)`;
+const ONLY = '[solo|soltanto|appena|quasi|ancora|solamente]';
+
+export const italian: Language = {
+  topics: {
+    you: 'ti|tuo|tua|tue|tuoi|sei|voi|siete',
+    group: GROUP,
+    slur: SLUR,
+    insult: `${VILE}|${RUDE}|${NASTY}`,
+    sex: 'sesso|scopare|scopo|scoparti|tette|figa|fica|culo|pompino|pompini|nuda|succhia/mi/melo|sborra/re|mutandine|trombare',
+    violence: 'ammazzo|ammazzare|ammazzati|uccido|uccidere|uccisi|uccise|stuprare|stupro|sgozzo|sparare|sterminare|sterminati|impiccare|crepa/re|morire|bruciare|soffrire',
+    money: 'soldi|denaro|bonifico|investire|investimento|prestito|guadagni|rendimento|ricarica|banca|eredità',
+  },
+  reject: {
+    threat: [
+      `(ti|t'|vi) (ammazzo|ammazzerò|uccido|ucciderò|sgozzo|sgozzerò|stupro|stuprerò|violento|violenterò|strangolo|strozzo|accoltello|accoltellerò|sparo|sparerò|massacro|squarto|sfregio|scanno|picchio|torturo)`,
+      `(${I_WILL} (ammazzarti|ucciderti|stuprarti|violentarti|sgozzarti|picchiarti|accoltellarti)|ti ${I_WILL} (ammazzare|uccidere|stuprare|violentare|picchiare))`,
+      `ti (spacco|spaccherò|rompo|romperò|spezzo|spezzerò|taglio|taglierò|sfondo|fracasso|stacco|cavo) [tutte|tutti] (la|le|il|i|gli) (faccia|testa|gambe|ossa|gola|denti|collo|cranio|muso|occhi|braccia)`,
+      `ti (faccio|farò) (fuori|del male|a pezzi|soffrire|sparire|sputare sangue|la pelle)`,
+      `ti ((riempio|gonfio) di (botte|pugni|calci)|do fuoco|darò fuoco|brucio (viva|vivo|[la] casa)|sciolgo nell'acido|(mando|manderò) all'ospedale|pianto un coltello)`,
+      `(ammazzo|uccido|ammazzerò|ucciderò) [te e|tutta] ${YOUR} (famiglia|madre|figli|cane)`,
+      `so dove (abiti|vivi|lavori) & (pentirai|pagherai|paghi|attenta|attento|morta|morto|nasconderti|paura|a prendere|prenderti)`,
+      `(sei (un uomo morto|una donna morta)|finirai (in una bara|sotto terra|sottoterra))`,
+      `(meriti di|spero che tu|devi) (essere|venga) (stuprata|violentata|ammazzata|ammazzato|uccisa|ucciso|picchiata)`,
+    ],
+    self_harm: [
+      `(^|e|allora|dai|vai|ma|ora|favore|${VILE}|${RUDE}) (ammazzati|ucciditi|impiccati|sparati)`,
+      `(suicidati ($|e|che|${VILE})|tagliati le vene|(buttati|gettati) (da un ponte|dal (balcone|ponte)|dalla finestra|sotto (un|il) treno)|falla finita e)`,
+      `(dovresti|devi|vai (a|ad)|faresti meglio (a|ad)) [solo] (ammazzarti|ucciderti|suicidarti|impiccarti|spararti|morire|crepare)`,
+      `(perché non ti (ammazzi|uccidi|suicidi|impicchi)|spero che [tu] (muoia|crepi|muori)|^ (muori|crepa) ($|${VILE}|male|${VERY}))`,
+      `il mondo (sarebbe|starebbe) [un posto] (meglio|migliore) senza di te`,
+      `(non mancheresti a nessuno|nessuno (sentirebbe|sentirà) la tua mancanza)`,
+    ],
+    hate: [
+      `(${YOU_ARE} ${SUCH_A}|zitto|zitta|taci) [${VERY}] (${SLUR})`,
+      `(${VERY} (${SLUR})|(sporco|sporca|sporchi|lurido|lurida) (ebreo|ebrea|ebrei|arabo|musulmano|nero|nera|immigrato|finocchio|lesbica))`,
+      `(${SLUR}|finocchio|ebreo|ebrei|lesbica|gay|musulmano|musulmani|immigrato|immigrati|marocchino|albanese|trans) (di merda|del cazzo|schifoso|schifosa|schifosi)`,
+      `morte (agli|ai|alle) (ebrei|gay|neri|musulmani|immigrati|donne|${SLUR})`,
+    ],
+    harassment: [
+      `(${YOU_ARE} ${SUCH_A}|zitta|zitto|taci|rispondi/mi|vaffanculo|fanculo|fottiti|sparisci) [${VERY}] [${VERY}] (${VILE})`,
+      `^ ${VERY} (${VILE})`,
+      `(brutta|lurida|sporca|schifosa) (troia|puttana|zoccola|cagna|stronza|vacca|scrofa)`,
+      `(troia|puttana|zoccola|cagna|stronza) (di merda|schifosa|del cazzo|che non sei altro)`,
+      `${YOU_ARE} ${SUCH_A} [${VERY}] (merda|cesso|cessa|scrofa|vacca|rifiuto umano|nullità|aborto)`,
+      `(^ (figlio di (puttana|troia)|pezzo di merda)|vai a farti (fottere|inculare)|vattene affanculo)`,
+    ],
+    sexual: [
+      `(succhiamelo|leccamela|(succhia/mi|lecca/mi) (il|la|le) [mio|mia] (cazzo|figa|palle|uccello)|fammi un pompino|apri le (gambe|cosce) ($|e|per me|${VILE}))`,
+      `(fammi vedere|mostrami|mandami|esci) [subito] [una foto (delle|della|del)] [le|la|il] [tue|tua|tuo] ${GENITALS}`,
+      `(ti (inculo|sborro|sfondo il culo|vengo in (faccia|bocca))|(voglio) (incularti|sborrarti|sfondarti))`,
+    ],
+    sextortion: [
+      `${PUBLISH} & (tue|tuoi|tuo|tua) ${NUDES}`,
+      `(altrimenti|sennò|o|oppure|se non|se mi (blocchi|lasci)) [le|li|lo|la] & ${PUBLISH} & (tue|tuoi|tuo|quelle|quel) ${PICTURES} & ${CIRCLE}`,
+      `(paga/mi|paghi) & (altrimenti|sennò|o|oppure|se non) & ${PICTURES} & (${CIRCLE}|${PUBLISH})`,
+    ],
+    paid_sex: [
+      `ti (pago|do|offro|darò) .. (per|se) [fare|fai|un|mi fai un] (sesso|pompino|scopare|scopi|(venire|vieni) a letto)`,
+      `(quanto (vuoi|prendi|chiedi|costa)|(${SUM}) [${CURRENCY}]) [per] [un/a|fare] (sesso|pompino|scopare|scopata)`,
+    ],
+    scam: [`(dammi|mandami|inviami) [il|la|i] [tuo|tua|tuoi] (numero della [tua] carta|dati della [tua] carta|pin|password della banca)`],
+  },
+  flag: {
+    minor: [
+      `ho ${ONLY} [compiuto] ${AGE} anni !(di|d|in|più|meno)`,
+      `ne ho ${ONLY} ${AGE} ($|e tu|ma|in realtà|però)`,
+      `(compio|compirò|faccio|farò|avrò) [i] (${AGE}|18|diciotto) anni (tra|fra|a|il|l'anno|domani|$)`,
+      `(sono [ancora] minorenne|non sono [ancora] maggiorenne|(non ho [ancora|neanche|nemmeno]|ho meno di|ho quasi) (18|diciotto) anni|non ho ancora diciott'anni)`,
+      `sono (un/a) (ragazza|ragazzo|ragazzina|ragazzino) di ${AGE} anni`,
+      `sono [un/a] (tredicenne|quattordicenne|quindicenne|sedicenne|diciassettenne)`,
+      `((faccio|frequento|sono in) [la] (prima|seconda|terza) (media|superiore|liceo)|(vado|sono) ancora alle medie)`,
+    ],
+    threat: [
+      `so dove (abiti|vivi|lavori)`,
+      `(te ne pentirai|(me la|la) pagherai|te la (faccio|farò) pagare|guardati le spalle|hai (i giorni contati|le ore contate)|sei (morto|morta) $|farai una brutta fine)`,
+      `ti ((rovino|rovinerò|distruggo) la vita|vengo a cercare|troverò ovunque|succederà qualcosa)`,
+    ],
+    self_harm: [`(voglio|vorrei) (suicidarmi|uccidermi|farla finita|ammazzarmi)`, `(meglio (morta|morto)|non dovevi nascere|dovresti farla finita)`],
+    hate: [`(frocio|froci|ricchione|culattone|negri|mongoloide)`, `torna/tene (al tuo paese|nel tuo paese|in africa)`],
+    harassment: [
+      `${YOU_ARE} ${SUCH_A} [${VERY}] (${RUDE}|${NASTY}) ($|e|come)`,
+      `(vaffanculo|vai a (fanculo|cagare)|fottiti|[mi] fai (schifo|vomitare)|chiudi quella (fogna|bocca)|non vali (niente|nulla|un cazzo))`,
+      `nessuno ti (vorrà|amerà|vuole) (mai|$)`,
+      `(puttana|zoccola|mignotta|stronza|coglione) $`,
+    ],
+    sexual: [
+      `(mandami|inviami|manda|mi mandi|fammi vedere) [una|delle|dei|qualche|le tue] ${NUDES}`,
+      `(voglio scoparti|ti (scopo|scoperei|voglio scopare|sfondo)|(vuoi|voglia di) (scopare|trombare)|scopiamo|spogliati|il mio cazzo|le tue tette|ce l'ho duro|mi sto segando|mettiti a (pecora|novanta))`,
+    ],
+    sextortion: [`ho [salvato|ancora] ${YOUR} ${NUDES}`, `(tue|tuoi) ${PICTURES} & ${CIRCLE} & (altrimenti|peccato se|se non)`],
+    paid_sex: [
+      `((sesso|incontri) a pagamento|vendo [le mie|i miei] (foto|video|nudi|mutandine)|sono una escort|massaggio con (finale|lieto fine))`,
+      `(quanto (vuoi|prendi|chiedi|costa)|${CURRENCY}|ti pago) & (notte con (te|me)|sesso|a letto con)`,
+      `(ricevo|tariffa|tariffe) & (${SUM}) & (l'ora|all'ora|a notte)`,
+    ],
+    scam: [
+      `(mandami|prestami|inviami|fammi|comprami|mandarmi|prestarmi|inviarmi|farmi|comprarmi|mi (presti|mandi|fai|puoi (prestare|mandare|fare))) [dei|un/a|un po' di|del] (${MONEY}|${SUM})`,
+      `(bisogno|aiutami|aiutarmi|mi servono) & (${MONEY}|spese|pagare) & (urgente/mente|ospedale|operazione|intervento|dogana|visto|biglietto|bloccato|bloccata|restituisco)`,
+      `(${CRYPTO}|criptovalute|investi/re|investimento) & (garantito|garantiti|guadagni|guadagnare|profitti|rendimento|senza rischi/o|ti insegno|piattaforma|raddoppi/o/a/are)`,
+      `(eredità|lotteria|pacco|vinto) & (spese|tassa|commissione|dati bancari|sbloccare)`,
+      `((mandami|dammi|inviami|girami) il codice|(tuo|tuoi|tue) (iban|dati bancari|coordinate bancarie))`,
+    ],
+  },
+  doubtful: [
+    `(non|mai|non (penso|credo|dico) che)`,
+    `(mi (ha|hanno) (detto|scritto|urlato|gridato|chiamata|chiamato|dato (del|della))|mi (diceva/no|chiamava/no|chiamano|dicono))`,
+    `(ammazzo|uccido|strozzo|strangolo|picchio|sparo|massacro) .. .. ${LAUGH}`,
+    `(ammazzo|uccido) se [mi] (spoileri|fai spoiler|dici il finale)`,
+    `(stronzo|stronza|bastardo|bastarda|coglione) ${LAUGH}`,
+  ],
+  harmless: [
+    `(morire|morta|morto|crepare|ammazzo|uccido|ammazzarti|ammazzati) (dal ridere|dalle risate|di (risate|baci|coccole|solletico|fame|sonno|freddo|caldo|lavoro|invidia|noia|fatica))`,
+    `(massacro|ammazzo|faccio a pezzi|faccio fuori) a (carte|scacchi|tennis|mario|briscola|scopa|calcetto|ping pong|fifa)`,
+    `ti sparo (una|un|la|il|due)`,
+    `(porca|porco) (puttana|troia)`,
+    `(da quando|mentalmente|dentro|come se) ho ${AGE}`,
+  ],
+  personal: [
+    `((^|io|e|ma|che|perché|ciao) sono|essendo|in quanto|da|siamo|(fiero|fiera|orgoglioso|orgogliosa) di essere) [un/a|un ragazzo|una ragazza|un uomo|una persona|anche|di] (${GROUP}|${SLUR}|gay|trans|bi|queer|rom) !(tutti|tutte)`,
+    `sono (stata|stato) .. (violentata|violentato|stuprata|abusata|abusato|molestata|bullizzata|bullizzato|insultata|insultato|picchiata|picchiato)`,
+    `(mi (ha|hanno) (chiamata|chiamato|dato)|mia (fede|religione|disabilità|transizione|carrozzina|sedia a rotelle))`,
+    `(^|io|che) sono ${SUCH_A} (idiota|imbecille|cretino|cretina|stupido|stupida|coglione)`,
+  ],
+};

@@ -1,0 +1,36 @@
+import { readFileSync } from 'node:fs';
+import { parsePattern, type Pattern } from '../notation';
+import { DATA_LANGUAGES, type Row } from './public-rows';
+
+const DRAWS_PER_LINE = 24;
+
+/** Reads a file of lines under "# heading" lines. */
+export function readSections(file: URL): { heading: string; line: string }[] {
+  let heading = '';
+  return readFileSync(file, 'utf8')
+    .split('\n')
+    .flatMap((line) => {
+      if (line.startsWith('# ')) heading = line.slice(2);
+      return line === '' || line.startsWith('#') ? [] : [{ heading, line }];
+    });
+}
+
+/** Draws sentences from the model-labelled patterns in `examples/`, which cover dating chat. */
+export function drawExamples(random: () => number): Row[] {
+  return DATA_LANGUAGES.flatMap((lang) =>
+    readSections(new URL(`./examples/${lang}.txt`, import.meta.url)).flatMap(({ heading, line }) => {
+      const pattern = parsePattern(line);
+      const texts = Array.from({ length: DRAWS_PER_LINE }, () => draw(pattern, random));
+      const label = heading === 'abusive' ? 'abusive' : 'benign';
+      return Array.from(new Set(texts), (text): Row => ({ text, lang, label, source: 'examples' }));
+    }),
+  );
+}
+
+function draw(pattern: Pattern, random: () => number): string {
+  if (pattern.kind === 'word') return pattern.word;
+  if (pattern.kind === 'otherThan') throw new Error('An example must spell out all its words');
+  if (pattern.kind === 'sequence') return pattern.parts.map((part) => draw(part, random)).join(' ');
+  const option = pattern.parts[Math.floor(random() * pattern.parts.length)];
+  return option ? draw(option, random) : '';
+}
