@@ -1,8 +1,63 @@
-import { startLocal, startStandIn } from './local/start';
+import manifest from '../package.json' with { type: 'json' };
 import { runUntilStopped } from './server/run';
+import type { Server } from './server/start';
 
-await runUntilStopped(async () => {
-  const server = await (process.argv[2] === 'stand-in' ? startStandIn : startLocal)(process.env);
-  console.log(`Bottle is at ${server.url}`);
-  return server;
-});
+const HELP = `Bottle ${manifest.version}: anonymous message-in-a-bottle dating.
+
+Usage
+  bottle            Local mode: the app, the API and the back office, with sample members.
+  bottle serve      Production.
+  bottle stand-in   The API alone, on an empty in-memory database.
+  bottle --help, bottle --version
+
+Settings, as environment variables (* needed in production)
+  PORT, HOST            Where to listen: 8080 on 127.0.0.1.
+  DATABASE_URL *        PostgreSQL, as postgres://user:password@host/database.
+  DATA_DIR              The embedded database's folder, in place of DATABASE_URL. Local mode: .data
+  SMTP_URL *            Outgoing mail, as smtps://user:password@host.
+  PUBLIC_URL *          The address that members use, as https://bottle.example.org.
+  SECRET_KEY *          32 characters or more. Keep it with the backups.
+  MODERATOR_EMAILS *    Who may sign in at /moderation, separated by commas.
+  CONTACT_EMAIL *       The sender of mail, and where members appeal.
+  TRUSTED_PROXIES       Addresses or CIDR ranges whose X-Forwarded-For is believed.
+  APPLE_APP_ID, ANDROID_CERTIFICATES   Let the phone apps use passkeys.
+  LOG_LEVEL             debug, info, warn, error or silent.
+  RATE_LIMITS=off       For benchmarks. Production ignores it.`;
+
+// Each mode loads only its own code, so production never has the local controls in memory.
+const MODES: Record<string, () => Promise<Server>> = {
+  async ''() {
+    const server = await (await import('./local/start')).startLocal(process.env);
+    const [moderator] = server.context.settings.moderatorEmails;
+    console.log(`
+Bottle is running in local mode at ${server.url}
+  Open it in two windows and choose "Try as a sample member" in each.
+  Back office: ${server.url}/moderation, as ${moderator}
+  Sign-in codes appear here, unless SMTP_URL is set. Ctrl-C stops the server.
+`);
+    return server;
+  },
+  async 'stand-in'() {
+    const server = await (await import('./local/start')).startStandIn(process.env);
+    console.log(`The stand-in is running at ${server.url}`);
+    return server;
+  },
+  async serve() {
+    return (await import('./server/production')).startProduction(process.env);
+  },
+};
+
+const words = process.argv.slice(2);
+const command = words.join(' ');
+const start = Object.hasOwn(MODES, command) ? MODES[command] : undefined;
+
+if (words.some((word) => ['--help', '-h', 'help'].includes(word))) {
+  console.log(HELP);
+} else if (['--version', '-v'].includes(command)) {
+  console.log(manifest.version);
+} else if (start) {
+  await runUntilStopped(start);
+} else {
+  console.error(`"${command}" isn't a command. Try bottle --help.`);
+  process.exitCode = 2;
+}

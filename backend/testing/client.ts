@@ -13,7 +13,7 @@ export function httpClient(url: string, token?: string) {
         ...(isJson && { 'content-type': 'application/json' }),
         ...extraHeaders,
       },
-      body: isJson ? JSON.stringify(body) : body,
+      body: isJson ? JSON.stringify(body) : (body as FormData | undefined),
     });
     const bytes = Buffer.from(await response.arrayBuffer());
     const json = response.headers.get('content-type')?.includes('json')

@@ -1,7 +1,7 @@
-import { sql } from 'kysely';
 import { afterAll, afterEach, beforeAll, beforeEach, describe, expect } from 'vitest';
 import { startStandIn, type LocalServer } from '../local/start';
 import { httpClient, introduce, newMember } from './client';
+import { emptyTables } from './empty-tables';
 import { scratchDatabase, TEST_DATABASE_URL } from './postgres';
 
 /** A Tuesday morning, far from midnight and from the ends of the month. */
@@ -58,12 +58,7 @@ function useServer(engine: Engine, environment: object) {
     /** Moves the clock without running any job. */
     skip: (ms: number) => server.clock.set(new Date(server.clock.now().getTime() + ms)),
     async reset() {
-      await server.idle();
-      await sql`do $$ begin execute (
-        select 'truncate ' || string_agg(quote_ident(tablename), ', ') from pg_tables
-        where schemaname = 'public' and tablename not like 'kysely%'
-          and tablename not in ('installation', 'nodes')
-      ); end $$`.execute(app.db);
+      await emptyTables(server);
       server.clock.set(new Date(START));
     },
   };

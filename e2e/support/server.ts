@@ -1,0 +1,22 @@
+// The real server and web app, with two routes that let each test start afresh.
+import { transact } from '../../backend/database/transaction';
+import { stockSamples } from '../../backend/local/samples';
+import { startStandIn } from '../../backend/local/start';
+import { webApp } from '../../backend/server/web-app';
+import { emptyTables } from '../../backend/testing/empty-tables';
+
+const testControls = {
+  unguarded(app, context) {
+    app.post('/e2e/reset', async () => {
+      await emptyTables(server);
+      server.clock.set(new Date());
+      return {};
+    });
+    app.post('/e2e/samples', async () => {
+      await transact(context, stockSamples);
+      return {};
+    });
+  },
+};
+
+const server = await startStandIn(process.env, { extraTopics: [webApp, testControls] });

@@ -1,0 +1,52 @@
+import { createHash } from 'node:crypto';
+import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { readFile, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
+import { brotliCompress, gzip } from 'node:zlib';
+import { ROOT, run } from './shell';
+
+const BUILD = join(ROOT, 'frontend/dist');
+const STAMP = join(BUILD, '.sources');
+const NOT_SOURCE = /^(node_modules|dist|ios|android|testing|\..*|.*\.test\.tsx?)$/;
+const COMPRESSIBLE = /\.(js|css|html|ttf|ico|svg)$/;
+
+function filesIn(folder: string, skipped?: RegExp): string[] {
+  return readdirSync(folder, { withFileTypes: true })
+    .filter(({ name }) => !skipped?.test(name))
+    .flatMap((entry) => {
+      const path = join(folder, entry.name);
+      return entry.isDirectory() ? filesIn(path, skipped) : [path];
+    });
+}
+
+function hashSources(): string {
+  const sources = ['frontend', 'protocol'].flatMap((name) => filesIn(join(ROOT, name), NOT_SOURCE));
+  const hash = createHash('sha256');
+  for (const path of [...sources.sort(), join(ROOT, 'package-lock.json')]) {
+    hash.update(path.slice(ROOT.length)).update(readFileSync(path));
+  }
+  return hash.digest('hex');
+}
+
+/** Once here, so that the server spends nothing on it. */
+async function compress(path: string): Promise<void> {
+  const bytes = await readFile(path);
+  await writeFile(`${path}.br`, await promisify(brotliCompress)(bytes));
+  await writeFile(`${path}.gz`, await promisify(gzip)(bytes, { level: 9 }));
+}
+
+// Progress goes to stderr: `npm pack` runs this too, and its stdout is the tarball's name.
+const sources = hashSources();
+if (!existsSync(STAMP) || readFileSync(STAMP, 'utf8') !== sources) {
+  console.error('Building the web app. The first time takes about a minute.');
+  const built = run('npm exec --workspace frontend -- expo export --platform web 1>&2', {
+    EXPO_NO_TELEMETRY: '1',
+    EXPO_OFFLINE: '1',
+  });
+  if (!built) process.exit(1);
+
+  const compressible = filesIn(BUILD).filter((path) => COMPRESSIBLE.test(path));
+  await Promise.all(compressible.map(compress));
+  writeFileSync(STAMP, sources);
+}

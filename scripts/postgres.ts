@@ -1,0 +1,71 @@
+import { execFile, execFileSync } from 'node:child_process';
+import { once } from 'node:events';
+import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
+import { createServer, type AddressInfo } from 'node:net';
+import { tmpdir } from 'node:os';
+import { dirname, join } from 'node:path';
+import { promisify } from 'node:util';
+import { findOnPath } from './shell';
+
+/** A throwaway PostgreSQL server on loopback, for tests and benchmarks. */
+export interface Cluster {
+  url: string;
+  /** `immediate` is a crash: the server comes back through its write-ahead log. */
+  restart(mode?: 'fast' | 'immediate'): Promise<void>;
+  stop(): Promise<void>;
+}
+
+const DEBIAN_VERSIONS = '/usr/lib/postgresql';
+
+/** The folder of PostgreSQL's programs, which Debian keeps off the PATH. */
+export function findPostgres(): string | undefined {
+  const versions = existsSync(DEBIAN_VERSIONS) ? readdirSync(DEBIAN_VERSIONS).sort().reverse() : [];
+  const initdb =
+    versions.map((version) => join(DEBIAN_VERSIONS, version, 'bin/initdb')).find(existsSync) ??
+    findOnPath('initdb');
+  return initdb && dirname(initdb);
+}
+
+export async function freePort(): Promise<number> {
+  const server = createServer().listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  const { port } = server.address() as AddressInfo;
+  await once(server.close(), 'close');
+  return port;
+}
+
+export async function startPostgres(): Promise<Cluster> {
+  const programs = findPostgres();
+  if (!programs) throw new Error("PostgreSQL isn't installed.");
+
+  const folder = mkdtempSync(join(tmpdir(), 'bottle-postgres-'));
+  const owner = process.getuid?.() === 0 ? nobody() : undefined;
+  if (owner) chownSync(folder, owner.uid, owner.gid);
+  const call = async (program: string, ...words: string[]): Promise<void> => {
+    await promisify(execFile)(join(programs, program), ['-D', folder, ...words], {
+      cwd: folder,
+      ...owner,
+    });
+  };
+
+  const port = await freePort();
+  const options = `-p ${port} -h 127.0.0.1 -k ${folder} -c max_connections=300`;
+  const serving = ['-w', '-l', join(folder, 'log'), '-o', options];
+  await call('initdb', '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--no-locale', '--no-sync');
+  await call('pg_ctl', 'start', ...serving);
+
+  return {
+    url: `postgres://postgres@127.0.0.1:${port}/postgres`,
+    restart: (mode = 'fast') => call('pg_ctl', 'restart', '-m', mode, ...serving),
+    async stop() {
+      await call('pg_ctl', 'stop', '-m', 'immediate');
+      rmSync(folder, { recursive: true });
+    },
+  };
+}
+
+/** PostgreSQL refuses to run as root. */
+function nobody(): { uid: number; gid: number } {
+  const id = (flag: string): number => Number(execFileSync('id', [flag, 'nobody']));
+  return { uid: id('-u'), gid: id('-g') };
+}
