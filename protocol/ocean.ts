@@ -19,6 +19,8 @@ export type OpenAnswer = z.infer<typeof openAnswer>;
 
 export const ownBottle = z.object({
   id,
+  /** Lets the app recognise a throw whose answer it never got. */
+  clientId: id,
   text: z.string(),
   state: z.enum(['drifting', 'opened', 'expired', 'removed']),
   /** Drifting, but out of reach while its author is in a conversation or low on trust. */

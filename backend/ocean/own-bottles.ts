@@ -21,6 +21,7 @@ export async function listOwnBottles({ db, now }: Scope, authorId: string): Prom
     const state = fate(bottle, now);
     return {
       id: bottle.id,
+      clientId: bottle.client_id,
       text: bottle.text,
       state,
       anchored: state === 'drifting' && bottle.anchored,

@@ -4,7 +4,7 @@ export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
-const ZONE = 'Europe/Zurich';
+export const ZONE = 'Europe/Zurich';
 
 /** A day in Zurich, where quotas and birthdays are counted. */
 export interface ZurichDay {
