@@ -1,7 +1,12 @@
+import type { DevicePlatform } from '@bottle/protocol/preferences';
+
+/** A push crosses other people's servers and shows on a lock screen, so it names nobody. */
 export interface Push {
   token: string;
-  platform: string;
+  platform: DevicePlatform;
   body: string;
+  /** What a tap opens. */
+  conversationId: string;
 }
 
 export interface PushSender {

@@ -1,8 +1,12 @@
+import type { SubscriptionState } from '@bottle/protocol/premium';
+
 export interface PremiumTables {
   subscriptions: {
     user_id: string;
     product_id: string;
-    state: 'active' | 'grace' | 'expired';
+    state: SubscriptionState;
     expires_at: Date;
+    receipt: string | null;
   };
+  receipts: { receipt: string; user_id: string; product_id: string; redeemed_at: Date };
 }

@@ -73,6 +73,40 @@ export async function answerableMember({ db }: Scope, memberId: string): Promise
   return standing?.successor_id ?? standing?.former_ids.at(-1) ?? memberId;
 }
 
+/** Every account that one person has had under one address, given any of them. */
+export async function accountsOf({ db }: Scope, memberId: string): Promise<string[]> {
+  const standing = await db
+    .selectFrom('standings')
+    .select(['successor_id', 'former_ids'])
+    .where((where) => where.or([belongsTo(memberId), where('successor_id', '=', memberId)]))
+    .executeTakeFirst();
+  if (!standing) return [memberId];
+  return [...standing.former_ids, standing.successor_id].filter((id) => id !== null);
+}
+
+/** The latest deleted account that had this address, while its standing is kept. */
+export async function formerMemberAt(tx: Tx, email: string): Promise<string | null> {
+  const standing = await tx.db
+    .selectFrom('standings')
+    .select('former_ids')
+    .where('address_hash', '=', hashAddress(tx, email))
+    .executeTakeFirst();
+  return standing?.former_ids.at(-1) ?? null;
+}
+
+/** What would await a deleted member who rejoined. */
+export async function formerStanding(
+  { db }: Scope,
+  memberId: string,
+): Promise<Pick<Leaver, 'status' | 'sanction'> | null> {
+  const standing = await db
+    .selectFrom('standings')
+    .select(['status', 'sanction'])
+    .where(belongsTo(memberId))
+    .executeTakeFirst();
+  return standing ?? null;
+}
+
 /** Applies a decision about a deleted account to whoever rejoins with its address. */
 export async function amendStanding(
   { db }: Tx,

@@ -1,0 +1,26 @@
+import type { Device } from '@bottle/protocol/preferences';
+import type { Scope, Tx } from '../database/transaction';
+import { lockMember } from '../members/locks';
+import type { Caller } from '../members/sessions';
+
+/** A token names a phone, not a person, so it moves to whoever registered it last. */
+export async function registerDevice(tx: Tx, caller: Caller, device: Device): Promise<void> {
+  await lockMember(tx, caller.id);
+  await forgetDevice(tx, caller);
+
+  const owner = {
+    user_id: caller.id,
+    session_id: caller.sessionId,
+    platform: device.platform,
+    created_at: tx.now,
+  };
+  await tx.db
+    .insertInto('devices')
+    .values({ ...owner, push_token: device.pushToken })
+    .onConflict((conflict) => conflict.column('push_token').doUpdateSet(owner))
+    .execute();
+}
+
+export async function forgetDevice({ db }: Scope, { sessionId }: Caller): Promise<void> {
+  await db.deleteFrom('devices').where('session_id', '=', sessionId).execute();
+}
