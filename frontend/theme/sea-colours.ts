@@ -9,9 +9,6 @@ export interface SeaColours {
   light: string;
   cloud: string;
   island: string;
-  /** Titles drawn straight on the sky. */
-  onSky: string;
-  wordmark: string;
 }
 
 export const DAY_SEA: SeaColours = {
@@ -21,8 +18,6 @@ export const DAY_SEA: SeaColours = {
   light: '#ffcd82',
   cloud: 'rgba(255, 255, 255, 0.85)',
   island: '#b4c4ee',
-  onSky: '#0b1533',
-  wordmark: '#0057ff',
 };
 
 export const NIGHT_SEA: SeaColours = {
@@ -32,8 +27,6 @@ export const NIGHT_SEA: SeaColours = {
   light: '#fff6df',
   cloud: 'rgba(140, 156, 235, 0.13)',
   island: '#1b2363',
-  onSky: '#ffffff',
-  wordmark: '#ffffff',
 };
 
 /** Welcome is the brand's own blue, by day and by night. */

@@ -1,11 +1,145 @@
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/button';
 import { Screen } from '../../components/screen';
-import { LoadingState } from '../../components/states';
+import { TopBar } from '../../components/top-bar';
+import { Wordmark } from '../../components/wordmark';
+import { openPremium } from '../../navigation/navigation-ref';
+import type { Frame } from '../../sea/scenes/script';
+import { Sea } from '../../sea/sea';
+import { useInView } from '../../sea/use-in-view';
+import { Veil } from '../../sea/veil';
+import { useAppDispatch, useAppSelector, useRequest } from '../../store/hooks';
+import { launchShown, noticeChanged } from '../../store/ocean';
+import { findBottle, lookAtOcean, premiumCure } from '../../store/ocean-requests';
+import { selectQuota } from '../../store/quotas';
+import { selectMe } from '../../store/session';
+import { toastShown } from '../../store/toast';
+import { SPACE } from '../../theme/measures';
+import { useTheme } from '../../theme/theme';
+import { Counters } from './counters';
+import { OceanCards } from './ocean-cards';
+import { ThrowScene } from './throw-scene';
+import { WriteSheet } from './write/write-sheet';
+
+const LOOK_EVERY_MS = 20_000;
 
 export function OceanScreen(): ReactElement {
+  const { t } = useTranslation('ocean');
+  const { scheme, colours } = useTheme();
+  const dispatch = useAppDispatch();
+  const inView = useInView();
+  const me = useAppSelector(selectMe);
+  const quota = useAppSelector(selectQuota);
+  const view = useAppSelector(({ ocean }) => ocean.view);
+  const launched = useAppSelector(({ ocean }) => ocean.launched);
+  const [writing, setWriting] = useState(false);
+  const [paperFrame, setPaperFrame] = useState<Frame | null>(null);
+  const search = useSearch(inView && !writing);
+
+  const talking = Boolean(me?.activeConversationId);
+  const throwing = inView && launched !== null;
+
+  useEffect(() => {
+    if (!inView) return;
+    void dispatch(lookAtOcean());
+    const timer = setInterval(() => void dispatch(lookAtOcean()), LOOK_EVERY_MS);
+    return () => clearInterval(timer);
+  }, [inView, dispatch]);
+
+  const closeSheet = useCallback(() => {
+    setWriting(false);
+    setPaperFrame(null);
+  }, []);
+
+  function finishThrow(): void {
+    closeSheet();
+    dispatch(launchShown());
+    dispatch(toastShown(t(talking ? 'write.waits' : 'thrown')));
+  }
+
   return (
-    <Screen>
-      <LoadingState />
-    </Screen>
+    <View aria-hidden={writing} style={styles.fill}>
+      <Screen
+        style={styles.content}
+        backdrop={<Sea bottles={throwing ? 'none' : (view ?? 'none')} resting={!inView} />}
+        header={
+          <TopBar>
+            <Wordmark color={scheme === 'dark' ? colours.white : colours.brand} />
+          </TopBar>
+        }
+        footer={
+          <Veil hidden={throwing} style={styles.buttons}>
+            <Button
+              label={t('find')}
+              variant="white"
+              busy={search.busy}
+              disabled={talking}
+              onPress={search.start}
+            />
+            <Button
+              label={t('throw')}
+              variant="black"
+              disabled={talking}
+              onPress={() => setWriting(true)}
+            />
+          </Veil>
+        }
+      >
+        <Veil hidden={throwing} style={styles.panels}>
+          {quota && <Counters quota={quota} />}
+          <View style={styles.cards}>
+            {me && <OceanCards me={me} onWrite={() => setWriting(true)} />}
+          </View>
+        </Veil>
+      </Screen>
+      {writing && (
+        <WriteSheet
+          leaving={throwing}
+          onThrow={setPaperFrame}
+          onClose={throwing ? finishThrow : closeSheet}
+        />
+      )}
+      {throwing && <ThrowScene text={launched} from={paperFrame} onDone={finishThrow} />}
+    </View>
   );
 }
+
+/** Finds a bottle, and shows each newly held one once: after a search, and after a restart. */
+function useSearch(mayShow: boolean): { start: () => void; busy: boolean } {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const { run, busy } = useRequest(findBottle);
+  const isPremium = useAppSelector(({ session }) => session.me?.isPremium ?? false);
+  // The member that was saved for offline starts has turn 0, and its hold may be long over.
+  const hold = useAppSelector(({ session }) => session.meTurn > 0 && session.me?.heldBottle);
+  const shown = useRef<string>(undefined);
+  const holdKey = hold ? hold.id + hold.heldUntil : undefined;
+
+  useEffect(() => {
+    if (!mayShow || busy || !holdKey || shown.current === holdKey) return;
+    shown.current = holdKey;
+    navigation.navigate('FoundBottle');
+  }, [mayShow, busy, holdKey, navigation]);
+
+  async function start(): Promise<void> {
+    shown.current = undefined;
+    const outcome = await run();
+    if (outcome.ok) return;
+    const reason = premiumCure(outcome.failure, isPremium);
+    dispatch(noticeChanged(outcome.failure));
+    if (reason) openPremium(reason);
+  }
+
+  return { start: () => void start(), busy };
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: { paddingTop: SPACE.xs, paddingBottom: SPACE.xs },
+  panels: { flexGrow: 1, justifyContent: 'space-between', gap: SPACE.s },
+  cards: { gap: SPACE.s },
+  buttons: { gap: SPACE.m },
+});

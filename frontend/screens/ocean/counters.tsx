@@ -1,0 +1,52 @@
+import type { Quota } from '@bottle/protocol/ocean';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../components/card';
+import { Text } from '../../components/text';
+import { useWait } from '../../store/ocean-time';
+import { SPACE } from '../../theme/measures';
+
+export function Counters({ quota }: { quota: Quota }): ReactElement {
+  return (
+    <View style={styles.row}>
+      <Counter name="bottles" left={quota.bottlesLeft} refillAt={quota.bottlesRefillAt} />
+      <Counter name="pickups" left={quota.pickupsLeft} refillAt={quota.pickupsRefillAt} />
+    </View>
+  );
+}
+
+interface CounterProps {
+  name: 'bottles' | 'pickups';
+  left: number;
+  refillAt: string;
+}
+
+function Counter({ name, left, refillAt }: CounterProps): ReactElement {
+  const { t } = useTranslation('ocean');
+  const label = t(`counters.${name}`);
+  const refill = t('counters.refill', { wait: useWait(refillAt) });
+
+  return (
+    <Card
+      accessible
+      role="group"
+      aria-label={`${label}: ${left}. ${refill}`}
+      style={styles.counter}
+    >
+      <Text variant="heading">{left}</Text>
+      <Text variant="caption" bold style={styles.label}>
+        {label}
+      </Text>
+      <Text variant="caption" colour="hint">
+        {refill}
+      </Text>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACE.s },
+  counter: { flex: 1, paddingHorizontal: SPACE.m, paddingTop: SPACE.s, paddingBottom: 10 },
+  label: { flexGrow: 1, marginBottom: 2 },
+});

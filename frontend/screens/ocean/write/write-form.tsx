@@ -1,0 +1,151 @@
+import { BOTTLE_LENGTH } from '@bottle/protocol/limits';
+import type { Me } from '@bottle/protocol/me';
+import { checkText } from '@bottle/protocol/text';
+import { useEffect, useRef, useState, type ComponentRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, ScrollView, useWindowDimensions, View } from 'react-native';
+import { isUnreachable } from '../../../api/failure';
+import { Button } from '../../../components/button';
+import { ErrorText } from '../../../components/error-text';
+import { Paper } from '../../../components/paper';
+import { Text } from '../../../components/text';
+import { useContactDetails } from '../../../components/use-contact-details';
+import { describeFailure } from '../../../i18n/describe-failure';
+import type { PremiumReason } from '../../../navigation/routes';
+import type { Frame } from '../../../sea/scenes/script';
+import { useAppDispatch, useAppSelector, useRequest } from '../../../store/hooks';
+import { draftEdited } from '../../../store/ocean';
+import { premiumCure, throwDraft } from '../../../store/ocean-requests';
+import { SPACE } from '../../../theme/measures';
+import { themedStyles, useTheme } from '../../../theme/theme';
+import { TYPE } from '../../../theme/typography';
+import { LengthLine } from './length-line';
+import { LetterInput } from './letter-input';
+import { PromptChip } from './prompt-chip';
+
+/** With less height than this, as above a small phone's keyboard, the letter needs it all. */
+const ROOM_FOR_PROMPT = 290;
+
+interface WriteFormProps {
+  me: Me;
+  /** True once the sheet has come to rest: focusing earlier would scroll it into view. */
+  focused: boolean;
+  thrown: boolean;
+  onThrow: (paper: Frame) => void;
+  onPremium: (reason: PremiumReason) => void;
+}
+
+export function WriteForm({
+  me,
+  focused,
+  thrown,
+  onThrow,
+  onPremium,
+}: WriteFormProps): ReactElement {
+  const { t } = useTranslation(['ocean', 'common']);
+  const { colours, scheme } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const typed = useAppSelector(({ ocean }) => ocean.launched ?? ocean.draft.text);
+  const { run, busy, failure, clearFailure } = useRequest(throwDraft);
+  const [cramped, setCramped] = useState(false);
+  const paper = useRef<View>(null);
+  const input = useRef<ComponentRef<typeof LetterInput>>(null);
+
+  const { length, problem } = checkText(typed, BOTTLE_LENGTH);
+  const contact = useContactDetails(problem === 'too_long' ? '' : typed);
+
+  useEffect(() => {
+    if (thrown) Keyboard.dismiss();
+    else if (focused) input.current?.focus();
+  }, [focused, thrown]);
+
+  function objection(): string | null {
+    if (problem === 'unreadable') return t('write.unreadable');
+    if (contact) return t('write.contact', { reason: t(`common:contact.${contact}`) });
+    if (!failure) return null;
+    const reason = describeFailure(failure);
+    return failure.code === 'content_rejected' ? t('write.rejected', { reason }) : reason;
+  }
+  const error = objection();
+
+  async function submit(): Promise<void> {
+    paper.current?.measureInWindow((x, y, width, height) => onThrow({ x, y, width, height }));
+    const outcome = await run();
+    const reason = !outcome.ok && premiumCure(outcome.failure, me.isPremium);
+    if (reason) onPremium(reason);
+  }
+
+  return (
+    <View
+      style={styles.form}
+      onLayout={({ nativeEvent }) =>
+        setCramped(nativeEvent.layout.height < ROOM_FOR_PROMPT * fontScale)
+      }
+    >
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.fields}>
+        <PromptChip hidden={cramped} />
+        <View ref={paper} collapsable={false} style={styles.letter}>
+          <Paper style={styles.paper}>
+            <LetterInput
+              ref={input}
+              multiline
+              value={typed}
+              readOnly={busy || thrown}
+              aria-label={t('write.label')}
+              aria-invalid={Boolean(contact) || problem === 'too_long'}
+              placeholder={t('write.placeholder')}
+              placeholderTextColor={colours.inkHint}
+              keyboardAppearance={scheme}
+              style={styles.input}
+              onChangeText={(text) => {
+                clearFailure();
+                dispatch(draftEdited(text));
+              }}
+            />
+          </Paper>
+        </View>
+        {error ? (
+          <View>
+            <ErrorText error={error} />
+            {failure && isUnreachable(failure) && (
+              <Text variant="small" colour="hint">
+                {t('write.kept')}
+              </Text>
+            )}
+          </View>
+        ) : (
+          <LengthLine length={length} me={me} />
+        )}
+      </ScrollView>
+      <Button
+        label={t('write.submit')}
+        busy={busy || thrown}
+        disabled={Boolean(problem ?? contact)}
+        onPress={() => void submit()}
+      />
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colours }) => ({
+  form: { flex: 1, gap: SPACE.m },
+  fields: { flexGrow: 1, gap: SPACE.s },
+  letter: { flexGrow: 1, minHeight: 72 },
+  paper: { flex: 1, padding: 0 },
+  input: {
+    ...TYPE.body,
+    position: 'absolute',
+    inset: 0,
+    top: SPACE.s,
+    bottom: SPACE.s,
+    paddingHorizontal: SPACE.l,
+    paddingVertical: SPACE.s,
+    color: colours.ink,
+    textAlignVertical: 'top',
+    // The caret shows the focus, and a ring would frame the inside of the paper.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+}));

@@ -1,0 +1,70 @@
+import { Portal } from '@gorhom/portal';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { openPremium } from '../../../navigation/navigation-ref';
+import type { PremiumReason } from '../../../navigation/routes';
+import type { Frame } from '../../../sea/scenes/script';
+import { useAppSelector } from '../../../store/hooks';
+import { selectMe } from '../../../store/session';
+import { QuotaOffer } from './quota-offer';
+import { Sheet } from './sheet';
+import { WriteForm } from './write-form';
+
+const FORM_HEIGHT = 500;
+const OFFER_HEIGHT = 400;
+
+interface WriteSheetProps {
+  /** The bottle is thrown: the sheet fades and leaves its letter to the scene. */
+  leaving: boolean;
+  /** Says where the letter lies as it is sent. */
+  onThrow: (paper: Frame) => void;
+  onClose: () => void;
+}
+
+export function WriteSheet(props: WriteSheetProps): ReactElement {
+  // All state is kept below the portal, which passes on new props a render late and drops keystrokes.
+  return (
+    <Portal>
+      <PortalledSheet {...props} />
+    </Portal>
+  );
+}
+
+function PortalledSheet({ leaving, onThrow, onClose }: WriteSheetProps): ReactElement | null {
+  const { t } = useTranslation('ocean');
+  const me = useAppSelector(selectMe);
+  const [offering, setOffering] = useState(me?.quota.bottlesLeft === 0);
+  const [opened, setOpened] = useState(false);
+  if (!me) return null;
+
+  function showPremium(reason: PremiumReason): void {
+    onClose();
+    openPremium(reason);
+  }
+
+  return (
+    <Sheet
+      title={t(offering ? 'spent.title' : 'write.title')}
+      height={offering ? OFFER_HEIGHT : FORM_HEIGHT}
+      hidden={leaving}
+      onOpened={() => setOpened(true)}
+      onClose={onClose}
+    >
+      {offering ? (
+        <QuotaOffer
+          me={me}
+          onPremium={() => showPremium('bottle_quota')}
+          onDraft={() => setOffering(false)}
+        />
+      ) : (
+        <WriteForm
+          me={me}
+          focused={opened}
+          thrown={leaving}
+          onThrow={onThrow}
+          onPremium={showPremium}
+        />
+      )}
+    </Sheet>
+  );
+}
