@@ -1,5 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import Animated from 'react-native-reanimated';
+import Svg, { Path } from 'react-native-svg';
+import { BOTTLE_COLOURS } from '../theme/sea-colours';
 import { BOTTLE, BottleArt } from './bottle-art';
 import { Layer } from './layer';
 import { crestAt, type Seascape, type Swell } from './seascape';
@@ -10,6 +12,8 @@ export interface Mooring {
   across: number;
   height: number;
   lean: number;
+  /** Flies a pennant, to tell the member's own bottle from those that they could find. */
+  own?: boolean;
 }
 
 /** The share of a bottle that stays out of the water. */
@@ -26,7 +30,8 @@ interface FloatingBottleProps extends Mooring {
 
 /** A bottle that isn't afloat waits under water, so that it keeps time with its wave. */
 export function FloatingBottle(props: FloatingBottleProps): ReactElement {
-  const { scape, swell, across, lean, afloat, surfaces } = props;
+  const { scape, swell, across, lean, own, afloat, surfaces } = props;
+  const name = own ? 'own-bottle' : 'floating-bottle';
   const height = props.height * scape.scale;
   const width = (height * BOTTLE.width) / BOTTLE.height;
   const x = scape.width / 2 + across * scape.spread;
@@ -53,7 +58,7 @@ export function FloatingBottle(props: FloatingBottleProps): ReactElement {
       style={{ left: x - width / 2, top: swell.level - height * FREEBOARD, width, height }}
     >
       <Animated.View
-        testID={afloat ? 'floating-bottle' : undefined}
+        testID={afloat ? name : undefined}
         style={{
           opacity: afloat ? 1 : 0,
           transform: [{ translateY: afloat ? 0 : height * FREEBOARD }, { rotate: `${lean}deg` }],
@@ -62,6 +67,17 @@ export function FloatingBottle(props: FloatingBottleProps): ReactElement {
           transitionTimingFunction: 'ease-in-out',
         }}
       >
+        {own && (
+          <Svg
+            width={width * 1.5}
+            height={width}
+            viewBox="0 0 120 80"
+            style={{ position: 'absolute', top: -width * 0.9 }}
+          >
+            <Path d="M42 8c22-4 34 16 66 16-26 8-42 22-66 22Z" fill={BOTTLE_COLOURS.ribbon} />
+            <Path d="M40 6v74" stroke={BOTTLE_COLOURS.rim} strokeWidth={5} strokeLinecap="round" />
+          </Svg>
+        )}
         <BottleArt height={height} />
       </Animated.View>
     </Layer>

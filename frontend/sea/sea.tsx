@@ -6,7 +6,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { NIGHT_SEA, WELCOME_SEA } from '../theme/sea-colours';
 import { FloatingBottle, type Mooring } from './floating-bottle';
 import { Stillness } from './layer';
-import type { SeaVariant } from './seascape';
+import { OWN_BOTTLE_ACROSS, type SeaVariant } from './seascape';
 import { Glints, Sky } from './sky';
 import { useSeaColours, useSeascape } from './use-seascape';
 import { Wave } from './wave';
@@ -14,17 +14,28 @@ import { Wave } from './wave';
 /** In order of appearance as the ocean fills. `behind` is the swell that each bottle rides. */
 const MOORINGS: readonly (Mooring & { behind: number })[] = [
   { behind: 2, across: 0.04, height: 138, lean: 24 },
-  { behind: 1, across: -0.42, height: 46, lean: -38 },
+  { behind: 1, across: -0.3, height: 46, lean: -38 },
   { behind: 1, across: 0.8, height: 50, lean: 34 },
   { behind: 2, across: 0.62, height: 72, lean: -26 },
   { behind: 1, across: -0.84, height: 38, lean: 42 },
 ];
+
+/** It comes up where a thrown bottle goes under. */
+const OWN_MOORING: (typeof MOORINGS)[number] = {
+  behind: 2,
+  across: OWN_BOTTLE_ACROSS,
+  height: 64,
+  lean: -12,
+  own: true,
+};
 
 const AFLOAT: Record<OceanView['bottles'], number> = { none: 0, few: 2, many: MOORINGS.length };
 
 interface SeaProps {
   variant?: SeaVariant;
   bottles?: OceanView['bottles'];
+  /** The member has a bottle adrift. */
+  ownAdrift?: boolean;
   /** Stops all motion while nobody is looking. */
   resting?: boolean;
 }
@@ -33,6 +44,7 @@ interface SeaProps {
 export const Sea = memo(function Sea({
   variant = 'ocean',
   bottles = 'none',
+  ownAdrift = false,
   resting = false,
 }: SeaProps): ReactElement {
   const scape = useSeascape(variant);
@@ -40,7 +52,11 @@ export const Sea = memo(function Sea({
   const natural = useSeaColours();
   const welcome = variant === 'welcome';
   const colours = welcome ? WELCOME_SEA : natural;
-  const moorings = { ocean: MOORINGS, welcome: MOORINGS.slice(0, 1), reading: [] }[variant];
+  const moorings = {
+    ocean: [...MOORINGS, OWN_MOORING],
+    welcome: MOORINGS.slice(0, 1),
+    reading: [],
+  }[variant];
   const afloat = welcome ? 1 : AFLOAT[bottles];
 
   return (
@@ -61,7 +77,7 @@ export const Sea = memo(function Sea({
                       {...mooring}
                       scape={scape}
                       swell={swell}
-                      afloat={rank < afloat}
+                      afloat={mooring.own ? ownAdrift : rank < afloat}
                       surfaces={!reducedMotion}
                     />
                   ),

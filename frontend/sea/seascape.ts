@@ -31,16 +31,25 @@ export interface Seascape extends Size {
   swells: readonly [Swell, Swell, Swell, Swell];
 }
 
-const HORIZON: Record<SeaVariant, number> = { ocean: 0.41, welcome: 0.5, reading: 0.2 };
+/** Where the member's own bottle floats, from -1 at the picture's left to 1 at its right. */
+export const OWN_BOTTLE_ACROSS = -0.64;
+
+/** The horizon as a share of the window's height, and how far below it each swell runs. */
+const VIEWS = {
+  ocean: { sky: 0.41, below: [0, 44, 116, 186] },
+  welcome: { sky: 0.5, below: [0, 44, 116, 186] },
+  reading: { sky: 0.2, below: [0, 48, 170, 360] },
+} as const;
 
 /** Where everything in the picture goes, for a window of this size. */
 export function seascapeOf(variant: SeaVariant, { width, height }: Size): Seascape {
   const scale = Math.min(1.2, Math.max(0.62, height / 844));
-  const horizon = Math.round(height * HORIZON[variant]);
+  const { sky, below } = VIEWS[variant];
+  const horizon = Math.round(height * sky);
 
   // Nearer swells are taller, longer and faster, which is what reads as depth.
-  const swell = (depth: number, below: number, period: number): Swell => ({
-    level: Math.round(horizon + below * scale),
+  const swell = (depth: 0 | 1 | 2 | 3, period: number): Swell => ({
+    level: Math.round(horizon + below[depth] * scale),
     amplitude: (6 + depth * 2.6) * scale,
     length: Math.round((190 + depth * 75) * scale),
     period,
@@ -54,12 +63,7 @@ export function seascapeOf(variant: SeaVariant, { width, height }: Size): Seasca
     horizon,
     scale,
     spread: Math.min(width / 2, 520),
-    swells: [
-      swell(0, 0, 19_000),
-      swell(1, 44, 15_000),
-      swell(2, 116, 12_000),
-      swell(3, 186, 11_000),
-    ],
+    swells: [swell(0, 19_000), swell(1, 15_000), swell(2, 12_000), swell(3, 11_000)],
   };
 }
 

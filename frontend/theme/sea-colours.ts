@@ -37,6 +37,9 @@ export const WELCOME_SEA: SeaColours = {
   foam: 'rgba(255, 255, 255, 0.16)',
 };
 
+/** Dims the sea behind a sheet like dusk, where black would turn it grey. */
+export const SEA_SHADE = '#001a66';
+
 export const BOTTLE_COLOURS = {
   glass: '#8fe0d8',
   glassShade: '#5fc7c4',

@@ -3,11 +3,15 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { Column } from '../../components/column';
 import { BOTTLE, BottleArt } from '../../sea/bottle-art';
+import { Layer, Stillness } from '../../sea/layer';
 import type { Frame } from '../../sea/scenes/script';
 import { BERTH_TURN, berthOf } from '../../sea/scenes/scripts';
 import type { Seascape } from '../../sea/seascape';
+import { sway } from '../../sea/track';
+import { useInView } from '../../sea/use-in-view';
 import { SPACE } from '../../theme/measures';
 
+const ROCKING = sway(4600, { x: 0, turn: 0 }, { x: -9, turn: -7 });
 const NOWHERE: Frame = { x: 0, y: 0, width: 0, height: 0 };
 
 interface ReadingTableProps {
@@ -27,6 +31,7 @@ export function ReadingTable({
 }: ReadingTableProps): ReactElement {
   const place = useRef<View>(null);
   const reducedMotion = useReducedMotion();
+  const inView = useInView();
   const berth = berthOf(scape, NOWHERE);
   const measure = () =>
     place.current?.measureInWindow((x, y, width, height) => onPlaced({ x, y, width, height }));
@@ -65,7 +70,11 @@ export function ReadingTable({
             },
           ]}
         >
-          <BottleArt parts={['glass', 'shine']} />
+          <Stillness value={inScene || reducedMotion || !inView}>
+            <Layer loop track={ROCKING}>
+              <BottleArt parts={['glass', 'shine']} />
+            </Layer>
+          </Stillness>
         </View>
       </View>
     </Column>
@@ -78,6 +87,8 @@ const styles = StyleSheet.create({
   unseen: { opacity: 0 },
   bottle: {
     position: 'absolute',
+    width: BOTTLE.width,
+    height: BOTTLE.height,
     right: -BOTTLE.width / 2,
     bottom: -BOTTLE.height / 2,
     pointerEvents: 'none',

@@ -34,6 +34,9 @@ export function OceanScreen(): ReactElement {
   const me = useAppSelector(selectMe);
   const quota = useAppSelector(selectQuota);
   const view = useAppSelector(({ ocean }) => ocean.view);
+  const ownAdrift = useAppSelector(({ ocean }) =>
+    ocean.own?.some(({ state }) => state === 'drifting'),
+  );
   const launched = useAppSelector(({ ocean }) => ocean.launched);
   const [writing, setWriting] = useState(false);
   const [paperFrame, setPaperFrame] = useState<Frame | null>(null);
@@ -64,7 +67,13 @@ export function OceanScreen(): ReactElement {
     <View aria-hidden={writing} style={styles.fill}>
       <Screen
         style={styles.content}
-        backdrop={<Sea bottles={throwing ? 'none' : (view ?? 'none')} resting={!inView} />}
+        backdrop={
+          <Sea
+            bottles={throwing ? 'none' : (view ?? 'none')}
+            ownAdrift={ownAdrift && !throwing}
+            resting={!inView}
+          />
+        }
         header={
           <TopBar>
             <Wordmark color={scheme === 'dark' ? colours.white : colours.brand} />

@@ -1,5 +1,5 @@
 import { BOTTLE } from '../bottle-art';
-import type { Point, Seascape } from '../seascape';
+import { OWN_BOTTLE_ACROSS, type Point, type Seascape } from '../seascape';
 import {
   arc,
   cut,
@@ -30,8 +30,8 @@ export function throwScript(scape: Seascape, frame: Frame): Script {
   const hand = { x: scape.width / 2, y: scape.height * 0.7 };
   const windUp = { x: hand.x + 34 * scale, y: hand.y + 22 * scale, turn: 28, scale };
   const water = {
-    x: scape.width / 2 - 0.52 * Math.min(scape.spread, 300),
-    y: scape.swells[1].level + 40 * scape.scale,
+    x: scape.width / 2 + OWN_BOTTLE_ACROSS * scape.spread,
+    y: scape.swells[2].level - 14 * scape.scale,
   };
   const landing = { x: water.x, y: water.y - 26 * scale, turn: -520, scale: 0.34 * scale };
 
@@ -62,7 +62,7 @@ export function throwScript(scape: Seascape, frame: Frame): Script {
       { at: 855 },
       { at: 900, y: hand.y + 7, scaleY: 0.96, ease: 'ease-out' },
       { at: 1039, ...windUp, scaleY: 1, ease: 'ease-in-out' },
-      ...arc(1040, 1520, windUp, landing, 290 * scape.scale),
+      ...arc(1040, 1520, windUp, landing, 310 * scape.scale),
       { at: 1590, x: water.x - 4, y: water.y - 6 * scale, turn: -535, scaleY: 0.3, opacity: 0 },
     ],
     splash: { ...water, at: 1500, scale: scape.scale },

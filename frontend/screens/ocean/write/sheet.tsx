@@ -11,6 +11,7 @@ import { IconButton } from '../../../components/icon-button';
 import { Text } from '../../../components/text';
 import { Veil } from '../../../sea/veil';
 import { COLUMN_WIDTH, SPACE } from '../../../theme/measures';
+import { SEA_SHADE } from '../../../theme/sea-colours';
 import { themedStyles } from '../../../theme/theme';
 import { useModal } from './use-modal';
 
@@ -98,6 +99,7 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       opacity={0.3}
+      style={[props.style, { backgroundColor: SEA_SHADE }]}
       accessible={false}
       accessibilityRole={null}
       accessibilityLabel={null}

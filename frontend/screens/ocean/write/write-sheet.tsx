@@ -10,8 +10,8 @@ import { QuotaOffer } from './quota-offer';
 import { Sheet } from './sheet';
 import { WriteForm } from './write-form';
 
-const FORM_HEIGHT = 500;
-const OFFER_HEIGHT = 400;
+const FORM_HEIGHT = 440;
+const OFFER_HEIGHT = 380;
 
 interface WriteSheetProps {
   /** The bottle is thrown: the sheet fades and leaves its letter to the scene. */
