@@ -34,18 +34,21 @@ export interface Seascape extends Size {
 /** Where the member's own bottle floats, from -1 at the picture's left to 1 at its right. */
 export const OWN_BOTTLE_ACROSS = -0.64;
 
-/** The horizon as a share of the window's height, and how far below it each swell runs. */
+/**
+ * The horizon as a share of the window's height, raised where cards would cover a short window's
+ * sea, and how far below it each swell runs.
+ */
 const VIEWS = {
-  ocean: { sky: 0.41, below: [0, 44, 116, 186] },
-  welcome: { sky: 0.5, below: [0, 44, 116, 186] },
-  reading: { sky: 0.2, below: [0, 48, 170, 360] },
+  ocean: { sky: 0.52, raised: 94, below: [0, 44, 116, 186] },
+  welcome: { sky: 0.5, raised: 0, below: [0, 44, 116, 186] },
+  reading: { sky: 0.2, raised: 0, below: [0, 48, 170, 360] },
 } as const;
 
 /** Where everything in the picture goes, for a window of this size. */
 export function seascapeOf(variant: SeaVariant, { width, height }: Size): Seascape {
   const scale = Math.min(1.2, Math.max(0.62, height / 844));
-  const { sky, below } = VIEWS[variant];
-  const horizon = Math.round(height * sky);
+  const { sky, raised, below } = VIEWS[variant];
+  const horizon = Math.round(height * sky - raised);
 
   // Nearer swells are taller, longer and faster, which is what reads as depth.
   const swell = (depth: 0 | 1 | 2 | 3, period: number): Swell => ({

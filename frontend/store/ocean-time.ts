@@ -39,12 +39,12 @@ export function useDaysLeft(until: string): number {
 }
 
 /** Such as "25 days", in the largest unit that fits. */
-export function useWait(until: string): string {
+export function useWait(until: string, { short = false } = {}): string {
   const { t } = useTranslation('ocean');
   const minutes = useTimeLeft(until, (left) => Math.max(1, Math.ceil(left / MINUTE)), MINUTE / 4);
   const left = minutes * MINUTE;
 
   if (left < HOUR) return t('wait.minutes', { count: minutes });
   if (left <= DAY) return t('wait.hours', { count: Math.round(left / HOUR) });
-  return t('wait.days', { count: Math.round(left / DAY) });
+  return t(short ? 'wait.shortDays' : 'wait.days', { count: Math.round(left / DAY) });
 }

@@ -16,6 +16,8 @@ export const ocean = {
     hours_other: '{{count}} hours',
     days_one: '{{count}} day',
     days_other: '{{count}} days',
+    shortDays_one: '{{count}} day',
+    shortDays_other: '{{count}} days',
   },
   intro: {
     title: 'How it works',
@@ -26,7 +28,7 @@ export const ocean = {
   },
   empty: {
     title: 'No bottles drifting right now, try later',
-    suggestion: 'Why not throw yours? It could be the next one found.',
+    suggestion: 'Why not throw yours?',
   },
   banner: {
     title: 'You’re talking with {{name}}',

@@ -25,7 +25,7 @@ export function ConversationBanner(props: ConversationBannerProps): ReactElement
       <Card onPress={props.onOpen}>
         <Lead title={t('banner.left')}>
           <Text variant="small" colour="hint">
-            {t('banner.reread', { name })}
+            {name ? t('banner.reread', { name }) : t('banner.open')}
           </Text>
         </Lead>
       </Card>

@@ -25,7 +25,7 @@ interface CounterProps {
 function Counter({ name, left, refillAt }: CounterProps): ReactElement {
   const { t } = useTranslation('ocean');
   const label = t(`counters.${name}`);
-  const refill = t('counters.refill', { wait: useWait(refillAt) });
+  const refill = t('counters.refill', { wait: useWait(refillAt, { short: true }) });
 
   return (
     <Card

@@ -9,7 +9,9 @@ export function Lead({ title, children }: { title: string; children: ReactNode }
   return (
     <View style={styles.row}>
       <View style={styles.words}>
-        <Text bold>{title}</Text>
+        <Text bold style={styles.title}>
+          {title}
+        </Text>
         {children}
       </View>
       <Icon name="chevron-right" size={20} colour="hint" />
@@ -18,6 +20,7 @@ export function Lead({ title, children }: { title: string; children: ReactNode }
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, marginRight: -SPACE.xs },
+  title: { fontSize: 15, lineHeight: 21 },
   words: { flex: 1 },
 });

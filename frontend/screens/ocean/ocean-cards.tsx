@@ -37,10 +37,6 @@ export function OceanCards({ me, onWrite }: { me: Me; onWrite: () => void }): Re
       {firstVisit && !notice && !conversation && !heldBottle && (
         <IntroCard onDismiss={() => dispatch(introDismissed())} />
       )}
-      <OwnBottlesCard
-        bottles={conversation ? own.filter(({ state }) => state === 'drifting') : own}
-        onPress={() => navigation.navigate('MyBottles')}
-      />
       {heldBottle && (
         <HoldCard bottle={heldBottle} onPress={() => navigation.navigate('FoundBottle')} />
       )}
@@ -53,6 +49,10 @@ export function OceanCards({ me, onWrite }: { me: Me; onWrite: () => void }): Re
           onWrite={onWrite}
         />
       )}
+      <OwnBottlesCard
+        bottles={conversation ? own.filter(({ state }) => state === 'drifting') : own}
+        onPress={() => navigation.navigate('MyBottles')}
+      />
     </>
   );
 }

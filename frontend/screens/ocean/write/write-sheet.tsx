@@ -11,7 +11,7 @@ import { Sheet } from './sheet';
 import { WriteForm } from './write-form';
 
 const FORM_HEIGHT = 440;
-const OFFER_HEIGHT = 380;
+const OFFER_HEIGHT = 410;
 
 interface WriteSheetProps {
   /** The bottle is thrown: the sheet fades and leaves its letter to the scene. */
