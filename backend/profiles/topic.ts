@@ -1,8 +1,8 @@
+import { PHOTO_SIDE } from '@bottle/protocol/picture-sizes';
 import { ownProfile, profileRequest } from '@bottle/protocol/profile';
 import { reading } from '../database/transaction';
 import { notFound } from '../server/errors';
 import type { Topic } from '../server/topic';
-import { PHOTO_SIDE } from '../verification/pictures';
 import { pictureReader } from '../verification/uploads';
 import { changePhoto, readPhoto } from './photo';
 import { readProfile, saveProfile } from './profile';

@@ -2,10 +2,6 @@ import { MAX_PICTURE_BYTES, MAX_PICTURE_PIXELS } from '@bottle/protocol/limits';
 import type { PictureCause } from '@bottle/protocol/verification';
 import type { Pixels } from './models/measurements';
 
-/** The longer side, in pixels, of what is kept and measured. */
-export const FRAME_SIDE = 640;
-export const PHOTO_SIDE = 1080;
-
 // Checked before decoding, so that no upload reaches libvips' SVG, TIFF or GIF parsers.
 const ACCEPTED = /^(?:\xff\xd8\xff|\x89PNG\r\n\x1a\n|RIFF.{4}WEBP)/s;
 const HEIC = /^.{4}ftyp(?:hei[cxms]|hev[cxms]|m[is]f1)/s;

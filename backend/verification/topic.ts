@@ -1,3 +1,4 @@
+import { FRAME_SIDE } from '@bottle/protocol/picture-sizes';
 import {
   consentRequest,
   framesAnswer,
@@ -9,7 +10,6 @@ import type { Topic } from '../server/topic';
 import { attemptsLeft, beginAttempt, submitFrames } from './attempts';
 import { modelsOf } from './models/model-thread';
 import { decideSoon, resumeFaceChecks } from './pending';
-import { FRAME_SIDE } from './pictures';
 import { STEP_COUNT } from './steps';
 import { pictureReader } from './uploads';
 

@@ -1,6 +1,7 @@
+import { FRAME_SIDE } from '@bottle/protocol/picture-sizes';
 import { afterAll, describe, expect, onTestFinished, test } from 'vitest';
 import { decide, isSameFace, THRESHOLDS } from '../decision';
-import { FRAME_SIDE, pixelsOf, takeIn } from '../pictures';
+import { pixelsOf, takeIn } from '../pictures';
 import { facePicture, canUseFaces, posing } from '../testing/pictures';
 import { ModelsBusy, ModelThread } from './model-thread';
 

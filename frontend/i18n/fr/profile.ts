@@ -1,4 +1,70 @@
 import type { Catalogue } from '../catalogue';
 import type * as en from '../en';
 
-export const profile: Catalogue<typeof en.profile> = {};
+export const profile: Catalogue<typeof en.profile> = {
+  progress: 'Étape {{step}} sur {{total}}',
+  verified: {
+    title: 'Vérification réussie',
+    message: 'Place à ton profil. Il reste caché tant que vous ne vous dévoilez pas tous les deux.',
+  },
+  firstName: {
+    question: 'Quel est ton prénom ?',
+    hint: 'Caché jusqu’à ce que vous vous dévoiliez.',
+    label: 'Prénom',
+  },
+  socialLinks: {
+    question: 'Où peut-on te retrouver ?',
+    hint: 'Facultatif, et caché jusqu’à ce que vous vous dévoiliez.',
+    label: 'Lien {{number}}',
+    example: 'instagram.com/ton.nom',
+  },
+  bio: {
+    question: 'Quelques mots sur toi',
+    hint: 'Facultatif, et caché jusqu’à ce que vous vous dévoiliez.',
+    label: 'Bio',
+  },
+  photo: {
+    question: 'Ajoute ta photo',
+    hint: 'Rien que toi, le visage bien visible. Cachée jusqu’à ce que vous vous dévoiliez.',
+    label: 'Ta photo',
+    choose: 'Choisir une photo',
+    change: 'Changer de photo',
+    inReview:
+      'On n’a pas pu te reconnaître, alors la modération va regarder ta photo. En attendant, tu peux en essayer une autre.',
+    problems: {
+      not_a_picture: 'Ce fichier n’est pas une image lisible. Choisis un JPEG, un PNG ou un WebP.',
+      heic: 'Cet appareil ne peut pas convertir cette image HEIC. Choisis plutôt un JPEG.',
+      damaged: 'Cette image est incomplète ou abîmée. Choisis-en une autre.',
+      file_size: 'Ce fichier est trop lourd. Choisis-en un plus léger.',
+      pixel_count: 'Cette image a trop de pixels. Choisis-en une plus petite.',
+      no_face:
+        'On ne trouve pas de visage sur cette photo. Choisis-en une plus proche et plus nette.',
+      two_faces: 'Il y a plusieurs visages sur cette photo. Choisis-en une où il n’y a que toi.',
+      other_face:
+        'Cette photo ne correspond pas à ton visage vérifié. Choisis-en une récente et nette.',
+      nudity: 'Cette photo semble montrer de la nudité. Choisis-en une autre.',
+    },
+  },
+  textProblems: {
+    too_short: 'Indique ton prénom.',
+    too_long: '{{max}} caractères au maximum.',
+    unreadable: 'Un caractère ne peut pas être enregistré. Essaie de retaper ton texte.',
+  },
+  linkProblems: {
+    not_https: 'Seuls les liens web sont acceptés, comme instagram.com/ton.nom.',
+    not_an_address: 'Indique l’adresse entière, comme instagram.com/ton.nom.',
+    too_long: 'Ce lien est trop long.',
+  },
+  finish: 'Voir l’océan',
+  edit: {
+    title: 'Modifier le profil',
+    hidden: 'Caché jusqu’à ce que vous vous dévoiliez. Ce qui a déjà été dévoilé ne change pas.',
+    save: 'Enregistrer',
+    saved: 'Profil enregistré',
+    notSaved: 'Pas encore enregistré. Vérifie les champs en rouge.',
+    discardTitle: 'Abandonner tes modifications ?',
+    discardMessage: 'Ce que tu as écrit n’est pas enregistré.',
+    discard: 'Abandonner',
+    keep: 'Continuer à modifier',
+  },
+};

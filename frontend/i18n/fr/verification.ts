@@ -1,4 +1,87 @@
 import type { Catalogue } from '../catalogue';
 import type * as en from '../en';
 
-export const verification: Catalogue<typeof en.verification> = {};
+export const verification: Catalogue<typeof en.verification> = {
+  title: 'Vérification du visage',
+  contact: 'Nous contacter',
+  consent: {
+    heading: 'Montre-nous que c’est bien toi',
+    pictures: {
+      label: 'Quatre selfies rapides',
+      detail: 'Notre propre serveur vérifie que tu suis les étapes et estime ton âge.',
+    },
+    deleted: {
+      label: 'Effacés après la décision',
+      detail: 'Aucun membre ne les voit. La modération ne les regarde qu’en cas de doute.',
+    },
+    template: {
+      label: 'Une empreinte chiffrée',
+      detail: 'Elle sert seulement à vérifier ta photo de profil et disparaît avec ton compte.',
+    },
+    agree: 'J’accepte cet usage de mes données biométriques',
+    privacy: 'Lire la politique de confidentialité',
+  },
+  camera: {
+    title: 'Il nous faut ta caméra',
+    message: 'Elle sert à ces quatre selfies, et à rien d’autre. On va te demander de l’autoriser.',
+    open: 'Ouvrir la caméra',
+  },
+  denied: {
+    title: 'La caméra est désactivée',
+    message:
+      'Sur Bottle, tout le monde est vérifié : tu ne peux pas continuer sans elle. Autorise la caméra dans tes réglages, puis reviens.',
+    settings: 'Ouvrir les réglages',
+    browserTitle: 'Autoriser la caméra',
+    browser:
+      'Choisis l’icône à côté de l’adresse du site, autorise la caméra, puis réessaie. Vérifie aussi qu’une caméra est branchée.',
+  },
+  steps: {
+    front: { prompt: 'Regarde devant toi', hint: 'Place ton visage dans l’ovale, bien éclairé.' },
+    left: { prompt: 'Tourne à gauche', hint: 'Tourne la tête à moitié, et garde la pose.' },
+    right: { prompt: 'Tourne à droite', hint: 'Tourne la tête à moitié, et garde la pose.' },
+  },
+  capture: {
+    shoot: 'Prendre la photo',
+    cameraFailed: 'La caméra ne répond pas. Ferme les autres apps qui l’utilisent, puis réessaie.',
+    resend: 'Renvoyer',
+    refused: 'Ces photos ne sont plus utilisables. Prends-en de nouvelles.',
+    restart: 'Recommencer',
+  },
+  pending: { title: 'Vérification en cours', message: 'Ça prend en général quelques secondes.' },
+  retake: {
+    start: 'Reprendre les photos',
+    free: 'Ça ne compte pas comme un essai.',
+    no_face: {
+      title: 'On n’a pas vu ton visage',
+      message: 'Garde tout ton visage dans l’ovale, même en tournant la tête.',
+    },
+    two_faces: {
+      title: 'Quelqu’un d’autre était sur la photo',
+      message: 'Fais en sorte qu’on ne voie que ton visage.',
+    },
+    too_dark: {
+      title: 'Il faisait trop sombre',
+      message: 'Mets-toi face à une fenêtre ou une lampe.',
+    },
+    interrupted: {
+      title: 'La vérification a été interrompue',
+      message: 'Le problème vient de chez nous. Pardon !',
+    },
+  },
+  failed: {
+    title: 'La vérification a échoué',
+    message: 'Suis les étapes une à une, en bougeant la tête plutôt que le téléphone.',
+    left_one: 'Il te reste {{count}} essai. Ensuite, la modération prend le relais.',
+    left_other: 'Il te reste {{count}} essais. Ensuite, la modération prend le relais.',
+  },
+  review: {
+    title: 'La modération va regarder',
+    message:
+      'Le contrôle automatique n’a pas abouti, alors une personne s’en charge. Tu peux fermer l’app et revenir plus tard.',
+  },
+  declined: {
+    title: 'Ta vérification a été refusée',
+    message:
+      'La modération n’a pas pu te vérifier avec tes photos. Si c’est une erreur, écris-nous.',
+  },
+};

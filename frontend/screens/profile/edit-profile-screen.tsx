@@ -1,11 +1,81 @@
-import type { ReactElement } from 'react';
+import type { OwnProfile } from '@bottle/protocol/profile';
+import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/button';
+import { ConfirmWindow } from '../../components/confirm-window';
+import { ErrorText } from '../../components/error-text';
+import { Notice } from '../../components/notice';
 import { Screen } from '../../components/screen';
-import { LoadingState } from '../../components/states';
+import { TopBar } from '../../components/top-bar';
+import { useAppDispatch } from '../../store/hooks';
+import { toastShown } from '../../store/toast';
+import { PhotoField } from './photo-field';
+import { BioField, LinkFields, NameField } from './profile-fields';
+import { PROFILE_FIELDS, useProfileForm } from './use-profile-form';
+import { WithProfile } from './with-profile';
 
 export function EditProfileScreen(): ReactElement {
   return (
-    <Screen>
-      <LoadingState />
+    <WithProfile header={<Header />}>{(profile) => <EditForm profile={profile} />}</WithProfile>
+  );
+}
+
+function Header(): ReactElement {
+  const { t } = useTranslation('profile');
+  const navigation = useNavigation();
+  return <TopBar title={t('edit.title')} onBack={() => navigation.goBack()} />;
+}
+
+function EditForm({ profile }: { profile: OwnProfile }): ReactElement {
+  const { t } = useTranslation('profile');
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const form = useProfileForm(profile);
+  const [saved, setSaved] = useState(false);
+  const [leaving, setLeaving] = useState<NavigationAction | null>(null);
+
+  usePreventRemove(form.changed && !saved, ({ data }) => setLeaving(data.action));
+  useEffect(() => {
+    if (saved) navigation.goBack();
+  }, [saved, navigation]);
+
+  async function save(): Promise<void> {
+    if (!(await form.save(PROFILE_FIELDS))) return;
+    dispatch(toastShown(t('edit.saved')));
+    setSaved(true);
+  }
+
+  // The field at fault may be scrolled out of view.
+  const { firstName, bio, socialLinks } = form.errors;
+  const hasErrors = [firstName, bio, ...socialLinks].some(Boolean);
+
+  return (
+    <Screen
+      header={<Header />}
+      footer={
+        <>
+          <ErrorText centred error={hasErrors ? t('edit.notSaved') : form.failure} />
+          <Button label={t('edit.save')} busy={form.busy} onPress={() => void save()} />
+        </>
+      }
+    >
+      <Notice icon="eye-off" message={t('edit.hidden')} />
+      <PhotoField profile={profile} />
+      <NameField form={form} />
+      <BioField form={form} />
+      <LinkFields form={form} />
+      {leaving && (
+        <ConfirmWindow
+          danger
+          title={t('edit.discardTitle')}
+          message={t('edit.discardMessage')}
+          confirmLabel={t('edit.discard')}
+          cancelLabel={t('edit.keep')}
+          onConfirm={() => navigation.dispatch(leaving)}
+          onClose={() => setLeaving(null)}
+        />
+      )}
     </Screen>
   );
 }

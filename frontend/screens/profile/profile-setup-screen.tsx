@@ -1,11 +1,97 @@
-import type { ReactElement } from 'react';
+import type { OwnProfile } from '@bottle/protocol/profile';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/button';
+import { ErrorText } from '../../components/error-text';
 import { Screen } from '../../components/screen';
-import { LoadingState } from '../../components/states';
+import { SignOutLink } from '../../components/sign-out-link';
+import { EmptyState } from '../../components/states';
+import { StepBar } from '../../components/step-bar';
+import { Text } from '../../components/text';
+import { useRequest } from '../../store/hooks';
+import { refreshMe } from '../../store/session';
+import { PhotoField } from './photo-field';
+import { BioField, LinkFields, NameField } from './profile-fields';
+import { PROFILE_FIELDS, useProfileForm } from './use-profile-form';
+import { WithProfile } from './with-profile';
+
+// The photo is last because it completes the profile, which ends set-up.
+const QUESTIONS = [...PROFILE_FIELDS, 'photo'] as const;
+const FIELDS = { firstName: NameField, socialLinks: LinkFields, bio: BioField };
 
 export function ProfileSetupScreen(): ReactElement {
   return (
-    <Screen>
-      <LoadingState />
+    <WithProfile footer={<SignOutLink />}>{(profile) => <Setup profile={profile} />}</WithProfile>
+  );
+}
+
+function Setup({ profile }: { profile: OwnProfile }): ReactElement {
+  const { t } = useTranslation(['profile', 'common']);
+  const form = useProfileForm(profile);
+  const finish = useRequest(refreshMe);
+  const [index, setIndex] = useState(() => resumeAt(profile));
+  const question = QUESTIONS[index];
+
+  if (!question) {
+    return (
+      <Screen
+        footer={
+          <>
+            <Button label={t('common:continue')} onPress={() => setIndex(0)} />
+            <SignOutLink />
+          </>
+        }
+      >
+        <EmptyState icon="check" title={t('verified.title')} message={t('verified.message')} />
+      </Screen>
+    );
+  }
+
+  async function next(): Promise<void> {
+    if (question === 'photo') await finish.run();
+    else if (question && (await form.save([question]))) setIndex(index + 1);
+  }
+
+  const Fields = question === 'photo' ? null : FIELDS[question];
+  return (
+    <Screen
+      key={question}
+      header={
+        <StepBar step={index + 1} count={QUESTIONS.length} onBack={() => setIndex(index - 1)} />
+      }
+      footer={
+        Fields || profile.photoUrl ? (
+          <>
+            <ErrorText centred error={Fields ? form.failure : finish.failure} />
+            <Button
+              label={Fields ? t('common:continue') : t('finish')}
+              busy={form.busy || finish.busy}
+              onPress={() => void next()}
+            />
+          </>
+        ) : (
+          <SignOutLink />
+        )
+      }
+    >
+      <Text role="heading" variant="heading" centred>
+        {t(`${question}.question`)}
+      </Text>
+      <Text centred colour="hint">
+        {t(`${question}.hint`)}
+      </Text>
+      {Fields ? (
+        <Fields form={form} autoFocus onSubmit={() => void next()} />
+      ) : (
+        <PhotoField profile={profile} />
+      )}
     </Screen>
   );
+}
+
+/** Each answer is saved as it is given. Before the first comes the news that the face check passed. */
+function resumeAt(profile: OwnProfile): number {
+  if (profile.firstName === '') return -1;
+  if (profile.bio !== '' || profile.photoInReview) return QUESTIONS.indexOf('photo');
+  return QUESTIONS.indexOf(profile.socialLinks.length > 0 ? 'bio' : 'socialLinks');
 }

@@ -1,0 +1,3 @@
+export function discard(uri: string): void {
+  URL.revokeObjectURL(uri);
+}

@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../components/card';
+import { Choice } from '../../components/choice';
+import { LinkButton } from '../../components/link-button';
+import { Row } from '../../components/row';
+import { Text } from '../../components/text';
+import { Page } from './page';
+import { StartButton } from './start-button';
+
+const FACTS = [
+  ['pictures', 'camera'],
+  ['deleted', 'trash-2'],
+  ['template', 'lock'],
+] as const;
+
+export function Consent(): ReactElement {
+  const { t } = useTranslation(['verification', 'common']);
+  const navigation = useNavigation();
+  const [agreed, setAgreed] = useState(false);
+
+  return (
+    <Page actions={<StartButton label={t('common:continue')} disabled={!agreed} />}>
+      <Text role="heading" variant="heading" centred>
+        {t('consent.heading')}
+      </Text>
+      <Card rows>
+        {FACTS.map(([fact, icon], index) => (
+          <Row
+            key={fact}
+            icon={icon}
+            label={t(`consent.${fact}.label`)}
+            detail={t(`consent.${fact}.detail`)}
+            divided={index > 0}
+          />
+        ))}
+      </Card>
+      <Choice
+        role="checkbox"
+        label={t('consent.agree')}
+        checked={agreed}
+        onPress={() => setAgreed(!agreed)}
+      />
+      <LinkButton
+        label={t('consent.privacy')}
+        onPress={() => navigation.navigate('Page', { page: 'privacy' })}
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,28 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Screen } from '../../components/screen';
+import { SignOutLink } from '../../components/sign-out-link';
+import { TopBar } from '../../components/top-bar';
+
+interface PageProps {
+  children: ReactNode;
+  actions?: ReactNode;
+}
+
+/** What every state of the face check shares, apart from the camera itself. */
+export function Page({ children, actions }: PageProps): ReactElement {
+  const { t } = useTranslation('verification');
+  return (
+    <Screen
+      header={<TopBar title={t('title')} />}
+      footer={
+        <>
+          {actions}
+          <SignOutLink />
+        </>
+      }
+    >
+      {children}
+    </Screen>
+  );
+}

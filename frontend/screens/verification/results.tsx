@@ -1,0 +1,99 @@
+import type { RetakeReason } from '@bottle/protocol/verification';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+import { Button } from '../../components/button';
+import { ErrorText } from '../../components/error-text';
+import type { IconName } from '../../components/icon';
+import { Notice } from '../../components/notice';
+import { EmptyState, ErrorState, LoadingState } from '../../components/states';
+import { useAppSelector, useRequest } from '../../store/hooks';
+import { loadAttemptsLeft } from '../../store/verification';
+import { useTheme } from '../../theme/theme';
+import { Page } from './page';
+import { StartButton } from './start-button';
+
+const RETAKE_ICONS: Record<RetakeReason, IconName> = {
+  no_face: 'user-x',
+  two_faces: 'users',
+  too_dark: 'sun',
+  interrupted: 'refresh-cw',
+};
+
+export function Pending(): ReactElement {
+  const { t } = useTranslation(['verification', 'common']);
+  const { colours } = useTheme();
+  const failure = useAppSelector((state) => state.session.meFailure);
+  return (
+    <Page actions={<ErrorText centred error={failure} />}>
+      <EmptyState icon="shield" title={t('pending.title')} message={t('pending.message')}>
+        <ActivityIndicator aria-label={t('common:loading')} size="large" color={colours.accent} />
+      </EmptyState>
+    </Page>
+  );
+}
+
+export function Retake({ reason }: { reason: RetakeReason }): ReactElement {
+  const { t } = useTranslation('verification');
+  return (
+    <Page actions={<StartButton label={t('retake.start')} />}>
+      <EmptyState
+        icon={RETAKE_ICONS[reason]}
+        title={t(`retake.${reason}.title`)}
+        message={t(`retake.${reason}.message`)}
+      >
+        <Notice message={t('retake.free')} />
+      </EmptyState>
+    </Page>
+  );
+}
+
+export function Failed(): ReactElement {
+  const { t } = useTranslation(['verification', 'common']);
+  const { run, failure, value: attemptsLeft } = useRequest(loadAttemptsLeft);
+  useEffect(() => void run(), [run]);
+
+  if (attemptsLeft === undefined) {
+    return (
+      <Page>
+        {failure ? <ErrorState failure={failure} onRetry={() => void run()} /> : <LoadingState />}
+      </Page>
+    );
+  }
+  if (attemptsLeft === 0) {
+    return (
+      <Page actions={<ContactButton />}>
+        <EmptyState icon="x-circle" title={t('declined.title')} message={t('declined.message')} />
+      </Page>
+    );
+  }
+  return (
+    <Page actions={<StartButton label={t('common:retry')} />}>
+      <EmptyState icon="alert-circle" title={t('failed.title')} message={t('failed.message')}>
+        <Notice message={t('failed.left', { count: attemptsLeft })} />
+      </EmptyState>
+    </Page>
+  );
+}
+
+export function InReview(): ReactElement {
+  const { t } = useTranslation('verification');
+  return (
+    <Page actions={<ContactButton />}>
+      <EmptyState icon="clock" title={t('review.title')} message={t('review.message')} />
+    </Page>
+  );
+}
+
+function ContactButton(): ReactElement {
+  const { t } = useTranslation('verification');
+  const navigation = useNavigation();
+  return (
+    <Button
+      variant="outline"
+      label={t('contact')}
+      onPress={() => navigation.navigate('Page', { page: 'contact' })}
+    />
+  );
+}
