@@ -1,3 +1,4 @@
+import './plural-rules';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { CATALOGUES } from './catalogues';
