@@ -32,7 +32,8 @@ export function Window({ title, children, actions, onClose }: WindowProps): Reac
     >
       <KeyboardAvoider style={styles.scrim}>
         <SafeAreaView style={styles.stage}>
-          <View style={styles.window} onAccessibilityEscape={onClose}>
+          {/* It takes the first focus itself, or a second Enter would press its first button unread. */}
+          <View tabIndex={-1} style={styles.window} onAccessibilityEscape={onClose}>
             <Text role="heading" variant="title" centred style={styles.inset}>
               {title}
             </Text>
@@ -61,6 +62,8 @@ const useStyles = themedStyles(({ colours }) => ({
   window: {
     ...CARD_EDGE,
     zIndex: 1,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
     width: '100%',
     maxWidth: 420,
     flexShrink: 1,

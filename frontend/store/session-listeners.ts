@@ -6,6 +6,9 @@ import type { Listen } from './store';
 
 const SAVED_ME = 'me';
 
+/** A call that ends the session, such as deleting the account, gets this long to say so itself. */
+const OWN_ANSWER_MS = 500;
+
 const changesMe = isAnyOf(
   sessionStarted,
   appResumed,
@@ -44,18 +47,17 @@ export function sessionListeners(listen: Listen): void {
   });
 
   listen({
-    predicate: (action, { session }, before) =>
-      session.me?.onboarding === 'complete' &&
-      (appResumed.match(action) || before.session.me?.onboarding !== 'complete'),
+    matcher: isAnyOf(sessionStarted, appResumed),
     effect: (_, { extra }) => extra.socket.wake(),
   });
 
   // Neither a close code nor a refused handshake says why. `GET /me` does, and signs out if it must.
   listen({
     actionCreator: socketChanged,
-    async effect({ payload: status }, { dispatch, getOriginalState, extra }) {
+    async effect({ payload: status }, { delay, dispatch, getOriginalState, extra }) {
       const refused = status === 'waiting' && getOriginalState().session.socket === 'connecting';
       if (!refused && status !== 'ended') return;
+      await delay(OWN_ANSWER_MS);
       await dispatch(refreshMe());
       if (extra.socket.status() === 'ended') extra.socket.wake();
     },

@@ -67,6 +67,7 @@ export const sessionSlice = createSlice({
     meReceived(state, { payload }: PayloadAction<{ me: Me; turn: number }>) {
       state.me = payload.me;
       state.meTurn = payload.turn;
+      state.meFailure = null;
     },
     /** Applies what an answer has just made certain, ahead of the refetch that follows. */
     mePatched: {
@@ -79,9 +80,6 @@ export const sessionSlice = createSlice({
   },
   extraReducers: (builder) =>
     builder
-      .addCase(refreshMe.pending, (state) => {
-        state.meFailure = null;
-      })
       .addCase(refreshMe.rejected, (state, { error }) => {
         state.meFailure = error;
       })

@@ -6,7 +6,7 @@ export const signIn = {
   },
   return: {
     title: 'Welcome back',
-    message: 'The sea has been busy while you were away.',
+    message: 'Pick up where you left off.',
   },
   email: {
     label: 'E-mail address',

@@ -8,13 +8,13 @@ export const signIn: Catalogue<typeof en.signIn> = {
   },
   return: {
     title: 'Te revoilà',
-    message: 'La mer a bougé pendant ton absence.',
+    message: 'Reprends là où tu en étais.',
   },
   email: {
     label: 'Adresse e-mail',
     placeholder: 'toi@example.com',
     send: 'Recevoir un code',
-    malformed: 'Ça ne ressemble pas à une adresse e-mail.',
+    malformed: 'Cette adresse ne semble pas valide.',
   },
   legal: {
     agreement: 'En continuant, tu acceptes les règles et la façon dont nous traitons tes données.',
