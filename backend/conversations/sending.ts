@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { checkContent, type Judgement } from '../content/check';
 import { transact, type Tx } from '../database/transaction';
 import { lockWithPartners } from '../members/locks';
-import { contactRefusal, recordFlag, recordRejection } from '../moderation/screening';
+import { chargeRejection, contactRefusal, recordFlag } from '../moderation/screening';
 import { notifyAway, type Notice } from '../notifications/notify';
 import type { Context } from '../server/context';
 import type { Refusal } from '../server/errors';
@@ -56,13 +56,13 @@ export async function sendSuspect(context: Context, letter: Letter, isHere: IsHe
   if (judgement.rule === null) return;
   const { rule, score } = judgement;
   const finding = { authorId, source: 'message', conversationId, text, rule, score } as const;
-  const outcome = await transact(context, async (tx) => {
+  await transact(context, async (tx) => {
     await lockWithPartners(tx, [authorId]);
     const [outcome] = await post(tx, [letter], isHere);
     if (outcome === 'stored') await recordFlag(tx, finding);
-    return outcome;
+    // After the answer, which a suspension would otherwise cut off.
+    if (outcome === 'broke_rules') await chargeRejection(tx, finding);
   });
-  if (outcome === 'broke_rules') await recordRejection(context, finding);
 }
 
 async function post(tx: Tx, letters: Letter[], isHere: IsHere): Promise<Outcome[]> {
