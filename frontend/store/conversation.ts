@@ -124,6 +124,11 @@ export const conversationSlice = createSlice({
     draftChanged(state, { payload }: PayloadAction<Draft>) {
       state.draft = payload;
     },
+    /** A refused message returns to the input, ahead of anything typed since. */
+    messageTakenBack(state, { payload }: PayloadAction<Draft>) {
+      const typed = state.draft?.conversationId === payload.conversationId && state.draft.text;
+      state.draft = typed ? { ...payload, text: `${payload.text}\n${typed}` } : payload;
+    },
     outboxChanged(state, { payload }: PayloadAction<Outgoing[]>) {
       state.outbox = payload;
     },
@@ -165,6 +170,7 @@ export const {
   conversationRestored,
   draftChanged,
   messagesSeen,
+  messageTakenBack,
   outboxChanged,
   pageReceived,
   refreshFailed,

@@ -27,7 +27,6 @@ const initialState: HistoryState = {
 interface Stretch {
   /** Continues the list from here. Without it, the list is replaced. */
   cursor?: string;
-  /** A reload asks for as many as are shown, so that the member keeps their place. */
   atLeast?: number;
 }
 
@@ -42,6 +41,14 @@ export const loadHistory: AppThunk<ConversationPage, Stretch> = createThunk(
       nextCursor = page.nextCursor;
     } while (nextCursor && conversations.length < atLeast);
     return { conversations, nextCursor };
+  },
+);
+
+/** Asks for as many as are shown, so that the member keeps their place in the list. */
+export const reloadHistory: AppThunk = createThunk(
+  'history/reload',
+  async (_, { dispatch, getState }) => {
+    await dispatch(loadHistory({ atLeast: getState().history.conversations?.length || 1 }));
   },
 );
 

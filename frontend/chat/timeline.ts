@@ -1,0 +1,57 @@
+import type { Message } from '@bottle/protocol/conversations';
+import { isSameDay } from 'date-fns/isSameDay';
+import type { Failure } from '../api/failure';
+import type { Outgoing } from './outbox';
+
+export type Delivery =
+  { state: 'sending' | 'sent' } | { state: 'refused'; refusal: Failure; clientId: string };
+
+export interface MessageRow {
+  kind: 'message';
+  key: string;
+  at: string;
+  mine: boolean;
+  text: string;
+  /** Null where there is nothing to say: only the last word of the conversation shows "sent". */
+  delivery: Delivery | null;
+}
+
+export type TimelineRow = MessageRow | { kind: 'day'; key: string; at: string };
+
+/** The server's messages and the outbox as one list, oldest first, with a row for each new day. */
+export function buildTimeline(messages: Message[], outbox: Outgoing[]): TimelineRow[] {
+  const arrived = new Set(messages.map(({ clientId }) => clientId));
+  const loadedAfter = (messages[0]?.seq ?? 1) - 1;
+  const placed = [
+    ...messages.map((message, index) => ({
+      place: message.seq,
+      row: storedRow(message, index === messages.length - 1),
+    })),
+    ...outbox
+      .filter(({ clientId }) => !arrived.has(clientId))
+      .map((entry) => ({
+        place: entry.state === 'refused' ? entry.afterSeq + 0.5 : Number.MAX_SAFE_INTEGER,
+        row: outgoingRow(entry),
+      })),
+  ]
+    .filter(({ place }) => place > loadedAfter)
+    .sort((a, b) => a.place - b.place);
+
+  let day: string | undefined;
+  return placed.flatMap(({ row }): TimelineRow[] => {
+    // A message queued yesterday can follow one of today's, and must not turn the calendar back.
+    if (day && (row.at < day || isSameDay(row.at, day))) return [row];
+    day = row.at;
+    return [{ kind: 'day', key: `day-${row.key}`, at: row.at }, row];
+  });
+}
+
+function storedRow({ id, clientId, createdAt, mine, text }: Message, last: boolean): MessageRow {
+  const delivery = mine && last ? ({ state: 'sent' } as const) : null;
+  return { kind: 'message', key: clientId ?? id, at: createdAt, mine, text, delivery };
+}
+
+function outgoingRow(entry: Outgoing): MessageRow {
+  const { clientId, writtenAt, text } = entry;
+  return { kind: 'message', key: clientId, at: writtenAt, mine: true, text, delivery: entry };
+}

@@ -1,0 +1,117 @@
+import type { Conversation, Message } from '@bottle/protocol/conversations';
+import { useCallback, useMemo, type ReactElement, type RefObject } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View, type TextInput } from 'react-native';
+import { describeDay } from '../../chat/describe-day';
+import { partnerName } from '../../chat/thread';
+import { buildTimeline, type TimelineRow } from '../../chat/timeline';
+import { Column } from '../../components/column';
+import { ErrorText } from '../../components/error-text';
+import { LinkButton } from '../../components/link-button';
+import { Text } from '../../components/text';
+import { messageDiscarded, messageTakenBack } from '../../store/conversation';
+import { loadOlderMessages } from '../../store/conversation-thunks';
+import { useAppDispatch, useAppSelector, useRequest, useServerClock } from '../../store/hooks';
+import { SPACE, TOUCH_TARGET } from '../../theme/measures';
+import { useTheme } from '../../theme/theme';
+import { Bubble } from './bubble';
+import { ConversationStart } from './conversation-start';
+import { MessageScroller } from './message-scroller';
+
+interface MessageListProps {
+  conversation: Conversation;
+  messages: Message[];
+  hasOlder: boolean;
+  input: RefObject<TextInput | null>;
+}
+
+export function MessageList({
+  conversation,
+  messages,
+  hasOlder,
+  input,
+}: MessageListProps): ReactElement {
+  const { id } = conversation;
+  const { t } = useTranslation(['conversation', 'common']);
+  const { colours } = useTheme();
+  const dispatch = useAppDispatch();
+  const clock = useServerClock();
+  const older = useRequest(loadOlderMessages);
+  const outbox = useAppSelector((state) => state.conversation.outbox);
+  const rows = useMemo(
+    () =>
+      buildTimeline(
+        messages,
+        outbox.filter(({ conversationId }) => conversationId === id),
+      ),
+    [id, messages, outbox],
+  );
+
+  const remove = useCallback(
+    (clientId: string) => dispatch(messageDiscarded(clientId)),
+    [dispatch],
+  );
+  const edit = useCallback(
+    (clientId: string, text: string) => {
+      dispatch(messageTakenBack({ conversationId: id, text }));
+      remove(clientId);
+      input.current?.focus();
+    },
+    [dispatch, id, input, remove],
+  );
+
+  const renderRow = (row: TimelineRow) => (
+    <Column style={styles.row}>
+      {row.kind === 'day' ? (
+        <Text variant="caption" bold centred colour="hint" style={styles.day}>
+          {describeDay(row.at, clock.now())}
+        </Text>
+      ) : (
+        <Bubble
+          mine={row.mine}
+          text={row.text}
+          delivery={row.delivery}
+          partner={partnerName(conversation)}
+          onEdit={conversation.state === 'active' ? edit : undefined}
+          onRemove={remove}
+        />
+      )}
+    </Column>
+  );
+
+  const olderPages = (
+    <View style={styles.older}>
+      <ErrorText centred error={older.failure} />
+      {older.busy ? (
+        <ActivityIndicator aria-label={t('common:loading')} color={colours.accent} />
+      ) : (
+        <LinkButton label={t('older')} onPress={() => older.run(id)} />
+      )}
+    </View>
+  );
+
+  return (
+    <MessageScroller
+      label={t('messages')}
+      rows={rows}
+      renderRow={renderRow}
+      header={
+        <Column style={styles.row}>
+          {hasOlder ? (
+            olderPages
+          ) : (
+            <ConversationStart conversation={conversation} silent={rows.length === 0} />
+          )}
+        </Column>
+      }
+      justWritten={outbox.findLast(({ state }) => state === 'sending')?.clientId}
+      onNearTop={() => hasOlder && !older.busy && !older.failure && older.run(id)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: SPACE.m, paddingBottom: SPACE.s },
+  day: { paddingTop: SPACE.s, textTransform: 'uppercase', letterSpacing: 0.5 },
+  older: { minHeight: TOUCH_TARGET, justifyContent: 'center' },
+});

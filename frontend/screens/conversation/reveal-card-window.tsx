@@ -1,0 +1,76 @@
+import type { RevealCard } from '@bottle/protocol/conversations';
+import { checkSocialLink } from '@bottle/protocol/social-links';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking, useWindowDimensions } from 'react-native';
+import { Button } from '../../components/button';
+import { ErrorText } from '../../components/error-text';
+import { Icon } from '../../components/icon';
+import { MemberImage } from '../../components/member-image';
+import { Text } from '../../components/text';
+import { Touchable } from '../../components/touchable';
+import { Window } from '../../components/window';
+import { RADIUS, SPACE, TOUCH_TARGET } from '../../theme/measures';
+import { themedStyles } from '../../theme/theme';
+
+interface RevealCardWindowProps {
+  card: RevealCard;
+  onClose: () => void;
+}
+
+/** Of the window's height, so that a small phone still shows what follows the photo. */
+const PHOTO_SHARE = 0.38;
+
+export function RevealCardWindow({ card, onClose }: RevealCardWindowProps): ReactElement {
+  const { t } = useTranslation(['conversation', 'common']);
+  const styles = useStyles();
+  const { height } = useWindowDimensions();
+  const [linkFailed, setLinkFailed] = useState(false);
+  const { firstName, age } = card;
+  // Another member typed these, so nothing but an https address is handed to the system.
+  const links = new Set(card.socialLinks.flatMap((typed) => checkSocialLink(typed).link ?? []));
+
+  function openLink(link: string): void {
+    setLinkFailed(false);
+    Linking.openURL(link).catch(() => setLinkFailed(true));
+  }
+
+  return (
+    <Window
+      title={t('card.title', { firstName, age })}
+      onClose={onClose}
+      actions={<Button label={t('common:close')} onPress={onClose} />}
+    >
+      <MemberImage
+        path={card.photoUrl}
+        label={t('card.photo', { firstName })}
+        style={[styles.photo, { width: height * PHOTO_SHARE }]}
+      />
+      {card.bio !== '' && <Text centred>{card.bio}</Text>}
+      {[...links].map((link) => (
+        <Touchable key={link} role="link" onPress={() => openLink(link)} style={styles.link}>
+          <Text variant="small" bold colour="accent" style={styles.address}>
+            {link.replace('https://', '')}
+          </Text>
+          <Icon name="external-link" size={18} colour="accent" />
+        </Touchable>
+      ))}
+      <ErrorText centred error={linkFailed ? t('card.linkFailed') : null} />
+    </Window>
+  );
+}
+
+const useStyles = themedStyles(({ colours }) => ({
+  photo: { alignSelf: 'center', maxWidth: '100%', aspectRatio: 1, borderRadius: RADIUS },
+  link: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.s,
+    minHeight: TOUCH_TARGET,
+    paddingHorizontal: SPACE.m,
+    paddingVertical: SPACE.s,
+    borderRadius: RADIUS,
+    backgroundColor: colours.tint,
+  },
+  address: { flex: 1 },
+}));
