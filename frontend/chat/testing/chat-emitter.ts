@@ -1,0 +1,163 @@
+import type { Conversation, Message, RevealCard } from '@bottle/protocol/conversations';
+import { MESSAGE_PAGE } from '@bottle/protocol/limits';
+import type { ClientFrame, ServerEvent } from '@bottle/protocol/socket';
+import { randomUUID } from 'node:crypto';
+import { EventEmitter } from 'node:events';
+import { offline, type Call } from '../../testing/fake-server';
+import { aMember } from '../../testing/test-app';
+import type { Transport } from '../transport';
+
+export const CONVERSATION_ID = '5b0c8f6e-0d3c-4d0b-9f5e-3f1f6c1a7e21';
+
+export const CARD: RevealCard = {
+  firstName: 'Léa',
+  age: 29,
+  photoUrl: `/conversations/${CONVERSATION_ID}/photo`,
+  socialLinks: ['https://social.example/lea'],
+  bio: 'Swims in the lake all year.',
+};
+
+export const aConversation = (changes: Partial<Conversation> = {}): Conversation => ({
+  id: CONVERSATION_ID,
+  alias: 'Wave #4821',
+  state: 'active',
+  bottleText: 'What did you last get by accident?',
+  bottleIsMine: false,
+  messageCount: 0,
+  reveal: 'none',
+  card: null,
+  partnerLeft: false,
+  reportable: true,
+  createdAt: new Date().toISOString(),
+  closedAt: null,
+  ...changes,
+});
+
+type Refusal = Omit<
+  Extract<ServerEvent, { type: 'message.rejected' }>,
+  'type' | 'conversationId' | 'clientId'
+>;
+
+/**
+ * The chat's test stand-in: an in-process emitter that replays the server's events for one
+ * conversation, with the partner and the network in the test's hands.
+ */
+export function createChatEmitter() {
+  const events = new EventEmitter();
+  const conversation = aConversation();
+  const conversationId = conversation.id;
+  const messages: Message[] = [];
+  const heard: ClientFrame[] = [];
+  const refusals: Refusal[] = [];
+  const network = { online: true, acknowledgementsToLose: 0 };
+
+  const emit = (event: ServerEvent) => void events.emit('event', JSON.stringify(event));
+
+  function store(text: string, clientId?: string): Message {
+    const seq = ++conversation.messageCount;
+    const createdAt = new Date().toISOString();
+    const message = { id: randomUUID(), seq, mine: Boolean(clientId), clientId, text, createdAt };
+    messages.push(message);
+    return message;
+  }
+
+  function answerMessage(text: string, clientId: string): void {
+    const repeat = messages.find((message) => message.clientId === clientId);
+    const refusal: Refusal | undefined =
+      conversation.state === 'closed' ? { code: 'conversation_closed' } : refusals.shift();
+    if (refusal && !repeat) {
+      return emit({ type: 'message.rejected', conversationId, clientId, ...refusal });
+    }
+    const message = repeat ?? store(text, clientId);
+    const { messageCount } = conversation;
+    if (network.acknowledgementsToLose > 0) network.acknowledgementsToLose -= 1;
+    else emit({ type: 'message.accepted', conversationId, clientId, message, messageCount });
+  }
+
+  function setReveal(side: 'waiting' | 'asked', requested: boolean): void {
+    if (conversation.reveal === 'none' || conversation.reveal === side) {
+      conversation.reveal = requested ? side : 'none';
+    } else if (requested) {
+      Object.assign(conversation, { reveal: 'revealed', card: CARD });
+    }
+    const { reveal, card } = conversation;
+    emit({ type: 'reveal.state', conversationId, reveal, card });
+  }
+
+  function close(partnerLeft: boolean): void {
+    const reveal = conversation.reveal === 'revealed' ? 'revealed' : 'none';
+    const closedAt = new Date().toISOString();
+    Object.assign(conversation, { state: 'closed', reveal, partnerLeft, closedAt });
+    emit({ type: 'conversation.closed', conversationId });
+    if (partnerLeft) emit({ type: 'partner.left', conversationId });
+  }
+
+  function answer(frame: ClientFrame): void {
+    heard.push(frame);
+    if (frame.type === 'ping') emit({ type: 'pong' });
+    if (frame.type === 'reveal.set') setReveal('waiting', frame.requested);
+    if (frame.type === 'message.send') answerMessage(frame.text, frame.clientId);
+  }
+
+  function page({ query: { after, before } }: Call): Message[] {
+    if (after) return messages.slice(Number(after), Number(after) + MESSAGE_PAGE);
+    return messages.slice(0, before ? Number(before) - 1 : undefined).slice(-MESSAGE_PAGE);
+  }
+
+  const transport: Transport = (_token, { onFrame, onClose }) => {
+    const deliver = (json: string) => void Promise.resolve(json).then(onFrame);
+    const cut = () => onClose(1006);
+    const isLive = () => events.listeners('event').includes(deliver);
+
+    if (network.online) {
+      events.on('event', deliver).on('cut', cut);
+      deliver(JSON.stringify({ type: 'ready' }));
+    } else {
+      void Promise.resolve().then(cut);
+    }
+    return {
+      send: (json) => isLive() && answer(JSON.parse(json)),
+      close: () => events.off('event', deliver).off('cut', cut),
+    };
+  };
+
+  const served = (reply: (call: Call) => unknown) => (call: Call) =>
+    network.online ? reply(call) : offline();
+  const path = `/conversations/${conversationId}`;
+  const routes = {
+    'GET /me': served(() =>
+      aMember({ activeConversationId: conversation.state === 'active' ? conversationId : null }),
+    ),
+    [`GET ${path}`]: served(() => conversation),
+    [`GET ${path}/messages`]: served((call) => ({ messages: page(call) })),
+    [`POST ${path}/leave`]: served(() => close(false)),
+  };
+
+  return {
+    /** For `startApp` and `renderScreen`. */
+    options: { transport, routes, params: { conversationId } },
+    conversation,
+    emit,
+    stored: () => messages.map(({ text }) => text),
+    heard: (type: ClientFrame['type']) => heard.filter((frame) => frame.type === type),
+    refuseNext: (...next: Refusal[]) => void refusals.push(...next),
+    partner: {
+      write(text: string) {
+        const message = store(text);
+        emit({ type: 'message.received', conversationId, message, messageCount: message.seq });
+      },
+      setReveal: (requested: boolean) => setReveal('asked', requested),
+      leave: () => close(true),
+    },
+    network: {
+      cut() {
+        network.online = false;
+        events.emit('cut');
+      },
+      restore: () => void (network.online = true),
+      /** The present link stays open, but nothing crosses it any more. */
+      silence: () => void events.removeAllListeners('event'),
+      loseNextAcknowledgement: () => void (network.acknowledgementsToLose += 1),
+    },
+  };
+}

@@ -1,0 +1,69 @@
+import type { Conversation } from '@bottle/protocol/conversations';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { aConversation, CARD } from '../../chat/testing/chat-emitter';
+import '../../chat/testing/list-layout';
+import { offline, type Call } from '../../testing/fake-server';
+import { renderScreen } from '../../testing/render';
+import { settle } from '../../testing/test-app';
+import { HistoryScreen } from './history-screen';
+
+const closed = (id: string, changes: Partial<Conversation> = {}) =>
+  aConversation({ id, alias: `Wave #${id}`, state: 'closed', ...changes });
+
+const listing = (...conversations: Conversation[]) => ({
+  'GET /conversations': { conversations, nextCursor: null },
+});
+
+async function press(name: string | RegExp) {
+  fireEvent.press(screen.getByRole('button', { name }));
+  await act(settle);
+}
+
+test('lists closed conversations only, by name once revealed, and opens one', async () => {
+  const revealed = closed('2', { reveal: 'revealed', card: CARD });
+  const { currentRoute } = await renderScreen(HistoryScreen, {
+    routes: listing(aConversation(), closed('1'), revealed),
+  });
+
+  expect(screen.queryByText('Wave #4821')).toBeNull();
+  expect(screen.getByText('Wave #1')).toBeOnTheScreen();
+  fireEvent.press(screen.getByText('Léa'));
+  expect(currentRoute()).toMatchObject({ name: 'Conversation', params: { conversationId: '2' } });
+});
+
+test('loads the next page when the end is in view', async () => {
+  const pages = ({ query }: Call) =>
+    query.cursor === '1'
+      ? { conversations: [closed('2')], nextCursor: null }
+      : { conversations: [closed('1')], nextCursor: '1' };
+  await renderScreen(HistoryScreen, { routes: { 'GET /conversations': pages } });
+
+  expect(await screen.findByText('Wave #2')).toBeOnTheScreen();
+  expect(screen.getByText('Wave #1')).toBeOnTheScreen();
+});
+
+test('a deletion that fails keeps the row and says why', async () => {
+  const { server } = await renderScreen(HistoryScreen, {
+    routes: { ...listing(closed('1', { reportable: false })), 'DELETE /conversations/1': offline },
+  });
+  await press('Options for Wave #1');
+  expect(screen.queryByText('Report')).toBeNull();
+  await press('Delete');
+  await press('Delete');
+  expect(screen.getByText('No connection')).toBeOnTheScreen();
+  expect(screen.getByText('Wave #1', { includeHiddenElements: true })).toBeOnTheScreen();
+
+  server.routes['DELETE /conversations/1'] = undefined;
+  await press('Delete');
+  expect(screen.getByText('Nothing here yet')).toBeOnTheScreen();
+});
+
+test('offers another try when it can’t load', async () => {
+  const { server } = await renderScreen(HistoryScreen, {
+    routes: { 'GET /conversations': offline },
+  });
+  Object.assign(server.routes, listing(closed('1')));
+  await press('Try again');
+
+  expect(screen.getByText('Wave #1')).toBeOnTheScreen();
+});
