@@ -7,6 +7,11 @@ import { renderScreen } from '../../testing/render';
 import { settle } from '../../testing/test-app';
 import { HistoryScreen } from './history-screen';
 
+// As Metro does: the compiled copy that jest would pick can't be turned into worklets.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
+  jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
+);
+
 const closed = (id: string, changes: Partial<Conversation> = {}) =>
   aConversation({ id, alias: `Wave #${id}`, state: 'closed', ...changes });
 

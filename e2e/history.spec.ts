@@ -1,0 +1,61 @@
+import { connect } from '../backend/realtime/testing/socket';
+import { bubbles, button, dialogButton, input } from './support/chat';
+import { expect, expectAccessible, test } from './support/fixtures';
+
+test('History keeps a closed conversation, read-only and with its card', async ({
+  app,
+  openApp,
+}) => {
+  const { author, finder, conversationId } = await app.pair({ firstName: 'Léa' });
+  const sockets = await Promise.all([connect(author), connect(finder)]);
+  await sockets[0].say(conversationId, 'It was nice talking');
+  sockets.forEach((socket) => socket.reveal(conversationId));
+  await sockets[1].next((frame) => frame.reveal === 'revealed');
+  await Promise.all(sockets.map((socket) => socket.close()));
+
+  const page = await openApp(finder, { colorScheme: 'dark' });
+  await page.getByRole('tab', { name: 'History' }).click();
+  await expect(page.getByText('Nothing here yet')).toBeVisible();
+  await author.leave(conversationId);
+  await expect(button(page, /^Léa.*1 message/)).toBeVisible();
+  await expectAccessible(page);
+
+  await button(page, /^Léa/).click();
+  await expect(bubbles(page)).toHaveText(['It was nice talking']);
+  await expect(input(page)).toHaveCount(0);
+  await button(page, /Revealed/).click();
+  await expect(page.getByRole('img', { name: 'Photo of Léa' })).toBeVisible();
+});
+
+test('a swipe deletes from one’s own History, and so does the keyboard', async ({
+  app,
+  openApp,
+}) => {
+  const { author, finder, conversationId } = await app.pair();
+  await finder.leave(conversationId);
+  const row = /^Wave #/;
+
+  const swiper = await openApp(finder);
+  await swiper.getByRole('tab', { name: 'History' }).click();
+  await button(swiper, row).hover({ position: { x: 300, y: 40 } });
+  const { x, y } = (await button(swiper, row).boundingBox())!;
+  await swiper.mouse.down();
+  await swiper.mouse.move(x + 100, y + 40, { steps: 10 });
+  await swiper.mouse.up();
+  await dialogButton(swiper, 'Delete').click();
+  await expect(swiper.getByText('Nothing here yet')).toBeVisible();
+  expect((await finder.get(`/conversations/${conversationId}`)).status).toBe(404);
+
+  const typist = await openApp(author);
+  await typist.getByRole('tab', { name: 'History' }).click();
+  await button(typist, row).focus();
+  await typist.keyboard.press('Tab');
+  await expect(button(typist, /^Options for Wave #/)).toBeFocused();
+  await typist.keyboard.press('Enter');
+  await expect(dialogButton(typist, 'Report')).toBeVisible();
+  await dialogButton(typist, 'Delete').press('Enter');
+  await expect(typist.getByText(/They keep their own copy/)).toBeVisible();
+  await expectAccessible(typist);
+  await dialogButton(typist, 'Delete').press('Enter');
+  await expect(typist.getByText('Nothing here yet')).toBeVisible();
+});
