@@ -20,7 +20,8 @@ Settings, as environment variables (* needed in production)
   MODERATOR_EMAILS *    Who may sign in at /moderation, separated by commas.
   CONTACT_EMAIL *       The sender of mail, and where members appeal.
   TRUSTED_PROXIES       Addresses or CIDR ranges whose X-Forwarded-For is believed.
-  APPLE_APP_ID, ANDROID_CERTIFICATES   Let the phone apps use passkeys.
+  APP_ID, APPLE_TEAM_ID, ANDROID_CERTIFICATES
+                        Let the phone apps use passkeys.
   LOG_LEVEL             debug, info, warn, error or silent.
   RATE_LIMITS=off       For benchmarks. Production ignores it.`;
 

@@ -1,7 +1,7 @@
 import { SESSION_IDLE_DAYS } from '@bottle/protocol/limits';
 import type { OnboardingStep } from '@bottle/protocol/me';
 import { sql } from 'kysely';
-import type { Scope } from '../database/transaction';
+import type { Scope, Tx } from '../database/transaction';
 import { daysAfter, HOUR_MS } from '../server/calendar';
 import { hashToken, newToken } from '../server/secrets';
 import type { MemberStatus, StoredSanction } from './tables';
@@ -22,6 +22,11 @@ export async function startSession({ db, now }: Scope, memberId: string): Promis
     .values({ user_id: memberId, token_hash: hashToken(token), created_at: now, last_used_at: now })
     .execute();
   return token;
+}
+
+export async function endSession(tx: Tx, { id, sessionId }: Caller): Promise<void> {
+  await tx.db.deleteFrom('sessions').where('id', '=', sessionId).execute();
+  tx.disconnect(id, sessionId);
 }
 
 export async function findCaller({ db, now }: Scope, token: string): Promise<Caller | null> {

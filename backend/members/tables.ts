@@ -1,10 +1,10 @@
+import type { Country } from '@bottle/protocol/countries';
 import type { Sanction } from '@bottle/protocol/errors';
 import type { Language } from '@bottle/protocol/languages';
 import type { VerificationState } from '@bottle/protocol/me';
 import type { Generated } from 'kysely';
 
 export type MemberStatus = 'active' | 'suspended' | 'banned' | 'deleted';
-export type Country = 'CH' | 'FR';
 export type StoredSanction = Omit<Sanction, 'appealTo'>;
 
 export interface MemberTables {

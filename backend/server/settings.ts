@@ -19,8 +19,9 @@ export interface Settings {
   contactEmail: string | null;
   /** Addresses or ranges whose `X-Forwarded-For` is believed. */
   trustedProxies: string[];
-  /** For passkeys on phones: `<team id>.<bundle id>`, and the signing certificates' SHA-256. */
-  appleAppId: string | null;
+  /** For passkeys on phones: the apps' identifier, and who signs them. */
+  appId: string;
+  appleTeamId: string | null;
   androidCertificates: string[];
   rateLimits: boolean;
   logLevel: string;
@@ -59,8 +60,14 @@ const variables = z.object({
   TRUSTED_PROXIES: listOf(
     z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'must be addresses or CIDR ranges'),
   ),
-  APPLE_APP_ID: z.string().optional(),
-  ANDROID_CERTIFICATES: listOf(z.string()),
+  APP_ID: z.string().default('ch.bottle.app'),
+  APPLE_TEAM_ID: z.string().optional(),
+  ANDROID_CERTIFICATES: listOf(
+    z
+      .string()
+      .toUpperCase()
+      .regex(/^([0-9A-F]{2}:){31}[0-9A-F]{2}$/, 'must be SHA-256 fingerprints, as AB:CD:…'),
+  ),
   RATE_LIMITS: z.enum(['on', 'off'], 'must be on or off').default('on'),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).optional(),
 });
@@ -102,7 +109,8 @@ export function readSettings(mode: Mode, environment: Environment): Settings {
     moderatorEmails: data.MODERATOR_EMAILS,
     contactEmail: data.CONTACT_EMAIL ?? null,
     trustedProxies: data.TRUSTED_PROXIES,
-    appleAppId: data.APPLE_APP_ID ?? null,
+    appId: data.APP_ID,
+    appleTeamId: data.APPLE_TEAM_ID ?? null,
     androidCertificates: data.ANDROID_CERTIFICATES,
     rateLimits: mode === 'production' || data.RATE_LIMITS === 'on',
     logLevel: data.LOG_LEVEL ?? (mode === 'production' ? 'info' : 'warn'),

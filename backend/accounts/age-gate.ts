@@ -1,0 +1,51 @@
+import { ADULT_AGE } from '@bottle/protocol/limits';
+import { transact, type Tx } from '../database/transaction';
+import { ageAt, zurichDay } from '../server/calendar';
+import type { Context } from '../server/context';
+import { Refusal } from '../server/errors';
+import { eraseSignIn } from './erasure';
+
+/** Records a date of birth, once. Under 18, the draft account goes, address included. */
+export async function passAgeGate(
+  context: Context,
+  memberId: string,
+  birthDate: string,
+): Promise<void> {
+  const isAdult = await transact(context, (tx) => recordOrErase(tx, memberId, birthDate));
+  if (!isAdult) {
+    throw new Refusal(
+      'underage',
+      `Bottle is for people aged ${ADULT_AGE} and over. Nothing was kept.`,
+    );
+  }
+}
+
+async function recordOrErase(tx: Tx, memberId: string, birthDate: string): Promise<boolean> {
+  if (birthDate > zurichDay(tx.now).day) throw invalid('is in the future');
+
+  const member = await tx.db
+    .selectFrom('users')
+    .select(['email', 'birth_date'])
+    .where('id', '=', memberId)
+    .forUpdate()
+    .executeTakeFirst();
+  if (!member?.email) throw new Refusal('unauthenticated', 'Sign in to continue.');
+  if (member.birth_date === birthDate) return true;
+  if (member.birth_date !== null) throw invalid("has been given already, and can't be changed");
+
+  if (ageAt(birthDate, tx.now) < ADULT_AGE) {
+    await eraseSignIn(tx, memberId, member.email);
+    await tx.db.deleteFrom('users').where('id', '=', memberId).execute();
+    return false;
+  }
+  await tx.db
+    .updateTable('users')
+    .set({ birth_date: birthDate })
+    .where('id', '=', memberId)
+    .execute();
+  return true;
+}
+
+function invalid(problem: string): Refusal {
+  return new Refusal('invalid', `birthDate: ${problem}`, { field: 'birthDate' });
+}

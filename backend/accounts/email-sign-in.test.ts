@@ -1,0 +1,184 @@
+import { expect, test } from 'vitest';
+import { DAY_MS, MINUTE_MS } from '../server/calendar';
+import { tablesHolding } from '../testing/dump';
+import { onBothDatabases } from '../testing/harness';
+import { callerNetwork } from './attempts';
+import { askForCode, pendingSignIn, signIn } from './testing/sign-in';
+
+const LEA = 'lea@example.ch';
+const wrong = (code) => String((Number(code) + 1) % 1e6).padStart(6, '0');
+
+onBothDatabases('signing in by e-mail', (app) => {
+  const users = () => app.db.selectFrom('users').selectAll().execute();
+
+  test('a code makes a draft account, for which the ocean is closed', async () => {
+    const lea = await signIn(app.url, LEA);
+    expect((await lea.get('/me')).body).toMatchObject({ onboarding: 'birth_date', trustScore: 70 });
+    expect((await lea.post('/bottles/pickup')).code).toBe('onboarding_incomplete');
+  });
+
+  test('case and spaces in the address or the code change nothing', async () => {
+    await signIn(app.url, ' Lea@Example.ch ');
+    const { code, confirm } = await pendingSignIn(app.url, LEA);
+
+    expect((await confirm(` ${code.slice(0, 3)} ${code.slice(3)}`)).status).toBe(200);
+    expect(await users()).toMatchObject([{ email: LEA }]);
+  });
+
+  test('the first token opens nothing else, and its code works once', async () => {
+    const { token, confirm } = await pendingSignIn(app.url, LEA);
+    expect((await app.client(token).get('/me')).status).toBe(401);
+
+    const answers = await Promise.all([confirm(), confirm(), confirm()]);
+    expect(answers.map(({ status }) => status).sort()).toEqual([200, 401, 401]);
+  });
+
+  test.each([
+    [4, 200],
+    [5, 401],
+  ])('after %i wrong codes, the right one gets %i', async (mistakes, status) => {
+    const { code, confirm } = await pendingSignIn(app.url, LEA);
+    const answers = await Promise.all(Array.from({ length: mistakes }, () => confirm(wrong(code))));
+
+    expect(answers.map((answer) => answer.code)).toEqual(Array(mistakes).fill('wrong_code'));
+    expect((await confirm()).status).toBe(status);
+  });
+
+  test('a code lasts ten minutes', async () => {
+    const { confirm } = await pendingSignIn(app.url, LEA);
+    app.skip(10 * MINUTE_MS);
+    expect((await confirm()).status).toBe(401);
+  });
+
+  test('tokens and codes are stored hashed, and never logged', async () => {
+    const session = await signIn(app.url, LEA);
+    const { token, code } = await pendingSignIn(app.url, LEA);
+
+    for (const secret of [session.token, token])
+      expect(await tablesHolding(app.db, secret)).toEqual([]);
+    const stored = await app.db.selectFrom('sign_in_codes').selectAll().executeTakeFirstOrThrow();
+    expect(Object.values(stored)).not.toContain(code);
+    expect(app.logs.join()).not.toMatch(new RegExp([session.token, token, LEA].join('|')));
+  });
+
+  test.each([
+    ['fr-CH', 'ton code'],
+    ['gsw-CH', 'dein Bottle-Code'],
+    ['it-CH', 'il tuo codice'],
+    ['pt-CH', 'your Bottle code'],
+  ])('the mail for %s says "%s"', async (locale, words) => {
+    await askForCode(app.url, LEA, { locale });
+    expect(app.server.mailbox.read(LEA).at(-1).subject).toContain(words);
+  });
+
+  test.each([
+    [{ locale: 'en-US', storeRegion: 'FR' }, 'FR'],
+    [{ locale: 'fr-RE', storeRegion: null }, 'FR'],
+    [{ locale: 'en-US', storeRegion: null, timeZone: 'Europe/Zurich' }, 'CH'],
+  ])('%o joins from %s', async (whereabouts, country) => {
+    await signIn(app.url, LEA, whereabouts);
+    expect(await users()).toMatchObject([{ country }]);
+  });
+
+  test('another country is refused, and nothing is kept or sent', async () => {
+    const abroad = { locale: 'de-DE', storeRegion: 'DE', timeZone: 'Europe/Zurich' };
+    expect((await askForCode(app.url, 'max@example.de', abroad)).code).toBe('country_unavailable');
+    expect(app.server.mailbox.read('max@example.de')).toEqual([]);
+  });
+
+  test.each([
+    'lea',
+    'lea@example.ch\r\nBcc: x@example.ch',
+    'a@example.ch, b@example.ch',
+    'l\0@example.ch',
+  ])('%j is not an address', async (email) => {
+    expect((await askForCode(app.url, email)).body.error).toMatchObject({
+      code: 'invalid',
+      field: 'email',
+    });
+  });
+
+  test('codes are limited by address, until the window ends', async () => {
+    for (let sent = 0; sent < 5; sent += 1)
+      expect((await askForCode(app.url, LEA)).status).toBe(200);
+    const refused = await askForCode(app.url, LEA.toUpperCase());
+    expect(refused.code).toBe('rate_limited');
+
+    app.skip(Number(refused.headers.get('retry-after')) * 1000);
+    expect((await askForCode(app.url, LEA)).status).toBe(200);
+  });
+
+  test('codes are limited by caller, whatever it says it forwards', async () => {
+    const ask = (n) =>
+      app
+        .client()
+        .call(
+          'POST',
+          '/auth/email-code',
+          { email: `n${n}@example.ch`, locale: 'fr-CH' },
+          { 'x-forwarded-for': `203.0.113.${n}` },
+        );
+    const answers = await Promise.all(Array.from({ length: 62 }, (_, n) => ask(n)));
+    expect(answers.filter(({ code }) => code === 'rate_limited')).toHaveLength(2);
+  });
+
+  test('signing out ends that session alone', async () => {
+    const [phone, laptop] = [await signIn(app.url, LEA), await signIn(app.url, LEA)];
+    expect((await phone.post('/auth/sign-out')).status).toBe(204);
+    expect([(await phone.get('/me')).status, (await laptop.get('/me')).status]).toEqual([401, 200]);
+  });
+
+  test('a session ends after 90 days unused, and an abandoned draft goes with it', async () => {
+    const lea = await signIn(app.url, LEA);
+    for (const [days, status] of [
+      [89, 200],
+      [89, 200],
+      [90, 401],
+    ]) {
+      app.skip(days * DAY_MS);
+      expect((await lea.get('/me')).status).toBe(status);
+    }
+    await app.server.runJobs();
+    await app.server.runJobs();
+    expect(await users()).toEqual([]);
+  });
+
+  test('at 17 the account is gone, address included', async () => {
+    const lea = await signIn(app.url, LEA);
+    await askForCode(app.url, LEA);
+
+    expect((await lea.put('/me/birth-date', { birthDate: '2009-03-10' })).code).toBe('underage');
+    expect((await lea.get('/me')).status).toBe(401);
+    expect(await tablesHolding(app.db, LEA)).toEqual([]);
+  });
+
+  test.each([
+    ['2009-03-10', '2027-03-09T22:59:00Z', 403],
+    ['2009-03-10', '2027-03-09T23:00:00Z', 204],
+    ['2008-02-29', '2026-02-28T12:00:00Z', 403],
+    ['2008-02-29', '2026-03-01T12:00:00Z', 204],
+  ])('born on %s, at %s: %i', async (birthDate, now, status) => {
+    await app.setClock(now);
+    expect((await (await signIn(app.url, LEA)).put('/me/birth-date', { birthDate })).status).toBe(
+      status,
+    );
+  });
+
+  test('a slip of the finger costs no account, and the date is given once', async () => {
+    const lea = await signIn(app.url, LEA);
+    const give = async (birthDate) => (await lea.put('/me/birth-date', { birthDate })).status;
+
+    for (const slip of ['2099-01-01', '1990-02-30', '01.03.2000', '0200-03-01'])
+      expect(await give(slip)).toBe(400);
+    expect([await give('2000-03-01'), await give('2000-03-01'), await give('2015-01-01')]).toEqual([
+      204, 204, 400,
+    ]);
+    expect(await users()).toMatchObject([{ birth_date: '2000-03-01' }]);
+  });
+});
+
+test('callers in one IPv6 /64 count as one', () => {
+  expect(callerNetwork('2001:db8::1')).toBe(callerNetwork('2001:0db8:0:0:ffff::2'));
+  expect(callerNetwork('2001:db8:0:1::1')).not.toBe(callerNetwork('2001:db8::1'));
+  expect(callerNetwork('::ffff:203.0.113.1')).not.toBe(callerNetwork('::ffff:203.0.113.2'));
+});

@@ -1,0 +1,35 @@
+import type { Context } from '../server/context';
+import type { Settings } from '../server/settings';
+
+/** The site that passkeys belong to, and the origins that may use them. */
+export function relyingParty({ publicUrl, settings }: Context): { id: string; origins: string[] } {
+  // Android names its app by the hash of the signing certificate. iOS gives the site's own origin.
+  const androidOrigins = settings.androidCertificates.map((fingerprint) => {
+    const hash = Buffer.from(fingerprint.replaceAll(':', ''), 'hex');
+    return `android:apk-key-hash:${hash.toString('base64url')}`;
+  });
+  return { id: new URL(publicUrl()).hostname, origins: [publicUrl(), ...androidOrigins] };
+}
+
+/** `/.well-known/apple-app-site-association` */
+export function appleAssociation({ appleTeamId, appId }: Settings): object {
+  return { webcredentials: { apps: appleTeamId ? [`${appleTeamId}.${appId}`] : [] } };
+}
+
+/** `/.well-known/assetlinks.json` */
+export function androidAssociation({ androidCertificates, appId }: Settings): object[] {
+  if (androidCertificates.length === 0) return [];
+  return [
+    {
+      relation: [
+        'delegate_permission/common.handle_all_urls',
+        'delegate_permission/common.get_login_creds',
+      ],
+      target: {
+        namespace: 'android_app',
+        package_name: appId,
+        sha256_cert_fingerprints: androidCertificates,
+      },
+    },
+  ];
+}

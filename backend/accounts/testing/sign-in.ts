@@ -1,0 +1,25 @@
+import { httpClient } from '../../testing/client';
+
+export function askForCode(url: string, email: string, more = {}) {
+  return httpClient(url).post('/auth/email-code', {
+    email,
+    locale: 'fr-CH',
+    storeRegion: 'CH',
+    ...more,
+  });
+}
+
+/** Asks for a code and reads it from the local mailbox. */
+export async function pendingSignIn(url: string, email: string, more = {}) {
+  const { token } = (await askForCode(url, email, more)).body;
+  const { mail } = await httpClient(url).ok('GET', `/local/mail?to=${encodeURIComponent(email)}`);
+  const code = mail.at(-1).text.match(/\d{6}/)[0];
+  const confirm = (typed = code) =>
+    httpClient(url, token).post('/auth/email-code/confirm', { code: typed });
+  return { token, code, confirm };
+}
+
+export async function signIn(url: string, email: string, more = {}) {
+  const { token } = (await (await pendingSignIn(url, email, more)).confirm()).body;
+  return { ...httpClient(url, token), token };
+}
