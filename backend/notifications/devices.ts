@@ -2,10 +2,18 @@ import type { Device } from '@bottle/protocol/preferences';
 import type { Scope, Tx } from '../database/transaction';
 import { lockMember } from '../members/locks';
 import type { Caller } from '../members/sessions';
+import { Refusal } from '../server/errors';
 
 /** A token names a phone, not a person, so it moves to whoever registered it last. */
 export async function registerDevice(tx: Tx, caller: Caller, device: Device): Promise<void> {
   await lockMember(tx, caller.id);
+  // The session may be ending at this very moment.
+  await tx.db
+    .selectFrom('sessions')
+    .select('id')
+    .where('id', '=', caller.sessionId)
+    .forKeyShare()
+    .executeTakeFirstOrThrow(() => new Refusal('unauthenticated', 'Sign in to continue.'));
   await forgetDevice(tx, caller);
 
   const owner = {

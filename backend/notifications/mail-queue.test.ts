@@ -81,6 +81,7 @@ onBothDatabases(
       smtp.mood = 'refuses';
       const { author } = await app.pair();
       await queue(letter(author.email));
+      await app.server.idle();
       await author.ok('PUT', '/me/preferences', { mail: false });
       expect(await queued()).toMatchObject([{ subject: 'Hello' }]);
     });

@@ -84,7 +84,7 @@ onBothDatabases('reaching a member who is away', (app) => {
     const { author, finder } = await app.pair();
     const link = linkIn((await mailTo(author))[0]);
 
-    await app.client().call('HEAD', link);
+    await fetch(app.url + link, { method: 'HEAD' });
     for (const damaged of [link.slice(0, -3), link.replace(author.id, finder.id), `${link}.x`]) {
       const page = await app.client().get(damaged);
       expect([page.status, String(page.bytes)]).toEqual([404, expect.stringContaining('link')]);

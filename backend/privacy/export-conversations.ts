@@ -1,0 +1,56 @@
+import type { ExportedConversation } from '@bottle/protocol/export';
+import { messageSeenBy } from '../conversations/messages';
+import { revealSeenBy, sidesOf } from '../conversations/sides';
+import type { Scope } from '../database/transaction';
+
+/** Oldest first. How one ended is left out, since that would tell a member who reported them. */
+export async function exportConversations(
+  { db }: Scope,
+  memberId: string,
+): Promise<ExportedConversation[]> {
+  const rows = await db
+    .selectFrom('conversations as c')
+    .leftJoin('bottles as b', 'b.id', 'c.bottle_id')
+    .selectAll('c')
+    .select('b.text as bottleText')
+    .where((where) => where('c.user_a', '=', memberId).or('c.user_b', '=', memberId))
+    .orderBy('c.created_at')
+    .execute();
+
+  const exported: ExportedConversation[] = [];
+  for (const row of rows) {
+    const sides = sidesOf(row, memberId);
+    const hidden = row[`hidden_${sides.mine}`];
+    const bottleIsMine = sides.mine === 'a';
+    const messages = await db
+      .selectFrom('messages')
+      .selectAll()
+      .where('conversation_id', '=', row.id)
+      .$if(hidden, (query) => query.where('sender_id', '=', memberId))
+      .orderBy('seq')
+      .execute();
+    const cards = await db
+      .selectFrom('cards')
+      .select(['owner_id', 'first_name as firstName', 'age', 'bio', 'social_links as socialLinks'])
+      .where('conversation_id', '=', row.id)
+      .$if(hidden, (query) => query.where('owner_id', '=', memberId))
+      .execute();
+
+    exported.push({
+      id: row.id,
+      alias: row[`alias_${sides.theirs}`],
+      ownAlias: row[`alias_${sides.mine}`],
+      state: row.state,
+      hidden,
+      bottleText: hidden && !bottleIsMine ? '' : (row.bottleText ?? ''),
+      bottleIsMine,
+      reveal: revealSeenBy(row, sides),
+      card: cards.find((card) => card.owner_id !== memberId) ?? null,
+      ownCard: cards.find((card) => card.owner_id === memberId) ?? null,
+      messages: messages.map((message) => messageSeenBy(message, memberId)),
+      createdAt: row.created_at.toISOString(),
+      closedAt: row.closed_at?.toISOString() ?? null,
+    });
+  }
+  return exported;
+}
