@@ -1,1 +1,81 @@
-export const settings = {} as const;
+export const settings = {
+  sections: {
+    account: 'Account',
+    notifications: 'Notifications',
+    about: 'About Bottle',
+    data: 'Your data',
+  },
+  profile: { label: 'Edit profile', detail: 'Hidden until you both reveal' },
+  plan: { label: 'Premium', free: 'Free plan', premium: 'Active' },
+  language: { label: 'Language', automatic: 'Same as this device' },
+  passkey: {
+    label: 'Add a passkey',
+    detail: 'Sign in without a code',
+    unmade: 'No new passkey was made.',
+  },
+  push: {
+    label: 'Push notifications',
+    detail: 'Never a name or a message’s text',
+    unavailable: 'Not available yet',
+    refused:
+      'Notifications are blocked in this device’s settings. You still get everything live while the app is open.',
+    test: 'Send a test notification',
+    testMessage: 'This is a test notification.',
+  },
+  mail: { label: 'E-mail', detail: 'When a bottle is answered while you’re away' },
+  export: 'Export my data',
+  deletion: {
+    label: 'Delete account',
+    title: 'Delete your account?',
+    message:
+      'Your profile, face template and bottles are erased now, and your conversation closes. Your messages go after {{messageDays}} days. This can’t be undone.\n\nIf you rejoin within {{standingDays}} days, your trust score, quota and any suspension come back. A ban stays for good.',
+    confirm: 'Delete for good',
+    done: 'Your account is deleted.',
+  },
+  signOut: {
+    title: 'Sign out?',
+    message: 'Drafts and unsent messages are removed from this device.',
+  },
+  trust: {
+    title: 'Trust score',
+    score: '{{score}} / {{max}}',
+    visible: 'Your bottles can be found.',
+    hidden: 'Your bottles are hidden for now.',
+    explanation:
+      'Everyone starts at {{start}}, and no other member sees your score. Under {{hiddenBelow}} your bottles are hidden. Under {{suspendedBelow}} your account is suspended.',
+    recent: 'Recent changes',
+    noChange: 'Nothing has changed yet.',
+    date: '{{date, datetime(dateStyle: long)}}',
+    causes: 'What moves it',
+    reasons: {
+      clean_week: 'A clean week',
+      rejection: 'A rejected text',
+      rejection_overturned: 'A rejection overturned',
+      confirmed_report: 'A confirmed report',
+      bad_faith_report: 'A report in bad faith',
+      reinstated: 'Account reinstated',
+    },
+    details: {
+      clean_week: 'You wrote, with no rejection or confirmed report',
+      rejection: 'Once for the same text, and refunded if a moderator overturns it',
+      confirmed_report: 'A moderator agreed with a report about you',
+      bad_faith_report: 'A moderator found that you made a report up',
+    },
+  },
+  noAddress: 'This server hasn’t given a contact address.',
+  sanction: {
+    suspended: 'Your account is suspended',
+    banned: 'Your account is banned',
+    reasons: {
+      age_check: 'Bottle is for adults, and a moderator needs to check your age.',
+      low_trust: 'Your trust score fell too low.',
+      rules: 'It was used in a way that breaks the rules.',
+    },
+    automatic: 'This was automatic.',
+    byModerator: 'A moderator decided this.',
+    note: 'From the moderator',
+    appeal: 'Think it’s a mistake?',
+    appealHow: 'To appeal, write to us from the address that you sign in with.',
+    rules: 'Read the rules',
+  },
+} as const;

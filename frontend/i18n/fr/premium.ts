@@ -1,4 +1,37 @@
 import type { Catalogue } from '../catalogue';
 import type * as en from '../en';
 
-export const premium: Catalogue<typeof en.premium> = {};
+export const premium: Catalogue<typeof en.premium> = {
+  title: 'Premium',
+  headline: {
+    offer: 'Donne plus de chances au hasard',
+    bottle_quota: 'Plus de bouteille ce mois-ci',
+    pickup_quota: 'Plus de repêchage aujourd’hui',
+    find_limit: 'Assez cherché pour aujourd’hui',
+  },
+  owned: 'Tu es Premium',
+  promise: 'Le même océan, le même hasard, et plus d’essais.',
+  refill: {
+    bottles:
+      'Ta prochaine bouteille gratuite arrive dans {{wait}}. Avec Premium, lance-la tout de suite.',
+    pickups: 'Tu pourras chercher à nouveau dans {{wait}}. Avec Premium, continue tout de suite.',
+  },
+  state: {
+    active: 'Ton abonnement court jusqu’au {{date, datetime(dateStyle: long)}}.',
+    grace:
+      'Ton mois est écoulé. Renouvelle d’ici au {{date, datetime(dateStyle: long)}} pour garder Premium.',
+    expired: 'Ton abonnement a pris fin le {{date, datetime(dateStyle: long)}}.',
+  },
+  benefits: {
+    bottlesPerMonth: 'bouteilles par mois',
+    pickupsPerDay: 'repêchages par jour',
+    findsPerDay: 'bouteilles à lire par jour',
+  },
+  insteadOf: 'au lieu de {{free}}',
+  buy: 'Acheter · {{price}} par mois',
+  restore: 'Restaurer',
+  restored: 'Ton achat est restauré.',
+  nothingToRestore: 'Il n’y a aucun achat en cours à restaurer.',
+  localPurchase: 'Ce serveur est en mode local : l’achat ne coûte rien.',
+  notOnSale: 'L’achat de Premium n’est pas encore disponible.',
+};

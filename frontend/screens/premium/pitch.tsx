@@ -7,11 +7,10 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/text';
 import type { PremiumReason } from '../../navigation/routes';
 import { BottleArt } from '../../sea/bottle-art';
-import { useAppSelector, useServerClock } from '../../store/hooks';
+import { useAppSelector } from '../../store/hooks';
+import { useWait } from '../../store/ocean-time';
 import { selectQuota } from '../../store/quotas';
 import { SPACE } from '../../theme/measures';
-
-const HOUR_MS = 3_600_000;
 
 interface PitchProps {
   isPremium: boolean;
@@ -23,21 +22,10 @@ interface PitchProps {
 export function Pitch({ isPremium, subscription, reason }: PitchProps): ReactElement {
   const { t } = useTranslation('premium');
   const quota = useAppSelector(selectQuota);
-  const clock = useServerClock();
+  const kind = reason === 'bottle_quota' ? 'bottles' : 'pickups';
 
-  function describeRefill(): string | null {
-    if (isPremium || !reason || !quota) return null;
-    const kind = reason === 'bottle_quota' ? 'bottles' : 'pickups';
-    const hours = Math.ceil((Date.parse(quota[`${kind}RefillAt`]) - +clock.now()) / HOUR_MS);
-    const wait =
-      hours > 24
-        ? t('inDays', { count: Math.ceil(hours / 24) })
-        : t('inHours', { count: Math.max(1, hours) });
-    return t(`refill.${kind}`, { wait });
-  }
-
-  function describeSubscription(): string | null {
-    if (!subscription?.receipt) return null;
+  function describePlan(): string {
+    if (!subscription?.receipt) return t('promise');
     const { state, expiresAt } = subscription;
     const date = addDays(expiresAt, state === 'active' ? 0 : GRACE_DAYS);
     return t(`state.${state}`, { date });
@@ -52,10 +40,19 @@ export function Pitch({ isPremium, subscription, reason }: PitchProps): ReactEle
         {t(isPremium ? 'owned' : `headline.${reason ?? 'offer'}`)}
       </Text>
       <Text centred colour="hint">
-        {describeRefill() ?? describeSubscription() ?? t('promise')}
+        {reason && quota && !isPremium ? (
+          <Refill kind={kind} at={quota[`${kind}RefillAt`]} />
+        ) : (
+          describePlan()
+        )}
       </Text>
     </View>
   );
+}
+
+function Refill({ kind, at }: { kind: 'bottles' | 'pickups'; at: string }): string {
+  const { t } = useTranslation('premium');
+  return t(`refill.${kind}`, { wait: useWait(at) });
 }
 
 const styles = StyleSheet.create({

@@ -1,11 +1,89 @@
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/button';
+import { ConfirmWindow } from '../../components/confirm-window';
+import type { IconName } from '../../components/icon';
+import { Row } from '../../components/row';
 import { Screen } from '../../components/screen';
-import { LoadingState } from '../../components/states';
+import { TopBar } from '../../components/top-bar';
+import type { PageName } from '../../navigation/routes';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectMe, signOut } from '../../store/session';
+import { DataSection } from './data-section';
+import { LanguageRow } from './language-row';
+import { NotificationsSection } from './notifications-section';
+import { PasskeyRow } from './passkey-row';
+import { Section } from './section';
+
+const PAGES: [PageName, IconName][] = [
+  ['rules', 'book-open'],
+  ['privacy', 'lock'],
+  ['safety', 'life-buoy'],
+  ['terms', 'file-text'],
+  ['contact', 'at-sign'],
+];
 
 export function SettingsScreen(): ReactElement {
+  const { t } = useTranslation(['settings', 'common', 'pages']);
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const me = useAppSelector(selectMe);
+  const [leaving, setLeaving] = useState(false);
+
   return (
-    <Screen>
-      <LoadingState />
+    <Screen header={<TopBar title={t('common:tabs.Settings')} />}>
+      <Section title={t('sections.account')}>
+        <Row
+          icon="user"
+          label={t('profile.label')}
+          detail={t('profile.detail')}
+          onPress={() => navigation.navigate('EditProfile')}
+        />
+        <Row
+          divided
+          icon="shield"
+          label={t('trust.title')}
+          value={me?.trustScore.toString()}
+          onPress={() => navigation.navigate('Trust')}
+        />
+        <Row
+          divided
+          icon="star"
+          label={t('plan.label')}
+          value={t(me?.isPremium ? 'plan.premium' : 'plan.free')}
+          onPress={() => navigation.navigate('Premium')}
+        />
+        <LanguageRow />
+        <PasskeyRow />
+      </Section>
+
+      <NotificationsSection />
+
+      <Section title={t('sections.about')}>
+        {PAGES.map(([page, icon], index) => (
+          <Row
+            key={page}
+            divided={index > 0}
+            icon={icon}
+            label={t(`pages:${page}.title`)}
+            onPress={() => navigation.navigate('Page', { page })}
+          />
+        ))}
+      </Section>
+
+      <DataSection />
+
+      <Button label={t('common:signOut')} variant="outline" onPress={() => setLeaving(true)} />
+      {leaving && (
+        <ConfirmWindow
+          title={t('signOut.title')}
+          message={t('signOut.message')}
+          confirmLabel={t('common:signOut')}
+          onConfirm={() => void dispatch(signOut())}
+          onClose={() => setLeaving(false)}
+        />
+      )}
     </Screen>
   );
 }

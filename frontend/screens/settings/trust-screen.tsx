@@ -1,11 +1,108 @@
-import type { ReactElement } from 'react';
+import { TRUST } from '@bottle/protocol/limits';
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Row } from '../../components/row';
 import { Screen } from '../../components/screen';
-import { LoadingState } from '../../components/states';
+import { ErrorState, LoadingState } from '../../components/states';
+import { Text } from '../../components/text';
+import { TopBar } from '../../components/top-bar';
+import type { ScreenProps } from '../../navigation/routes';
+import { useAppSelector, useRequest } from '../../store/hooks';
+import { selectMe } from '../../store/session';
+import { loadTrust } from '../../store/settings';
+import { SPACE } from '../../theme/measures';
+import { themedStyles } from '../../theme/theme';
+import { Section } from './section';
 
-export function TrustScreen(): ReactElement {
+const CAUSES = [
+  ['clean_week', TRUST.cleanWeek],
+  ['rejection', TRUST.rejection],
+  ['confirmed_report', TRUST.confirmedReport],
+  ['bad_faith_report', TRUST.badFaithReport],
+] as const;
+
+export function TrustScreen({ navigation }: ScreenProps<'Trust'>): ReactElement {
+  const { t } = useTranslation('settings');
+  const styles = useStyles();
+  const liveScore = useAppSelector(selectMe)?.trustScore;
+  const { run: load, value: record, failure } = useRequest(loadTrust);
+
+  useEffect(() => void load(), [load, liveScore]);
+
+  const header = <TopBar title={t('trust.title')} onBack={navigation.goBack} />;
+  if (!record) {
+    return (
+      <Screen header={header}>
+        {failure ? <ErrorState failure={failure} onRetry={() => void load()} /> : <LoadingState />}
+      </Screen>
+    );
+  }
+
+  const { score, changes } = record;
+  const isHidden = score < TRUST.hiddenBelow;
   return (
-    <Screen>
-      <LoadingState />
+    <Screen header={header}>
+      <View style={styles.summary}>
+        <Text variant="headline" centred>
+          {t('trust.score', { score, max: TRUST.max })}
+        </Text>
+        <View style={styles.track}>
+          <View
+            style={[
+              styles.fill,
+              isHidden && styles.low,
+              { width: `${(100 * score) / TRUST.max}%` },
+            ]}
+          />
+        </View>
+        <Text bold centred colour={isHidden ? 'danger' : 'text'}>
+          {t(isHidden ? 'trust.hidden' : 'trust.visible')}
+        </Text>
+        <Text variant="small" centred colour="hint">
+          {t('trust.explanation', TRUST)}
+        </Text>
+      </View>
+
+      <Section title={t('trust.recent')}>
+        {changes.length === 0 && <Row label={t('trust.noChange')} />}
+        {changes.map(({ reason, delta, createdAt }, index) => (
+          <Row
+            key={index}
+            divided={index > 0}
+            label={t(`trust.reasons.${reason}`)}
+            detail={t('trust.date', { date: new Date(createdAt) })}
+            right={<Points delta={delta} />}
+          />
+        ))}
+      </Section>
+
+      <Section title={t('trust.causes')}>
+        {CAUSES.map(([cause, delta], index) => (
+          <Row
+            key={cause}
+            divided={index > 0}
+            label={t(`trust.reasons.${cause}`)}
+            detail={t(`trust.details.${cause}`)}
+            right={<Points delta={delta} />}
+          />
+        ))}
+      </Section>
     </Screen>
   );
 }
+
+function Points({ delta }: { delta: number }): ReactElement {
+  return (
+    <Text bold colour={delta < 0 ? 'danger' : 'success'}>
+      {`${delta < 0 ? '−' : '+'}${Math.abs(delta)}`}
+    </Text>
+  );
+}
+
+const useStyles = themedStyles(({ colours }) => ({
+  summary: { gap: SPACE.m, paddingBottom: SPACE.s },
+  track: { height: 10, borderRadius: 5, backgroundColor: colours.field },
+  fill: { flex: 1, borderRadius: 5, backgroundColor: colours.accent },
+  low: { backgroundColor: colours.danger },
+}));

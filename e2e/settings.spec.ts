@@ -1,0 +1,144 @@
+import { json } from 'node:stream/consumers';
+import { expect, expectAccessible, test } from './support/fixtures';
+
+const button = (page, name) => page.getByRole('button', { name });
+const heading = (page, name) => page.getByRole('heading', { name, exact: true });
+const preferencesOf = (member) => () => member.ok('GET', '/me/preferences');
+
+async function inSettings(opening) {
+  const page = await opening;
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await expect(page.getByRole('switch', { name: /^E-mail/ })).toBeChecked();
+  return page;
+}
+
+async function exported(page) {
+  const downloading = page.waitForEvent('download');
+  await button(page, 'Export my data').click();
+  const download = await downloading;
+  expect(download.suggestedFilename()).toBe('bottle-data.json');
+  return json(await download.createReadStream());
+}
+
+async function deleteAccount(page) {
+  await button(page, 'Delete account').click();
+  await button(page, 'Delete for good').click();
+  await expect(page.getByText('Your account is deleted.')).toBeVisible();
+  await expect(button(page, 'Create account')).toBeVisible();
+}
+
+test('a member exports their data, thinks twice, and deletes their account', async ({
+  app,
+  openApp,
+}) => {
+  const member = await app.member({ firstName: 'Léa' });
+  await member.throw();
+  const page = await inSettings(openApp(member));
+
+  expect(await exported(page)).toMatchObject({
+    account: { email: member.email },
+    profile: { firstName: 'Léa' },
+    bottles: [{ state: 'drifting' }],
+  });
+
+  await button(page, 'Delete account').click();
+  await expect(page.getByRole('dialog')).toContainText('Your messages go after 30 days');
+  await expectAccessible(page);
+  await button(page, 'Cancel').click();
+  expect((await member.get('/me')).status).toBe(200);
+
+  await deleteAccount(page);
+  expect((await member.get('/me')).status).toBe(401);
+});
+
+test('the language outlasts a restart, and mail follows it', async ({ app, openApp }) => {
+  const member = await app.member();
+  const page = await inSettings(openApp(member));
+
+  await button(page, /^Language/).click();
+  await page.getByRole('radio', { name: 'Français' }).click();
+  await expect(heading(page, 'Réglages')).toBeVisible();
+  await expect.poll(preferencesOf(member)).toMatchObject({ language: 'fr' });
+
+  await page.reload();
+  await expect(page.getByRole('tab', { name: 'Océan' })).toBeVisible();
+});
+
+test('a refused permission leaves the toggle off, and a granted one registers the device', async ({
+  app,
+  openApp,
+}) => {
+  const member = await app.member();
+  const page = await inSettings(openApp(member, { permissions: [] }));
+  const toggle = page.getByRole('switch', { name: /^Push notifications/ });
+
+  await toggle.click();
+  await expect(page.getByText(/Notifications are blocked/)).toBeVisible();
+  await expect(toggle).not.toBeChecked();
+  expect((await preferencesOf(member)()).push).toBe(false);
+
+  await page.context().grantPermissions(['notifications']);
+  await toggle.click();
+  await expect(toggle).toBeChecked();
+  expect((await preferencesOf(member)()).push).toBe(true);
+
+  await button(page, 'Send a test notification').click();
+  await expect(page.getByText('This is a test notification.')).toBeVisible();
+});
+
+test('the link in the mail turns it off, and Settings turns it on again', async ({
+  app,
+  openApp,
+}) => {
+  const { author } = await app.pair();
+  const [{ text }] = await app.mail(author.email);
+  const page = await openApp(author);
+
+  await page.goto(text.trim().split('\n').at(-1));
+  await expect(heading(page, 'These e-mails are off')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Turn them back on').click();
+  await button(page, 'Turn them off').click();
+  await expect(heading(page, 'These e-mails are off')).toBeVisible();
+
+  await page.goto('/');
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await page.getByRole('switch', { name: /^E-mail/, checked: false, disabled: false }).click();
+  await expect.poll(preferencesOf(author)).toMatchObject({ mail: true });
+});
+
+test('Settings, the trust score and the pages read well to axe', async ({ app, openApp }) => {
+  const member = await app.member();
+  const text = 'I know where you live and I will kill you.';
+  await member.post('/bottles', { text, clientId: crypto.randomUUID() });
+  const page = await inSettings(openApp(member));
+  await expectAccessible(page);
+
+  await button(page, /^Trust score/).click();
+  await expect(page.getByText('65 / 100')).toBeVisible();
+  await expect(heading(page, 'Recent changes').locator('..')).toContainText('A rejected text');
+  await expectAccessible(page);
+  await button(page, 'Back').click();
+
+  await button(page, 'Privacy').click();
+  await expect(page.getByText(/any suspension for 90 days/)).toBeVisible();
+  await expect(page.getByRole('link', { name: 'contact@bottle.example' })).toBeVisible();
+  await expectAccessible(page);
+});
+
+test('a suspended member reads why and where to appeal, and can export and delete', async ({
+  app,
+  openApp,
+}) => {
+  const { author, finder, conversationId } = await app.pair();
+  const page = await inSettings(openApp(author));
+  await finder.ok('POST', '/reports', { conversationId, reason: 'minor', text: '', block: false });
+
+  await expect(heading(page, 'Your account is suspended')).toBeVisible();
+  await expect(page.getByText(/needs to check your age\. This was automatic\./)).toBeVisible();
+  await expect(page.getByRole('link', { name: 'contact@bottle.example' })).toBeVisible();
+  await expectAccessible(page);
+
+  expect(await exported(page)).toMatchObject({ account: { status: 'suspended' } });
+  await deleteAccount(page);
+});

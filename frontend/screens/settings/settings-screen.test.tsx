@@ -1,0 +1,86 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { chooseLanguage } from '../../i18n/language';
+import { offline } from '../../testing/fake-server';
+import { renderScreen } from '../../testing/render';
+import { settle } from '../../testing/test-app';
+import { SettingsScreen } from './settings-screen';
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+
+const open = (routes = {}) =>
+  renderScreen(SettingsScreen, {
+    routes: {
+      'GET /me/preferences': { language: 'en', mail: true, push: false },
+      'PUT /me/preferences': undefined,
+      'PUT /me/device': undefined,
+      ...routes,
+    },
+  });
+
+async function press(role: 'button' | 'switch', name: string | RegExp) {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await act(settle);
+}
+
+test('the export goes to the share sheet, and its copy goes with the session', async () => {
+  const { services } = await open({ 'GET /me/export': { account: { email: 'lea@example.ch' } } });
+  await press('button', 'Export my data');
+
+  const file = new File(Paths.cache, 'bottle-data.json');
+  expect(shareAsync).toHaveBeenCalledWith(file.uri, expect.anything());
+  expect(JSON.parse(await file.text())).toEqual({ account: { email: 'lea@example.ch' } });
+
+  await act(() => services.account.end());
+  expect(file.exists).toBe(false);
+});
+
+test('a deletion that fails says so, and keeps the session', async () => {
+  const { host, id } = await open({ 'DELETE /me': offline });
+  await press('button', 'Delete account');
+  await press('button', 'Delete for good');
+
+  expect(screen.getByText('No connection')).toBeTruthy();
+  expect(host.current().id).toBe(id);
+});
+
+test('a switch whose save fails stays as it was', async () => {
+  await open({ 'PUT /me/preferences': offline });
+  await press('switch', /^E-mail/);
+
+  expect(screen.getByRole('switch', { name: /^E-mail/, checked: true })).toBeTruthy();
+  expect(screen.getByText('No connection')).toBeTruthy();
+});
+
+test('pushes register this device, and a test message shows', async () => {
+  const { server, store } = await open();
+  await press('switch', /^Push/);
+  await press('button', 'Send a test notification');
+
+  expect(server.callsTo('PUT /me/device')).toMatchObject([
+    { body: { pushToken: expect.stringMatching(/^local-/) } },
+  ]);
+  expect(store.getState().toast).toMatchObject({ message: 'This is a test notification.' });
+});
+
+test('production offers no pushes that it could not send', async () => {
+  await open({ 'GET /config': { mode: 'production', contactEmail: null } });
+  expect(screen.getByRole('switch', { name: /Not available yet/, disabled: true })).toBeTruthy();
+});
+
+test('a language chosen without a connection reaches the server once, later', async () => {
+  const { server, links } = await open();
+  server.routes['PUT /me/preferences'] = offline;
+  await act(() => chooseLanguage('fr').then(settle));
+
+  const received = jest.fn();
+  server.routes['PUT /me/preferences'] = received;
+  for (const _reconnection of [1, 2]) {
+    await act(async () => {
+      links.latest().emit({ type: 'ready' });
+      await settle();
+    });
+  }
+  expect(received.mock.calls).toMatchObject([[{ body: { language: 'fr' } }]]);
+});
