@@ -59,7 +59,9 @@ export async function settlePhotoReview(
     .where('case_id', '=', caseId)
     .returning('user_id')
     .executeTakeFirst();
-  if (review && approved) await storePhoto(tx, review.user_id, approved);
+  if (!review) return;
+  if (approved) await storePhoto(tx, review.user_id, approved);
+  else tx.tell(review.user_id, { type: 'me.changed' });
 }
 
 async function readTemplate(tx: Tx, memberId: string): Promise<number[] | null> {

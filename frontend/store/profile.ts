@@ -1,6 +1,7 @@
 import type { OwnProfile, ProfileRequest } from '@bottle/protocol/profile';
 import { createSlice } from '@reduxjs/toolkit';
 import { getProfile, putPhoto, putProfile } from '../api/profile';
+import { refreshMe } from './session';
 import type { RootState } from './store';
 import { createThunk, type AppThunk } from './thunk';
 
@@ -17,10 +18,13 @@ export const saveProfile: AppThunk<void, ProfileRequest> = createThunk(
   (profile, { extra }) => putProfile(extra.http, profile),
 );
 
-/** A refused photo may have gone to a moderator, so the profile is read again either way. */
+/** An accepted photo may end set-up, and a refused one may have gone to a moderator. */
 export const sendPhoto: AppThunk<void, string> = createThunk(
   'profile/sendPhoto',
-  (uri, { dispatch, extra }) => putPhoto(extra.http, uri).finally(() => dispatch(loadProfile())),
+  (uri, { dispatch, extra }) =>
+    putPhoto(extra.http, uri).finally(() =>
+      Promise.all([dispatch(loadProfile()), dispatch(refreshMe())]),
+    ),
 );
 
 export const profileSlice = createSlice({

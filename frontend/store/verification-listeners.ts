@@ -1,21 +1,19 @@
-import type { VerificationState } from '@bottle/protocol/me';
 import { isAnyOf } from '@reduxjs/toolkit';
 import { mePatched, meReceived, refreshMe, selectMe } from './session';
 import type { Listen } from './store';
 import { attemptEnded } from './verification';
 
-const POLL_MS: Partial<Record<VerificationState, number>> = { pending: 1000, review: 20_000 };
+const POLL_MS = 2000;
 
-/** The socket opens only after onboarding, so a decision has to be asked for. */
+/** The socket brings the decision. Asking as well keeps a member whose socket is down moving. */
 export function verificationListeners(listen: Listen): void {
   listen({
     matcher: isAnyOf(meReceived, mePatched, refreshMe.rejected),
     async effect(_, { cancelActiveListeners, delay, dispatch, getState }) {
       cancelActiveListeners();
-      const wait = POLL_MS[selectMe(getState())?.verification ?? 'none'];
-      if (wait === undefined) return;
+      if (selectMe(getState())?.verification !== 'pending') return;
       dispatch(attemptEnded());
-      await delay(wait);
+      await delay(POLL_MS);
       void dispatch(refreshMe());
     },
   });

@@ -1,9 +1,17 @@
-import type { TestApp } from '../../testing/harness';
+import type { Database } from '../../database/tables';
+import type { Member } from '../../testing/client';
 import { posing } from './pictures';
+
+interface TestApp {
+  db: Database;
+  server: { idle(): Promise<void> };
+  member(): Promise<Member>;
+}
 
 export function formOf(field: string, files: Buffer[]) {
   const form = new FormData();
-  for (const file of files) form.append(field, new Blob([file], { type: 'image/jpeg' }), 'a.jpg');
+  for (const file of files)
+    form.append(field, new Blob([new Uint8Array(file)], { type: 'image/jpeg' }), 'a.jpg');
   return form;
 }
 

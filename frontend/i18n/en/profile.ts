@@ -50,7 +50,6 @@ export const profile = {
     not_an_address: 'Enter the whole address, such as instagram.com/your.name.',
     too_long: 'That link is too long.',
   },
-  finish: 'Go to the ocean',
   edit: {
     title: 'Edit profile',
     hidden: 'Hidden until you both reveal. Past reveals keep what they showed.',

@@ -3,6 +3,7 @@ export const verification = {
   contact: 'Contact us',
   consent: {
     heading: 'Show us it’s really you',
+    why: 'Everyone on Bottle takes this check.',
     pictures: {
       label: 'Four quick selfies',
       detail: 'Our own server checks that you follow the steps and estimates your age.',
@@ -20,7 +21,7 @@ export const verification = {
   },
   camera: {
     title: 'We need your camera',
-    message: 'It’s used for these four selfies and nothing else. You’ll be asked to allow it.',
+    message: 'It’s used for these four selfies and nothing else.',
     open: 'Open the camera',
   },
   denied: {

@@ -55,7 +55,6 @@ export const profile: Catalogue<typeof en.profile> = {
     not_an_address: 'Indique l’adresse entière, comme instagram.com/ton.nom.',
     too_long: 'Ce lien est trop long.',
   },
-  finish: 'Voir l’océan',
   edit: {
     title: 'Modifier le profil',
     hidden: 'Caché jusqu’à ce que vous vous dévoiliez. Ce qui a déjà été dévoilé ne change pas.',

@@ -6,6 +6,7 @@ export const verification: Catalogue<typeof en.verification> = {
   contact: 'Nous contacter',
   consent: {
     heading: 'Montre-nous que c’est bien toi',
+    why: 'Sur Bottle, tout le monde passe par là.',
     pictures: {
       label: 'Quatre selfies rapides',
       detail: 'Notre propre serveur vérifie que tu suis les étapes et estime ton âge.',
@@ -23,7 +24,7 @@ export const verification: Catalogue<typeof en.verification> = {
   },
   camera: {
     title: 'Il nous faut ta caméra',
-    message: 'Elle sert à ces quatre selfies, et à rien d’autre. On va te demander de l’autoriser.',
+    message: 'Elle sert à ces quatre selfies, et à rien d’autre.',
     open: 'Ouvrir la caméra',
   },
   denied: {

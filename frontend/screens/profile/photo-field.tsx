@@ -20,7 +20,7 @@ import { themedStyles } from '../../theme/theme';
 
 type PhotoProblem = Exclude<PictureCause | MismatchCause, 'in_review'>;
 
-const SIDE = 180;
+const SIDE = 140;
 
 /** A chosen photo is checked and saved at once. */
 export function PhotoField({ profile }: { profile: OwnProfile }): ReactElement {

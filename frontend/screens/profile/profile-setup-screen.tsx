@@ -3,13 +3,11 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/button';
 import { ErrorText } from '../../components/error-text';
+import { Question } from '../../components/question';
 import { Screen } from '../../components/screen';
 import { SignOutLink } from '../../components/sign-out-link';
 import { EmptyState } from '../../components/states';
 import { StepBar } from '../../components/step-bar';
-import { Text } from '../../components/text';
-import { useRequest } from '../../store/hooks';
-import { refreshMe } from '../../store/session';
 import { PhotoField } from './photo-field';
 import { BioField, LinkFields, NameField } from './profile-fields';
 import { PROFILE_FIELDS, useProfileForm } from './use-profile-form';
@@ -28,7 +26,6 @@ export function ProfileSetupScreen(): ReactElement {
 function Setup({ profile }: { profile: OwnProfile }): ReactElement {
   const { t } = useTranslation(['profile', 'common']);
   const form = useProfileForm(profile);
-  const finish = useRequest(refreshMe);
   const [index, setIndex] = useState(() => resumeAt(profile));
   const question = QUESTIONS[index];
 
@@ -48,8 +45,7 @@ function Setup({ profile }: { profile: OwnProfile }): ReactElement {
   }
 
   async function next(): Promise<void> {
-    if (question === 'photo') await finish.run();
-    else if (question && (await form.save([question]))) setIndex(index + 1);
+    if (question && question !== 'photo' && (await form.save([question]))) setIndex(index + 1);
   }
 
   const Fields = question === 'photo' ? null : FIELDS[question];
@@ -60,26 +56,17 @@ function Setup({ profile }: { profile: OwnProfile }): ReactElement {
         <StepBar step={index + 1} count={QUESTIONS.length} onBack={() => setIndex(index - 1)} />
       }
       footer={
-        Fields || profile.photoUrl ? (
+        Fields ? (
           <>
-            <ErrorText centred error={Fields ? form.failure : finish.failure} />
-            <Button
-              label={Fields ? t('common:continue') : t('finish')}
-              busy={form.busy || finish.busy}
-              onPress={() => void next()}
-            />
+            <ErrorText centred error={form.failure} />
+            <Button label={t('common:continue')} busy={form.busy} onPress={() => void next()} />
           </>
         ) : (
           <SignOutLink />
         )
       }
     >
-      <Text role="heading" variant="heading" centred>
-        {t(`${question}.question`)}
-      </Text>
-      <Text centred colour="hint">
-        {t(`${question}.hint`)}
-      </Text>
+      <Question title={t(`${question}.question`)} message={t(`${question}.hint`)} />
       {Fields ? (
         <Fields form={form} autoFocus onSubmit={() => void next()} />
       ) : (

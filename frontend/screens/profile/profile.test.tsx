@@ -54,7 +54,7 @@ test('set-up asks one question at a time and saves each answer', async () => {
 });
 
 test('set-up resumes at the photo, which is sent as a small JPEG and may be refused', async () => {
-  const { server } = await open(ProfileSetupScreen, LEA);
+  const { server, links } = await open(ProfileSetupScreen, LEA);
   server.routes['PUT /me/photo'] = refusal('photo_mismatch', { cause: 'two_faces' });
   await press('Choose a photo');
   expect((server.callsTo('PUT /me/photo')[0]?.body as FormData).getAll('photo')).toEqual([
@@ -66,7 +66,11 @@ test('set-up resumes at the photo, which is sent as a small JPEG and may be refu
   server.routes['GET /me/profile'] = { ...LEA, photoInReview: true };
   await press('Choose a photo');
   expect(screen.getByText(/a moderator will look at it/)).toBeVisible();
-  expect(screen.queryByRole('button', { name: 'Go to the ocean' })).toBeNull();
+
+  server.routes['GET /me/profile'] = LEA;
+  act(() => links.latest().emit({ type: 'ready' }));
+  await act(settle);
+  expect(screen.queryByText(/a moderator will look at it/)).toBeNull();
 });
 
 test('a failed edit keeps what was typed, and a saved one goes back', async () => {

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/card';
 import { Choice } from '../../components/choice';
 import { LinkButton } from '../../components/link-button';
+import { Question } from '../../components/question';
 import { Row } from '../../components/row';
-import { Text } from '../../components/text';
 import { Page } from './page';
 import { StartButton } from './start-button';
 
@@ -21,10 +21,21 @@ export function Consent(): ReactElement {
   const [agreed, setAgreed] = useState(false);
 
   return (
-    <Page actions={<StartButton label={t('common:continue')} disabled={!agreed} />}>
-      <Text role="heading" variant="heading" centred>
-        {t('consent.heading')}
-      </Text>
+    <Page
+      actions={
+        <>
+          {' '}
+          <Choice
+            role="checkbox"
+            label={t('consent.agree')}
+            checked={agreed}
+            onPress={() => setAgreed(!agreed)}
+          />
+          <StartButton label={t('common:continue')} disabled={!agreed} />
+        </>
+      }
+    >
+      <Question title={t('consent.heading')} message={t('consent.why')} />
       <Card rows>
         {FACTS.map(([fact, icon], index) => (
           <Row
@@ -36,12 +47,6 @@ export function Consent(): ReactElement {
           />
         ))}
       </Card>
-      <Choice
-        role="checkbox"
-        label={t('consent.agree')}
-        checked={agreed}
-        onPress={() => setAgreed(!agreed)}
-      />
       <LinkButton
         label={t('consent.privacy')}
         onPress={() => navigation.navigate('Page', { page: 'privacy' })}
