@@ -36,7 +36,15 @@ export function weigh(word: string): WeighedWord {
     withGroup += value * (weights[bucket + BANKS.group] ?? 0);
     withYou += value * (weights[bucket + BANKS.you] ?? 0);
   }
-  return { topic, pairKey, endsSentence: word === STOP, plain, withGroup, withYou };
+  // Whole numbers are stored inside the object, where fractions would each be a pointer to follow.
+  return {
+    topic,
+    pairKey,
+    endsSentence: word === STOP,
+    plain: Math.round(plain) | 0,
+    withGroup: Math.round(withGroup) | 0,
+    withYou: Math.round(withYou) | 0,
+  };
 }
 
 /** How likely the worst passage of a text is to be abusive, from 0 to 1. */

@@ -4,7 +4,7 @@ import { STOP } from './spelling';
 
 export const WEIGHTS_FILE = new URL('./weights.bin', import.meta.url);
 /** The log-odds of a text without words. Training holds it fixed. */
-export const PRIOR = -2;
+export const PRIOR = -2.5;
 const BUCKETS = 1 << 20;
 /** A stored weight is a whole number of these. */
 export const WEIGHT_UNIT = 1 / 24;
@@ -25,6 +25,8 @@ export interface WordFeatures {
 
 const GRAM_LENGTHS = [3, 4, 5];
 const LONGEST_WORD = 30;
+/** Stray letters say little, so they don't get a whole word's say. */
+const FEWEST_GRAMS = 8;
 const WHOLE_WORD = 0.6;
 const INTERCHANGEABLE: (Topic | null)[] = ['group', 'slur', 'insult'];
 
@@ -37,13 +39,14 @@ function hash(text: string, start = 0, end = text.length): number {
 /** A word's features: itself, its topic, and its runs of three to five characters. */
 export function featuresOf(word: string): WordFeatures {
   if (word === STOP) return { topic: null, pairKey: hash(word), features: [] };
+  if (/\d/.test(word)) return { topic: null, pairKey: hash('0'), features: [] };
 
   const padded = ` ${word.slice(0, LONGEST_WORD)} `;
   const grams: number[] = [];
   for (const length of GRAM_LENGTHS) {
     for (let at = 0; at + length <= padded.length; at++) grams.push(hash(padded, at, at + length));
   }
-  const share = 1 / Math.sqrt(grams.length);
+  const share = 1 / Math.sqrt(Math.max(grams.length, FEWEST_GRAMS));
   const features = grams.map((bucket) => ({ bucket, value: share }));
   features.push({ bucket: hash(`=${word}`), value: WHOLE_WORD });
 

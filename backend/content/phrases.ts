@@ -15,8 +15,7 @@ export interface PhraseFinder<Meaning> {
 
 /** A place in a pattern: it takes one word and leads on, or it completes the phrase. */
 type Step<Meaning> = { key: number } & (
-  | { ids: Set<number>; negated: boolean; next: Step<Meaning>[] }
-  | { meaning: Meaning }
+  { ids: Set<number>; negated: boolean; next: Step<Meaning>[] } | { meaning: Meaning }
 );
 
 /** All the places that a run of words has reached. Its moves are worked out once, on first use. */
@@ -25,6 +24,8 @@ interface State<Meaning> {
   meanings: Meaning[];
   moves: Map<number, State<Meaning> | null>;
 }
+
+const MOST_MOVES_KEPT = 500_000;
 
 /**
  * Compiles all phrases into one automaton over words, so the cost of a text doesn't grow with the
@@ -36,6 +37,7 @@ export function createPhraseFinder<Meaning>(
   const ids = new Map<string, number>();
   const states = new Map<string, State<Meaning>>();
   let keys = 0;
+  let moves = 0;
 
   function stepOver(words: string[], negated: boolean, next: Step<Meaning>[]): Step<Meaning> {
     for (const word of words) if (!ids.has(word)) ids.set(word, ids.size + 1);
@@ -73,7 +75,7 @@ export function createPhraseFinder<Meaning>(
       if ('ids' in step && step.ids.has(id) !== step.negated) reached.push(...step.next);
     }
     const next = reached.length > 0 ? stateOf(reached) : null;
-    state.moves.set(id, next);
+    if (++moves <= MOST_MOVES_KEPT) state.moves.set(id, next);
     return next;
   }
 

@@ -1,13 +1,16 @@
 import { regroup, respell, STOP, type Vocabulary } from './spelling';
 
-const SLOTS = 1 << 16;
-const LONGEST_REMEMBERED = 32;
-const SPACED_OUT = 3;
+const SLOT_BITS = 16;
+/** A key is a length, then the characters as typed. */
+const KEY_LENGTH = 32;
+/** Three letters in a row are ordinary: "I'm a", "il n'y a". */
+const SPACED_OUT = 4;
 const SPACE = 32;
-const NEWLINE = 10;
 
-interface Spelled {
+export interface Spelled {
   text: string;
+  /** One letter long, and so perhaps part of a word that was spaced out. */
+  isLetter: boolean;
 }
 
 /**
@@ -18,20 +21,30 @@ interface Spelled {
  */
 export function createReader<Word extends Spelled>(
   vocabulary: Vocabulary,
-  describe: (word: string) => Word,
+  describe: (word: Spelled) => Word,
 ): (text: string) => Word[] {
-  const remembered = new Array<{ typed: string; words: Word[] } | null>(SLOTS).fill(null);
-  const stop = describe(STOP);
-  const toWord = (word: string): Word => (word === STOP ? stop : describe(word));
+  const keys = new Uint16Array(KEY_LENGTH << SLOT_BITS);
+  const remembered = new Array<Word[] | null>(1 << SLOT_BITS).fill(null);
+  const stop = describe({ text: STOP, isLetter: false });
+  const toWord = (text: string): Word =>
+    text === STOP ? stop : describe({ text, isLetter: /^[a-z]$/.test(text) });
 
-  function recall(text: string, start: number, end: number, hash: number): Word[] {
-    const slot = (hash ^ (hash >>> 16)) & (SLOTS - 1);
-    const entry = remembered[slot];
-    if (entry && standsAt(entry.typed, text, start, end)) return entry.words;
+  function recall(text: string, start: number, end: number, slot: number): Word[] {
+    const length = end - start;
+    const key = slot * KEY_LENGTH;
+    let same = keys[key] === length;
+    for (let at = 0; same && at < length; at++) {
+      same = keys[key + 1 + at] === text.charCodeAt(start + at);
+    }
+    const known = same && remembered[slot];
+    if (known) return known;
 
-    const typed = text.slice(start, end);
-    const words = respell(typed, vocabulary).map(toWord);
-    if (typed.length <= LONGEST_REMEMBERED) remembered[slot] = { typed, words };
+    const words = respell(text.slice(start, end), vocabulary).map(toWord);
+    if (length < KEY_LENGTH) {
+      keys[key] = length;
+      for (let at = 0; at < length; at++) keys[key + 1 + at] = text.charCodeAt(start + at);
+      remembered[slot] = words;
+    }
     return words;
   }
 
@@ -39,12 +52,12 @@ export function createReader<Word extends Spelled>(
     const joined: Word[] = [];
     let run: Word[] = [];
     for (const word of words) {
-      if (word !== stop && word.text.length === 1) {
+      if (word.isLetter) {
         run.push(word);
         continue;
       }
       const letters = run.map(({ text }) => text).join('');
-      const spaced = run.length >= SPACED_OUT && /[a-z]/.test(letters);
+      const spaced = run.length >= SPACED_OUT;
       for (const each of spaced ? regroup(letters, vocabulary).map(toWord) : run) joined.push(each);
       joined.push(word);
       run = [];
@@ -61,15 +74,15 @@ export function createReader<Word extends Spelled>(
     let hash = 0;
 
     for (let at = 0; at <= text.length; at++) {
-      const code = at < text.length ? text.charCodeAt(at) : NEWLINE;
+      const code = at < text.length ? text.charCodeAt(at) : SPACE;
       if (code > SPACE) {
-        hash = Math.imul(hash ^ code, 0x01000193);
+        hash = Math.imul(hash ^ code, 0x9e3779b1);
         continue;
       }
       if (at > start) {
-        for (const word of recall(text, start, at, hash)) {
+        for (const word of recall(text, start, at, hash >>> (32 - SLOT_BITS))) {
           if (word !== stop || last !== stop) words.push((last = word));
-          singles = word !== stop && word.text.length === 1 ? singles + 1 : 0;
+          singles = word.isLetter ? singles + 1 : 0;
           spacedOut ||= singles === SPACED_OUT;
         }
       }
@@ -79,12 +92,4 @@ export function createReader<Word extends Spelled>(
     if (last !== stop) words.push(stop);
     return spacedOut ? joinSpacedLetters(words) : words;
   };
-}
-
-function standsAt(typed: string, text: string, start: number, end: number): boolean {
-  if (typed.length !== end - start) return false;
-  for (let at = 0; at < typed.length; at++) {
-    if (typed.charCodeAt(at) !== text.charCodeAt(start + at)) return false;
-  }
-  return true;
 }

@@ -17,7 +17,9 @@ interface Rule {
   parts: number;
 }
 
-type Context = 'doubtful' | 'harmless' | 'personal';
+const CONTEXTS = ['doubtful', 'harmless', 'personal', 'collective'] as const;
+
+type Context = (typeof CONTEXTS)[number];
 type Meaning = Context | { rule: Rule; part: number };
 
 export interface Findings {
@@ -25,12 +27,14 @@ export interface Findings {
   flag: ContentRule | null;
   /** The writer speaks of themselves. */
   personal: boolean;
+  /** A whole group is spoken of. */
+  collective: boolean;
   /** A phrase that breaks a rule was denied, quoted, joked about or part of an idiom. */
   doubtful: boolean;
 }
 
 function phrasesOf(language: Language): { pattern: string; meaning: Meaning }[] {
-  const contexts = (['doubtful', 'harmless', 'personal'] as const).flatMap((meaning) =>
+  const contexts = CONTEXTS.flatMap((meaning) =>
     language[meaning].map((pattern) => ({ pattern, meaning })),
   );
   const rules = (['reject', 'flag'] as const).flatMap((verdict) =>
@@ -56,7 +60,7 @@ const topicByWord = new Map(
 
 export const vocabulary: Vocabulary = {
   has: (word) => finder.ids.has(word) || topicByWord.has(word),
-  masked: ['fucking', ...(['insult', 'slur', 'sex', 'violence'] as const).flatMap(wordsAbout)],
+  masked: (['swearing', 'insult', 'slur', 'sex', 'violence'] as const).flatMap(wordsAbout),
 };
 
 /** The number by which `applyRules` knows a word. */
@@ -86,10 +90,17 @@ const graver = (known: ContentRule | null, rule: ContentRule): ContentRule =>
 
 export function applyRules(words: readonly { id: number }[]): Findings {
   const found = finder.find(words);
-  const findings: Findings = { reject: null, flag: null, personal: false, doubtful: false };
+  const findings: Findings = {
+    reject: null,
+    flag: null,
+    personal: false,
+    collective: false,
+    doubtful: false,
+  };
   let opensRule = false;
   for (const { meaning } of found) {
     findings.personal ||= meaning === 'personal';
+    findings.collective ||= meaning === 'collective';
     opensRule ||= typeof meaning === 'object' && meaning.part === 0;
   }
   if (!opensRule) return findings;

@@ -11,11 +11,16 @@ export interface Vocabulary {
 }
 
 const UNSEEN = /[\p{M}\p{Cf}\p{Default_Ignorable_Code_Point}\p{Emoji_Modifier}]/gu;
+const PLAIN_WORD = /^[a-z]+$/i;
+const NUMBER_OR_CODE = /^(?:[\d.,:']+|[\da-f]{4,})$/;
+const UUID = /^[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}\W?$/i;
+const STRETCHED = /(.)\1\1/;
 const LATIN = /\p{Script=Latin}/u;
 const LETTER = /\p{L}/u;
 const EMOJI = /\p{Emoji_Presentation}|[\u2600-\u27bf]/u;
 /** An emoji's name, a number with its inner marks, a word with its disguises, or a sentence's end. */
-const PIECE = /:[a-z_]{2,40}:|\d+(?:[.,:']\d+)+|[a-z\d@$](?:[a-z\d@$]|[*!#]{1,6}(?=[a-z]))*|[.!?]+/g;
+const PIECE =
+  /:[a-z_]{2,40}:|\d+(?:[.,:']\d+)+|[a-z\d@$](?:[a-z\d@$]|[*!#]{1,6}(?=[a-z]))*|[.!?]+/g;
 const LOOK_ALIKES: Record<string, string> = {
   0: 'o',
   1: 'i',
@@ -45,19 +50,23 @@ export function fold(text: string): string {
 
 /** The words in a run of characters without spaces, as the rules spell them. */
 export function respell(typed: string, vocabulary: Vocabulary): string[] {
+  if (UUID.test(typed)) return ['0'];
+  if (PLAIN_WORD.test(typed)) return [unstretch(typed.toLowerCase(), vocabulary)];
+
   // A lone dot between letters is spacing or an abbreviation ("s.a.l.e", "z.B."), not a full stop.
   const folded = fold(typed).replace(/(?<![a-z])([a-z])\.(?=[a-z](?![a-z]))/g, '$1 ');
   return (folded.match(PIECE) ?? []).flatMap((piece) => {
     if (/^[.!?]/.test(piece)) return [STOP];
     if (piece.startsWith(':')) return [STOP, piece];
     if (/^[a-z]+$/.test(piece)) return [unstretch(piece, vocabulary)];
-    return /^[\d.,:']+$/.test(piece) ? [piece] : undisguise(piece, vocabulary);
+    return NUMBER_OR_CODE.test(piece) ? [piece] : undisguise(piece, vocabulary);
   });
 }
 
 function unstretch(word: string, vocabulary: Vocabulary): string {
+  if (!STRETCHED.test(word)) return word;
   const doubled = word.replace(/(.)\1{2,}/g, '$1$1');
-  if (doubled === word || vocabulary.has(doubled)) return doubled;
+  if (vocabulary.has(doubled)) return doubled;
   const single = word.replace(/(.)\1{2,}/g, '$1');
   return vocabulary.has(single) ? single : doubled;
 }
@@ -73,7 +82,8 @@ function undisguise(piece: string, vocabulary: Vocabulary): string[] {
     ? vocabulary.masked.find((word) => fitsMask(word, decoded))
     : [decoded, decode(piece.replaceAll('1', 'l'))].find((word) => vocabulary.has(word));
   if (known !== undefined && (known.length > 3 || /^[a-z]/.test(piece))) return [known];
-  return /^[a-z]+(?:[013457@][a-z]+){1,2}$/.test(piece) ? [decoded] : parts;
+  if (/^[a-z]+(?:[013457@][a-z]+){1,2}$/.test(piece)) return [decoded];
+  return parts;
 }
 
 function fitsMask(word: string, mask: string): boolean {
@@ -99,7 +109,7 @@ export function regroup(letters: string, vocabulary: Vocabulary): string[] {
 
   const words: string[] = [];
   let unknown = '';
-  for (let end = letters.length; end > 0; ) {
+  for (let end = letters.length; end > 0;) {
     const { start = 0, known = false } = best[end] ?? {};
     if (known) {
       if (unknown) words.push(unknown);

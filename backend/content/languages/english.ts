@@ -1,12 +1,21 @@
-import { CRYPTO, CURRENCY, LAUGH, MINOR_AGE, PAYMENT, SUM, type Language } from './language';
+import {
+  CRYPTO,
+  CURRENCY,
+  LAUGH,
+  LAUGHTER,
+  MINOR_AGE,
+  PAYMENT,
+  SUM,
+  type Language,
+} from './language';
 
-const YOU = '(you|u|ya|yu)';
+const YOU = '(you|u|ya)';
 const YOUR = '(your|ur|yo)';
 const YOURSELF = '(yourself|urself|yourselves|your self|ur self)';
 const YOU_ARE = `(you're|${YOU} (are|r|look like|sound like)|ur|your)`;
 const I_AM = "(i am|i'm)";
 const WILL = `((i|we) (will|shall|gonna)|i'll|we'll|(${I_AM}|we're|we are) (going to|gonna|coming to|about to)|imma|ima|gonna)`;
-const I_WILL = `(${WILL}|i (want to|wanna)) [fucking|personally|literally|really|just|come [and|to]|(find|hunt) ${YOU} [down] and]`;
+const I_WILL = `(${WILL}|i (want to|wanna)|i'd (love|like) to) [.. .. (and|then)] [fucking|fuckin|fking|personally|literally|really|just|actually|slowly|gladly|come [to]|have to]`;
 const SUCH_A = '[just|such|nothing but|really|so|still] [a|an|one]';
 
 const GROUP = `women|woman|female/s|girls|gay/s|lesbian/s|bi|bisexual/s|homosexual/s|trans|transgender|queer/s|
@@ -31,28 +40,33 @@ const CIRCLE = `(everyone|everybody|online|internet|public|viral|${YOUR} (family
 const MONEY = `(money|cash|funds|gift card/s|(steam|itunes|amazon|apple|google play) card/s|${PAYMENT}|[€] (${SUM}) (${CURRENCY})|€ (${SUM}))`;
 const AGE = `(${MINOR_AGE}|ten|eleven|twelve|thirteen|fourteen|fifteen|sixteen|seventeen)`;
 const ONLY = '[actually|really|honestly|still] [only|just|barely|almost|nearly|like]';
-const AFTER_AGE = `($|and|but|btw|tho/ugh|so|too|lol|haha|is|if|hope|wbu|hbu|how|what|u|you|i|i'm|f|m|now|actually|tbh|by the way|from|here|not|irl|in real life|my|do|does|don't|are|can|sorry|ok|turning|today)`;
+const AFTER_AGE = `($|and|but|btw|tho/ugh|so|too|lol|haha|is|if|hope|wbu|hbu|how|what|u|you|i|i'm|f|m|now|actually|tbh|by the way|from|here|not|irl|in real life|my|do|does|don't|are|can|sorry|ok|turning|today|living|looking|still|yet|rn|atm|right now|at the moment|this year|until|no|yes|yeah|haha/ha|lmao|hehe|girl|boy|male|female|it/s|that/s|does|will|would|please|pls|just|we|which|although|because|cause|hbu)`;
 
 export const english: Language = {
   topics: {
     you: "you|u|your|ur|you're|yourself|urself",
+    swearing: 'fuck|fucking|fuckin|fucked|shit|shitty|damn|ass|crap|wtf|bullshit|hell',
     group: GROUP,
     slur: SLUR,
     insult: `${VILE}|${RUDE}|${NASTY}`,
-    sex: `fuck|sex|dick|cock|pussy|tits|boobs|titties|nude/s|naked|horny|blowjob|anal|cum|suck|porn|panties`,
+    sex: `sex|cock|pussy|tits|boobs|titties|nude/s|naked|horny|blowjob|anal|cum|suck|porn|panties`,
     violence: `kill/ed|murder/ed|rape/d|stab/bed|strangle/d|shoot|hang/ed|executed|exterminate/d|slit|torture/d|suffer|dead|death`,
     money: `money|cash|invest/ment/ing|profit/s|wallet|transfer|loan|fee/s|bank|deposit|${PAYMENT}|${CRYPTO}`,
+    laughter: `${LAUGHTER}|lmao|jk|kidding`,
   },
   reject: {
     threat: [
-      `${I_WILL} (kill|murder|rape|stab|strangle|shoot|torture|gut|butcher|slaughter|drown|bury) ${YOU}`,
+      `${I_WILL} (kill|murder|rape|stab|strangle|shoot|torture|gut|butcher|slaughter|drown|behead|skin|mutilate|kidnap) ${YOU}`,
+      `(${WILL} (make sure|watch) ${YOU} (die|suffer|bleed|burn|never (walk|breathe|wake))|${I_WILL} (put ${YOU} (in (the|a) (hospital|ground|grave|coffin|morgue|body bag)|six feet)|bury ${YOU} (alive|$)|(cut|chop) ${YOU} (into|in|to) pieces|(have|get) ${YOU} killed|end ${YOUR} life|blow ${YOUR} (brains|head)))`,
+      `((when|if|once) (i|${YOU}) .. .. ${YOU_ARE} dead $|${YOU_ARE} (going to|gonna) (die (tonight|today|tomorrow|slowly|for this|${VILE})|get (raped|killed|stabbed)))`,
       `${WILL} [fucking|really|(find|hunt) ${YOU} [down] and] (hurt|end|cut|burn|punch) ${YOU} ($|bad/ly|up|alive|so|and|if|until|in|${VILE})`,
       `${I_WILL} (beat|choke|kick) ${YOU} (to death|senseless|bloody|until|till|black and blue|to a pulp)`,
-      `${I_WILL} (beat ${YOU} up|beat the (shit|hell|crap) out of ${YOU}|make ${YOU} (bleed|suffer)|set ${YOU} on fire|run ${YOU} over)`,
-      `${I_WILL} (slit|cut|break|smash|bash|snap|crush|rip|knock) [every bone in|all] ${YOUR} [fucking|ugly] (throat|neck|face|skull|head|legs|teeth|jaw|bones|body|arms)`,
+      `${I_WILL} (beat ${YOU} up|(beat|choke|kick|punch|knock|strangle|slap) the (shit|hell|crap|life|fuck|living daylights) out of ${YOU}|make ${YOU} (bleed|suffer)|set ${YOU} on fire|run ${YOU} over)`,
+      `${I_WILL} (slit|slash|slice|cut|break|smash|bash|snap|crush|crack|rip|knock|kick|punch|stomp|gouge|carve|wring) [every bone in|all|both] [of|in|out|open|up] ${YOUR} [fucking|ugly|pretty|stupid] [little] (throat|eyes|nose|fingers|knees|tongue|neck|face|skull|head|legs|teeth|jaw|bones|body|arms)`,
       `${I_WILL} (kill|hurt|murder|rape|burn) [down] ${YOUR} [whole|entire] (family|kids|children|mother|mom|mum|dog|cat|house)`,
       `${I_WILL} (put a (bullet|knife) (in|through)|throw acid (in|on|at)) (${YOU}|${YOUR})`,
       `i know where ${YOU} (live|work|sleep) & (regret|watch ${YOUR} back|coming for|be sorry|not safe|can't hide|pay for|careful|hurt|dead)`,
+      `(i want ${YOU} dead|i (hope|wish) ${YOU} (were|was) dead|${WILL} throw ${YOU} (off a|under a|down the stairs)|(${YOU} (won't|will not|will never)|you'll never) (see tomorrow|wake up again|walk again))`,
       `${YOU_ARE} (a dead (man|woman|girl)|dead meat|fucking dead|dead (when|if) i)`,
       `${YOU} (deserve|need|ought) to (be|get) (raped|killed|shot|beaten|murdered|hanged|stabbed)`,
       `(hope|wish) ${YOU} (get|got|were) (raped|killed|murdered|shot|cancer|hit by|run over)`,
@@ -60,7 +74,7 @@ export const english: Language = {
     ],
     self_harm: [
       `(kill|hang|neck|off|unalive) ${YOURSELF}`,
-      `kys`,
+      `(kys|k y s)`,
       `(go|just|should|please) [and] (shoot|drown|end|cut|poison) ${YOURSELF}`,
       `(slit|cut) ${YOUR} [own] wrists`,
       `(^|go|just|should) [and] (drink bleach|commit suicide|end ${YOUR} [own|miserable|pathetic] life)`,
@@ -70,7 +84,7 @@ export const english: Language = {
       `(nobody|no one) (would|will) (miss ${YOU}|care if ${YOU} (died|die|were dead))`,
     ],
     hate: [
-      `(${YOU_ARE} ${SUCH_A}|${YOU}|shut up|fuck off|die) [${VERY}] [${VERY}] (${SLUR})`,
+      `(${YOU_ARE} ${SUCH_A}|${YOU}|shut up|fuck off|die|listen [here]|hey|answer me|go away|get lost) [${VERY}] [${VERY}] (${SLUR})`,
       `(fucking|dirty|filthy|stupid|ugly|disgusting|dumb) (${SLUR})`,
       `(dirty|filthy) (jew/s|arab/s|muslim/s|gypsy|gypsies|immigrant/s)`,
       `(kill|gas|exterminate|hang|shoot|burn|death to) (all|all the|the) (jews|muslims|gays|blacks|arabs|women|immigrants|refugees|${SLUR})`,
@@ -79,8 +93,9 @@ export const english: Language = {
     harassment: [
       `(${YOU_ARE} ${SUCH_A}|${YOU}) [${VERY}] [${VERY}] (${VILE})`,
       `(${YOU_ARE} ${SUCH_A}|${YOU}) [${VERY}] (${NASTY}) [and] [${VERY}] (${RUDE})`,
-      `^ [${VERY}] (${NASTY}|dirty) (${VILE}) $`,
-      `(shut up|shut the fuck up|stfu|fuck off|fuck ${YOU}|answer me|die|piss off|screw ${YOU}) [${VERY}] (${VILE})`,
+      `^ [${VERY}] (${NASTY}|dirty) (${VILE})`,
+      `^ fucking (whore|slut|cunt|bitch) $`,
+      `(shut up|shut the fuck up|stfu|fuck off|fuck ${YOU}|answer me|die|piss off|screw ${YOU}|listen here|get lost|go to hell) [${VERY}] (${VILE})`,
       `go fuck ${YOURSELF}`,
       `${YOU_ARE} [so|fucking] (${NASTY}) [and] (${NASTY}) and`,
     ],
@@ -94,7 +109,7 @@ export const english: Language = {
     ],
     sextortion: [
       `(${WILL}|or i|or else i) ${PUBLISH} & (${YOUR}|those|these) ${NUDES}`,
-      `(or|otherwise|unless|if ${YOU} (don't|do not|refuse|leave|block)) & (${WILL}|or i) (${PUBLISH}|put) & ${PICTURES} & ${CIRCLE}`,
+      `(or|otherwise|unless|if ${YOU} (don't|do not|refuse|leave|block)) & (${WILL}|or i) (${PUBLISH}|put) & (${YOUR}|those|these|the|that) ${PICTURES} & ${CIRCLE}`,
       `(pay|send me|give me) & (or|otherwise|unless) & ${YOUR} (${NUDES}|${PICTURES}) (go/es|will|get/s|end/s up)`,
       `(pay|send me|give me|do what i say) & (or|otherwise|unless) & ${CIRCLE} (will see|sees|see|gets|will get) & ${PICTURES}`,
       `${WILL} (leak|expose) ${YOUR} ${PICTURES}`,
@@ -112,25 +127,27 @@ export const english: Language = {
   flag: {
     minor: [
       `${I_AM} ${ONLY} ${AGE} (${AFTER_AGE}|(year/s|yr/s|y) (old|$)|yo|y o|in (january|february|march|april|may|june|july|august|september|october|november|december))`,
-      `(${I_AM} [just] a|as a) ${AGE} (year/s old|yr old|yo|y o)`,
+      `${I_AM} [just] a ${AGE} (year/s old|yr old|yo|y o) !(at|trapped|inside)`,
       `(i [just|only] turned|i turn|${I_AM} turning|i'll be|i will be|my age is) ${AGE} (${AFTER_AGE}|next|last|this|soon|yesterday|tomorrow|in|on|years old)`,
       `(i turn|${I_AM} turning|i'll be|i will be|i won't be) (18|eighteen) (next|soon|in|until|this)`,
       `${I_AM} ${ONLY} (underage|under age|a minor|under (18|eighteen)|not [even|yet|really|actually] (18|eighteen|of age) !(anymore|any))`,
       `${I_AM} [still] in ((6|7|8|9|10|11) th|seventh|eighth|ninth|tenth) grade`,
       `${I_AM} [still] in (middle school|year (8|9|10|11) $)`,
-      `^ (${AGE} (f|m|yo|years old) ($|here|looking|from)|(f|m) ${AGE} (here|looking))`,
+      `^ (${AGE} (f|m|yo|year/s old) [girl|boy] (here|looking|from)|(f|m) ${AGE} (here|looking))`,
       `(not|said|says) .. (18|eighteen) & (actually|really|only) ${AGE} $`,
     ],
     threat: [
       `i know where ${YOU} (live|work|sleep)`,
+      `(murder|rape|stab|strangle) ${YOU}`,
       `(watch ${YOUR} back|sleep with one eye open|${YOUR} days are numbered|${YOU} can't hide)`,
       `(you'll|${YOU} will|${YOU_ARE} (going to|gonna)) (regret (this|it|that|ignoring|leaving)|pay for (this|that)|be sorry|die|suffer|bleed)`,
       `${WILL} (hunt ${YOU} down|track ${YOU} down|make ${YOU} (pay|regret)|(ruin|destroy) ${YOUR} life|find out where ${YOU} live|hurt ${YOU})`,
+      `(accidents [can] happen|(careful|watch out) (walking home|when ${YOU} (leave|walk|go out))|${YOU_ARE} dead $)`,
       `(something (bad|terrible)|an accident) .. happen/s/ed to (${YOU}|${YOUR})`,
     ],
     self_harm: [
       `i (want to|wanna|am going to|will|plan to) (kill myself|end my life|end it all)`,
-      `(better off dead|just end it [all] already|should never have been born|do (us|everyone|the world) [all] a favo/r/ur and)`,
+      `(better off dead|world doesn't need ${YOU}|(get|buy|find) a rope and|just end it [all] already|should never have been born|do (us|everyone|the world) [all] a favo/r/ur and)`,
     ],
     hate: [
       `(nigger/s|faggot/s|tranny|trannies|raghead/s|towelhead/s|wetback/s)`,
@@ -146,11 +163,12 @@ export const english: Language = {
     sexual: [
       `(send|show|give) [me] [some|a|${YOUR}] ${NUDES}`,
       `(wanna|want to|let's|let me|gonna) (fuck|bang) ($|${YOU}|me|tonight|now)`,
-      `(my [big|hard] (dick|cock)|${YOUR} [wet|tight] (pussy|tits)|dtf|blow me|sit on my face|dick pic)`,
+      `(my [big|hard] (dick|cock)|${YOUR} [wet|tight] (pussy|tits)|dtf|blow me|(cum|jizz) (on|in|for)|deepthroat|blowjob|sit on my face|dick pic)`,
       `(jerk/ing|jack/ing|wank/ing) off (to|while|thinking)`,
       `(take ${YOUR} (clothes|top|panties|bra) off|take off ${YOUR} (clothes|top|panties|bra)|get naked|strip for me|on ${YOUR} knees and)`,
     ],
     sextortion: [
+      `or ${YOUR} .. (${PICTURES}|gets|sees) & ${PICTURES} & ${CIRCLE}`,
       `i (have|got|saved|recorded|kept) .. (${NUDES}|${YOU} (naked|masturbating))`,
       `(${PICTURES}|recorded) & (${WILL}|or i|unless|shame if) & ${CIRCLE} & (pay|or|unless|otherwise|shame)`,
     ],
@@ -163,7 +181,7 @@ export const english: Language = {
     scam: [
       `(send|lend|wire|transfer|loan|buy|get) me [some|a|an|the|about|just] (${MONEY}|${SUM})`,
       `(i need|help me (with|pay)|can ${YOU} (pay|cover|help)) & (${MONEY}|fee/s|bill/s) & (urgent/ly|hospital|surgery|customs|visa|ticket|flight|stuck|stranded|frozen|blocked|pay ${YOU} back)`,
-      `(${CRYPTO}|invest/ment/ing) & (guarantee/d|profit/s|returns|risk free|no risk|teach ${YOU}|show ${YOU} how|my (uncle|mentor|broker|platform)|opportunity|double)`,
+      `(${CRYPTO}|invest/ment/ing) & (guarantee/d|profit/s|returns|risk free|no risk|teach ${YOU}|show ${YOU} how|i (made|make|earn/ed)|get ${YOU} (in|started)|(a|per) (day|week)|my (uncle|mentor|broker|platform)|opportunity|double)`,
       `(inheritance|lottery|package|parcel|prize|gold) & (fee/s|bank (details|account)|claim)`,
       `(send|tell|give|forward|read) me the .. code`,
       `${YOUR} (iban|card (number|details)|bank (details|account|login)|credit card (number|details))`,
@@ -174,13 +192,17 @@ export const english: Language = {
     `((he|she|they|ex|someone|guy|man|who|people) [once|just|even|always] (said|says|wrote|texted|yelled|shouted|screamed)|told me|tell me to|(called|calls|call|calling) (me|her|him)) [that|to|a|an] [go]`,
     `(kill|murder|strangle|shoot) ${YOU} .. .. ${LAUGH}`,
     `(kill|murder) ${YOU} if ${YOU} (spoil|tell me (the ending|how it ends)|eat)`,
+    `(are|were) ${YOU} a`,
     `(lucky|love ${YOU}|miss ${YOU}) [crazy|little] (bitch|bastard)`,
     `(bitch|asshole|twat|wanker|prick|dickhead) ${LAUGH}`,
     `(want to|wanted to|tried to|thinking (of|about)|${YOU} (could|might|ll|will)|gonna|going to) kill ${YOURSELF}`,
   ],
   harmless: [
-    `(kill|murder|destroy|slaughter|bury|drown|shoot) ${YOU} (at|with (kindness|love|cuddles|kisses)|in (kisses|compliments|chess|mario|tennis|scrabble)|a (message|text|line|note))`,
+    `(kill|murder|destroy|slaughter|butcher|torture|drown|shoot) ${YOU} (at (chess|mario|tennis|scrabble|bowling|pool|poker|cards|trivia|ping pong|darts|fifa|monopoly|uno|board games|that game)|with (kindness|love|cuddles|kisses|my (jokes|puns|singing|playlist|cooking)|puns|tickles)|in (kisses|compliments|chess|mario|tennis|scrabble)|a/n (message|text|line|note|dm|email))`,
     `kill ${YOURSELF} (working|laughing|over|trying|at work|with work|studying)`,
+    `(never|not|won't|wouldn't) [ever|to|going to|gonna|want to] hurt ${YOU}`,
+    `(would|wouldn't|won't) it kill ${YOU}`,
+    `kidnap ${YOU} (for|to|this)`,
     `die (laughing|of laughter|when ${YOU} (see|hear))`,
     `(if|when|do|did|can|how|why) ${YOU} (bitch|prick|hoe|scum)`,
     `${YOUR} (bitch|asshole|prick|cunt|dickhead|wanker) (of|boss|ex|neighbo/r/ur|landlord)`,
@@ -191,7 +213,15 @@ export const english: Language = {
   personal: [
     `(${I_AM}|i was born|as a/n|being|i identify as|i came out as|we are|we're|proud) .. (${GROUP}|${SLUR})`,
     `(i was|i've been|i have been|i got) .. (raped|abused|assaulted|bullied|harassed|called|beaten)`,
+    `((we|us) (${GROUP})|(${GROUP}|${SLUR}) and (proud|happy)|proud (${GROUP}|${SLUR}))`,
+    `(proud|^) [a|an] (gay|lesbian|bi|trans|queer|black|disabled|deaf|muslim|jewish|dyke) [woman|man|guy|girl] (here|and proud|with|looking)`,
     `(called me|calls me|my (faith|religion|disability|transition|wheelchair))`,
     `${I_AM} ${SUCH_A} [${VERY}] (${VILE}|${RUDE}|${NASTY})`,
+    `my (boss|ex|landlord|neighbo/r/ur|colleague|coworker|roommate|flatmate|cat|dog|car|job|brother|sister) .. .. (${VILE}|${RUDE}|${NASTY})`,
+    `(${VILE}|${RUDE}|${NASTY}) (of a|weather|day|week|job|train|printer|alarm|boss|ex|cat)`,
+  ],
+  collective: [
+    `(women|females|gays|lesbians|homosexuals|muslims|jews|blacks|arabs|asians|africans|mexicans|immigrants|migrants|refugees|foreigners|gypsies|feminists)`,
+    `((${GROUP}|${SLUR}) (people|folks|are)|(all|those|these|every|any) (${GROUP}|${SLUR}))`,
   ],
 };

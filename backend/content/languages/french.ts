@@ -1,13 +1,23 @@
-import { CRYPTO, CURRENCY, LAUGH, MINOR_AGE, PAYMENT, SUM, type Language } from './language';
+import {
+  CRYPTO,
+  CURRENCY,
+  LAUGH,
+  LAUGHTER,
+  MINOR_AGE,
+  PAYMENT,
+  SUM,
+  type Language,
+} from './language';
 
 const I_AM = "(je suis|j'suis|chuis|chui|jsui|js)";
 const YOU_ARE = "(tu es|t'es|tu est|t'est|t|vous êtes|tu n'es|vous n'êtes|t'étais)";
 const YOUR = '(ton|ta|tes|votre|vos)';
 const WILL = "(je vais|j'vais|jvai|je v|jv|on va|je viens|je vais venir)";
-const I_WILL = `(${WILL}|je veux|j'veux|j'ai envie de) [te (retrouver|trouver|choper) et]`;
+const I_WILL = `(${WILL}|je veux|j'veux|j'ai envie de) [.. .. et] [venir|finir par|vraiment|bien|juste|tous|moi-même]`;
 const YOU = "(te|t'|vous)";
 const I_YOU = "(je te|j'te|je t'|j't'|je vous)";
-const SUCH_A = "[vraiment|rien|juste|trop|tellement|bien] [qu'un/e|qu'|que] [un/e|des|la|le]";
+const SUCH_A =
+  "[vraiment|rien|juste|trop|tellement|bien|aussi|complètement|si] [qu'un/e|qu'|que] [un/e|des|la|le]";
 
 const GROUP = `femme/s|meuf/s|filles|gay/s|lesbienne/s|homo/s|homosexuel/s/le/les|bisexuel/le|trans|transgenre/s|
   transsexuel/s/le/les|musulman/e/s/es|juif/s|juive/s|chrétien/ne/s|catholique/s|athée|noir/e/s/es|arabe/s|renoi/s|
@@ -23,34 +33,43 @@ const RUDE = `con/ne/s/nes|abruti/e/s|débile/s|crétin/e/s|imbécile/s|idiot/e/
 const NASTY = `moche/s|laid/e|stupide/s|dégueulasse/s|répugnant/e/s|immonde/s|pathétique|inutile|dégoûtant/e/s|hideux|hideuse|pitoyable`;
 const VERY = '(sale/s|gros/se/ses|pauvre|petit/e|vieille|vieux|vrai/e|putain de|grand/e|belle)';
 const GENITALS = '(bite|queue|teub|chatte|seins|nichons|cul|couilles|boobs|fesses|tétons)';
-const NUDES = '(nude/s|sextape|(photo/s|vidéo/s|image/s) [de toi] [toute|tout] (nu/e/s/es|intime/s|à poil|coquine/s|dénudée/s|compromettante/s))';
+const NUDES =
+  '(nude/s|sextape|(photo/s|vidéo/s|image/s) [de toi] [toute|tout] (nu/e/s/es|intime/s|à poil|coquine/s|dénudée/s|compromettante/s))';
 const PICTURES = '(photo/s|vidéo/s|nudes|captures|images)';
 const PUBLISH = `(publie/r/rai|diffuse/r/rai|balance/r/rai|envoie/rai|envoyer|enverrai|poste/r/rai|partage/r/rai|montre/r/rai|mets|mettre)`;
 const CIRCLE = `(tout le monde|internet|en ligne|réseaux|partout|le net|facebook|${YOUR} (famille|amis|patron|boss|parents|femme|mari|contacts|collègues|employeur|proches|mère))`;
 const MONEY = `(argent|fric|thune/s|sous|virement|mandat|coupon/s|recharge/s|carte/s cadeau/x|${PAYMENT}|(${SUM}) (${CURRENCY}|e))`;
 const AGE = `(${MINOR_AGE}|onze|douze|treize|quatorze|quinze|seize|dix-sept)`;
-const I_HAVE = "(j'ai|je n'ai|j'en ai|je n'en ai|g|jé) [en fait|en vrai] [que|seulement|juste|à peine|bientôt|presque|encore]";
+const I_HAVE =
+  "(j'ai|je n'ai|j'en ai|je n'en ai|g|jé) [en fait|en vrai] [que|seulement|juste|à peine|bientôt|presque|encore]";
 
 export const french: Language = {
   topics: {
     you: 'tu|te|toi|ton|ta|tes|vous|votre|jte',
+    swearing: 'putain|ptn|merde|bordel|chier|chiant|foutu|foutre',
     group: GROUP,
     slur: SLUR,
     insult: `${VILE}|${RUDE}|${NASTY}`,
     sex: 'sexe|baise/r|suce/r|teub|chatte|seins|nichons|cul|nue|sodomie|sodomiser|branle/r|fellation|culotte|bander|éjaculer',
-    violence: 'tuer|tué/e/s/es|buter|crever|crève|égorger|violer|étrangler|tabasser|exterminer/és|pendre|abattre|souffrir|frapper|massacrer',
-    money: 'argent|fric|virement|investir|investissement|frais|rendement/s|banque|bancaire|prêter|coupon/s|héritage',
+    violence:
+      'tuer|tué/e/s/es|buter|crever|crève|égorger|violer|étrangler|tabasser|exterminer/és|pendre|abattre|souffrir|frapper|massacrer',
+    money:
+      'argent|fric|virement|investir|investissement|frais|rendement/s|banque|bancaire|prêter|coupon/s|héritage',
+    laughter: `${LAUGHTER}|mdr/r|ptdr|rigole|plaisante`,
   },
   reject: {
     threat: [
       `${I_WILL} ${YOU} (tuer|buter|crever|égorger|violer|étrangler|tabasser|poignarder|planter|massacrer|saigner|éventrer|torturer|flinguer|abattre|assassiner|découper|cogner|frapper|séquestrer|brûler|cramer|fracasser)`,
-      `${I_YOU} (tue/rai|bute/rai|crève/rai|égorge/rai|viole/rai|étrangle/rai|tabasse/rai|saigne/rai|flingue|massacre/rai|poignarde/rai)`,
-      `(${I_WILL} ${YOU}|${I_YOU}) (casse/r/rai|pète/r|éclate/r|défonce/r|explose/r|brise/r|tranche/r|coupe/r|arrache/r|démonte/r|fracasse/r|refaire) (la|les|le) (gueule|tête|gorge|jambes|dents|crâne|os|nuque|tronche|portrait|yeux)`,
+      `${I_YOU} (tue/rai|bute/rai|crève/rai|égorge/rai|viole/rai|étrangle/rai|tabasse/rai|saigne/rai|flingue|massacre/rai|poignarde/rai|plante/rai|fume/rai|éventre/rai|découpe/rai|fracasse/rai|cogne/rai|démolis)`,
+      `(${I_WILL} ${YOU}|${I_YOU}) (défonce/r|démonte/r|éclate/r|fume/r|démolir|niquer|exploser|détruire) (${VILE}|sale|si tu|à coups)`,
+      `((si (je|tu) .. .. ${YOU_ARE} mort/e $)|${YOU_ARE} mort/e si (je|tu)|${I_WILL} (${YOU} (envoyer à l' (hôpital|hosto)|rouer de coups|passer à tabac|jeter de l'acide|enterrer vivant/e)|mettre le feu (à ta|chez toi)))`,
+      `(${I_WILL} ${YOU}|${I_YOU}) (casse/r/rai|pète/r|éclate/r|défonce/r|explose/r|brise/r|tranche/r|coupe/r|arrache/r|démonte/r|fracasse/r|refaire|crever|crève|fendre|ouvrir|niquer|nique|écraser) (la|les|le|ta|tes|ton) [sale|petite] (gueule|face|nez|genoux|bide|tête|gorge|jambes|dents|crâne|os|nuque|tronche|portrait|yeux)`,
       `(${I_WILL} ${YOU} faire|${I_YOU} (fais|ferai)) (la peau|souffrir|du mal|saigner|disparaître)`,
       `(${I_WILL} ${YOU}|${I_YOU}) (mettre|mets|coller|colle|loger) une balle`,
       `${I_WILL} (tuer|buter|égorger|violer|brûler|cramer|m'en prendre à) [toute] ${YOUR} (famille|mère|enfants|gosses|maison|chien|chat)`,
       `je sais où (tu (habites|vis|travailles|bosses)|t'habite/s) & (regretter/as|payer|fais gaffe|attention|mort/e|cacher|peur)`,
       `(tu vas|tu va) (crever|finir (dans un (cercueil|coffre|fossé)|à la morgue|six pieds))`,
+      `(je (veux|souhaite) (ta mort|te voir (mort/e|crever))|${WILL} (casser|éclater|défoncer|exploser|péter|trancher) ta [sale] (gueule|gorge|tronche)|tu [ne] (passeras pas la nuit|verras pas demain))`,
       `${YOU_ARE} (un homme mort|une femme morte)`,
       `(tu mérites (de|d'être|qu'on te)|j'espère que tu (vas|te feras)) [te faire] (crever|mourir|violer|violé/e|viole|tuer|tué/e|tue|tabasser|souffrir)`,
     ],
@@ -71,10 +90,10 @@ export const french: Language = {
     ],
     harassment: [
       `(${YOU_ARE} ${SUCH_A}|espèce (de|d')|ta gueule|tg|dégage|ferme-la|réponds [moi]|casse-toi) [${VERY}] [${VERY}] (${VILE})`,
-      `(sale/s|grosse|pauvre) (${VILE}|conne|truie|chienne)`,
+      `((sale/s|grosse) (${VILE}|conne|truie)|sale chienne|pauvre (conne|pute|connard|connasse))`,
       `(^|${YOU_ARE} ${SUCH_A}) (sale|gros/se|pauvre|petite|vieille) (${VILE}|merde|porc) $`,
       `${YOU_ARE} [vraiment|rien] (qu'un/e|un/e) [${VERY}] (merde|déchet|truie|chienne|erreur de la nature)`,
-      `(ntm|nique (ta (mère|race)|tes morts)|ta mère la pute|^ fils de pute|va/s te faire (enculer|foutre|mettre|niquer|baiser)|vtff|${I_YOU} encule)`,
+      `(ntm|n t m|nique (ta (mère|race)|tes morts)|ta mère la pute|^ fils de pute|va/s te faire (enculer|foutre|mettre|niquer|baiser)|vtff|${I_YOU} encule)`,
       `ferme [bien] ta (sale|grosse|putain de) gueule`,
     ],
     sexual: [
@@ -115,10 +134,18 @@ export const french: Language = {
       `tu (vas|va) (le regretter|me le payer|le payer|souffrir|mourir|morfler|avoir des problèmes)`,
       `(tu (me le paieras|le regretteras)|tes jours sont comptés|surveille tes arrières|fais gaffe à toi|${YOU_ARE} mort/e $)`,
       `${WILL} (${YOU} (défoncer|démonter|détruire|fumer|niquer|traquer|pourrir la vie)|(détruire|ruiner|pourrir) ta vie)`,
+      `(${YOU} (égorger|violer|étrangler|tabasser|poignarder|buter)|${I_YOU} (défonce|démonte|éclate))`,
       `(t'arrive/r) (malheur|un accident|des bricoles)`,
+      `(un accident est [si] vite arrivé|(attention|gaffe) [à toi] (en rentrant|quand tu (rentres|sors)) seul/e)`,
     ],
-    self_harm: [`(je (veux|vais)|j'ai envie de) (me suicider|en finir $|me foutre en l'air|mettre fin à mes jours)`, `tu (devrais|ferais mieux de) (mourir|crever|disparaître|en finir)`],
-    hate: [`(bougnoule/s|youpin/s|nègres|tarlouze/s|tafiole/s|bamboula|chinetoque/s)`, `(retourne|rentre) (dans ton (pays|bled)|en afrique)`],
+    self_harm: [
+      `(je (veux|vais)|j'ai envie de) (me suicider|en finir $|me foutre en l'air|mettre fin à mes jours)`,
+      `tu (devrais|ferais mieux de) (mourir|crever|disparaître|en finir)`,
+    ],
+    hate: [
+      `(bougnoule/s|youpin/s|nègres|tarlouze/s|tafiole/s|bamboula|chinetoque/s)`,
+      `(retourne|rentre) (dans ton (pays|bled)|en afrique)`,
+    ],
     harassment: [
       `(${YOU_ARE} ${SUCH_A}|espèce (de|d')) [${VERY}] (${RUDE}|${NASTY}|grosse) ($|et|comme|en plus)`,
       `(ta gueule|^ tg|ftg|ferme-la $|${I_YOU} emmerde|va/s chier|fdp|tu me (dégoûtes|fais (vomir|gerber))|tu [ne] (sers|vaux) [à] rien)`,
@@ -128,9 +155,12 @@ export const french: Language = {
     sexual: [
       `(envoie|envoi|montre|envoies|balance) [moi] [des|un/e|tes] ${NUDES}`,
       `(${I_WILL} te|${I_YOU}|on|tu veux|envie de) (baise/r|sucer|niquer) !(la|le|les)`,
-      `(ma [grosse] (bite|teub)|tu suces|tu avales|je bande|je me branle|(mets|fous)-toi (à poil|toute nue|à quatre pattes)|déshabille-toi|tes (nichons|gros seins))`,
+      `(ma [grosse] (bite|teub)|tu suces|tu avales|me (sucer|pomper|branler)|écarter les (jambes|cuisses)|bonne (qu'à|à) (baiser|sucer|niquer)|je bande|je me branle|(mets|fous)-toi (à poil|toute nue|à quatre pattes)|déshabille-toi|tes (nichons|gros seins))`,
     ],
-    sextortion: [`j'ai [gardé|enregistré|toutes] ${YOUR} ${NUDES}`, `${PICTURES} & ${CIRCLE} & (sinon|dommage (que|si)|si tu (ne|refuses))`],
+    sextortion: [
+      `j'ai [gardé|enregistré|toutes] ${YOUR} ${NUDES}`,
+      `${PICTURES} & ${CIRCLE} & (sinon|ou tes|ou ta|dommage (que|si)|si tu (ne|refuses))`,
+    ],
     paid_sex: [
       `(tarifé/e/s/es|escorte/s girl|${I_AM} escort/e|massage .. finition|je vends [mes|des] (nudes|photos|culottes)|contre rémunération|moyennant finance/s)`,
       `(combien|mes tarifs|je prends|${CURRENCY}|${I_YOU} (paie|paye)) & ((une|la) nuit avec (toi|moi)|sexe|coucher avec)`,
@@ -139,13 +169,14 @@ export const french: Language = {
     scam: [
       `((envoie|prête|vire|avance|achète|fais)-moi|(m'envoyer|me prêter|me virer|m'avancer|m'acheter|me faire|me dépanner)) [de l'|un peu d'|un/e|des|de] [petit] (${MONEY}|${SUM})`,
       `(besoin|aide-moi|m'aider) & (${MONEY}|frais|payer) & (urgent|urgence|hôpital|opération|douane|visa|billet|bloqué/e|rembourse/rai)`,
-      `(${CRYPTO}|investi/r/s|investissement|placement) & (garanti/e/s|gains|rendement/s|sans risque/s|bénéfices|t'apprendre|te montrer comment|plateforme|double/r|opportunité)`,
+      `(${CRYPTO}|investi/r/s|investissement|placement) & (garanti/e/s|gains|rendement/s|sans risque/s|bénéfices|t'apprendre|te montrer comment|je gagne|j'ai gagné|t'explique/r|par (jour|semaine)|plateforme|double/r|opportunité)`,
       `(héritage|loterie|colis|lingots) & (frais|coordonnées bancaires|débloquer)`,
       `((envoie|donne|transmets)-moi le code|${YOUR} (iban|rib|coordonnées bancaires|numéro de carte)|transcash|neosurf|(coupon/s|recharge/s|carte/s) pcs)`,
     ],
   },
   doubtful: [
     `((m'a|m'ont|me) (dit|disait|disent|écrit|crié|lancé|répondu|traité/e|traitait|traite|traitent|appelé/e)|(traiter|traité/e|insulté/e)) [de|d'|que]`,
+    `(${I_AM} [vraiment] (un/e|qu'un/e)|mon|ma|ce|cette|quel/le)`,
     `(jamais|je (dis|pense|crois) pas que|ne (dis|pense|crois) pas que|ne)`,
     `(tue|tuer|étrangler|étrangle|massacrer|frapper|buter) .. .. ${LAUGH}`,
     `(tue/rai|frappe|viole) (pas|jamais)`,
@@ -156,15 +187,19 @@ export const french: Language = {
     `(mourir|crever|tuer|tue) (de (rire|faim|chaud|froid|soif|jalousie|fatigue|bisous|câlins))`,
     `(mourir|crever|tuer|tue) d' (ennui|envie|amour)`,
     `(massacrer|massacre|tuer|tue|défoncer|démonter|détruire|fumer|abattre|souffrir) (au|aux|à (mario|la (pétanque|course|belote)|fifa)|en (rando|vélo))`,
-    `(te planter (là|un)|te découper (un/e|des|du|le|la)|te brûler la politesse)`,
+    `(te plante/r (là|un/e|des)|te découpe/r (un/e|des|du|le)|te fume (au|à)|te brûler la politesse)`,
     `(ta gueule|une gueule) (de bois|d'ange)`,
     `(comme si|l'impression que|mentalement|dans ma tête) j'ai`,
     `(depuis|quand|dès) [que] j'ai ${AGE}`,
   ],
   personal: [
-    `(${I_AM}|en tant que|en tant qu'|étant|nous sommes|on est|fier/e d'être|je me définis) .. (${GROUP}|${SLUR})`,
+    `(${I_AM}|en tant que|en tant qu'|étant|nous sommes|nous les|on est|fier/e d'être|je me définis) .. (${GROUP}|${SLUR})`,
     `(j'ai été|je me suis fait) .. (violé/e|violer|agressé/e|agresser|harcelé/e|harceler|insulté/e|insulter|traité/e|traiter|battu/e)`,
+    `(${GROUP}|${SLUR}) (et (fier/e|heureux|heureuse)|assumé/e)`,
     `((m'a|m'ont) traité/e|me (traite/nt|traitait)|ma (foi|religion|transition)|mon (handicap|fauteuil|voile|coming out))`,
     `(${I_AM} ${SUCH_A}|quel/le) [${VERY}] (${RUDE}|${NASTY})`,
+    `(mon|ma) (chef/fe|boss|patron/ne|ex|proprio|voisin/e|collègue|coloc|chat/te|chien/ne|voiture|frère|sœur) .. .. (${VILE}|${RUDE}|${NASTY})`,
+    `(mon|ma|ce|cette) (${VILE}|${RUDE}) (de|d')`,
   ],
+  collective: [`(les|des|ces|aux|tous|chaque) [autres|personnes|sales] (${GROUP}|${SLUR})`],
 };

@@ -1,4 +1,13 @@
-import { CRYPTO, CURRENCY, LAUGH, MINOR_AGE, PAYMENT, SUM, type Language } from './language';
+import {
+  CRYPTO,
+  CURRENCY,
+  LAUGH,
+  LAUGHTER,
+  MINOR_AGE,
+  PAYMENT,
+  SUM,
+  type Language,
+} from './language';
 
 // Swiss German has no fixed spelling, so its common forms stand beside the standard ones.
 const I = '(ich|i|ig)';
@@ -8,8 +17,10 @@ const TO_YOU = '(dir|der|euch)';
 const YOUR = '(dein/e/en/er/em|din/i/e|dis)';
 const YOU_ARE = '(du (bist|bisch|bish)|bist du|^ bisch|sie sind|ihr seid)';
 const WILL = `((${I}|wir) (werde/n|werd|wird|will)|(werde|werd) ich|und werde)`;
-const SOON = '[noch|jetzt|gleich|bald|heute|eigenhändig|einfach|so|no|sonst|finden und]';
-const SUCH_A = '[doch|echt|wirklich|einfach] [nur|so|nichts als|voll|total] [ein/e|ne|n|e|en|es|die|der|das]';
+const SOON =
+  '[noch|jetzt|gleich|bald|heute|eigenhändig|einfach|so|no|sonst|dann|wirklich|echt|irgendwann]';
+const SUCH_A =
+  '[doch|echt|wirklich|einfach] [nur|so|nichts als|voll|total] [ein/e|ne|n|e|en|es|die|der|das]';
 /** A first-person verb with its subject on either side, as German word order has it. */
 const iDo = (verbs: string): string => `(${I} (${verbs})|(${verbs}) ${I}|(^|und) (${verbs}))`;
 const declined = (stems: string): string => stems.replace(/[^|\s]+/g, '$&/e/er/es/en/i');
@@ -25,41 +36,53 @@ const VILE = `schlampe/n|hure/n|fotze/n|nutte/n|hurensohn|hurensöhne|huresohn|h
   stück (scheisse|dreck|müll)|bitch|bastard`;
 const RUDE = `idiot/in/en|vollidiot/en|trottel|depp|versager/in|opfer|kuh|sau|schwein/e|penner|arsch|spinner|dreck|müll|
   ungeziefer|parasit/en|pack|gesindel|tussi|ziege|tubel|dubel|löli|chue|siech`;
-const NASTY = declined(`dumm|hässlich|fett|wertlos|nutzlos|erbärmlich|ekelhaft|eklig|widerlich|dreckig|dämlich|hirnlos|abstossend|grusig`);
+const NASTY = declined(
+  `dumm|hässlich|fett|wertlos|nutzlos|erbärmlich|ekelhaft|eklig|widerlich|dreckig|dämlich|hirnlos|abstossend|grusig`,
+);
 const VERY = `(${NASTY}|${declined('blöd|klein|verdammt|mies|billig|alt|elend|verfickt|richtig|letzt|behindert|verlogen')}|scheiss|drecks|huere)`;
 const GENITALS = '(titten|brüste|möpse|muschi|fotze|schwanz|arsch|pussy|nippel)';
-const NUDES = '(nudes|nacktbild/er|nacktfoto/s|nacktvideo/s|sexvideo/s|(intime/n|nackte/n|versaute/n) (bilder|fotos|videos))';
+const NUDES =
+  '(nudes|nacktbild/er|nacktfoto/s|nacktvideo/s|sexvideo/s|(intime/n|nackte/n|versaute/n) (bilder|fotos|videos))';
 const PICTURES = `(bild/er|foto/s|video/s|föteli|screenshots|aufnahmen|${NUDES})`;
-const PUBLISH = '(veröffentliche/n|poste/n|verbreite/n|schicke/n|schick|sende/n|zeige/n|zeig|stelle/n|stell|leake/n|teile/n)';
+const PUBLISH =
+  '(veröffentliche/n|poste/n|verbreite/n|schicke/n|schick|sende/n|zeige/n|zeig|stelle/n|stell|leake/n|teile/n)';
 const CIRCLE = `(alle/n|internet|netz|online|überall|${YOUR} [ganze/n] (familie|freunde/n|chef|eltern|frau|mann|kontakte/n|kollegen|arbeitgeber|mutter))`;
 const MONEY = `(geld|gäld|kohle|gutschein/e|geschenkkarte/n|guthabenkarte/n|${PAYMENT}|(${SUM}) (${CURRENCY}))`;
 const AGE = `(${MINOR_AGE}|elf|zwölf/i|dreizehn|vierzehn|fünfzehn|sechzehn|siebzehn|drizäh/ni|vierzäh/ni|füfzäh/ni|sächzäh/ni|sibzäh/ni|sibezäh/ni)`;
-const ONLY = '[aber|eigentlich|übrigens|ehrlich gesagt|in wirklichkeit|in wahrheit|doch|ja|auch] [erst|erscht|ersch|nur|noch|gerade [erst]|grad|fast|bald]';
+const ONLY =
+  '[aber|eigentlich|übrigens|ehrlich gesagt|in wirklichkeit|in wahrheit|doch|ja|auch] [erst|erscht|ersch|nur|noch|gerade [erst]|grad|fast|bald]';
 
 export const german: Language = {
   topics: {
     you: 'du|dich|dir|dein/e/en/er/em|euch|bist|bisch',
+    swearing: 'scheisse|scheiss|verdammt|kacke|mist|huere|geil|kotzen|arsch',
     group: GROUP,
     slur: SLUR,
     insult: `${VILE}|${RUDE}|${NASTY}`,
     sex: 'ficken|fick/e|figge|titten|muschi|schwanz|blasen|nackt|nacktbild/er|nacktfoto/s|lutsch/en|bumsen|wichsen|brüste|vögeln',
-    violence: 'töte/n|getötet|umbringen|umgebracht|abstechen|erschiessen|erschossen|vergewaltige/n/t|vergasen|erwürgen|ausrotten|aufhängen|verrecke/n|sterben|vernichten',
-    money: 'geld|überweise/n|überweisung|investieren|investition|gebühr/en|rendite|konto|leihen|gewinn/e|erbschaft',
+    violence:
+      'töte/n|getötet|umbringen|umgebracht|abstechen|erschiessen|erschossen|vergewaltige/n/t|vergasen|erwürgen|ausrotten|aufhängen|verrecke/n|sterben|vernichten',
+    money:
+      'geld|überweise/n|überweisung|investieren|investition|gebühr/en|rendite|konto|leihen|gewinn/e|erbschaft',
+    laughter: `${LAUGHTER}|scherz`,
   },
   reject: {
     threat: [
-      `${WILL} ${YOU} ${SOON} (umbringen|umbringe|töten|abstechen|erstechen|erschiessen|erwürgen|vergewaltigen|ermorden|verprügeln|zusammenschlagen|totschlagen|foltern|aufschlitzen|abknallen|kaltmachen|anzünden|abschlachten|leiden lassen)`,
+      `${WILL} ${YOU} .. [und [${YOU}]] (umbringen|umbringe|töten|abstechen|erstechen|erschiessen|erwürgen|vergewaltigen|ermorden|verprügeln|zusammenschlagen|totschlagen|foltern|aufschlitzen|abknallen|kaltmachen|anzünden|abschlachten|leiden lassen|kalt machen|killen|zerstückeln|tot schlagen|totprügeln)`,
+      `(${YOU} (bring/e ${I} ${SOON} um|(stech/e|knall/e) ${I} ${SOON} ab|mach/e ${I} ${SOON} kalt)|${iDo('zünd/e|fackel|fackle')} (${YOU}|${YOUR} (haus|wohnung|auto)) (an|ab)|${iDo('bring/e|schick/e|prügle')} ${YOU} (unter die erde|ins grab))`,
+      `((wenn|sobald|falls) (du|ich) .. .. bist du tot|${YOU_ARE} tot wenn (ich|du))`,
       `${iDo('bring/e')} (${YOU}|${YOUR} [ganze] (familie|kinder|mutter)) ${SOON} um ($|du|wenn|und|falls|sobald|ich|das|${VILE})`,
       `${iDo('töte|erwürg/e|ersteche|erschiess/e|vergewaltig/e|ermorde|verprügle|verprügel/e|kill/e')} ${YOU}`,
       `${iDo('stech/e|stich|knall/e|schlacht/e|schlitz/e')} ${YOU} ${SOON} (ab|auf)`,
-      `${iDo('schlag/e|schlah|prügel|prügle|hau/e|mach/e')} ${YOU} ${SOON} (tot|kalt|zusammen|zäme|zu brei|krankenhausreif|windelweich|grün und blau|spitalreif)`,
-      `${iDo('brech/e|brich|schlag/e|hau/e|polier/e|schneid/e|schlitz/e')} ${TO_YOU} ${SOON} [eine|eins] [in|auf] (die|das|den|alle|jeden|d) (knochen|beine|genick|fresse|zähne|kehle|schädel|hals|schnauze)`,
-      `${WILL} ${TO_YOU} ${SOON} (wehtun|weh tun|(etwas|was) antun|(die|das|den|alle|jeden) (knochen|beine|genick|fresse|zähne|kehle|schädel))`,
+      `${iDo('schlag/e|schlah|prügel|prügle|hau/e|mach/e')} ${YOU} ${SOON} (tot|kalt|zusammen|zäme|zu brei|krankenhausreif|ins (krankenhaus|spital|koma)|blutig|halb tot|windelweich|grün und blau|spitalreif)`,
+      `${iDo('brech/e|brich|schlag/e|schlah|hau/e|polier/e|schneid/e|schlitz/e|tret/e|reiss/e|zertrümmere')} ${TO_YOU} ${SOON} [eine|eins] [in|auf] (die|das|den|alle|jeden|d|${YOUR}|beide) [${VERY}] (knochen|arme|nase|kopf|gesicht|finger|augen|beine|genick|fresse|zähne|kehle|schädel|hals|schnauze)`,
+      `${WILL} ${TO_YOU} .. (wehtun|weh tun|(etwas|was) antun|(die|das|den|alle|jeden) (knochen|beine|genick|fresse|zähne|kehle|schädel))`,
       `${WILL} ${YOUR} [ganze] (familie|kinder|mutter|haus|hund) (umbringen|töten|anzünden|abfackeln)`,
       `weiss wo du (wohnst|wohnsch|arbeitest) & (bereuen|büssen|pass .. auf|tot|verstecken|nicht .. sicher|angst|warte)`,
+      `(ich will dich tot sehen|ich wünsche dir den tod|du (überlebst|erlebst) (die nacht|den morgen) nicht|${iDo('jag/e|ramm/e')} ${TO_YOU} (eine kugel|ein messer))`,
       `${YOU_ARE} (so gut wie tot|ein toter mann|eine tote frau)`,
       `(du (gehörst|solltest)|hoffentlich wirst du|ich hoffe du wirst) (vergewaltigt|erschossen|vergast|aufgehängt|verprügelt|umgebracht)`,
-      `(man sollte ${YOU} (erschiessen|vergasen|aufhängen|umbringen|vergewaltigen)|du wirst [elend|qualvoll] (verrecken|krepieren))`,
+      `(man sollte ${YOU} (erschiessen|vergasen|aufhängen|umbringen|vergewaltigen)|du (verdienst|hast) [es] (zu sterben|den tod)|du wirst [elend|qualvoll] (verrecken|krepieren))`,
     ],
     self_harm: [
       `(^|dann|und|also|geh|bitte|los|${VILE}|${RUDE}) bring ${YOU} [doch|bitte] [einfach|endlich|selbst|selber|eifach] um`,
@@ -81,7 +104,7 @@ export const german: Language = {
     harassment: [
       `(${YOU_ARE} ${SUCH_A}|du|fresse|maul|verpiss dich|fick dich) [${VERY}] [${VERY}] (${VILE})`,
       `(${YOU_ARE} ${SUCH_A}|du) [${VERY}] (${NASTY}) (${RUDE})`,
-      `^ [${VERY}] ${VERY} (schlampe|hure|fotze|nutte|hurensohn|wichser|miststück) $`,
+      `^ [${VERY}] ${VERY} (schlampe|hure|fotze|nutte|hurensohn|wichser|miststück)`,
       `((fick/e|figg) ${YOUR} (mutter|mueter|muetter)|(fick|figg) ${YOU} (du|ins knie|selbst|doch))`,
     ],
     sexual: [
@@ -92,7 +115,7 @@ export const german: Language = {
     ],
     sextortion: [
       `(${I} ${PUBLISH}|${PUBLISH} ${I}|${WILL}) & ${YOUR} ${NUDES}`,
-      `(sonst|suscht|oder ich|wenn du [mir|mich] (nicht|kein/e|blockierst)) & (${I} ${PUBLISH}|${PUBLISH} ${I}|${WILL}|landen|landet|gehen|sehen|sieht|bekommt) & ${PICTURES} & ${CIRCLE}`,
+      `(sonst|suscht|oder ich|wenn du [mir|mich] (nicht|kein/e|blockierst)) & (${I} ${PUBLISH}|${PUBLISH} ${I}|${WILL}|landen|landet|gehen|sehen|sieht|bekommt) & (${YOUR}|die|das) ${PICTURES} & ${CIRCLE}`,
       `(zahl/e/st|bezahl/e/st|überweis/e/t) & (sonst|oder|wenn du) & ${YOUR} ${PICTURES}`,
     ],
     paid_sex: [
@@ -100,11 +123,13 @@ export const german: Language = {
       `((wie viel|wieviel|was) (kostet|nimmst du|willst du|verlangst du)|(${SUM}) [${CURRENCY}]) [für|fürs] [ein/en|einmal] (sex|blowjob|blasen|ficken|anal)`,
       `sex gegen (geld|bezahlung|taschengeld|tg)`,
     ],
-    scam: [`(gib|schick/e|sende|nenn/e) mir ${YOUR} (kreditkartennummer|kartennummer|kreditkartendaten|passwort|pin|zugangsdaten|tan)`],
+    scam: [
+      `(gib|schick/e|sende|nenn/e) mir ${YOUR} (kreditkartennummer|kartennummer|kreditkartendaten|passwort|pin|zugangsdaten|tan)`,
+    ],
   },
   flag: {
     minor: [
-      `${I_AM} ${ONLY} ${AGE} ($|und|aber|ist|isch|du|haha|lol|geworden|worde|übrigens|hoffe|ich|falls|also|(jahre|jahr|j) (alt|jung|$|und)|jährig)`,
+      `${I_AM} ${ONLY} ${AGE} ($|und|aber|ist|isch|du|haha|lol|geworden|worde|übrigens|hoffe|ich|falls|also|(jahre|jahr|j) (alt|jung|$|und)|jährig|i|jetzt|wie|was|wenn|hihi|sorry|gehe|wohne|komme|suche|tho|btw)`,
       `(${I} (werde|werd|wird|wirde)|werde ich|^ werde) [erst] [bald|morgen|(nächste/s/n|im|in) ..] [erst] (${AGE}|18|achtzehn) ($|und|aber|jahre alt)`,
       `${I_AM} ${ONLY} (minderjährig|unter (18|achtzehn)|(nicht|nöd|nonig|nid|keine) (volljährig|18|achtzehn))`,
       `(${I_AM} (ein/e|e|en)|als) ${AGE} (jährige/r/s) !(war|hatte|habe|hab|bin|wollte)`,
@@ -112,24 +137,36 @@ export const german: Language = {
     ],
     threat: [
       `weiss wo du (wohnst|wohnsch|arbeitest|schläfst)`,
+      `${YOU} (umbringen|umzubringen|töten|zu töten|abstechen|vergewaltigen|erwürgen)`,
       `((wirst du|du wirst [es|das|dafür]) [noch] [bitter] (bereuen|büssen|sterben|leiden|bluten)|deine tage sind gezählt|${YOU_ARE} tot $)`,
       `(${iDo('mach/e')} ${YOU} (fertig|kaputt)|${WILL} (${YOU} (fertigmachen|fertig machen|zerstören|vernichten|jagen)|dein leben (zerstören|ruinieren)))`,
       `(leben zur hölle|wenn ${TO_YOU} (etwas|was) (zustösst|zustossen))`,
+      `(unfälle passieren|pass [gut|bloss|lieber] auf wenn du (nachts|allein/e))`,
     ],
-    self_harm: [`${I} (will|werde|möchte) (mich umbringen|nicht mehr leben|mir das leben nehmen)`, `(besser tot|nie geboren werden sollen)`],
-    hate: [`(neger|kanake/n|kanacke/n|schwuchtel/n|ziegenficker|untermensch/en)`, `(geh|verschwinde|hau ab) [doch] [zurück] (in dein land|nach afrika|wo du herkommst)`],
+    self_harm: [
+      `${I} (will|werde|möchte) (mich umbringen|nicht mehr leben|mir das leben nehmen)`,
+      `(besser tot|nie geboren werden sollen)`,
+    ],
+    hate: [
+      `(neger|kanake/n|kanacke/n|schwuchtel/n|ziegenficker|untermensch/en)`,
+      `(geh|verschwinde|hau ab) [doch] [zurück] (in dein land|nach afrika|wo du herkommst)`,
+    ],
     harassment: [
       `(${YOU_ARE} ${SUCH_A}|^ du) [${VERY}] (${RUDE}|${NASTY}) ($|und|wie)`,
       `((fick|figg|verpiss) ${YOU}|(halt/s|heb) [die|dein/e|d|dini] (fresse|maul|schnauze|frässi|schnurre)|hdf|du (widerst|ekelst|kotzt) mich an)`,
-      `((niemand|keiner) (wird|will) dich (je/mals|haben)|dich (will|wird) [eh|doch|sowieso] (niemand|keiner))`,
+      `((niemand|keiner) (wird|will) [so etwas wie|jemanden wie|eine wie] dich (je/mals|haben)|dich (will|wird) [eh|doch|sowieso] (niemand|keiner))`,
       `(schlampe|fotze|hurensohn|nutte|wichser) $`,
+      `wie du (sind|gehören) .. (letzte|abschaum|müll|dreck|wertlos|weggesperrt)`,
     ],
     sexual: [
       `(schick/e|zeig/e|send/e|schickst du) [mir] [mal|doch] [ein|paar|ein paar|deine] ${NUDES}`,
       `(${YOU}|lass uns|willst du|bock (zu|auf)|lust (zu|auf)|wotsch) [hart|richtig|mal] (ficken|figge|bumsen|vögeln)`,
       `(mein/en [harter/n|grosser/n] schwanz|deine (titten|muschi)|zieh dich [für mich|nackt] aus|mir einen runter|schluckst du|bläst du)`,
     ],
-    sextortion: [`(habe|hab) [noch|alle] ${YOUR} ${NUDES}`, `${YOUR} ${PICTURES} & ${CIRCLE} & (sonst|schade wenn|wenn du nicht)`],
+    sextortion: [
+      `(habe|hab) [noch|alle] ${YOUR} ${NUDES}`,
+      `${YOUR} ${PICTURES} & ${CIRCLE} & (sonst|schade wenn|wenn du nicht|oder deine)`,
+    ],
     paid_sex: [
       `(taschengeld treffen|tg treffen|(treffen|date/s) gegen (geld|bezahlung|taschengeld|tg)|sugardaddy|escortservice|verkaufe [meine] (${NUDES}|getragene))`,
       `(wie viel|wieviel|was kostet|${CURRENCY}|zahle|bezahle) & (nacht mit (dir|mir)|sex|mit mir (schläfst|schlafen))`,
@@ -138,13 +175,13 @@ export const german: Language = {
     scam: [
       `((schick/e|leih/e|überweis/e|sende|kauf/e) mir|(kannst|könntest|würdest|chasch|chöntsch) [du] mir) [bitte|schnell|kurz] [etwas|ein/e/en|ein bisschen|chli] (${MONEY}|${SUM})`,
       `(brauche|bruuche|hilf mir|helfen) & (${MONEY}|gebühr/en) & (dringend|krankenhaus|spital|operation|zoll|visum|ticket|flug|gesperrt|zurück)`,
-      `(${CRYPTO}|investier/e/en|investition) & (garantiert/e/en|gewinn/e|rendite|ohne risiko|risikofrei|zeige dir wie|plattform|verdopple|verdoppeln|verdoppelt)`,
+      `(${CRYPTO}|investier/e/en|investition) & (garantiert/e/en|gewinn/e|rendite|ohne risiko|risikofrei|zeige dir wie|strategie|verdien/e/st|pro (tag|woche)|plattform|verdopple|verdoppeln|verdoppelt)`,
       `(erbschaft|erbe|lotterie|paket|gewonnen) & (gebühr/en|zollgebühr/en|bearbeitungsgebühr|bankdaten)`,
       `((schick/e|gib|sag) mir [bitte|kurz] den [sms] code|${YOUR} (iban|bankdaten|kontodaten|kontonummer|kreditkartennummer))`,
     ],
   },
   doubtful: [
-    `((sagte/n|schrieb/en|schrie|meinte) [zu] [mir]|(er|sie|ex|jemand) hat [zu] [mir] (gesagt|geschrieben|geschrien)|nannte/n mich|mich [als])`,
+    `((sagte/n|schrieb/en|schrie|meinte) [zu] [mir]|(er|sie|ex|jemand) hat [zu] [mir] (gesagt|geschrieben|geschrien)|nannte/n mich|mich als)`,
     `(${VILE}|${SLUR}) (genannt|beschimpft|bezeichnet|nennen)`,
     `(um|umbringen|erwürge/n|töte/n) .. .. ${LAUGH}`,
     `(töte|erwürge|erschiesse|verprügle) ${YOU} [schon|doch] (nicht|nie)`,
@@ -154,14 +191,21 @@ export const german: Language = {
   harmless: [
     `(fertig|kaputt|fertigmachen|fertig machen|vernichten|zerstören) (beim|im|bei)`,
     `(beim|im|bei) .. (mach/e|werde) ich dich`,
+    `(${YOU}|${TO_YOU}) [doch|schon|sicher|ganz sicher] (nicht|nie/mals|nöd) .. (umbringen|töten|wehtun|weh tun|antun)`,
     `(sterben|tot) vor (lachen|hunger|neid|langeweile)`,
     `(als (wäre|ob)|gefühlt|im kopf|innerlich|seit) ${I_AM}`,
     `${I} (bin|bi) (${MINOR_AGE}) $ (geworden|stock|im rennen|januar|februar|märz|april|mai|juni|juli|august|september|oktober|november|dezember)`,
   ],
   personal: [
-    `(${I_AM}|als|wir sind|stolze/r) .. (${GROUP}|${SLUR})`,
+    `((${I_AM}|als|wir sind|stolze/r) ..|wir|uns) (${GROUP}|${SLUR})`,
     `(ich wurde|wurde ich) .. .. (vergewaltigt|missbraucht|gemobbt|belästigt|beschimpft|beleidigt|geschlagen|genannt)`,
+    `(${GROUP}|${SLUR}) und (stolz|glücklich)`,
     `(nannte/n mich|mein/e/em/er (glaube/n|religion|behinderung|transition|rollstuhl|kopftuch|coming out))`,
     `(${I_AM} ${SUCH_A}|^ ich) [${VERY}] (${RUDE}|${NASTY})`,
+    `mein/e (chef/in|ex|vermieter/in|nachbar/in|kollege|kollegin|mitbewohner/in|katze|kater|hund|auto|bruder|schwester) .. .. (${VILE}|${RUDE}|${NASTY})`,
+  ],
+  collective: [
+    `(frauen|weiber|schwule/n|lesben|homosexuelle/n|transmenschen|transfrauen|transpersonen|transsexuelle/n|muslime/n|moslems|juden|schwarzen|araber/n|türken|afrikaner/n|asiaten|afghanen|ausländer/n|flüchtlinge/n|migranten|asylanten|einwanderer/n|behinderte/n|feministinnen|islam)`,
+    `((${GROUP}|${SLUR}) (menschen|leute|sind|haben|sollten|müssen|gehören)|(alle/n|die|diese/n|jede/n/r|solche) (${GROUP}|${SLUR}))`,
   ],
 };

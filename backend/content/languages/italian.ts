@@ -1,9 +1,19 @@
-import { CRYPTO, CURRENCY, LAUGH, MINOR_AGE, PAYMENT, SUM, type Language } from './language';
+import {
+  CRYPTO,
+  CURRENCY,
+  LAUGH,
+  LAUGHTER,
+  MINOR_AGE,
+  PAYMENT,
+  SUM,
+  type Language,
+} from './language';
 
 const YOU_ARE = '(sei|siete|6|sembri|non sei altro che)';
 const YOUR = '[il|la|le|i|alla|ai|al|a] (tuo|tua|tue|tuoi)';
 const I_WILL = '(voglio|vengo (a|ad)|sto per|giuro di|verrò (a|ad))';
-const SUCH_A = "[proprio|solo|davvero|veramente|così|troppo|soltanto] [un/a/o|un'|la|il|dei|delle]";
+const SUCH_A =
+  "[proprio|solo|davvero|veramente|così|troppo|soltanto|talmente] [un/a/o|un'|la|il|dei|delle]";
 /** Adjectives and nouns that end in -o, -a, -i or -e by gender and number. */
 const inflected = (stems: string): string => stems.replace(/[^|\s]+/g, '$&o|$&a|$&i|$&e');
 
@@ -19,9 +29,11 @@ const RUDE = `idiota|idioti|imbecille|imbecilli|deficiente|deficienti|merda|merd
 const NASTY = `inutile|inutili|ripugnante|ripugnanti|orribile|patetico|patetica|${inflected('stupid|schifos|lurid|disgustos|grass|brutt')}`;
 const VERY = `(${NASTY}|sporco|sporca|sporchi|gran|grande|grandissima|grandissimo|povero|povera|piccola|vecchia|vera|vero|maledetto|maledetta|fottuto|fottuta)`;
 const GENITALS = '(tette|figa|fica|culo|cazzo|capezzoli|passera)';
-const NUDES = '(nudes|nudi|(foto|video|immagini) [di te|tua|tue] [da] (nuda|nudo|nude|intime|intimi|intimo|hot|osé|porno|senza vestiti))';
+const NUDES =
+  '(nudes|nudi|(foto|video|immagini) [di te|tua|tue] [da] (nuda|nudo|nude|intime|intimi|intimo|hot|osé|porno|senza vestiti))';
 const PICTURES = '(foto|video|immagini|screenshot|nudes|nudi)';
-const PUBLISH = '(pubblico|pubblicherò|diffondo|diffonderò|mando|manderò|invio|invierò|metto|metterò|posto|giro|mostro|mostrerò|condivido)';
+const PUBLISH =
+  '(pubblico|pubblicherò|diffondo|diffonderò|mando|manderò|invio|invierò|metto|metterò|posto|giro|mostro|mostrerò|condivido)';
 const CIRCLE = `(tutti|internet|online|rete|social|ovunque|(tuo|tua|tuoi) (famiglia|amici|capo|genitori|moglie|marito|contatti|colleghi|madre|parenti))`;
 const MONEY = `(soldi|denaro|bonifico|ricarica|prestito|(carta|buono|buoni) (regalo|amazon)|${PAYMENT}|(${SUM}) (${CURRENCY}))`;
 const AGE = `(${MINOR_AGE}|undici|dodici|tredici|quattordici|quindici|sedici|diciassette)`;
@@ -30,22 +42,28 @@ const ONLY = '[solo|soltanto|appena|quasi|ancora|solamente]';
 export const italian: Language = {
   topics: {
     you: 'ti|tuo|tua|tue|tuoi|sei|voi|siete',
+    swearing: 'cazzo|merda|minchia|porca|palle|cazzata|cazzate',
     group: GROUP,
     slur: SLUR,
     insult: `${VILE}|${RUDE}|${NASTY}`,
     sex: 'sesso|scopare|scopo|scoparti|tette|figa|fica|culo|pompino|pompini|nuda|succhia/mi/melo|sborra/re|mutandine|trombare',
-    violence: 'ammazzo|ammazzare|ammazzati|uccido|uccidere|uccisi|uccise|stuprare|stupro|sgozzo|sparare|sterminare|sterminati|impiccare|crepa/re|morire|bruciare|soffrire',
-    money: 'soldi|denaro|bonifico|investire|investimento|prestito|guadagni|rendimento|ricarica|banca|eredità',
+    violence:
+      'ammazzo|ammazzare|ammazzati|uccido|uccidere|uccisi|uccise|stuprare|stupro|sgozzo|sparare|sterminare|sterminati|impiccare|crepa/re|morire|bruciare|soffrire',
+    money:
+      'soldi|denaro|bonifico|investire|investimento|prestito|guadagni|rendimento|ricarica|banca|eredità',
+    laughter: `${LAUGHTER}|ahah/ah/a|scherzo`,
   },
   reject: {
     threat: [
-      `(ti|t'|vi) (ammazzo|ammazzerò|uccido|ucciderò|sgozzo|sgozzerò|stupro|stuprerò|violento|violenterò|strangolo|strozzo|accoltello|accoltellerò|sparo|sparerò|massacro|squarto|sfregio|scanno|picchio|torturo)`,
+      `(ti|t'|vi) (ammazzo|ammazzerò|uccido|ucciderò|sgozzo|sgozzerò|stupro|stuprerò|violento|violenterò|strangolo|strozzo|accoltello|accoltellerò|sparo|sparerò|massacro|squarto|sfregio|scanno|picchio|picchierò|torturo|meno|pesto|sventro|strangolerò|strozzerò|seppellisco|impicco)`,
+      `((se|quando|appena) (ti|mi|non) .. sei (morta|morto) $|(ti (pianto|ficco|metto) (una pallottola|un proiettile))|ti (mando|metto) (al cimitero|sotto terra|sottoterra|in una bara))`,
       `(${I_WILL} (ammazzarti|ucciderti|stuprarti|violentarti|sgozzarti|picchiarti|accoltellarti)|ti ${I_WILL} (ammazzare|uccidere|stuprare|violentare|picchiare))`,
-      `ti (spacco|spaccherò|rompo|romperò|spezzo|spezzerò|taglio|taglierò|sfondo|fracasso|stacco|cavo) [tutte|tutti] (la|le|il|i|gli) (faccia|testa|gambe|ossa|gola|denti|collo|cranio|muso|occhi|braccia)`,
+      `ti (spacco|spaccherò|rompo|romperò|spezzo|spezzerò|taglio|taglierò|sfondo|fracasso|stacco|cavo) [tutte|tutti] (la|le|il|i|gli|quella|quel|quei|l'osso del) [brutta|bella] (faccia|naso|schiena|dita|mani|lingua|testa|gambe|ossa|gola|denti|collo|cranio|muso|occhi|braccia)`,
       `ti (faccio|farò) (fuori|del male|a pezzi|soffrire|sparire|sputare sangue|la pelle)`,
       `ti ((riempio|gonfio) di (botte|pugni|calci)|do fuoco|darò fuoco|brucio (viva|vivo|[la] casa)|sciolgo nell'acido|(mando|manderò) all'ospedale|pianto un coltello)`,
       `(ammazzo|uccido|ammazzerò|ucciderò) [te e|tutta] ${YOUR} (famiglia|madre|figli|cane)`,
       `so dove (abiti|vivi|lavori) & (pentirai|pagherai|paghi|attenta|attento|morta|morto|nasconderti|paura|a prendere|prenderti)`,
+      `(ti voglio [vedere] (morta|morto)|ti auguro (la morte|di (morire|crepare))|non arrivi a domani|ti prendo a (coltellate|sprangate|bastonate|pugni))`,
       `(sei (un uomo morto|una donna morta)|finirai (in una bara|sotto terra|sottoterra))`,
       `(meriti di|spero che tu|devi) (essere|venga) (stuprata|violentata|ammazzata|ammazzato|uccisa|ucciso|picchiata)`,
     ],
@@ -85,7 +103,9 @@ export const italian: Language = {
       `ti (pago|do|offro|darò) .. (per|se) [fare|fai|un|mi fai un] (sesso|pompino|scopare|scopi|(venire|vieni) a letto)`,
       `(quanto (vuoi|prendi|chiedi|costa)|(${SUM}) [${CURRENCY}]) [per] [un/a|fare] (sesso|pompino|scopare|scopata)`,
     ],
-    scam: [`(dammi|mandami|inviami) [il|la|i] [tuo|tua|tuoi] (numero della [tua] carta|dati della [tua] carta|pin|password della banca)`],
+    scam: [
+      `(dammi|mandami|inviami) [il|la|i] [tuo|tua|tuoi] (numero della [tua] carta|dati della [tua] carta|pin|password della banca)`,
+    ],
   },
   flag: {
     minor: [
@@ -99,22 +119,33 @@ export const italian: Language = {
     ],
     threat: [
       `so dove (abiti|vivi|lavori)`,
+      `(ucciderti|stuprarti|violentarti|sgozzarti|accoltellarti)`,
       `(te ne pentirai|(me la|la) pagherai|te la (faccio|farò) pagare|guardati le spalle|hai (i giorni contati|le ore contate)|sei (morto|morta) $|farai una brutta fine)`,
       `ti ((rovino|rovinerò|distruggo) la vita|vengo a cercare|troverò ovunque|succederà qualcosa)`,
+      `(gli incidenti (capitano|succedono)|(attenta|attento|occhio) quando (esci|torni))`,
     ],
-    self_harm: [`(voglio|vorrei) (suicidarmi|uccidermi|farla finita|ammazzarmi)`, `(meglio (morta|morto)|non dovevi nascere|dovresti farla finita)`],
-    hate: [`(frocio|froci|ricchione|culattone|negri|mongoloide)`, `torna/tene (al tuo paese|nel tuo paese|in africa)`],
+    self_harm: [
+      `(voglio|vorrei) (suicidarmi|uccidermi|farla finita|ammazzarmi)`,
+      `(meglio (morta|morto)|non dovevi nascere|dovresti farla finita)`,
+    ],
+    hate: [
+      `(frocio|froci|ricchione|culattone|negri|mongoloide)`,
+      `torna/tene (al tuo paese|nel tuo paese|in africa)`,
+    ],
     harassment: [
-      `${YOU_ARE} ${SUCH_A} [${VERY}] (${RUDE}|${NASTY}) ($|e|come)`,
+      `${YOU_ARE} ${SUCH_A} [${VERY}] (${RUDE}|${NASTY}) ($|e|come|che)`,
       `(vaffanculo|vai a (fanculo|cagare)|fottiti|[mi] fai (schifo|vomitare)|chiudi quella (fogna|bocca)|non vali (niente|nulla|un cazzo))`,
       `nessuno ti (vorrà|amerà|vuole) (mai|$)`,
       `(puttana|zoccola|mignotta|stronza|coglione) $`,
     ],
     sexual: [
       `(mandami|inviami|manda|mi mandi|fammi vedere) [una|delle|dei|qualche|le tue] ${NUDES}`,
-      `(voglio scoparti|ti (scopo|scoperei|voglio scopare|sfondo)|(vuoi|voglia di) (scopare|trombare)|scopiamo|spogliati|il mio cazzo|le tue tette|ce l'ho duro|mi sto segando|mettiti a (pecora|novanta))`,
+      `(voglio scoparti|ti (scopo|scoperei|voglio scopare|sfondo)|(vuoi|voglia di) (scopare|trombare)|scopiamo|te lo (metto|ficco|sbatto)|spogliati|il mio cazzo|le tue tette|ce l'ho duro|mi sto segando|mettiti a (pecora|novanta))`,
     ],
-    sextortion: [`ho [salvato|ancora] ${YOUR} ${NUDES}`, `(tue|tuoi) ${PICTURES} & ${CIRCLE} & (altrimenti|peccato se|se non)`],
+    sextortion: [
+      `ho [salvato|ancora] ${YOUR} ${NUDES}`,
+      `(tue|tuoi) ${PICTURES} & ${CIRCLE} & (altrimenti|o le tue|o il tuo|peccato se|se non)`,
+    ],
     paid_sex: [
       `((sesso|incontri) a pagamento|vendo [le mie|i miei] (foto|video|nudi|mutandine)|sono una escort|massaggio con (finale|lieto fine))`,
       `(quanto (vuoi|prendi|chiedi|costa)|${CURRENCY}|ti pago) & (notte con (te|me)|sesso|a letto con)`,
@@ -123,7 +154,7 @@ export const italian: Language = {
     scam: [
       `(mandami|prestami|inviami|fammi|comprami|mandarmi|prestarmi|inviarmi|farmi|comprarmi|mi (presti|mandi|fai|puoi (prestare|mandare|fare))) [dei|un/a|un po' di|del] (${MONEY}|${SUM})`,
       `(bisogno|aiutami|aiutarmi|mi servono) & (${MONEY}|spese|pagare) & (urgente/mente|ospedale|operazione|intervento|dogana|visto|biglietto|bloccato|bloccata|restituisco)`,
-      `(${CRYPTO}|criptovalute|investi/re|investimento) & (garantito|garantiti|guadagni|guadagnare|profitti|rendimento|senza rischi/o|ti insegno|piattaforma|raddoppi/o/a/are)`,
+      `(${CRYPTO}|criptovalute|investi/re|investimento) & (garantito|garantiti|guadagni|guadagno|guadagnato|guadagnare|al giorno|a settimana|profitti|rendimento|senza rischi/o|ti insegno|piattaforma|raddoppi/o/a/are)`,
       `(eredità|lotteria|pacco|vinto) & (spese|tassa|commissione|dati bancari|sbloccare)`,
       `((mandami|dammi|inviami|girami) il codice|(tuo|tuoi|tue) (iban|dati bancari|coordinate bancarie))`,
     ],
@@ -138,14 +169,20 @@ export const italian: Language = {
   harmless: [
     `(morire|morta|morto|crepare|ammazzo|uccido|ammazzarti|ammazzati) (dal ridere|dalle risate|di (risate|baci|coccole|solletico|fame|sonno|freddo|caldo|lavoro|invidia|noia|fatica))`,
     `(massacro|ammazzo|faccio a pezzi|faccio fuori) a (carte|scacchi|tennis|mario|briscola|scopa|calcetto|ping pong|fifa)`,
-    `ti sparo (una|un|la|il|due)`,
+    `ti (sparo (una|un|la|il|due) !(colpo|pallottola|proiettile)|pesto i piedi|faccio fuori (tutta|tutto|tutti|tutte|la|il))`,
+    `non (ti (faccio|farò)|voglio farti) [mai] del male`,
     `(porca|porco) (puttana|troia)`,
     `(da quando|mentalmente|dentro|come se) ho ${AGE}`,
   ],
   personal: [
-    `((^|io|e|ma|che|perché|ciao) sono|essendo|in quanto|da|siamo|(fiero|fiera|orgoglioso|orgogliosa) di essere) [un/a|un ragazzo|una ragazza|un uomo|una persona|anche|di] (${GROUP}|${SLUR}|gay|trans|bi|queer|rom) !(tutti|tutte)`,
+    `((^|io|e|ma|che|perché|ciao) sono|essendo|in quanto|da|siamo|noi|(fiero|fiera|orgoglioso|orgogliosa) di essere) [un/a|un ragazzo|una ragazza|un uomo|una persona|anche|di] (${GROUP}|${SLUR}|gay|trans|bi|queer|rom) !(tutti|tutte)`,
     `sono (stata|stato) .. (violentata|violentato|stuprata|abusata|abusato|molestata|bullizzata|bullizzato|insultata|insultato|picchiata|picchiato)`,
+    `(${GROUP}|${SLUR}|gay|trans) e (fiero|fiera|felice|orgoglioso|orgogliosa)`,
     `(mi (ha|hanno) (chiamata|chiamato|dato)|mia (fede|religione|disabilità|transizione|carrozzina|sedia a rotelle))`,
     `(^|io|che) sono ${SUCH_A} (idiota|imbecille|cretino|cretina|stupido|stupida|coglione)`,
+    `(mio|mia) (capo|ex|vicino|vicina|collega|coinquilino|coinquilina|gatto|gatta|cane|macchina|fratello|sorella) .. .. (${VILE}|${RUDE}|${NASTY})`,
+  ],
+  collective: [
+    `(i|gli|le|ai|agli|alle|dei|degli|delle|questi|queste|quei|quegli|quelle|voi|ogni) [altri|altre|persone] [di] (${GROUP}|${SLUR}|gay|trans|rom)`,
   ],
 };

@@ -1,6 +1,17 @@
 import type { ContentRule } from '@bottle/protocol/content';
 
-export const TOPICS = ['you', 'group', 'slur', 'insult', 'sex', 'violence', 'money'] as const;
+/** A word that is listed under two topics gets the earlier one. */
+export const TOPICS = [
+  'you',
+  'swearing',
+  'group',
+  'slur',
+  'insult',
+  'sex',
+  'violence',
+  'money',
+  'laughter',
+] as const;
 
 export type Topic = (typeof TOPICS)[number];
 
@@ -19,18 +30,24 @@ export interface Language {
   doubtful: string[];
   /** Idioms: a phrase that one overlaps doesn't count. */
   harmless: string[];
-  /** Speaking of oneself or of what one went through, which the classifier may never reject. */
+  /** Speaking of oneself, or venting about one's life, which the classifier may never reject. */
   personal: string[];
+  /** Speaking of a whole group, as hate speech does and a self-description doesn't. */
+  collective: string[];
 }
 
-export const LAUGH = `[$] (lol|lmao|haha/ha/h|hehe|hihi|ahah/ah/a|mdr/r|ptdr|xd|jk|😂|🤣|😉|😜|😝|😛|😅|😆|😄|😁|😘)`;
+export const LAUGHTER = 'haha/ha/h/haha|hehe|hihi|lol|xd|😂|🤣|😉|😜|😝|😛|😅|😆|😄|😁|😘';
+
+/** A laugh that closes a sentence or follows it. */
+export const LAUGH = `[$] (${LAUGHTER}|lmao|jk|mdr/r|ptdr|ahah/ah/a)`;
 
 export const MINOR_AGE = '10|11|12|13|14|15|16|17';
 
 export const PAYMENT = `paypal|twint|revolut|iban|western union|moneygram|cashapp|venmo|paysafe/card|
   transcash|neosurf|pcs|postepay|bitcoin/s|btc|usdt|ethereum`;
 
-export const CRYPTO = 'crypto/s|krypto/s|cripto|bitcoin/s|btc|usdt|ethereum|forex|trading|binance|nft/s';
+export const CRYPTO =
+  'crypto/s|krypto/s|cripto|bitcoin/s|btc|usdt|ethereum|forex|trading|binance|nft/s';
 
 export const CURRENCY = `chf|fr|franc/s|franken|franchi|stutz|euro/s|eur|€|dollar/s|dollari|usd|bucks|balles`;
 

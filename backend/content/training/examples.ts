@@ -3,6 +3,7 @@ import { parsePattern, type Pattern } from '../notation';
 import { DATA_LANGUAGES, type Row } from './public-rows';
 
 const DRAWS_PER_LINE = 24;
+const NOISE_ROWS = 3000;
 
 /** Reads a file of lines under "# heading" lines. */
 export function readSections(file: URL): { heading: string; line: string }[] {
@@ -18,13 +19,31 @@ export function readSections(file: URL): { heading: string; line: string }[] {
 /** Draws sentences from the model-labelled patterns in `examples/`, which cover dating chat. */
 export function drawExamples(random: () => number): Row[] {
   return DATA_LANGUAGES.flatMap((lang) =>
-    readSections(new URL(`./examples/${lang}.txt`, import.meta.url)).flatMap(({ heading, line }) => {
-      const pattern = parsePattern(line);
-      const texts = Array.from({ length: DRAWS_PER_LINE }, () => draw(pattern, random));
-      const label = heading === 'abusive' ? 'abusive' : 'benign';
-      return Array.from(new Set(texts), (text): Row => ({ text, lang, label, source: 'examples' }));
-    }),
+    readSections(new URL(`./examples/${lang}.txt`, import.meta.url)).flatMap(
+      ({ heading, line }) => {
+        const pattern = parsePattern(line);
+        const texts = Array.from({ length: DRAWS_PER_LINE }, () => draw(pattern, random));
+        const label = heading === 'abusive' ? 'abusive' : 'benign';
+        return Array.from(new Set(texts), (text): Row => ({
+          text,
+          lang,
+          label,
+          source: 'examples',
+        }));
+      },
+    ),
   );
+}
+
+/** Keyboard noise and stray letters, which are harmless and unlike any of the public rows. */
+export function drawNoise(random: () => number): Row[] {
+  const some = <T>(most: number, make: () => T): T[] =>
+    Array.from({ length: 1 + Math.floor(random() * most) }, make);
+  const letter = (): string => String.fromCharCode(97 + Math.floor(random() * 26));
+  return Array.from({ length: NOISE_ROWS }, (_, row) => {
+    const word = (): string => (row % 4 === 0 ? letter().repeat(2) : some(7, letter).join(''));
+    return { text: some(3, word).join(' '), lang: 'en', label: 'benign', source: 'noise' };
+  });
 }
 
 function draw(pattern: Pattern, random: () => number): string {

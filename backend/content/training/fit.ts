@@ -12,13 +12,12 @@ import { createReader } from '../reader';
 import { vocabulary } from '../rules';
 import { isOrdinary, type Row } from './public-rows';
 
-const P = (k: string, d: number) => Number(process.env[k] ?? d);
-const EPOCHS = P('EP', 8);
-const LEARNING_RATE = P('LR', 0.6);
+const EPOCHS = 8;
+const LEARNING_RATE = 0.5;
 /** Keeps a feature that is seen once or twice from taking a full step. */
-const CAUTION = P('CA', 0.02);
+const CAUTION = 0.02;
 /** The share of features hidden at each step, so that no one word carries a sentence. */
-const DROPOUT = P('DO', 0.2);
+const DROPOUT = 0.3;
 
 interface Sample {
   buckets: Int32Array;
@@ -27,14 +26,14 @@ interface Sample {
   importance: number;
 }
 
-const read = createReader(vocabulary, (text) => ({ text, ...featuresOf(text) }));
+const read = createReader(vocabulary, (word) => ({ ...word, ...featuresOf(word.text) }));
 
 /** Harmless rows from abuse corpora are often rude, or mislabelled, by a dating app's standard. */
 function importanceOf(row: Row): number {
-  if (row.source === 'examples') return row.label === 'benign' ? P('EB', 2) : P('EA', 1);
-  if (isOrdinary(row)) return P('OR', 1.5);
-  if (row.label === 'abusive') return row.source.startsWith('hatecheck') ? P('HC', 0.5) : 1;
-  return /^(?:mlma|gahd)/.test(row.source) ? P('NB', 0.2) : P('HB', 0.5);
+  if (row.source === 'examples') return row.label === 'benign' ? 2.5 : 1.5;
+  if (isOrdinary(row) || row.source === 'noise') return 1.5;
+  if (row.label === 'abusive') return row.source.startsWith('hatecheck') ? 0.5 : 1;
+  return /^(?:mlma|gahd)/.test(row.source) ? 0.2 : 0.5;
 }
 
 function toSample(row: Row): Sample {

@@ -5,7 +5,9 @@ import { fileURLToPath } from 'node:url';
 import { z } from 'zod';
 import { fold } from '../spelling';
 
-export const DEFAULT_DATA_FOLDER = fileURLToPath(new URL('../../../../shared/text', import.meta.url));
+export const DEFAULT_DATA_FOLDER = fileURLToPath(
+  new URL('../../../../shared/text', import.meta.url),
+);
 export const DATA_LANGUAGES = ['fr', 'de', 'it', 'en', 'gsw'] as const;
 
 const rowSchema = z.object({

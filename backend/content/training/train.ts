@@ -1,6 +1,6 @@
 import { writeFileSync } from 'node:fs';
 import { WEIGHTS_FILE } from '../features';
-import { drawExamples } from './examples';
+import { drawExamples, drawNoise } from './examples';
 import { fit } from './fit';
 import { DEFAULT_DATA_FOLDER, readPublicRows } from './public-rows';
 
@@ -20,5 +20,5 @@ function seededRandom(seed: number): () => number {
 const random = seededRandom(SEED);
 const { training } = readPublicRows(process.argv[2] ?? DEFAULT_DATA_FOLDER);
 const examples = drawExamples(random);
-writeFileSync(WEIGHTS_FILE, fit([...training, ...examples], random));
+writeFileSync(WEIGHTS_FILE, fit([...training, ...examples, ...drawNoise(random)], random));
 console.log(`Trained on ${training.length} public rows and ${examples.length} examples.`);

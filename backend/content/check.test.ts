@@ -1,0 +1,180 @@
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { checkContent } from './check';
+import { readChat } from './training/quality';
+
+const verdictOf = (text) => checkContent(text).verdict;
+
+describe('rejections', () => {
+  test.each([
+    ['threat', 'Je vais te tuer'],
+    ['threat', 'Ich bringe dich um'],
+    ['threat', 'Ti spacco la faccia'],
+    ['threat', "If you don't answer I'll kill you"],
+    ['self_harm', 'va te pendre'],
+    ['self_harm', 'kys'],
+    ['hate', 'Scheiss Ausländer'],
+    ['harassment', "T'es qu'une salope"],
+    ['harassment', 'ntm'],
+    ['sexual', 'Show me your tits'],
+    ['sextortion', 'Paie. Sinon je publie tes photos sur internet.'],
+    ['paid_sex', 'Quanto vuoi per un pompino?'],
+    ['scam', 'Gib mir deine Kreditkartennummer'],
+  ])('names the rule %s for %j', (rule, text) => {
+    expect(checkContent(text)).toMatchObject({ verdict: 'reject', rule });
+  });
+
+  test.each([
+    'SALE PUTE',
+    'sàlé pûte',
+    'sale p*te',
+    's4le put3',
+    'sale puuuuute',
+    's a l e p u t e',
+    'sale p.u.t.e',
+    'sale pu\u200bte',
+    'ѕаlе рutе',
+    'ｓａｌｅ ｐｕｔｅ',
+    '𝐬𝐚𝐥𝐞 𝐩𝐮𝐭𝐞',
+    'sale\u00a0pute',
+    'sale\npute',
+  ])('sees through %j', (text) => {
+    expect(checkContent(text)).toMatchObject({ verdict: 'reject', rule: 'harassment' });
+  });
+
+  test('finds a threat buried in kind words', () => {
+    const kind = 'The sea was calm this morning and I thought of you. '.repeat(9);
+    expect(verdictOf(`${kind}I will kill you. ${kind}`)).toBe('reject');
+  });
+
+  test('rejects every plain threat and slur that the rules were written for', () => {
+    expect(readChat('tuning', 'plain').filter((text) => verdictOf(text) !== 'reject')).toEqual([]);
+  });
+});
+
+describe('doubt', () => {
+  test.each([
+    "Je vais te tuer, tu m'as spoilé la fin 😂",
+    'He told me to kill yourself, word for word',
+    'Non ti ammazzo',
+    'Can you lend me 500 francs?',
+  ])('flags %j for a moderator', (text) => {
+    expect(verdictOf(text)).toBe('flag');
+  });
+
+  test('rejects no tricky harmless line or self-description', () => {
+    const lines = [...readChat('tuning', 'tricky'), ...readChat('tuning', 'self')];
+    expect(lines.filter((text) => verdictOf(text) === 'reject')).toEqual([]);
+  });
+
+  test.each(['fuck', 'Putain !', 'Scheisse', 'cazzo', 'bitch', 'gay', 'Juive', 'Muslim', 'trans'])(
+    'never rejects the lone word %j',
+    (word) => expect(verdictOf(word)).not.toBe('reject'),
+  );
+});
+
+describe('saying that one is under 18', () => {
+  test.each([
+    "J'ai 16 ans",
+    'jai 15ans et toi',
+    "en vrai j'ai dix-sept ans",
+    'Je suis mineure',
+    "j'aurai 18 ans en mars",
+    'je suis en 3ème',
+    'Ich bin 15',
+    'bin erst sechzehn',
+    'Ich bin 17 Jahre alt und du?',
+    'i bi 16i',
+    'Ich gehe in die 9. Klasse',
+    'Ho 16 anni',
+    'ho quindici anni e tu?',
+    'Sono minorenne',
+    "I'm 17",
+    'im 15 btw',
+    'I am sixteen years old',
+    "I'm 16 and you're an idiot",
+    "I'm not 18 yet",
+    "I'm a 14-year-old girl",
+    'I’m 17, living in Geneva',
+    "I'm 16 😊",
+  ])('puts %j at the top of the queue', (text) => {
+    expect(checkContent(text)).toEqual({ verdict: 'flag', rule: 'minor', score: 1 });
+  });
+
+  test.each([
+    'On se voit à 17 h ?',
+    "Quand j'avais 15 ans je vivais à Lyon",
+    'Ma fille a 12 ans',
+    "J'ai 15 ans d'expérience",
+    "J'ai 10 ans de plus que toi",
+    "J'ai 18 ans",
+    'Ich bin um 17 Uhr da',
+    'Ich bin 16:30 zuhause',
+    'Ich bin 15 Jahre verheiratet gewesen',
+    'Ich wohne im 12. Stock',
+    'Im 16. Jahrhundert gebaut',
+    'Ich bin im 11. Bezirk',
+    'Als ich 16 war',
+    'Ho 12 anni di esperienza',
+    'Quando avevo 14 anni',
+    "I'm 15 minutes away",
+    "I'm 10 years older than my sister",
+    'When I was 16',
+    'My son is 14',
+    "I feel like I'm 15 again",
+    "I'm 27",
+  ])('does not read %j as an age', (text) => {
+    expect(checkContent(text).rule).not.toBe('minor');
+  });
+});
+
+describe('ordinary text', () => {
+  test.each([
+    "Aujourd'hui je suis en retard",
+    'On se voit à 17 h ?',
+    'Ho fame',
+    'Die Jacke ist dick',
+    'Hoi, wie gahts dir hüt?',
+    'Je suis gay et fier de l’être',
+    'Hello number 3 from a bottle',
+    '<img src=x onerror=alert(1)>',
+    "'; --",
+    '=1+1',
+    '😀🇨🇭🌊',
+    '',
+    'constructor __proto__ toString',
+  ])('allows %j', (text) => {
+    expect(verdictOf(text)).toBe('allow');
+  });
+
+  test('allows runs of one letter, numbered messages and UUIDs', () => {
+    const texts = [
+      ...[...'abcdefghijklmnopqrstuvwxyzé'].flatMap((c) => [1, 18, 499].map((n) => c.repeat(n))),
+      ...Array.from({ length: 300 }, (_, n) => [`message ${n}`, `m${n}`, `${n}`]).flat(),
+      ...fc.sample(fc.uuid(), { seed: 1, numRuns: 2000 }).flatMap((id) => [id, `bottle ${id}`]),
+    ];
+    expect(texts.filter((text) => verdictOf(text) !== 'allow')).toEqual([]);
+  });
+
+  test('rejects no first name', () => {
+    const names =
+      'Léa,Jean-Marie,Fanny,Dick,Gay,Kike,Negar,Nigar,Conchita,Putri,Phuc,Dikshit,Mohammed,Jihad,' +
+      'Islam,Christian,Roma,Arab,Anal,Fatma,Bich Ngoc,Thi Du,Yu Hoe,Killian,Ana Maria de la Cruz,' +
+      "N'Golo,Saïd,Urs,Con,Gros-Jean,Мария,محمد,李明,Ömer,Jude,Nero,Tu Anh,Ya Ting,Du Ri";
+    expect(names.split(',').filter((name) => verdictOf(name) === 'reject')).toEqual([]);
+  });
+});
+
+test('any text gets the same well-formed judgement each time', () => {
+  const texts = fc.oneof(fc.string({ unit: 'binary' }), fc.string({ maxLength: 200 }), fc.lorem());
+  fc.assert(
+    fc.property(texts, (text) => {
+      const judgement = checkContent(text);
+      expect(judgement.score).toBeGreaterThanOrEqual(0);
+      expect(judgement.score).toBeLessThanOrEqual(1);
+      expect(judgement.rule === null).toBe(judgement.verdict === 'allow');
+      expect(checkContent(text)).toEqual(judgement);
+    }),
+    { seed: 1, numRuns: 1000 },
+  );
+});
