@@ -61,6 +61,7 @@ export const memberExport = z.object({
     .object({ consentedAt: instant, failedAttempts: z.int(), hasTemplate: z.boolean() })
     .nullable(),
   sessions: z.array(dated.extend({ lastUsedAt: instant })),
+  passkeys: z.array(dated),
   devices: z.array(device.extend(dated.shape)),
   subscription: subscription.nullable(),
   purchases: z.array(dated.extend({ productId: z.string() })),

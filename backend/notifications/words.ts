@@ -37,8 +37,8 @@ export const WORDS: Record<Language, typeof en> = {
     },
     answered: {
       subject: 'Quelqu’un a répondu à ta bouteille',
-      body: 'Quelqu’un a repêché ta bouteille et l’a ouverte. Votre conversation t’attend dans l’app :',
-      optOut: 'Pour ne plus recevoir ces e-mails, ouvre ce lien :',
+      body: 'Quelqu’un a repêché ta bouteille et l’a ouverte. Ta conversation t’attend dans l’app :',
+      optOut: 'Pour ne plus recevoir ces e-mails, ouvre ce lien :',
     },
     off: {
       title: 'Ces e-mails sont désactivés',

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { DAY_MS, MINUTE_MS } from '../server/calendar';
 import { BOTTLE_TEXT } from '../testing/client';
 import { onBothDatabases } from '../testing/harness';
-import { LEA, livedIn, tablesHolding } from './testing/traces';
+import { LEA, livedIn, tracesOf } from './testing/traces';
 
 onBothDatabases('deleting an account', (app) => {
   async function after(ms) {
@@ -13,7 +13,7 @@ onBothDatabases('deleting an account', (app) => {
 
   test('every table holds only what may stay: at once, after 30 days and after 90', async () => {
     const { lea, identity, a } = await livedIn(app);
-    const holding = (...needles) => tablesHolding(app, ...needles);
+    const holding = (...needles) => tracesOf(app, ...needles);
     const bottles = [BOTTLE_TEXT, LEA.drifting];
     const hash = app.server.context.secrets.fingerprint('standing', lea.email);
     const trust = () =>
@@ -70,7 +70,7 @@ onBothDatabases('deleting an account', (app) => {
 
     await after(DAY_MS);
     expect(await mine()).toEqual([true]);
-    expect(await tablesHolding(app, LEA.message)).toEqual(['case_messages']);
+    expect(await tracesOf(app, LEA.message)).toEqual(['case_messages']);
   });
 
   test('once both have gone, nothing of their conversation stays', async () => {
@@ -81,7 +81,7 @@ onBothDatabases('deleting an account', (app) => {
     await partner.ok('DELETE', '/me');
 
     await after(30 * DAY_MS);
-    expect(await tablesHolding(app, id)).toEqual([]);
+    expect(await tracesOf(app, id)).toEqual([]);
   });
 
   test('whoever holds one of its bottles gets their pickup back', async () => {
@@ -105,7 +105,7 @@ onBothDatabases('deleting an account', (app) => {
       if (state === 'opened in silence') await leaver.open(id);
       await leaver.ok('DELETE', '/me');
 
-      expect(await tablesHolding(app, leaver.id)).not.toContain('bottles');
+      expect(await tracesOf(app, leaver.id)).not.toContain('bottles');
       expect(await (await app.member()).find()).toMatchObject({ id, text: BOTTLE_TEXT });
     },
   );
@@ -129,6 +129,6 @@ onBothDatabases('deleting an account', (app) => {
     }
 
     await after(30 * DAY_MS);
-    expect(await tablesHolding(app, BOTTLE_TEXT, LEA.drifting, LEA.pushToken)).toEqual([]);
+    expect(await tracesOf(app, BOTTLE_TEXT, LEA.drifting, LEA.pushToken)).toEqual([]);
   });
 });

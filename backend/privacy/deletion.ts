@@ -1,5 +1,6 @@
 import { MESSAGES_KEPT_DAYS, STANDING_KEPT_DAYS } from '@bottle/protocol/retention';
 import { sql } from 'kysely';
+import { eraseSignIn } from '../accounts/erasure';
 import { activeConversationId } from '../conversations/active';
 import { closeConversation } from '../conversations/lifecycle';
 import type { Tx } from '../database/transaction';
@@ -11,7 +12,7 @@ import { daysAfter } from '../server/calendar';
 import { eraseFaceAndProfile } from '../verification/review';
 import { keepStanding } from './standing';
 
-const OWNED_TABLES = ['sessions', 'quotas', 'subscriptions', 'receipts'] as const;
+const OWNED_TABLES = ['quotas', 'subscriptions', 'receipts'] as const;
 
 /** Leaves an emptied row in `users`, which partners' conversations still point to. */
 export async function deleteMember(tx: Tx, memberId: string): Promise<void> {
@@ -32,6 +33,7 @@ export async function deleteMember(tx: Tx, memberId: string): Promise<void> {
   if (conversationId) await closeConversation(tx, { conversationId, memberId, reason: 'left' });
   else await settleBottles(tx, [memberId]);
 
+  await eraseSignIn(tx, memberId, email);
   await eraseBelongings(tx, memberId);
   await tx.db.deleteFrom('mail_queue').where('recipient', '=', email).execute();
   await tx.db
@@ -41,7 +43,6 @@ export async function deleteMember(tx: Tx, memberId: string): Promise<void> {
       { user_id: memberId, part: 'trust', due_at: daysAfter(tx.now, STANDING_KEPT_DAYS) },
     ])
     .execute();
-  tx.disconnect(memberId);
 }
 
 /** All that goes at once. Running it again catches what a request still under way wrote. */

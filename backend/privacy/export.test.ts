@@ -37,6 +37,7 @@ onBothDatabases('exporting', (app) => {
       },
       faceCheck: { hasTemplate: true },
       sessions: [{ createdAt: expect.stringMatching(/^2027-03-09T09:0/) }],
+      passkeys: [{ createdAt: expect.any(String) }],
       devices: [{ pushToken: LEA.pushToken }],
       subscription: { state: 'active' },
       purchases: [{ productId: 'premium.monthly' }],

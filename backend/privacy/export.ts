@@ -1,5 +1,6 @@
 import type { MemberExport } from '@bottle/protocol/export';
 import { sql, type RawBuilder } from 'kysely';
+import { listPasskeys } from '../accounts/passkeys';
 import type { Scope } from '../database/transaction';
 import type { Caller } from '../members/sessions';
 import { exportModerationData } from '../moderation/personal-data';
@@ -30,9 +31,11 @@ export async function exportMember(scope: Scope, caller: Caller): Promise<Member
   };
 }
 
-type Account = Pick<MemberExport, 'account' | 'faceCheck' | 'sessions' | 'devices'>;
+type Account = Pick<MemberExport, 'account' | 'faceCheck' | 'sessions' | 'passkeys' | 'devices'>;
 
-async function exportAccount({ db }: Scope, memberId: string): Promise<Account> {
+async function exportAccount(scope: Scope, memberId: string): Promise<Account> {
+  const { db } = scope;
+  const passkeys = await listPasskeys(scope, memberId);
   const faceCheck = await db
     .selectFrom('face_checks')
     .select([iso('consented_at').as('consentedAt'), 'failed_attempts as failedAttempts'])
@@ -52,6 +55,7 @@ async function exportAccount({ db }: Scope, memberId: string): Promise<Account> 
       .select([CREATED_AT, iso('last_used_at').as('lastUsedAt')])
       .where('user_id', '=', memberId)
       .execute(),
+    passkeys: passkeys.map(({ createdAt }) => ({ createdAt: createdAt.toISOString() })),
     devices: await db
       .selectFrom('devices')
       .select(['push_token as pushToken', 'platform', CREATED_AT])

@@ -48,7 +48,6 @@ export async function restoreStanding(tx: Tx, memberId: string, email: string): 
   if (!standing) return;
 
   const { status, sanction, quota, former_ids: formerIds } = standing;
-  // A ban outlives the score, which by then has been erased.
   const trustScore = sql<number>`(select trust_score from users where id = ${formerIds.at(-1)})`;
   await tx.db
     .updateTable('users')
@@ -131,13 +130,14 @@ export async function dropLapsedStandings({ db, now }: Scope): Promise<void> {
     .execute();
 }
 
-/** A ban never lapses, unless it was lifted on the account that took it over. */
+/** A ban never lapses, nor does the link to a new account that is still under sanction. */
 function hasLapsed(now: Date): RawBuilder<boolean> {
   return sql`(
     standings.deleted_at <= ${daysAfter(now, -STANDING_KEPT_DAYS)}
-    and (standings.status <> 'banned' or exists (
-      select from users where id = standings.successor_id and users.status = 'active'
-    ))
+    and coalesce(
+      (select users.status = 'active' from users where id = standings.successor_id),
+      standings.status <> 'banned'
+    )
   )`;
 }
 

@@ -1,21 +1,15 @@
 import { localReceipt, PREMIUM_MONTHLY } from '@bottle/protocol/products';
 import { sql } from 'kysely';
 import { randomBytes, randomUUID } from 'node:crypto';
+import { askForCode } from '../../accounts/testing/sign-in';
 import { chatting, THREAT } from '../../realtime/testing/chat';
+import { tablesHolding } from '../../testing/dump';
 import type { TestApp } from '../../testing/harness';
 
-/** The tables, whichever there are, in which any of these strings stands in any column. */
-export async function tablesHolding(app: TestApp, ...needles: string[]) {
-  const { rows: tables } = await sql<{ name: string }>`
-    select tablename as name from pg_tables where schemaname = 'public' order by 1`.execute(app.db);
-  const found: string[] = [];
-  for (const { name } of tables) {
-    const { rows } = await sql`
-      select from ${sql.table(name)} as row, unnest(${needles}::text[]) as needle
-      where strpos(row::text, needle) > 0`.execute(app.db);
-    if (rows.length > 0) found.push(name);
-  }
-  return found;
+/** The tables in which any of these strings stands, in any column. */
+export async function tracesOf(app: TestApp, ...needles: string[]) {
+  const tables = await Promise.all(needles.map((needle) => tablesHolding(app.db, needle)));
+  return [...new Set(tables.flat())].sort();
 }
 
 export const LEA = {
@@ -27,6 +21,7 @@ export const LEA = {
   message: 'My bees all answer to Gaston',
   rejected: THREAT,
   pushToken: 'the-phone-of-lea',
+  passkey: 'the-passkey-of-lea',
 };
 
 /** Léa has used every part of the app, and is in a revealed conversation about her bottle. */
@@ -49,14 +44,18 @@ export async function livedIn(app: TestApp) {
   await sql`
     insert into face_checks (user_id, consented_at, template) values (${lea.id}, now(), ${template})
   `.execute(app.db);
+  await sql`
+    insert into passkeys values (${LEA.passkey}, ${lea.id}, ${randomBytes(8)}, 0, now())
+  `.execute(app.db);
+  await askForCode(app.url, lea.email);
 
   await chat.a.say(chat.id, LEA.message);
   await chat.b.say(chat.id, 'Mine answer to nobody');
   await chat.a.say(chat.id, LEA.rejected);
   await chat.revealBoth();
 
-  const { name, bio, link, birthDate, pushToken } = LEA;
-  const identity = [name, bio, link, birthDate, pushToken, lea.email, receipt];
+  const { name, bio, link, birthDate, pushToken, passkey } = LEA;
+  const identity = [name, bio, link, birthDate, pushToken, passkey, lea.email, receipt];
   identity.push(photo.toString('hex'), template.toString('hex'));
   return { ...chat, lea, partner, photo, identity };
 }

@@ -12,7 +12,7 @@ export const pages = {
       },
       anonymous: {
         heading: 'Reveal together, or not at all',
-        body: 'Phone numbers, addresses, links and handles are refused until you have both revealed. Trying costs no trust. Either of you can leave at any moment.',
+        body: 'Phone numbers, e-mail addresses, links and handles are refused until you have both revealed. Trying costs no trust. Either of you can leave at any moment.',
       },
       checks: {
         heading: 'How they are upheld',

@@ -15,7 +15,7 @@ export const settings = {
   },
   push: {
     label: 'Push notifications',
-    detail: 'Never a name or a message’s text',
+    detail: 'No names or message text',
     unavailable: 'Not available yet',
     refused:
       'Notifications are blocked in this device’s settings. You still get everything live while the app is open.',

@@ -15,7 +15,7 @@ export const pages: Catalogue<typeof en.pages> = {
       },
       anonymous: {
         heading: 'Se dévoiler à deux, ou pas du tout',
-        body: 'Les numéros, adresses, liens et pseudos sont refusés tant que vous ne vous êtes pas dévoilés. Essayer ne coûte aucun point. Chacun peut partir à tout moment.',
+        body: 'Les numéros, adresses e-mail, liens et pseudos sont refusés tant que vous ne vous êtes pas dévoilés. Essayer ne coûte aucun point. Chacun peut partir à tout moment.',
       },
       checks: {
         heading: 'Comment elles sont appliquées',
@@ -36,7 +36,7 @@ export const pages: Catalogue<typeof en.pages> = {
       },
       members: {
         heading: 'Ce que voient les autres membres',
-        body: 'Tes mots, sous un nouvel alias à chaque conversation. Une fois que vous vous êtes dévoilés : ta photo, ton prénom, ton âge, tes liens et ta bio. Jamais ton adresse e-mail, ta date de naissance ni ton score.',
+        body: 'Tes mots, sous un nouvel alias à chaque conversation. Une fois que vous vous êtes dévoilés : ta photo, ton prénom, ton âge, tes liens et ta bio. Jamais ton adresse e-mail, ta date de naissance ni ton score.',
       },
       face: {
         heading: 'Ton visage',
@@ -44,7 +44,7 @@ export const pages: Catalogue<typeof en.pages> = {
       },
       moderators: {
         heading: 'Ce que voit la modération',
-        body: 'Les messages ne sont pas chiffrés de bout en bout : un logiciel vérifie chacun d’eux. La modération voit ce qui a été signalé ou refusé, la conversation qui l’entoure, et les vérifications qui demandent un avis humain. Chaque consultation d’une conversation ou d’un visage est consignée.',
+        body: 'Les messages ne sont pas chiffrés de bout en bout : un logiciel vérifie chacun d’eux. La modération voit ce qui a été signalé ou refusé, la conversation qui l’entoure, et les vérifications qui demandent un avis humain. Chaque consultation d’une conversation ou d’un visage est consignée.',
       },
       deletion: {
         heading: 'Export et suppression',
@@ -61,7 +61,7 @@ export const pages: Catalogue<typeof en.pages> = {
     parts: {
       adults: {
         heading: 'Réservé aux adultes',
-        body: 'Bottle s’adresse aux personnes de {{adultAge}} ans et plus. Nous demandons une date de naissance et estimons l’âge lors de la vérification du visage. Une estimation peut se tromper : tes signalements comptent.',
+        body: 'Bottle s’adresse aux personnes de {{adultAge}} ans et plus. Nous demandons une date de naissance et estimons l’âge lors de la vérification du visage. Une estimation peut se tromper : tes signalements comptent.',
       },
       never: {
         heading: 'Jamais toléré',
@@ -73,7 +73,7 @@ export const pages: Catalogue<typeof en.pages> = {
       },
       help: {
         heading: 'Si un enfant est en danger',
-        body: 'Appelle la police : le 117 en Suisse, le 17 en France. Les jeunes peuvent appeler gratuitement le 147 en Suisse, et le 119 ou le 3018 en France.',
+        body: 'Appelle la police : le 117 en Suisse, le 17 en France. Les jeunes peuvent appeler gratuitement le 147 en Suisse, et le 119 ou le 3018 en France.',
       },
     },
   },
@@ -94,7 +94,7 @@ export const pages: Catalogue<typeof en.pages> = {
       },
       end: {
         heading: 'Partir',
-        body: 'Tu peux supprimer ton compte à tout moment. Nous pouvons suspendre ou bannir un compte qui enfreint les règles ; ses données restent exportables et supprimables.',
+        body: 'Tu peux supprimer ton compte à tout moment. Nous pouvons suspendre ou bannir un compte qui enfreint les règles ; ses données restent exportables et supprimables.',
       },
     },
   },

@@ -32,6 +32,6 @@ export const premium: Catalogue<typeof en.premium> = {
   restore: 'Restaurer',
   restored: 'Ton achat est restauré.',
   nothingToRestore: 'Il n’y a aucun achat en cours à restaurer.',
-  localPurchase: 'Ce serveur est en mode local : l’achat ne coûte rien.',
+  localPurchase: 'Ce serveur est en mode local : l’achat ne coûte rien.',
   notOnSale: 'L’achat de Premium n’est pas encore disponible.',
 };

@@ -29,14 +29,14 @@ export const settings: Catalogue<typeof en.settings> = {
   export: 'Exporter mes données',
   deletion: {
     label: 'Supprimer le compte',
-    title: 'Supprimer ton compte ?',
+    title: 'Supprimer ton compte ?',
     message:
       'Ton profil, ton empreinte faciale et tes bouteilles sont effacés tout de suite, et ta conversation se termine. Tes messages disparaissent après {{messageDays}} jours. C’est irréversible.\n\nSi tu reviens dans les {{standingDays}} jours, tu retrouves ton score de confiance, ton quota et une éventuelle suspension. Un bannissement est définitif.',
-    confirm: 'Supprimer définitivement',
+    confirm: 'Oui, supprimer',
     done: 'Ton compte est supprimé.',
   },
   signOut: {
-    title: 'Te déconnecter ?',
+    title: 'Te déconnecter ?',
     message: 'Les brouillons et les messages non envoyés seront retirés de cet appareil.',
   },
   trust: {
@@ -77,7 +77,7 @@ export const settings: Catalogue<typeof en.settings> = {
     automatic: 'Cette mesure est automatique.',
     byModerator: 'Cette décision vient de la modération.',
     note: 'Message de la modération',
-    appeal: 'Tu penses que c’est une erreur ?',
+    appeal: 'Tu penses que c’est une erreur ?',
     appealHow: 'Pour contester, écris-nous depuis l’adresse avec laquelle tu te connectes.',
     rules: 'Lire les règles',
   },

@@ -3,7 +3,7 @@ import { GRACE_DAYS } from '@bottle/protocol/products';
 import { addDays } from 'date-fns/addDays';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from '../../components/text';
 import type { PremiumReason } from '../../navigation/routes';
 import { BottleArt } from '../../sea/bottle-art';
@@ -11,6 +11,9 @@ import { useAppSelector } from '../../store/hooks';
 import { useWait } from '../../store/ocean-time';
 import { selectQuota } from '../../store/quotas';
 import { SPACE } from '../../theme/measures';
+
+/** On a shorter phone the bottle would push the plan out of sight. */
+const ROOM_FOR_ART = 700;
 
 interface PitchProps {
   isPremium: boolean;
@@ -22,6 +25,7 @@ interface PitchProps {
 export function Pitch({ isPremium, subscription, reason }: PitchProps): ReactElement {
   const { t } = useTranslation('premium');
   const quota = useAppSelector(selectQuota);
+  const { height } = useWindowDimensions();
   const kind = reason === 'bottle_quota' ? 'bottles' : 'pickups';
 
   function describePlan(): string {
@@ -33,9 +37,11 @@ export function Pitch({ isPremium, subscription, reason }: PitchProps): ReactEle
 
   return (
     <View aria-live="polite" style={styles.pitch}>
-      <View style={styles.bottle}>
-        <BottleArt height={88} />
-      </View>
+      {height >= ROOM_FOR_ART && (
+        <View style={styles.bottle}>
+          <BottleArt height={88} />
+        </View>
+      )}
       <Text role="heading" variant="heading" centred>
         {t(isPremium ? 'owned' : `headline.${reason ?? 'offer'}`)}
       </Text>

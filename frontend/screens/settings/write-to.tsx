@@ -15,6 +15,7 @@ export function WriteTo({ address }: { address: string | null | undefined }): Re
         role="link"
         icon="mail"
         label={address}
+        right={null}
         onPress={() => void Linking.openURL(`mailto:${address}`).catch(console.warn)}
       />
     </Card>
