@@ -40,7 +40,8 @@ export function mergeMessages(known: Message[], incoming: Message[]): Message[] 
 }
 
 /** Where a catch-up starts: the last message before the first gap. */
-export function lastUnbrokenSeq(messages: Message[]): number {
+export function lastUnbrokenSeq({ messages, hasOlder }: Thread): number {
+  if (!hasOlder && messages[0]?.seq !== 1) return 0;
   return messages.find(({ seq }, index) => messages[index + 1]?.seq !== seq + 1)?.seq ?? 0;
 }
 

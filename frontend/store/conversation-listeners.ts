@@ -2,7 +2,7 @@ import { MESSAGE_PAGE } from '@bottle/protocol/limits';
 import { isAnyOf } from '@reduxjs/toolkit';
 import { retryDelay } from '../chat/backoff';
 import { createOutbox, type Outbox } from '../chat/outbox';
-import { lastUnbrokenSeq, newestSeq, type Thread } from '../chat/thread';
+import { newestSeq, type Thread } from '../chat/thread';
 import {
   conversationDeleted,
   conversationEnded,
@@ -71,7 +71,6 @@ function lastPageOf(thread: Thread): Thread {
 
 const mayHaveMissedEvents = isAnyOf(conversationRestored, appResumed, isServerEvent('ready'));
 const changesState = isServerEvent('reveal.state', 'conversation.closed', 'partner.left');
-const bringsMessage = isServerEvent('message.accepted', 'message.received');
 
 function keepUpToDate(listen: Listen): void {
   listen({
@@ -88,17 +87,6 @@ function keepUpToDate(listen: Listen): void {
     matcher: changesState,
     effect: ({ payload }, { dispatch }) =>
       void dispatch(refreshConversation(payload.conversationId)),
-  });
-
-  listen({
-    matcher: bringsMessage,
-    effect({ payload: { conversationId, message } }, { dispatch, getOriginalState }) {
-      const { loaded, messages } = selectThread(getOriginalState(), conversationId);
-      const gapless = lastUnbrokenSeq(messages) === (messages.at(-1)?.seq ?? 0);
-      if (loaded && gapless && message.seq > lastUnbrokenSeq(messages) + 1) {
-        void dispatch(refreshConversation(conversationId));
-      }
-    },
   });
 
   // While the socket is down, its next `ready` is the retry.

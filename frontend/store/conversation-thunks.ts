@@ -47,7 +47,7 @@ export const refreshConversation: AppThunk<void, string> = createThunk(
       dispatch(summaryReceived(summary));
       if (!thread().loaded) await loadPage(dispatch, http, id, {});
 
-      let after = lastUnbrokenSeq(thread().messages);
+      let after = lastUnbrokenSeq(thread());
       while (after < newestSeq(thread()) && !overtaken()) {
         const last = (await loadPage(dispatch, http, id, { after }))[MESSAGE_PAGE - 1];
         if (!last) break;

@@ -43,6 +43,18 @@ describe('catching up', () => {
     expect(app.banner()?.unread).toBe(gap + 2);
   });
 
+  test('a missed first message appears though my queued one is acknowledged before it', async () => {
+    const chat = createChatEmitter();
+    const app = await startChat(chat);
+    chat.network.cut();
+    chat.partner.write('theirs');
+    await app.send('mine');
+    chat.network.restore();
+    await pass(1_000);
+
+    expect(app.shown()).toEqual(['theirs', 'mine (sent)']);
+  });
+
   test('coming to the foreground catches up even though the socket seems fine', async () => {
     const chat = createChatEmitter();
     const app = await startChat(chat);

@@ -88,8 +88,8 @@ export function createChatEmitter() {
     const reveal = conversation.reveal === 'revealed' ? 'revealed' : 'none';
     const closedAt = new Date().toISOString();
     Object.assign(conversation, { state: 'closed', reveal, partnerLeft, closedAt });
-    emit({ type: 'conversation.closed', conversationId });
     if (partnerLeft) emit({ type: 'partner.left', conversationId });
+    emit({ type: 'conversation.closed', conversationId });
   }
 
   function answer(frame: ClientFrame): void {

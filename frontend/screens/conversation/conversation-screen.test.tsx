@@ -8,6 +8,11 @@ import { renderScreen } from '../../testing/render';
 import { settle, TOKEN } from '../../testing/test-app';
 import { ConversationScreen } from './conversation-screen';
 
+// The same detector, without the `import()` that jest can't run.
+jest.mock('../../components/use-contact-details', () => ({
+  useContactDetails: jest.requireActual('@bottle/protocol/contact-details').findContactDetails,
+}));
+
 async function happen(action: () => unknown) {
   await act(async () => void (await action()));
   await act(settle);
@@ -87,7 +92,7 @@ test('the input takes 1 to 1000 characters as a person counts them', async () =>
 test('contact details are held back with a warning until the reveal', async () => {
   const { chat } = await open();
   await type('write to lea@example.ch');
-  expect(await screen.findByText(/E-mail addresses stay hidden/)).toBeOnTheScreen();
+  expect(screen.getByText(/E-mail addresses stay hidden/)).toBeOnTheScreen();
   expect(button('Send')).toBeDisabled();
 
   await happen(() => chat.partner.setReveal(true));

@@ -1,6 +1,9 @@
 import { Fragment, useEffect, useRef, useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, type NativeScrollEvent } from 'react-native';
+import { ScrollView, StyleSheet, View, type NativeScrollEvent, type ViewStyle } from 'react-native';
 import type { MessageScrollerProps } from './message-scroller';
+
+/** Else the browser holds the header still as an older page loads, and not the messages. */
+const NO_ANCHOR = { overflowAnchor: 'none' } as ViewStyle;
 
 /**
  * Not a FlashList: its recycled rows are out of order in the document, which is the order that a
@@ -40,7 +43,7 @@ export function MessageScroller({
       onScroll={({ nativeEvent }) => onScroll(nativeEvent)}
       style={styles.fromTheEnd}
     >
-      {header}
+      <View style={NO_ANCHOR}>{header}</View>
       {rows.map((row) => (
         <Fragment key={row.key}>{renderRow(row)}</Fragment>
       ))}
