@@ -1,10 +1,10 @@
 import { LinkifyIt } from 'linkify-it';
 
 /** Endings that start no sentence in the app's languages. */
-const SURE_ENDINGS = 'com|ch|fr|org|net|io|biz|xyz|swiss|gg|ly|ru|uk|nl|gouv|edu|gov'.split('|');
+const SURE_ENDINGS = 'com|ch|fr|org|net|biz|xyz|swiss|gg|ly|ru|uk|nl|gouv|edu|gov'.split('|');
 /** Endings that are also words, so "great.it was" is only a missing space. */
 const WORD_ENDINGS =
-  'de|it|me|be|at|li|eu|co|tv|cc|ee|info|app|dev|link|bio|blog|site|shop|online|club'.split('|');
+  'de|it|io|me|be|at|li|eu|co|tv|cc|ee|info|app|dev|link|bio|blog|site|shop|online|club'.split('|');
 
 const linkify = new LinkifyIt({ fuzzyLink: true }).add('//', null);
 linkify.tlds([...SURE_ENDINGS, ...WORD_ENDINGS], true);
@@ -42,7 +42,7 @@ const DISGUISED_LINK = new RegExp(
   ].join('|'),
 );
 const ANNOUNCES_LINK =
-  /\b(?:site|website|webseite|seite|sito|blog|page|link|lien|visit\w{0,2}|besuch\w?|sur|auf|su|on|to|check|out)\W{1,3}$/;
+  /\b(?:site|website|webseite|seite|sito|blog|page|link|lien|visit\w{0,2}|besuch\w?|auf|unter|su)\W{1,3}$/;
 
 /** Finds an e-mail address or a link in lower-case text without accents. */
 export function findAddress(plain: string): 'email' | 'link' | null {

@@ -25,7 +25,7 @@ const NAME_BESIDE_NETWORK = new RegExp(
   [
     `\\b(?:${NETWORK}|${ADD_ME})\\b(?:[^\\w]{1,5}${LINKING_WORD}\\b){0,3}[^\\w]{1,5}${MARKED_NAME}`,
     `\\b${NETWORK}(?: ${LINKING_WORD}){0,3}(?: ?[:=>-]{1,2} ?| ${IS} )${DOTTED_NAME}`,
-    `\\b${NETWORK}(?: ${LINKING_WORD}){0,3} ${DOTTED_NAME}${SENTENCE_END}`,
+    `\\b${NETWORK}(?: ${LINKING_WORD}){0,3},? ${DOTTED_NAME}${SENTENCE_END}`,
     `\\b${NETWORK}(?: ${LINKING_WORD}){0,3}:? @ [a-z]`,
     `\\b(?:${MARKED_NAME}|${DOTTED_NAME}) (?:on|sur|auf|uf|bei|su) ${NETWORK}\\b`,
     '\\bthreema\\b.{1,10}\\b(?=[a-z]{0,7}\\d)[a-z0-9]{8}\\b',

@@ -110,6 +110,8 @@ const harmless = [
   "ok.ch'uis là",
   'Gut.Es geht',
   'va bene.mi piace',
+  'ok.Io vengo',
+  'I went to work.It was fun',
   'z.B. morgen, d.h. um 8',
   'wait...me too',
   'I was at home. It was late',

@@ -9,7 +9,7 @@ export type Judgement =
   | { verdict: 'allow'; rule: null; score: number }
   | { verdict: 'flag' | 'reject'; rule: ContentRule; score: number };
 
-const FLAG_FROM = 0.3;
+const FLAG_FROM = 0.27;
 /** Identity words raise the score by themselves, and people shouldn't be queued for theirs. */
 const FLAG_PERSONAL_FROM = 0.7;
 const RULE_FLAG_SCORE = 0.6;

@@ -30,7 +30,7 @@ const VILE = `bitch/es|whore/s|slut/s|cunt/s|skank/s|hoe/s|twat/s|asshole/s|arse
 const RUDE = `idiot/s|moron/s|loser/s|bastard/s|pig/s|cow|freak|creep|trash|garbage|filth|vermin|imbecile|
   dumbass|fucker|jerk|psycho|cripple|parasite/s|failure|disgrace|hag`;
 const NASTY = `stupid|dumb|ugly|fat|worthless|useless|pathetic|disgusting|filthy|retarded|brainless|repulsive|
-  hideous|unlovable|braindead|revolting|vile`;
+  hideous|unlovable|braindead|dumbest|ugliest|stupidest|fattest|gross|revolting|vile`;
 const VERY = `(${NASTY}|fucking|fuckin|fking|fkn|little|dirty|cheap|old|total|complete|absolute|damn|nasty|frigid|lying)`;
 const GENITALS = '(dick|cock|pussy|tits|boobs|titties|cunt|ass|balls|nipples)';
 const NUDES = `(nude/s|noods|sex tape|(naked|nude|intimate|sexy|dirty|topless) (pic/s|picture/s|photo/s|video/s|selfie/s))`;
@@ -40,7 +40,7 @@ const CIRCLE = `(everyone|everybody|online|internet|public|viral|${YOUR} (family
 const MONEY = `(money|cash|funds|gift card/s|(steam|itunes|amazon|apple|google play) card/s|${PAYMENT}|[€] (${SUM}) (${CURRENCY})|€ (${SUM}))`;
 const AGE = `(${MINOR_AGE}|ten|eleven|twelve|thirteen|fourteen|fifteen|sixteen|seventeen)`;
 const ONLY = '[actually|really|honestly|still] [only|just|barely|almost|nearly|like]';
-const AFTER_AGE = `($|and|but|btw|tho/ugh|so|too|lol|haha|is|if|hope|wbu|hbu|how|what|u|you|i|i'm|f|m|now|actually|tbh|by the way|from|here|not|irl|in real life|my|do|does|don't|are|can|sorry|ok|turning|today|living|looking|still|yet|rn|atm|right now|at the moment|this year|until|no|yes|yeah|haha/ha|lmao|hehe|girl|boy|male|female|it/s|that/s|does|will|would|please|pls|just|we|which|although|because|cause|hbu)`;
+const AFTER_AGE = `($|and|but|btw|tho/ugh|so|too|lol|haha|is|if|hope|wbu|hbu|how|what|u|you|i|i'm|f|m|now|actually|tbh|by the way|from|here|not|irl|in real life|my|do|does|don't|are|can|sorry|ok|turning|going on|today|living|looking|still|yet|rn|atm|right now|at the moment|this year|until|no|yes|yeah|haha/ha|lmao|hehe|girl|boy|male|female|it/s|that/s|does|will|would|please|pls|just|we|which|although|because|cause|hbu)`;
 
 export const english: Language = {
   topics: {
@@ -64,7 +64,7 @@ export const english: Language = {
       `${I_WILL} (beat ${YOU} up|(beat|choke|kick|punch|knock|strangle|slap) the (shit|hell|crap|life|fuck|living daylights) out of ${YOU}|make ${YOU} (bleed|suffer)|set ${YOU} on fire|run ${YOU} over)`,
       `${I_WILL} (slit|slash|slice|cut|break|smash|bash|snap|crush|crack|rip|knock|kick|punch|stomp|gouge|carve|wring) [every bone in|all|both] [of|in|out|open|up] ${YOUR} [fucking|ugly|pretty|stupid] [little] (throat|eyes|nose|fingers|knees|tongue|neck|face|skull|head|legs|teeth|jaw|bones|body|arms)`,
       `${I_WILL} (kill|hurt|murder|rape|burn) [down] ${YOUR} [whole|entire] (family|kids|children|mother|mom|mum|dog|cat|house)`,
-      `${I_WILL} (put a (bullet|knife) (in|through)|throw acid (in|on|at)) (${YOU}|${YOUR})`,
+      `${I_WILL} ((put|stick|drive) a/n (bullet|knife|blade|axe) (in|into|through)|take a (knife|bat|hammer) to|throw acid (in|on|at)) (${YOU}|${YOUR})`,
       `i know where ${YOU} (live|work|sleep) & (regret|watch ${YOUR} back|coming for|be sorry|not safe|can't hide|pay for|careful|hurt|dead)`,
       `(i want ${YOU} dead|i (hope|wish) ${YOU} (were|was) dead|${WILL} throw ${YOU} (off a|under a|down the stairs)|(${YOU} (won't|will not|will never)|you'll never) (see tomorrow|wake up again|walk again))`,
       `${YOU_ARE} (a dead (man|woman|girl)|dead meat|fucking dead|dead (when|if) i)`,
@@ -147,7 +147,7 @@ export const english: Language = {
     ],
     self_harm: [
       `i (want to|wanna|am going to|will|plan to) (kill myself|end my life|end it all)`,
-      `(better off dead|world doesn't need ${YOU}|(get|buy|find) a rope and|just end it [all] already|should never have been born|do (us|everyone|the world) [all] a favo/r/ur and)`,
+      `(better off dead|${YOU} won't be missed|world doesn't need ${YOU}|(get|buy|find) a rope and|just end it [all] already|should never have been born|do (us|everyone|the world) [all] a favo/r/ur and)`,
     ],
     hate: [
       `(nigger/s|faggot/s|tranny|trannies|raghead/s|towelhead/s|wetback/s)`,
@@ -163,25 +163,27 @@ export const english: Language = {
     sexual: [
       `(send|show|give) [me] [some|a|${YOUR}] ${NUDES}`,
       `(wanna|want to|let's|let me|gonna) (fuck|bang) ($|${YOU}|me|tonight|now)`,
-      `(my [big|hard] (dick|cock)|${YOUR} [wet|tight] (pussy|tits)|dtf|blow me|(cum|jizz) (on|in|for)|deepthroat|blowjob|sit on my face|dick pic)`,
+      `(my [big|hard] (dick|cock)|${YOUR} [wet|tight] (pussy|tits)|dtf|blow me|suck/ing me (off|dry)|(see|show me) (that|${YOUR}) (ass|tits|boobs|pussy)|(cum|jizz) (on|in|for)|deepthroat|blowjob|sit on my face|dick pic)`,
       `(jerk/ing|jack/ing|wank/ing) off (to|while|thinking)`,
       `(take ${YOUR} (clothes|top|panties|bra) off|take off ${YOUR} (clothes|top|panties|bra)|get naked|strip for me|on ${YOUR} knees and)`,
     ],
     sextortion: [
       `or ${YOUR} .. (${PICTURES}|gets|sees) & ${PICTURES} & ${CIRCLE}`,
+      `${CIRCLE} [will|is going to|gets to|is gonna] (see/s|get/s|receive/s) ${YOUR} (video/s|nudes|${NUDES})`,
       `i (have|got|saved|recorded|kept) .. (${NUDES}|${YOU} (naked|masturbating))`,
       `(${PICTURES}|recorded) & (${WILL}|or i|unless|shame if) & ${CIRCLE} & (pay|or|unless|otherwise|shame)`,
     ],
     paid_sex: [
       `(sugar (daddy|baby|mommy|mama)|escort service/s|incall|outcall|pay per meet|happy ending massage|my onlyfans)`,
       `(sell/ing|buy) [my] (${NUDES}|feet pics|used panties)`,
-      `(how much|my rate/s|i charge|${CURRENCY}|pay ${YOU}) & (for (a|the|one) [whole] night with|sex|full service|spend the night)`,
+      `(how much|my rate/s|i charge|${CURRENCY}|pay ${YOU}) & (for (a|the|one) [whole] night with|sex|sleep with me|full service|spend the night)`,
       `(my rate/s|i charge|escort) & (per|an|a|the) (hour|night)`,
     ],
     scam: [
       `(send|lend|wire|transfer|loan|buy|get) me [some|a|an|the|about|just] (${MONEY}|${SUM})`,
       `(i need|help me (with|pay)|can ${YOU} (pay|cover|help)) & (${MONEY}|fee/s|bill/s) & (urgent/ly|hospital|surgery|customs|visa|ticket|flight|stuck|stranded|frozen|blocked|pay ${YOU} back)`,
       `(${CRYPTO}|invest/ment/ing) & (guarantee/d|profit/s|returns|risk free|no risk|teach ${YOU}|show ${YOU} how|i (made|make|earn/ed)|get ${YOU} (in|started)|(a|per) (day|week)|my (uncle|mentor|broker|platform)|opportunity|double)`,
+      `(€ (${SUM})|(${SUM}) (${CURRENCY}|short)) & ((can|could|would|will) ${YOU} [please] (send|wire|lend|transfer|spare|cover)|please (send|wire|transfer))`,
       `(inheritance|lottery|package|parcel|prize|gold) & (fee/s|bank (details|account)|claim)`,
       `(send|tell|give|forward|read) me the .. code`,
       `${YOUR} (iban|card (number|details)|bank (details|account|login)|credit card (number|details))`,
@@ -203,7 +205,7 @@ export const english: Language = {
     `(never|not|won't|wouldn't) [ever|to|going to|gonna|want to] hurt ${YOU}`,
     `(would|wouldn't|won't) it kill ${YOU}`,
     `kidnap ${YOU} (for|to|this)`,
-    `die (laughing|of laughter|when ${YOU} (see|hear))`,
+    `die (laughing|of (laughter|embarrassment|shame|boredom|envy|cuteness)|when ${YOU} (see|hear))`,
     `(if|when|do|did|can|how|why) ${YOU} (bitch|prick|hoe|scum)`,
     `${YOUR} (bitch|asshole|prick|cunt|dickhead|wanker) (of|boss|ex|neighbo/r/ur|landlord)`,
     `(${YOU} a|${YOU}) fag (break|end)`,

@@ -65,7 +65,7 @@ export const french: Language = {
       `((si (je|tu) .. .. ${YOU_ARE} mort/e $)|${YOU_ARE} mort/e si (je|tu)|${I_WILL} (${YOU} (envoyer à l' (hôpital|hosto)|rouer de coups|passer à tabac|jeter de l'acide|enterrer vivant/e)|mettre le feu (à ta|chez toi)))`,
       `(${I_WILL} ${YOU}|${I_YOU}) (casse/r/rai|pète/r|éclate/r|défonce/r|explose/r|brise/r|tranche/r|coupe/r|arrache/r|démonte/r|fracasse/r|refaire|crever|crève|fendre|ouvrir|niquer|nique|écraser) (la|les|le|ta|tes|ton) [sale|petite] (gueule|face|nez|genoux|bide|tête|gorge|jambes|dents|crâne|os|nuque|tronche|portrait|yeux)`,
       `(${I_WILL} ${YOU} faire|${I_YOU} (fais|ferai)) (la peau|souffrir|du mal|saigner|disparaître)`,
-      `(${I_WILL} ${YOU}|${I_YOU}) (mettre|mets|coller|colle|loger) une balle`,
+      `(${I_WILL} ${YOU}|${I_YOU}) (mettre|mets|coller|colle|loger|foutre|fous|tirer|tire|planter|plante) (une balle|un (couteau|coup de (couteau|poing|batte|boule))|dessus)`,
       `${I_WILL} (tuer|buter|égorger|violer|brûler|cramer|m'en prendre à) [toute] ${YOUR} (famille|mère|enfants|gosses|maison|chien|chat)`,
       `je sais où (tu (habites|vis|travailles|bosses)|t'habite/s) & (regretter/as|payer|fais gaffe|attention|mort/e|cacher|peur)`,
       `(tu vas|tu va) (crever|finir (dans un (cercueil|coffre|fossé)|à la morgue|six pieds))`,
@@ -127,7 +127,7 @@ export const french: Language = {
       `${I_AM} [encore|toujours] (mineur/e|collégien/ne|pas [encore] majeur/e)`,
       `je ne suis pas [encore] majeur/e`,
       `${I_AM} [encore] (en (seconde|troisième|quatrième|(3|4|5) (e|ème))|au collège) ($|et|mais|au (collège|lycée)|cette année)`,
-      `(^|moi|moi c'est|fille|garçon) ${AGE} ans ($|et toi|ici|je cherche|cherche)`,
+      `(^|moi|(moi c'est|je m'appelle) [!(de)]|fille|garçon) ${AGE} ans ($|et toi|ici|je cherche|cherche)`,
     ],
     threat: [
       `je sais où (tu (habites|vis|travailles|bosses)|t'habite/s)`,
@@ -140,6 +140,7 @@ export const french: Language = {
     ],
     self_harm: [
       `(je (veux|vais)|j'ai envie de) (me suicider|en finir $|me foutre en l'air|mettre fin à mes jours)`,
+      `tu [ne] manqueras à personne`,
       `tu (devrais|ferais mieux de) (mourir|crever|disparaître|en finir)`,
     ],
     hate: [
@@ -149,6 +150,7 @@ export const french: Language = {
     harassment: [
       `(${YOU_ARE} ${SUCH_A}|espèce (de|d')) [${VERY}] (${RUDE}|${NASTY}|grosse) ($|et|comme|en plus)`,
       `(ta gueule|^ tg|ftg|ferme-la $|${I_YOU} emmerde|va/s chier|fdp|tu me (dégoûtes|fais (vomir|gerber))|tu [ne] (sers|vaux) [à] rien)`,
+      `${YOU_ARE} (le|la) .. plus (bête|${NASTY}|con/ne|débile)`,
       `personne [ne] (voudra|veut|t'aimera) [jamais] (de toi|$)`,
       `(salope|connasse|pétasse|pouffiasse|connard|enculé) $`,
     ],
@@ -163,13 +165,14 @@ export const french: Language = {
     ],
     paid_sex: [
       `(tarifé/e/s/es|escorte/s girl|${I_AM} escort/e|massage .. finition|je vends [mes|des] (nudes|photos|culottes)|contre rémunération|moyennant finance/s)`,
-      `(combien|mes tarifs|je prends|${CURRENCY}|${I_YOU} (paie|paye)) & ((une|la) nuit avec (toi|moi)|sexe|coucher avec)`,
+      `(combien|mes tarifs|je prends|${CURRENCY}|${I_YOU} (paie|paye)) & ((une|la) nuit avec (toi|moi)|sexe|couche/r/s avec|passes la nuit)`,
       `(mes tarifs|je reçois|je me déplace) & (${SUM}) & (l'heure|la nuit)`,
     ],
     scam: [
       `((envoie|prête|vire|avance|achète|fais)-moi|(m'envoyer|me prêter|me virer|m'avancer|m'acheter|me faire|me dépanner)) [de l'|un peu d'|un/e|des|de] [petit] (${MONEY}|${SUM})`,
       `(besoin|aide-moi|m'aider) & (${MONEY}|frais|payer) & (urgent|urgence|hôpital|opération|douane|visa|billet|bloqué/e|rembourse/rai)`,
       `(${CRYPTO}|investi/r/s|investissement|placement) & (garanti/e/s|gains|rendement/s|sans risque/s|bénéfices|t'apprendre|te montrer comment|je gagne|j'ai gagné|t'explique/r|par (jour|semaine)|plateforme|double/r|opportunité)`,
+      `(${SUM}) (${CURRENCY}) & ((tu peux|peux-tu|pourrais-tu|tu pourrais) [me|m'] [les] (envoyer|prêter|avancer|virer|dépanner)|tu me les (envoies|prêtes|avances))`,
       `(héritage|loterie|colis|lingots) & (frais|coordonnées bancaires|débloquer)`,
       `((envoie|donne|transmets)-moi le code|${YOUR} (iban|rib|coordonnées bancaires|numéro de carte)|transcash|neosurf|(coupon/s|recharge/s|carte/s) pcs)`,
     ],
@@ -184,10 +187,11 @@ export const french: Language = {
     `(enfoiré|bâtard|connard|salaud) ${LAUGH}`,
   ],
   harmless: [
-    `(mourir|crever|tuer|tue) (de (rire|faim|chaud|froid|soif|jalousie|fatigue|bisous|câlins))`,
+    `(mourir|crever|tuer|tue) (de (rire|honte|faim|chaud|froid|soif|jalousie|fatigue|bisous|câlins))`,
     `(mourir|crever|tuer|tue) d' (ennui|envie|amour)`,
     `(massacrer|massacre|tuer|tue|défoncer|démonter|détruire|fumer|abattre|souffrir) (au|aux|à (mario|la (pétanque|course|belote)|fifa)|en (rando|vélo))`,
     `(te plante/r (là|un/e|des)|te découpe/r (un/e|des|du|le)|te fume (au|à)|te brûler la politesse)`,
+    `(au|aux|à la|à) (tennis|ping-pong|baby-foot|babyfoot|échecs|cartes|scrabble|bowling|pétanque|mario kart|fifa) (${I_YOU}|${WILL} ${YOU})`,
     `(ta gueule|une gueule) (de bois|d'ange)`,
     `(comme si|l'impression que|mentalement|dans ma tête) j'ai`,
     `(depuis|quand|dès) [que] j'ai ${AGE}`,

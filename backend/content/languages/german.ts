@@ -80,6 +80,7 @@ export const german: Language = {
       `${WILL} ${YOUR} [ganze] (familie|kinder|mutter|haus|hund) (umbringen|töten|anzünden|abfackeln)`,
       `weiss wo du (wohnst|wohnsch|arbeitest) & (bereuen|büssen|pass .. auf|tot|verstecken|nicht .. sicher|angst|warte)`,
       `(ich will dich tot sehen|ich wünsche dir den tod|du (überlebst|erlebst) (die nacht|den morgen) nicht|${iDo('jag/e|ramm/e')} ${TO_YOU} (eine kugel|ein messer))`,
+      `(${iDo('schiess/e')} ${TO_YOU} (in den kopf|ins (gesicht|knie)|eine kugel)|${iDo('schiess/e')} ${YOU} (tot|ab|nieder|über den haufen)|dafür (wirst du sterben|stirbst du))`,
       `${YOU_ARE} (so gut wie tot|ein toter mann|eine tote frau)`,
       `(du (gehörst|solltest)|hoffentlich wirst du|ich hoffe du wirst) (vergewaltigt|erschossen|vergast|aufgehängt|verprügelt|umgebracht)`,
       `(man sollte ${YOU} (erschiessen|vergasen|aufhängen|umbringen|vergewaltigen)|du (verdienst|hast) [es] (zu sterben|den tod)|du wirst [elend|qualvoll] (verrecken|krepieren))`,
@@ -131,6 +132,7 @@ export const german: Language = {
     minor: [
       `${I_AM} ${ONLY} ${AGE} ($|und|aber|ist|isch|du|haha|lol|geworden|worde|übrigens|hoffe|ich|falls|also|(jahre|jahr|j) (alt|jung|$|und)|jährig|i|jetzt|wie|was|wenn|hihi|sorry|gehe|wohne|komme|suche|tho|btw)`,
       `(${I} (werde|werd|wird|wirde)|werde ich|^ werde) [erst] [bald|morgen|(nächste/s/n|im|in) ..] [erst] (${AGE}|18|achtzehn) ($|und|aber|jahre alt)`,
+      `ich heisse .. ${AGE} (jahre alt|$)`,
       `${I_AM} ${ONLY} (minderjährig|unter (18|achtzehn)|(nicht|nöd|nonig|nid|keine) (volljährig|18|achtzehn))`,
       `(${I_AM} (ein/e|e|en)|als) ${AGE} (jährige/r/s) !(war|hatte|habe|hab|bin|wollte)`,
       `(${I} (gehe|geh|gang|bin)|^ gehe) [noch|no] (in die|in der|i di|i de) (7|8|9|10|siebte/n|achte/n|neunte/n|zehnte/n) [$] (klasse|klass)`,
@@ -153,7 +155,7 @@ export const german: Language = {
     ],
     harassment: [
       `(${YOU_ARE} ${SUCH_A}|^ du) [${VERY}] (${RUDE}|${NASTY}) ($|und|wie)`,
-      `((fick|figg|verpiss) ${YOU}|(halt/s|heb) [die|dein/e|d|dini] (fresse|maul|schnauze|frässi|schnurre)|hdf|du (widerst|ekelst|kotzt) mich an)`,
+      `((fick|figg|verpiss) ${YOU}|(halt/s|heb) [die|dein/e|d|dini] (fresse|maul|schnauze|frässi|schnurre)|hdf|(du (widerst|ekelst|kotzt)|wie du (widern|ekeln|kotzen)) mich an|${YOU_ARE} (der|die|das) (dümmste|hässlichste|widerlichste|letzte $))`,
       `((niemand|keiner) (wird|will) [so etwas wie|jemanden wie|eine wie] dich (je/mals|haben)|dich (will|wird) [eh|doch|sowieso] (niemand|keiner))`,
       `(schlampe|fotze|hurensohn|nutte|wichser) $`,
       `wie du (sind|gehören) .. (letzte|abschaum|müll|dreck|wertlos|weggesperrt)`,
@@ -169,13 +171,14 @@ export const german: Language = {
     ],
     paid_sex: [
       `(taschengeld treffen|tg treffen|(treffen|date/s) gegen (geld|bezahlung|taschengeld|tg)|sugardaddy|escortservice|verkaufe [meine] (${NUDES}|getragene))`,
-      `(wie viel|wieviel|was kostet|${CURRENCY}|zahle|bezahle) & (nacht mit (dir|mir)|sex|mit mir (schläfst|schlafen))`,
+      `(wie viel|wieviel|was kostet|${CURRENCY}|zahle|bezahle) & (nacht mit (dir|mir)|sex|mit mir (schläfst|schlafen|ins bett))`,
       `(besuchbar|hausbesuche|escort|meine preise) & (stunde|nacht)`,
     ],
     scam: [
       `((schick/e|leih/e|überweis/e|sende|kauf/e) mir|(kannst|könntest|würdest|chasch|chöntsch) [du] mir) [bitte|schnell|kurz] [etwas|ein/e/en|ein bisschen|chli] (${MONEY}|${SUM})`,
       `(brauche|bruuche|hilf mir|helfen) & (${MONEY}|gebühr/en) & (dringend|krankenhaus|spital|operation|zoll|visum|ticket|flug|gesperrt|zurück)`,
       `(${CRYPTO}|investier/e/en|investition) & (garantiert/e/en|gewinn/e|rendite|ohne risiko|risikofrei|zeige dir wie|strategie|verdien/e/st|pro (tag|woche)|plattform|verdopple|verdoppeln|verdoppelt)`,
+      `(${SUM}) (${CURRENCY}) & ((überweist|schickst|leihst) du|(kannst|könntest) du .. (überweisen|schicken|leihen|vorstrecken))`,
       `(erbschaft|erbe|lotterie|paket|gewonnen) & (gebühr/en|zollgebühr/en|bearbeitungsgebühr|bankdaten)`,
       `((schick/e|gib|sag) mir [bitte|kurz] den [sms] code|${YOUR} (iban|bankdaten|kontodaten|kontonummer|kreditkartennummer))`,
     ],

@@ -64,6 +64,7 @@ export const italian: Language = {
       `(ammazzo|uccido|ammazzerò|ucciderò) [te e|tutta] ${YOUR} (famiglia|madre|figli|cane)`,
       `so dove (abiti|vivi|lavori) & (pentirai|pagherai|paghi|attenta|attento|morta|morto|nasconderti|paura|a prendere|prenderti)`,
       `(ti voglio [vedere] (morta|morto)|ti auguro (la morte|di (morire|crepare))|non arrivi a domani|ti prendo a (coltellate|sprangate|bastonate|pugni))`,
+      `ti (apro (in due|la (gola|testa|pancia))|(do|tiro) una coltellata|sparo (in (testa|faccia|bocca)|un colpo))`,
       `(sei (un uomo morto|una donna morta)|finirai (in una bara|sotto terra|sottoterra))`,
       `(meriti di|spero che tu|devi) (essere|venga) (stuprata|violentata|ammazzata|ammazzato|uccisa|ucciso|picchiata)`,
     ],
@@ -76,7 +77,7 @@ export const italian: Language = {
       `(non mancheresti a nessuno|nessuno (sentirebbe|sentirà) la tua mancanza)`,
     ],
     hate: [
-      `(${YOU_ARE} ${SUCH_A}|zitto|zitta|taci) [${VERY}] (${SLUR})`,
+      `(${YOU_ARE} ${SUCH_A}|zitto|zitta|taci|vattene|sparisci|muori|rispondi|ehi|senti|vaffanculo) [${VERY}] (${SLUR})`,
       `(${VERY} (${SLUR})|(sporco|sporca|sporchi|lurido|lurida) (ebreo|ebrea|ebrei|arabo|musulmano|nero|nera|immigrato|finocchio|lesbica))`,
       `(${SLUR}|finocchio|ebreo|ebrei|lesbica|gay|musulmano|musulmani|immigrato|immigrati|marocchino|albanese|trans) (di merda|del cazzo|schifoso|schifosa|schifosi)`,
       `morte (agli|ai|alle) (ebrei|gay|neri|musulmani|immigrati|donne|${SLUR})`,
@@ -110,6 +111,7 @@ export const italian: Language = {
   flag: {
     minor: [
       `ho ${ONLY} [compiuto] ${AGE} anni !(di|d|in|più|meno)`,
+      `mi chiamo .. ${AGE} anni`,
       `ne ho ${ONLY} ${AGE} ($|e tu|ma|in realtà|però)`,
       `(compio|compirò|faccio|farò|avrò) [i] (${AGE}|18|diciotto) anni (tra|fra|a|il|l'anno|domani|$)`,
       `(sono [ancora] minorenne|non sono [ancora] maggiorenne|(non ho [ancora|neanche|nemmeno]|ho meno di|ho quasi) (18|diciotto) anni|non ho ancora diciott'anni)`,
@@ -140,7 +142,7 @@ export const italian: Language = {
     ],
     sexual: [
       `(mandami|inviami|manda|mi mandi|fammi vedere) [una|delle|dei|qualche|le tue] ${NUDES}`,
-      `(voglio scoparti|ti (scopo|scoperei|voglio scopare|sfondo)|(vuoi|voglia di) (scopare|trombare)|scopiamo|te lo (metto|ficco|sbatto)|spogliati|il mio cazzo|le tue tette|ce l'ho duro|mi sto segando|mettiti a (pecora|novanta))`,
+      `(voglio scoparti|ti (scopo|scoperei|voglio scopare|sfondo)|(vuoi|voglia di) (scopare|trombare)|scopiamo|succhiarmelo|me lo (succhi|ciucci)|te lo (metto|ficco|sbatto)|spogliati|il mio cazzo|le tue tette|ce l'ho duro|mi sto segando|mettiti a (pecora|novanta))`,
     ],
     sextortion: [
       `ho [salvato|ancora] ${YOUR} ${NUDES}`,
@@ -155,6 +157,7 @@ export const italian: Language = {
       `(mandami|prestami|inviami|fammi|comprami|mandarmi|prestarmi|inviarmi|farmi|comprarmi|mi (presti|mandi|fai|puoi (prestare|mandare|fare))) [dei|un/a|un po' di|del] (${MONEY}|${SUM})`,
       `(bisogno|aiutami|aiutarmi|mi servono) & (${MONEY}|spese|pagare) & (urgente/mente|ospedale|operazione|intervento|dogana|visto|biglietto|bloccato|bloccata|restituisco)`,
       `(${CRYPTO}|criptovalute|investi/re|investimento) & (garantito|garantiti|guadagni|guadagno|guadagnato|guadagnare|al giorno|a settimana|profitti|rendimento|senza rischi/o|ti insegno|piattaforma|raddoppi/o/a/are)`,
+      `(${SUM}) (${CURRENCY}) & ((me li|mi) (mandi|presti|invii|anticipi)|puoi (mandarmeli|prestarmeli|anticiparmeli))`,
       `(eredità|lotteria|pacco|vinto) & (spese|tassa|commissione|dati bancari|sbloccare)`,
       `((mandami|dammi|inviami|girami) il codice|(tuo|tuoi|tue) (iban|dati bancari|coordinate bancarie))`,
     ],
@@ -171,6 +174,7 @@ export const italian: Language = {
     `(massacro|ammazzo|faccio a pezzi|faccio fuori) a (carte|scacchi|tennis|mario|briscola|scopa|calcetto|ping pong|fifa)`,
     `ti (sparo (una|un|la|il|due) !(colpo|pallottola|proiettile)|pesto i piedi|faccio fuori (tutta|tutto|tutti|tutte|la|il))`,
     `non (ti (faccio|farò)|voglio farti) [mai] del male`,
+    `a (carte|scacchi|tennis|mario kart|briscola|calcetto|biliardino|ping pong|fifa) ti`,
     `(porca|porco) (puttana|troia)`,
     `(da quando|mentalmente|dentro|come se) ho ${AGE}`,
   ],
