@@ -1,6 +1,7 @@
 import { getLocales } from 'expo-localization';
-import { CATALOGUES } from './catalogues';
+import { TRANSLATIONS } from './catalogues';
 import { describeFailure } from './describe-failure';
+import * as en from './en';
 import { i18n } from './i18n';
 import { chooseLanguage, restoreLanguage } from './language';
 
@@ -18,12 +19,13 @@ function placeholders(node, path = '') {
   return names.filter((name) => name !== 'count').map((name) => `${path}: ${name}`);
 }
 
-test.each(Object.keys(CATALOGUES).filter((language) => language !== 'en'))(
-  '%s has the same placeholders as English',
-  (language) => {
-    expect(new Set(placeholders(CATALOGUES[language]))).toEqual(
-      new Set(placeholders({ ...CATALOGUES.en })),
-    );
+test.each([...TRANSLATIONS])(
+  '%s has its own name and English’s placeholders',
+  async (_, { name, load }) => {
+    const catalogue = await load();
+
+    expect(catalogue.common.languageName).toBe(name);
+    expect(new Set(placeholders(catalogue))).toEqual(new Set(placeholders(en)));
   },
 );
 

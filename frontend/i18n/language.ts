@@ -3,16 +3,13 @@ import { getLocales } from 'expo-localization';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { deviceStorage } from '../storage/storage';
-import { CATALOGUES } from './catalogues';
+import { TRANSLATIONS } from './catalogues';
 import { i18n } from './i18n';
 
 const SAVED_CHOICE = 'language';
 
 /** Each language under its own name, for a picker. */
-export const LANGUAGE_NAMES = Object.entries(CATALOGUES).map(([language, { common }]) => ({
-  language: language as Language,
-  name: common.languageName,
-}));
+export const LANGUAGE_NAMES = [...TRANSLATIONS].map(([language, { name }]) => ({ language, name }));
 
 let choice: Language | null = null;
 
