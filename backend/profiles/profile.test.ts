@@ -81,6 +81,17 @@ onBothDatabases('the profile', (app) => {
     expect(await casesOf(app)).toMatchObject([{ kind: 'flag', suspected_minor: true }]);
   });
 
+  test('ordinary first names never reach the moderators, while an insult does', async () => {
+    const member = await app.member();
+    for (const firstName of ['Léa', 'Sarah', 'Fanny', 'Mohamed', 'Jean-Pierre']) {
+      await member.ok('PUT', '/me/profile', { firstName });
+    }
+    expect(await casesOf(app)).toEqual([]);
+
+    await member.ok('PUT', '/me/profile', { firstName: 'Salope' });
+    expect(await casesOf(app)).toMatchObject([{ kind: 'flag', evidence: { source: 'name' } }]);
+  });
+
   test('a sample member, who has no face to match, may change their photo', async () => {
     const member = await app.member();
     const before = await profileOf(member);

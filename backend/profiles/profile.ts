@@ -13,6 +13,9 @@ const TEXTS = [
   ['bio', 'bio'],
 ] as const;
 
+/** The classifier is trained on sentences, and is faintly suspicious of lone names such as Sarah. */
+const NAME_FLAG_FROM = 0.6;
+
 export function requireVerified({ onboarding }: Caller): void {
   if (onboarding !== 'profile' && onboarding !== 'complete') {
     throw new Refusal('onboarding_incomplete', 'Pass the face check first.');
@@ -58,7 +61,7 @@ export async function saveProfile(
       const { code, message, details } = await recordRejection(context, finding);
       throw new Refusal(code, `${field}: ${message}`, { ...details, field });
     }
-    flags.push(finding);
+    if (source === 'bio' || score >= NAME_FLAG_FROM) flags.push(finding);
   }
 
   const row = {
