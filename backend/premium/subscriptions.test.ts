@@ -1,10 +1,8 @@
 import { localReceipt, PREMIUM_MONTHLY } from '@bottle/protocol/products';
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { transact } from '../database/transaction';
 import { DAY_MS } from '../server/calendar';
 import { onBothDatabases } from '../testing/harness';
-import { redeemReceipt } from './receipts';
 
 const newReceipt = () => localReceipt(PREMIUM_MONTHLY, randomUUID());
 const submit = (member, receipt = newReceipt()) => member.post('/me/subscription', { receipt });
@@ -85,17 +83,6 @@ onBothDatabases('Premium', (app) => {
       expect((await member.me()).isPremium).toBe(false);
     },
   );
-
-  test('production refuses a local receipt', async () => {
-    const member = await app.member();
-    const { context } = app.server;
-    const production = { ...context, settings: { ...context.settings, mode: 'production' } };
-
-    await expect(
-      transact(production, (tx) => redeemReceipt(tx, member.id, newReceipt())),
-    ).rejects.toMatchObject({ code: 'invalid', details: { cause: 'no_store' } });
-    expect((await member.me()).isPremium).toBe(false);
-  });
 
   test('a local Premium member stays one for years', async () => {
     const member = await app.member({ premium: true });

@@ -76,7 +76,7 @@ test('a language chosen without a connection reaches the server once, later', as
 
   const received = jest.fn();
   server.routes['PUT /me/preferences'] = received;
-  for (const _reconnection of [1, 2]) {
+  for (let reconnections = 0; reconnections < 2; reconnections += 1) {
     await act(async () => {
       links.latest().emit({ type: 'ready' });
       await settle();
