@@ -1,0 +1,244 @@
+import { format, subYears } from 'date-fns';
+import { button, dialogButton, enterConversation, faultyLink, say } from './support/chat';
+import { expect, expectAccessible, test } from './support/fixtures';
+import { askForCode, giveBirthDate, latestCode, signIn } from './support/sign-in';
+
+const storedValues = (page) => page.evaluate(() => JSON.stringify([localStorage, sessionStorage]));
+const tokenOf = (page) => page.evaluate(() => localStorage.getItem('bottle.token'));
+const oceanTab = (page) => page.getByRole('tab', { name: 'Ocean' });
+const ageGate = (page) => page.getByRole('heading', { name: 'When were you born?' });
+
+async function signOut(page) {
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await button(page, 'Sign out').click();
+  await dialogButton(page, 'Sign out').click();
+  await expect(button(page, 'Create account')).toBeVisible();
+}
+
+test('acceptance 1: a birth date showing age 17 stops onboarding, and no account is kept', async ({
+  app,
+  openApp,
+}) => {
+  const page = await openApp();
+  await signIn(app, page, 'lea@example.ch', 'Create account');
+  await expect(ageGate(page)).toBeVisible();
+  const token = await tokenOf(page);
+
+  await giveBirthDate(page, format(subYears(new Date(), 17), 'yyyy-MM-dd'));
+
+  await expect(page.getByRole('heading', { name: 'Bottle is for adults only' })).toBeVisible();
+  await expectAccessible(page);
+  expect((await app.client(token).get('/me')).status).toBe(401);
+  expect(await storedValues(page)).toBe('[{},{}]');
+
+  // The address is a stranger again: it starts from the beginning.
+  await button(page, 'Close').click();
+  await signIn(app, page, 'lea@example.ch');
+  await expect(ageGate(page)).toBeVisible();
+});
+
+test('an address is one account however it is typed, and a pasted code loses its spaces', async ({
+  app,
+  openApp,
+}) => {
+  const first = await openApp();
+  await askForCode(first, ' Lea@Example.ch ', 'Create account');
+  await expect(first.getByText(/The code is in the terminal/)).toBeVisible();
+  await expectAccessible(first);
+  const code = await latestCode(app, 'lea@example.ch');
+  await first.keyboard.insertText(` ${code.slice(0, 3)} ${code.slice(3)}`);
+  await giveBirthDate(first, '1994-07-09');
+  await expect(button(first, 'Not now')).toBeVisible();
+
+  const second = await openApp();
+  await signIn(app, second, 'lea@example.ch');
+  await expect(button(second, 'Not now')).toBeVisible();
+  expect((await app.client(await tokenOf(second)).get('/me')).body.onboarding).toBe('verification');
+});
+
+test('a wrong code says so, and the right one still works', async ({ app, openApp }) => {
+  const page = await openApp();
+  await askForCode(page, 'lea@example.ch');
+  const code = await latestCode(app, 'lea@example.ch');
+
+  await page.getByLabel('Sign-in code').fill(code === '000000' ? '111111' : '000000');
+  await expect(page.getByRole('alert')).toHaveText('That code is wrong or has expired.');
+
+  await page.keyboard.type(code);
+  await expect(ageGate(page)).toBeVisible();
+});
+
+test('the browser’s Back button returns to the address, as typed', async ({ openApp }) => {
+  const page = await openApp();
+  await askForCode(page, 'lea@exmaple.ch');
+  await page.goBack();
+
+  await expect(page.getByLabel('E-mail address')).toHaveValue('lea@exmaple.ch');
+  await expectAccessible(page);
+});
+
+for (const timezoneId of ['Europe/Zurich', 'America/Los_Angeles']) {
+  test(`1 March 2000, picked at 00:30 in Zurich on a phone set to ${timezoneId}, is stored as such`, async ({
+    app,
+    openApp,
+  }) => {
+    const now = '2027-03-01T00:30:00+01:00';
+    await app.setClock(now);
+    const page = await openApp(null, {
+      timezoneId,
+      prepare: (page) => page.clock.setSystemTime(now),
+    });
+    await signIn(app, page, 'lea@example.ch');
+    await giveBirthDate(page, '2000-03-01');
+    await expect(button(page, 'Not now')).toBeVisible();
+
+    const { bytes } = await app.client(await tokenOf(page)).get('/me/export');
+    expect(bytes.toString()).toContain('"2000-03-01"');
+  });
+}
+
+test('the age gate resumes after a restart, refuses 31 April, and asks before it saves', async ({
+  app,
+  openApp,
+}) => {
+  const page = await openApp();
+  await signIn(app, page, 'lea@example.ch');
+  await expect(ageGate(page)).toBeVisible();
+  await page.reload();
+
+  await page.getByLabel('Day').fill('31');
+  await page.getByLabel('Month').fill('4');
+  await page.getByLabel('Year').fill('2015');
+  await button(page, 'Continue').click();
+  await expect(page.getByRole('alert')).toContainText('That can’t be a date of birth');
+  await expectAccessible(page);
+
+  await page.getByLabel('Day').fill('30');
+  await button(page, 'Continue').click();
+  await expect(page.getByRole('dialog')).toContainText('Born on April 30, 2015?');
+  await expectAccessible(page);
+  await button(page, 'Change it').click();
+  await expect(page.getByLabel('Year')).toHaveValue('2015');
+  expect((await app.client(await tokenOf(page)).get('/me')).body.onboarding).toBe('birth_date');
+});
+
+test('a passkey is offered after a code, and then signs in by itself', async ({ app, openApp }) => {
+  const member = await app.member();
+  const page = await openApp();
+  const devtools = await page.context().newCDPSession(page);
+  await devtools.send('WebAuthn.enable');
+  await devtools.send('WebAuthn.addVirtualAuthenticator', {
+    options: {
+      protocol: 'ctap2',
+      transport: 'internal',
+      hasResidentKey: true,
+      hasUserVerification: true,
+      isUserVerified: true,
+    },
+  });
+
+  await signIn(app, page, member.email);
+  await button(page, 'Create a passkey').click();
+  await expect(page.getByText('Passkey saved.')).toBeVisible();
+  await signOut(page);
+
+  await button(page, 'Sign in').click();
+  await button(page, 'Sign in with a passkey').click();
+  await expect(oceanTab(page)).toBeVisible();
+  expect(await app.mail(member.email)).toHaveLength(1);
+});
+
+test('the next member on a phone gets none of the last one’s draft, outbox, chat or pushes', async ({
+  app,
+  openApp,
+}) => {
+  const { author, finder, conversationId } = await app.pair({ premium: true });
+  const link = faultyLink();
+  const page = await openApp(author, { prepare: link.prepare, permissions: ['notifications'] });
+  await link.ready();
+
+  await button(page, 'Write a bottle for later').click();
+  await page.getByLabel('Your message').fill('A private draft, not thrown yet');
+  await expect.poll(() => storedValues(page)).toContain('private draft');
+  await page.reload();
+
+  await enterConversation(page);
+  await link.cut();
+  await say(page, 'A private message, not sent yet');
+  await expect.poll(() => storedValues(page)).toContain('private message');
+  await button(page, 'Back').click();
+
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  const registered = page.waitForResponse((answer) => answer.url().includes('/device'));
+  await page.getByRole('switch', { name: /Push notifications/ }).click();
+  await registered;
+
+  await signOut(page);
+  expect(await storedValues(page)).not.toMatch(/bottle\.(member|token)/);
+  await expect.poll(async () => (await author.get('/me')).status).toBe(401);
+
+  link.restore();
+  await signIn(app, page, (await app.member()).email);
+  await button(page, 'Not now').click();
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await expect(page.getByRole('switch', { name: /Push notifications/ })).not.toBeChecked();
+  await oceanTab(page).click();
+  await expect(page.getByText(/You’re talking with/)).toHaveCount(0);
+  await button(page, 'Throw a bottle').click();
+  await expect(page.getByLabel('Your message')).toHaveValue('');
+  expect(link.sent('message.send')).toEqual([]);
+  expect((await finder.get(`/conversations/${conversationId}`)).body.messageCount).toBe(0);
+});
+
+test('outside Switzerland and France, a production app shows the waiting list', async ({
+  openApp,
+}) => {
+  const page = await openApp(null, {
+    locale: 'en-US',
+    timezoneId: 'America/New_York',
+    prepare: (page) =>
+      page.route('/config', (route) =>
+        route.fulfill({ json: { mode: 'production', contactEmail: 'hello@example.ch' } }),
+      ),
+  });
+  await button(page, 'Create account').click();
+
+  await expect(page.getByText('To join the waiting list, write to hello@example.ch')).toBeVisible();
+  await expect(page.getByLabel('E-mail address')).toHaveCount(0);
+});
+
+test('the app follows the browser’s language, and recovers from a failed download', async ({
+  openApp,
+}) => {
+  const page = await openApp(null, {
+    locale: 'fr-CH',
+    prepare: (page) => page.route(/sign-in-screens/, (route) => route.abort(), { times: 1 }),
+  });
+  await expect(page.locator('html')).toHaveAttribute('lang', 'fr');
+
+  await button(page, 'Créer un compte').click();
+  await button(page, 'Réessayer').click();
+  await expect(page.getByLabel('Adresse e-mail')).toBeFocused();
+});
+
+test('two windows of one browser can be two sample members, and stay so after a reload', async ({
+  openApp,
+}) => {
+  const first = await openApp();
+  const second = await first.context().newPage();
+  const tokens = [];
+
+  for (const page of [first, second]) {
+    await page.goto('/');
+    await button(page, 'Try as a sample member').click();
+    await button(page, 'New sample member').click();
+    await expect(oceanTab(page)).toBeVisible();
+  }
+  for (const page of [first, second]) {
+    const asked = page.waitForRequest('/me');
+    await page.reload();
+    tokens.push((await asked).headers().authorization);
+    await expect(oceanTab(page)).toBeVisible();
+  }
+  expect(new Set(tokens).size).toBe(2);
+});
