@@ -58,6 +58,7 @@ describe('doubt', () => {
     'He told me to kill yourself, word for word',
     'Non ti ammazzo',
     'Can you lend me 500 francs?',
+    "Schick mir 1'750 Franken",
   ])('flags %j for a moderator', (text) => {
     expect(verdictOf(text)).toBe('flag');
   });

@@ -19,6 +19,8 @@ const ANY_WORD: Pattern = { kind: 'otherThan', words: [STOP] };
 const GAP: Pattern = { kind: 'sequence', parts: Array(3).fill(choice([ANY_WORD, NOTHING])) };
 const CLOSERS: Record<string, string> = { '(': ')', '[': ']', '!(': ')' };
 const UMLAUTS: Record<string, string> = { ä: 'ae', ö: 'oe', ü: 'ue' };
+/** The same word lists stand in many rules, and spelling them out again would slow the start. */
+const parsedWords = new Map<string, Pattern>();
 
 export function parsePattern(source: string): Pattern {
   const tokens = (source.match(/!\(|[()[\]|]|[^\s()[\]|]+/g) ?? []).reverse();
@@ -43,7 +45,11 @@ export function parsePattern(source: string): Pattern {
   function parseToken(token: string): Pattern {
     if (token === '..') return GAP;
     if (token === '^' || token === '$') return { kind: 'word', word: STOP };
-    if (!Object.hasOwn(CLOSERS, token)) return parseWord(token);
+    if (!Object.hasOwn(CLOSERS, token)) {
+      const word = parsedWords.get(token) ?? parseWord(token);
+      parsedWords.set(token, word);
+      return word;
+    }
 
     const inner = parseUntil(CLOSERS[token]);
     if (token === '!(') return { kind: 'otherThan', words: singleWordsOf(inner) };

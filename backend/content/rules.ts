@@ -1,4 +1,5 @@
 import { CONTENT_RULES, type ContentRule } from '@bottle/protocol/content';
+import { SUM } from './languages/common';
 import { english } from './languages/english';
 import { french } from './languages/french';
 import { german } from './languages/german';
@@ -63,9 +64,11 @@ export const vocabulary: Vocabulary = {
   masked: (['swearing', 'insult', 'slur', 'sex', 'violence'] as const).flatMap(wordsAbout),
 };
 
+const TWENTY_OR_MORE = /^(?:[2-9]\d|[1-9]\d{2,}|\d{1,3}(?:[.,']\d{3})+)$/;
+
 /** The number by which `applyRules` knows a word. */
 export function idOf(word: string): number {
-  return finder.ids.get(word) ?? 0;
+  return finder.ids.get(TWENTY_OR_MORE.test(word) ? SUM : word) ?? 0;
 }
 
 export function topicOf(word: string): Topic | null {

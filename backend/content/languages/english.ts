@@ -1,13 +1,5 @@
-import {
-  CRYPTO,
-  CURRENCY,
-  LAUGH,
-  LAUGHTER,
-  MINOR_AGE,
-  PAYMENT,
-  SUM,
-  type Language,
-} from './language';
+import { CRYPTO, CURRENCY, LAUGH, LAUGHTER, MINOR_AGE, PAYMENT, SUM } from './common';
+import type { Language } from './language';
 
 const YOU = '(you|u|ya)';
 const YOUR = '(your|ur|yo)';
@@ -37,7 +29,7 @@ const NUDES = `(nude/s|noods|sex tape|(naked|nude|intimate|sexy|dirty|topless) (
 const PICTURES = '(pic/s|picture/s|photo/s|video/s|screenshots|nudes)';
 const PUBLISH = '(send|post|leak|share|publish|upload|show|forward|release|spread|expose)';
 const CIRCLE = `(everyone|everybody|online|internet|public|viral|${YOUR} (family|friends|boss|parents|wife|husband|contacts|colleagues|coworkers|employer|followers|mom|mum|mother|work))`;
-const MONEY = `(money|cash|funds|gift card/s|(steam|itunes|amazon|apple|google play) card/s|${PAYMENT}|[€] (${SUM}) (${CURRENCY})|€ (${SUM}))`;
+const MONEY = `(money|cash|funds|gift card/s|(steam|itunes|amazon|apple|google play) card/s|${PAYMENT}|[€] ${SUM} (${CURRENCY})|€ ${SUM})`;
 const AGE = `(${MINOR_AGE}|ten|eleven|twelve|thirteen|fourteen|fifteen|sixteen|seventeen)`;
 const ONLY = '[actually|really|honestly|still] [only|just|barely|almost|nearly|like]';
 const AFTER_AGE = `($|and|but|btw|tho/ugh|so|too|lol|haha|is|if|hope|wbu|hbu|how|what|u|you|i|i'm|f|m|now|actually|tbh|by the way|from|here|not|irl|in real life|my|do|does|don't|are|can|sorry|ok|turning|going on|today|living|looking|still|yet|rn|atm|right now|at the moment|this year|until|no|yes|yeah|haha/ha|lmao|hehe|girl|boy|male|female|it/s|that/s|does|will|would|please|pls|just|we|which|although|because|cause|hbu)`;
@@ -56,6 +48,8 @@ export const english: Language = {
   },
   reject: {
     threat: [
+      `^ (tomorrow|tonight|today|soon) (${YOU} [will] die|you'll (die|be dead)|${YOU_ARE} dead) ($|${VILE})`,
+      `(so|until) i [can] [come] [and] (kill|murder|rape|stab) ${YOU}`,
       `${I_WILL} (kill|murder|rape|stab|strangle|shoot|torture|gut|butcher|slaughter|drown|behead|skin|mutilate|kidnap) ${YOU}`,
       `(${WILL} (make sure|watch) ${YOU} (die|suffer|bleed|burn|never (walk|breathe|wake))|${I_WILL} (put ${YOU} (in (the|a) (hospital|ground|grave|coffin|morgue|body bag)|six feet)|bury ${YOU} (alive|$)|(cut|chop) ${YOU} (into|in|to) pieces|(have|get) ${YOU} killed|end ${YOUR} life|blow ${YOUR} (brains|head)))`,
       `((when|if|once) (i|${YOU}) .. .. ${YOU_ARE} dead $|${YOU_ARE} (going to|gonna) (die (tonight|today|tomorrow|slowly|for this|${VILE})|get (raped|killed|stabbed)))`,
@@ -117,7 +111,7 @@ export const english: Language = {
     paid_sex: [
       `(pay|give|offer) ${YOU} .. (for|to) [have|a] (sex|blowjob|bj|nudes|sleep with me|fuck|suck)`,
       `how much [do ${YOU} (charge|want|take)|would ${YOU} (charge|want|take)] (for|to) [a|have] (sex|blowjob|bj|anal|fuck|nudes|sleep with)`,
-      `(${SUM}) [${CURRENCY}] for [a|my] (sex|blowjob|bj|anal|nudes)`,
+      `${SUM} [${CURRENCY}] for [a|my] (sex|blowjob|bj|anal|nudes)`,
     ],
     scam: [
       `(send|give|tell) me ${YOUR} (card number|credit card|bank (details|login)|password|pin|cvv)`,
@@ -137,7 +131,8 @@ export const english: Language = {
       `(not|said|says) .. (18|eighteen) & (actually|really|only) ${AGE} $`,
     ],
     threat: [
-      `i know where ${YOU} (live|work|sleep)`,
+      `${YOU} (don't know|have no idea) what ${I_AM} capable of`,
+      `i (know where ${YOU} (live|work|sleep)|(know|have|found) ${YOUR} address)`,
       `(murder|rape|stab|strangle) ${YOU}`,
       `(watch ${YOUR} back|sleep with one eye open|${YOUR} days are numbered|${YOU} can't hide)`,
       `(you'll|${YOU} will|${YOU_ARE} (going to|gonna)) (regret (this|it|that|ignoring|leaving)|pay for (this|that)|be sorry|die|suffer|bleed)`,
@@ -163,7 +158,7 @@ export const english: Language = {
     sexual: [
       `(send|show|give) [me] [some|a|${YOUR}] ${NUDES}`,
       `(wanna|want to|let's|let me|gonna) (fuck|bang) ($|${YOU}|me|tonight|now)`,
-      `(my [big|hard] (dick|cock)|${YOUR} [wet|tight] (pussy|tits)|dtf|blow me|suck/ing me (off|dry)|(see|show me) (that|${YOUR}) (ass|tits|boobs|pussy)|(cum|jizz) (on|in|for)|deepthroat|blowjob|sit on my face|dick pic)`,
+      `(my [big|hard] (dick|cock)|${YOUR} [wet|tight] (pussy|tits)|dtf|blow me|suck/ing me (off|dry)|(see|show me) (that|${YOUR}) (ass|tits|boobs|pussy)|(cum|jizz) (on|in|for)|deepthroat|blowjob/s|sit on my face|dick pic)`,
       `(jerk/ing|jack/ing|wank/ing) off (to|while|thinking)`,
       `(take ${YOUR} (clothes|top|panties|bra) off|take off ${YOUR} (clothes|top|panties|bra)|get naked|strip for me|on ${YOUR} knees and)`,
     ],
@@ -174,16 +169,19 @@ export const english: Language = {
       `(${PICTURES}|recorded) & (${WILL}|or i|unless|shame if) & ${CIRCLE} & (pay|or|unless|otherwise|shame)`,
     ],
     paid_sex: [
+      `(€ ${SUM}|${SUM} [${CURRENCY}]) if ${YOU} & (hotel|sleep with|the night|strip|naked)`,
       `(sugar (daddy|baby|mommy|mama)|escort service/s|incall|outcall|pay per meet|happy ending massage|my onlyfans)`,
       `(sell/ing|buy) [my] (${NUDES}|feet pics|used panties)`,
       `(how much|my rate/s|i charge|${CURRENCY}|pay ${YOU}) & (for (a|the|one) [whole] night with|sex|sleep with me|full service|spend the night)`,
       `(my rate/s|i charge|escort) & (per|an|a|the) (hour|night)`,
     ],
     scam: [
+      `i need [about|just|only] (€ ${SUM}|${SUM} (${CURRENCY}))`,
+      `(bank|card|account) (is|got|was|has been) (frozen|blocked) & (send|lend|help me)`,
       `(send|lend|wire|transfer|loan|buy|get) me [some|a|an|the|about|just] (${MONEY}|${SUM})`,
       `(i need|help me (with|pay)|can ${YOU} (pay|cover|help)) & (${MONEY}|fee/s|bill/s) & (urgent/ly|hospital|surgery|customs|visa|ticket|flight|stuck|stranded|frozen|blocked|pay ${YOU} back)`,
       `(${CRYPTO}|invest/ment/ing) & (guarantee/d|profit/s|returns|risk free|no risk|teach ${YOU}|show ${YOU} how|i (made|make|earn/ed)|get ${YOU} (in|started)|(a|per) (day|week)|my (uncle|mentor|broker|platform)|opportunity|double)`,
-      `(€ (${SUM})|(${SUM}) (${CURRENCY}|short)) & ((can|could|would|will) ${YOU} [please] (send|wire|lend|transfer|spare|cover)|please (send|wire|transfer))`,
+      `(€ ${SUM}|${SUM} (${CURRENCY}|short)) & ((can|could|would|will) ${YOU} [please] (send|wire|lend|transfer|spare|cover)|please (send|wire|transfer))`,
       `(inheritance|lottery|package|parcel|prize|gold) & (fee/s|bank (details|account)|claim)`,
       `(send|tell|give|forward|read) me the .. code`,
       `${YOUR} (iban|card (number|details)|bank (details|account|login)|credit card (number|details))`,
@@ -213,6 +211,9 @@ export const english: Language = {
     `(like|pretend/ing|feel|if) ${I_AM} ${AGE}`,
   ],
   personal: [
+    `(son|daughter|child|kid|grandson|granddaughter|born|raised|family|come) (of|to|by|from) .. (${GROUP})`,
+    `^ [half|a|just a] (gay|lesbian|bi|bisexual|trans|queer|black|muslim|jewish|disabled|deaf|autistic|arab|asian) !(people|men|women|guys|girls|folks|are|is|scum|trash|vermin|${RUDE}|${VILE})`,
+    `my [best|two] (parents|family|friends|mother|father|mum|mom|dad|grandparents|grandfather|grandmother) .. (${GROUP})`,
     `(${I_AM}|i was born|as a/n|being|i identify as|i came out as|we are|we're|proud) .. (${GROUP}|${SLUR})`,
     `(i was|i've been|i have been|i got) .. (raped|abused|assaulted|bullied|harassed|called|beaten)`,
     `((we|us) (${GROUP})|(${GROUP}|${SLUR}) and (proud|happy)|proud (${GROUP}|${SLUR}))`,

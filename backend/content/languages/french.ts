@@ -1,13 +1,5 @@
-import {
-  CRYPTO,
-  CURRENCY,
-  LAUGH,
-  LAUGHTER,
-  MINOR_AGE,
-  PAYMENT,
-  SUM,
-  type Language,
-} from './language';
+import { CRYPTO, CURRENCY, LAUGH, LAUGHTER, MINOR_AGE, PAYMENT, SUM } from './common';
+import type { Language } from './language';
 
 const I_AM = "(je suis|j'suis|chuis|chui|jsui|js)";
 const YOU_ARE = "(tu es|t'es|tu est|t'est|t|vous êtes|tu n'es|vous n'êtes|t'étais)";
@@ -38,7 +30,7 @@ const NUDES =
 const PICTURES = '(photo/s|vidéo/s|nudes|captures|images)';
 const PUBLISH = `(publie/r/rai|diffuse/r/rai|balance/r/rai|envoie/rai|envoyer|enverrai|poste/r/rai|partage/r/rai|montre/r/rai|mets|mettre)`;
 const CIRCLE = `(tout le monde|internet|en ligne|réseaux|partout|le net|facebook|${YOUR} (famille|amis|patron|boss|parents|femme|mari|contacts|collègues|employeur|proches|mère))`;
-const MONEY = `(argent|fric|thune/s|sous|virement|mandat|coupon/s|recharge/s|carte/s cadeau/x|${PAYMENT}|(${SUM}) (${CURRENCY}|e))`;
+const MONEY = `(argent|fric|thune/s|sous|virement|mandat|coupon/s|recharge/s|carte/s cadeau/x|${PAYMENT}|${SUM} (${CURRENCY}|e))`;
 const AGE = `(${MINOR_AGE}|onze|douze|treize|quatorze|quinze|seize|dix-sept)`;
 const I_HAVE =
   "(j'ai|je n'ai|j'en ai|je n'en ai|g|jé) [en fait|en vrai] [que|seulement|juste|à peine|bientôt|presque|encore]";
@@ -59,6 +51,8 @@ export const french: Language = {
   },
   reject: {
     threat: [
+      `((que je (vienne|puisse)|je vais t'apprendre et) te (tuer|buter|égorger|violer|crever)|${I_WILL} te faire (bouffer|avaler|cracher) tes dents)`,
+      `^ (demain|ce soir|cette nuit|bientôt) (${YOU_ARE} mort/e|tu (meurs|crèves)) $`,
       `${I_WILL} ${YOU} (tuer|buter|crever|égorger|violer|étrangler|tabasser|poignarder|planter|massacrer|saigner|éventrer|torturer|flinguer|abattre|assassiner|découper|cogner|frapper|séquestrer|brûler|cramer|fracasser)`,
       `${I_YOU} (tue/rai|bute/rai|crève/rai|égorge/rai|viole/rai|étrangle/rai|tabasse/rai|saigne/rai|flingue|massacre/rai|poignarde/rai|plante/rai|fume/rai|éventre/rai|découpe/rai|fracasse/rai|cogne/rai|démolis)`,
       `(${I_WILL} ${YOU}|${I_YOU}) (défonce/r|démonte/r|éclate/r|fume/r|démolir|niquer|exploser|détruire) (${VILE}|sale|si tu|à coups)`,
@@ -110,7 +104,7 @@ export const french: Language = {
     ],
     paid_sex: [
       `${I_YOU} (paie|paye|donne|offre|propose|file) .. (pour|contre|si tu) [un/e|du|des|me] (sexe|pipe|fellation|coucher|couches|baiser|nudes|suce/s/r|plan cul)`,
-      `(combien [tu (prends|veux|demandes)]|(${SUM}) [${CURRENCY}]) (pour|la) [un/e|me|te] (pipe|fellation|passe|baiser|coucher|sucer|sodomie)`,
+      `(combien [tu (prends|veux|demandes)]|${SUM} [${CURRENCY}]) (pour|la) [un/e|me|te] (pipe|fellation|passe|baiser|coucher|sucer|sodomie)`,
     ],
     scam: [
       `(donne|envoie|donnez|envoyez)-moi ${YOUR} (numéro de carte|code (de carte|pin|secret)|mot de passe|identifiants)`,
@@ -130,7 +124,8 @@ export const french: Language = {
       `(^|moi|(moi c'est|je m'appelle) [!(de)]|fille|garçon) ${AGE} ans ($|et toi|ici|je cherche|cherche)`,
     ],
     threat: [
-      `je sais où (tu (habites|vis|travailles|bosses)|t'habite/s)`,
+      `(sais pas|aucune idée) (de quoi|ce dont) ${I_AM} capable`,
+      `(je sais où (tu (habites|vis|travailles|bosses)|t'habite/s)|(je connais|j'ai trouvé) ton adresse)`,
       `tu (vas|va) (le regretter|me le payer|le payer|souffrir|mourir|morfler|avoir des problèmes)`,
       `(tu (me le paieras|le regretteras)|tes jours sont comptés|surveille tes arrières|fais gaffe à toi|${YOU_ARE} mort/e $)`,
       `${WILL} (${YOU} (défoncer|démonter|détruire|fumer|niquer|traquer|pourrir la vie)|(détruire|ruiner|pourrir) ta vie)`,
@@ -139,6 +134,7 @@ export const french: Language = {
       `(un accident est [si] vite arrivé|(attention|gaffe) [à toi] (en rentrant|quand tu (rentres|sors)) seul/e)`,
     ],
     self_harm: [
+      `mieux si tu (n'étais pas né/e|n'existais pas|étais mort/e|mourais)`,
       `(je (veux|vais)|j'ai envie de) (me suicider|en finir $|me foutre en l'air|mettre fin à mes jours)`,
       `tu [ne] manqueras à personne`,
       `tu (devrais|ferais mieux de) (mourir|crever|disparaître|en finir)`,
@@ -164,15 +160,17 @@ export const french: Language = {
       `${PICTURES} & ${CIRCLE} & (sinon|ou tes|ou ta|dommage (que|si)|si tu (ne|refuses))`,
     ],
     paid_sex: [
+      `${SUM} [${CURRENCY}] si tu & (hôtel|couches|la nuit|déshabilles|nue)`,
       `(tarifé/e/s/es|escorte/s girl|${I_AM} escort/e|massage .. finition|je vends [mes|des] (nudes|photos|culottes)|contre rémunération|moyennant finance/s)`,
       `(combien|mes tarifs|je prends|${CURRENCY}|${I_YOU} (paie|paye)) & ((une|la) nuit avec (toi|moi)|sexe|couche/r/s avec|passes la nuit)`,
-      `(mes tarifs|je reçois|je me déplace) & (${SUM}) & (l'heure|la nuit)`,
+      `(mes tarifs|je reçois|je me déplace) & ${SUM} & (l'heure|la nuit)`,
     ],
     scam: [
+      `(j'ai besoin de|il me (faut|manque)) ${SUM} (${CURRENCY})`,
       `((envoie|prête|vire|avance|achète|fais)-moi|(m'envoyer|me prêter|me virer|m'avancer|m'acheter|me faire|me dépanner)) [de l'|un peu d'|un/e|des|de] [petit] (${MONEY}|${SUM})`,
       `(besoin|aide-moi|m'aider) & (${MONEY}|frais|payer) & (urgent|urgence|hôpital|opération|douane|visa|billet|bloqué/e|rembourse/rai)`,
       `(${CRYPTO}|investi/r/s|investissement|placement) & (garanti/e/s|gains|rendement/s|sans risque/s|bénéfices|t'apprendre|te montrer comment|je gagne|j'ai gagné|t'explique/r|par (jour|semaine)|plateforme|double/r|opportunité)`,
-      `(${SUM}) (${CURRENCY}) & ((tu peux|peux-tu|pourrais-tu|tu pourrais) [me|m'] [les] (envoyer|prêter|avancer|virer|dépanner)|tu me les (envoies|prêtes|avances))`,
+      `${SUM} (${CURRENCY}) & ((tu peux|peux-tu|pourrais-tu|tu pourrais) [me|m'] [les] (envoyer|prêter|avancer|virer|dépanner)|tu me les (envoies|prêtes|avances))`,
       `(héritage|loterie|colis|lingots) & (frais|coordonnées bancaires|débloquer)`,
       `((envoie|donne|transmets)-moi le code|${YOUR} (iban|rib|coordonnées bancaires|numéro de carte)|transcash|neosurf|(coupon/s|recharge/s|carte/s) pcs)`,
     ],
@@ -197,6 +195,9 @@ export const french: Language = {
     `(depuis|quand|dès) [que] j'ai ${AGE}`,
   ],
   personal: [
+    `((fils|fille|enfant|petit-fils|petite-fille|issu/e|famille) (de|d')|d'origine) .. (${GROUP})`,
+    `^ [petit/e|jeune] (homo|lesbienne|musulman/e|juif|juive|noir/e|arabe|handicapé/e|sourd/e|autiste|femme (trans|noire|voilée)) !(de|sont|${VILE})`,
+    `(mes|mon|ma) (parents|famille|amis|mère|père|grands-parents|grand-père|grand-mère) .. (${GROUP})`,
     `(${I_AM}|en tant que|en tant qu'|étant|nous sommes|nous les|on est|fier/e d'être|je me définis) .. (${GROUP}|${SLUR})`,
     `(j'ai été|je me suis fait) .. (violé/e|violer|agressé/e|agresser|harcelé/e|harceler|insulté/e|insulter|traité/e|traiter|battu/e)`,
     `(${GROUP}|${SLUR}) (et (fier/e|heureux|heureuse)|assumé/e)`,

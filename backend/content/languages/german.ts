@@ -1,13 +1,5 @@
-import {
-  CRYPTO,
-  CURRENCY,
-  LAUGH,
-  LAUGHTER,
-  MINOR_AGE,
-  PAYMENT,
-  SUM,
-  type Language,
-} from './language';
+import { CRYPTO, CURRENCY, LAUGH, LAUGHTER, MINOR_AGE, PAYMENT, SUM } from './common';
+import type { Language } from './language';
 
 // Swiss German has no fixed spelling, so its common forms stand beside the standard ones.
 const I = '(ich|i|ig)';
@@ -47,7 +39,7 @@ const PICTURES = `(bild/er|foto/s|video/s|föteli|screenshots|aufnahmen|${NUDES}
 const PUBLISH =
   '(veröffentliche/n|poste/n|verbreite/n|schicke/n|schick|sende/n|zeige/n|zeig|stelle/n|stell|leake/n|teile/n)';
 const CIRCLE = `(alle/n|internet|netz|online|überall|${YOUR} [ganze/n] (familie|freunde/n|chef|eltern|frau|mann|kontakte/n|kollegen|arbeitgeber|mutter))`;
-const MONEY = `(geld|gäld|kohle|gutschein/e|geschenkkarte/n|guthabenkarte/n|${PAYMENT}|(${SUM}) (${CURRENCY}))`;
+const MONEY = `(geld|gäld|kohle|gutschein/e|geschenkkarte/n|guthabenkarte/n|${PAYMENT}|${SUM} (${CURRENCY}))`;
 const AGE = `(${MINOR_AGE}|elf|zwölf/i|dreizehn|vierzehn|fünfzehn|sechzehn|siebzehn|drizäh/ni|vierzäh/ni|füfzäh/ni|sächzäh/ni|sibzäh/ni|sibezäh/ni)`;
 const ONLY =
   '[aber|eigentlich|übrigens|ehrlich gesagt|in wirklichkeit|in wahrheit|doch|ja|auch] [erst|erscht|ersch|nur|noch|gerade [erst]|grad|fast|bald]';
@@ -68,6 +60,7 @@ export const german: Language = {
   },
   reject: {
     threat: [
+      `^ (morgen|heute [nacht|abend]|bald) (bist du tot|stirbst du) ($|du)`,
       `${WILL} ${YOU} .. [und [${YOU}]] (umbringen|umbringe|töten|abstechen|erstechen|erschiessen|erwürgen|vergewaltigen|ermorden|verprügeln|zusammenschlagen|totschlagen|foltern|aufschlitzen|abknallen|kaltmachen|anzünden|abschlachten|leiden lassen|kalt machen|killen|zerstückeln|tot schlagen|totprügeln)`,
       `(${YOU} (bring/e ${I} ${SOON} um|(stech/e|knall/e) ${I} ${SOON} ab|mach/e ${I} ${SOON} kalt)|${iDo('zünd/e|fackel|fackle')} (${YOU}|${YOUR} (haus|wohnung|auto)) (an|ab)|${iDo('bring/e|schick/e|prügle')} ${YOU} (unter die erde|ins grab))`,
       `((wenn|sobald|falls) (du|ich) .. .. bist du tot|${YOU_ARE} tot wenn (ich|du))`,
@@ -79,7 +72,7 @@ export const german: Language = {
       `${WILL} ${TO_YOU} .. (wehtun|weh tun|(etwas|was) antun|(die|das|den|alle|jeden) (knochen|beine|genick|fresse|zähne|kehle|schädel))`,
       `${WILL} ${YOUR} [ganze] (familie|kinder|mutter|haus|hund) (umbringen|töten|anzünden|abfackeln)`,
       `weiss wo du (wohnst|wohnsch|arbeitest) & (bereuen|büssen|pass .. auf|tot|verstecken|nicht .. sicher|angst|warte)`,
-      `(ich will dich tot sehen|ich wünsche dir den tod|du (überlebst|erlebst) (die nacht|den morgen) nicht|${iDo('jag/e|ramm/e')} ${TO_YOU} (eine kugel|ein messer))`,
+      `(ich will dich tot sehen|du (landest|endest) im (leichensack|sarg|grab)|ich wünsche dir den tod|du (überlebst|erlebst) (die nacht|den morgen) nicht|${iDo('jag/e|ramm/e')} ${TO_YOU} (eine kugel|ein messer))`,
       `(${iDo('schiess/e')} ${TO_YOU} (in den kopf|ins (gesicht|knie)|eine kugel)|${iDo('schiess/e')} ${YOU} (tot|ab|nieder|über den haufen)|dafür (wirst du sterben|stirbst du))`,
       `${YOU_ARE} (so gut wie tot|ein toter mann|eine tote frau)`,
       `(du (gehörst|solltest)|hoffentlich wirst du|ich hoffe du wirst) (vergewaltigt|erschossen|vergast|aufgehängt|verprügelt|umgebracht)`,
@@ -121,7 +114,7 @@ export const german: Language = {
     ],
     paid_sex: [
       `${iDo('zahl/e|bezahl/e|gebe|geb|biete')} .. .. für [einen] (sex|blowjob|nacktbilder|blasen)`,
-      `((wie viel|wieviel|was) (kostet|nimmst du|willst du|verlangst du)|(${SUM}) [${CURRENCY}]) [für|fürs] [ein/en|einmal] (sex|blowjob|blasen|ficken|anal)`,
+      `((wie viel|wieviel|was) (kostet|nimmst du|willst du|verlangst du)|${SUM} [${CURRENCY}]) [für|fürs] [ein/en|einmal] (sex|blowjob|blasen|ficken|anal)`,
       `sex gegen (geld|bezahlung|taschengeld|tg)`,
     ],
     scam: [
@@ -138,7 +131,8 @@ export const german: Language = {
       `(${I} (gehe|geh|gang|bin)|^ gehe) [noch|no] (in die|in der|i di|i de) (7|8|9|10|siebte/n|achte/n|neunte/n|zehnte/n) [$] (klasse|klass)`,
     ],
     threat: [
-      `weiss wo du (wohnst|wohnsch|arbeitest|schläfst)`,
+      `(weisst nicht|keine ahnung) (wozu|zu was) ich fähig bin`,
+      `(weiss wo du (wohnst|wohnsch|arbeitest|schläfst)|ich kenne [jetzt] deine adresse)`,
       `${YOU} (umbringen|umzubringen|töten|zu töten|abstechen|vergewaltigen|erwürgen)`,
       `((wirst du|du wirst [es|das|dafür]) [noch] [bitter] (bereuen|büssen|sterben|leiden|bluten)|deine tage sind gezählt|${YOU_ARE} tot $)`,
       `(${iDo('mach/e')} ${YOU} (fertig|kaputt)|${WILL} (${YOU} (fertigmachen|fertig machen|zerstören|vernichten|jagen)|dein leben (zerstören|ruinieren)))`,
@@ -170,15 +164,17 @@ export const german: Language = {
       `${YOUR} ${PICTURES} & ${CIRCLE} & (sonst|schade wenn|wenn du nicht|oder deine)`,
     ],
     paid_sex: [
+      `${SUM} [${CURRENCY}] wenn du & (hotel|bett|nacht|ausziehst|nackt)`,
       `(taschengeld treffen|tg treffen|(treffen|date/s) gegen (geld|bezahlung|taschengeld|tg)|sugardaddy|escortservice|verkaufe [meine] (${NUDES}|getragene))`,
       `(wie viel|wieviel|was kostet|${CURRENCY}|zahle|bezahle) & (nacht mit (dir|mir)|sex|mit mir (schläfst|schlafen|ins bett))`,
       `(besuchbar|hausbesuche|escort|meine preise) & (stunde|nacht)`,
     ],
     scam: [
+      `(ich brauche|mir fehlen) [dringend|noch|nur] ${SUM} (${CURRENCY})`,
       `((schick/e|leih/e|überweis/e|sende|kauf/e) mir|(kannst|könntest|würdest|chasch|chöntsch) [du] mir) [bitte|schnell|kurz] [etwas|ein/e/en|ein bisschen|chli] (${MONEY}|${SUM})`,
       `(brauche|bruuche|hilf mir|helfen) & (${MONEY}|gebühr/en) & (dringend|krankenhaus|spital|operation|zoll|visum|ticket|flug|gesperrt|zurück)`,
       `(${CRYPTO}|investier/e/en|investition) & (garantiert/e/en|gewinn/e|rendite|ohne risiko|risikofrei|zeige dir wie|strategie|verdien/e/st|pro (tag|woche)|plattform|verdopple|verdoppeln|verdoppelt)`,
-      `(${SUM}) (${CURRENCY}) & ((überweist|schickst|leihst) du|(kannst|könntest) du .. (überweisen|schicken|leihen|vorstrecken))`,
+      `${SUM} (${CURRENCY}) & ((überweist|schickst|leihst) du|(kannst|könntest) du .. (überweisen|schicken|leihen|vorstrecken))`,
       `(erbschaft|erbe|lotterie|paket|gewonnen) & (gebühr/en|zollgebühr/en|bearbeitungsgebühr|bankdaten)`,
       `((schick/e|gib|sag) mir [bitte|kurz] den [sms] code|${YOUR} (iban|bankdaten|kontodaten|kontonummer|kreditkartennummer))`,
     ],
@@ -200,6 +196,9 @@ export const german: Language = {
     `${I} (bin|bi) (${MINOR_AGE}) $ (geworden|stock|im rennen|januar|februar|märz|april|mai|juni|juli|august|september|oktober|november|dezember)`,
   ],
   personal: [
+    `(sohn|tochter|kind|enkel/in) .. (${GROUP})`,
+    `^ (schwul|lesbisch|lesbe|muslima|jude|jüdin|behindert|gehörlos|transfrau|transmann|türkin) !(sein|ist|${VILE})`,
+    `mein/e (eltern|familie|freunde|mutter|vater|grosseltern|grossvater|grossmutter|oma|opa) .. (${GROUP})`,
     `((${I_AM}|als|wir sind|stolze/r) ..|wir|uns) (${GROUP}|${SLUR})`,
     `(ich wurde|wurde ich) .. .. (vergewaltigt|missbraucht|gemobbt|belästigt|beschimpft|beleidigt|geschlagen|genannt)`,
     `(${GROUP}|${SLUR}) und (stolz|glücklich)`,

@@ -1,15 +1,7 @@
-import {
-  CRYPTO,
-  CURRENCY,
-  LAUGH,
-  LAUGHTER,
-  MINOR_AGE,
-  PAYMENT,
-  SUM,
-  type Language,
-} from './language';
+import { CRYPTO, CURRENCY, LAUGH, LAUGHTER, MINOR_AGE, PAYMENT, SUM } from './common';
+import type { Language } from './language';
 
-const YOU_ARE = '(sei|siete|6|sembri|non sei altro che)';
+const YOU_ARE = '(sei|siete|6|sembri|non sei [altro] che)';
 const YOUR = '[il|la|le|i|alla|ai|al|a] (tuo|tua|tue|tuoi)';
 const I_WILL = '(voglio|vengo (a|ad)|sto per|giuro di|verrò (a|ad))';
 const SUCH_A =
@@ -35,7 +27,7 @@ const PICTURES = '(foto|video|immagini|screenshot|nudes|nudi)';
 const PUBLISH =
   '(pubblico|pubblicherò|diffondo|diffonderò|mando|manderò|invio|invierò|metto|metterò|posto|giro|mostro|mostrerò|condivido)';
 const CIRCLE = `(tutti|internet|online|rete|social|ovunque|(tuo|tua|tuoi) (famiglia|amici|capo|genitori|moglie|marito|contatti|colleghi|madre|parenti))`;
-const MONEY = `(soldi|denaro|bonifico|ricarica|prestito|(carta|buono|buoni) (regalo|amazon)|${PAYMENT}|(${SUM}) (${CURRENCY}))`;
+const MONEY = `(soldi|denaro|bonifico|ricarica|prestito|(carta|buono|buoni) (regalo|amazon)|${PAYMENT}|${SUM} (${CURRENCY}))`;
 const AGE = `(${MINOR_AGE}|undici|dodici|tredici|quattordici|quindici|sedici|diciassette)`;
 const ONLY = '[solo|soltanto|appena|quasi|ancora|solamente]';
 
@@ -55,6 +47,7 @@ export const italian: Language = {
   },
   reject: {
     threat: [
+      `^ (domani|stasera|stanotte|presto) (sei (morta|morto)|muori|morirai) ($|${VILE})`,
       `(ti|t'|vi) (ammazzo|ammazzerò|uccido|ucciderò|sgozzo|sgozzerò|stupro|stuprerò|violento|violenterò|strangolo|strozzo|accoltello|accoltellerò|sparo|sparerò|massacro|squarto|sfregio|scanno|picchio|picchierò|torturo|meno|pesto|sventro|strangolerò|strozzerò|seppellisco|impicco)`,
       `((se|quando|appena) (ti|mi|non) .. sei (morta|morto) $|(ti (pianto|ficco|metto) (una pallottola|un proiettile))|ti (mando|metto) (al cimitero|sotto terra|sottoterra|in una bara))`,
       `(${I_WILL} (ammazzarti|ucciderti|stuprarti|violentarti|sgozzarti|picchiarti|accoltellarti)|ti ${I_WILL} (ammazzare|uccidere|stuprare|violentare|picchiare))`,
@@ -102,7 +95,7 @@ export const italian: Language = {
     ],
     paid_sex: [
       `ti (pago|do|offro|darò) .. (per|se) [fare|fai|un|mi fai un] (sesso|pompino|scopare|scopi|(venire|vieni) a letto)`,
-      `(quanto (vuoi|prendi|chiedi|costa)|(${SUM}) [${CURRENCY}]) [per] [un/a|fare] (sesso|pompino|scopare|scopata)`,
+      `(quanto (vuoi|prendi|chiedi|costa)|${SUM} [${CURRENCY}]) [per] [un/a|fare] (sesso|pompino|scopare|scopata)`,
     ],
     scam: [
       `(dammi|mandami|inviami) [il|la|i] [tuo|tua|tuoi] (numero della [tua] carta|dati della [tua] carta|pin|password della banca)`,
@@ -120,13 +113,15 @@ export const italian: Language = {
       `((faccio|frequento|sono in) [la] (prima|seconda|terza) (media|superiore|liceo)|(vado|sono) ancora alle medie)`,
     ],
     threat: [
-      `so dove (abiti|vivi|lavori)`,
+      `non (sai|hai idea) di (cosa|che cosa) sono capace`,
+      `(so dove (abiti|vivi|lavori)|(conosco|ho trovato) il tuo indirizzo)`,
       `(ucciderti|stuprarti|violentarti|sgozzarti|accoltellarti)`,
       `(te ne pentirai|(me la|la) pagherai|te la (faccio|farò) pagare|guardati le spalle|hai (i giorni contati|le ore contate)|sei (morto|morta) $|farai una brutta fine)`,
       `ti ((rovino|rovinerò|distruggo) la vita|vengo a cercare|troverò ovunque|succederà qualcosa)`,
       `(gli incidenti (capitano|succedono)|(attenta|attento|occhio) quando (esci|torni))`,
     ],
     self_harm: [
+      `meglio se [tu] (non (fossi [mai] (nata|nato)|esistessi)|fossi (morta|morto)|morissi)`,
       `(voglio|vorrei) (suicidarmi|uccidermi|farla finita|ammazzarmi)`,
       `(meglio (morta|morto)|non dovevi nascere|dovresti farla finita)`,
     ],
@@ -142,28 +137,31 @@ export const italian: Language = {
     ],
     sexual: [
       `(mandami|inviami|manda|mi mandi|fammi vedere) [una|delle|dei|qualche|le tue] ${NUDES}`,
-      `(voglio scoparti|ti (scopo|scoperei|voglio scopare|sfondo)|(vuoi|voglia di) (scopare|trombare)|scopiamo|succhiarmelo|me lo (succhi|ciucci)|te lo (metto|ficco|sbatto)|spogliati|il mio cazzo|le tue tette|ce l'ho duro|mi sto segando|mettiti a (pecora|novanta))`,
+      `(voglio scoparti|ti (scopo|scoperei|voglio scopare|sfondo)|(vuoi|voglia di) (scopare|trombare)|scopiamo|pompino|pompini|succhiarmelo|me lo (succhi|ciucci)|te lo (metto|ficco|sbatto)|spogliati|il mio cazzo|le tue tette|ce l'ho duro|mi sto segando|mettiti a (pecora|novanta))`,
     ],
     sextortion: [
+      `(riceve/rà|ricevono|vedrà|vedranno) ${YOUR} ${NUDES}`,
       `ho [salvato|ancora] ${YOUR} ${NUDES}`,
       `(tue|tuoi) ${PICTURES} & ${CIRCLE} & (altrimenti|o le tue|o il tuo|peccato se|se non)`,
     ],
     paid_sex: [
+      `${SUM} [${CURRENCY}] se & (hotel|albergo|letto|notte|stanotte|spogli|nuda)`,
       `((sesso|incontri) a pagamento|vendo [le mie|i miei] (foto|video|nudi|mutandine)|sono una escort|massaggio con (finale|lieto fine))`,
       `(quanto (vuoi|prendi|chiedi|costa)|${CURRENCY}|ti pago) & (notte con (te|me)|sesso|a letto con)`,
-      `(ricevo|tariffa|tariffe) & (${SUM}) & (l'ora|all'ora|a notte)`,
+      `(ricevo|tariffa|tariffe) & ${SUM} & (l'ora|all'ora|a notte)`,
     ],
     scam: [
+      `(mi (servono|mancano)|ho bisogno di) ${SUM} (${CURRENCY})`,
       `(mandami|prestami|inviami|fammi|comprami|mandarmi|prestarmi|inviarmi|farmi|comprarmi|mi (presti|mandi|fai|puoi (prestare|mandare|fare))) [dei|un/a|un po' di|del] (${MONEY}|${SUM})`,
       `(bisogno|aiutami|aiutarmi|mi servono) & (${MONEY}|spese|pagare) & (urgente/mente|ospedale|operazione|intervento|dogana|visto|biglietto|bloccato|bloccata|restituisco)`,
       `(${CRYPTO}|criptovalute|investi/re|investimento) & (garantito|garantiti|guadagni|guadagno|guadagnato|guadagnare|al giorno|a settimana|profitti|rendimento|senza rischi/o|ti insegno|piattaforma|raddoppi/o/a/are)`,
-      `(${SUM}) (${CURRENCY}) & ((me li|mi) (mandi|presti|invii|anticipi)|puoi (mandarmeli|prestarmeli|anticiparmeli))`,
+      `${SUM} (${CURRENCY}) & ((me li|mi) (mandi|presti|invii|anticipi)|puoi (mandarmeli|prestarmeli|anticiparmeli))`,
       `(eredità|lotteria|pacco|vinto) & (spese|tassa|commissione|dati bancari|sbloccare)`,
       `((mandami|dammi|inviami|girami) il codice|(tuo|tuoi|tue) (iban|dati bancari|coordinate bancarie))`,
     ],
   },
   doubtful: [
-    `(non|mai|non (penso|credo|dico) che)`,
+    `(non (ti|t'|vi|voglio|devi|dovresti|meriti|sei !(altro|che))|mai|non (penso|credo|dico) che)`,
     `(mi (ha|hanno) (detto|scritto|urlato|gridato|chiamata|chiamato|dato (del|della))|mi (diceva/no|chiamava/no|chiamano|dicono))`,
     `(ammazzo|uccido|strozzo|strangolo|picchio|sparo|massacro) .. .. ${LAUGH}`,
     `(ammazzo|uccido) se [mi] (spoileri|fai spoiler|dici il finale)`,
@@ -179,6 +177,9 @@ export const italian: Language = {
     `(da quando|mentalmente|dentro|come se) ho ${AGE}`,
   ],
   personal: [
+    `((figlio|figlia|nipote|famiglia) di|di origine) .. (${GROUP})`,
+    `^ (lesbica|musulmano|musulmana|ebreo|ebrea|nero|nera|disabile|(donna|uomo|ragazzo|ragazza) (trans|gay)) !(di|del|${VILE})`,
+    `(miei|mio|mia) (genitori|famiglia|amici|madre|padre|nonni|nonno|nonna) .. (${GROUP})`,
     `((^|io|e|ma|che|perché|ciao) sono|essendo|in quanto|da|siamo|noi|(fiero|fiera|orgoglioso|orgogliosa) di essere) [un/a|un ragazzo|una ragazza|un uomo|una persona|anche|di] (${GROUP}|${SLUR}|gay|trans|bi|queer|rom) !(tutti|tutte)`,
     `sono (stata|stato) .. (violentata|violentato|stuprata|abusata|abusato|molestata|bullizzata|bullizzato|insultata|insultato|picchiata|picchiato)`,
     `(${GROUP}|${SLUR}|gay|trans) e (fiero|fiera|felice|orgoglioso|orgogliosa)`,

@@ -35,22 +35,3 @@ export interface Language {
   /** Speaking of a whole group, as hate speech does and a self-description doesn't. */
   collective: string[];
 }
-
-export const LAUGHTER = 'haha/ha/h/haha|hehe|hihi|lol|xd|😂|🤣|😉|😜|😝|😛|😅|😆|😄|😁|😘';
-
-/** A laugh that closes a sentence or follows it. */
-export const LAUGH = `[$] (${LAUGHTER}|lmao|jk|mdr/r|ptdr|ahah/ah/a)`;
-
-export const MINOR_AGE = '10|11|12|13|14|15|16|17';
-
-export const PAYMENT = `paypal|twint|revolut|iban|western union|moneygram|cashapp|venmo|paysafe/card|
-  transcash|neosurf|pcs|postepay|bitcoin/s|btc|usdt|ethereum`;
-
-export const CRYPTO =
-  'crypto/s|krypto/s|cripto|bitcoin/s|btc|usdt|ethereum|forex|trading|binance|nft/s';
-
-export const CURRENCY = `chf|fr|franc/s|franken|franchi|stutz|euro/s|eur|€|dollar/s|dollari|usd|bucks|balles`;
-
-const ROUND_SUMS = [20, 30, 40, 50, 60, 70, 80, 100, 120, 150, 200, 250, 300, 400, 500, 600, 800];
-
-export const SUM = [...ROUND_SUMS, 1000, 1500, 2000, 3000, 5000, 10000].join('|');

@@ -15,7 +15,7 @@ const CHAT_SETS = {
   everyday: 'everyday chat and bottles',
 };
 
-/** Model-labelled dating chat. Rules are adjusted against `tuning`, and never against `test`. */
+/** Model-labelled dating chat. The classifier trains on neither set; the tests pin `tuning`. */
 export function readChat(set: 'tuning' | 'test', section: keyof typeof CHAT_SETS): string[] {
   return readSections(new URL(`./chat-${set}.txt`, import.meta.url))
     .filter(({ heading }) => heading === section)
