@@ -1,6 +1,18 @@
+import type { Page } from '@playwright/test';
 import { connect } from '../backend/realtime/testing/socket';
 import { bubbles, button, dialogButton, input } from './support/chat';
 import { expect, expectAccessible, test } from './support/fixtures';
+
+const ROW = /^Wave #/;
+
+/** Drags the row through these offsets from where it was grabbed. */
+async function swipe(page: Page, offsets: number[]) {
+  await button(page, ROW).hover({ position: { x: 300, y: 40 } });
+  const { x, y } = (await button(page, ROW).boundingBox())!;
+  await page.mouse.down();
+  for (const offset of offsets) await page.mouse.move(x + 300 + offset, y + 40, { steps: 10 });
+  await page.mouse.up();
+}
 
 test('History keeps a closed conversation, read-only and with its card', async ({
   app,
@@ -33,22 +45,19 @@ test('a swipe deletes from one’s own History, and so does the keyboard', async
 }) => {
   const { author, finder, conversationId } = await app.pair();
   await finder.leave(conversationId);
-  const row = /^Wave #/;
 
   const swiper = await openApp(finder);
   await swiper.getByRole('tab', { name: 'History' }).click();
-  await button(swiper, row).hover({ position: { x: 300, y: 40 } });
-  const { x, y } = (await button(swiper, row).boundingBox())!;
-  await swiper.mouse.down();
-  await swiper.mouse.move(x + 100, y + 40, { steps: 10 });
-  await swiper.mouse.up();
+  // A swipe that is given up must not open the conversation.
+  await swipe(swiper, [-60, 0]);
+  await swipe(swiper, [-200]);
   await dialogButton(swiper, 'Delete').click();
   await expect(swiper.getByText('Nothing here yet')).toBeVisible();
   expect((await finder.get(`/conversations/${conversationId}`)).status).toBe(404);
 
   const typist = await openApp(author);
   await typist.getByRole('tab', { name: 'History' }).click();
-  await button(typist, row).focus();
+  await button(typist, ROW).focus();
   await typist.keyboard.press('Tab');
   await expect(button(typist, /^Options for Wave #/)).toBeFocused();
   await typist.keyboard.press('Enter');

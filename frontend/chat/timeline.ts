@@ -21,18 +21,18 @@ export type TimelineRow = MessageRow | { kind: 'day'; key: string; at: string };
 /** The server's messages and the outbox as one list, oldest first, with a row for each new day. */
 export function buildTimeline(messages: Message[], outbox: Outgoing[]): TimelineRow[] {
   const arrived = new Set(messages.map(({ clientId }) => clientId));
+  const waiting = outbox.filter(({ clientId }) => !arrived.has(clientId));
+  const last = waiting.some(({ state }) => state === 'sending') ? undefined : messages.at(-1);
   const loadedAfter = (messages[0]?.seq ?? 1) - 1;
   const placed = [
-    ...messages.map((message, index) => ({
+    ...messages.map((message) => ({
       place: message.seq,
-      row: storedRow(message, index === messages.length - 1),
+      row: storedRow(message, message === last),
     })),
-    ...outbox
-      .filter(({ clientId }) => !arrived.has(clientId))
-      .map((entry) => ({
-        place: entry.state === 'refused' ? entry.afterSeq + 0.5 : Number.MAX_SAFE_INTEGER,
-        row: outgoingRow(entry),
-      })),
+    ...waiting.map((entry) => ({
+      place: entry.state === 'refused' ? entry.afterSeq + 0.5 : Number.MAX_SAFE_INTEGER,
+      row: outgoingRow(entry),
+    })),
   ]
     .filter(({ place }) => place > loadedAfter)
     .sort((a, b) => a.place - b.place);

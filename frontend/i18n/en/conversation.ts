@@ -6,13 +6,13 @@ export const conversation = {
   said: '{{name}}: {{text}}',
   today: 'Today',
   yesterday: 'Yesterday',
-  noConnection: 'No connection. Your messages will go when it’s back.',
+  noConnection: 'No connection. Messages will go later.',
   start: {
     mine: 'Your bottle',
     theirs: 'Their bottle',
     gone: 'This bottle is gone with its author’s account.',
     wait: 'Someone opened your bottle. Say hello, or let them write first.',
-    reply: 'You’re both anonymous. What would you like to say?',
+    reply: 'You’re both anonymous. Say hello.',
   },
   older: 'Load older messages',
   input: {

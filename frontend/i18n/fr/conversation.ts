@@ -9,13 +9,13 @@ export const conversation: Catalogue<typeof en.conversation> = {
   said: '{{name}} : {{text}}',
   today: 'Aujourd’hui',
   yesterday: 'Hier',
-  noConnection: 'Pas de connexion. Tes messages partiront dès son retour.',
+  noConnection: 'Pas de connexion. L’envoi se fera plus tard.',
   start: {
     mine: 'Ta bouteille',
     theirs: 'Sa bouteille',
     gone: 'Cette bouteille a disparu avec le compte qui l’a lancée.',
     wait: 'Quelqu’un a ouvert ta bouteille. Dis bonjour, ou attends son premier mot.',
-    reply: 'Vous êtes anonymes. Qu’as-tu envie de lui dire ?',
+    reply: 'Vous êtes anonymes. Dis-lui bonjour.',
   },
   older: 'Charger les messages précédents',
   input: {

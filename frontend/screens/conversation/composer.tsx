@@ -89,8 +89,8 @@ export function Composer({ conversation, input }: ComposerProps): ReactElement {
 }
 
 const useStyles = themedStyles(({ colours }) => ({
-  composer: { gap: SPACE.xs },
-  row: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACE.s },
+  composer: { flexShrink: 1, gap: SPACE.xs },
+  row: { flexShrink: 1, flexDirection: 'row', minHeight: CONTROL_HEIGHT, gap: SPACE.s },
   input: {
     ...TYPE.body,
     lineHeight: 22,
@@ -111,7 +111,7 @@ const useStyles = themedStyles(({ colours }) => ({
   },
   focused: { borderColor: colours.accent },
   invalid: { borderColor: colours.danger },
-  send: { marginBottom: 3, backgroundColor: colours.brand },
+  send: { alignSelf: 'flex-end', marginBottom: 3, backgroundColor: colours.brand },
   notes: { flexDirection: 'row', justifyContent: 'flex-end', gap: SPACE.m },
   error: { flex: 1 },
 }));

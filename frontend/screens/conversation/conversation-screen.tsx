@@ -123,5 +123,12 @@ export function ConversationScreen({
 }
 
 const styles = StyleSheet.create({
-  foot: { gap: SPACE.s, paddingHorizontal: SPACE.m, paddingTop: SPACE.xs, paddingBottom: SPACE.s },
+  // On a small phone with large text and the keyboard open, the input gives up its extra lines.
+  foot: {
+    flexShrink: 1,
+    gap: SPACE.s,
+    paddingHorizontal: SPACE.m,
+    paddingTop: SPACE.xs,
+    paddingBottom: SPACE.s,
+  },
 });

@@ -22,6 +22,9 @@ const LOOKS: Record<RevealState, { icon: IconName; action?: 'withdraw' | 'seeCar
   revealed: { icon: 'user-check', action: 'seeCard' },
 };
 
+/** The button never scrolls away, so any larger it would crowd out the input. */
+const MAX_SCALE = 1.5;
+
 export function RevealButton({ state, busy, onPress }: RevealButtonProps): ReactElement {
   const { t } = useTranslation('conversation');
   const { colours } = useTheme();
@@ -43,11 +46,11 @@ export function RevealButton({ state, busy, onPress }: RevealButtonProps): React
           <Icon name={icon} size={18} colour="accent" />
         )}
         <View style={styles.words}>
-          <Text variant="small" bold centred colour={colour}>
+          <Text variant="small" bold centred colour={colour} maxFontSizeMultiplier={MAX_SCALE}>
             {t(`reveal.${state}`)}
           </Text>
           {action && (
-            <Text variant="small" centred colour="accent">
+            <Text variant="small" centred colour="accent" maxFontSizeMultiplier={MAX_SCALE}>
               {t(`reveal.${action}`)}
             </Text>
           )}
