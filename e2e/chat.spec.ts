@@ -198,5 +198,10 @@ test('older pages load on scrolling, without moving what is being read', async (
   await say(page, 'Caught up');
   await expect(exactly(page, 'Caught up')).toBeInViewport({ ratio: 1 });
   await expect(button(page, 'Send')).toBeInViewport({ ratio: 1 });
+
+  await input(page).fill('word '.repeat(201));
+  await expect(page.getByText('1004 / 1000')).toBeInViewport({ ratio: 1 });
+  await expect(input(page)).toBeInViewport({ ratio: 1 });
+  await expect(button(page, 'Menu')).toBeInViewport({ ratio: 1 });
   await partner.close();
 });

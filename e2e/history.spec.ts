@@ -8,7 +8,7 @@ const ROW = /^Wave #/;
 /** Drags the row through these offsets from where it was grabbed. */
 async function swipe(page: Page, offsets: number[]) {
   await button(page, ROW).hover({ position: { x: 300, y: 40 } });
-  const { x, y } = (await button(page, ROW).boundingBox())!;
+  const { x, y } = await button(page, ROW).evaluate((row) => row.getBoundingClientRect().toJSON());
   await page.mouse.down();
   for (const offset of offsets) await page.mouse.move(x + 300 + offset, y + 40, { steps: 10 });
   await page.mouse.up();

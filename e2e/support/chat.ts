@@ -51,7 +51,7 @@ export function faultyLink() {
     ready: () => expect.poll(() => current?.ready).toBe(true),
     loseNext: (type: string) => void (toLose = type),
     /** The present socket stays open, but nothing crosses it any more. */
-    silence: () => void (current!.silent = true),
+    silence: () => void (current && (current.silent = true)),
     cut,
     restore: () => void (down = false),
     async airplaneMode(on: boolean) {

@@ -53,4 +53,4 @@ export function MessageScroller({
 
 // A reversed column scrolls from its end, at 0, upwards into negative offsets. So the browser
 // itself keeps the place when older pages load or the keyboard opens.
-const styles = StyleSheet.create({ fromTheEnd: { flexDirection: 'column-reverse' } });
+const styles = StyleSheet.create({ fromTheEnd: { flex: 1, flexDirection: 'column-reverse' } });

@@ -52,7 +52,8 @@ export function HistoryRow({
           swipeable.current?.close();
           onSwiped();
         }}
-        onSwipeableClose={() => (swiping.current = false)}
+        // With reduced motion the row is back before that click arrives.
+        onSwipeableClose={() => setTimeout(() => (swiping.current = false))}
         renderRightActions={() => (
           <View aria-hidden style={styles.underneath}>
             <Icon name="trash-2" colour="white" />
