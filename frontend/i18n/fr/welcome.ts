@@ -11,7 +11,7 @@ export const welcome: Catalogue<typeof en.welcome> = {
     open: 'Essayer avec un membre fictif',
     title: 'Membres fictifs',
     intro:
-      'Ces personnes sont inventées et n’existent que sur cette machine. Choisis-en une autre dans une deuxième fenêtre pour jouer les deux rôles.',
+      'Ces membres sont inventés et n’existent que sur cette machine. Choisis-en un autre dans une deuxième fenêtre pour jouer les deux rôles.',
     badge: 'Fictif',
     create: 'Nouveau membre fictif',
   },
