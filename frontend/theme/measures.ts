@@ -1,4 +1,4 @@
-export const SPACE = { xs: 4, s: 8, m: 12, l: 16, gutter: 20, xl: 24, xxl: 32 } as const;
+export const SPACE = { xs: 4, s: 8, m: 12, l: 16, gutter: 20, xl: 24 } as const;
 
 export const RADIUS = 10;
 export const CONTROL_HEIGHT = 50;

@@ -15,7 +15,8 @@ export const signIn = {
     malformed: 'That doesn’t look like an e-mail address.',
   },
   legal: {
-    agreement: 'By continuing, you agree to the rules and to how we handle your data.',
+    agreement: 'By continuing, you agree to the terms, the rules and how we handle your data.',
+    terms: 'Terms',
     rules: 'Rules',
     privacy: 'Privacy',
   },

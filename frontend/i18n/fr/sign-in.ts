@@ -17,7 +17,9 @@ export const signIn: Catalogue<typeof en.signIn> = {
     malformed: 'Cette adresse ne semble pas valide.',
   },
   legal: {
-    agreement: 'En continuant, tu acceptes les règles et la façon dont nous traitons tes données.',
+    agreement:
+      'En continuant, tu acceptes les conditions, les règles et la façon dont nous traitons tes données.',
+    terms: 'Conditions',
     rules: 'Règles',
     privacy: 'Confidentialité',
   },

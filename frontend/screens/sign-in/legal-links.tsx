@@ -6,7 +6,7 @@ import { LinkButton } from '../../components/link-button';
 import { Text } from '../../components/text';
 import { SPACE } from '../../theme/measures';
 
-const PAGES = ['rules', 'privacy'] as const;
+const PAGES = ['terms', 'rules', 'privacy'] as const;
 
 export function LegalLinks(): ReactElement {
   const { t } = useTranslation('signIn');
