@@ -5,7 +5,6 @@ export const TYPE = {
   headline: { fontFamily: FONTS.black, fontSize: 32, lineHeight: 38 },
   heading: { fontFamily: FONTS.black, fontSize: 24, lineHeight: 30 },
   title: { fontFamily: FONTS.bold, fontSize: 18, lineHeight: 24 },
-  letter: { fontFamily: FONTS.regular, fontSize: 18, lineHeight: 28 },
   body: { fontFamily: FONTS.regular, fontSize: 16, lineHeight: 23 },
   small: { fontFamily: FONTS.regular, fontSize: 14, lineHeight: 20 },
   caption: { fontFamily: FONTS.regular, fontSize: 12, lineHeight: 16 },
