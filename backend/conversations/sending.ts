@@ -8,7 +8,7 @@ import { notifyAway, type Notice } from '../notifications/notify';
 import type { Context } from '../server/context';
 import type { Refusal } from '../server/errors';
 import { appendMessages, findStored, lockThreads, sendingKey, type Thread } from './message-log';
-import { messageSeenBy, type MessageRow } from './messages';
+import { acceptance, arrival, type MessageRow } from './messages';
 
 interface Draft {
   conversationId: string;
@@ -22,9 +22,6 @@ export interface Letter extends Draft {
   contactDetails: Refusal | null;
   judgement: Judgement;
 }
-
-/** Whether a member has a socket on this node, which spares asking the database. */
-export type IsHere = (memberId: string) => boolean;
 
 /** Only a `stored` or `broke_rules` letter was really said to someone, and concerns moderators. */
 type Outcome = 'stored' | 'repeat' | 'refused' | 'broke_rules';
@@ -42,34 +39,30 @@ export function screen(senderId: string, { conversationId, clientId, text }: Dra
 }
 
 /** Stores and answers, in one commit, letters of any members that the content check allowed. */
-export async function sendAllowed(
-  context: Context,
-  letters: Letter[],
-  isHere: IsHere,
-): Promise<void> {
-  await transact(context, (tx) => post(tx, letters, isHere));
+export async function sendAllowed(context: Context, letters: Letter[]): Promise<void> {
+  await transact(context, (tx) => post(tx, letters));
 }
 
 /** A flagged or rejected letter may cost its sender their standing, so it has a commit of its own. */
-export async function sendSuspect(context: Context, letter: Letter, isHere: IsHere): Promise<void> {
+export async function sendSuspect(context: Context, letter: Letter): Promise<void> {
   const { senderId: authorId, conversationId, text, judgement } = letter;
   if (judgement.rule === null) return;
   const { rule, score } = judgement;
   const finding = { authorId, source: 'message', conversationId, text, rule, score } as const;
   await transact(context, async (tx) => {
     await lockWithPartners(tx, [authorId]);
-    const [outcome] = await post(tx, [letter], isHere);
+    const [outcome] = await post(tx, [letter]);
     if (outcome === 'stored') await recordFlag(tx, finding);
     // After the answer, which a suspension would otherwise cut off.
     if (outcome === 'broke_rules') await chargeRejection(tx, finding);
   });
 }
 
-async function post(tx: Tx, letters: Letter[], isHere: IsHere): Promise<Outcome[]> {
+async function post(tx: Tx, letters: Letter[]): Promise<Outcome[]> {
   const threads = await lockThreads(tx, letters);
   const stored = await findStored(tx, letters);
   const added: MessageRow[] = [];
-  const away = new Map<string, Notice>();
+  const notices = new Map<string, Notice>();
 
   const outcomes = letters.map((letter): Outcome => {
     const { senderId, conversationId } = letter;
@@ -80,7 +73,7 @@ async function post(tx: Tx, letters: Letter[], isHere: IsHere): Promise<Outcome[
     const key = sendingKey(conversationId, senderId, letter.clientId);
     const earlier = stored.get(key);
     if (earlier) {
-      acknowledge(tx, earlier, thread);
+      tx.tell(senderId, acceptance(earlier, thread.message_count));
       return 'repeat';
     }
     const refused = applyRules(tx, letter, thread);
@@ -89,24 +82,18 @@ async function post(tx: Tx, letters: Letter[], isHere: IsHere): Promise<Outcome[
     const row = nextMessage(tx, letter, thread);
     stored.set(key, row);
     added.push(row);
-    acknowledge(tx, row, thread);
+    tx.tell(senderId, acceptance(row, row.seq));
 
     const partnerId = thread.user_a === senderId ? thread.user_b : thread.user_a;
-    const message = messageSeenBy(row, partnerId);
-    tx.tell(partnerId, {
-      type: 'message.received',
-      conversationId,
-      message,
-      messageCount: row.seq,
-    });
-    if (!isHere(partnerId)) {
-      away.set(partnerId, { memberId: partnerId, kind: 'message', conversationId });
-    }
+    tx.tell(partnerId, arrival(row, partnerId));
+    notices.set(partnerId, { memberId: partnerId, kind: 'message', conversationId });
     return 'stored';
   });
 
-  if (added.length > 0) await appendMessages(tx, added);
-  if (away.size > 0) await notifyAway(tx, [...away.values()]);
+  if (added.length > 0) {
+    await appendMessages(tx, added);
+    await notifyAway(tx, [...notices.values()]);
+  }
   return outcomes;
 }
 
@@ -133,16 +120,6 @@ function nextMessage(tx: Tx, letter: Letter, thread: Thread): MessageRow {
     text: letter.text,
     created_at: tx.now,
   };
-}
-
-function acknowledge(tx: Tx, row: MessageRow, thread: Thread): void {
-  tx.tell(row.sender_id, {
-    type: 'message.accepted',
-    conversationId: thread.id,
-    clientId: row.client_id,
-    messageCount: thread.message_count,
-    message: messageSeenBy(row, row.sender_id),
-  });
 }
 
 function refuse(tx: Tx, letter: Letter, code: ErrorCode, details?: ErrorDetails): 'refused' {

@@ -1,32 +1,35 @@
 import { setImmediate } from 'node:timers/promises';
 
 /** Bounds how long one batch holds its locks. */
-const FULL_BATCH = 1000;
+const FULL_BATCH = 500;
 
-interface Batch<Item> {
+interface Batch<Item, Result> {
   items: Item[];
-  written: Promise<void>;
+  written: Promise<Result>;
 }
 
 /**
  * Group commit. One batch is written at a time, and the next is whatever arrived meanwhile, so a
- * lone item waits for no timer. Items that are handed in together succeed or fail together.
+ * lone item waits for no timer. Items that are handed in together stay in one batch, and each
+ * caller gets the result of the whole batch.
  */
-export function inBatches<Item>(
-  write: (items: Item[]) => Promise<unknown>,
-): (items: Item[]) => Promise<void> {
-  let open: Batch<Item> | undefined;
-  let previous: Promise<unknown> = Promise.resolve();
+export function inBatches<Item, Result>(
+  write: (items: Item[]) => Promise<Result>,
+): (items: Item[]) => Promise<Result> {
+  let open: Batch<Item, Result> | undefined;
+  let latest: Promise<unknown> | undefined;
 
-  function startBatch(): Batch<Item> {
+  function startBatch(): Batch<Item, Result> {
     const items: Item[] = [];
-    const written = previous.then(async () => {
-      // Lets the frames that have already reached other sockets join in.
-      await setImmediate();
+    // After a lull, the frames that have already reached other sockets are let in first.
+    const written = (latest ?? setImmediate()).then(() => {
       if (open?.items === items) open = undefined;
-      await write(items);
+      return write(items);
     });
-    previous = written.catch(() => {});
+    const finish = (): void => {
+      if (latest === finished) latest = undefined;
+    };
+    const finished = (latest = written.then(finish, finish));
     return { items, written };
   }
 

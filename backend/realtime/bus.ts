@@ -1,5 +1,5 @@
 import type { ServerEvent } from '@bottle/protocol/socket';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import { EventEmitter } from 'node:events';
 import type { Engine } from '../database/engine';
@@ -8,11 +8,26 @@ import type { Database } from '../database/tables';
 export type Delivery =
   { to: string; event: ServerEvent } | { to: string; disconnect: { sessionId?: string } };
 
-/** One transaction's deliveries, or a mark that a node sends round to itself. */
-type News = Delivery[] | string;
+/** New messages in short. Each stands for two events, and they are most of what the bus carries. */
+export interface MessageNews {
+  at: string;
+  messages: [
+    id: string,
+    conversationId: string,
+    seq: number,
+    senderId: string,
+    partnerId: string,
+    clientId: string,
+    text: string,
+  ][];
+}
+
+/** What one commit has to say, or a mark that a node sends round to itself. */
+type News = Delivery[] | MessageNews | string;
 
 interface BusEvents {
   deliveries: [Delivery[]];
+  messages: [MessageNews];
   /** Deliveries are being missed, so open sockets can no longer promise every event. */
   lost: [];
 }
@@ -28,28 +43,25 @@ export interface Bus {
 }
 
 const CHANNEL = 'bottle_events';
-/** NOTIFY takes under 8,000 bytes. One transaction's payloads arrive together and in order. */
-const PART_LENGTH = 7900;
 
 export async function openBus(engine: Engine): Promise<Bus> {
   const events = new EventEmitter<BusEvents>();
-  let listening = false;
-  let received = '';
   const awaitedMarks = new Map<string, () => void>();
+  let listening = false;
+  let parts: Buffer[] = [];
 
   await engine.listen(CHANNEL, {
     onPayload(payload) {
-      received += payload.slice(payload.indexOf(':') + 1);
+      parts.push(Buffer.from(payload.slice(payload.indexOf(':') + 1), 'base64'));
       if (!payload.startsWith('0:')) return;
-      const json = Buffer.from(received, 'base64').toString();
-      received = '';
-      const news = JSON.parse(json) as News;
+      const news = JSON.parse(Buffer.concat(parts.splice(0)).toString()) as News;
       if (typeof news === 'string') awaitedMarks.get(news)?.();
-      else events.emit('deliveries', news);
+      else if (Array.isArray(news)) events.emit('deliveries', news);
+      else events.emit('messages', news);
     },
     onLost() {
       listening = false;
-      received = '';
+      parts = [];
       events.emit('lost');
       for (const giveUp of awaitedMarks.values()) giveUp();
     },
@@ -69,13 +81,11 @@ export async function openBus(engine: Engine): Promise<Bus> {
   return { events, publish, caughtUp, isListening: () => listening };
 }
 
+/** An SQL expression that publishes this JSON text when its statement commits. */
+export function publishing(json: RawBuilder<string>): RawBuilder<void> {
+  return sql`notify_in_parts(${CHANNEL}, ${json})`;
+}
+
 async function publish(db: Database, news: News): Promise<void> {
-  const encoded = Buffer.from(JSON.stringify(news)).toString('base64');
-  const count = Math.ceil(encoded.length / PART_LENGTH);
-  // Each part says how many follow, which also keeps PostgreSQL from folding equal parts into one.
-  const parts = Array.from(
-    { length: count },
-    (_, index) => `${count - index - 1}:${encoded.substr(index * PART_LENGTH, PART_LENGTH)}`,
-  );
-  await sql`select pg_notify(${CHANNEL}, part) from unnest(${parts}::text[]) as part`.execute(db);
+  await sql`select ${publishing(sql`${JSON.stringify(news)}`)}`.execute(db);
 }

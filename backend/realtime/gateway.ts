@@ -4,12 +4,15 @@ import { once } from 'node:events';
 import type { IncomingMessage } from 'node:http';
 import type { Duplex } from 'node:stream';
 import { WebSocketServer, type ServerOptions } from 'ws';
+import { unpackMessages } from '../conversations/express';
 import type { Context } from '../server/context';
 import { Refusal, TryLater } from '../server/errors';
+import type { Delivery } from './bus';
 import { Connection } from './connection';
+import { openDesk } from './desk';
 import { admitUpgrade, refuseUpgrade } from './handshake';
 import { Hub } from './hub';
-import { Inbox, openDesk } from './inbox';
+import { Inbox } from './inbox';
 import { NODE_BEAT_MS, trackPresence } from './presence';
 
 const GOING_AWAY = 1001;
@@ -35,7 +38,7 @@ export function createGateway(context: Context): Gateway {
   const server = new WebSocketServer(SERVER_OPTIONS);
   const hub = new Hub();
   const presence = trackPresence(context);
-  const desk = openDesk(context, (memberId) => hub.of(memberId).length > 0);
+  const desk = openDesk(context);
   const timers: NodeJS.Timeout[] = [];
 
   const noteFailure = (err: unknown): void => log.warn({ err }, 'presence not recorded');
@@ -88,9 +91,9 @@ export function createGateway(context: Context): Gateway {
   }
 
   function start(): void {
-    bus.events.on('deliveries', (deliveries) => {
-      for (const delivery of deliveries) hub.deliver(delivery);
-    });
+    const deliver = (deliveries: Delivery[]): void => deliveries.forEach((one) => hub.deliver(one));
+    bus.events.on('deliveries', deliver);
+    bus.events.on('messages', (news) => deliver(unpackMessages(news)));
     bus.events.on('lost', () => hub.closeAll(TRY_AGAIN_LATER));
 
     const beat = (): void => context.inBackground('beat', () => presence.beat().catch(noteFailure));

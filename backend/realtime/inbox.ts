@@ -1,13 +1,11 @@
 import { SOCKET_LIMITS, type ServerEvent } from '@bottle/protocol/socket';
-import { RateLimiterMemory } from 'rate-limiter-flexible';
 import { setImmediate } from 'node:timers/promises';
 import { setReveal } from '../conversations/reveal';
-import { screen, sendAllowed, sendSuspect, type Letter } from '../conversations/sending';
+import { screen, sendSuspect, type Letter } from '../conversations/sending';
 import { transact } from '../database/transaction';
-import type { Context } from '../server/context';
 import { Refusal } from '../server/errors';
-import { inBatches } from './batches';
 import type { Connection } from './connection';
+import type { Desk } from './desk';
 import { readFrame, type Frame, type MessageName } from './frames';
 
 const FRAMES_AT_ONCE = 100;
@@ -15,30 +13,6 @@ const FRAMES_AT_ONCE = 100;
 const MAX_WAITING = { frames: 200, bytes: 256 * 1024 };
 
 type Retryable = 'unavailable' | 'rate_limited';
-
-/** What the inboxes of one node share. */
-export interface Desk {
-  context: Context;
-  isHere(memberId: string): boolean;
-  sendTogether(letters: Letter[]): Promise<void>;
-  /** Counts frames against a member's limit, and says how many of them fit. */
-  allow(memberId: string, count: number): Promise<number>;
-}
-
-export function openDesk(context: Context, isHere: Desk['isHere']): Desk {
-  const { frames: points, perSeconds: duration } = SOCKET_LIMITS.rate;
-  const limiter = new RateLimiterMemory({ points, duration });
-  return {
-    context,
-    isHere,
-    sendTogether: inBatches((letters) => sendAllowed(context, letters, isHere)),
-    async allow(memberId, count) {
-      if (!context.settings.rateLimits) return count;
-      const { consumedPoints } = await limiter.penalty(memberId, count);
-      return points - (consumedPoints - count);
-    },
-  };
-}
 
 /** Acts on one socket's frames, and answers them, in the order sent. */
 export class Inbox {
@@ -94,6 +68,13 @@ export class Inbox {
 
     for (const frame of frames) {
       const fits = frame.type === 'ping' || allowance-- > 0;
+      if (
+        frame.type === 'message.send' &&
+        run[0] &&
+        run[0].conversationId !== frame.conversationId
+      ) {
+        await this.sendRun(run.splice(0));
+      }
       const letter =
         frame.type === 'message.send' && fits && !this.stallBefore(frame)
           ? screen(memberId, frame)
@@ -116,7 +97,7 @@ export class Inbox {
   private async sendAlone(letter: Letter): Promise<void> {
     const stall = this.stallBefore(letter);
     if (stall) await this.turnAway(letter, stall);
-    else await this.send([letter], sendSuspect(this.desk.context, letter, this.desk.isHere));
+    else await this.send([letter], sendSuspect(this.desk.context, letter));
   }
 
   private async send(letters: Letter[], commit: Promise<void>): Promise<void> {

@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { sql, type Expression, type RawBuilder } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import { transact, type Scope } from '../database/transaction';
 import type { Context } from '../server/context';
@@ -6,7 +6,7 @@ import { inBatches } from './batches';
 
 export const NODE_BEAT_MS = 2000;
 /** By the database's own clock, which the local controls can't move. */
-const NODE_IS_ALIVE = sql<boolean>`nodes.seen_at > now() - interval '6 seconds'`;
+const LIVE_NODES = sql`array(select id from nodes where seen_at > now() - interval '6 seconds')`;
 
 /** One open socket. */
 export interface Visit {
@@ -15,12 +15,19 @@ export interface Visit {
   sessionId: string;
 }
 
-/** Those of these members who have an open socket on a node that is alive. */
+/** In SQL: whether a member has an open socket on a node that is alive. */
+export function isConnected(memberId: Expression<unknown>): RawBuilder<boolean> {
+  return sql`exists (
+    select from sockets
+    where sockets.user_id = ${memberId} and node_id = any(${LIVE_NODES})
+  )`;
+}
+
 export async function connectedAmong({ db }: Scope, memberIds: string[]): Promise<Set<string>> {
-  const { rows } = await sql<{ user_id: string }>`
-    select user_id from sockets join nodes on nodes.id = node_id
-    where user_id = any(${memberIds}::uuid[]) and ${NODE_IS_ALIVE}`.execute(db);
-  return new Set(rows.map((row) => row.user_id));
+  const { rows } = await sql<{ member: string }>`
+    select member from unnest(${memberIds}::uuid[]) as member
+    where ${isConnected(sql.ref('member'))}`.execute(db);
+  return new Set(rows.map((row) => row.member));
 }
 
 /** This node's entries in the list of open sockets. */
@@ -83,10 +90,9 @@ export async function forgetDeadNodes({ db }: Context): Promise<void> {
 export function closeSocketsOfEndedSessions(context: Context): Promise<void> {
   return transact(context, async (tx) => {
     const { rows } = await sql<{ user_id: string; session_id: string }>`
-      select user_id, session_id from sockets join nodes on nodes.id = node_id
-      where ${NODE_IS_ALIVE} and not exists (select from sessions where id = session_id)`.execute(
-      tx.db,
-    );
+      select user_id, session_id from sockets
+      where node_id = any(${LIVE_NODES})
+        and not exists (select from sessions where id = session_id)`.execute(tx.db);
     for (const socket of rows) tx.disconnect(socket.user_id, socket.session_id);
   });
 }
