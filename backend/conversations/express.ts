@@ -30,6 +30,8 @@ export async function sendExpress({ db, now }: Scope, letters: Letter[]): Promis
     with sent as (
       select * from json_to_recordset(${JSON.stringify(sent)}::text::json)
         as (conversation_id uuid, sender_id uuid, client_id text, text text, place int)
+      -- Tells the planner how few there are, or it scans the conversations for a lone message.
+      limit ${sent.length}
     ), ordinary as (
       select conversation_id as id, count(*)::int as count from sent
       group by conversation_id

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { chatting, THREAT } from '../realtime/testing/chat';
 import { connect } from '../realtime/testing/socket';
+import { introduce } from '../testing/client';
 import { onBothDatabases } from '../testing/harness';
 
 const FLAGGED = 'I am 15 years old';
@@ -83,6 +84,21 @@ onBothDatabases('sending', (app) => {
     expect(answers.map((f) => f.code ?? f.reveal ?? f.message?.text ?? f.type)).toEqual([
       ...['One', 'content_rejected', 'Two', 'invalid', 'contact_details'],
       ...['revealed', PHONE, 'Three', 'pong'],
+    ]);
+  });
+
+  test('a late message to a closed conversation is answered before the next, to a new one', async () => {
+    const { author, finder, id: old } = await chatting(app);
+    await (await connect(finder)).say(old, 'Bye');
+    await author.leave(old);
+    const newcomer = await app.member();
+    const { conversationId: id } = await introduce(newcomer, finder);
+    const [b] = await Promise.all([connect(finder), connect(newcomer)]);
+
+    await Promise.all([b.say(old, 'Wait'), b.say(id, 'Hello')]);
+    expect(b.frames.filter((frame) => frame.clientId)).toMatchObject([
+      { conversationId: old, code: 'conversation_closed' },
+      { conversationId: id, messageCount: 1 },
     ]);
   });
 

@@ -29,9 +29,13 @@ export class Connection implements Visit {
   }
 
   send(event: ServerEvent): void {
+    this.dropIfNotReading();
     if (this.early) this.early.push(event);
-    else if (this.socket.bufferedAmount > MAX_BACKLOG_BYTES) this.drop();
     else if (!this.dismissed) this.socket.send(JSON.stringify(event));
+  }
+
+  dropIfNotReading(): void {
+    if (this.socket.bufferedAmount > MAX_BACKLOG_BYTES) this.drop();
   }
 
   close(code: number): void {

@@ -77,6 +77,8 @@ export function createGateway(context: Context): Gateway {
 
     // `ws` answers a broken or oversized frame by closing with the fitting code.
     socket.on('error', ignore);
+    // `ws` queues a pong for every ping by itself.
+    socket.on('ping', () => connection.dropIfNotReading());
     socket.on('pong', () => connection.noteSignOfLife());
     socket.on('message', (frame: Buffer) => {
       connection.noteSignOfLife();

@@ -8,11 +8,17 @@ import type { Connection } from './connection';
 import type { Desk } from './desk';
 import { readFrame, type Frame, type MessageName } from './frames';
 
+const SERVER_FAULT = 1011;
 const FRAMES_AT_ONCE = 100;
 /** Past either of these, the socket isn't read until its frames have been dealt with. */
 const MAX_WAITING = { frames: 200, bytes: 256 * 1024 };
 
 type Retryable = 'unavailable' | 'rate_limited';
+
+/** A run is a row of messages to one conversation, which succeed or fail together. */
+function continues([first]: Letter[], frame: Frame): boolean {
+  return !first || (frame.type === 'message.send' && frame.conversationId === first.conversationId);
+}
 
 /** Acts on one socket's frames, and answers them, in the order sent. */
 export class Inbox {
@@ -55,6 +61,10 @@ export class Inbox {
         // A flood that never reaches the database still gives other sockets their turn.
         if (this.waiting.length > 0) await setImmediate();
       }
+    } catch (error) {
+      // Frames have gone unanswered. On a new socket the app sends them again, in order.
+      this.connection.close(SERVER_FAULT);
+      throw error;
     } finally {
       this.working = false;
     }
@@ -68,13 +78,7 @@ export class Inbox {
 
     for (const frame of frames) {
       const fits = frame.type === 'ping' || allowance-- > 0;
-      if (
-        frame.type === 'message.send' &&
-        run[0] &&
-        run[0].conversationId !== frame.conversationId
-      ) {
-        await this.sendRun(run.splice(0));
-      }
+      if (!continues(run, frame)) await this.sendRun(run.splice(0));
       const letter =
         frame.type === 'message.send' && fits && !this.stallBefore(frame)
           ? screen(memberId, frame)

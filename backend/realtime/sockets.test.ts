@@ -3,13 +3,12 @@ import { once } from 'node:events';
 import { afterEach, expect, test, vi } from 'vitest';
 import { WebSocket, WebSocketServer } from 'ws';
 import { reading, transact } from '../database/transaction';
-import { lockWithPartners } from '../members/locks';
 import { startSession } from '../members/sessions';
-import { sanction } from '../moderation/sanctions';
 import { onBothDatabases } from '../testing/harness';
 import { connectedAmong } from './presence';
 import { chatting } from './testing/chat';
 import { connect, follow, socketUrl } from './testing/socket';
+import { suspend } from './testing/suspend';
 
 afterEach(() => vi.restoreAllMocks());
 
@@ -20,11 +19,6 @@ onBothDatabases('sockets', (app) => {
       members.map(({ id }) => id),
     )),
   ];
-  const suspend = ({ id }) =>
-    transact(app.server.context, async (tx) => {
-      await lockWithPartners(tx, [id]);
-      await sanction(tx, id, 'suspended', { reason: 'rules', note: null, automatic: false });
-    });
 
   test('a phone sends the bearer header; `ready` comes first, even to an eager client', async () => {
     const { token } = await app.member();
@@ -58,7 +52,7 @@ onBothDatabases('sockets', (app) => {
       status: 404,
     });
 
-    await suspend(member);
+    await suspend(app, member);
     await expect(connect(member)).rejects.toMatchObject({ status: 403, code: 'suspended' });
   });
 
@@ -82,7 +76,7 @@ onBothDatabases('sockets', (app) => {
     await transact(app.server.context, async (tx) => tx.disconnect(member.id, sessionId));
     expect(await first.closed).toBe(4401);
     await second.settle();
-    await suspend(member);
+    await suspend(app, member);
     expect(await second.closed).toBe(4401);
   });
 

@@ -1,0 +1,11 @@
+import { transact } from '../../database/transaction';
+import { lockWithPartners } from '../../members/locks';
+import { sanction } from '../../moderation/sanctions';
+import type { TestApp } from '../../testing/harness';
+
+export function suspend(app: TestApp, { id }: { id: string }) {
+  return transact(app.server.context, async (tx) => {
+    await lockWithPartners(tx, [id]);
+    await sanction(tx, id, 'suspended', { reason: 'rules', note: null, automatic: false });
+  });
+}
