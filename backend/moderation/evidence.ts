@@ -5,11 +5,11 @@ import type { Case } from './tables';
 /** Nobody asked a moderator to read a flagged conversation, so they get only its latest lines. */
 const CONTEXT_MESSAGES = 20;
 
-/** Copies the conversation that a case is about, if any: all of it for a report or a minor. */
+/** Copies the conversation that a case is about, if any: all of it for a report. */
 export async function keepConversation(tx: Tx, opened: Case): Promise<void> {
   const { id: caseId, subject_id: subjectId, evidence } = opened;
   if (!evidence.conversationId) return;
-  const whole = opened.kind === 'report' || opened.suspected_minor;
+  const whole = opened.kind === 'report';
 
   await sql`
     with talk as (select * from conversations where id = ${evidence.conversationId}),

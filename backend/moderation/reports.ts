@@ -1,13 +1,15 @@
 import { REPORT_WINDOW_DAYS } from '@bottle/protocol/limits';
 import type { ReportRequest } from '@bottle/protocol/reports';
 import { closeConversation } from '../conversations/lifecycle';
+import { ownConversation, type Seat } from '../conversations/sides';
+import { isReportable } from '../conversations/views';
 import type { Scope, Tx } from '../database/transaction';
 import { block } from '../members/blocks';
 import { lockWithPartners } from '../members/locks';
 import { lockBottlesOf } from '../ocean/availability';
 import { endHold, readFind } from '../ocean/holds';
-import { daysAfter } from '../server/calendar';
-import { notFound, Refusal } from '../server/errors';
+import { answerableMember } from '../privacy/standing';
+import { Refusal } from '../server/errors';
 import { openCase } from './cases';
 import { keepIdentity } from './evidence';
 import { sanction } from './sanctions';
@@ -32,9 +34,10 @@ export async function fileReport(
   if (earlier) return earlier;
 
   const { targetId, leave } = conversationId
-    ? await ownConversation(tx, reporterId, conversationId)
+    ? await sharedConversation(tx, { conversationId, memberId: reporterId })
     : await foundBottle(tx, reporterId, bottleId ?? '');
-  await lockWithPartners(tx, [reporterId, targetId]);
+  const accountId = await answerableMember(tx, targetId);
+  await lockWithPartners(tx, [reporterId, targetId, accountId]);
   const racing = await earlierReport(tx, reporterId, request);
   if (racing) return racing;
 
@@ -62,9 +65,13 @@ export async function fileReport(
     .returning('id')
     .executeTakeFirstOrThrow();
 
-  if (request.block) await block(tx, reporterId, targetId);
+  if (request.block) await block(tx, reporterId, accountId);
   if (reason === 'minor') {
-    await sanction(tx, targetId, 'suspended', { reason: 'age_check', note: null, automatic: true });
+    await sanction(tx, accountId, 'suspended', {
+      reason: 'age_check',
+      note: null,
+      automatic: true,
+    });
   }
   return id;
 }
@@ -87,26 +94,18 @@ async function earlierReport(
   return report?.id;
 }
 
-async function ownConversation(
-  tx: Tx,
-  memberId: string,
-  conversationId: string,
-): Promise<Reportable> {
-  const query = tx.db.selectFrom('conversations').selectAll().where('id', '=', conversationId);
-  const { user_a, user_b } = await query
-    .where((talk) => talk('user_a', '=', memberId).or('user_b', '=', memberId))
-    .executeTakeFirstOrThrow(notFound);
-
+async function sharedConversation(tx: Tx, seat: Seat): Promise<Reportable> {
+  const before = await ownConversation(tx, seat);
   return {
-    targetId: user_a === memberId ? user_b : user_a,
+    targetId: before[`user_${before.theirs}`],
     async leave() {
-      await closeConversation(tx, { conversationId, memberId, reason: 'reported' });
-      const { closed_at, revealed_at } = await query.executeTakeFirstOrThrow(notFound);
-      if (closed_at && daysAfter(closed_at, REPORT_WINDOW_DAYS) < tx.now) {
+      await closeConversation(tx, { ...seat, reason: 'reported' });
+      const closed = await ownConversation(tx, seat);
+      if (!isReportable(closed, tx.now)) {
         const message = `A conversation can be reported for ${REPORT_WINDOW_DAYS} days after it closes.`;
         throw new Refusal('not_found', message, { cause: 'too_late' });
       }
-      return { evidence: { conversationId }, revealed: revealed_at !== null };
+      return { evidence: { conversationId: closed.id }, revealed: closed.revealed_at !== null };
     },
   };
 }

@@ -1,8 +1,8 @@
+import type { Country } from '@bottle/protocol/countries';
 import type { ContentRule } from '@bottle/protocol/content';
 import type { ReportReason } from '@bottle/protocol/reports';
 import type { TrustReason } from '@bottle/protocol/trust';
 import type { Generated, GeneratedAlways, Selectable } from 'kysely';
-import type { Country } from '../members/tables';
 
 export type CaseKind =
   'report' | 'flag' | 'rejection' | 'verification' | 'photo' | 'age' | 'low_trust';
@@ -35,18 +35,19 @@ export interface Escalation {
   sentOn: string;
 }
 
-export type CaseAction =
-  | 'dismiss'
-  | 'bad_faith'
-  | 'confirm'
-  | 'warn'
-  | 'suspend'
-  | 'ban'
-  | 'reinstate'
-  | 'pass'
-  | 'fail'
-  | 'escalate'
-  | 'close';
+export const CASE_ACTIONS = [
+  'dismiss',
+  'bad_faith',
+  'confirm',
+  'warn',
+  'suspend',
+  'ban',
+  'reinstate',
+  'pass',
+  'fail',
+  'escalate',
+] as const;
+export type CaseAction = (typeof CASE_ACTIONS)[number];
 
 export type LogAction = CaseAction | 'view_conversation' | 'view_face' | 'view_member' | 'download';
 

@@ -1,8 +1,11 @@
 import { idParams } from '@bottle/protocol/fields';
 import { reportAnswer, reportRequest, unreadWarnings } from '@bottle/protocol/reports';
 import { trustRecord } from '@bottle/protocol/trust';
+import { mountBackOffice } from '../back-office/mount';
+import { dropModeratorSessions } from '../back-office/sessions';
 import { reading, transact } from '../database/transaction';
 import type { Topic } from '../server/topic';
+import { rewardCleanWeeks } from './clean-weeks';
 import { fileReport } from './reports';
 import { readTrust } from './trust';
 import { acknowledgeWarning, listWarnings } from './warnings';
@@ -56,4 +59,6 @@ export const moderation: Topic = {
       },
     );
   },
+  unguarded: mountBackOffice,
+  jobs: { rewardCleanWeeks, dropModeratorSessions },
 };

@@ -2,7 +2,9 @@ import { TRUST } from '@bottle/protocol/limits';
 import type { TrustEntry, TrustReason, TrustRecord } from '@bottle/protocol/trust';
 import type { Scope, Tx } from '../database/transaction';
 import { settleBottles } from '../ocean/availability';
+import { openCase } from './cases';
 import { sanction } from './sanctions';
+import { readStanding, suspendingCases } from './standing';
 
 const RECENT_CHANGES = 20;
 
@@ -19,7 +21,7 @@ export async function changeTrust(tx: Tx, change: TrustChange): Promise<boolean>
   const { memberId, delta, reason, eventKey } = change;
   const member = await tx.db
     .selectFrom('users')
-    .select(['trust_score', 'status'])
+    .select('trust_score')
     .where('id', '=', memberId)
     .executeTakeFirstOrThrow();
   const score = Math.min(TRUST.max, Math.max(0, member.trust_score + delta));
@@ -41,12 +43,20 @@ export async function changeTrust(tx: Tx, change: TrustChange): Promise<boolean>
 
   await tx.db.updateTable('users').set({ trust_score: score }).where('id', '=', memberId).execute();
   tx.tell(memberId, { type: 'me.changed' });
-  if (delta < 0 && score < TRUST.suspendedBelow && member.status === 'active') {
-    await sanction(tx, memberId, 'suspended', { reason: 'low_trust', note: null, automatic: true });
-  } else {
-    await settleBottles(tx, [memberId]);
-  }
+  if (delta < 0 && score < TRUST.suspendedBelow) await suspendForLowTrust(tx, memberId);
+  await settleBottles(tx, [memberId]);
   return true;
+}
+
+/** The case lets a moderator decide an appeal, and keeps a passed age check from lifting this. */
+async function suspendForLowTrust(tx: Tx, memberId: string): Promise<void> {
+  const current = await readStanding(tx, memberId);
+  if (current.sanction && current.sanction.reason !== 'age_check') return;
+
+  const holding = await suspendingCases(tx, memberId);
+  if (holding.some(({ kind }) => kind === 'low_trust')) return;
+  await openCase(tx, { kind: 'low_trust', subjectId: memberId });
+  await sanction(tx, memberId, 'suspended', { reason: 'low_trust', note: null, automatic: true });
 }
 
 export async function readTrust(scope: Scope, memberId: string): Promise<TrustRecord> {

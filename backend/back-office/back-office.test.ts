@@ -1,0 +1,160 @@
+import { randomUUID } from 'node:crypto';
+import { expect, test } from 'vitest';
+import { darkColours, lightColours } from '../../frontend/theme/colours';
+import { transact } from '../database/transaction';
+import { chatting, THREAT } from '../realtime/testing/chat';
+import { tablesHolding } from '../testing/dump';
+import { onBothDatabases } from '../testing/harness';
+import { openPictureCase } from '../verification/case-pictures';
+import { STYLE } from './assets';
+import { browser, moderator, MODERATOR } from './testing/moderator';
+
+const SENT = { sentTo: 'Cantonal police', sentOn: '2027-03-09' };
+const sanctionOf = async (member) => (await member.get('/me')).body.error?.sanction.reason;
+const offend = (member, take = 0) =>
+  member.post('/bottles', { text: `${THREAT} ${take}`, clientId: randomUUID() });
+
+test('the style sheet has the colours of the app', () => {
+  const [light, dark] = STYLE.split('prefers-color-scheme').map((part) =>
+    Object.fromEntries([...part.matchAll(/--(\w+): (#\w+)/g)].map((match) => match.slice(1))),
+  );
+  expect(lightColours).toMatchObject(light);
+  expect(darkColours).toMatchObject({ ...light, ...dark });
+});
+
+onBothDatabases('the back office', (app) => {
+  async function reported(reason: string, author = {}) {
+    const pair = await app.pair(author);
+    await pair.finder.ok('POST', '/reports', { conversationId: pair.conversationId, reason });
+    return pair;
+  }
+
+  test('only a listed moderator gets in, and only with the form token', async () => {
+    const member = await app.member();
+    const outsider = browser(app.url);
+    outsider.cookies.set('moderator', member.token);
+    expect((await outsider.visit('/moderation')).location).toBe('/moderation/sign-in');
+    expect(String((await member.get('/moderation/log')).bytes)).toContain('Send a code');
+    await outsider.visit('/moderation/sign-in');
+    expect((await outsider.visit('/moderation/sign-in', { email: member.email })).status).toBe(303);
+    await app.server.idle();
+    expect(app.server.mailbox.read(member.email)).toEqual([]);
+
+    await reported('scam');
+    const office = await moderator(app);
+    expect((await office.decideFirst('confirm', { csrf: 'guess' })).status).toBe(400);
+    expect(await office.queue()).toHaveLength(1);
+    expect((await office.visit('/moderation/cases/nonsense')).status).toBe(404);
+
+    const { moderatorEmails } = app.server.context.settings;
+    moderatorEmails.pop();
+    const removed = await office.visit('/moderation');
+    moderatorEmails.push(MODERATOR);
+    expect(removed.location).toBe('/moderation/sign-in');
+  });
+
+  test('two moderators decide a case once, and the log of it is append-only', async () => {
+    const { author } = await reported('harassment');
+    const offices = [await moderator(app), await moderator(app)];
+    const [path] = await offices[0].queue();
+    const answers = await Promise.all(offices.map((office) => office.decide(path, 'warn')));
+
+    expect(answers.map(({ status }) => status).sort()).toEqual([303, 409]);
+    expect((await author.me()).trustScore).toBe(50);
+    expect((await author.ok('GET', '/me/warnings')).warnings).toMatchObject([
+      { rule: 'harassment', note: 'Not here.' },
+    ]);
+    expect(
+      await app.db.selectFrom('moderation_log').selectAll().orderBy('id').execute(),
+    ).toMatchObject([{ action: 'warn', moderator: MODERATOR }, { action: 'view_conversation' }]);
+    await expect(app.db.deleteFrom('moderation_log').execute()).rejects.toThrow('append-only');
+  });
+
+  test('a minor comes first, and a bad-faith report is undone at its author’s cost', async () => {
+    await reported('scam');
+    const { author, finder, bottleId } = await reported('minor');
+    const office = await moderator(app);
+    expect((await office.decideFirst('confirm')).status).toBe(400);
+    await office.decideFirst('bad_faith');
+
+    expect([(await author.me()).trustScore, (await finder.me()).trustScore]).toEqual([70, 50]);
+    expect((await (await app.member()).find()).id).toBe(bottleId);
+  });
+
+  test('a suspension stays while another case justifies it, and reinstating lifts trust to 30', async () => {
+    const { author, finder, conversationId } = await app.pair({ trustScore: 30, premium: true });
+    for (let take = 0; take < 5; take += 1) await offend(author, take);
+    await finder.ok('POST', '/reports', { conversationId, reason: 'minor' });
+    const office = await moderator(app);
+    expect(await sanctionOf(author)).toBe('low_trust');
+
+    const { location } = await office.visit('/moderation/members', { email: author.email });
+    await office.decide(location, 'reinstate');
+    expect(await sanctionOf(author)).toBe('age_check');
+    await office.decideFirst('dismiss');
+    expect((await author.me()).trustScore).toBe(30);
+  });
+
+  test('overturning a rejection refunds it', async () => {
+    const author = await app.member();
+    await offend(author);
+    await (await moderator(app)).decideFirst('dismiss');
+    expect((await author.ok('GET', '/me/trust')).changes.map(({ delta }) => delta)).toEqual([
+      5, -5,
+    ]);
+  });
+
+  test('a ban needs a reason, and reaches someone who deleted their account', async () => {
+    const { author } = await reported('sexual');
+    await author.ok('DELETE', '/me');
+    const office = await moderator(app);
+    const standing = () => app.db.selectFrom('standings').select('status').executeTakeFirst();
+
+    expect((await office.decideFirst('ban', { note: ' ' })).html).toContain('Write the reason');
+    await office.decideFirst('ban');
+    expect(await standing()).toEqual({ status: 'banned' });
+    const { location } = await office.visit('/moderation/members', { email: author.email });
+    expect((await office.visit(location)).html).toContain('deleted, and banned');
+    await office.decide(location, 'reinstate');
+    expect(await standing()).toEqual({ status: 'active' });
+  });
+
+  test('an escalated case keeps its evidence through a deletion, until it is settled', async () => {
+    const { author, finder, id, a } = await chatting(app);
+    await a.say(id, 'My maths teacher is kind');
+    await finder.ok('POST', '/reports', { conversationId: id, reason: 'minor' });
+    const office = await moderator(app);
+    const [path] = await office.queue();
+    await office.decide(path, 'escalate', SENT);
+    await author.ok('DELETE', '/me');
+    await app.setClock('2027-04-20T09:00:00Z');
+
+    const later = await moderator(app);
+    const { html } = await later.visit(`${path}/file`);
+    for (const kept of [author.email, 'maths teacher', SENT.sentTo]) expect(html).toContain(kept);
+    expect((await later.decide(path, 'dismiss')).status).toBe(409);
+    await later.decide(path, 'ban', { seen: 'escalated' });
+    expect(await tablesHolding(app.db, 'maths teacher')).toEqual([]);
+    expect(await tablesHolding(app.db, author.email)).toEqual([]);
+  });
+
+  test('viewing a face is logged, and deciding deletes it', async () => {
+    const { id } = await app.member();
+    const jpeg = Buffer.from('a frame');
+    const newCase = {
+      kind: 'verification',
+      subjectId: id,
+      evidence: { finding: 'different_faces' },
+    };
+    await transact(app.server.context, (tx) =>
+      openPictureCase(tx, newCase, [{ label: 'front', jpeg }]),
+    );
+    const office = await moderator(app);
+    const [path] = await office.queue();
+
+    expect((await office.visit(path)).html).toContain(jpeg.toString('base64'));
+    expect((await office.visit('/moderation/log')).html).toContain('Viewed a face');
+    await office.decide(path, 'pass');
+    expect(await app.db.selectFrom('case_pictures').selectAll().execute()).toEqual([]);
+  });
+});

@@ -1,0 +1,48 @@
+import { readEmail } from '@bottle/protocol/credentials';
+import type { LengthLimit } from '@bottle/protocol/limits';
+import { checkText } from '@bottle/protocol/text';
+import type { FastifyRequest } from 'fastify';
+import { z } from 'zod';
+import type { Decision } from '../moderation/decisions';
+import { CASE_ACTIONS } from '../moderation/tables';
+import { Refusal } from '../server/errors';
+
+export type FormValues = Record<string, string>;
+
+const NOTE_LENGTH: LengthLimit = { min: 0, max: 500 };
+const RECIPIENT_LENGTH: LengthLimit = { min: 0, max: 200 };
+
+const formValues = z.record(z.string(), z.string()).catch({});
+
+export function formOf(request: FastifyRequest): FormValues {
+  return formValues.parse(request.body);
+}
+
+export function addressIn(form: FormValues): string {
+  const email = readEmail(form.email ?? '');
+  if (email) return email;
+  throw new Refusal('invalid', 'That isn’t an e-mail address.', { field: 'email' });
+}
+
+export function decisionIn(form: FormValues, moderator: string): Decision {
+  const action = CASE_ACTIONS.find((known) => known === form.action);
+  if (!action) throw new Refusal('invalid', 'Choose one of the decisions.', { field: 'action' });
+  return {
+    moderator,
+    action,
+    seen: form.seen === 'escalated' ? 'escalated' : 'open',
+    note: textIn(form, 'note', NOTE_LENGTH),
+    sentTo: textIn(form, 'sentTo', RECIPIENT_LENGTH),
+    sentOn: z.iso.date().safeParse(form.sentOn).data,
+  };
+}
+
+function textIn(form: FormValues, field: string, limit: LengthLimit): string {
+  const { text, problem } = checkText(form[field] ?? '', limit);
+  if (!problem) return text;
+  const message =
+    problem === 'unreadable'
+      ? 'This holds a character that can’t be stored.'
+      : `Keep this to ${limit.max} characters.`;
+  throw new Refusal('invalid', message, { field });
+}

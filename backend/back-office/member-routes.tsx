@@ -1,0 +1,58 @@
+/** @jsxRuntime automatic */
+/** @jsxImportSource preact */
+import { idParams } from '@bottle/protocol/fields';
+import { transact } from '../database/transaction';
+import { decideMember } from '../moderation/decisions';
+import type { Context } from '../server/context';
+import { Refusal } from '../server/errors';
+import type { Api } from '../server/topic';
+import { addressIn, decisionIn, formOf } from './forms';
+import { findMember, viewMember } from './members';
+import { MemberPage, SearchPage } from './pages/member-pages';
+import type { Draft } from './pages/parts';
+import { PATHS } from './paths';
+import { draftAfter, sendPage } from './replies';
+
+const TOO_LATE = 'That was done while you had this page open. Your decision changed nothing.';
+
+export function memberRoutes(app: Api, context: Context): void {
+  app.get(PATHS.members, ({ viewer }, reply) => sendPage(reply, <SearchPage viewer={viewer} />));
+
+  // A POST, so that the address stays out of browser histories and proxy logs.
+  app.post(PATHS.members, async (request, reply) => {
+    try {
+      const email = addressIn(formOf(request));
+      const memberId = await transact(context, (tx) => findMember(tx, email));
+      if (!memberId) throw new Refusal('invalid', 'No member has that address.');
+      return reply.redirect(PATHS.member(memberId), 303);
+    } catch (error) {
+      const draft = draftAfter(error, reply, 'email');
+      return sendPage(reply, <SearchPage viewer={request.viewer} draft={draft} />);
+    }
+  });
+
+  app.get(
+    PATHS.member(':id'),
+    { schema: { params: idParams } },
+    async ({ viewer, params }, reply) => {
+      const file = await transact(context, (tx) => viewMember(tx, viewer.email, params.id));
+      return sendPage(reply, <MemberPage viewer={viewer} file={file} />);
+    },
+  );
+
+  app.post(PATHS.member(':id'), { schema: { params: idParams } }, async (request, reply) => {
+    const { viewer, params } = request;
+    let draft: Draft = { values: formOf(request), field: 'action', message: TOO_LATE };
+    try {
+      const decision = decisionIn(draft.values, viewer.email);
+      if (await transact(context, (tx) => decideMember(tx, params.id, decision))) {
+        return reply.redirect(PATHS.decided(params.id), 303);
+      }
+      reply.code(409);
+    } catch (error) {
+      draft = draftAfter(error, reply, 'action');
+    }
+    const file = await transact(context, (tx) => viewMember(tx, viewer.email, params.id));
+    return sendPage(reply, <MemberPage viewer={viewer} file={file} draft={draft} />);
+  });
+}

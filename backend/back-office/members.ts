@@ -1,0 +1,124 @@
+import type { Country } from '@bottle/protocol/countries';
+import type { TrustEntry } from '@bottle/protocol/trust';
+import { sql } from 'kysely';
+import type { Scope, Tx } from '../database/transaction';
+import { logAction } from '../moderation/log';
+import { readStanding, suspendingCases, type Standing } from '../moderation/standing';
+import type { Case } from '../moderation/tables';
+import { readTrust } from '../moderation/trust';
+import { accountsOf, answerableMember, formerMemberAt } from '../privacy/standing';
+import { ageAt } from '../server/calendar';
+import { notFound } from '../server/errors';
+import { readLog, type LogLine } from './lists';
+
+const RECENT_CASES = 50;
+
+interface Tally {
+  total: number;
+  confirmed: number;
+  dismissed: number;
+  badFaith: number;
+}
+
+/** What a moderator weighs about someone, across every account they have had. It names nobody. */
+export interface MemberRecord extends Standing {
+  id: string;
+  deleted: boolean;
+  trustScore: number;
+  country: Country | null;
+  declaredAge: number | null;
+  joinedAt: Date;
+  warnings: number;
+  reportsMade: Tally;
+  reportsReceived: Tally;
+}
+
+export interface MemberFile {
+  record: MemberRecord;
+  email: string | null;
+  /** The unsettled age checks, which keep the member suspended. */
+  ageCheckIds: string[];
+  cases: Case[];
+  trustChanges: TrustEntry[];
+  log: LogLine[];
+}
+
+export async function readMemberRecord(scope: Scope, anyAccountId: string): Promise<MemberRecord> {
+  const id = await answerableMember(scope, anyAccountId);
+  const user = await scope.db
+    .selectFrom('users')
+    .select(['status', 'trust_score', 'country', 'birth_date', 'created_at'])
+    .select(sql<number>`(select count(*) from warnings where user_id = users.id)`.as('warnings'))
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(notFound);
+  const accounts = await accountsOf(scope, id);
+
+  return {
+    ...(await readStanding(scope, id)),
+    id,
+    deleted: user.status === 'deleted',
+    trustScore: user.trust_score,
+    country: user.country,
+    declaredAge: user.birth_date === null ? null : ageAt(user.birth_date, scope.now),
+    joinedAt: user.created_at,
+    warnings: user.warnings,
+    reportsMade: await tally(scope, 'reporter_id', accounts),
+    reportsReceived: await tally(scope, 'target_id', accounts),
+  };
+}
+
+function tally({ db }: Scope, role: 'reporter_id' | 'target_id', ids: string[]): Promise<Tally> {
+  return db
+    .selectFrom('reports')
+    .select(({ fn }) => [
+      fn.countAll<number>().as('total'),
+      fn.countAll<number>().filterWhere('state', '=', 'actioned').as('confirmed'),
+      fn.countAll<number>().filterWhere('state', '=', 'dismissed').as('dismissed'),
+      fn.countAll<number>().filterWhere('bad_faith', '=', true).as('badFaith'),
+    ])
+    .where(role, 'in', ids)
+    .executeTakeFirstOrThrow();
+}
+
+/** It shows the member's address, so opening it is logged. */
+export async function viewMember(tx: Tx, moderator: string, id: string): Promise<MemberFile> {
+  const record = await readMemberRecord(tx, id);
+  const memberIds = await accountsOf(tx, record.id);
+  await logAction(tx, { moderator, action: 'view_member', memberId: record.id });
+
+  return {
+    record,
+    email: await emailOf(tx, record.id),
+    ageCheckIds: (await suspendingCases(tx, record.id))
+      .filter(({ suspends }) => suspends === 'age_check')
+      .map((holding) => holding.id),
+    cases: await tx.db
+      .selectFrom('cases')
+      .selectAll()
+      .where('subject_id', 'in', memberIds)
+      .orderBy('created_at', 'desc')
+      .limit(RECENT_CASES)
+      .execute(),
+    trustChanges: (await readTrust(tx, record.id)).changes,
+    log: (await readLog(tx, 1, { memberIds })).items,
+  };
+}
+
+export async function emailOf({ db }: Scope, memberId: string): Promise<string | null> {
+  const user = await db
+    .selectFrom('users')
+    .select('email')
+    .where('id', '=', memberId)
+    .executeTakeFirst();
+  return user?.email ?? null;
+}
+
+/** Also finds someone who deleted their account, for as long as their standing is kept. */
+export async function findMember(tx: Tx, email: string): Promise<string | null> {
+  const live = await tx.db
+    .selectFrom('users')
+    .select('id')
+    .where('email', '=', email)
+    .executeTakeFirst();
+  return live?.id ?? formerMemberAt(tx, email);
+}

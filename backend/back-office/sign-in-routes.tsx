@@ -1,0 +1,60 @@
+/** @jsxRuntime automatic */
+/** @jsxImportSource preact */
+import { readCode } from '@bottle/protocol/credentials';
+import { confirmCode, issueCode } from '../accounts/codes';
+import type { Context } from '../server/context';
+import { Refusal } from '../server/errors';
+import type { Api } from '../server/topic';
+import { addressIn, formOf } from './forms';
+import { admitVisitors, cookieOptions, COOKIES } from './gate';
+import { AddressPage, CodePage } from './pages/sign-in-pages';
+import { PATHS } from './paths';
+import { draftAfter, sendPage } from './replies';
+import { isModerator, SESSION_MINUTES, startModeratorSession } from './sessions';
+
+export function signInRoutes(app: Api, context: Context): void {
+  admitVisitors(app, context);
+
+  app.get(PATHS.signIn, ({ viewer }, reply) => sendPage(reply, <AddressPage viewer={viewer} />));
+
+  app.post(PATHS.signIn, async (request, reply) => {
+    try {
+      const token = await orderCode(context, addressIn(formOf(request)), request.ip);
+      return reply.setCookie(COOKIES.code, token, cookieOptions(context)).redirect(PATHS.code, 303);
+    } catch (error) {
+      const draft = draftAfter(error, reply, 'email');
+      return sendPage(reply, <AddressPage viewer={request.viewer} draft={draft} />);
+    }
+  });
+
+  app.get(PATHS.code, ({ viewer }, reply) => sendPage(reply, <CodePage viewer={viewer} />));
+
+  app.post(PATHS.code, async (request, reply) => {
+    try {
+      const code = readCode(formOf(request).code ?? '');
+      const session = await redeemCode(context, request.cookies[COOKIES.code] ?? '', code);
+      const options = cookieOptions(context);
+      return reply
+        .clearCookie(COOKIES.code, options)
+        .setCookie(COOKIES.session, session, { ...options, maxAge: SESSION_MINUTES * 60 })
+        .redirect(PATHS.queue, 303);
+    } catch (error) {
+      const draft = draftAfter(error, reply, 'code');
+      return sendPage(reply, <CodePage viewer={request.viewer} draft={draft} />);
+    }
+  });
+}
+
+/** Neither the answer nor the time it takes shows whether the address is a moderator's. */
+async function orderCode(context: Context, email: string, ip: string): Promise<string> {
+  const order = { audience: 'moderator', email, language: 'en', country: null, ip } as const;
+  const { token, send } = await issueCode(context, order);
+  if (isModerator(context, email)) context.inBackground('moderator code', send);
+  return token;
+}
+
+async function redeemCode(context: Context, token: string, code: string): Promise<string> {
+  const { email } = await confirmCode(context, 'moderator', token, code);
+  if (!isModerator(context, email)) throw new Refusal('wrong_code', 'That isn’t the code we sent.');
+  return startModeratorSession(context, email);
+}

@@ -1,0 +1,49 @@
+import type { TestApp } from '../../testing/harness';
+
+export const MODERATOR = 'moderator@bottle.example';
+
+/** A browser without script: it keeps cookies, and sends the last page's form token back. */
+export function browser(url: string) {
+  const cookies = new Map<string, string>();
+  let csrf = '';
+
+  async function visit(path: string, form?: object) {
+    const response = await fetch(url + path, {
+      method: form ? 'POST' : 'GET',
+      redirect: 'manual',
+      headers: { cookie: [...cookies].map((pair) => pair.join('=')).join('; '), origin: 'null' },
+      body: form && new URLSearchParams({ csrf, ...form }),
+    });
+    for (const line of response.headers.getSetCookie()) {
+      const [name, value] = line.split(';')[0].split('=');
+      cookies.set(name, value);
+    }
+    const html = await response.text();
+    csrf = /name="csrf" value="([^"]+)"/.exec(html)?.[1] ?? csrf;
+    return { status: response.status, location: response.headers.get('location'), html };
+  }
+  return { cookies, visit };
+}
+
+export async function moderator(app: TestApp, email = MODERATOR) {
+  const { cookies, visit } = browser(app.url);
+  await visit('/moderation/sign-in');
+  await visit('/moderation/sign-in', { email });
+  await app.server.idle();
+  await visit('/moderation/sign-in/code', { code: app.server.mailbox.read(email).at(-1).subject });
+
+  /** The paths of the open cases, in the queue's order. */
+  const queue = async (): Promise<string[]> =>
+    (await visit('/moderation')).html.match(/\/moderation\/cases\/[\w-]+/g) ?? [];
+  await queue();
+
+  const decide = (path: string, action: string, more = {}) =>
+    visit(path, { action, seen: 'open', note: 'Not here.', ...more });
+  return {
+    cookies,
+    visit,
+    queue,
+    decide,
+    decideFirst: async (action: string, more = {}) => decide((await queue())[0], action, more),
+  };
+}

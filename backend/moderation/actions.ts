@@ -1,0 +1,29 @@
+import type { Case, CaseAction, CaseKind } from './tables';
+
+const ON_TEXT: CaseAction[] = ['confirm', 'warn', 'suspend', 'ban', 'escalate'];
+const ON_FACE: CaseAction[] = ['pass', 'fail', 'ban', 'escalate'];
+
+const WHILE_OPEN: Record<CaseKind, CaseAction[]> = {
+  report: ['dismiss', 'bad_faith', ...ON_TEXT],
+  flag: ['dismiss', ...ON_TEXT],
+  rejection: ['dismiss', ...ON_TEXT],
+  verification: ON_FACE,
+  photo: ON_FACE,
+  age: ['pass', 'escalate'],
+  low_trust: ['reinstate', 'confirm', 'ban'],
+};
+
+/** The actions that find in the member's favour. */
+export const CLEARING: CaseAction[] = ['dismiss', 'bad_faith', 'pass', 'reinstate'];
+
+/** The actions that the member is told of, with the moderator's reason. */
+export const NEEDING_NOTE: CaseAction[] = ['warn', 'suspend', 'ban'];
+
+/** What a moderator may do with a case now. An age check ends in restoring or escalating. */
+export function actionsOn({ kind, state, suspends }: Case): CaseAction[] {
+  const open = WHILE_OPEN[kind];
+  const clearing = open.filter((action) => CLEARING.includes(action));
+  if (state === 'escalated') return [...clearing, 'suspend', 'ban'];
+  if (state !== 'open') return [];
+  return suspends === 'age_check' ? [...clearing, 'escalate'] : open;
+}

@@ -1,0 +1,71 @@
+import { TRUST } from '@bottle/protocol/limits';
+import { randomUUID } from 'node:crypto';
+import type { Tx } from '../database/transaction';
+import { refloatBottle, settleBottles } from '../ocean/availability';
+import { mailStanding } from './letters';
+import { GOOD_STANDING, readStanding, suspendingCases, writeStanding } from './standing';
+import type { Case } from './tables';
+import { changeTrust, readTrust } from './trust';
+
+// Each of these needs `lockWithPartners` first.
+
+/** Grants an appeal, which also answers any case about low trust. An age check has to be decided. */
+export async function reinstate(tx: Tx, memberId: string): Promise<void> {
+  for (const { id, kind } of await suspendingCases(tx, memberId)) {
+    if (kind !== 'low_trust') continue;
+    await tx.db.updateTable('cases').set({ state: 'dismissed' }).where('id', '=', id).execute();
+  }
+  await liftSanction(tx, memberId);
+}
+
+/** Undoes what a dismissed case did to its subject. A sanction with another cause stays. */
+export async function restoreAfter(tx: Tx, dismissed: Case, memberId: string): Promise<void> {
+  if (!dismissed.suspends) return;
+  await refloatUnanswered(tx, dismissed);
+  const { status, sanction } = await readStanding(tx, memberId);
+  if (status === 'suspended' && sanction?.reason === dismissed.suspends) {
+    await liftSanction(tx, memberId);
+  }
+  await settleBottles(tx, [memberId]);
+}
+
+async function liftSanction(tx: Tx, memberId: string): Promise<void> {
+  // Cleared first, because a suspension is never written over a deleted account's ban.
+  await writeStanding(tx, memberId, GOOD_STANDING);
+  const [holding] = await suspendingCases(tx, memberId);
+  if (holding) {
+    const sanction = { reason: holding.suspends, note: null, automatic: true };
+    return writeStanding(tx, memberId, { status: 'suspended', sanction });
+  }
+
+  const delta = TRUST.hiddenBelow - (await readTrust(tx, memberId)).score;
+  if (delta > 0) {
+    await changeTrust(tx, { memberId, delta, reason: 'reinstated', eventKey: randomUUID() });
+  }
+  await settleBottles(tx, [memberId]);
+  await mailStanding(tx, memberId, GOOD_STANDING);
+}
+
+/** The conversation can't reopen, but a bottle that was opened only to be reported can drift again. */
+async function refloatUnanswered(tx: Tx, { kind, evidence, other_id }: Case): Promise<void> {
+  if (kind !== 'report' || !evidence.conversationId) return;
+  const unanswered = await tx.db
+    .selectFrom('conversations as c')
+    .select('bottle_id')
+    .where('id', '=', evidence.conversationId)
+    .where('close_reason', '=', 'reported')
+    .where('closed_by', '=', other_id)
+    .where('user_b', '=', other_id)
+    .where(({ not, exists, selectFrom }) =>
+      not(
+        exists(
+          selectFrom('messages as m')
+            .select('seq')
+            .whereRef('m.conversation_id', '=', 'c.id')
+            .whereRef('m.sender_id', '=', 'c.user_b'),
+        ),
+      ),
+    )
+    .executeTakeFirst();
+  if (unanswered?.bottle_id) await refloatBottle(tx, unanswered.bottle_id);
+}
