@@ -1,4 +1,18 @@
-import type { ReactElement } from 'react';
+import { REPORT_LENGTH, REPORT_WINDOW_DAYS } from '@bottle/protocol/limits';
+import type { ReportReason } from '@bottle/protocol/reports';
+import { checkText } from '@bottle/protocol/text';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useAppDispatch, useRequest } from '../store/hooks';
+import { sendReport } from '../store/moderation';
+import { toastShown } from '../store/toast';
+import { Button } from './button';
+import { Choice } from './choice';
+import { ErrorText } from './error-text';
+import { Field } from './field';
+import { Text } from './text';
+import { Window } from './window';
 
 export interface ReportWindowProps {
   target: { conversationId: string } | { bottleId: string };
@@ -6,6 +20,100 @@ export interface ReportWindowProps {
   onReported: () => void;
 }
 
-export function ReportWindow(_props: ReportWindowProps): ReactElement | null {
-  return null;
+const REASONS: ReportReason[] = ['minor', 'harassment', 'sexual', 'scam', 'other'];
+
+export function ReportWindow({ target, onClose, onReported }: ReportWindowProps): ReactElement {
+  const { t } = useTranslation(['report', 'common']);
+  const dispatch = useAppDispatch();
+  const { run, busy, failure } = useRequest(sendReport);
+  const [reason, setReason] = useState<ReportReason>();
+  const [typed, setTyped] = useState('');
+  const [block, setBlock] = useState(false);
+  const [tried, setTried] = useState(false);
+  const [discarding, setDiscarding] = useState(false);
+
+  const { text, length, problem } = checkText(typed, REPORT_LENGTH);
+  const textError =
+    problem &&
+    t(`problems.${problem === 'unreadable' ? problem : 'too_long'}`, { max: REPORT_LENGTH.max });
+  const sendError =
+    failure?.cause === 'too_late' ? t('tooLate', { days: REPORT_WINDOW_DAYS }) : failure;
+
+  async function send(): Promise<void> {
+    setTried(true);
+    if (!reason) return;
+    if (!(await run({ ...target, reason, text, block })).ok) return;
+    dispatch(toastShown(t('sent')));
+    onReported();
+  }
+
+  const leave = length > 0 ? () => setDiscarding(true) : onClose;
+
+  // The same window with other contents, because iOS can't swap one dialog for another at once.
+  if (discarding) {
+    return (
+      <Window
+        title={t('discard.title')}
+        onClose={() => setDiscarding(false)}
+        actions={
+          <>
+            <Button label={t('discard.confirm')} variant="danger" onPress={onClose} />
+            <Button
+              label={t('discard.cancel')}
+              variant="outline"
+              onPress={() => setDiscarding(false)}
+            />
+          </>
+        }
+      >
+        <Text centred>{t('discard.message')}</Text>
+      </Window>
+    );
+  }
+
+  return (
+    <Window
+      title={t('title')}
+      onClose={busy ? undefined : leave}
+      actions={
+        <>
+          <ErrorText centred error={tried && !reason ? t('chooseReason') : sendError} />
+          <Button
+            label={t('send')}
+            variant="danger"
+            busy={busy}
+            disabled={problem !== null}
+            onPress={send}
+          />
+          <Button label={t('common:cancel')} variant="outline" disabled={busy} onPress={leave} />
+        </>
+      }
+    >
+      <Text variant="small" colour="hint" centred>
+        {t('bottleId' in target ? 'effect.bottle' : 'effect.conversation')}
+      </Text>
+      <View role="radiogroup" aria-label={t('question')}>
+        {REASONS.map((choice, position) => (
+          <Choice
+            key={choice}
+            role="radio"
+            label={t(`reasons.${choice}`)}
+            detail={choice === 'minor' && reason === choice ? t('minorNotice') : undefined}
+            checked={reason === choice}
+            divided={position > 0}
+            onPress={() => setReason(choice)}
+          />
+        ))}
+      </View>
+      <Field
+        multiline
+        label={t('details')}
+        value={typed}
+        onChangeText={setTyped}
+        error={textError}
+        counter={{ length, max: REPORT_LENGTH.max }}
+      />
+      <Choice role="checkbox" label={t('block')} checked={block} onPress={() => setBlock(!block)} />
+    </Window>
+  );
 }

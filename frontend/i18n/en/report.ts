@@ -1,1 +1,42 @@
-export const report = {} as const;
+export const report = {
+  title: 'Report',
+  question: 'What’s wrong?',
+  reasons: {
+    minor: 'Seems under 18',
+    harassment: 'Harassment',
+    sexual: 'Sexual content',
+    scam: 'Scam',
+    other: 'Something else',
+  },
+  chooseReason: 'Choose a reason first.',
+  minorNotice:
+    'Their account is suspended at once while a moderator checks. A report made in bad faith lowers your trust score.',
+  details: 'What happened? (optional)',
+  problems: {
+    too_long: 'A report holds {{max}} characters at most.',
+    unreadable: 'One of these characters can’t be sent.',
+  },
+  block: 'Also block this person',
+  effect: {
+    conversation:
+      'The conversation closes for both of you, and a moderator reads it. They won’t be told that you reported them.',
+    bottle:
+      'You won’t see this bottle again, and it counts as a pickup. Its author won’t know who reported it.',
+  },
+  tooLate: 'A conversation can only be reported for {{days}} days after it closes.',
+  send: 'Send report',
+  sent: 'Thank you. A moderator will look at it.',
+  discard: {
+    title: 'Discard your report?',
+    message: 'What you wrote will be lost.',
+    confirm: 'Discard',
+    cancel: 'Keep writing',
+  },
+  warning: {
+    title: 'A warning from a moderator',
+    unnamedRule: 'Something you did broke the rules.',
+    consequence: 'If it happens again, your account may be suspended.',
+    appeal: 'To appeal, write to {{address}}.',
+    acknowledge: 'I understand',
+  },
+} as const;

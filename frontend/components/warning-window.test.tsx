@@ -1,0 +1,33 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { offline } from '../testing/fake-server';
+import { renderScreen } from '../testing/render';
+import { settle } from '../testing/test-app';
+import { WarningWindow } from './warning-window';
+
+test('warnings show one at a time, and can be closed without a connection', async () => {
+  const warnings = [
+    { id: 'first', rule: 'threat', note: 'Never again.' },
+    { id: 'second', rule: null, note: 'Be kind.' },
+  ];
+  const { links, server } = await renderScreen(WarningWindow, {
+    routes: {
+      'GET /me/warnings': { warnings },
+      'POST /me/warnings/first/read': undefined,
+      'POST /me/warnings/second/read': offline,
+    },
+  });
+  const acknowledge = async () => {
+    fireEvent.press(screen.getByRole('button', { name: 'I understand' }));
+    await act(settle);
+  };
+
+  act(() => links.latest().emit({ type: 'ready' }));
+  expect(await screen.findByText('Never again.')).toBeTruthy();
+  expect(screen.getByText('Threats aren’t allowed.')).toBeTruthy();
+  await acknowledge();
+  expect(server.callsTo('POST /me/warnings/first/read')).toHaveLength(1);
+
+  expect(screen.getByText('Be kind.')).toBeTruthy();
+  await acknowledge();
+  expect(screen.queryByText('A warning from a moderator')).toBeNull();
+});
