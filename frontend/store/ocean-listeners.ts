@@ -52,9 +52,10 @@ export function oceanListeners(listen: Listen): void {
 
   listen({
     actionCreator: ownBottlesReceived,
-    effect({ payload: bottles }, { dispatch, getOriginalState }) {
+    effect(_, { dispatch, getState, getOriginalState }) {
       const before = getOriginalState().ocean.own;
-      if (!before) return;
+      const bottles = getState().ocean.own;
+      if (!before || !bottles) return;
       const stateOf = (id: string) => before.find((bottle) => bottle.id === id)?.state;
 
       if (bottles.some(({ id }) => !stateOf(id))) void dispatch(refreshMe());

@@ -1,3 +1,4 @@
+import type { HeldBottle } from '@bottle/protocol/ocean';
 import { randomUUID } from 'expo-crypto';
 import { isUnreachable, toFailure, type Failure } from '../api/failure';
 import {
@@ -27,10 +28,14 @@ export function premiumCure({ code }: Failure, isPremium: boolean): PremiumReaso
   return isLimit && !isPremium ? code : null;
 }
 
+let turns = 0;
+
 export const loadOwnBottles: AppThunk = createThunk(
   'ocean/loadOwnBottles',
   async (_, { dispatch, extra }) => {
-    dispatch(ownBottlesReceived((await getOwnBottles(extra.http)).bottles));
+    const turn = ++turns;
+    const { bottles } = await getOwnBottles(extra.http);
+    dispatch(ownBottlesReceived({ bottles, turn }));
   },
 );
 
@@ -68,12 +73,16 @@ export const throwDraft: AppThunk = createThunk(
   },
 );
 
-export const findBottle: AppThunk = createThunk('ocean/find', async (_, { dispatch, extra }) => {
-  dispatch(noticeChanged(null));
-  const { bottle } = await postPickup(extra.http);
-  dispatch(searchEnded(bottle?.id ?? null));
-  dispatch(mePatched({ heldBottle: bottle }));
-});
+export const findBottle: AppThunk<HeldBottle | null> = createThunk(
+  'ocean/find',
+  async (_, { dispatch, extra }) => {
+    dispatch(noticeChanged(null));
+    const { bottle } = await postPickup(extra.http);
+    dispatch(searchEnded(bottle?.id ?? null));
+    dispatch(mePatched({ heldBottle: bottle }));
+    return bottle;
+  },
+);
 
 /** Gives the id of the conversation that the bottle starts. */
 export const openBottle: AppThunk<string, string> = createThunk(

@@ -15,6 +15,8 @@ export interface OceanState {
   /** Null until the server has said. */
   view: OceanView['bottles'] | null;
   own: OwnBottle[] | null;
+  /** The turn of the request that gave `own`, so that a slow answer can't undo a newer one. */
+  ownTurn: number;
   draft: Draft;
   /** The text of a throw that the server has confirmed and the Ocean has yet to show. */
   launched: string | null;
@@ -29,6 +31,7 @@ const NO_DRAFT: Draft = { text: '', attempt: null };
 const initialState: OceanState = {
   view: null,
   own: null,
+  ownTurn: 0,
   draft: NO_DRAFT,
   launched: null,
   arriving: null,
@@ -63,9 +66,11 @@ export const oceanSlice = createSlice({
         notice?.code === 'empty' ? payload !== 'none' : notice && isUnreachable(notice);
       if (outdated) state.notice = null;
     },
-    ownBottlesReceived(state, { payload }: PayloadAction<OwnBottle[]>) {
-      state.own = payload;
-      payload.forEach(({ clientId }) => confirmThrow(state, clientId));
+    ownBottlesReceived(state, { payload }: PayloadAction<{ bottles: OwnBottle[]; turn: number }>) {
+      if (payload.turn < state.ownTurn) return;
+      state.own = payload.bottles;
+      state.ownTurn = payload.turn;
+      payload.bottles.forEach(({ clientId }) => confirmThrow(state, clientId));
     },
     draftEdited(state, { payload }: PayloadAction<string>) {
       state.draft.text = payload;

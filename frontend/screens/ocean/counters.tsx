@@ -1,7 +1,7 @@
 import type { Quota } from '@bottle/protocol/ocean';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card } from '../../components/card';
 import { Text } from '../../components/text';
 import { useWait } from '../../store/ocean-time';
@@ -24,6 +24,8 @@ interface CounterProps {
 
 function Counter({ name, left, refillAt }: CounterProps): ReactElement {
   const { t } = useTranslation('ocean');
+  // With large text the counters stack, where side by side they would break words.
+  const flexBasis = 130 * useWindowDimensions().fontScale;
   const label = t(`counters.${name}`);
   const refill = t('counters.refill', { wait: useWait(refillAt, { short: true }) });
 
@@ -32,7 +34,7 @@ function Counter({ name, left, refillAt }: CounterProps): ReactElement {
       accessible
       role="group"
       aria-label={`${label}: ${left}. ${refill}`}
-      style={styles.counter}
+      style={[styles.counter, { flexBasis }]}
     >
       <Text variant="heading">{left}</Text>
       <Text variant="caption" bold style={styles.label}>
@@ -46,7 +48,7 @@ function Counter({ name, left, refillAt }: CounterProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACE.s },
-  counter: { flex: 1, paddingHorizontal: SPACE.m, paddingTop: SPACE.s, paddingBottom: 10 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.s },
+  counter: { flexGrow: 1, paddingHorizontal: SPACE.m, paddingTop: SPACE.s, paddingBottom: 10 },
   label: { flexGrow: 1, marginBottom: 2 },
 });

@@ -1,19 +1,17 @@
-import { useNavigation } from '@react-navigation/native';
-import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/button';
 import { Screen } from '../../components/screen';
 import { TopBar } from '../../components/top-bar';
 import { Wordmark } from '../../components/wordmark';
-import { openPremium } from '../../navigation/navigation-ref';
 import type { Frame } from '../../sea/scenes/script';
 import { Sea } from '../../sea/sea';
 import { useInView } from '../../sea/use-in-view';
 import { Veil } from '../../sea/veil';
-import { useAppDispatch, useAppSelector, useRequest } from '../../store/hooks';
-import { launchShown, noticeChanged } from '../../store/ocean';
-import { findBottle, lookAtOcean, premiumCure } from '../../store/ocean-requests';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { launchShown } from '../../store/ocean';
+import { lookAtOcean } from '../../store/ocean-requests';
 import { selectQuota } from '../../store/quotas';
 import { selectMe } from '../../store/session';
 import { toastShown } from '../../store/toast';
@@ -22,6 +20,7 @@ import { useTheme } from '../../theme/theme';
 import { Counters } from './counters';
 import { OceanCards } from './ocean-cards';
 import { ThrowScene } from './throw-scene';
+import { useSearch } from './use-search';
 import { WriteSheet } from './write/write-sheet';
 
 const LOOK_EVERY_MS = 20_000;
@@ -114,35 +113,6 @@ export function OceanScreen(): ReactElement {
       {throwing && <ThrowScene text={launched} from={paperFrame} onDone={finishThrow} />}
     </View>
   );
-}
-
-/** Finds a bottle, and shows each newly held one once: after a search, and after a restart. */
-function useSearch(mayShow: boolean): { start: () => void; busy: boolean } {
-  const dispatch = useAppDispatch();
-  const navigation = useNavigation();
-  const { run, busy } = useRequest(findBottle);
-  const isPremium = useAppSelector(({ session }) => session.me?.isPremium ?? false);
-  // The member that was saved for offline starts has turn 0, and its hold may be long over.
-  const hold = useAppSelector(({ session }) => session.meTurn > 0 && session.me?.heldBottle);
-  const shown = useRef<string>(undefined);
-  const holdKey = hold ? hold.id + hold.heldUntil : undefined;
-
-  useEffect(() => {
-    if (!mayShow || busy || !holdKey || shown.current === holdKey) return;
-    shown.current = holdKey;
-    navigation.navigate('FoundBottle');
-  }, [mayShow, busy, holdKey, navigation]);
-
-  async function start(): Promise<void> {
-    shown.current = undefined;
-    const outcome = await run();
-    if (outcome.ok) return;
-    const reason = premiumCure(outcome.failure, isPremium);
-    dispatch(noticeChanged(outcome.failure));
-    if (reason) openPremium(reason);
-  }
-
-  return { start: () => void start(), busy };
 }
 
 const styles = StyleSheet.create({

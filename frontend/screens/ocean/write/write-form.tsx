@@ -16,6 +16,7 @@ import type { Frame } from '../../../sea/scenes/script';
 import { useAppDispatch, useAppSelector, useRequest } from '../../../store/hooks';
 import { draftEdited } from '../../../store/ocean';
 import { premiumCure, throwDraft } from '../../../store/ocean-requests';
+import { toastShown } from '../../../store/toast';
 import { SPACE } from '../../../theme/measures';
 import { themedStyles, useTheme } from '../../../theme/theme';
 import { TYPE } from '../../../theme/typography';
@@ -73,8 +74,13 @@ export function WriteForm({
   async function submit(): Promise<void> {
     paper.current?.measureInWindow((x, y, width, height) => onThrow({ x, y, width, height }));
     const outcome = await run();
-    const reason = !outcome.ok && premiumCure(outcome.failure, me.isPremium);
+    if (outcome.ok) return;
+    const reason = premiumCure(outcome.failure, me.isPremium);
     if (reason) onPremium(reason);
+    // The sheet was dismissed meanwhile, yet a refusal must not pass for a throw.
+    else if (!paper.current && !isUnreachable(outcome.failure)) {
+      dispatch(toastShown(describeFailure(outcome.failure)));
+    }
   }
 
   return (

@@ -1,0 +1,24 @@
+import type { Page } from '@playwright/test';
+import { expect } from './fixtures';
+
+export const LETTER = 'I keep a list of benches with a good view. Which one should I add?';
+export const LONGEST_LETTER = `${LETTER} `.repeat(8).slice(0, 499) + '!';
+
+export const button = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true });
+
+export const letterField = (page: Page) => page.getByRole('textbox', { name: 'Your message' });
+
+export const foundLetter = (page: Page) =>
+  page.getByRole('article', { name: 'The bottle’s message' });
+
+export async function write(page: Page, text: string) {
+  await button(page, 'Throw a bottle').click();
+  await expect(letterField(page)).toBeFocused();
+  await letterField(page).fill(text);
+}
+
+export async function expectLeft(page: Page, counter: 'Bottles' | 'Pickups', left: number) {
+  const name = new RegExp(`^${counter} left .*: ${left}\\. Refills in \\d+`);
+  await expect(page.getByRole('group', { name })).toBeVisible();
+}
