@@ -118,7 +118,13 @@ test('500 characters on a small phone keep the caret and Throw above the keyboar
 
   // A phone's browser takes the keyboard's height off the window.
   await page.setViewportSize({ width: 320, height: 308 });
-  for (const part of [letterField(page), page.getByText('499 / 500'), button(page, 'Throw')]) {
+  const title = page.getByRole('heading', { name: 'Write your bottle' });
+  for (const part of [
+    title,
+    letterField(page),
+    page.getByText('499 / 500'),
+    button(page, 'Throw'),
+  ]) {
     await expect(part).toBeInViewport({ ratio: 1 });
   }
   await page.keyboard.type('!');

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { expect } from './fixtures';
 
 export const LETTER = 'I keep a list of benches with a good view. Which one should I add?';
-export const LONGEST_LETTER = `${LETTER} `.repeat(8).slice(0, 499) + '!';
+export const LONGEST_LETTER = `${LETTER} `.repeat(8).slice(0, 498) + '!!';
 
 export const button = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true });

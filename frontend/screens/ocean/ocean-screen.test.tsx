@@ -6,6 +6,8 @@ import { settle } from '../../testing/test-app';
 import { OceanScreen } from './ocean-screen';
 import { anOwnBottle, CALM_SEA, TEXT } from './testing/bottles';
 
+// Metro bundles the sheet's source. Its CommonJS build has worklets that capture all of React Native.
+jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/src'));
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
   impactAsync: jest.fn(),

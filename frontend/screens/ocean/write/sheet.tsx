@@ -52,7 +52,7 @@ export function Sheet(props: SheetProps): ReactElement {
       ref={root}
       hidden={hidden}
       role="dialog"
-      aria-modal
+      aria-modal={!hidden}
       aria-label={title}
       onAccessibilityEscape={dismiss}
       style={StyleSheet.absoluteFill}

@@ -21,4 +21,16 @@ export function useModal(root: RefObject<View | null>, dismiss: () => void): voi
     document.addEventListener('keydown', onKeyDown, true);
     return () => document.removeEventListener('keydown', onKeyDown, true);
   }, [dismiss]);
+
+  // As the keyboard opens, the browser chases the caret by scrolling the boxes that clip the sheet,
+  // and leaves them scrolled once the sheet has made room by itself.
+  useEffect(() => {
+    const unscroll = ({ target }: Event) => {
+      if (target instanceof Element && getComputedStyle(target).overflowY === 'hidden') {
+        target.scrollTop = 0;
+      }
+    };
+    document.addEventListener('scroll', unscroll, true);
+    return () => document.removeEventListener('scroll', unscroll, true);
+  }, []);
 }
