@@ -2,6 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { darkColours, lightColours } from '../../frontend/theme/colours';
 import { transact } from '../database/transaction';
+import { openCase } from '../moderation/cases';
+import { sanction } from '../moderation/sanctions';
+import { recordFlag } from '../moderation/screening';
 import { chatting, THREAT } from '../realtime/testing/chat';
 import { tablesHolding } from '../testing/dump';
 import { onBothDatabases } from '../testing/harness';
@@ -136,6 +139,34 @@ onBothDatabases('the back office', (app) => {
     await later.decide(path, 'ban', { seen: 'escalated' });
     expect(await tablesHolding(app.db, 'maths teacher')).toEqual([]);
     expect(await tablesHolding(app.db, author.email)).toEqual([]);
+  });
+
+  test('confirming a flag removes the bottle and costs 5', async () => {
+    const author = await app.member();
+    const { id: bottleId } = await author.throw();
+    const finding = { source: 'bottle', text: 'A doubtful text', rule: 'scam', score: 0.6 };
+    await transact(app.server.context, (tx) =>
+      recordFlag(tx, { ...finding, authorId: author.id, bottleId }),
+    );
+    await (await moderator(app)).decideFirst('confirm');
+
+    expect(await author.bottles()).toMatchObject([{ state: 'removed' }]);
+    expect((await author.me()).trustScore).toBe(65);
+  });
+
+  test('passing an age estimate ends its suspension, but never a moderator’s', async () => {
+    const [adult, { author: offender }] = [await app.member(), await reported('scam')];
+    const office = await moderator(app);
+    await office.decideFirst('suspend');
+
+    for (const { id } of [adult, offender]) {
+      await transact(app.server.context, async (tx) => {
+        await openCase(tx, { kind: 'age', subjectId: id, suspectedMinor: true });
+        await sanction(tx, id, 'suspended', { reason: 'age_check', note: null, automatic: true });
+      });
+      await office.decideFirst('pass');
+    }
+    expect([await sanctionOf(adult), await sanctionOf(offender)]).toEqual([undefined, 'rules']);
   });
 
   test('viewing a face is logged, and deciding deletes it', async () => {

@@ -105,6 +105,7 @@ export function ReportWindow({ target, onClose, onReported }: ReportWindowProps)
           />
         ))}
       </View>
+      <Choice role="checkbox" label={t('block')} checked={block} onPress={() => setBlock(!block)} />
       <Field
         multiline
         label={t('details')}
@@ -113,7 +114,6 @@ export function ReportWindow({ target, onClose, onReported }: ReportWindowProps)
         error={textError}
         counter={{ length, max: REPORT_LENGTH.max }}
       />
-      <Choice role="checkbox" label={t('block')} checked={block} onPress={() => setBlock(!block)} />
     </Window>
   );
 }
