@@ -31,7 +31,8 @@ export function Sky({ scape, colours, night }: SkyProps): ReactElement {
   const radius = (night ? 23 : 44) * scale;
   const light = {
     cx: width / 2 + LIGHT_ACROSS * spread,
-    cy: horizon - (night ? 56 : 10) * scale,
+    // In a short window the moon hangs lower, clear of the counters.
+    cy: horizon - (night ? 56 * scale : 10) * scale,
     fill: colours.light,
   };
 

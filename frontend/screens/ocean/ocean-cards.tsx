@@ -14,6 +14,7 @@ import { IntroCard } from './intro-card';
 import { Lead } from './lead';
 import { NoticeCard } from './notice-card';
 import { OwnBottlesCard } from './own-bottles-card';
+import { useSteadySelector } from './use-steady-selector';
 
 /** What floats above the two buttons. The sea stays in view, so only what matters now is shown. */
 export function OceanCards({ me, onWrite }: { me: Me; onWrite: () => void }): ReactElement {
@@ -21,7 +22,7 @@ export function OceanCards({ me, onWrite }: { me: Me; onWrite: () => void }): Re
   const navigation = useNavigation();
   const notice = useAppSelector(({ ocean }) => ocean.notice);
   const firstVisit = useAppSelector(({ ocean }) => ocean.firstVisit);
-  const own = useAppSelector(({ ocean }) => ocean.own) ?? [];
+  const own = useSteadySelector(({ ocean }) => ocean.own) ?? [];
   const conversation = useAppSelector(selectCurrentConversation);
   const { heldBottle } = me;
 

@@ -21,6 +21,7 @@ import { Counters } from './counters';
 import { OceanCards } from './ocean-cards';
 import { ThrowScene } from './throw-scene';
 import { useSearch } from './use-search';
+import { useSteadySelector } from './use-steady-selector';
 import { WriteSheet } from './write/write-sheet';
 
 const LOOK_EVERY_MS = 20_000;
@@ -30,10 +31,10 @@ export function OceanScreen(): ReactElement {
   const { scheme, colours } = useTheme();
   const dispatch = useAppDispatch();
   const inView = useInView();
-  const me = useAppSelector(selectMe);
-  const quota = useAppSelector(selectQuota);
+  const me = useSteadySelector(selectMe);
+  const quota = useSteadySelector(selectQuota);
   const view = useAppSelector(({ ocean }) => ocean.view);
-  const ownAdrift = useAppSelector(({ ocean }) =>
+  const ownAdrift = useSteadySelector(({ ocean }) =>
     ocean.own?.some(({ state }) => state === 'drifting'),
   );
   const launched = useAppSelector(({ ocean }) => ocean.launched);

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { openPremium } from '../../../navigation/navigation-ref';
 import type { PremiumReason } from '../../../navigation/routes';
 import type { Frame } from '../../../sea/scenes/script';
-import { useAppSelector } from '../../../store/hooks';
 import { selectMe } from '../../../store/session';
+import { useSteadySelector } from '../use-steady-selector';
 import { QuotaOffer } from './quota-offer';
 import { Sheet } from './sheet';
 import { WriteForm } from './write-form';
@@ -32,7 +32,7 @@ export function WriteSheet(props: WriteSheetProps): ReactElement {
 
 function PortalledSheet({ leaving, onThrow, onClose }: WriteSheetProps): ReactElement | null {
   const { t } = useTranslation('ocean');
-  const me = useAppSelector(selectMe);
+  const me = useSteadySelector(selectMe);
   const [offering, setOffering] = useState(me?.quota.bottlesLeft === 0);
   const [opened, setOpened] = useState(false);
   if (!me) return null;
