@@ -56,3 +56,12 @@ export async function spawnServer(
 }
 
 export type ServerProcess = Awaited<ReturnType<typeof spawnServer>>;
+
+/** What `bottle serve` needs besides a database. Nothing listens at that SMTP address. */
+export const PRODUCTION = {
+  SMTP_URL: 'smtp://127.0.0.1:1',
+  PUBLIC_URL: 'https://bottle.example.org',
+  SECRET_KEY: 'a key that is long enough for the tests',
+  MODERATOR_EMAILS: 'moderator@example.org',
+  CONTACT_EMAIL: 'contact@example.org',
+};

@@ -1,0 +1,51 @@
+import { expect, test } from 'vitest';
+import { PRODUCTION } from '../testing/process';
+import { readSettings } from './settings';
+
+test('local mode needs nothing, and listens on loopback', () => {
+  expect(readSettings('local', {})).toMatchObject({
+    port: 8080,
+    host: '127.0.0.1',
+    rateLimits: true,
+  });
+});
+
+test('production names everything that is missing', () => {
+  expect(() => readSettings('production', { SECRET_KEY: ' ' })).toThrow(
+    /DATABASE_URL.*SMTP_URL.*PUBLIC_URL.*SECRET_KEY.*MODERATOR_EMAILS.*CONTACT_EMAIL/,
+  );
+});
+
+test.each([
+  ['PORT', 'eighty'],
+  ['PORT', '70000'],
+  ['DATABASE_URL', 'mysql://localhost'],
+  ['SMTP_URL', 'mail.example.ch'],
+  ['PUBLIC_URL', 'example.ch'],
+  ['SECRET_KEY', 'short'],
+  ['MODERATOR_EMAILS', 'a@example.org, b'],
+  ['TRUSTED_PROXIES', 'everyone'],
+])('%s=%s is refused by name, without its value', (name, value) => {
+  expect(() => readSettings('local', { [name]: value })).toThrow(
+    new RegExp(`^(?!.*${value}).*${name} must`),
+  );
+});
+
+test('settings are read as people type them', () => {
+  const typed = {
+    PORT: ' 9000 ',
+    PUBLIC_URL: 'https://Bottle.example.org/',
+    MODERATOR_EMAILS: 'A@example.org; b@example.org,',
+  };
+  expect(readSettings('local', typed)).toMatchObject({
+    port: 9000,
+    publicUrl: 'https://bottle.example.org',
+    moderatorEmails: ['a@example.org', 'b@example.org'],
+  });
+});
+
+test('production keeps its rate limits', () => {
+  expect(
+    readSettings('production', { ...PRODUCTION, DATA_DIR: 'data', RATE_LIMITS: 'off' }).rateLimits,
+  ).toBe(true);
+});

@@ -1,0 +1,59 @@
+import fc from 'fast-check';
+import { afterEach, expect, test, vi } from 'vitest';
+import { pickLanguage } from './languages';
+import { BOTTLE_LENGTH } from './limits';
+import { checkText, measureText } from './text';
+
+afterEach(() => vi.unstubAllGlobals());
+
+test.each([
+  ['🇨🇭', 1],
+  ['👨‍👩‍👧‍👦', 1],
+  ['e\u0301', 1],
+  ['  a b  ', 3],
+  ['a\r\nb', 3],
+  ['a\u200b\u200b\u2060b', 2],
+  ['\u200b\u3164\u2800\u00a0\ufeff', 0],
+])('%j counts as %i, with no Intl.Segmenter', (text, length) => {
+  vi.stubGlobal('Intl', {});
+  expect(measureText(text).length).toBe(length);
+});
+
+test('trimming leaves the invisible parts of an emoji alone', () => {
+  const scotland = '🏴\u{e0067}\u{e0062}\u{e0073}\u{e0063}\u{e0074}\u{e007f}';
+  expect(measureText('\u200b love ❤️ ').text).toBe('love ❤️');
+  expect(measureText(`${scotland}\n`).text).toBe(scotland);
+});
+
+test.each([
+  ['a'.repeat(499) + '😀', null],
+  ['a'.repeat(500) + '😀', 'too_long'],
+  ['a'.repeat(19) + '😀', null],
+  ['a'.repeat(18) + '😀', 'too_short'],
+  ['a'.repeat(20) + '\0', 'unreadable'],
+  ['a'.repeat(20) + '\udc00', 'unreadable'],
+  ['a'.repeat(20) + '\u0301'.repeat(17_000), 'too_long'],
+])('bottle text %#', (text, problem) => {
+  expect(checkText(text, BOTTLE_LENGTH).problem).toBe(problem);
+});
+
+test('padding and decomposed accents change nothing, and cleaning twice is cleaning once', () => {
+  const piece = fc.constantFrom('a', 'é', 'Ü', ' ', '\n', '\r\n', '😀', '🇫🇷', '❤️', '\u200b', '한');
+  fc.assert(
+    fc.property(fc.string({ unit: piece }), (text) => {
+      const clean = measureText(text);
+      expect(measureText(` \t${text.normalize('NFD')}\n`)).toEqual(clean);
+      expect(measureText(clean.text)).toEqual(clean);
+    }),
+    { seed: 1, numRuns: 500 },
+  );
+});
+
+test.each([
+  [['FR_ch'], 'fr'],
+  [['gsw-CH', 'fr'], 'de'],
+  [['rm-CH', 'it-CH'], 'it'],
+  [['*'], 'en'],
+])('%j reads %s', (tags, language) => {
+  expect(pickLanguage(tags)).toBe(language);
+});
