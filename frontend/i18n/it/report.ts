@@ -1,0 +1,45 @@
+import type { Catalogue } from '../catalogue';
+import type * as en from '../en';
+
+export const report: Catalogue<typeof en.report> = {
+  title: 'Segnala',
+  question: 'Cosa non va?',
+  reasons: {
+    minor: 'Sembra minorenne',
+    harassment: 'Molestie',
+    sexual: 'Contenuti sessuali',
+    scam: 'Truffa',
+    other: 'Altro',
+  },
+  chooseReason: 'Prima scegli un motivo.',
+  minorNotice:
+    'Il suo account viene sospeso subito, mentre la moderazione controlla. Una segnalazione in malafede abbassa il tuo punteggio di fiducia.',
+  details: 'Cos’è successo? (facoltativo)',
+  problems: {
+    too_long: 'Una segnalazione ha al massimo {{max}} caratteri.',
+    unreadable: 'Uno di questi caratteri non si può inviare.',
+  },
+  block: 'Blocca anche questa persona',
+  effect: {
+    conversation:
+      'La conversazione si chiude per voi due, e la moderazione la legge. L’altra persona non saprà della tua segnalazione.',
+    bottle:
+      'Non rivedrai questa bottiglia, e conta come raccolta. Chi l’ha scritta non saprà chi l’ha segnalata.',
+  },
+  tooLate: 'Una conversazione si può segnalare solo entro {{days}} giorni dalla chiusura.',
+  send: 'Invia segnalazione',
+  sent: 'Grazie. Se ne occuperà la moderazione.',
+  discard: {
+    title: 'Scartare la segnalazione?',
+    message: 'Perderai ciò che hai scritto.',
+    confirm: 'Scarta',
+    cancel: 'Continua a scrivere',
+  },
+  warning: {
+    title: 'Un avviso dalla moderazione',
+    unnamedRule: 'Hai violato le regole.',
+    consequence: 'Se succede di nuovo, il tuo account potrà essere sospeso.',
+    appeal: 'Per fare ricorso, scrivi a {{address}}.',
+    acknowledge: 'Ho capito',
+  },
+};

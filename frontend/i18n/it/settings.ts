@@ -1,0 +1,84 @@
+import type { Catalogue } from '../catalogue';
+import type * as en from '../en';
+
+export const settings: Catalogue<typeof en.settings> = {
+  sections: {
+    account: 'Account',
+    notifications: 'Notifiche',
+    about: 'Info su Bottle',
+    data: 'I tuoi dati',
+  },
+  profile: { label: 'Modifica profilo', detail: 'Nascosto finché non vi svelate' },
+  plan: { label: 'Premium', free: 'Piano gratuito', premium: 'Attivo' },
+  language: { label: 'Lingua', automatic: 'Come il dispositivo' },
+  passkey: {
+    label: 'Aggiungi una passkey',
+    detail: 'Accedi senza codice',
+    unmade: 'Nessuna nuova passkey creata.',
+  },
+  push: {
+    label: 'Notifiche push',
+    detail: 'Senza nomi né testo dei messaggi',
+    unavailable: 'Non ancora disponibili',
+    refused:
+      'Le notifiche sono bloccate nelle impostazioni del dispositivo. Con l’app aperta ricevi comunque tutto in tempo reale.',
+    test: 'Invia una notifica di prova',
+    testMessage: 'Questa è una notifica di prova.',
+  },
+  mail: { label: 'E-mail', detail: 'Se rispondono a una bottiglia mentre non ci sei' },
+  export: 'Esporta i miei dati',
+  deletion: {
+    label: 'Elimina account',
+    title: 'Eliminare l’account?',
+    message:
+      'Profilo, impronta del volto e bottiglie sono cancellati subito, e la conversazione si chiude. I messaggi spariscono dopo {{messageDays}} giorni. È irreversibile.\n\nSe torni entro {{standingDays}} giorni, ritrovi punteggio di fiducia, quota ed eventuale sospensione. Un bando è definitivo.',
+    confirm: 'Sì, elimina',
+    done: 'Account eliminato.',
+  },
+  signOut: {
+    title: 'Vuoi uscire?',
+    message: 'Bozze e messaggi non inviati saranno rimossi da questo dispositivo.',
+  },
+  trust: {
+    title: 'Punteggio di fiducia',
+    score: '{{score}} / {{max}}',
+    visible: 'Le tue bottiglie si possono trovare.',
+    hidden: 'Per ora le tue bottiglie sono nascoste.',
+    explanation:
+      'Si parte da {{start}}, e nessun altro membro vede il tuo punteggio. Sotto {{hiddenBelow}} le tue bottiglie sono nascoste. Sotto {{suspendedBelow}} l’account è sospeso.',
+    recent: 'Ultime variazioni',
+    noChange: 'Ancora nessuna variazione.',
+    date: '{{date, datetime(dateStyle: long)}}',
+    causes: 'Cosa lo cambia',
+    reasons: {
+      clean_week: 'Una settimana serena',
+      rejection: 'Un testo rifiutato',
+      rejection_overturned: 'Un rifiuto annullato',
+      confirmed_report: 'Una segnalazione confermata',
+      bad_faith_report: 'Una segnalazione in malafede',
+      reinstated: 'Account ripristinato',
+    },
+    details: {
+      clean_week: 'Hai scritto, senza rifiuti né segnalazioni confermate',
+      rejection: 'Una sola volta per testo; punti resi se la moderazione annulla il rifiuto',
+      confirmed_report: 'La moderazione ha accolto una segnalazione su di te',
+      bad_faith_report: 'La moderazione ha ritenuto inventata una tua segnalazione',
+    },
+  },
+  noAddress: 'Questo server non ha indicato un indirizzo di contatto.',
+  sanction: {
+    suspended: 'Il tuo account è sospeso',
+    banned: 'Il tuo account è bandito',
+    reasons: {
+      age_check: 'Bottle è per maggiorenni, e la moderazione deve verificare la tua età.',
+      low_trust: 'Il tuo punteggio di fiducia è sceso troppo.',
+      rules: 'È stato usato in modo contrario alle regole.',
+    },
+    automatic: 'È una misura automatica.',
+    byModerator: 'Lo ha deciso la moderazione.',
+    note: 'Dalla moderazione',
+    appeal: 'Pensi sia un errore?',
+    appealHow: 'Per fare ricorso, scrivici dall’indirizzo con cui accedi.',
+    rules: 'Leggi le regole',
+  },
+};
