@@ -43,6 +43,8 @@ if (!existsSync(STAMP) || readFileSync(STAMP, 'utf8') !== sources) {
   const built = run('npm exec --workspace frontend -- expo export --platform web 1>&2', {
     EXPO_NO_TELEMETRY: '1',
     EXPO_OFFLINE: '1',
+    // Inherited from `npm install --global`, and npm refuses it together with a workspace.
+    npm_config_global: 'false',
   });
   if (!built) process.exit(1);
 
