@@ -4,6 +4,8 @@ import { MAX_TEXT_BYTES, type LengthLimit } from './limits';
 // U+2800 is the blank Braille cell: a symbol to Unicode, nothing to the eye.
 const BLANK = /^[\p{White_Space}\p{Default_Ignorable_Code_Point}\p{Cc}\p{Cf}\u2800]+$/u;
 const SPACE = /\p{White_Space}/u;
+/** Latin text, in which each UTF-16 unit is a space or one visible character. */
+const PLAIN = /^[ -~\xa1-\xac\xae-\u024f\u2010-\u2027€]*$/;
 const UNSTORABLE = /[\0\p{Surrogate}]/u;
 
 export interface Measured {
@@ -15,6 +17,11 @@ export interface Measured {
 /** Cleans typed text and counts it in graphemes, leaving out those that nobody can see. */
 export function measureText(typed: string): Measured {
   const normalised = typed.normalize('NFC').replace(/\r\n?/g, '\n');
+  if (PLAIN.test(normalised)) {
+    const text = normalised.trim();
+    return { text, length: text.length };
+  }
+
   let start = 0;
   let end = 0;
   let position = 0;

@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { chatting, THREAT } from '../realtime/testing/chat';
 import { connect } from '../realtime/testing/socket';
@@ -14,11 +14,13 @@ onBothDatabases('anonymity', (app) => {
       .selectAll()
       .where('id', '=', id)
       .executeTakeFirstOrThrow();
-    const photo = person.photo?.subarray(600, 660);
+    // Drawn avatars repeat, and a member's export holds their own.
+    const photo = randomBytes(60);
+    await app.db.updateTable('profiles').set({ photo }).where('user_id', '=', id).execute();
     return {
       never: [id, email, token, person.birth_date, '"trustScore":83', '"trust_score":83'],
       untilRevealed: [person.first_name, person.bio, ...person.social_links],
-      photo: [photo?.toString('latin1'), photo?.toString('base64'), photo?.toString('hex')],
+      photo: [photo.toString('latin1'), photo.toString('base64'), photo.toString('hex')],
     };
   }
 

@@ -14,6 +14,7 @@ export async function openPostgres(url: string, log: Logger): Promise<Engine> {
     connectionString: url,
     connectionTimeoutMillis: 10_000,
     keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
     types,
   };
 
