@@ -38,7 +38,6 @@ interface Fixtures {
 
 export const test = base.extend<Fixtures, { server: ServerProcess }>({
   server: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
     async ({}, use) => {
       const server = await spawnServer({ CONTACT_EMAIL: 'contact@bottle.example' }, [
         '--import',
