@@ -12,6 +12,7 @@ export interface Translation {
 export const TRANSLATIONS = new Map<Language, Translation>([
   ['en', { name: 'English', load: async () => en }],
   ['fr', { name: 'Français', load: () => import('./fr') }],
+  ['de', { name: 'Deutsch', load: () => import('./de') }],
 ]);
 
 declare module 'i18next' {

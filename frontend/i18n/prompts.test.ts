@@ -1,6 +1,7 @@
-import { prompts as en } from './en/prompts';
-import { prompts as fr } from './fr/prompts';
+import { TRANSLATIONS } from './catalogues';
 
-test.each(Object.entries({ en, fr }))('%s has 30 or more different prompts', (_, prompts) => {
+test.each([...TRANSLATIONS])('%s has 30 or more different prompts', async (_, { load }) => {
+  const { prompts } = await load();
+
   expect(new Set(Object.values(prompts)).size).toBeGreaterThanOrEqual(30);
 });

@@ -1,0 +1,12 @@
+export { common } from './common';
+export { conversation } from './conversation';
+export { ocean } from './ocean';
+export { pages } from './pages';
+export { premium } from './premium';
+export { profile } from './profile';
+export { prompts } from './prompts';
+export { report } from './report';
+export { settings } from './settings';
+export { signIn } from './sign-in';
+export { verification } from './verification';
+export { welcome } from './welcome';

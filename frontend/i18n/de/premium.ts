@@ -1,0 +1,36 @@
+import type { Catalogue } from '../catalogue';
+import type * as en from '../en';
+
+export const premium: Catalogue<typeof en.premium> = {
+  title: 'Premium',
+  headline: {
+    offer: 'Gib dem Zufall mehr Chancen',
+    bottle_quota: 'Diesen Monat keine Flaschen mehr',
+    pickup_quota: 'Heute keine Funde mehr',
+    find_limit: 'Genug gesucht für heute',
+  },
+  owned: 'Du hast Premium',
+  promise: 'Dasselbe Meer, dasselbe Glück, mehr Versuche.',
+  refill: {
+    bottles: 'In {{wait}} kommt deine nächste Gratisflasche. Mit Premium wirfst du jetzt eine.',
+    pickups: 'Du kannst in {{wait}} wieder suchen. Mit Premium geht es jetzt weiter.',
+  },
+  state: {
+    active: 'Dein Abo läuft bis {{date, datetime(dateStyle: long)}}.',
+    grace:
+      'Dein Monat ist um. Verlängere bis {{date, datetime(dateStyle: long)}}, um Premium zu behalten.',
+    expired: 'Dein Premium endete am {{date, datetime(dateStyle: long)}}.',
+  },
+  benefits: {
+    bottlesPerMonth: 'Flaschen pro Monat',
+    pickupsPerDay: 'Funde pro Tag',
+    findsPerDay: 'Flaschen lesen pro Tag',
+  },
+  insteadOf: 'statt {{free}}',
+  buy: 'Kaufen · {{price}} pro Monat',
+  restore: 'Wiederherstellen',
+  restored: 'Dein Kauf ist wiederhergestellt.',
+  nothingToRestore: 'Es gibt kein laufendes Abo zum Wiederherstellen.',
+  localPurchase: 'Dieser Server läuft im lokalen Modus, der Kauf kostet also nichts.',
+  notOnSale: 'Premium kann man noch nicht kaufen.',
+};

@@ -1,0 +1,45 @@
+import type { Catalogue } from '../catalogue';
+import type * as en from '../en';
+
+export const report: Catalogue<typeof en.report> = {
+  title: 'Melden',
+  question: 'Was stimmt nicht?',
+  reasons: {
+    minor: 'Wirkt jünger als 18',
+    harassment: 'Belästigung',
+    sexual: 'Sexuelle Inhalte',
+    scam: 'Betrug',
+    other: 'Etwas anderes',
+  },
+  chooseReason: 'Wähle zuerst einen Grund.',
+  minorNotice:
+    'Das Konto wird sofort gesperrt, während die Moderation prüft. Eine böswillige Meldung senkt deinen Vertrauenswert.',
+  details: 'Was ist passiert? (freiwillig)',
+  problems: {
+    too_long: 'Eine Meldung fasst höchstens {{max}} Zeichen.',
+    unreadable: 'Eines dieser Zeichen lässt sich nicht senden.',
+  },
+  block: 'Person auch blockieren',
+  effect: {
+    conversation:
+      'Das Gespräch endet für euch beide, und die Moderation liest es. Dein Gegenüber erfährt nicht, dass du es gemeldet hast.',
+    bottle:
+      'Du siehst diese Flasche nie wieder, und sie zählt als Fund. Wer sie geschrieben hat, erfährt nicht, von wem die Meldung kommt.',
+  },
+  tooLate: 'Ein Gespräch lässt sich nur bis {{days}} Tage nach seinem Ende melden.',
+  send: 'Meldung senden',
+  sent: 'Danke. Die Moderation sieht es sich an.',
+  discard: {
+    title: 'Meldung verwerfen?',
+    message: 'Dein Text geht verloren.',
+    confirm: 'Verwerfen',
+    cancel: 'Weiterschreiben',
+  },
+  warning: {
+    title: 'Verwarnung der Moderation',
+    unnamedRule: 'Du hast gegen die Regeln verstossen.',
+    consequence: 'Kommt das wieder vor, kann dein Konto gesperrt werden.',
+    appeal: 'Für eine Einsprache schreib an {{address}}.',
+    acknowledge: 'Verstanden',
+  },
+};

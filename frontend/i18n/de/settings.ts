@@ -1,0 +1,84 @@
+import type { Catalogue } from '../catalogue';
+import type * as en from '../en';
+
+export const settings: Catalogue<typeof en.settings> = {
+  sections: {
+    account: 'Konto',
+    notifications: 'Mitteilungen',
+    about: 'Über Bottle',
+    data: 'Deine Daten',
+  },
+  profile: { label: 'Profil bearbeiten', detail: 'Verborgen, bis ihr euch zeigt' },
+  plan: { label: 'Premium', free: 'Gratis', premium: 'Aktiv' },
+  language: { label: 'Sprache', automatic: 'Wie das Gerät' },
+  passkey: {
+    label: 'Passkey hinzufügen',
+    detail: 'Ohne Code anmelden',
+    unmade: 'Es wurde kein neuer Passkey erstellt.',
+  },
+  push: {
+    label: 'Push-Mitteilungen',
+    detail: 'Ohne Namen und Nachrichtentext',
+    unavailable: 'Noch nicht verfügbar',
+    refused:
+      'Mitteilungen sind in den Geräteeinstellungen blockiert. Solange die App offen ist, erhältst du trotzdem alles sofort.',
+    test: 'Testmitteilung senden',
+    testMessage: 'Das ist eine Testmitteilung.',
+  },
+  mail: { label: 'E-Mail', detail: 'Wenn eine Flasche beantwortet wird, während du weg bist' },
+  export: 'Daten exportieren',
+  deletion: {
+    label: 'Konto löschen',
+    title: 'Dein Konto löschen?',
+    message:
+      'Profil, Gesichtsvorlage und Flaschen werden sofort gelöscht, und dein Gespräch endet. Deine Nachrichten verschwinden nach {{messageDays}} Tagen. Das ist endgültig.\n\nKommst du innert {{standingDays}} Tagen zurück, gelten Vertrauenswert, Kontingent und eine vorläufige Sperre wieder. Eine dauerhafte Sperre bleibt für immer.',
+    confirm: 'Endgültig löschen',
+    done: 'Dein Konto ist gelöscht.',
+  },
+  signOut: {
+    title: 'Abmelden?',
+    message: 'Entwürfe und ungesendete Nachrichten werden von diesem Gerät entfernt.',
+  },
+  trust: {
+    title: 'Vertrauenswert',
+    score: '{{score}} / {{max}}',
+    visible: 'Deine Flaschen sind auffindbar.',
+    hidden: 'Deine Flaschen sind vorerst verborgen.',
+    explanation:
+      'Alle starten bei {{start}}, und kein anderes Mitglied sieht deinen Wert. Unter {{hiddenBelow}} sind deine Flaschen verborgen. Unter {{suspendedBelow}} wird dein Konto vorläufig gesperrt.',
+    recent: 'Letzte Änderungen',
+    noChange: 'Noch hat sich nichts geändert.',
+    date: '{{date, datetime(dateStyle: long)}}',
+    causes: 'Was ihn beeinflusst',
+    reasons: {
+      clean_week: 'Woche ohne Verstoss',
+      rejection: 'Abgelehnter Text',
+      rejection_overturned: 'Aufgehobene Ablehnung',
+      confirmed_report: 'Bestätigte Meldung',
+      bad_faith_report: 'Böswillige Meldung',
+      reinstated: 'Konto entsperrt',
+    },
+    details: {
+      clean_week: 'Du hast geschrieben, ohne Ablehnung oder bestätigte Meldung',
+      rejection: 'Einmal pro Text, und erstattet, wenn die Moderation die Ablehnung aufhebt',
+      confirmed_report: 'Die Moderation hat eine Meldung über dich bestätigt',
+      bad_faith_report: 'Laut Moderation hast du eine Meldung erfunden',
+    },
+  },
+  noAddress: 'Dieser Server nennt keine Kontaktadresse.',
+  sanction: {
+    suspended: 'Dein Konto ist vorläufig gesperrt',
+    banned: 'Dein Konto ist dauerhaft gesperrt',
+    reasons: {
+      age_check: 'Bottle ist für Erwachsene, und die Moderation muss dein Alter prüfen.',
+      low_trust: 'Dein Vertrauenswert ist zu tief gesunken.',
+      rules: 'Mit dem Konto wurde gegen die Regeln verstossen.',
+    },
+    automatic: 'Das geschah automatisch.',
+    byModerator: 'Das hat die Moderation entschieden.',
+    note: 'Von der Moderation',
+    appeal: 'Hältst du das für einen Fehler?',
+    appealHow: 'Für eine Einsprache schreib uns von der Adresse, mit der du dich anmeldest.',
+    rules: 'Regeln lesen',
+  },
+};

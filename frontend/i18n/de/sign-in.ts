@@ -1,0 +1,78 @@
+import type { Catalogue } from '../catalogue';
+import type * as en from '../en';
+
+export const signIn: Catalogue<typeof en.signIn> = {
+  create: {
+    title: 'Wie lautet deine E-Mail?',
+    message:
+      'Wir senden dir einen Code, ein Passwort brauchst du nicht. Kein anderes Mitglied sieht deine Adresse.',
+  },
+  return: { title: 'Willkommen zurück', message: 'Mach weiter, wo du aufgehört hast.' },
+  email: {
+    label: 'E-Mail-Adresse',
+    placeholder: 'du@example.com',
+    send: 'Code senden',
+    malformed: 'Das sieht nicht nach einer E-Mail-Adresse aus.',
+  },
+  legal: {
+    agreement:
+      'Wenn du fortfährst, akzeptierst du die AGB, die Regeln und unseren Umgang mit deinen Daten.',
+    terms: 'AGB',
+    rules: 'Regeln',
+    privacy: 'Datenschutz',
+  },
+  code: {
+    title: 'Gib deinen Code ein',
+    message: 'Wir haben {{digits}} Ziffern an {{email}} gesendet. Sie gelten {{minutes}} Minuten.',
+    label: 'Anmeldecode',
+    localHint:
+      'Der lokale Modus sendet keine E-Mail. Der Code steht im Terminal, in dem Bottle läuft.',
+    resend: 'Neuen Code senden',
+    resent: 'Ein neuer Code ist unterwegs.',
+    spent: 'Dieser Code gilt nicht mehr. Fordere einen neuen an.',
+  },
+  passkey: {
+    use: 'Mit Passkey anmelden',
+    or: 'oder per E-Mail-Code',
+    unused: 'Kein Passkey verwendet. Versuch es nochmals oder hol dir einen Code per E-Mail.',
+    unknown: 'Diesen Passkey kennen wir nicht. Hol dir einen Code per E-Mail.',
+  },
+  offer: {
+    title: 'Nächstes Mal ohne Code',
+    message:
+      'Ein Passkey meldet dich mit Gesicht, Fingerabdruck oder PIN dieses Geräts an. Diese Daten verlassen es nie.',
+    accept: 'Passkey erstellen',
+    decline: 'Nicht jetzt',
+    saved: 'Passkey gespeichert.',
+    unmade: 'Es wurde kein neuer Passkey erstellt. Versuch es nochmals oder mach ohne weiter.',
+  },
+  waitingList: {
+    title: 'Noch nicht an deinem Ufer',
+    message: 'Bottle gibt es vorerst nur in der Schweiz und in Frankreich.',
+    join: 'Für die Warteliste schreib an {{email}} und nenne dein Land.',
+  },
+  age: {
+    title: 'Wann bist du geboren?',
+    message:
+      'Bottle ist für Menschen ab {{age}}. Wenn ihr euch zeigt, erscheint dein Alter, nie das Datum.',
+    label: 'Geburtsdatum',
+    pick: 'Geburtsdatum wählen',
+    day: { label: 'Tag', placeholder: 'TT' },
+    month: { label: 'Monat', placeholder: 'MM' },
+    year: { label: 'Jahr', placeholder: 'JJJJ' },
+    missing: 'Gib Tag, Monat und das vierstellige Jahr an.',
+    impossible: 'Das kann kein Geburtsdatum sein. Prüfe Tag, Monat und Jahr.',
+    confirm: {
+      title: 'Geboren am {{date}}?',
+      message:
+        'Das lässt sich später nicht ändern. Bist du unter {{age}}, wird dein Konto gelöscht.',
+      yes: 'Ja, stimmt',
+      no: 'Ändern',
+    },
+  },
+  underage: {
+    title: 'Bottle ist nur für Erwachsene',
+    message:
+      'Du musst mindestens {{age}} sein. Wir haben dein Konto gelöscht und nichts behalten, auch nicht deine E-Mail-Adresse.',
+  },
+};
