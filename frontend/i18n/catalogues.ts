@@ -13,6 +13,7 @@ export const TRANSLATIONS = new Map<Language, Translation>([
   ['en', { name: 'English', load: async () => en }],
   ['fr', { name: 'Français', load: () => import('./fr') }],
   ['de', { name: 'Deutsch', load: () => import('./de') }],
+  ['it', { name: 'Italiano', load: () => import('./it') }],
 ]);
 
 declare module 'i18next' {
