@@ -1,0 +1,73 @@
+import { execFile } from 'node:child_process';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
+import pg from 'pg';
+import { describe, expect, onTestFinished, test } from 'vitest';
+import { findPostgres } from '../../scripts/postgres';
+import { askForCode } from '../accounts/testing/sign-in';
+import { startSmtp } from '../notifications/testing/smtp';
+import { newMember } from '../testing/client';
+import { scratchFolder } from '../testing/folder';
+import { scratchDatabase, TEST_DATABASE_URL } from '../testing/postgres';
+import { BOTTLE, PRODUCTION, spawnServer } from '../testing/process';
+
+const programs = findPostgres();
+const run = (program, ...words) => promisify(execFile)(join(programs, program), words);
+
+async function newDatabase() {
+  const { url, drop } = await scratchDatabase();
+  onTestFinished(drop);
+  return url;
+}
+
+async function running(command, settings) {
+  const server = await spawnServer(settings, [BOTTLE, command]);
+  onTestFinished(() => server.stop('SIGKILL'));
+  return server;
+}
+
+describe.runIf(TEST_DATABASE_URL)('on PostgreSQL', () => {
+  test.runIf(programs)('a restored dump keeps a session, a bottle and the quota', async () => {
+    const [original, restored] = [await newDatabase(), await newDatabase()];
+    const dump = join(scratchFolder(), 'bottle.dump');
+    const server = await running('stand-in', { DATABASE_URL: original });
+    const member = await newMember(server.url);
+    const { id } = await member.throw();
+
+    await run('pg_dump', '-Fc', '--file', dump, original);
+    await server.stop();
+    await run('pg_restore', '--dbname', restored, dump);
+    await running('stand-in', { DATABASE_URL: restored, PORT: server.port });
+
+    expect(await member.bottles()).toMatchObject([{ id, state: 'drifting' }]);
+    expect(await member.me()).toMatchObject({ quota: { bottlesLeft: 0 } });
+  });
+
+  test('production starts without sample members', async () => {
+    const DATABASE_URL = await newDatabase();
+    await running('serve', { ...PRODUCTION, DATABASE_URL });
+
+    const client = new pg.Client(DATABASE_URL);
+    await client.connect();
+    const { rows } = await client.query('select id from users').finally(() => client.end());
+    expect(rows).toEqual([]);
+  });
+
+  test('two nodes started together share the limit on sign-in codes', async () => {
+    const smtp = await startSmtp();
+    onTestFinished(smtp.close);
+    const settings = { ...PRODUCTION, SMTP_URL: smtp.url, DATABASE_URL: await newDatabase() };
+    const nodes = await Promise.all([running('serve', settings), running('serve', settings)]);
+
+    const answers = await Promise.all(
+      nodes.flatMap(({ url }) =>
+        Array.from({ length: 4 }, () => askForCode(url, 'member@example.org')),
+      ),
+    );
+
+    expect(answers.map(({ status }) => status).sort()).toEqual([
+      200, 200, 200, 200, 200, 429, 429, 429,
+    ]);
+    expect(smtp.received).toHaveLength(5);
+  });
+});
