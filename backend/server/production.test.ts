@@ -1,0 +1,56 @@
+import { expect, onTestFinished, test } from 'vitest';
+import { startSmtp } from '../notifications/testing/smtp';
+import { httpClient } from '../testing/client';
+import { scratchFolder } from '../testing/folder';
+import { BOTTLE, PRODUCTION, spawnServer } from '../testing/process';
+
+const CODES_PER_CALLER = 60;
+
+async function serving(settings = {}) {
+  const smtp = await startSmtp();
+  onTestFinished(smtp.close);
+  const server = await spawnServer(
+    { ...PRODUCTION, SMTP_URL: smtp.url, DATA_DIR: scratchFolder(), ...settings },
+    [BOTTLE, 'serve'],
+  );
+  onTestFinished(() => server.stop('SIGKILL'));
+  return server;
+}
+
+test('has no local controls, sends security headers and stops cleanly', async () => {
+  const server = await serving();
+  const client = httpClient(server.url);
+
+  expect((await client.get('/local/samples')).status).toBe(404);
+  expect((await client.post('/local/members', {})).status).toBe(404);
+
+  for (const path of ['/health', '/moderation', '/me']) {
+    expect(Object.fromEntries((await client.get(path)).headers)).toMatchObject({
+      'content-security-policy': expect.stringContaining('default-src'),
+      'strict-transport-security': expect.stringContaining('max-age='),
+      'x-content-type-options': 'nosniff',
+    });
+  }
+
+  expect(await server.stop('SIGTERM')).toBe(0);
+});
+
+test.each([
+  ['ignored by default', undefined, 429],
+  ['ignored from an address that is not listed', '192.0.2.1', 429],
+  ['believed from a trusted proxy', '127.0.0.0/8', 200],
+])('X-Forwarded-For is %s', async (_, TRUSTED_PROXIES, statusForAnotherCaller) => {
+  const client = httpClient((await serving({ TRUSTED_PROXIES })).url);
+  let asked = 0;
+  async function askFrom(caller) {
+    const body = { email: `member${asked++}@example.org`, locale: 'fr-CH', storeRegion: 'CH' };
+    const headers = { 'x-forwarded-for': caller };
+    return (await client.call('POST', '/auth/email-code', body, headers)).status;
+  }
+
+  const allowed = Array.from({ length: CODES_PER_CALLER }, () => askFrom('203.0.113.1'));
+  expect(new Set(await Promise.all(allowed))).toEqual(new Set([200]));
+
+  expect(await askFrom('203.0.113.1')).toBe(429);
+  expect(await askFrom('203.0.113.2')).toBe(statusForAnotherCaller);
+});
