@@ -8,15 +8,15 @@ export const ocean: Catalogue<typeof en.ocean> = {
   thrown: 'Deine Flasche ist unterwegs',
   answered: 'Jemand hat dir geantwortet!',
   counters: {
-    bottles: 'Flaschen diesen Monat',
+    bottles: 'Flaschenpost diesen Monat',
     pickups: 'Funde übrig für heute',
     refill: 'Neue in {{wait}}',
   },
   wait: {
     minutes_one: '{{count}} Min.',
     minutes_other: '{{count}} Min.',
-    hours_one: '{{count}} Stunde',
-    hours_other: '{{count}} Stunden',
+    hours_one: '{{count}} Std.',
+    hours_other: '{{count}} Std.',
     days_one: '{{count}} Tag',
     days_other: '{{count}} Tagen',
     shortDays_one: '{{count}} Tag',
@@ -26,7 +26,7 @@ export const ocean: Catalogue<typeof en.ocean> = {
     title: 'So geht’s',
     throw: 'Wirf eine Nachricht ins Meer.',
     find: 'Jemand findet sie, ihr schreibt.',
-    reveal: 'Zeigt euch nur, wenn beide wollen.',
+    reveal: 'Zeigt euch, wenn beide wollen.',
     dismiss: 'Alles klar',
   },
   empty: {
