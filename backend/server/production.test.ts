@@ -1,8 +1,11 @@
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { startSmtp } from '../notifications/testing/smtp';
 import { httpClient } from '../testing/client';
 import { scratchFolder } from '../testing/folder';
 import { BOTTLE, PRODUCTION, spawnServer } from '../testing/process';
+
+// Each test creates an embedded database, which is slow on a busy machine.
+vi.setConfig({ testTimeout: 180_000 });
 
 const CODES_PER_CALLER = 60;
 
