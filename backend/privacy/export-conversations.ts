@@ -1,4 +1,5 @@
 import type { ExportedConversation } from '@bottle/protocol/export';
+import { sql } from 'kysely';
 import { messageSeenBy } from '../conversations/messages';
 import { revealSeenBy, sidesOf } from '../conversations/sides';
 import type { Scope } from '../database/transaction';
@@ -17,26 +18,39 @@ export async function exportConversations(
     .orderBy('c.created_at')
     .execute();
 
-  const exported: ExportedConversation[] = [];
-  for (const row of rows) {
+  const ids = sql<string>`any(${rows.map(({ id }) => id)}::uuid[])`;
+  const messagesOf = byConversation(
+    await db
+      .selectFrom('messages')
+      .selectAll()
+      .where('conversation_id', '=', ids)
+      .orderBy('seq')
+      .execute(),
+  );
+  const cardsOf = byConversation(
+    await db
+      .selectFrom('cards')
+      .select([
+        'conversation_id',
+        'owner_id',
+        'first_name as firstName',
+        'age',
+        'bio',
+        'social_links as socialLinks',
+      ])
+      .where('conversation_id', '=', ids)
+      .execute(),
+  );
+
+  return rows.map((row) => {
     const sides = sidesOf(row, memberId);
     const hidden = row[`hidden_${sides.mine}`];
     const bottleIsMine = sides.mine === 'a';
-    const messages = await db
-      .selectFrom('messages')
-      .selectAll()
-      .where('conversation_id', '=', row.id)
-      .$if(hidden, (query) => query.where('sender_id', '=', memberId))
-      .orderBy('seq')
-      .execute();
-    const cards = await db
-      .selectFrom('cards')
-      .select(['owner_id', 'first_name as firstName', 'age', 'bio', 'social_links as socialLinks'])
-      .where('conversation_id', '=', row.id)
-      .$if(hidden, (query) => query.where('owner_id', '=', memberId))
-      .execute();
+    const isShown = (ownerId: string): boolean => !hidden || ownerId === memberId;
+    const messages = (messagesOf.get(row.id) ?? []).filter((message) => isShown(message.sender_id));
+    const cards = (cardsOf.get(row.id) ?? []).filter((card) => isShown(card.owner_id));
 
-    exported.push({
+    return {
       id: row.id,
       alias: row[`alias_${sides.theirs}`],
       ownAlias: row[`alias_${sides.mine}`],
@@ -50,7 +64,16 @@ export async function exportConversations(
       messages: messages.map((message) => messageSeenBy(message, memberId)),
       createdAt: row.created_at.toISOString(),
       closedAt: row.closed_at?.toISOString() ?? null,
-    });
+    };
+  });
+}
+
+function byConversation<Row extends { conversation_id: string }>(rows: Row[]): Map<string, Row[]> {
+  const groups = new Map<string, Row[]>();
+  for (const row of rows) {
+    const group = groups.get(row.conversation_id) ?? [];
+    groups.set(row.conversation_id, group);
+    group.push(row);
   }
-  return exported;
+  return groups;
 }
