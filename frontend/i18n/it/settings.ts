@@ -9,7 +9,7 @@ export const settings: Catalogue<typeof en.settings> = {
     data: 'I tuoi dati',
   },
   profile: { label: 'Modifica profilo', detail: 'Nascosto finché non vi svelate' },
-  plan: { label: 'Premium', free: 'Piano gratuito', premium: 'Attivo' },
+  plan: { label: 'Premium', free: 'Gratis', premium: 'Attivo' },
   language: { label: 'Lingua', automatic: 'Come il dispositivo' },
   passkey: {
     label: 'Aggiungi una passkey',
