@@ -3,6 +3,7 @@ import type { Mail, Mailer } from '../notifications/mailer';
 export interface Mailbox extends Mailer {
   /** Oldest first. */
   read(to?: string): Mail[];
+  clear(): void;
 }
 
 const CAPACITY = 10_000;
@@ -16,5 +17,6 @@ export function localMailbox(print: (line: string) => void): Mailbox {
       print(`Mail to ${mail.to}: ${mail.subject}`);
     },
     read: (to) => kept.filter((mail) => to === undefined || mail.to === to),
+    clear: () => void kept.splice(0),
   };
 }

@@ -9,6 +9,7 @@ const testControls = {
   unguarded(app, context) {
     app.post('/e2e/reset', async () => {
       await emptyTables(server);
+      server.mailbox.clear();
       server.clock.set(new Date());
       return {};
     });
