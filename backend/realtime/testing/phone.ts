@@ -1,4 +1,5 @@
 import type { Message } from '@bottle/protocol/conversations';
+import { MESSAGE_PAGE } from '@bottle/protocol/limits';
 import { randomUUID } from 'node:crypto';
 import { setTimeout } from 'node:timers/promises';
 import { expect, onTestFinished } from 'vitest';
@@ -19,7 +20,9 @@ export function phone(url: () => string, token: string, conversationId: string) 
   async function fetchAfter(after: number) {
     const path = `/conversations/${conversationId}/messages?after=${after}`;
     const { messages } = await httpClient(url(), token).ok('GET', path);
-    return messages.length === 0 ? [] : [...messages, ...(await fetchAfter(messages.at(-1).seq))];
+    // A short page is the last. An empty one may never come while the partner keeps writing.
+    if (messages.length < MESSAGE_PAGE) return messages;
+    return [...messages, ...(await fetchAfter(messages.at(-1).seq))];
   }
 
   async function drain(socket: TestSocket) {
