@@ -1,6 +1,7 @@
 import { format, subYears } from 'date-fns';
 import { button, dialogButton, enterConversation, faultyLink, say } from './support/chat';
 import { expect, expectAccessible, test } from './support/fixtures';
+import { installAuthenticator } from './support/passkeys';
 import { askForCode, giveBirthDate, latestCode, signIn } from './support/sign-in';
 
 const storedValues = (page) => page.evaluate(() => JSON.stringify([localStorage, sessionStorage]));
@@ -125,17 +126,7 @@ test('the age gate resumes after a restart, refuses 31 April, and asks before it
 test('a passkey is offered after a code, and then signs in by itself', async ({ app, openApp }) => {
   const member = await app.member();
   const page = await openApp();
-  const devtools = await page.context().newCDPSession(page);
-  await devtools.send('WebAuthn.enable');
-  await devtools.send('WebAuthn.addVirtualAuthenticator', {
-    options: {
-      protocol: 'ctap2',
-      transport: 'internal',
-      hasResidentKey: true,
-      hasUserVerification: true,
-      isUserVerified: true,
-    },
-  });
+  await installAuthenticator(page);
 
   await signIn(app, page, member.email);
   await button(page, 'Create a passkey').click();

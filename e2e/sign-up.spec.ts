@@ -1,24 +1,10 @@
-import type { Page } from '@playwright/test';
 import { BOTTLE_TEXT } from '../backend/testing/client';
 import { canUseFaces, facePicture, HEIC_FILE } from '../backend/verification/testing/pictures';
 import { followPrompts, installCamera } from './support/camera';
 import { expect, expectAccessible, test } from './support/fixtures';
+import { installAuthenticator } from './support/passkeys';
 
 const EMAIL = 'lea@example.ch';
-
-async function installAuthenticator(page: Page) {
-  const devTools = await page.context().newCDPSession(page);
-  await devTools.send('WebAuthn.enable');
-  await devTools.send('WebAuthn.addVirtualAuthenticator', {
-    options: {
-      protocol: 'ctap2',
-      transport: 'internal',
-      hasResidentKey: true,
-      hasUserVerification: true,
-      isUserVerified: true,
-    },
-  });
-}
 
 test.skip(!canUseFaces(), 'The face pictures are absent.');
 
