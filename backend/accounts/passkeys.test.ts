@@ -1,70 +1,9 @@
-import { isoCBOR } from '@simplewebauthn/server/helpers';
-import { createHash, generateKeyPairSync, randomBytes, sign } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { MINUTE_MS } from '../server/calendar';
 import { onBothDatabases } from '../testing/harness';
+import { authenticator } from './testing/authenticator';
 
 const CERTIFICATE = Array(32).fill('AB').join(':');
-const sha256 = (data) => createHash('sha256').update(data).digest();
-const text = (bytes) => Buffer.from(bytes).toString('base64url');
-
-/** A software authenticator. The browser tests use Chromium's. */
-function authenticator() {
-  const { privateKey, publicKey } = generateKeyPairSync('ec', { namedCurve: 'P-256' });
-  const id = randomBytes(16);
-  const credential = (response) => ({
-    id: text(id),
-    rawId: text(id),
-    type: 'public-key',
-    response,
-  });
-  const header = (flags) => Buffer.concat([sha256('localhost'), Buffer.from([flags, 0, 0, 0, 0])]);
-
-  return {
-    create({ challenge }, origin) {
-      const { x, y } = publicKey.export({ format: 'jwk' });
-      const [keyX, keyY] = [x, y].map((part) => Buffer.from(part, 'base64url'));
-      const key = isoCBOR.encode(
-        new Map([
-          [1, 2],
-          [3, -7],
-          [-1, 1],
-          [-2, keyX],
-          [-3, keyY],
-        ]),
-      );
-      const authData = Buffer.concat([
-        header(0x45),
-        Buffer.alloc(16),
-        Buffer.from([0, 16]),
-        id,
-        key,
-      ]);
-      return credential({
-        clientDataJSON: text(JSON.stringify({ type: 'webauthn.create', challenge, origin })),
-        attestationObject: text(
-          isoCBOR.encode(
-            new Map([
-              ['fmt', 'none'],
-              ['attStmt', new Map()],
-              ['authData', authData],
-            ]),
-          ),
-        ),
-      });
-    },
-    get({ challenge }, origin) {
-      const clientData = JSON.stringify({ type: 'webauthn.get', challenge, origin });
-      return credential({
-        clientDataJSON: text(clientData),
-        authenticatorData: text(header(0x05)),
-        signature: text(
-          sign('sha256', Buffer.concat([header(0x05), sha256(clientData)]), privateKey),
-        ),
-      });
-    },
-  };
-}
 
 onBothDatabases(
   'passkeys',
@@ -94,7 +33,7 @@ onBothDatabases(
 
     test('the Android app is an origin, and another site is not', async () => {
       const { device } = await enrolled();
-      const android = `android:apk-key-hash:${text(Buffer.alloc(32, 0xab))}`;
+      const android = `android:apk-key-hash:${Buffer.alloc(32, 0xab).toString('base64url')}`;
 
       expect((await verify(device.get(await challenge(), android))).status).toBe(200);
       expect((await verify(device.get(await challenge(), 'https://example.org'))).status).toBe(401);

@@ -1,4 +1,4 @@
-import type { TestApp } from '../../testing/harness';
+import type { LocalServer } from '../../local/start';
 
 export const MODERATOR = 'moderator@bottle.example';
 
@@ -15,7 +15,7 @@ export function browser(url: string) {
       body: form && new URLSearchParams({ csrf, ...form }),
     });
     for (const line of response.headers.getSetCookie()) {
-      const [name, value] = line.split(';')[0].split('=');
+      const [name = '', value = ''] = line.split(/[=;]/);
       cookies.set(name, value);
     }
     const html = await response.text();
@@ -25,12 +25,12 @@ export function browser(url: string) {
   return { cookies, visit };
 }
 
-export async function moderator(app: TestApp, email = MODERATOR) {
+export async function moderator(app: { url: string; server: LocalServer }, email = MODERATOR) {
   const { cookies, visit } = browser(app.url);
   await visit('/moderation/sign-in');
   await visit('/moderation/sign-in', { email });
   await app.server.idle();
-  await visit('/moderation/sign-in/code', { code: app.server.mailbox.read(email).at(-1).subject });
+  await visit('/moderation/sign-in/code', { code: app.server.mailbox.read(email).at(-1)?.subject });
 
   /** The paths of the open cases, in the queue's order. */
   const queue = async (): Promise<string[]> =>
@@ -44,6 +44,7 @@ export async function moderator(app: TestApp, email = MODERATOR) {
     visit,
     queue,
     decide,
-    decideFirst: async (action: string, more = {}) => decide((await queue())[0], action, more),
+    decideFirst: async (action: string, more = {}) =>
+      decide((await queue())[0] ?? '', action, more),
   };
 }
