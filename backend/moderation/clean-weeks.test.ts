@@ -1,7 +1,9 @@
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
+import { moderator } from '../back-office/testing/moderator';
+import { startStandIn } from '../local/start';
 import { chatting, THREAT } from '../realtime/testing/chat';
 import { DAY_MS } from '../server/calendar';
-import { onBothDatabases } from '../testing/harness';
+import { onBothDatabases, onPostgres } from '../testing/harness';
 import { rewardCleanWeeks } from './clean-weeks';
 
 const MONDAY = '2027-03-14T23:00:00Z';
@@ -40,11 +42,54 @@ onBothDatabases('clean weeks', (app) => {
     expect(await scores(author)).toEqual([76]);
   });
 
+  test.each([
+    ['confirm', 65],
+    ['dismiss', 74],
+  ])(
+    'a rejected text sent again spoils its week, unless overturned (%s)',
+    async (action, score) => {
+      const author = await app.member({ premium: true });
+      async function offendAndThrow() {
+        await expect(author.throw(`${THREAT}, wherever you hide`)).rejects.toThrow(
+          'content_rejected',
+        );
+        await author.throw();
+      }
+      await offendAndThrow();
+      await (await moderator(app)).decideFirst(action);
+      await app.setClock(MONDAY);
+      await offendAndThrow();
+      await app.setClock('2027-03-22T09:00:00Z');
+      expect(await scores(author)).toEqual([score]);
+    },
+  );
+
   test('reaching 30 brings hidden bottles back', async () => {
     const [author, finder] = [await app.member({ trustScore: 28 }), await app.member()];
     const { id } = await author.throw();
     expect(await finder.find()).toBeNull();
     await app.setClock(MONDAY);
     expect((await finder.find()).id).toBe(id);
+  });
+});
+
+onPostgres('clean weeks on two nodes', (app) => {
+  test('each member is paid once for each week', async () => {
+    const other = await startStandIn({ PORT: '0', DATABASE_URL: app.databaseUrl });
+    onTestFinished(other.close);
+    other.clock.set(app.server.clock.now());
+    await other.runJobs();
+
+    const authors = await Promise.all(
+      Array.from({ length: 20 }, () => app.member({ premium: true })),
+    );
+    for (let week = 0; week < 3; week += 1) {
+      await Promise.all(authors.map((author) => author.throw()));
+      app.skip(7 * DAY_MS);
+    }
+    other.clock.set(app.server.clock.now());
+    await Promise.all([app.server, other].map(({ context }) => rewardCleanWeeks(context)));
+
+    expect(await scores(...authors)).toEqual(authors.map(() => 76));
   });
 });

@@ -50,7 +50,8 @@ async function queueWeeks(tx: Tx, from: Date, to: Date): Promise<void> {
       except select user_id, ${week} from trust_changes fault
       where ${inRange} and reason in ('rejection', 'confirmed_report') and not exists (
         select from trust_changes
-        where user_id = fault.user_id and event_key = 'overturned:' || fault.event_key
+        where user_id = fault.user_id
+          and event_key = 'overturned:' || split_part(fault.event_key, '@', 1)
       )
     )
     insert into clean_weeks_due (event_key, user_id)

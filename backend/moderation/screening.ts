@@ -3,10 +3,11 @@ import type { ContentRule } from '@bottle/protocol/content';
 import { TRUST } from '@bottle/protocol/limits';
 import { transact, type Tx } from '../database/transaction';
 import { lockWithPartners } from '../members/locks';
+import { zurichDay } from '../server/calendar';
 import type { Context } from '../server/context';
 import { Refusal } from '../server/errors';
 import { openCase } from './cases';
-import type { TextSource } from './tables';
+import type { Evidence, TextSource } from './tables';
 import { changeTrust } from './trust';
 
 /** A text that the content check didn't allow, and where it was written. */
@@ -40,9 +41,16 @@ export async function chargeRejection(tx: Tx, finding: Finding): Promise<void> {
 
   const sameText = finding.text.toLowerCase().replace(/\s+/g, ' ');
   const eventKey = `rejection:${tx.context.secrets.fingerprint('rejection', sameText)}`;
-  const change = { memberId: finding.authorId, delta: TRUST.rejection, eventKey };
-  if (await changeTrust(tx, { ...change, reason: 'rejection' })) {
+  const change = { memberId: finding.authorId, reason: 'rejection' } as const;
+  if (await changeTrust(tx, { ...change, delta: TRUST.rejection, eventKey })) {
     await queue(tx, 'rejection', finding, { eventKey });
+  } else {
+    // A repeat costs nothing, but its week is no longer a clean one.
+    await changeTrust(tx, {
+      ...change,
+      delta: 0,
+      eventKey: `${eventKey}@${zurichDay(tx.now).day}`,
+    });
   }
 }
 
@@ -63,7 +71,7 @@ async function queue(
   tx: Tx,
   kind: 'flag' | 'rejection',
   finding: Finding,
-  more = {},
+  more: Evidence = {},
 ): Promise<void> {
   const { authorId, score, ...evidence } = finding;
   await openCase(tx, {
