@@ -55,7 +55,12 @@ export const message = z.object({
 });
 export type Message = z.infer<typeof message>;
 
-const seq = z.coerce.number().pipe(z.int32().min(0));
+/** Digits only, since coercion alone would read a blank as 0. */
+const seq = z
+  .string()
+  .regex(/^\d+$/, 'must be a whole number, 0 or more')
+  .transform(Number)
+  .pipe(z.int32());
 
 export const messagesQuery = z.object({ after: seq.optional(), before: seq.optional() });
 export type MessagesQuery = z.infer<typeof messagesQuery>;

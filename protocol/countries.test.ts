@@ -11,6 +11,7 @@ test.each([
   [null, 'fr-FR-u-hc-h23', 'Europe/Zurich', 'FR'],
   [null, 'en-US', 'Europe/Zurich', 'CH'],
   [null, 'en', 'Europe/Paris', 'FR'],
+  [' ', 'en', 'europe/paris ', 'FR'],
   ['US', 'en-US', 'Europe/Paris', null],
   [null, 'fr', 'Europe/Brussels', null],
   [null, 'fr-CA', 'America/Toronto', null],

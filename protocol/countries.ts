@@ -3,8 +3,8 @@ export type Country = 'CH' | 'FR';
 const OVERSEAS_FRANCE = ['GF', 'GP', 'MQ', 'RE', 'YT'];
 
 const TIME_ZONES = new Map<string, Country>([
-  ['Europe/Zurich', 'CH'],
-  ['Europe/Paris', 'FR'],
+  ['europe/zurich', 'CH'],
+  ['europe/paris', 'FR'],
 ]);
 
 /** What a phone can tell about where its owner lives. */
@@ -12,14 +12,15 @@ export interface Whereabouts {
   storeRegion: string | null;
   /** Such as `fr-CH`. */
   locale: string;
-  timeZone?: string;
+  timeZone?: string | null;
 }
 
 /** The first sign that fits. The time zone counts only while no store can name a region. */
 export function memberCountry({ storeRegion, locale, timeZone }: Whereabouts): Country | null {
   const localeRegion = /^[a-z]{2,3}(?:[-_][a-z]{4})?[-_]([a-z]{2})(?![a-z])/i.exec(locale.trim());
   const byRegion = countryOf(storeRegion) ?? countryOf(localeRegion?.[1]);
-  return byRegion ?? (storeRegion ? null : (TIME_ZONES.get(timeZone ?? '') ?? null));
+  if (byRegion || storeRegion?.trim()) return byRegion;
+  return TIME_ZONES.get(timeZone?.trim().toLowerCase() ?? '') ?? null;
 }
 
 function countryOf(region: string | null | undefined): Country | null {

@@ -5,6 +5,7 @@ test.each([
   [' Lea@Example.ch ', 'lea@example.ch'],
   ['\u200Blea@example.ch\u00A0', 'lea@example.ch'],
   ["l.o'neil+sea@mail.zürich.example", "l.o'neil+sea@mail.zürich.example"],
+  ['O’Neil@example.ch', "o'neil@example.ch"],
   ['lea@example', null],
   ['lea..b@example.ch', null],
   ['lea@example.ch, noah@example.ch', null],

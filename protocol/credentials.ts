@@ -7,6 +7,8 @@ export function readEmail(typed: string): string | null {
   const email = typed
     .normalize('NFKC')
     .replace(/\p{Cf}/gu, '')
+    // Phone keyboards curl the apostrophe of an O'Neil.
+    .replace(/[‘’]/g, "'")
     .trim()
     .toLowerCase();
   return email.length <= MAX_EMAIL_LENGTH && EMAIL.test(email) ? email : null;

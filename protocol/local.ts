@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { readEmail } from './credentials';
 import { id, memberText } from './fields';
 import { FIRST_NAME_LENGTH, TRUST } from './limits';
 
@@ -22,6 +23,9 @@ export type SampleMembers = z.infer<typeof sampleMembers>;
 
 export const clockRequest = z.object({ now: z.iso.datetime({ offset: true }) });
 
-export const mailQuery = z.object({ to: z.string().trim().toLowerCase().optional() });
+/** An address holds no space, so one in the query is a `+` that wasn't escaped. */
+const recipient = z.string().transform((to) => readEmail(to.trim().replaceAll(' ', '+')) ?? to);
+
+export const mailQuery = z.object({ to: recipient.optional() });
 
 export const checkRequest = z.object({ texts: z.array(z.string()).max(1000) });

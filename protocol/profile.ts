@@ -18,8 +18,13 @@ const socialLink = z
     return link ?? z.NEVER;
   });
 
+/** A name stands amid the app's own words, which a direction override would turn around. */
+const firstName = memberText(FIRST_NAME_LENGTH).transform((name) =>
+  name.replace(/\s+/g, ' ').replace(/[\p{Cc}\p{Bidi_Control}]/gu, ''),
+);
+
 export const profileRequest = z.object({
-  firstName: memberText(FIRST_NAME_LENGTH).transform((name) => name.replace(/\s+/g, ' ')),
+  firstName,
   bio: memberText(BIO_LENGTH).default(''),
   socialLinks: z
     .array(socialLink)

@@ -2,13 +2,13 @@ import { z } from 'zod';
 import { readCode, readEmail } from './credentials';
 import { SIGN_IN_CODE } from './limits';
 
-export const emailAddress = z
+const emailAddress = z
   .string()
   .max(1000)
   .transform(readEmail)
-  .pipe(z.string('must be an e-mail address'));
+  .pipe(z.string('must be one e-mail address, with no space, and no accent before the @'));
 
-export const signInCode = z
+const signInCode = z
   .string()
   .max(100)
   .transform(readCode)

@@ -21,7 +21,7 @@ export async function requestCode(
   request: CodeRequest,
   origin: Origin,
 ): Promise<string> {
-  const country = memberCountry({ ...request, timeZone: request.timeZone ?? undefined });
+  const country = memberCountry(request);
   if (!country) {
     throw new Refusal('country_unavailable', 'Bottle is only available in Switzerland and France.');
   }

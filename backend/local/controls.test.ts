@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { request } from 'node:http';
 import { expect, test } from 'vitest';
+import { askForCode } from '../accounts/testing/sign-in';
 import { transact } from '../database/transaction';
 import { DAY_MS } from '../server/calendar';
 import { onEmbedded } from '../testing/harness';
@@ -47,6 +48,13 @@ onEmbedded('local controls', (app) => {
       quota: { bottlesLeft: 10, pickupsLeft: 10 },
     });
     expect((await app.client().post('/local/members', { trustScore: 101 })).code).toBe('invalid');
+  });
+
+  test('mail is found by its address, however the query spells it', async () => {
+    await askForCode(app.url, 'lea+sea@example.ch');
+    for (const to of ['lea%2Bsea@example.ch', 'Lea+sea@Example.ch%20']) {
+      expect((await app.client().ok('GET', `/local/mail?to=${to}`)).mail).toHaveLength(1);
+    }
   });
 
   test('the check gives a verdict for each text, up to 1,000', async () => {

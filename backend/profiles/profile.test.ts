@@ -34,7 +34,7 @@ onBothDatabases('the profile', (app) => {
     const bio = `<img src=x onerror=…> '; -- instagram.com/lea`;
     const socialLinks = ['instagram.com/lea', 'https://instagram.com/lea', 'lea.ch/a,{b}'];
     const answer = await member.put('/me/profile', {
-      firstName: ' Le\u0301a\nMarie ',
+      firstName: ' Le\u0301a\nMa\u202Eri\u0007e ',
       bio,
       socialLinks,
     });
