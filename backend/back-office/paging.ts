@@ -14,6 +14,7 @@ interface Pageable<Item> {
   limit(count: number): { offset(count: number): { execute(): Promise<Item[]> } };
 }
 
+/** A page past the end gives the first: a queue shrinks while it is being read. */
 export async function readPage<Item>(
   query: Pageable<Item>,
   page: number,
@@ -23,5 +24,6 @@ export async function readPage<Item>(
     .limit(size + 1)
     .offset((page - 1) * size)
     .execute();
+  if (rows.length === 0 && page > 1) return readPage(query, 1, size);
   return { items: rows.slice(0, size), page, hasMore: rows.length > size };
 }

@@ -104,7 +104,10 @@ onBothDatabases(
       expect(smtp.received).toHaveLength(1);
     });
 
-    test.runIf(app.engine === 'PostgreSQL')('two nodes send each mail once', async () => {
+    // The embedded database serves one node.
+    if (app.engine === 'PGlite') return;
+
+    test('two nodes send each mail once', async () => {
       const other = await startStandIn({ PORT: '0', DATABASE_URL: app.databaseUrl, SMTP_URL });
       await other.idle();
       const addresses = Array.from({ length: 25 }, (_, index) => `m${10 + index}@example.ch`);

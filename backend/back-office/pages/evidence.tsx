@@ -53,7 +53,7 @@ export function Evidence({ dossier }: { dossier: Dossier }): VNode {
           />
         </Card>
       )}
-      {(messages.items.length > 0 || messages.page > 1) && <Conversation dossier={dossier} />}
+      {messages.items.length > 0 && <Conversation dossier={dossier} />}
     </>
   );
 }

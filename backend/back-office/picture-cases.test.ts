@@ -1,0 +1,85 @@
+import { expect, test, vi } from 'vitest';
+import { transact } from '../database/transaction';
+import { onBothDatabases } from '../testing/harness';
+import { openPictureCase } from '../verification/case-pictures';
+import { modelsOf } from '../verification/models/model-thread';
+import { formOf, storedPictures } from '../verification/testing/joining';
+import { blankPicture } from '../verification/testing/pictures';
+import { sealTemplate } from '../verification/vault';
+import { moderator } from './testing/moderator';
+
+const photoOf = async (member) => (await member.get('/me/photo')).bytes.toString('base64');
+const picturesIn = ({ html }) => [...html.matchAll(/base64,([^"]+)/g)].map(([, jpeg]) => jpeg);
+
+onBothDatabases('cases with pictures', (app) => {
+  /** A verified member whose third photo in a row shows no face. */
+  async function photoInReview() {
+    const member = await app.member();
+    const { context } = app.server;
+    const template = sealTemplate(context.secrets, member.id, [0]);
+    await app.db
+      .insertInto('face_checks')
+      .values({ user_id: member.id, consented_at: context.clock.now(), template })
+      .execute();
+    const faceless = { light: 200, faces: [], nudity: 0 };
+    vi.spyOn(modelsOf(context), 'measurePhoto').mockResolvedValue(faceless);
+
+    const form = formOf('photo', [await blankPicture().jpeg().toBuffer()]);
+    const send = async () => (await member.put('/me/photo', form)).body.error.cause;
+    expect([await send(), await send(), await send()]).toEqual(['no_face', 'no_face', 'in_review']);
+    return { member, send };
+  }
+
+  test('viewing a face is logged, and deciding deletes it', async () => {
+    const { id } = await app.member();
+    const jpeg = Buffer.from('a frame');
+    const newCase = {
+      kind: 'verification',
+      subjectId: id,
+      evidence: { finding: 'different_faces' },
+    };
+    await transact(app.server.context, (tx) =>
+      openPictureCase(tx, newCase, [{ label: 'front', jpeg }]),
+    );
+    const office = await moderator(app);
+    const [path] = await office.queue();
+
+    expect((await office.visit(path)).html).toContain(jpeg.toString('base64'));
+    expect((await office.visit('/moderation/log')).html).toContain('Viewed a face');
+    await office.decide(path, 'pass');
+    expect(await storedPictures(app)).toEqual([]);
+  });
+
+  test('a photo is shown beside the current one, which it replaces when passed', async () => {
+    const { member } = await photoInReview();
+    const office = await moderator(app);
+    const [path] = await office.queue();
+    const [proposed, current] = picturesIn(await office.visit(path));
+    expect(await photoOf(member)).toBe(current);
+
+    await office.decide(path, 'pass');
+    expect(await photoOf(member)).toBe(proposed);
+    expect(picturesIn(await office.visit(path))).toEqual([]);
+  });
+
+  test('a failed photo is deleted at no cost, and the member has three tries again', async () => {
+    const { member, send } = await photoInReview();
+    const before = await photoOf(member);
+    await (await moderator(app)).decideFirst('fail');
+
+    expect([await photoOf(member), await storedPictures(app)]).toEqual([before, []]);
+    expect(await member.me()).toMatchObject({ trustScore: 70, verification: 'passed' });
+    expect([await send(), await send(), await send()]).toEqual(['no_face', 'no_face', 'in_review']);
+  });
+
+  test('an escalated photo stays for the case file, and suspends its sender', async () => {
+    const { member } = await photoInReview();
+    const office = await moderator(app);
+    const [path] = await office.queue();
+    const [proposed] = picturesIn(await office.visit(path));
+    await office.decide(path, 'escalate', { sentTo: 'PHAROS', sentOn: '2027-03-09' });
+
+    expect((await member.get('/me')).code).toBe('suspended');
+    expect(picturesIn(await office.visit(`${path}/file`))).toContain(proposed);
+  });
+});
