@@ -1,15 +1,31 @@
 import { ERROR_STATUS } from '@bottle/protocol/errors';
 import { BEARER_PROTOCOL_PREFIX, SOCKET_PATH } from '@bottle/protocol/wire';
-import { STATUS_CODES, type IncomingMessage } from 'node:http';
+import { IncomingMessage, STATUS_CODES } from 'node:http';
 import type { Duplex } from 'node:stream';
 import { admit, bearerToken } from '../members/access';
 import type { Caller } from '../members/sessions';
 import type { Context } from '../server/context';
-import { notFound, TryLater, type Refusal } from '../server/errors';
+import { TryLater, type Refusal } from '../server/errors';
+
+/**
+ * Node hands every request with an `Upgrade` header to the socket's listener, even an ordinary call
+ * that merely offers HTTP/2. It goes by this property. Node 20 has no `shouldUpgradeCallback`.
+ */
+export class RequestOrHandshake extends IncomingMessage {
+  // Only declared, because Node's constructor sets it before a field would be initialised.
+  declare private offersUpgrade: boolean;
+
+  get upgrade(): boolean {
+    return this.offersUpgrade && this.url?.split('?')[0] === SOCKET_PATH;
+  }
+
+  set upgrade(offered: boolean) {
+    this.offersUpgrade = offered;
+  }
+}
 
 /** Members who are still getting in are admitted too: they wait for `me.changed`. */
 export async function admitUpgrade(context: Context, request: IncomingMessage): Promise<Caller> {
-  if (request.url?.split('?')[0] !== SOCKET_PATH) throw notFound();
   return admit(
     context,
     bearerToken(request.headers.authorization) ?? offeredToken(request),

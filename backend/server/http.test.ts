@@ -1,4 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { request } from 'node:http';
+import { json } from 'node:stream/consumers';
 import { expect, test } from 'vitest';
 import { BOTTLE_TEXT } from '../testing/client';
 import { onBothDatabases } from '../testing/harness';
@@ -58,6 +61,24 @@ onBothDatabases('HTTP', (app) => {
       status,
       status === 404 ? 'not_found' : 'invalid',
     ]);
+  });
+
+  test('a client that offers HTTP/2 is answered as any other, body and all', async () => {
+    const member = await app.member();
+    const headers = {
+      authorization: `Bearer ${member.token}`,
+      'content-type': JSON_TYPE,
+      connection: 'Upgrade, HTTP2-Settings',
+      upgrade: 'h2c',
+      'http2-settings': '',
+    };
+    async function offering(method, path, body?) {
+      const call = request(app.url + path, { method, headers }).end(body);
+      return json((await once(call, 'response'))[0]);
+    }
+
+    const thrown = await offering('POST', '/bottles', bottle(BOTTLE_TEXT));
+    expect(await offering('GET', '/bottles/mine')).toMatchObject({ bottles: [thrown] });
   });
 
   test.each([undefined, 'nonsense', 'two words'])('the token %j opens nothing', async (token) => {

@@ -1,7 +1,9 @@
 import { SERVER_TIME_HEADER } from '@bottle/protocol/wire';
 import Fastify, { LogController, type FastifyBaseLogger } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { RequestOrHandshake } from '../realtime/handshake';
 import type { Context } from './context';
+import { drainOnClose } from './draining';
 import { notFound } from './errors';
 import { guard } from './guard';
 import { sendError } from './http-errors';
@@ -22,6 +24,10 @@ export function createHttp(context: Context, topics: Topic[]): Api {
     requestTimeout: 120_000,
     trustProxy: trustedProxies.length > 0 && trustedProxies,
     frameworkErrors: sendError,
+    http: { IncomingMessage: RequestOrHandshake },
+    // Both are left to `drainOnClose`.
+    forceCloseConnections: true,
+    return503OnClosing: false,
   });
 
   app.setValidatorCompiler(validatorCompiler);
@@ -30,6 +36,7 @@ export function createHttp(context: Context, topics: Topic[]): Api {
   app.setNotFoundHandler((request, reply) => sendError(notFound(), request, reply));
   acceptJson(app);
   addSecurityHeaders(app, context);
+  drainOnClose(app);
 
   app.addHook('onRequest', (_request, reply, done) => {
     reply.header(SERVER_TIME_HEADER, context.clock.now().toISOString());
