@@ -1,10 +1,25 @@
-import type { ServerEvent } from '@bottle/protocol/socket';
+import { SOCKET_LIMITS, type ServerEvent } from '@bottle/protocol/socket';
 import { randomUUID } from 'node:crypto';
-import type { WebSocket } from 'ws';
+import { WebSocket } from 'ws';
 import type { Visit } from './presence';
 
 /** Unsent bytes beyond which a client counts as no longer reading. */
 const MAX_BACKLOG_BYTES = 2 * 1024 * 1024;
+
+const FRAME_TOO_LARGE = 1009;
+const TOO_LARGE: ServerEvent = {
+  type: 'error',
+  code: 'too_large',
+  message: `A frame takes at most ${SOCKET_LIMITS.frameBytes} bytes. Send a shorter message.`,
+};
+
+/** `ws` closes on an oversized frame before it tells any listener, so the cause is named here. */
+export class ExplainingSocket extends WebSocket {
+  override close(code?: number, reason?: string | Buffer): void {
+    if (code === FRAME_TOO_LARGE) this.send(JSON.stringify(TOO_LARGE));
+    super.close(code, reason);
+  }
+}
 
 /** The server's end of one socket. A class, so that idle sockets share their methods. */
 export class Connection implements Visit {

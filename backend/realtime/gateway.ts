@@ -8,7 +8,7 @@ import { unpackMessages } from '../conversations/express';
 import type { Context } from '../server/context';
 import { Refusal, TryLater } from '../server/errors';
 import type { Delivery } from './bus';
-import { Connection } from './connection';
+import { Connection, ExplainingSocket } from './connection';
 import { openDesk } from './desk';
 import { admitUpgrade, refuseUpgrade } from './handshake';
 import { Hub } from './hub';
@@ -20,6 +20,7 @@ const TRY_AGAIN_LATER = 1013;
 
 const SERVER_OPTIONS: ServerOptions & { closeTimeout: number } = {
   noServer: true,
+  WebSocket: ExplainingSocket,
   maxPayload: SOCKET_LIMITS.frameBytes,
   closeTimeout: 1000,
   // Never the other offer, which holds the token.

@@ -1,9 +1,7 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { findPostgres, startPostgres } from '../../scripts/postgres';
 import { introduce, newMember } from '../testing/client';
+import { scratchFolder } from '../testing/folder';
 import { scratchDatabase, TEST_DATABASE_URL } from '../testing/postgres';
 import { spawnServer } from '../testing/process';
 import { phone } from './testing/phone';
@@ -50,9 +48,7 @@ async function survivesKill(settings: Record<string, string>) {
 
 describe('nothing acknowledged is lost or doubled', { timeout: 180_000 }, () => {
   test('by kill -9 in mid-chat, on PGlite', async () => {
-    const folder = await mkdtemp(join(tmpdir(), 'bottle-kill-'));
-    onTestFinished(() => rm(folder, { recursive: true }));
-    await survivesKill({ DATA_DIR: folder });
+    await survivesKill({ DATA_DIR: scratchFolder() });
   });
 
   test.runIf(TEST_DATABASE_URL)('by kill -9 in mid-chat, on PostgreSQL', async () => {

@@ -130,12 +130,28 @@ onBothDatabases('sockets', (app) => {
     await socket.settle();
   });
 
-  test('an oversized frame closes that socket and no other', async () => {
-    const { id, a, b } = await chatting(app);
-    b.ws.send('x'.repeat(SOCKET_LIMITS.frameBytes + 1));
-    expect(await b.closed).toBe(1009);
-    expect(await a.say(id, 'Hello?')).toMatchObject({ type: 'message.accepted' });
+  test('a pasted novel is refused by name, and the socket lives on', async () => {
+    const { id, b } = await chatting(app);
+    for (const length of [1001, 40_000, SOCKET_LIMITS.frameBytes - 200]) {
+      expect(await b.say(id, 'x'.repeat(length))).toMatchObject({
+        type: 'message.rejected',
+        code: 'invalid',
+      });
+    }
+    expect(await b.say(id, 'Sorry')).toMatchObject({ messageCount: 1 });
   });
+
+  test.each([1, 20])(
+    'a frame over %i MB gets an error, and closes that socket alone',
+    async (mb) => {
+      const { id, a, b } = await chatting(app);
+      const text = 'x'.repeat(mb * SOCKET_LIMITS.frameBytes);
+      b.send({ type: 'message.send', conversationId: id, text, clientId: 'paste' });
+      expect(await b.next('error')).toMatchObject({ code: 'too_large' });
+      expect(await b.closed).toBe(1009);
+      expect(await a.say(id, 'Hello?')).toMatchObject({ type: 'message.accepted' });
+    },
+  );
 
   test('a client that stops reading is dropped, and its partner carries on', async () => {
     const { author, id, a, b } = await chatting(app);
