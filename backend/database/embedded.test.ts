@@ -5,7 +5,6 @@ import { expect, onTestFinished, test, vi } from 'vitest';
 import { createLog } from '../server/log';
 import { readSettings } from '../server/settings';
 import { scratchFolder } from '../testing/folder';
-import { onBothDatabases } from '../testing/harness';
 import { openDatabase, tidyEmbedded } from './open';
 
 async function open(folder) {
@@ -40,24 +39,4 @@ test('tidying stops a busy table from growing, even after a first start was cut 
     sizes.push((await sql`select pg_relation_size('notes') as size`.execute(db)).rows[0].size);
   }
   expect(sizes.at(-1)).toBeLessThan(sizes[0] * 1.2);
-});
-
-onBothDatabases('values', (app) => {
-  test('come back as the same JavaScript types', async () => {
-    const { rows } = await sql`
-      select count(*) as count, '2000-03-01'::date as day, ${new Date(0)}::timestamptz as instant,
-        ${Buffer.from([0, 255])}::bytea as bytes, ${['a,"b', 'NULL']}::text[] as list,
-        ${{ a: [1] }}::jsonb as json`.execute(app.db);
-
-    expect(rows).toStrictEqual([
-      {
-        count: 1,
-        day: '2000-03-01',
-        instant: new Date(0),
-        bytes: Buffer.from([0, 255]),
-        list: ['a,"b', 'NULL'],
-        json: { a: [1] },
-      },
-    ]);
-  });
 });

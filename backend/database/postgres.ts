@@ -1,15 +1,12 @@
-import { PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { StartupError } from '../server/errors';
+import { preparingDialect, types } from './dialect';
 import type { Engine, Listener } from './engine';
 
 const RELISTEN_MS = 500;
 
 export async function openPostgres(url: string, log: Logger): Promise<Engine> {
-  const types = new pg.TypeOverrides();
-  types.setTypeParser(pg.types.builtins.INT8, Number);
-  types.setTypeParser(pg.types.builtins.DATE, String);
   const config: pg.ClientConfig = {
     connectionString: url,
     connectionTimeoutMillis: 10_000,
@@ -20,7 +17,8 @@ export async function openPostgres(url: string, log: Logger): Promise<Engine> {
 
   // A connection that breaks emits `error`, which would end the process if nobody listened.
   const noteBreak = (err: Error): void => log.warn({ err }, 'database connection lost');
-  const pool = new pg.Pool(config);
+  // Compiling a query takes some 200 ms, far more than it saves on any of ours.
+  const pool = new pg.Pool({ ...config, onConnect: (client) => client.query('set jit = off') });
   pool.on('connect', (client) => client.on('error', noteBreak));
   pool.on('error', () => {});
   await pool.query('select 1').catch((error: NodeJS.ErrnoException) => {
@@ -47,7 +45,7 @@ export async function openPostgres(url: string, log: Logger): Promise<Engine> {
   }
 
   return {
-    dialect: new PostgresDialect({ pool }),
+    dialect: preparingDialect(pool),
     listen,
     async close() {
       closed = true;
