@@ -1,54 +1,47 @@
 import type { ExportedConversation } from '@bottle/protocol/export';
 import { sql } from 'kysely';
-import { messageSeenBy } from '../conversations/messages';
 import { revealSeenBy, sidesOf } from '../conversations/sides';
 import type { Scope } from '../database/transaction';
+import { iso } from './instants';
+
+type Message = ExportedConversation['messages'][number];
+type Card = NonNullable<ExportedConversation['card']> & { mine: boolean };
 
 /** Oldest first. How one ended is left out, since that would tell a member who reported them. */
 export async function exportConversations(
   { db }: Scope,
   memberId: string,
 ): Promise<ExportedConversation[]> {
+  const messages = sql<Message[] | null>`(
+    select json_agg(message) from (
+      select seq, sender_id = ${memberId} as mine, text, ${iso('created_at')} as "createdAt"
+      from messages where conversation_id = c.id and c.message_count > 0
+      order by seq
+    ) as message
+  )`;
+  const cards = sql<Card[] | null>`(
+    select json_agg(card) from (
+      select owner_id = ${memberId} as mine, first_name as "firstName", age, bio,
+        social_links as "socialLinks"
+      from cards where conversation_id = c.id and c.revealed_at is not null
+    ) as card
+  )`;
   const rows = await db
     .selectFrom('conversations as c')
-    .leftJoin('bottles as b', 'b.id', 'c.bottle_id')
-    .selectAll('c')
-    .select('b.text as bottleText')
-    .where((where) => where('c.user_a', '=', memberId).or('c.user_b', '=', memberId))
-    .orderBy('c.created_at')
+    .select(['id', 'user_a', 'alias_a', 'alias_b', 'hidden_a', 'hidden_b', 'state'])
+    .select(['reveal_a', 'reveal_b', 'revealed_at', messages.as('messages'), cards.as('cards')])
+    .select([iso('created_at').as('createdAt'), iso('closed_at').as('closedAt')])
+    .select(sql<string | null>`(select text from bottles where id = bottle_id)`.as('bottleText'))
+    .where((where) => where('user_a', '=', memberId).or('user_b', '=', memberId))
+    .orderBy('created_at')
     .execute();
-
-  const ids = sql<string>`any(${rows.map(({ id }) => id)}::uuid[])`;
-  const messagesOf = byConversation(
-    await db
-      .selectFrom('messages')
-      .selectAll()
-      .where('conversation_id', '=', ids)
-      .orderBy('seq')
-      .execute(),
-  );
-  const cardsOf = byConversation(
-    await db
-      .selectFrom('cards')
-      .select([
-        'conversation_id',
-        'owner_id',
-        'first_name as firstName',
-        'age',
-        'bio',
-        'social_links as socialLinks',
-      ])
-      .where('conversation_id', '=', ids)
-      .execute(),
-  );
 
   return rows.map((row) => {
     const sides = sidesOf(row, memberId);
     const hidden = row[`hidden_${sides.mine}`];
     const bottleIsMine = sides.mine === 'a';
-    const isShown = (ownerId: string): boolean => !hidden || ownerId === memberId;
-    const messages = (messagesOf.get(row.id) ?? []).filter((message) => isShown(message.sender_id));
-    const cards = (cardsOf.get(row.id) ?? []).filter((card) => isShown(card.owner_id));
+    const isShown = ({ mine }: { mine: boolean }): boolean => mine || !hidden;
+    const shownCards = row.cards?.filter(isShown);
 
     return {
       id: row.id,
@@ -56,24 +49,14 @@ export async function exportConversations(
       ownAlias: row[`alias_${sides.mine}`],
       state: row.state,
       hidden,
-      bottleText: hidden && !bottleIsMine ? '' : (row.bottleText ?? ''),
+      bottleText: isShown({ mine: bottleIsMine }) ? (row.bottleText ?? '') : '',
       bottleIsMine,
       reveal: revealSeenBy(row, sides),
-      card: cards.find((card) => card.owner_id !== memberId) ?? null,
-      ownCard: cards.find((card) => card.owner_id === memberId) ?? null,
-      messages: messages.map((message) => messageSeenBy(message, memberId)),
-      createdAt: row.created_at.toISOString(),
-      closedAt: row.closed_at?.toISOString() ?? null,
+      card: shownCards?.find(({ mine }) => !mine) ?? null,
+      ownCard: shownCards?.find(({ mine }) => mine) ?? null,
+      messages: row.messages?.filter(isShown) ?? [],
+      createdAt: row.createdAt,
+      closedAt: row.closedAt,
     };
   });
-}
-
-function byConversation<Row extends { conversation_id: string }>(rows: Row[]): Map<string, Row[]> {
-  const groups = new Map<string, Row[]>();
-  for (const row of rows) {
-    const group = groups.get(row.conversation_id) ?? [];
-    groups.set(row.conversation_id, group);
-    group.push(row);
-  }
-  return groups;
 }

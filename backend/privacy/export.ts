@@ -1,5 +1,5 @@
 import type { MemberExport } from '@bottle/protocol/export';
-import { sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
 import { listPasskeys } from '../accounts/passkeys';
 import type { Scope } from '../database/transaction';
 import type { Caller } from '../members/sessions';
@@ -10,6 +10,7 @@ import { readSubscription } from '../premium/subscriptions';
 import { readPhoto } from '../profiles/photo';
 import { readProfile } from '../profiles/profile';
 import { exportConversations } from './export-conversations';
+import { iso } from './instants';
 
 /** Everything held about a member, and of other members only what this one was shown. */
 export async function exportMember(scope: Scope, caller: Caller): Promise<MemberExport> {
@@ -96,7 +97,3 @@ async function exportActivity({ db }: Scope, memberId: string): Promise<Activity
 }
 
 const CREATED_AT = iso('created_at').as('createdAt');
-
-function iso(column: string): RawBuilder<string> {
-  return sql`to_char(${sql.ref(column)} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
-}
