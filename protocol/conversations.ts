@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { id, instant } from './fields';
 
 /** The reveal, from the caller's side: `waiting` means I asked, `asked` means they did. */
-export const revealState = z.enum(['none', 'waiting', 'asked', 'revealed']);
+const revealState = z.enum(['none', 'waiting', 'asked', 'revealed']);
 export type RevealState = z.infer<typeof revealState>;
 
 export const revealCard = z.object({
@@ -55,12 +55,11 @@ export const message = z.object({
 });
 export type Message = z.infer<typeof message>;
 
-/** Digits only, since coercion alone would read a blank as 0. */
-const seq = z
-  .string()
-  .regex(/^\d+$/, 'must be a whole number, 0 or more')
-  .transform(Number)
-  .pipe(z.int32());
+/** Digits only, since coercion would read a blank as 0. */
+const seq = z.preprocess(
+  (typed) => (/^\d+$/.test(String(typed)) ? Number(typed) : typed),
+  z.int32('must be a whole number').min(0),
+);
 
 export const messagesQuery = z.object({ after: seq.optional(), before: seq.optional() });
 export type MessagesQuery = z.infer<typeof messagesQuery>;

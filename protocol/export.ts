@@ -12,7 +12,7 @@ import { moderationExport } from './trust';
 const dated = z.object({ createdAt: instant });
 const cardText = revealCard.omit({ photoUrl: true });
 
-export const exportedConversation = conversation
+const exportedConversation = conversation
   .pick({
     id: true,
     alias: true,

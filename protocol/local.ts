@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { readEmail } from './credentials';
-import { id, memberText } from './fields';
+import { memberText } from './fields';
 import { FIRST_NAME_LENGTH, TRUST } from './limits';
 
 export const localMemberRequest = z.object({
@@ -12,16 +12,20 @@ export const localMemberRequest = z.object({
 });
 export type LocalMemberRequest = z.infer<typeof localMemberRequest>;
 
-export const localMember = z.object({ token: z.string(), userId: id, email: z.string() });
-export type LocalMember = z.infer<typeof localMember>;
+export interface LocalMember {
+  token: string;
+  userId: string;
+  email: string;
+}
 
 /** `GET /local/samples`. `POST /local/samples/{id}/session` answers with a token for one. */
-export const sampleMembers = z.object({
-  samples: z.array(z.object({ id, firstName: z.string(), photoUrl: z.string() })),
-});
-export type SampleMembers = z.infer<typeof sampleMembers>;
+export interface SampleMembers {
+  samples: { id: string; firstName: string; photoUrl: string }[];
+}
 
-export const clockRequest = z.object({ now: z.iso.datetime({ offset: true }) });
+export const clockRequest = z.object({
+  now: z.iso.datetime({ offset: true }).regex(/^(19[7-9]|2)/, 'must be in the years 1970 to 2999'),
+});
 
 /** An address holds no space, so one in the query is a `+` that wasn't escaped. */
 const recipient = z.string().transform((to) => readEmail(to.trim().replaceAll(' ', '+')) ?? to);

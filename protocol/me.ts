@@ -6,7 +6,7 @@ export const verificationState = z.enum(['none', 'pending', 'passed', 'failed', 
 export type VerificationState = z.infer<typeof verificationState>;
 
 /** The first step of getting in that is still to do. */
-export const onboardingStep = z.enum(['birth_date', 'verification', 'profile', 'complete']);
+const onboardingStep = z.enum(['birth_date', 'verification', 'profile', 'complete']);
 export type OnboardingStep = z.infer<typeof onboardingStep>;
 
 export const me = z.object({

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { instant } from './fields';
 
-export const subscriptionState = z.enum(['active', 'grace', 'expired']);
+const subscriptionState = z.enum(['active', 'grace', 'expired']);
 export type SubscriptionState = z.infer<typeof subscriptionState>;
 
 export const subscription = z.object({

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { instant } from './fields';
 import { reportReason, warning } from './reports';
 
-export const trustReason = z.enum([
+const trustReason = z.enum([
   'rejection',
   'rejection_overturned',
   'confirmed_report',
@@ -12,7 +12,7 @@ export const trustReason = z.enum([
 ]);
 export type TrustReason = z.infer<typeof trustReason>;
 
-export const trustEntry = z.object({
+const trustEntry = z.object({
   /** What the score really moved by: it never leaves 0 to 100. */
   delta: z.int(),
   scoreAfter: z.int(),

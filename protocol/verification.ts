@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const verificationStep = z.enum(['front', 'left', 'right']);
+const verificationStep = z.enum(['front', 'left', 'right']);
 export type VerificationStep = z.infer<typeof verificationStep>;
 
 export const consentRequest = z.object({

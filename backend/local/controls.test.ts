@@ -50,6 +50,13 @@ onEmbedded('local controls', (app) => {
     expect((await app.client().post('/local/members', { trustScore: 101 })).code).toBe('invalid');
   });
 
+  test.each(['0027-03-09T09:00:00Z', '2027-02-30T09:00:00Z', '2027-03-09T09:00:00'])(
+    'the clock is not set to %s',
+    async (now) => {
+      expect((await app.client().post('/local/clock', { now })).code).toBe('invalid');
+    },
+  );
+
   test('mail is found by its address, however the query spells it', async () => {
     await askForCode(app.url, 'lea+sea@example.ch');
     for (const to of ['lea%2Bsea@example.ch', 'Lea+sea@Example.ch%20']) {

@@ -100,6 +100,17 @@ onBothDatabases('the profile', (app) => {
     expect((await profileOf(member)).photoUrl).not.toBe(before.photoUrl);
   });
 
+  test('a photo that comes outside a form is told to come in one', async () => {
+    const member = await app.member();
+    const { body } = await member.call('PUT', '/me/photo', 'bytes', {
+      'content-type': 'image/jpeg',
+    });
+    expect(body.error).toMatchObject({
+      code: 'invalid',
+      message: expect.stringContaining('multipart'),
+    });
+  });
+
   test('a photo that the model rates as nudity is refused', async () => {
     const member = await app.member();
     const before = await profileOf(member);

@@ -10,7 +10,7 @@ import { lockVerification, setVerification } from './state';
 import { pickSteps } from './steps';
 import { seal } from './vault';
 
-export const STEPS_MINUTES = 15;
+const STEPS_MINUTES = 15;
 /** Across all nodes: under two minutes of work for one of them. */
 export const MAX_WAITING_ATTEMPTS = 100;
 
@@ -86,7 +86,7 @@ async function requireOpen(tx: Tx, caller: Caller): Promise<void> {
   }
   const state = await lockVerification(tx, caller.id);
   if (state !== 'none' && state !== 'failed') {
-    throw refusal('not_open', `No new face check is needed: your verification is "${state}".`);
+    throw refusal('not_open', `No new face check can start while yours is "${state}".`);
   }
   if ((await attemptsLeft(tx, caller.id)) <= 0) {
     throw refusal('not_open', 'A moderator declined your face check, and no attempt is left.');

@@ -39,6 +39,11 @@ export async function pictureReader(
     throwFileSizeLimit: false,
     limits: { fileSize: MAX_PICTURE_BYTES + 1, files: form.count, fields: 10, fieldSize: 1024 },
   });
+  // The server's own answer to a bare picture would be to send JSON.
+  api.addHook('onRequest', async ({ routeOptions, headers }) => {
+    const isForm = /^multipart\/form-data/i.test(headers['content-type'] ?? '');
+    if (routeOptions.schema?.consumes && !isForm) throw malformed(form);
+  });
   const uploads = new RateLimiterMemory(UPLOADS);
 
   return async (request) => {
