@@ -57,6 +57,8 @@ onBothDatabases('the back office', (app) => {
 
     expect([(await author.me()).trustScore, (await finder.me()).trustScore]).toEqual([70, 50]);
     expect((await (await app.member()).find()).id).toBe(bottleId);
+    const { html } = await office.visit(`/moderation/members/${finder.id}`);
+    expect(html).toContain('1 (1 in bad faith)');
   });
 
   test('a suspension stays while another case justifies it, and reinstating lifts trust to 30', async () => {
@@ -71,6 +73,13 @@ onBothDatabases('the back office', (app) => {
     expect(await sanctionOf(author)).toBe('age_check');
     await office.decideFirst('dismiss');
     expect((await author.me()).trustScore).toBe(30);
+  });
+
+  test('a low-trust case shows the changes that led to it', async () => {
+    await offend(await app.member({ trustScore: 12 }));
+    const office = await moderator(app);
+    const { html } = await office.visit((await office.queue())[0]);
+    expect(html).toContain('A text broke the rules, to 7');
   });
 
   test('overturning a rejection refunds it', async () => {

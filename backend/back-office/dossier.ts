@@ -1,9 +1,11 @@
+import type { TrustEntry } from '@bottle/protocol/trust';
 import type { Tx } from '../database/transaction';
 import { actionsOn } from '../moderation/actions';
 import { readCase } from '../moderation/cases';
 import { keepIdentity } from '../moderation/evidence';
 import { logAction } from '../moderation/log';
 import type { Case, LogAction, Row } from '../moderation/tables';
+import { readTrust } from '../moderation/trust';
 import { notFound } from '../server/errors';
 import { readCasePictures, type CasePicture } from '../verification/case-pictures';
 import { readLog, type LogLine } from './lists';
@@ -23,6 +25,8 @@ export interface Dossier {
   pictures: CasePicture[];
   /** Pages count back from the latest message, and each reads oldest first. */
   messages: Paged<Row<'case_messages'>>;
+  /** What led to a suspension for low trust. */
+  trustChanges?: TrustEntry[];
   log: LogLine[];
   now: Date;
 }
@@ -75,7 +79,7 @@ async function assemble(tx: Tx, { moderator, found, page, size }: Viewing): Prom
     .where('case_id', '=', caseId)
     .orderBy('seq', 'desc');
   const messages = await readPage(latestFirst, page, size);
-  const pictures = await readCasePictures(tx, tx.context.secrets, caseId);
+  const pictures = await readCasePictures(tx, caseId);
   const identity = await db
     .selectFrom('case_identities')
     .selectAll()
@@ -100,6 +104,7 @@ async function assemble(tx: Tx, { moderator, found, page, size }: Viewing): Prom
     identity,
     pictures,
     messages: { ...messages, items: messages.items.toReversed() },
+    trustChanges: found.kind === 'low_trust' ? (await readTrust(tx, memberId)).changes : undefined,
     log: (await readLog(tx, 1, { caseId })).items,
     now: tx.now,
   };

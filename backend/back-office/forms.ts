@@ -1,5 +1,5 @@
-import { readEmail } from '@bottle/protocol/credentials';
-import type { LengthLimit } from '@bottle/protocol/limits';
+import { readCode, readEmail } from '@bottle/protocol/credentials';
+import { SIGN_IN_CODE, type LengthLimit } from '@bottle/protocol/limits';
 import { checkText } from '@bottle/protocol/text';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
@@ -22,6 +22,13 @@ export function addressIn(form: FormValues): string {
   const email = readEmail(form.email ?? '');
   if (email) return email;
   throw new Refusal('invalid', 'That isn’t an e-mail address.', { field: 'email' });
+}
+
+/** Checked before it is tried, so that a slip of the finger spends no try. */
+export function codeIn(form: FormValues): string {
+  const code = readCode(form.code ?? '');
+  if (code.length === SIGN_IN_CODE.digits) return code;
+  throw new Refusal('invalid', `The code has ${SIGN_IN_CODE.digits} digits.`, { field: 'code' });
 }
 
 export function decisionIn(form: FormValues, moderator: string): Decision {

@@ -29,6 +29,20 @@ onBothDatabases('getting into the back office', (app) => {
     expect(removed.location).toBe('/moderation/sign-in');
   });
 
+  test('a code of the wrong length spends no try', async () => {
+    const { visit } = browser(app.url);
+    await visit('/moderation/sign-in');
+    await visit('/moderation/sign-in', { email: MODERATOR });
+    await app.server.idle();
+    const [code] = app.server.mailbox.read(MODERATOR).at(-1).subject.split(' ');
+
+    for (let length = 0; length < code.length; length += 1) {
+      const { html } = await visit('/moderation/sign-in/code', { code: code.slice(0, length) });
+      expect(html).toContain('The code has 6 digits.');
+    }
+    expect((await visit('/moderation/sign-in/code', { code })).location).toBe('/moderation');
+  });
+
   test('signing out ends that session on the server, and no other', async () => {
     const [leaving, staying] = [await moderator(app), await moderator(app)];
     const session = leaving.cookies.get('moderator');

@@ -6,7 +6,7 @@ import { Refusal } from '../server/errors';
 import { hashToken, newToken } from '../server/secrets';
 import type { Api } from '../server/topic';
 import { formOf } from './forms';
-import type { Viewer } from './pages/layout';
+import type { Viewer } from './pages/fields';
 import { PATHS, ROOT } from './paths';
 import { findModerator } from './sessions';
 

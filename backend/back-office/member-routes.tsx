@@ -8,8 +8,8 @@ import { Refusal } from '../server/errors';
 import type { Api } from '../server/topic';
 import { addressIn, decisionIn, formOf } from './forms';
 import { findMember, viewMember } from './members';
+import type { Draft } from './pages/fields';
 import { MemberPage, SearchPage } from './pages/member-pages';
-import type { Draft } from './pages/parts';
 import { PATHS } from './paths';
 import { draftAfter, sendPage } from './replies';
 

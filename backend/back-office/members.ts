@@ -13,7 +13,7 @@ import { readLog, type LogLine } from './lists';
 
 const RECENT_CASES = 50;
 
-interface Tally {
+export interface Tally {
   total: number;
   confirmed: number;
   dismissed: number;

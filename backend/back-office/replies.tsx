@@ -6,8 +6,8 @@ import type { VNode } from 'preact';
 import { renderToString } from 'preact-render-to-string';
 import { notFound, Refusal, TryLater } from '../server/errors';
 import { formOf } from './forms';
-import { ProblemPage } from './pages/list-pages';
-import type { Draft } from './pages/parts';
+import type { Draft } from './pages/fields';
+import { ProblemPage } from './pages/problem-page';
 
 export function sendPage(reply: FastifyReply, page: VNode): FastifyReply {
   return reply.type('text/html; charset=utf-8').send(`<!doctype html>${renderToString(page)}`);

@@ -1,11 +1,10 @@
 /** @jsxRuntime automatic */
 /** @jsxImportSource preact */
-import { readCode } from '@bottle/protocol/credentials';
 import { confirmCode, issueCode } from '../accounts/codes';
 import type { Context } from '../server/context';
 import { Refusal } from '../server/errors';
 import type { Api } from '../server/topic';
-import { addressIn, formOf } from './forms';
+import { addressIn, codeIn, formOf } from './forms';
 import { admitVisitors, cookieOptions, COOKIES } from './gate';
 import { AddressPage, CodePage } from './pages/sign-in-pages';
 import { PATHS } from './paths';
@@ -31,7 +30,7 @@ export function signInRoutes(app: Api, context: Context): void {
 
   app.post(PATHS.code, async (request, reply) => {
     try {
-      const code = readCode(formOf(request).code ?? '');
+      const code = codeIn(formOf(request));
       const session = await redeemCode(context, request.cookies[COOKIES.code] ?? '', code);
       const options = cookieOptions(context);
       return reply

@@ -66,6 +66,9 @@ ol {
   outline: 3px solid var(--accent);
   outline-offset: 2px;
 }
+time {
+  white-space: nowrap;
+}
 .hint,
 dt,
 figcaption {
@@ -90,6 +93,16 @@ header {
 header form {
   margin-left: auto;
   font-size: 0.875rem;
+}
+@media (max-width: 899px) {
+  header nav {
+    order: 1;
+    width: 100%;
+    column-gap: 16px;
+  }
+  .account {
+    display: none;
+  }
 }
 header a,
 .plain {
@@ -197,7 +210,7 @@ summary {
 }
 dl {
   display: grid;
-  grid-template-columns: max-content minmax(0, 1fr);
+  grid-template-columns: fit-content(40%) minmax(0, 1fr);
   gap: 6px 16px;
   align-items: baseline;
 }
@@ -232,7 +245,7 @@ ul:empty,
   border-top: 1px solid var(--line);
 }
 @media (min-width: 900px) {
-  .cases .hint,
+  main > .card .cases .hint,
   main > .card .lines .hint {
     margin-left: auto;
   }
@@ -277,8 +290,9 @@ dd {
 }
 .pictures {
   display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(180px, 1fr));
+  grid-template-columns: repeat(2, minmax(0, 1fr));
   gap: 12px;
+  max-width: 680px;
 }
 .pictures img {
   display: block;
@@ -307,8 +321,12 @@ dd {
   background: var(--field);
   resize: vertical;
 }
+.field :focus-visible {
+  outline-offset: -2px;
+}
 .field [aria-invalid='true'] {
   border-color: var(--danger);
+  outline-color: var(--danger);
 }
 div + .hint {
   margin-top: 6px;

@@ -1,6 +1,5 @@
-import type { Scope, Tx } from '../database/transaction';
+import type { Tx } from '../database/transaction';
 import { openCase, type NewCase } from '../moderation/cases';
-import type { Secrets } from '../server/secrets';
 import type { PictureLabel } from './tables';
 import { seal, unseal } from './vault';
 
@@ -27,8 +26,7 @@ export async function openPictureCase(
 
 /** In the order they were taken. Empty once the case is settled. */
 export async function readCasePictures(
-  { db }: Scope,
-  secrets: Secrets,
+  { db, context }: Tx,
   caseId: string,
 ): Promise<CasePicture[]> {
   const rows = await db
@@ -37,5 +35,8 @@ export async function readCasePictures(
     .where('case_id', '=', caseId)
     .orderBy('position')
     .execute();
-  return rows.map(({ label, picture }) => ({ label, jpeg: unseal(secrets, caseId, picture) }));
+  return rows.map(({ label, picture }) => ({
+    label,
+    jpeg: unseal(context.secrets, caseId, picture),
+  }));
 }

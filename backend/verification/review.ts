@@ -22,7 +22,7 @@ export async function settleFaceCase(
     .executeTakeFirstOrThrow();
   await lockMember(tx, memberId);
 
-  const [first] = await readCasePictures(tx, tx.context.secrets, caseId);
+  const [first] = await readCasePictures(tx, caseId);
   if (!first) return;
   await tx.db.deleteFrom('case_pictures').where('case_id', '=', caseId).execute();
 

@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 import { describe, expect, test, vi } from 'vitest';
-import { reading, transact } from '../database/transaction';
+import { transact } from '../database/transaction';
 import { MINUTE_MS } from '../server/calendar';
 import { onBothDatabases } from '../testing/harness';
 import { MAX_WAITING_ATTEMPTS } from './attempts';
@@ -27,8 +27,7 @@ const withFaces = canUseFaces();
 onBothDatabases('face verification', (app) => {
   const settle = (id, outcome) =>
     transact(app.server.context, (tx) => settleFaceCase(tx, id, outcome));
-  const picturesOf = (id) =>
-    readCasePictures(reading(app.server.context), app.server.context.secrets, id);
+  const picturesOf = (id) => transact(app.server.context, (tx) => readCasePictures(tx, id));
 
   test('needs a date of birth, explicit consent and fresh steps', async () => {
     const member = await newcomer(app);

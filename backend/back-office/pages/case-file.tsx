@@ -6,7 +6,8 @@ import { STYLE } from '../assets';
 import type { CaseFileContents } from '../dossier';
 import { caseTitle } from '../words';
 import { Evidence } from './evidence';
-import { Card, Facts, LogList, Time } from './parts';
+import { Card, Facts, Time } from './parts';
+import { LogList } from './records';
 
 interface CaseFileProps {
   contents: CaseFileContents;

@@ -1,14 +1,14 @@
 /** @jsxRuntime automatic */
 /** @jsxImportSource preact */
-import { TRUST } from '@bottle/protocol/limits';
 import type { VNode } from 'preact';
 import type { Dossier } from '../dossier';
 import { FINDINGS, PICTURES } from '../words';
 import { Card, Facts, Pager, Time } from './parts';
+import { TrustChanges } from './records';
 
 /** What a case holds, the same on its page and in its case file. */
 export function Evidence({ dossier }: { dossier: Dossier }): VNode {
-  const { found, report, identity, pictures, messages } = dossier;
+  const { found, report, identity, pictures, messages, trustChanges } = dossier;
   const { text, source, finding, estimatedAge } = found.evidence;
 
   return (
@@ -24,9 +24,7 @@ export function Evidence({ dossier }: { dossier: Dossier }): VNode {
           {found.kind === 'rejection' && <p class="hint">No other member saw it.</p>}
         </Card>
       )}
-      {found.kind === 'low_trust' && (
-        <p>The score fell under {TRUST.suspendedBelow}. The member’s page lists each change.</p>
-      )}
+      {trustChanges && <TrustChanges changes={trustChanges} />}
       {finding && (
         <Card title="What the check found">
           <p>{FINDINGS[finding]}</p>
@@ -37,10 +35,16 @@ export function Evidence({ dossier }: { dossier: Dossier }): VNode {
             ))}
           </div>
           {pictures.length === 0 && <p class="hint">The pictures went with the decision.</p>}
+          {found.kind === 'photo' && pictures.length === 1 && (
+            <p class="hint">
+              There is nothing to compare it with: the member has no photo yet, and the frames of
+              their face check are deleted.
+            </p>
+          )}
         </Card>
       )}
       {identity?.first_name && (
-        <Card title="Profile">
+        <Card title="The member’s profile">
           <div class="pictures">
             {identity.photo && <Picture jpeg={identity.photo} caption="Profile photo" />}
           </div>

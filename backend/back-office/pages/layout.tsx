@@ -2,13 +2,7 @@
 /** @jsxImportSource preact */
 import type { ComponentChildren, VNode } from 'preact';
 import { PATHS } from '../paths';
-
-/** Who is looking at a page, and the token that their forms must send back. */
-export interface Viewer {
-  /** Empty until they have signed in. */
-  email: string;
-  csrf: string;
-}
+import { Form, type Viewer } from './fields';
 
 interface LayoutProps {
   title: string;
@@ -50,7 +44,7 @@ export function Layout({ title, viewer, section, narrow, children }: LayoutProps
                 ))}
               </nav>
               <Form action={PATHS.signOut} viewer={viewer}>
-                <span>{viewer.email}</span>
+                <span class="account">{viewer.email}</span>
                 <button class="plain">Sign out</button>
               </Form>
             </>
@@ -62,20 +56,5 @@ export function Layout({ title, viewer, section, narrow, children }: LayoutProps
         </main>
       </body>
     </html>
-  );
-}
-
-interface FormProps {
-  action: string;
-  viewer: Viewer;
-  children: ComponentChildren;
-}
-
-export function Form({ action, viewer, children }: FormProps): VNode {
-  return (
-    <form method="post" action={action}>
-      <input type="hidden" name="csrf" value={viewer.csrf} />
-      {children}
-    </form>
   );
 }

@@ -6,8 +6,10 @@ import type { MemberRecord } from '../members';
 import type { Paged } from '../paging';
 import { PATHS } from '../paths';
 import { shortId, standingOf } from '../words';
-import { Layout, type Viewer } from './layout';
-import { CaseList, LogList, Pager } from './parts';
+import type { Viewer } from './fields';
+import { Layout } from './layout';
+import { Pager } from './parts';
+import { CaseList, LogList } from './records';
 
 const QUEUES = {
   open: {
@@ -59,22 +61,11 @@ export function QueuePage({ viewer, state, queue, decided }: QueuePageProps): VN
 export function LogPage({ viewer, log }: { viewer: Viewer; log: Paged<LogLine> }): VNode {
   return (
     <Layout title="Log" viewer={viewer} section={PATHS.log}>
-      <p class="hint">Every decision, and every viewing of a conversation or a face.</p>
+      <p class="hint">Every decision, and every viewing of a conversation, a face or a member.</p>
       <div class="card">
         <LogList lines={log.items} linked />
       </div>
       <Pager of={log} labels={['Newer', 'Older']} />
-    </Layout>
-  );
-}
-
-export function ProblemPage({ title, message }: { title: string; message: string }): VNode {
-  return (
-    <Layout title={title} narrow>
-      <p>{message}</p>
-      <a class="button" href={PATHS.queue}>
-        Go to the queue
-      </a>
     </Layout>
   );
 }

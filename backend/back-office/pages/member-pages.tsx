@@ -4,9 +4,11 @@ import { TRUST } from '@bottle/protocol/limits';
 import type { VNode } from 'preact';
 import type { MemberFile } from '../members';
 import { PATHS } from '../paths';
-import { shortId, TRUST_REASONS } from '../words';
-import { Form, Layout, type Viewer } from './layout';
-import { Card, CaseList, Field, LogList, Problem, RecordFacts, Time, type Draft } from './parts';
+import { shortId } from '../words';
+import { Field, Form, Problem, type Draft, type Viewer } from './fields';
+import { Layout } from './layout';
+import { Card } from './parts';
+import { CaseList, LogList, RecordFacts, TrustChanges } from './records';
 
 export function SearchPage({ viewer, draft }: { viewer: Viewer; draft?: Draft }): VNode {
   return (
@@ -42,20 +44,7 @@ export function MemberPage(props: MemberPageProps): VNode {
           <Card title="Latest cases">
             {cases.length > 0 ? <CaseList cases={cases} /> : <p class="hint">None.</p>}
           </Card>
-          <Card title="Latest trust changes">
-            {trustChanges.length === 0 && <p class="hint">None.</p>}
-            <ul class="lines">
-              {trustChanges.map(({ delta, scoreAfter, reason, createdAt }) => (
-                <li>
-                  <strong>{delta > 0 ? `+${delta}` : `−${-delta}`}</strong>
-                  {TRUST_REASONS[reason]}, to {scoreAfter}
-                  <span class="hint">
-                    <Time at={new Date(createdAt)} />
-                  </span>
-                </li>
-              ))}
-            </ul>
-          </Card>
+          <TrustChanges changes={trustChanges} />
         </div>
         <div>
           {record.status !== 'active' && <Appeal {...props} />}

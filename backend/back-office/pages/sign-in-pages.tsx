@@ -3,8 +3,8 @@
 import { SIGN_IN_CODE } from '@bottle/protocol/limits';
 import type { VNode } from 'preact';
 import { PATHS } from '../paths';
-import { Form, Layout, type Viewer } from './layout';
-import { Field, type Draft } from './parts';
+import { Field, Form, type Draft, type Viewer } from './fields';
+import { Layout } from './layout';
 
 interface SignInProps {
   viewer: Viewer;
