@@ -39,4 +39,9 @@ test('tidying stops a busy table from growing, even after a first start was cut 
     sizes.push((await sql`select pg_relation_size('notes') as size`.execute(db)).rows[0].size);
   }
   expect(sizes.at(-1)).toBeLessThan(sizes[0] * 1.2);
+
+  await sql`update notes set n = 0 where n = 100`.execute(db);
+  await tidyEmbedded(db);
+  const { rows } = await sql`select pg_stat_get_vacuum_count('notes'::regclass) as n`.execute(db);
+  expect(rows, 'a table that has barely changed is left alone').toEqual([{ n: 6 }]);
 });
