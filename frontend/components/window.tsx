@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { CARD_EDGE, SPACE } from '../theme/measures';
+import { useReducedMotion } from '../theme/reduced-motion';
 import { themedStyles } from '../theme/theme';
 import { KeyboardAvoider } from './keyboard-avoider';
 import { Text } from './text';

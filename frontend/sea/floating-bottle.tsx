@@ -1,11 +1,11 @@
 import { useMemo, type ReactElement } from 'react';
-import Animated from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 import { BOTTLE_COLOURS } from '../theme/sea-colours';
 import { BOTTLE, BottleArt } from './bottle-art';
 import { Layer } from './layer';
 import { crestAt, type Seascape, type Swell } from './seascape';
 import { sample } from './track';
+import { Transition } from './transition';
 
 export interface Mooring {
   /** From -1 at the left of the picture to 1 at the right. */
@@ -24,13 +24,11 @@ interface FloatingBottleProps extends Mooring {
   /** The swell in front of the bottle, which it rides. */
   swell: Swell;
   afloat: boolean;
-  /** False makes the bottle come and go without moving. */
-  surfaces: boolean;
 }
 
 /** A bottle that isn't afloat waits under water, so that it keeps time with its wave. */
 export function FloatingBottle(props: FloatingBottleProps): ReactElement {
-  const { scape, swell, across, lean, own, afloat, surfaces } = props;
+  const { scape, swell, across, lean, own, afloat } = props;
   const name = own ? 'own-bottle' : 'floating-bottle';
   const height = props.height * scape.scale;
   const width = (height * BOTTLE.width) / BOTTLE.height;
@@ -57,14 +55,12 @@ export function FloatingBottle(props: FloatingBottleProps): ReactElement {
       track={track}
       style={{ left: x - width / 2, top: swell.level - height * FREEBOARD, width, height }}
     >
-      <Animated.View
+      <Transition
+        duration={700}
         testID={afloat ? name : undefined}
         style={{
           opacity: afloat ? 1 : 0,
           transform: [{ translateY: afloat ? 0 : height * FREEBOARD }, { rotate: `${lean}deg` }],
-          transitionProperty: ['transform', 'opacity'],
-          transitionDuration: surfaces ? 700 : 0,
-          transitionTimingFunction: 'ease-in-out',
         }}
       >
         {own && (
@@ -79,7 +75,7 @@ export function FloatingBottle(props: FloatingBottleProps): ReactElement {
           </Svg>
         )}
         <BottleArt height={height} />
-      </Animated.View>
+      </Transition>
     </Layer>
   );
 }

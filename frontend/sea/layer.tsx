@@ -1,25 +1,20 @@
-import { createContext, useContext, useMemo, type ReactElement, type ReactNode } from 'react';
+import { use, useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, type ViewStyle } from 'react-native';
-import Animated from 'react-native-reanimated';
+import Animated, { cubicBezier, type CSSAnimationKeyframes } from 'react-native-reanimated';
+import { Stillness } from './stillness';
 import { durationOf, keyframesOf, type Track } from './track';
 
-/** True freezes every layer below it where it is. */
-export const Stillness = createContext(false);
-
-interface LayerProps {
+export interface LayerProps {
   track: Track;
   loop?: boolean;
   style?: ViewStyle;
   children?: ReactNode;
 }
 
-/**
- * A picture that follows a track. Keyframes run on the browser's compositor and on a phone's UI
- * thread, so no JavaScript runs between frames.
- */
+/** A picture that follows a track, on the UI thread: no JavaScript runs between frames. */
 export function Layer({ track, loop = false, style, children }: LayerProps): ReactElement {
-  const still = useContext(Stillness);
-  const keyframes = useMemo(() => keyframesOf(track), [track]);
+  const still = use(Stillness);
+  const keyframes = useMemo(() => nativeKeyframes(track), [track]);
 
   return (
     <Animated.View
@@ -37,6 +32,25 @@ export function Layer({ track, loop = false, style, children }: LayerProps): Rea
     >
       {children}
     </Animated.View>
+  );
+}
+
+function nativeKeyframes(track: Track): CSSAnimationKeyframes {
+  return Object.fromEntries(
+    keyframesOf(track).map(({ offset, ease, opacity, x, y, turn, scaleX, scaleY }) => [
+      `${(offset * 100).toFixed(3)}%`,
+      {
+        opacity,
+        transform: [
+          { translateX: x },
+          { translateY: y },
+          { rotate: `${turn}deg` },
+          { scaleX },
+          { scaleY },
+        ],
+        animationTimingFunction: typeof ease === 'string' ? ease : cubicBezier(...ease),
+      },
+    ]),
   );
 }
 

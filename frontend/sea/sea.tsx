@@ -2,12 +2,12 @@ import type { OceanView } from '@bottle/protocol/ocean';
 import { LinearGradient } from 'expo-linear-gradient';
 import { Fragment, memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { useReducedMotion } from '../theme/reduced-motion';
 import { NIGHT_SEA, WELCOME_SEA } from '../theme/sea-colours';
 import { FloatingBottle, type Mooring } from './floating-bottle';
-import { Stillness } from './layer';
 import { OWN_BOTTLE_ACROSS, type SeaVariant } from './seascape';
 import { Glints, Sky } from './sky';
+import { Stillness } from './stillness';
 import { useSeaColours, useSeascape } from './use-seascape';
 import { Wave } from './wave';
 
@@ -78,7 +78,6 @@ export const Sea = memo(function Sea({
                       scape={scape}
                       swell={swell}
                       afloat={mooring.own ? ownAdrift : rank < afloat}
-                      surfaces={!reducedMotion}
                     />
                   ),
               )}

@@ -1,4 +1,7 @@
-import type { CSSAnimationKeyframes, CSSAnimationTimingFunction } from 'react-native-reanimated';
+/** The two control points of a cubic Bézier curve. */
+export type Curve = readonly [x1: number, y1: number, x2: number, y2: number];
+
+type Ease = 'linear' | 'ease-in' | 'ease-out' | 'ease-in-out' | Curve;
 
 /** All that a layer may change as it moves. None of it costs a layout or a repaint. */
 export interface Pose {
@@ -16,7 +19,7 @@ export interface Pose {
 /** What has changed by `at` milliseconds. `ease` shapes the way there. */
 export interface Step extends Partial<Pose> {
   at: number;
-  ease?: CSSAnimationTimingFunction;
+  ease?: Ease;
 }
 
 /** Steps in time order. The first pose holds from time zero, and the last one to the end. */
@@ -37,27 +40,23 @@ export function posesOf(track: Track): (Pose & Step)[] {
   });
 }
 
-export function keyframesOf(track: Track): CSSAnimationKeyframes {
+/** A pose at a share of the track's length. Its `ease` shapes the stretch that follows it. */
+type Keyframe = Omit<Pose, 'scale'> & { offset: number; ease: Ease };
+
+export function keyframesOf(track: Track): Keyframe[] {
   const duration = durationOf(track);
   const poses = posesOf(track[0]?.at === 0 ? track : [{ ...track[0], at: 0 }, ...track]);
 
-  return Object.fromEntries(
-    poses.map((pose, index) => [
-      `${((pose.at / duration) * 100).toFixed(3)}%`,
-      {
-        opacity: pose.opacity,
-        transform: [
-          { translateX: round(pose.x) },
-          { translateY: round(pose.y) },
-          { rotate: `${round(pose.turn)}deg` },
-          { scaleX: round(pose.scale * pose.scaleX) },
-          { scaleY: round(pose.scale * pose.scaleY) },
-        ],
-        // A keyframe's easing applies to the stretch that follows it.
-        animationTimingFunction: poses[index + 1]?.ease ?? 'linear',
-      },
-    ]),
-  );
+  return poses.map((pose, index) => ({
+    offset: pose.at / duration,
+    ease: poses[index + 1]?.ease ?? 'linear',
+    opacity: pose.opacity,
+    x: round(pose.x),
+    y: round(pose.y),
+    turn: round(pose.turn),
+    scaleX: round(pose.scale * pose.scaleX),
+    scaleY: round(pose.scale * pose.scaleY),
+  }));
 }
 
 /** Follows a curve in short straight steps. `progress` runs from 0 to 1. */

@@ -1,15 +1,17 @@
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { Column } from '../../components/column';
 import { BOTTLE, BottleArt } from '../../sea/bottle-art';
-import { Layer, Stillness } from '../../sea/layer';
+import { Layer } from '../../sea/layer';
 import type { Frame } from '../../sea/scenes/script';
 import { BERTH_TURN, berthOf } from '../../sea/scenes/scripts';
 import type { Seascape } from '../../sea/seascape';
+import { Stillness } from '../../sea/stillness';
 import { sway } from '../../sea/track';
+import { Transition } from '../../sea/transition';
 import { useInView } from '../../sea/use-in-view';
 import { SPACE } from '../../theme/measures';
+import { useReducedMotion } from '../../theme/reduced-motion';
 
 const ROCKING = sway(4600, { x: 0, turn: 0 }, { x: -9, turn: -7 });
 const NOWHERE: Frame = { x: 0, y: 0, width: 0, height: 0 };
@@ -44,18 +46,12 @@ export function ReadingTable({
         onLayout={measure}
         style={[styles.shrinks, inScene && styles.unseen]}
       >
-        <Animated.View
-          style={[
-            styles.shrinks,
-            {
-              transform: [{ rotate: inScene ? '0deg' : '-1deg' }],
-              transitionProperty: 'transform',
-              transitionDuration: reducedMotion ? 0 : 500,
-            },
-          ]}
+        <Transition
+          duration={500}
+          style={[styles.shrinks, { transform: [{ rotate: inScene ? '0deg' : '-1deg' }] }]}
         >
           {letter}
-        </Animated.View>
+        </Transition>
         <View
           aria-hidden
           style={[

@@ -1,7 +1,6 @@
-import { cubicBezier } from 'react-native-reanimated';
 import { BOTTLE } from '../bottle-art';
 import type { Point, Size } from '../seascape';
-import { mix, sample, type Pose, type Step, type Track } from '../track';
+import { mix, sample, type Curve, type Pose, type Step, type Track } from '../track';
 
 export type Frame = Point & Size;
 
@@ -27,9 +26,9 @@ export interface Script {
 
 export const ROLL_THICKNESS = 26;
 
-export const SETTLE = cubicBezier(0.16, 1, 0.3, 1);
-export const GLIDE = cubicBezier(0.45, 0, 0.2, 1);
-export const SPRING = cubicBezier(0.3, 1.5, 0.6, 1);
+export const SETTLE: Curve = [0.16, 1, 0.3, 1];
+export const GLIDE: Curve = [0.45, 0, 0.2, 1];
+export const SPRING: Curve = [0.3, 1.5, 0.6, 1];
 
 const NECK_FIT = 0.62;
 
