@@ -1,5 +1,12 @@
 import type { Conversation, Message } from '@bottle/protocol/conversations';
-import { useCallback, useMemo, type ReactElement, type RefObject } from 'react';
+import {
+  memo,
+  useCallback,
+  useMemo,
+  type ComponentProps,
+  type ReactElement,
+  type RefObject,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View, type TextInput } from 'react-native';
 import { describeDay } from '../../chat/describe-day';
@@ -10,13 +17,13 @@ import { ErrorText } from '../../components/error-text';
 import { LinkButton } from '../../components/link-button';
 import { Text } from '../../components/text';
 import { messageDiscarded, messageTakenBack } from '../../store/conversation';
-import { loadOlderMessages } from '../../store/conversation-thunks';
-import { useAppDispatch, useAppSelector, useRequest, useServerClock } from '../../store/hooks';
+import { useAppDispatch, useAppSelector, useServerClock } from '../../store/hooks';
 import { SPACE, TOUCH_TARGET } from '../../theme/measures';
 import { useTheme } from '../../theme/theme';
 import { Bubble } from './bubble';
 import { ConversationStart } from './conversation-start';
 import { MessageScroller } from './message-scroller';
+import { usePaging } from './use-paging';
 
 interface MessageListProps {
   conversation: Conversation;
@@ -36,15 +43,15 @@ export function MessageList({
   const { colours } = useTheme();
   const dispatch = useAppDispatch();
   const clock = useServerClock();
-  const older = useRequest(loadOlderMessages);
+  const { shown, older } = usePaging(id, messages, hasOlder);
   const outbox = useAppSelector((state) => state.conversation.outbox);
   const rows = useMemo(
     () =>
       buildTimeline(
-        messages,
+        shown,
         outbox.filter(({ conversationId }) => conversationId === id),
       ),
-    [id, messages, outbox],
+    [id, shown, outbox],
   );
 
   const remove = useCallback(
@@ -60,32 +67,31 @@ export function MessageList({
     [dispatch, id, input, remove],
   );
 
-  const renderRow = (row: TimelineRow) => (
-    <Column style={styles.row}>
-      {row.kind === 'day' ? (
+  const renderRow = (row: TimelineRow) =>
+    row.kind === 'day' ? (
+      <Column style={styles.row}>
         <Text variant="caption" bold centred colour="hint" style={styles.day}>
           {describeDay(row.at, clock.now())}
         </Text>
-      ) : (
-        <Bubble
-          mine={row.mine}
-          text={row.text}
-          delivery={row.delivery}
-          partner={partnerName(conversation)}
-          onEdit={conversation.state === 'active' ? edit : undefined}
-          onRemove={remove}
-        />
-      )}
-    </Column>
-  );
+      </Column>
+    ) : (
+      <BubbleRow
+        mine={row.mine}
+        text={row.text}
+        delivery={row.delivery}
+        partner={partnerName(conversation)}
+        onEdit={conversation.state === 'active' ? edit : undefined}
+        onRemove={remove}
+      />
+    );
 
-  const olderPages = (
+  const olderPages = older && (
     <View style={styles.older}>
       <ErrorText centred error={older.failure} />
       {older.busy ? (
         <ActivityIndicator aria-label={t('common:loading')} color={colours.accent} />
       ) : (
-        <LinkButton label={t('older')} onPress={() => older.run(id)} />
+        <LinkButton label={t('older')} onPress={older.show} />
       )}
     </View>
   );
@@ -97,21 +103,28 @@ export function MessageList({
       renderRow={renderRow}
       header={
         <Column style={styles.row}>
-          {hasOlder ? (
-            olderPages
-          ) : (
+          {olderPages ?? (
             <ConversationStart conversation={conversation} silent={rows.length === 0} />
           )}
         </Column>
       }
       justWritten={outbox.findLast(({ state }) => state === 'sending')?.clientId}
-      onNearTop={() => hasOlder && !older.busy && !older.failure && older.run(id)}
+      onNearTop={() => older && !older.busy && !older.failure && older.show()}
     />
   );
 }
 
+/** A new message redraws none of the rows above it. */
+const BubbleRow = memo(function BubbleRow(props: ComponentProps<typeof Bubble>): ReactElement {
+  return (
+    <Column style={styles.row}>
+      <Bubble {...props} />
+    </Column>
+  );
+});
+
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: SPACE.m, paddingBottom: SPACE.s },
+  row: { marginHorizontal: 'auto', paddingHorizontal: SPACE.m, paddingBottom: SPACE.s },
   day: { paddingTop: SPACE.s, textTransform: 'uppercase', letterSpacing: 0.5 },
   older: { minHeight: TOUCH_TARGET, justifyContent: 'center' },
 });

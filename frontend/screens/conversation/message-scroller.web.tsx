@@ -5,6 +5,9 @@ import type { MessageScrollerProps } from './message-scroller';
 /** Else the browser holds the header still as an older page loads, and not the messages. */
 const NO_ANCHOR = { overflowAnchor: 'none' } as ViewStyle;
 
+/** In a flex column, the browser lays out every row again for each new one. */
+const IN_FLOW = { display: 'block' } as unknown as ViewStyle;
+
 /**
  * Not a FlashList: its recycled rows are out of order in the document, which is the order that a
  * screen reader and the Tab key follow.
@@ -42,6 +45,7 @@ export function MessageScroller({
       scrollEventThrottle={100}
       onScroll={({ nativeEvent }) => onScroll(nativeEvent)}
       style={styles.fromTheEnd}
+      contentContainerStyle={IN_FLOW}
     >
       <View style={NO_ANCHOR}>{header}</View>
       {rows.map((row) => (
