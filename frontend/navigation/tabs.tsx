@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { AsleepWhenCovered } from './asleep-when-covered';
 import type { TabRoutes } from './routes';
 import { History, Ocean, Settings } from './screens';
 import { TabBar } from './tab-bar';
@@ -10,7 +11,11 @@ export function Tabs(): ReactElement {
   return (
     <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Ocean" component={Ocean} />
-      <Tab.Screen name="History" component={History} />
+      <Tab.Screen
+        name="History"
+        component={History}
+        layout={({ children }) => <AsleepWhenCovered>{children}</AsleepWhenCovered>}
+      />
       <Tab.Screen name="Settings" component={Settings} />
     </Tab.Navigator>
   );

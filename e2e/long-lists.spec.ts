@@ -1,0 +1,47 @@
+import { connect } from '../backend/realtime/testing/socket';
+import { introduce } from '../backend/testing/client';
+import { bubbles, button, enterConversation, exactly } from './support/chat';
+import { expect, test } from './support/fixtures';
+
+const DAY_MS = 86_400_000;
+
+test('History draws only the rows in view, also after one has been opened', async ({
+  app,
+  openApp,
+}) => {
+  const member = await app.member({ premium: true });
+  for (let talk = 0; talk < 30; talk++) {
+    if (talk % 10 === 0) await app.setClock(new Date(Date.now() + (talk / 10) * DAY_MS));
+    await member.leave((await introduce(await app.member(), member)).conversationId);
+  }
+
+  const page = await openApp(member, { viewport: { width: 320, height: 568 } });
+  await page.getByRole('tab', { name: 'History' }).click();
+  const rows = button(page, /^Wave #/);
+  await rows.first().click();
+  await expect(page.getByText('This conversation is closed')).toBeVisible();
+  await button(page, 'Back').click();
+
+  await expect(rows.first()).toBeVisible();
+  expect(await rows.count()).toBeLessThan(30);
+});
+
+test('a conversation opens on its last page, however many have been read', async ({
+  app,
+  openApp,
+}) => {
+  const { author, finder, conversationId } = await app.pair();
+  const partner = await connect(author);
+  const lines = Array.from({ length: 130 }, (_, index) => `Line ${index + 1}`);
+  await Promise.all(lines.map((line) => partner.say(conversationId, line)));
+  await partner.close();
+
+  const page = await openApp(finder);
+  for (let visit = 0; visit < 2; visit++) {
+    await enterConversation(page);
+    await expect(bubbles(page)).toHaveText(lines.slice(-100));
+    await exactly(page, 'Line 31').scrollIntoViewIfNeeded();
+    await expect(bubbles(page)).toHaveText(lines);
+    await button(page, 'Back').click();
+  }
+});
