@@ -2,9 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { request } from 'node:http';
 import { json } from 'node:stream/consumers';
-import { expect, test } from 'vitest';
-import { BOTTLE_TEXT } from '../testing/client';
+import { expect, onTestFinished, test } from 'vitest';
+import { z } from 'zod';
+import { BOTTLE_TEXT, httpClient } from '../testing/client';
 import { onBothDatabases } from '../testing/harness';
+import { createHttp } from './http';
 
 const JSON_TYPE = 'application/json';
 const bottle = (text) => JSON.stringify({ text, clientId: randomUUID() });
@@ -104,6 +106,19 @@ onBothDatabases('HTTP', (app) => {
     const { headers } = await (await app.member()).get('/me');
     expect(headers.get('server-time')).toMatch(/^2027-03-09T09:00/);
     expect(headers.get('cache-control')).toBe('no-store');
+  });
+
+  test('an answer holds only what its schema names, and one that breaks it is a fault', async () => {
+    const schema = { response: { 200: z.object({ count: z.number() }) } };
+    const http = createHttp(app.server.context, []);
+    onTestFinished(() => http.close());
+    http.get('/more', { schema }, () => ({ count: 1, email: 'lea@example.ch' }));
+    http.get('/wrong', { schema }, () => ({ count: Number.NaN }));
+    const client = httpClient(await http.listen({ host: '127.0.0.1', port: 0 }));
+
+    expect((await client.get('/more')).body).toEqual({ count: 1 });
+    expect(await client.get('/wrong')).toMatchObject({ status: 500, code: 'internal' });
+    expect(app.logs.splice(0).join()).toContain('request failed');
   });
 
   test("logs name the route, and hold no token, id or member's text, even of a failed query", async () => {

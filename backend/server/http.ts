@@ -1,6 +1,7 @@
 import { SERVER_TIME_HEADER } from '@bottle/protocol/wire';
 import Fastify, { LogController, type FastifyBaseLogger } from 'fastify';
-import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { validatorCompiler } from 'fastify-type-provider-zod';
+import type { ZodType } from 'zod';
 import { RequestOrHandshake } from '../realtime/handshake';
 import type { Context } from './context';
 import { drainOnClose } from './draining';
@@ -31,7 +32,12 @@ export function createHttp(context: Context, topics: Topic[]): Api {
   });
 
   app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  // The type provider's own encodes, which skips zod's compiled fast path. No answer has a codec.
+  app.setSerializerCompiler<ZodType>(
+    ({ schema }) =>
+      (answer) =>
+        JSON.stringify(schema.parse(answer)),
+  );
   app.setErrorHandler(sendError);
   app.setNotFoundHandler((request, reply) => sendError(notFound(), request, reply));
   acceptJson(app);
