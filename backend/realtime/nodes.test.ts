@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { expect, onTestFinished, test, vi } from 'vitest';
+import { pendingSignIn } from '../accounts/testing/sign-in';
 import { reading, transact } from '../database/transaction';
 import { onPostgres, START } from '../testing/harness';
 import { httpClient } from '../testing/client';
@@ -50,6 +51,21 @@ onPostgres('several nodes', (app) => {
     expect(await isConnected()).toBe(true);
     await node.stop('SIGKILL');
     await expect.poll(isConnected, PATIENTLY).toBe(false);
+  });
+
+  test("a sign-in code's five tries are shared between nodes", async () => {
+    const { url } = await startOtherNode();
+    async function signInAfterMistakesOn(nodes: string[]) {
+      const { token, code } = await pendingSignIn(app.url, 'lea@example.ch');
+      const confirm = (node: string, typed: string) =>
+        httpClient(node, token).post('/auth/email-code/confirm', { code: typed });
+      const wrong = code === '000000' ? '000001' : '000000';
+      await Promise.all(nodes.map((node) => confirm(node, wrong)));
+      return (await confirm(url, code)).status;
+    }
+
+    expect(await signInAfterMistakesOn([app.url, url, app.url, url])).toBe(200);
+    expect(await signInAfterMistakesOn([app.url, url, app.url, url, app.url])).toBe(401);
   });
 
   test('a node that loses its listener closes its sockets, and serves again once it is back', async () => {

@@ -55,7 +55,10 @@ describe('nothing acknowledged is lost or doubled', { timeout: 180_000 }, () => 
     await survivesKill(await newDatabase());
   });
 
-  test.runIf(TEST_DATABASE_URL)('when one of two nodes is killed in mid-chat', async () => {
+  test.runIf(TEST_DATABASE_URL).each([
+    ['SIGKILL', null],
+    ['SIGTERM', 0],
+  ] as const)('when one of two nodes gets %s in mid-chat', async (signal, exitCode) => {
     const settings = await newDatabase();
     const [survivor, doomed] = await Promise.all([startNode(settings), startNode(settings)]);
     let findersNode = doomed;
@@ -65,8 +68,8 @@ describe('nothing acknowledged is lost or doubled', { timeout: 180_000 }, () => 
     );
     await chat.progress();
 
-    await doomed.stop('SIGKILL');
     findersNode = survivor;
+    expect(await doomed.stop(signal)).toBe(exitCode);
     await chat.progress();
     await chat.expectNothingLostOrDoubled();
     expect(chat.connections()).toEqual([1, 2]);
