@@ -20,6 +20,7 @@ const STEPS: Record<string, () => boolean | Promise<boolean>> = {
   lint: () => run('eslint . --max-warnings 0') && run('prettier --check . --log-level warn'),
   types: () => run('tsc') && run('tsc -p frontend'),
   build: () => run('npm run --silent build'),
+  package: () => run('tsx scripts/check-package.ts'),
   server: serverTests,
   app: () => run('npm exec --workspace frontend -- jest'),
   browser: () => ensureBrowser() && run('npm run --silent build') && run('playwright test'),
