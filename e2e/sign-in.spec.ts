@@ -123,6 +123,39 @@ test('the age gate resumes after a restart, refuses 31 April, and asks before it
   expect((await app.client(await tokenOf(page)).get('/me')).body.onboarding).toBe('birth_date');
 });
 
+test('someone who stops at the face check can delete their account', async ({ app, openApp }) => {
+  const page = await openApp();
+  await signIn(app, page, 'lea@example.ch');
+  await giveBirthDate(page, '1996-05-04');
+  await button(page, 'Not now').click();
+  const joining = app.client(await tokenOf(page));
+
+  await button(page, 'Stop signing up').click();
+  await expectAccessible(page);
+  await dialogButton(page, 'Delete account').click();
+  await dialogButton(page, 'Delete for good').click();
+
+  await expect(page.getByText('Your account is deleted.')).toBeVisible();
+  await expect(button(page, 'Create account')).toBeVisible();
+  expect((await joining.get('/me')).status).toBe(401);
+});
+
+test('a passkey added in Settings signs in', async ({ app, openApp }) => {
+  const member = await app.member();
+  const page = await openApp(member, { prepare: installAuthenticator });
+  await page.getByRole('tab', { name: 'Settings' }).click();
+
+  await button(page, /^Add a passkey/).click();
+  await expect(page.getByText('Passkey saved.')).toBeVisible();
+  await button(page, /^Add a passkey/).click();
+  await expect(page.getByText('No new passkey was made.')).toBeVisible();
+  await signOut(page);
+
+  await button(page, 'Sign in').click();
+  await button(page, 'Sign in with a passkey').click();
+  await expect(oceanTab(page)).toBeVisible();
+});
+
 test('a passkey is offered after a code, and then signs in by itself', async ({ app, openApp }) => {
   const member = await app.member();
   const page = await openApp();

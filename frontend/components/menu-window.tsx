@@ -8,6 +8,7 @@ import { Window } from './window';
 
 export interface MenuItem {
   label: string;
+  detail?: string;
   icon?: IconName;
   danger?: boolean;
   onPress: () => void;

@@ -27,11 +27,16 @@ export const settings = {
   deletion: {
     label: 'Delete account',
     title: 'Delete your account?',
-    message:
-      'Your profile, face template and bottles are erased now, and your conversation closes. Your messages go after {{messageDays}} days. This can’t be undone.\n\nIf you rejoin within {{standingDays}} days, your trust score, quota and any suspension come back. A ban stays for good.',
+    erased:
+      'Your profile, face template and bottles are erased now, and your conversation closes. Your messages go after {{messageDays}} days. This can’t be undone.',
+    erasedJoining:
+      'Your address and all that you have given us, face pictures included, are erased now. This can’t be undone.',
+    rejoining:
+      'If you rejoin within {{standingDays}} days, your trust score, quota and any suspension come back. A ban stays for good.',
     confirm: 'Delete for good',
     done: 'Your account is deleted.',
   },
+  stopJoining: { label: 'Stop signing up', later: 'Pick up from here another time' },
   signOut: {
     title: 'Sign out?',
     message: 'Drafts and unsent messages are removed from this device.',

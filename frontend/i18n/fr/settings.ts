@@ -30,11 +30,16 @@ export const settings: Catalogue<typeof en.settings> = {
   deletion: {
     label: 'Supprimer le compte',
     title: 'Supprimer ton compte ?',
-    message:
-      'Ton profil, ton empreinte faciale et tes bouteilles sont effacés tout de suite, et ta conversation se termine. Tes messages disparaissent après {{messageDays}} jours. C’est irréversible.\n\nSi tu reviens dans les {{standingDays}} jours, tu retrouves ton score de confiance, ton quota et une éventuelle suspension. Un bannissement est définitif.',
+    erased:
+      'Ton profil, ton empreinte faciale et tes bouteilles sont effacés tout de suite, et ta conversation se termine. Tes messages disparaissent après {{messageDays}} jours. C’est irréversible.',
+    erasedJoining:
+      'Ton adresse et tout ce que tu nous as confié, selfies compris, sont effacés tout de suite. C’est irréversible.',
+    rejoining:
+      'Si tu reviens dans les {{standingDays}} jours, tu retrouves ton score de confiance, ton quota et une éventuelle suspension. Un bannissement est définitif.',
     confirm: 'Oui, supprimer',
     done: 'Ton compte est supprimé.',
   },
+  stopJoining: { label: 'Quitter l’inscription', later: 'Tu reprendras ici plus tard' },
   signOut: {
     title: 'Te déconnecter ?',
     message: 'Les brouillons et les messages non envoyés seront retirés de cet appareil.',

@@ -30,11 +30,16 @@ export const settings: Catalogue<typeof en.settings> = {
   deletion: {
     label: 'Elimina account',
     title: 'Eliminare l’account?',
-    message:
-      'Profilo, impronta del volto e bottiglie sono cancellati subito, e la conversazione si chiude. I messaggi spariscono dopo {{messageDays}} giorni. È irreversibile.\n\nSe torni entro {{standingDays}} giorni, ritrovi punteggio di fiducia, quota ed eventuale sospensione. Un bando è definitivo.',
+    erased:
+      'Profilo, impronta del volto e bottiglie sono cancellati subito, e la conversazione si chiude. I messaggi spariscono dopo {{messageDays}} giorni. È irreversibile.',
+    erasedJoining:
+      'Il tuo indirizzo e tutto ciò che ci hai dato, selfie compresi, sono cancellati subito. È irreversibile.',
+    rejoining:
+      'Se torni entro {{standingDays}} giorni, ritrovi punteggio di fiducia, quota ed eventuale sospensione. Un bando è definitivo.',
     confirm: 'Sì, elimina',
     done: 'Account eliminato.',
   },
+  stopJoining: { label: 'Interrompi l’iscrizione', later: 'Riprenderai da qui più tardi' },
   signOut: {
     title: 'Vuoi uscire?',
     message: 'Bozze e messaggi non inviati saranno rimossi da questo dispositivo.',

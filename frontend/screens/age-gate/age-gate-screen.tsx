@@ -6,7 +6,7 @@ import { ConfirmWindow } from '../../components/confirm-window';
 import { ErrorText } from '../../components/error-text';
 import { Question } from '../../components/question';
 import { Screen } from '../../components/screen';
-import { SignOutLink } from '../../components/sign-out-link';
+import { StopJoiningLink } from '../../components/stop-joining-link';
 import { TopBar } from '../../components/top-bar';
 import { useRequest, useServerClock } from '../../store/hooks';
 import { saveBirthDate } from '../../store/sign-in';
@@ -29,7 +29,7 @@ export function AgeGateScreen(): ReactElement {
       footer={
         <>
           <Button label={t('common:continue')} onPress={submit} />
-          <SignOutLink />
+          <StopJoiningLink />
         </>
       }
     >

@@ -5,9 +5,9 @@ import { Button } from '../../components/button';
 import { ErrorText } from '../../components/error-text';
 import { Question } from '../../components/question';
 import { Screen } from '../../components/screen';
-import { SignOutLink } from '../../components/sign-out-link';
 import { EmptyState } from '../../components/states';
 import { StepBar } from '../../components/step-bar';
+import { StopJoiningLink } from '../../components/stop-joining-link';
 import { PhotoField } from './photo-field';
 import { BioField, LinkFields, NameField } from './profile-fields';
 import { PROFILE_FIELDS, useProfileForm } from './use-profile-form';
@@ -19,7 +19,9 @@ const FIELDS = { firstName: NameField, socialLinks: LinkFields, bio: BioField };
 
 export function ProfileSetupScreen(): ReactElement {
   return (
-    <WithProfile footer={<SignOutLink />}>{(profile) => <Setup profile={profile} />}</WithProfile>
+    <WithProfile footer={<StopJoiningLink />}>
+      {(profile) => <Setup profile={profile} />}
+    </WithProfile>
   );
 }
 
@@ -35,7 +37,7 @@ function Setup({ profile }: { profile: OwnProfile }): ReactElement {
         footer={
           <>
             <Button label={t('common:continue')} onPress={() => setIndex(0)} />
-            <SignOutLink />
+            <StopJoiningLink />
           </>
         }
       >
@@ -62,7 +64,7 @@ function Setup({ profile }: { profile: OwnProfile }): ReactElement {
             <Button label={t('common:continue')} busy={form.busy} onPress={() => void next()} />
           </>
         ) : (
-          <SignOutLink />
+          <StopJoiningLink />
         )
       }
     >

@@ -1,11 +1,10 @@
-import { MESSAGES_KEPT_DAYS, STANDING_KEPT_DAYS } from '@bottle/protocol/retention';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmWindow } from '../../components/confirm-window';
+import { DeleteAccountWindow } from '../../components/delete-account-window';
 import { ErrorText } from '../../components/error-text';
 import { Row } from '../../components/row';
 import { useRequest } from '../../store/hooks';
-import { deleteAccount, exportData } from '../../store/privacy';
+import { exportData } from '../../store/privacy';
 import { Section } from './section';
 import { TaskRow } from './task-row';
 
@@ -13,7 +12,6 @@ import { TaskRow } from './task-row';
 export function DataSection(): ReactElement {
   const { t } = useTranslation('settings');
   const exporting = useRequest(exportData);
-  const deleting = useRequest(deleteAccount);
   const [confirming, setConfirming] = useState(false);
 
   return (
@@ -30,26 +28,9 @@ export function DataSection(): ReactElement {
         icon="trash-2"
         label={t('deletion.label')}
         right={null}
-        onPress={() => {
-          deleting.clearFailure();
-          setConfirming(true);
-        }}
+        onPress={() => setConfirming(true)}
       />
-      {confirming && (
-        <ConfirmWindow
-          danger
-          title={t('deletion.title')}
-          message={t('deletion.message', {
-            messageDays: MESSAGES_KEPT_DAYS,
-            standingDays: STANDING_KEPT_DAYS,
-          })}
-          confirmLabel={t('deletion.confirm')}
-          busy={deleting.busy}
-          error={deleting.failure}
-          onConfirm={() => void deleting.run()}
-          onClose={() => setConfirming(false)}
-        />
-      )}
+      {confirming && <DeleteAccountWindow onClose={() => setConfirming(false)} />}
     </Section>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/screen';
-import { SignOutLink } from '../../components/sign-out-link';
+import { StopJoiningLink } from '../../components/stop-joining-link';
 import { TopBar } from '../../components/top-bar';
 
 interface PageProps {
@@ -18,7 +18,7 @@ export function Page({ children, actions }: PageProps): ReactElement {
       footer={
         <>
           {actions}
-          <SignOutLink />
+          <StopJoiningLink />
         </>
       }
     >

@@ -87,6 +87,26 @@ test('sends one small frame a step, waits for the result and leaves no picture b
   expect(await screen.findByText('It was too dark', {}, { timeout: 20_000 })).toBeVisible();
 });
 
+test('a member under review can sign out, or delete their account', async () => {
+  const { host, server } = await renderScreen(VerificationScreen, {
+    me: { ...JOINING, verification: 'review' },
+    routes: { 'DELETE /me': offline },
+  });
+  const { id } = host.current();
+
+  await press('Stop signing up');
+  await press('Delete account');
+  await press('Delete for good');
+  expect(server.callsTo('DELETE /me')).toHaveLength(1);
+  expect(screen.getByText('No connection')).toBeVisible();
+
+  await press('Cancel');
+  await press('Stop signing up');
+  fireEvent.press(screen.getByText('Sign out'));
+  await act(settle);
+  expect(host.current().id).not.toBe(id);
+});
+
 test('a refused camera leads to the settings and no further', async () => {
   Object.assign(mockCamera, { before: 'undetermined', answer: 'denied' });
   const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
