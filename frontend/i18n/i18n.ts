@@ -4,6 +4,7 @@ import { createInstance, type BackendModule } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { TRANSLATIONS } from './catalogues';
 import * as en from './en';
+import { formatDate } from './typeset';
 
 const translations: BackendModule = {
   type: 'backend',
@@ -33,3 +34,5 @@ void i18n
     // React escapes what it renders.
     interpolation: { escapeValue: false },
   });
+
+i18n.services.formatter?.add('datetime', formatDate);

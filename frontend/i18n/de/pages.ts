@@ -78,7 +78,7 @@ export const pages: Catalogue<typeof en.pages> = {
     },
   },
   terms: {
-    title: 'Nutzungsbedingungen',
+    title: 'AGB',
     parts: {
       who: {
         heading: 'Wer mitmachen darf',

@@ -18,7 +18,7 @@ export const settings: Catalogue<typeof en.settings> = {
   },
   push: {
     label: 'Push-Mitteilungen',
-    detail: 'Ohne Namen und Nachrichtentext',
+    detail: 'Ohne Namen und Inhalte',
     unavailable: 'Noch nicht verfügbar',
     refused:
       'Mitteilungen sind in den Geräteeinstellungen blockiert. Solange die App offen ist, erhältst du trotzdem alles sofort.',

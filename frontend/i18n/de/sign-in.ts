@@ -3,7 +3,7 @@ import type * as en from '../en';
 
 export const signIn: Catalogue<typeof en.signIn> = {
   create: {
-    title: 'Wie lautet deine E-Mail?',
+    title: 'Deine E-Mail?',
     message:
       'Wir senden dir einen Code, ein Passwort brauchst du nicht. Kein anderes Mitglied sieht deine Adresse.',
   },

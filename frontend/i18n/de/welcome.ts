@@ -3,7 +3,7 @@ import type * as en from '../en';
 
 export const welcome: Catalogue<typeof en.welcome> = {
   headline: 'Triff jemanden\ndurch Zufall',
-  tagline: 'Keine Fotos. Kein Swipen. Nur eine Nachricht.',
+  tagline: 'Keine Fotos. Kein Swipen.\nNur eine Nachricht.',
   createAccount: 'Konto erstellen',
   signIn: 'Anmelden',
   audience: 'Ab 18 · Schweiz und Frankreich',

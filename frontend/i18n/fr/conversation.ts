@@ -28,10 +28,10 @@ export const conversation: Catalogue<typeof en.conversation> = {
   delivery: {
     sending: 'envoi en cours',
     sent: 'envoyé',
-    breaksRules: 'Non remis – enfreint les règles',
-    refused: 'Non remis',
+    breaksRules: 'Non distribué – enfreint les règles',
+    refused: 'Non distribué',
     edit: 'Modifier',
-    remove: 'Retirer',
+    remove: 'Supprimer',
   },
   reveal: {
     none: 'Proposer de se dévoiler',
@@ -40,8 +40,9 @@ export const conversation: Catalogue<typeof en.conversation> = {
     revealed: 'Dévoilés',
     withdraw: 'Retirer ma demande',
     seeCard: 'Voir sa carte',
-    title: 'Vous dévoiler ?',
-    shares: 'Se dévoiler, c’est échanger vos photos, prénoms, âges, liens et bios.',
+    title: 'Se dévoiler ?',
+    shares:
+      'Tu verras sa photo, son prénom, son âge, ses liens et sa bio, et l’autre verra les tiens.',
     beforeAsking: 'Rien n’est montré sans son accord. D’ici là, tu peux retirer ta demande.',
     beforeAccepting: 'L’autre a déjà dit oui : c’est immédiat et définitif.',
     ask: 'Proposer',
@@ -56,11 +57,12 @@ export const conversation: Catalogue<typeof en.conversation> = {
   menu: { title: 'Menu', leave: 'Quitter', report: 'Signaler' },
   leave: {
     title: 'Quitter cette conversation ?',
-    warning: 'Elle se ferme pour vous deux, pour de bon. Tu pourras la relire dans l’historique.',
+    warning:
+      'Elle prendra fin pour vous deux, définitivement. Tu pourras la relire dans l’historique.',
   },
   closed: {
     partnerLeft: 'L’autre personne est partie',
-    byYou: 'Cette conversation est fermée',
+    byYou: 'Cette conversation est terminée',
     free: 'Tu peux repêcher une autre bouteille.',
   },
   history: {
@@ -71,7 +73,8 @@ export const conversation: Catalogue<typeof en.conversation> = {
     options: 'Options pour {{name}}',
     delete: 'Supprimer',
     deleteTitle: 'Supprimer ta conversation avec {{name}} ?',
-    deleteWarning: 'Elle quitte ton historique pour de bon. L’autre personne garde sa copie.',
+    deleteWarning:
+      'Elle disparaîtra de ton historique pour de bon. L’autre personne garde sa copie.',
     deleted: 'Conversation supprimée',
   },
 };

@@ -8,7 +8,7 @@ export const ocean: Catalogue<typeof en.ocean> = {
   thrown: 'Ta bouteille prend le large',
   answered: 'Quelqu’un a répondu à ta bouteille !',
   counters: {
-    bottles: 'Bouteilles à lancer ce mois-ci',
+    bottles: 'À lancer ce mois-ci',
     pickups: 'À repêcher aujourd’hui',
     refill: 'Recharge : {{wait}}',
   },
@@ -26,11 +26,11 @@ export const ocean: Catalogue<typeof en.ocean> = {
     title: 'Mode d’emploi',
     throw: 'Lance un message à la mer.',
     find: 'Quelqu’un le trouve, vous discutez.',
-    reveal: 'Dévoilez-vous si vous le voulez tous les deux.',
+    reveal: 'Dévoilez-vous d’un commun accord.',
     dismiss: 'Compris',
   },
   empty: {
-    title: 'Aucune bouteille à la dérive, réessaie plus tard',
+    title: 'Aucune bouteille en vue, réessaie plus tard',
     suggestion: 'Et si tu lançais la tienne ?',
   },
   banner: {
@@ -41,7 +41,7 @@ export const ocean: Catalogue<typeof en.ocean> = {
     unread_other: '{{count}} nouveaux messages',
     left: 'La conversation est terminée',
     reread: 'Relire tes échanges avec {{name}}',
-    writeForLater: 'Écrire une bouteille pour plus tard',
+    writeForLater: 'Écrire pour plus tard',
   },
   holding: 'Tu as une bouteille en main',
   write: {
@@ -63,9 +63,9 @@ export const ocean: Catalogue<typeof en.ocean> = {
     submit: 'Lancer',
   },
   spent: {
-    title: 'Plus de bouteille',
-    next: 'Ta prochaine bouteille arrive dans {{wait}}.',
-    offer: 'Avec Premium, tu peux en lancer {{bottles}} par mois.',
+    title: 'Bouteilles épuisées',
+    next: 'Prochaine bouteille dans {{wait}}.',
+    offer: 'Avec Premium, c’est {{bottles}} par mois.',
     premium: 'Découvrir Premium',
     draft: 'Préparer un brouillon',
   },
@@ -76,7 +76,7 @@ export const ocean: Catalogue<typeof en.ocean> = {
     countdown: 'À toi pendant encore',
     open: 'Ouvrir et répondre',
     throwBack: 'Remettre à l’eau',
-    thrownBack: 'Remise à l’eau. Elle ne t’est pas décomptée.',
+    thrownBack: 'Remise à l’eau, sans être décomptée',
     leave: 'Retour à l’océan',
     lapsed: {
       title: 'La marée l’a reprise',
@@ -85,12 +85,13 @@ export const ocean: Catalogue<typeof en.ocean> = {
     },
     gone: {
       title: 'Cette bouteille t’a échappé',
-      message: 'On ne peut plus y répondre. Tu n’y es pour rien, et elle ne t’est pas décomptée.',
+      message:
+        'Il n’est plus possible d’y répondre. Tu n’y es pour rien, et elle ne t’est pas décomptée.',
     },
     busy: {
       title: 'Une conversation t’attend',
       message:
-        'C’est une à la fois : cette bouteille est repartie à la mer, sans t’être décomptée.',
+        'Une seule à la fois : cette bouteille est repartie à la mer, sans t’être décomptée.',
     },
   },
   own: {
@@ -131,7 +132,7 @@ export const ocean: Catalogue<typeof en.ocean> = {
     },
     none: {
       title: 'Pas encore de bouteille',
-      message: 'Lances-en une depuis l’Océan, puis suis son voyage ici.',
+      message: 'Lances-en une depuis l’océan, puis suis son voyage ici.',
     },
   },
 };

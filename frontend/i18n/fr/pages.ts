@@ -15,15 +15,15 @@ export const pages: Catalogue<typeof en.pages> = {
       },
       anonymous: {
         heading: 'Se dévoiler à deux, ou pas du tout',
-        body: 'Les numéros, adresses e-mail, liens et pseudos sont refusés tant que vous ne vous êtes pas dévoilés. Essayer ne coûte aucun point. Chacun peut partir à tout moment.',
+        body: 'Les numéros, adresses e-mail, liens et pseudos sont refusés tant que vous ne vous êtes pas dévoilés. Un tel refus ne coûte aucun point. Chacun peut partir à tout moment.',
       },
       checks: {
-        heading: 'Comment elles sont appliquées',
+        heading: 'Comment les règles s’appliquent',
         body: 'Un logiciel vérifie chaque bouteille et chaque message, et la modération revoit ce qu’il refuse ou signale. Enfreindre les règles fait baisser ton score de confiance, et peut mener à un avertissement, une suspension ou un bannissement. Nous te disons pourquoi, et où contester.',
       },
       report: {
         heading: 'Signaler',
-        body: 'Tu peux signaler une bouteille que tu tiens, ou une conversation jusqu’à {{reportDays}} jours après sa fin. L’autre personne ne voit que ton départ.',
+        body: 'Tu peux signaler une bouteille que tu tiens, ou une conversation jusqu’à {{reportDays}} jours après sa fin. L’autre personne ne voit que ton départ.',
       },
     },
   },
@@ -32,7 +32,7 @@ export const pages: Catalogue<typeof en.pages> = {
     parts: {
       kept: {
         heading: 'Ce que nous gardons',
-        body: 'Ton adresse e-mail, ta date de naissance, ton pays, ta langue, ton profil, tes clés d’accès, tes bouteilles, tes conversations, ton score de confiance, tes signalements et ton abonnement. Il n’y a ni publicité ni traceur, et nous ne demandons jamais ta position. Une session prend fin après {{sessionDays}} jours sans usage.',
+        body: 'Ton adresse e-mail, ta date de naissance, ton pays, ta langue, ton profil, tes clés d’accès, tes bouteilles, tes conversations, ton score de confiance, tes signalements et ton abonnement. Il n’y a ni publicité ni traceur, et nous ne demandons jamais ta position. Une session prend fin après {{sessionDays}} jours sans usage.',
       },
       members: {
         heading: 'Ce que voient les autres membres',
@@ -40,7 +40,7 @@ export const pages: Catalogue<typeof en.pages> = {
       },
       face: {
         heading: 'Ton visage',
-        body: 'La vérification se fait sur notre propre serveur, avec ton accord. Ses images sont supprimées dès la décision prise. Nous gardons une empreinte chiffrée, uniquement pour la comparer à ta photo de profil.',
+        body: 'La vérification se fait sur notre propre serveur, avec ton accord. Les images sont supprimées dès la décision prise. Nous gardons une empreinte chiffrée, uniquement pour la comparer à ta photo de profil.',
       },
       moderators: {
         heading: 'Ce que voit la modération',
@@ -48,11 +48,11 @@ export const pages: Catalogue<typeof en.pages> = {
       },
       deletion: {
         heading: 'Export et suppression',
-        body: 'Les deux sont dans les réglages. La suppression efface aussitôt ton profil, ton empreinte, tes bouteilles, tes clés d’accès et tes cartes dévoilées. Tes messages restent {{messageDays}} jours sous ton alias, pour pouvoir être signalés. Les preuves restent tant qu’un dossier est en attente ou transmis aux autorités.',
+        body: 'Les deux se trouvent dans les réglages. La suppression efface aussitôt ton profil, ton empreinte, tes bouteilles, tes clés d’accès et tes cartes dévoilées. Tes messages restent {{messageDays}} jours sous ton alias, pour pouvoir être signalés. Les preuves restent tant qu’un dossier est en attente ou transmis aux autorités.',
       },
       rejoining: {
         heading: 'Si tu reviens',
-        body: 'Un hachage à clé de ton adresse conserve ton score, le quota du mois et une éventuelle suspension pendant {{standingDays}} jours, et un bannissement pour toujours.',
+        body: 'Une empreinte illisible de ton adresse (un hachage à clé) nous permet de conserver ton score, le quota du mois et une éventuelle suspension pendant {{standingDays}} jours, et un bannissement pour toujours.',
       },
     },
   },
@@ -61,7 +61,7 @@ export const pages: Catalogue<typeof en.pages> = {
     parts: {
       adults: {
         heading: 'Réservé aux adultes',
-        body: 'Bottle s’adresse aux personnes de {{adultAge}} ans et plus. Nous demandons une date de naissance et estimons l’âge lors de la vérification du visage. Une estimation peut se tromper : tes signalements comptent.',
+        body: 'Bottle s’adresse aux personnes de {{adultAge}} ans et plus. Nous demandons une date de naissance et estimons l’âge lors de la vérification du visage. Une estimation peut se tromper : tes signalements comptent.',
       },
       never: {
         heading: 'Jamais toléré',
@@ -82,7 +82,7 @@ export const pages: Catalogue<typeof en.pages> = {
     parts: {
       who: {
         heading: 'Qui peut s’inscrire',
-        body: 'Les personnes de {{adultAge}} ans et plus, en Suisse et en France, qui passent la vérification du visage et respectent les règles.',
+        body: 'Les personnes de {{adultAge}} ans et plus, en Suisse et en France, qui passent la vérification du visage et respectent les règles.',
       },
       words: {
         heading: 'Tes mots',
@@ -107,7 +107,7 @@ export const pages: Catalogue<typeof en.pages> = {
       },
       report: {
         heading: 'À propos d’un autre membre',
-        body: 'Utilise Signaler sur la bouteille ou dans la conversation. La modération le reçoit directement, avec ce qu’il lui faut.',
+        body: 'Choisis « Signaler » sur la bouteille ou dans la conversation. La modération reçoit ton signalement directement, avec ce qu’il lui faut.',
       },
     },
   },

@@ -4,17 +4,17 @@ import type * as en from '../en';
 export const premium: Catalogue<typeof en.premium> = {
   title: 'Premium',
   headline: {
-    offer: 'Donne plus de chances au hasard',
-    bottle_quota: 'Plus de bouteille ce mois-ci',
-    pickup_quota: 'Plus de repêchage aujourd’hui',
+    offer: 'Donne plus de chances au hasard',
+    bottle_quota: 'Bouteilles du mois épuisées',
+    pickup_quota: 'Repêchages du jour épuisés',
     find_limit: 'Assez cherché pour aujourd’hui',
   },
   owned: 'Tu es Premium',
-  promise: 'Le même océan, le même hasard, et plus d’essais.',
+  promise: 'Le même océan, et davantage d’occasions de faire une rencontre.',
   refill: {
     bottles:
-      'Ta prochaine bouteille gratuite arrive dans {{wait}}. Avec Premium, lance-la tout de suite.',
-    pickups: 'Tu pourras chercher à nouveau dans {{wait}}. Avec Premium, continue tout de suite.',
+      'Ta prochaine bouteille gratuite arrive dans {{wait}}. Avec Premium, lance-la sans attendre.',
+    pickups: 'Tu pourras chercher à nouveau dans {{wait}}. Avec Premium, continue sans attendre.',
   },
   state: {
     active: 'Ton abonnement court jusqu’au {{date, datetime(dateStyle: long)}}.',
@@ -29,7 +29,7 @@ export const premium: Catalogue<typeof en.premium> = {
   },
   insteadOf: 'au lieu de {{free}}',
   buy: 'Acheter · {{price}} par mois',
-  restore: 'Restaurer',
+  restore: 'Restaurer mon achat',
   restored: 'Ton achat est restauré.',
   nothingToRestore: 'Il n’y a aucun achat en cours à restaurer.',
   localPurchase: 'Ce serveur est en mode local : l’achat ne coûte rien.',

@@ -5,32 +5,33 @@ export const profile: Catalogue<typeof en.profile> = {
   progress: 'Étape {{step}} sur {{total}}',
   verified: {
     title: 'Vérification réussie',
-    message: 'Place à ton profil. Il reste caché tant que vous ne vous dévoilez pas tous les deux.',
+    message:
+      'Place à ton profil. Personne ne le verra avant que vous décidiez, à deux, de vous dévoiler.',
   },
   firstName: {
     question: 'Quel est ton prénom ?',
-    hint: 'Caché jusqu’à ce que vous vous dévoiliez.',
+    hint: 'Caché tant que tu restes anonyme.',
     label: 'Prénom',
   },
   socialLinks: {
     question: 'Où peut-on te retrouver ?',
-    hint: 'Facultatif, et caché jusqu’à ce que vous vous dévoiliez.',
+    hint: 'Facultatif, et caché tant que tu restes anonyme.',
     label: 'Lien {{number}}',
     example: 'instagram.com/ton.nom',
   },
   bio: {
     question: 'Quelques mots sur toi',
-    hint: 'Facultatif, et caché jusqu’à ce que vous vous dévoiliez.',
+    hint: 'Facultatif, et caché tant que tu restes anonyme.',
     label: 'Bio',
   },
   photo: {
     question: 'Ajoute ta photo',
-    hint: 'Rien que toi, le visage bien visible. Cachée jusqu’à ce que vous vous dévoiliez.',
+    hint: 'Rien que toi, le visage bien visible. Cachée tant que tu restes anonyme.',
     label: 'Ta photo',
     choose: 'Choisir une photo',
     change: 'Changer de photo',
     inReview:
-      'On n’a pas pu te reconnaître, alors la modération va regarder ta photo. En attendant, tu peux en essayer une autre.',
+      'Nous n’avons pas pu te reconnaître : la modération va examiner ta photo. En attendant, tu peux en essayer une autre.',
     problems: {
       not_a_picture: 'Ce fichier n’est pas une image lisible. Choisis un JPEG, un PNG ou un WebP.',
       heic: 'Cet appareil ne peut pas convertir cette image HEIC. Choisis plutôt un JPEG.',
@@ -38,7 +39,7 @@ export const profile: Catalogue<typeof en.profile> = {
       file_size: 'Ce fichier est trop lourd. Choisis-en un plus léger.',
       pixel_count: 'Cette image a trop de pixels. Choisis-en une plus petite.',
       no_face:
-        'On ne trouve pas de visage sur cette photo. Choisis-en une plus proche et plus nette.',
+        'Nous ne trouvons pas de visage sur cette photo. Choisis-en une plus proche et plus nette.',
       two_faces: 'Il y a plusieurs visages sur cette photo. Choisis-en une où il n’y a que toi.',
       other_face:
         'Cette photo ne correspond pas à ton visage vérifié. Choisis-en une récente et nette.',
@@ -57,7 +58,7 @@ export const profile: Catalogue<typeof en.profile> = {
   },
   edit: {
     title: 'Modifier le profil',
-    hidden: 'Caché jusqu’à ce que vous vous dévoiliez. Ce qui a déjà été dévoilé ne change pas.',
+    hidden: 'Caché tant que tu restes anonyme. Ce qui a déjà été dévoilé ne change pas.',
     save: 'Enregistrer',
     saved: 'Profil enregistré',
     notSaved: 'Pas encore enregistré. Vérifie les champs en rouge.',

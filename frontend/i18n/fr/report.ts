@@ -5,7 +5,7 @@ export const report: Catalogue<typeof en.report> = {
   title: 'Signaler',
   question: 'Quel est le problème ?',
   reasons: {
-    minor: 'Semble avoir moins de 18 ans',
+    minor: 'Semble avoir moins de 18 ans',
     harassment: 'Harcèlement',
     sexual: 'Contenu sexuel',
     scam: 'Arnaque',
@@ -22,7 +22,7 @@ export const report: Catalogue<typeof en.report> = {
   block: 'Bloquer aussi cette personne',
   effect: {
     conversation:
-      'La conversation se termine pour vous deux, et la modération la lit. On ne dira pas à cette personne que tu l’as signalée.',
+      'La conversation se termine pour vous deux, et la modération la lit. Cette personne ne saura pas que tu l’as signalée.',
     bottle:
       'Tu ne reverras pas cette bouteille, et elle compte comme repêchée. La personne qui l’a écrite ne saura pas qui l’a signalée.',
   },
@@ -36,7 +36,7 @@ export const report: Catalogue<typeof en.report> = {
     cancel: 'Continuer à écrire',
   },
   warning: {
-    title: 'Un avertissement de la modération',
+    title: 'Avertissement',
     unnamedRule: 'Tu as enfreint les règles.',
     consequence: 'Si cela se reproduit, ton compte pourra être suspendu.',
     appeal: 'Pour contester, écris à {{address}}.',

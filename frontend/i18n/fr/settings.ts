@@ -8,7 +8,7 @@ export const settings: Catalogue<typeof en.settings> = {
     about: 'À propos de Bottle',
     data: 'Tes données',
   },
-  profile: { label: 'Modifier le profil', detail: 'Caché jusqu’à ce que vous vous dévoiliez' },
+  profile: { label: 'Modifier le profil', detail: 'Caché tant que tu restes anonyme' },
   plan: { label: 'Premium', free: 'Offre gratuite', premium: 'Actif' },
   language: { label: 'Langue', automatic: 'Comme cet appareil' },
   passkey: {
@@ -18,10 +18,10 @@ export const settings: Catalogue<typeof en.settings> = {
   },
   push: {
     label: 'Notifications push',
-    detail: 'Jamais de nom ni de texte de message',
+    detail: 'Sans nom ni extrait',
     unavailable: 'Pas encore disponibles',
     refused:
-      'Les notifications sont bloquées dans les réglages de cet appareil. Tout t’arrive quand même en direct tant que l’app est ouverte.',
+      'Les notifications sont bloquées dans les réglages de cet appareil. Tu reçois quand même tout en direct tant que l’app est ouverte.',
     test: 'Envoyer une notification d’essai',
     testMessage: 'Ceci est une notification d’essai.',
   },
@@ -41,20 +41,20 @@ export const settings: Catalogue<typeof en.settings> = {
   },
   stopJoining: { label: 'Quitter l’inscription', later: 'Tu reprendras ici plus tard' },
   signOut: {
-    title: 'Te déconnecter ?',
+    title: 'Se déconnecter ?',
     message: 'Les brouillons et les messages non envoyés seront retirés de cet appareil.',
   },
   trust: {
     title: 'Score de confiance',
     score: '{{score}} / {{max}}',
-    visible: 'Tes bouteilles peuvent être trouvées.',
+    visible: 'Tes bouteilles sont visibles.',
     hidden: 'Tes bouteilles sont cachées pour l’instant.',
     explanation:
       'Tout le monde commence à {{start}}, et aucun autre membre ne voit ton score. Sous {{hiddenBelow}}, tes bouteilles sont cachées. Sous {{suspendedBelow}}, ton compte est suspendu.',
     recent: 'Derniers changements',
     noChange: 'Rien n’a encore changé.',
     date: '{{date, datetime(dateStyle: long)}}',
-    causes: 'Ce qui le fait bouger',
+    causes: 'Ce qui le fait varier',
     reasons: {
       clean_week: 'Une semaine sans incident',
       rejection: 'Un texte refusé',
@@ -65,7 +65,8 @@ export const settings: Catalogue<typeof en.settings> = {
     },
     details: {
       clean_week: 'Tu as écrit, sans refus ni signalement confirmé',
-      rejection: 'Une seule fois par texte, et rendu si la modération annule le refus',
+      rejection:
+        'Une seule fois par texte. Les points sont rendus si la modération annule le refus',
       confirmed_report: 'La modération a donné raison à un signalement te concernant',
       bad_faith_report: 'La modération a jugé que ton signalement était inventé',
     },

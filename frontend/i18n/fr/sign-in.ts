@@ -4,7 +4,8 @@ import type * as en from '../en';
 export const signIn: Catalogue<typeof en.signIn> = {
   create: {
     title: 'Quel est ton e-mail ?',
-    message: 'Pas de mot de passe : on t’envoie un code. Aucun autre membre ne verra ton adresse.',
+    message:
+      'Pas de mot de passe : nous t’envoyons un code. Aucun autre membre ne verra ton adresse.',
   },
   return: {
     title: 'Te revoilà',
@@ -25,7 +26,8 @@ export const signIn: Catalogue<typeof en.signIn> = {
   },
   code: {
     title: 'Saisis ton code',
-    message: 'On a envoyé {{digits}} chiffres à {{email}}. Ils sont valables {{minutes}} minutes.',
+    message:
+      'Nous avons envoyé un code à {{digits}} chiffres à {{email}}. Il est valable {{minutes}} minutes.',
     label: 'Code de connexion',
     localHint:
       'En mode local, aucun e-mail ne part. Le code s’affiche dans le terminal où tourne Bottle.',
@@ -42,7 +44,7 @@ export const signIn: Catalogue<typeof en.signIn> = {
   offer: {
     title: 'Plus besoin de code',
     message:
-      'Une clé d’accès te connecte avec le visage, l’empreinte ou le code qui déverrouille cet appareil. Ils ne le quittent jamais.',
+      'Une clé d’accès te connecte avec le visage, l’empreinte ou le code qui déverrouille cet appareil. Ces données restent sur l’appareil.',
     accept: 'Créer une clé d’accès',
     decline: 'Pas maintenant',
     saved: 'Clé d’accès enregistrée.',
@@ -56,7 +58,7 @@ export const signIn: Catalogue<typeof en.signIn> = {
   age: {
     title: 'Ta date de naissance ?',
     message:
-      'Bottle est réservé aux {{age}} ans et plus. Si tu te dévoiles, l’autre voit ton âge, jamais la date.',
+      'Bottle est réservé aux {{age}} ans et plus. Si tu te dévoiles, l’autre voit ton âge, jamais la date.',
     label: 'Date de naissance',
     pick: 'Choisis ta date de naissance',
     day: { label: 'Jour', placeholder: 'JJ' },
@@ -67,7 +69,7 @@ export const signIn: Catalogue<typeof en.signIn> = {
     confirm: {
       title: 'C’est bien le {{date}} ?',
       message:
-        'Tu ne pourras plus la modifier. Si tu as moins de {{age}} ans, ton compte sera supprimé.',
+        'Cette date ne pourra plus être modifiée. Si tu as moins de {{age}} ans, ton compte sera supprimé.',
       yes: 'Oui, c’est ça',
       no: 'Modifier',
     },
@@ -75,6 +77,6 @@ export const signIn: Catalogue<typeof en.signIn> = {
   underage: {
     title: 'Bottle est réservé aux adultes',
     message:
-      'Il faut avoir {{age}} ans pour s’inscrire. Nous avons supprimé ton compte et n’avons rien gardé, pas même ton adresse e-mail.',
+      'Il faut avoir {{age}} ans pour s’inscrire. Nous avons supprimé ton compte et n’avons rien gardé, pas même ton adresse e-mail.',
   },
 };

@@ -30,16 +30,16 @@ export const verification: Catalogue<typeof en.verification> = {
   denied: {
     title: 'La caméra est désactivée',
     message:
-      'Sur Bottle, tout le monde est vérifié : tu ne peux pas continuer sans elle. Autorise la caméra dans tes réglages, puis reviens.',
+      'Sans elle, la vérification est impossible, et tout le monde y passe. Autorise-la dans tes réglages, puis reviens.',
     settings: 'Ouvrir les réglages',
     browserTitle: 'Autoriser la caméra',
     browser:
-      'Choisis l’icône à côté de l’adresse du site, autorise la caméra, puis réessaie. Vérifie aussi qu’une caméra est branchée.',
+      'Clique sur l’icône à côté de l’adresse du site, autorise la caméra, puis réessaie. Vérifie aussi qu’une caméra est branchée.',
   },
   steps: {
     front: { prompt: 'Regarde devant toi', hint: 'Place ton visage dans l’ovale, bien éclairé.' },
-    left: { prompt: 'Tourne à gauche', hint: 'Tourne la tête à moitié, et garde la pose.' },
-    right: { prompt: 'Tourne à droite', hint: 'Tourne la tête à moitié, et garde la pose.' },
+    left: { prompt: 'Tourne la tête à gauche', hint: 'De trois quarts, et garde la pose.' },
+    right: { prompt: 'Tourne la tête à droite', hint: 'De trois quarts, et garde la pose.' },
   },
   capture: {
     shoot: 'Prendre la photo',
@@ -53,12 +53,12 @@ export const verification: Catalogue<typeof en.verification> = {
     start: 'Reprendre les photos',
     free: 'Ça ne compte pas comme un essai.',
     no_face: {
-      title: 'On n’a pas vu ton visage',
+      title: 'Ton visage n’était pas visible',
       message: 'Garde tout ton visage dans l’ovale, même en tournant la tête.',
     },
     two_faces: {
       title: 'Quelqu’un d’autre était sur la photo',
-      message: 'Fais en sorte qu’on ne voie que ton visage.',
+      message: 'Seul ton visage doit apparaître.',
     },
     too_dark: {
       title: 'Il faisait trop sombre',
@@ -76,13 +76,12 @@ export const verification: Catalogue<typeof en.verification> = {
     left_other: 'Il te reste {{count}} essais. Ensuite, la modération prend le relais.',
   },
   review: {
-    title: 'La modération va regarder',
+    title: 'La modération prend le relais',
     message:
-      'Le contrôle automatique n’a pas abouti, alors une personne s’en charge. Tu peux fermer l’app et revenir plus tard.',
+      'Le contrôle automatique n’a pas abouti : une personne va examiner tes photos. Tu peux fermer l’app et revenir plus tard.',
   },
   declined: {
     title: 'Ta vérification a été refusée',
-    message:
-      'La modération n’a pas pu te vérifier avec tes photos. Si c’est une erreur, écris-nous.',
+    message: 'La modération n’a pas pu valider tes photos. Si c’est une erreur, écris-nous.',
   },
 };

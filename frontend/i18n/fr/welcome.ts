@@ -3,7 +3,7 @@ import type * as en from '../en';
 
 export const welcome: Catalogue<typeof en.welcome> = {
   headline: 'Une rencontre,\npar hasard',
-  tagline: 'Pas de photos. Pas de swipe. Juste un message.',
+  tagline: 'Pas de photos. Pas de swipe.\nJuste un message.',
   createAccount: 'Créer un compte',
   signIn: 'Se connecter',
   audience: 'Réservé aux adultes · Suisse et France',

@@ -3,7 +3,7 @@ import type * as en from '../en';
 
 export const welcome: Catalogue<typeof en.welcome> = {
   headline: 'Un incontro,\nper caso',
-  tagline: 'Niente foto. Niente swipe. Solo un messaggio.',
+  tagline: 'Niente foto. Niente swipe.\nSolo un messaggio.',
   createAccount: 'Crea un account',
   signIn: 'Accedi',
   audience: 'Solo maggiorenni · Svizzera e Francia',

@@ -1,3 +1,5 @@
+import { formatDate } from '../../i18n/typeset';
+
 /**
  * A birth date is a day, `YYYY-MM-DD`, and never an instant. Where a `Date` is needed it is noon
  * in UTC and is read in UTC, so the phone's time zone can't move it to another day.
@@ -11,7 +13,7 @@ export const toDate = (day: Day): Date => new Date(`${day}T12:00:00Z`);
 export const toDay = (date: Date): Day => date.toISOString().slice(0, 10);
 
 export function spellOut(day: Day, language: string): string {
-  return toDate(day).toLocaleDateString(language, {
+  return formatDate(toDate(day), language, {
     day: 'numeric',
     month: 'long',
     year: 'numeric',

@@ -1,0 +1,28 @@
+import * as fr from './fr';
+import { i18n } from './i18n';
+import { bindPunctuation } from './typeset';
+
+test.each([
+  ['Son nom ? Dis-moi !', 'Son nom~? Dis-moi~!'],
+  ['Il a dit : « non »', 'Il a dit~: «~non~»'],
+  ["Hello :) '; -- a !b", "Hello :) '; -- a !b"],
+])('%j keeps its marks with their words', (typed, shown) => {
+  expect(bindPunctuation(typed)).toBe(shown.replaceAll('~', '\u00a0'));
+});
+
+test('French has a no-break space before each high mark, and curly apostrophes', () => {
+  const texts = (node) => (typeof node === 'string' ? [node] : Object.values(node).flatMap(texts));
+  const plain = texts(fr).map((text) => text.replace(/{{.*?}}/g, 'x'));
+
+  expect(plain.filter((text) => /[^\u00a0][?!:;»]|'/.test(text))).toEqual([]);
+});
+
+test.each([
+  ['fr', 1, 'Lancée le 1er mars'],
+  ['fr', 11, 'Lancée le 11 mars'],
+  ['de', 1, 'Geworfen am 1. März'],
+])('%s spells out day %i', async (language, day, spelled) => {
+  await i18n.changeLanguage(language);
+
+  expect(i18n.t('ocean:own.thrownOn', { date: new Date(2027, 2, day) })).toBe(spelled);
+});

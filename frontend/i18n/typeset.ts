@@ -1,0 +1,14 @@
+/** French leaves a space before some marks. Members type a plain one, where a line could break. */
+export function bindPunctuation(text: string): string {
+  return text.replace(/ (?=[?!:;»]+(?:\s|$))/g, '\u00a0').replaceAll('« ', '«\u00a0');
+}
+
+/** Month names come from the system, which doesn't know that French writes "1er mars". */
+export function formatDate(
+  date: Date,
+  language: string | undefined,
+  options: Intl.DateTimeFormatOptions,
+): string {
+  const text = new Intl.DateTimeFormat(language, options).format(date);
+  return language === 'fr' ? text.replace(/^1(?=\s)/, '1er') : text;
+}
