@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
 import type { ColourName } from '../theme/colours';
+import { PINNED_TEXT_SCALE } from '../theme/large-text';
 import { CONTROL_HEIGHT, SPACE } from '../theme/measures';
 import { themedStyles, useTheme } from '../theme/theme';
 import { Icon, type IconName } from './icon';
@@ -53,7 +54,13 @@ export function Button({
       ) : (
         <>
           {icon && <Icon name={icon} size={18} colour={colour} />}
-          <Text bold centred colour={colour} style={styles.label}>
+          <Text
+            bold
+            centred
+            colour={colour}
+            maxFontSizeMultiplier={PINNED_TEXT_SCALE}
+            style={styles.label}
+          >
             {label}
           </Text>
         </>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useLargeText } from '../theme/large-text';
 import { RADIUS, SPACE } from '../theme/measures';
 import { themedStyles } from '../theme/theme';
 import { Icon, type IconName } from './icon';
@@ -13,9 +14,10 @@ interface NoticeProps {
 /** A tinted aside: something worth knowing that isn't an error. */
 export function Notice({ message, icon = 'info' }: NoticeProps): ReactElement {
   const styles = useStyles();
+  const large = useLargeText();
   return (
     <View style={styles.notice}>
-      <Icon name={icon} size={20} colour="accent" />
+      {!large && <Icon name={icon} size={20} colour="accent" />}
       <Text variant="small" style={styles.message}>
         {message}
       </Text>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
+import { bindPunctuation } from '../i18n/typeset';
 import { CARD_EDGE, SPACE } from '../theme/measures';
 import { themedStyles } from '../theme/theme';
 import type { TextVariant } from '../theme/typography';
@@ -25,7 +26,7 @@ export function Paper({
     <View {...props} style={[styles.paper, style]}>
       {text !== undefined && (
         <Text variant={variant} colour="ink" numberOfLines={numberOfLines}>
-          {text}
+          {bindPunctuation(text)}
         </Text>
       )}
       {children}

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { useLargeText } from '../theme/large-text';
 import { CONTROL_HEIGHT, SPACE } from '../theme/measures';
 import { themedStyles } from '../theme/theme';
 import { Icon, type IconName } from './icon';
@@ -9,7 +10,7 @@ import { Touchable, type TouchableProps } from './touchable';
 export interface RowProps extends Pick<TouchableProps, 'role' | 'aria-checked' | 'disabled'> {
   label: string;
   detail?: string;
-  /** The current setting, shown on the right. */
+  /** The current setting, shown on the right, or beneath with large text. */
   value?: string;
   icon?: IconName;
   left?: ReactNode;
@@ -34,11 +35,12 @@ export function Row({
   ...control
 }: RowProps): ReactElement {
   const styles = useStyles();
+  const large = useLargeText();
   const look = [styles.row, divided && styles.divided];
   const content = (
     <>
       {left}
-      {icon && <Icon name={icon} size={20} colour={danger ? 'danger' : 'accent'} />}
+      {icon && !large && <Icon name={icon} size={20} colour={danger ? 'danger' : 'accent'} />}
       <View style={styles.words}>
         <Text colour={danger ? 'danger' : 'text'}>{label}</Text>
         {detail !== undefined && (
@@ -46,8 +48,13 @@ export function Row({
             {detail}
           </Text>
         )}
+        {value !== undefined && large && (
+          <Text variant="small" colour="hint">
+            {value}
+          </Text>
+        )}
       </View>
-      {value !== undefined && (
+      {value !== undefined && !large && (
         <Text variant="small" colour="hint" style={styles.value}>
           {value}
         </Text>

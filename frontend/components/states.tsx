@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { isUnreachable, type Failure } from '../api/failure';
 import { describeFailure } from '../i18n/describe-failure';
+import { useLargeText } from '../theme/large-text';
 import { SPACE } from '../theme/measures';
 import { themedStyles, useTheme } from '../theme/theme';
 import { Button } from './button';
@@ -19,11 +20,14 @@ interface EmptyStateProps {
 
 export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactElement {
   const styles = useStyles();
+  const large = useLargeText();
   return (
-    <View style={styles.state}>
-      <View style={styles.badge}>
-        <Icon name={icon} size={32} colour="accent" />
-      </View>
+    <View style={[styles.state, large && styles.wide]}>
+      {!large && (
+        <View style={styles.badge}>
+          <Icon name={icon} size={32} colour="accent" />
+        </View>
+      )}
       <Text role="heading" variant="title" centred>
         {title}
       </Text>
@@ -78,6 +82,7 @@ const useStyles = themedStyles(({ colours }) => ({
     gap: SPACE.m,
     padding: SPACE.gutter,
   },
+  wide: { paddingHorizontal: SPACE.s },
   badge: {
     width: 72,
     height: 72,

@@ -12,6 +12,13 @@ export interface TextProps extends NativeTextProps {
   centred?: boolean;
 }
 
+/** These are large already; scaled in full, one word no longer fits a line. */
+const MAX_SCALES: Partial<Record<TextVariant, number>> = {
+  headline: 1.4,
+  heading: 1.4,
+  title: 1.7,
+};
+
 export function Text({
   variant = 'body',
   colour = 'text',
@@ -23,8 +30,7 @@ export function Text({
   const inks = useInks();
   return (
     <NativeText
-      // Headlines are large already; scaled in full, one word no longer fits a line.
-      maxFontSizeMultiplier={TYPE[variant].fontFamily === FONTS.black ? 1.4 : undefined}
+      maxFontSizeMultiplier={MAX_SCALES[variant]}
       {...props}
       style={[styles[variant], inks[colour], bold && styles.bold, centred && styles.centred, style]}
     />

@@ -3,6 +3,7 @@ import { AccessibilityInfo, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { toastHidden } from '../store/toast';
+import { PINNED_TEXT_SCALE } from '../theme/large-text';
 import { RADIUS, SPACE } from '../theme/measures';
 import { themedStyles } from '../theme/theme';
 import { Text } from './text';
@@ -28,7 +29,13 @@ export function Toast(): ReactElement {
     <SafeAreaView role="status" edges={['top']} style={styles.stage}>
       {toast && (
         <View style={styles.toast}>
-          <Text variant="small" bold centred colour="ground">
+          <Text
+            variant="small"
+            bold
+            centred
+            colour="ground"
+            maxFontSizeMultiplier={PINNED_TEXT_SCALE}
+          >
             {toast.message}
           </Text>
         </View>

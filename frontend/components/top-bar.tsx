@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ColourName } from '../theme/colours';
+import { BAR_TEXT_SCALE } from '../theme/large-text';
 import { CONTROL_HEIGHT, SPACE, TOUCH_TARGET } from '../theme/measures';
 import { Column } from './column';
 import { IconButton } from './icon-button';
@@ -36,12 +37,24 @@ export function TopBar({
       </View>
       <View style={styles.middle}>
         {title !== undefined && (
-          <Text role="heading" variant="title" centred colour={colour} numberOfLines={2}>
+          <Text
+            role="heading"
+            variant="title"
+            centred
+            colour={colour}
+            numberOfLines={2}
+            maxFontSizeMultiplier={BAR_TEXT_SCALE}
+          >
             {title}
           </Text>
         )}
         {subtitle !== undefined && (
-          <Text variant="caption" centred colour={colour ?? 'hint'}>
+          <Text
+            variant="caption"
+            centred
+            colour={colour ?? 'hint'}
+            maxFontSizeMultiplier={BAR_TEXT_SCALE}
+          >
             {subtitle}
           </Text>
         )}

@@ -34,13 +34,13 @@ export function Window({ title, children, actions, onClose }: WindowProps): Reac
         <SafeAreaView style={styles.stage}>
           {/* It takes the first focus itself, or a second Enter would press its first button unread. */}
           <View tabIndex={-1} style={styles.window} onAccessibilityEscape={onClose}>
-            <Text role="heading" variant="title" centred style={styles.inset}>
-              {title}
-            </Text>
             <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              <Text role="heading" variant="title" centred style={styles.title}>
+                {title}
+              </Text>
               {children}
             </ScrollView>
-            {Boolean(actions) && <View style={[styles.inset, styles.actions]}>{actions}</View>}
+            {Boolean(actions) && <View style={styles.actions}>{actions}</View>}
           </View>
           <Pressable
             aria-hidden
@@ -72,7 +72,7 @@ const useStyles = themedStyles(({ colours }) => ({
     borderColor: colours.cardEdge,
     backgroundColor: colours.card,
   },
-  inset: { paddingHorizontal: SPACE.gutter },
-  content: { gap: SPACE.m, paddingHorizontal: SPACE.gutter, paddingVertical: SPACE.xs },
-  actions: { gap: SPACE.s },
+  title: { marginBottom: SPACE.xs },
+  content: { gap: SPACE.m, paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.xs },
+  actions: { gap: SPACE.s, paddingHorizontal: SPACE.gutter },
 }));

@@ -21,6 +21,7 @@ import {
 } from './ocean';
 import { mePatched, refreshMe } from './session';
 import { createThunk, type AppThunk } from './thunk';
+import { toastHidden } from './toast';
 
 /** The limit that Premium would lift for this member, if that is what stopped them. */
 export function premiumCure({ code }: Failure, isPremium: boolean): PremiumReason | null {
@@ -77,6 +78,8 @@ export const findBottle: AppThunk<HeldBottle | null> = createThunk(
   'ocean/find',
   async (_, { dispatch, extra }) => {
     dispatch(noticeChanged(null));
+    // "Thrown back" would otherwise hang over the next bottle.
+    dispatch(toastHidden());
     const { bottle } = await postPickup(extra.http);
     dispatch(searchEnded(bottle?.id ?? null));
     dispatch(mePatched({ heldBottle: bottle }));

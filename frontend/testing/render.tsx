@@ -1,6 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { act, render } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import type { ComponentType } from 'react';
 import { Providers } from '../components/providers';
 import { navigationRef } from '../navigation/navigation-ref';
@@ -24,6 +24,16 @@ const DESTINATIONS: (keyof Routes)[] = [
 
 const Blank = () => null;
 
+type Drawn = string | null | { type: string; children: Drawn[] | null };
+
+/** Strings outside any `<Text>`, which a browser draws and a phone refuses. */
+function bareStrings(nodes: Drawn[]): string[] {
+  return nodes.flatMap((node) => {
+    if (typeof node === 'string') return [node];
+    return node && node.type !== 'Text' ? bareStrings(node.children ?? []) : [];
+  });
+}
+
 /** Renders one screen, pushed above `Tabs`, in a real navigator whose other screens are blank. */
 export async function renderScreen<Props extends object>(
   Screen: ComponentType<Props>,
@@ -45,5 +55,6 @@ export async function renderScreen<Props extends object>(
     </Providers>,
   );
   await act(settle);
+  expect(bareStrings([screen.toJSON()].flat())).toEqual([]);
   return { ...app, currentRoute: () => navigationRef.getCurrentRoute() };
 }

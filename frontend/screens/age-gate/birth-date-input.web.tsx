@@ -46,7 +46,7 @@ export function BirthDateInput({ onChange, onSubmit }: BirthDateInputProps): Rea
 
 const styles = StyleSheet.create({
   parts: { flexDirection: 'row', gap: SPACE.m },
-  day: { flex: 2 },
-  month: { flex: 2 },
-  year: { flex: 3 },
+  day: { flex: 3 },
+  month: { flex: 3 },
+  year: { flex: 4 },
 });

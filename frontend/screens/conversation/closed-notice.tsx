@@ -6,6 +6,7 @@ import { Button } from '../../components/button';
 import { Text } from '../../components/text';
 import { selectCurrentId } from '../../store/conversation-selectors';
 import { useAppSelector } from '../../store/hooks';
+import { PINNED_TEXT_SCALE } from '../../theme/large-text';
 import { RADIUS, SPACE } from '../../theme/measures';
 import { themedStyles } from '../../theme/theme';
 
@@ -23,11 +24,11 @@ export function ClosedNotice({ conversation, onClose }: ClosedNoticeProps): Reac
   return (
     <>
       <View role={isNews ? 'alert' : undefined} style={styles.notice}>
-        <Text variant="small" bold centred>
+        <Text variant="small" bold centred maxFontSizeMultiplier={PINNED_TEXT_SCALE}>
           {t(conversation.partnerLeft ? 'closed.partnerLeft' : 'closed.byYou')}
         </Text>
         {isNews && (
-          <Text variant="small" centred>
+          <Text variant="small" centred maxFontSizeMultiplier={PINNED_TEXT_SCALE}>
             {t('closed.free')}
           </Text>
         )}

@@ -12,6 +12,7 @@ import { draftChanged } from '../../store/conversation';
 import { selectDraft } from '../../store/conversation-selectors';
 import { sendMessage } from '../../store/conversation-thunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { PINNED_TEXT_SCALE } from '../../theme/large-text';
 import { CONTROL_HEIGHT, RADIUS, SPACE } from '../../theme/measures';
 import { themedStyles, useTheme } from '../../theme/theme';
 import { TYPE } from '../../theme/typography';
@@ -76,7 +77,12 @@ export function Composer({ conversation, input }: ComposerProps): ReactElement {
       </View>
       {(Boolean(error) || length >= COUNTER_FROM) && (
         <View style={styles.notes}>
-          <ErrorText variant="caption" error={error} style={styles.error} />
+          <ErrorText
+            variant="caption"
+            error={error}
+            maxFontSizeMultiplier={PINNED_TEXT_SCALE}
+            style={styles.error}
+          />
           {length >= COUNTER_FROM && (
             <Text variant="caption" colour={length > max ? 'danger' : 'hint'}>
               {t('common:counter', { length, max })}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Text } from '../../components/text';
 import { useAppSelector } from '../../store/hooks';
 import { selectIsConnected } from '../../store/session';
+import { PINNED_TEXT_SCALE } from '../../theme/large-text';
 import { SPACE } from '../../theme/measures';
 import { themedStyles } from '../../theme/theme';
 
@@ -25,7 +26,13 @@ function Outage(): ReactElement | null {
 
   if (!lasting) return null;
   return (
-    <Text role="alert" variant="caption" centred style={styles.strip}>
+    <Text
+      role="alert"
+      variant="caption"
+      centred
+      maxFontSizeMultiplier={PINNED_TEXT_SCALE}
+      style={styles.strip}
+    >
       {t('noConnection')}
     </Text>
   );

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Paper } from '../../components/paper';
 import { Text } from '../../components/text';
+import { bindPunctuation } from '../../i18n/typeset';
 import { SPACE } from '../../theme/measures';
 
 interface ConversationStartProps {
@@ -23,7 +24,7 @@ export function ConversationStart({ conversation, silent }: ConversationStartPro
           {t(bottleIsMine ? 'start.mine' : 'start.theirs')}
         </Text>
         <Text selectable colour={bottleText ? 'ink' : 'inkHint'}>
-          {bottleText || t('start.gone')}
+          {bindPunctuation(bottleText) || t('start.gone')}
         </Text>
       </Paper>
       {silent && state === 'active' && reveal !== 'revealed' && (

@@ -5,6 +5,7 @@ import { ActivityIndicator, View } from 'react-native';
 import { Icon, type IconName } from '../../components/icon';
 import { Text } from '../../components/text';
 import { Touchable } from '../../components/touchable';
+import { PINNED_TEXT_SCALE } from '../../theme/large-text';
 import { CARD_EDGE, SPACE, TOUCH_TARGET } from '../../theme/measures';
 import { themedStyles, useTheme } from '../../theme/theme';
 
@@ -21,9 +22,6 @@ const LOOKS: Record<RevealState, { icon: IconName; action?: 'withdraw' | 'seeCar
   asked: { icon: 'eye' },
   revealed: { icon: 'user-check', action: 'seeCard' },
 };
-
-/** The button never scrolls away, so any larger it would crowd out the input. */
-const MAX_SCALE = 1.5;
 
 export function RevealButton({ state, busy, onPress }: RevealButtonProps): ReactElement {
   const { t } = useTranslation('conversation');
@@ -46,11 +44,17 @@ export function RevealButton({ state, busy, onPress }: RevealButtonProps): React
           <Icon name={icon} size={18} colour="accent" />
         )}
         <View style={styles.words}>
-          <Text variant="small" bold centred colour={colour} maxFontSizeMultiplier={MAX_SCALE}>
+          <Text
+            variant="small"
+            bold
+            centred
+            colour={colour}
+            maxFontSizeMultiplier={PINNED_TEXT_SCALE}
+          >
             {t(`reveal.${state}`)}
           </Text>
           {action && (
-            <Text variant="small" centred colour="accent" maxFontSizeMultiplier={MAX_SCALE}>
+            <Text variant="small" centred colour="accent" maxFontSizeMultiplier={PINNED_TEXT_SCALE}>
               {t(`reveal.${action}`)}
             </Text>
           )}

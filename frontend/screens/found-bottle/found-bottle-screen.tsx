@@ -23,6 +23,7 @@ import { arrivalShown } from '../../store/ocean';
 import { openBottle, returnBottle } from '../../store/ocean-requests';
 import { mePatched } from '../../store/session';
 import { toastShown } from '../../store/toast';
+import { PINNED_TEXT_SCALE } from '../../theme/large-text';
 import { SPACE } from '../../theme/measures';
 import { Countdown } from './countdown';
 import { HoldEnded } from './hold-ended';
@@ -135,7 +136,12 @@ function Reading({
                 <ErrorText centred error={failure} />
               </Card>
             )}
-            <Countdown until={bottle.heldUntil} colour="white" centred />
+            <Countdown
+              until={bottle.heldUntil}
+              colour="white"
+              centred
+              maxFontSizeMultiplier={PINNED_TEXT_SCALE}
+            />
             <Button label={t('found.open')} variant="white" busy={opening.busy} onPress={open} />
             <Button
               label={t('found.throwBack')}

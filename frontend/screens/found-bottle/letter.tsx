@@ -4,8 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Paper } from '../../components/paper';
 import { Text } from '../../components/text';
+import { bindPunctuation } from '../../i18n/typeset';
 import { RADIUS, SPACE } from '../../theme/measures';
 import { useTheme } from '../../theme/theme';
+import { TYPE } from '../../theme/typography';
+
+/** A letter is set large already, so with large text it grows only as far as doubled body text. */
+const LARGEST_SIZE = 2 * TYPE.body.fontSize;
 
 /** A few words are set large, like a note; a full page is set to be read at length. */
 function typeFor(text: string, windowWidth: number): { fontSize: number; lineHeight: number } {
@@ -19,6 +24,7 @@ export function Letter({ text }: { text: string }): ReactElement {
   const { t } = useTranslation('ocean');
   const { colours } = useTheme();
   const { width } = useWindowDimensions();
+  const type = typeFor(text, width);
 
   return (
     <Paper style={styles.paper}>
@@ -28,8 +34,8 @@ export function Letter({ text }: { text: string }): ReactElement {
         tabIndex={0}
         contentContainerStyle={styles.page}
       >
-        <Text colour="ink" style={typeFor(text, width)}>
-          {text}
+        <Text colour="ink" maxFontSizeMultiplier={LARGEST_SIZE / type.fontSize} style={type}>
+          {bindPunctuation(text)}
         </Text>
       </ScrollView>
       <LinearGradient colors={[`${colours.paper}00`, colours.paper]} style={styles.more} />

@@ -9,6 +9,7 @@ import { LinkButton } from '../../components/link-button';
 import { Paper } from '../../components/paper';
 import { Text } from '../../components/text';
 import { useAppSelector } from '../../store/hooks';
+import { useLargeText } from '../../theme/large-text';
 import { SPACE, TOUCH_TARGET } from '../../theme/measures';
 import { themedStyles } from '../../theme/theme';
 import { Journey } from './journey';
@@ -30,15 +31,18 @@ export function BottleCard({ bottle, onTakeBack }: BottleCardProps): ReactElemen
   const { t } = useTranslation('ocean');
   const styles = useStyles();
   const talking = useAppSelector(({ session }) => Boolean(session.me?.activeConversationId));
+  const large = useLargeText();
   const fate = bottle.anchored ? 'anchored' : bottle.state;
   const adrift = bottle.state === 'drifting';
 
   return (
     <Card role="article" style={styles.card}>
       <View style={styles.fate}>
-        <View style={[styles.badge, adrift && styles.adrift]}>
-          <Icon name={FATES[fate].icon} colour={FATES[fate].colour} />
-        </View>
+        {!large && (
+          <View style={[styles.badge, adrift && styles.adrift]}>
+            <Icon name={FATES[fate].icon} colour={FATES[fate].colour} />
+          </View>
+        )}
         <View style={styles.words}>
           <Text role="heading" aria-level={2} bold>
             {t(`own.fate.${fate}`)}

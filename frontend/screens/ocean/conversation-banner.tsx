@@ -18,7 +18,9 @@ interface ConversationBannerProps {
 export function ConversationBanner(props: ConversationBannerProps): ReactElement {
   const { t } = useTranslation('ocean');
   const styles = useStyles();
-  const { name, unread, partnerLeft } = props.conversation;
+  const { unread, partnerLeft } = props.conversation;
+  // An alias stays on one line with its number.
+  const name = props.conversation.name?.replace(' #', '\u00a0#');
 
   if (partnerLeft) {
     return (

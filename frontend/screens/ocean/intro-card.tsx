@@ -16,8 +16,8 @@ export function IntroCard({ onDismiss }: { onDismiss: () => void }): ReactElemen
   const { t } = useTranslation('ocean');
   return (
     <Card style={styles.card}>
-      <View style={styles.row}>
-        <Text role="heading" bold style={styles.words}>
+      <View style={styles.top}>
+        <Text role="heading" bold style={styles.title}>
           {t('intro.title')}
         </Text>
         <LinkButton label={t('intro.dismiss')} onPress={onDismiss} />
@@ -38,6 +38,8 @@ export function IntroCard({ onDismiss }: { onDismiss: () => void }): ReactElemen
 
 const styles = StyleSheet.create({
   card: { paddingTop: 2 },
+  top: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 10 },
+  title: { flexGrow: 1, flexShrink: 1 },
   lines: { gap: 6 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   words: { flex: 1 },

@@ -8,6 +8,7 @@ import { IconButton } from '../../components/icon-button';
 import { Text } from '../../components/text';
 import { describeFailure } from '../../i18n/describe-failure';
 import type { OceanNotice } from '../../store/ocean';
+import { useLargeText } from '../../theme/large-text';
 import { SPACE } from '../../theme/measures';
 
 interface NoticeCardProps {
@@ -18,6 +19,7 @@ interface NoticeCardProps {
 
 export function NoticeCard({ notice, canThrow, onClose }: NoticeCardProps): ReactElement {
   const { t } = useTranslation(['ocean', 'common']);
+  const large = useLargeText();
 
   function explain(): { icon: IconName; title: string; advice?: string | false } {
     if (notice.code === 'empty') {
@@ -33,8 +35,13 @@ export function NoticeCard({ notice, canThrow, onClose }: NoticeCardProps): Reac
 
   return (
     <Card style={styles.card}>
-      <Icon name={icon} colour="accent" />
-      <View accessible role="alert" aria-live="polite" style={styles.words}>
+      {!large && <Icon name={icon} colour="accent" />}
+      <View
+        accessible
+        role="alert"
+        aria-live="polite"
+        style={[styles.words, !large && styles.besideIcon]}
+      >
         <Text variant="small" bold>
           {title}
         </Text>
@@ -51,5 +58,6 @@ export function NoticeCard({ notice, canThrow, onClose }: NoticeCardProps): Reac
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACE.xs },
-  words: { flex: 1, marginLeft: SPACE.m },
+  words: { flex: 1 },
+  besideIcon: { marginLeft: SPACE.m },
 });

@@ -3,6 +3,7 @@ import type { HeldBottle } from '@bottle/protocol/ocean';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { Card } from '../../components/card';
 import { selectCurrentConversation } from '../../store/conversation-selectors';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -16,6 +17,9 @@ import { NoticeCard } from './notice-card';
 import { OwnBottlesCard } from './own-bottles-card';
 import { useSteadySelector } from './use-steady-selector';
 
+/** In a shorter window, two whole cards would slide under the buttons. */
+const ROOM_FOR_TWO_CARDS = 640;
+
 /** What floats above the two buttons. The sea stays in view, so only what matters now is shown. */
 export function OceanCards({ me, onWrite }: { me: Me; onWrite: () => void }): ReactElement {
   const dispatch = useAppDispatch();
@@ -24,6 +28,7 @@ export function OceanCards({ me, onWrite }: { me: Me; onWrite: () => void }): Re
   const firstVisit = useAppSelector(({ ocean }) => ocean.firstVisit);
   const own = useSteadySelector(({ ocean }) => ocean.own) ?? [];
   const conversation = useAppSelector(selectCurrentConversation);
+  const { height } = useWindowDimensions();
   const { heldBottle } = me;
 
   return (
@@ -52,6 +57,7 @@ export function OceanCards({ me, onWrite }: { me: Me; onWrite: () => void }): Re
       )}
       <OwnBottlesCard
         bottles={conversation ? own.filter(({ state }) => state === 'drifting') : own}
+        brief={height < ROOM_FOR_TWO_CARDS && Boolean(conversation ?? heldBottle ?? notice)}
         onPress={() => navigation.navigate('MyBottles')}
       />
     </>

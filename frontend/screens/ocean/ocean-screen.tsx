@@ -15,6 +15,7 @@ import { lookAtOcean } from '../../store/ocean-requests';
 import { selectQuota } from '../../store/quotas';
 import { selectMe } from '../../store/session';
 import { toastShown } from '../../store/toast';
+import { useLargeText } from '../../theme/large-text';
 import { SPACE } from '../../theme/measures';
 import { useTheme } from '../../theme/theme';
 import { Counters } from './counters';
@@ -31,6 +32,7 @@ export function OceanScreen(): ReactElement {
   const { scheme, colours } = useTheme();
   const dispatch = useAppDispatch();
   const inView = useInView();
+  const large = useLargeText();
   const me = useSteadySelector(selectMe);
   const quota = useSteadySelector(selectQuota);
   const view = useAppSelector(({ ocean }) => ocean.view);
@@ -98,10 +100,12 @@ export function OceanScreen(): ReactElement {
         }
       >
         <Veil hidden={throwing} style={styles.panels}>
-          {quota && <Counters quota={quota} />}
+          {quota && !large && <Counters quota={quota} />}
           <View style={styles.cards}>
             {me && <OceanCards me={me} onWrite={() => setWriting(true)} />}
           </View>
+          {/* With large text the counters would push the news out of sight. */}
+          {quota && large && <Counters quota={quota} />}
         </Veil>
       </Screen>
       {writing && (

@@ -9,11 +9,17 @@ import { Lead } from './lead';
 interface OwnBottlesCardProps {
   /** Newest first. */
   bottles: OwnBottle[];
+  /** The title alone. */
+  brief: boolean;
   onPress: () => void;
 }
 
 /** Speaks of the bottles that are still out there, or else of the last one thrown. */
-export function OwnBottlesCard({ bottles, onPress }: OwnBottlesCardProps): ReactElement | null {
+export function OwnBottlesCard({
+  bottles,
+  brief,
+  onPress,
+}: OwnBottlesCardProps): ReactElement | null {
   const { t } = useTranslation('ocean');
   const adrift = bottles.filter(({ state }) => state === 'drifting');
   const latest = adrift[0] ?? bottles[0];
@@ -27,13 +33,14 @@ export function OwnBottlesCard({ bottles, onPress }: OwnBottlesCardProps): React
   return (
     <Card onPress={onPress}>
       <Lead title={title}>
-        {adrift.length === 1 ? (
-          <Journey bottle={latest} />
-        ) : (
-          <Text variant="small" colour="hint">
-            {t('own.summary.more')}
-          </Text>
-        )}
+        {!brief &&
+          (adrift.length === 1 ? (
+            <Journey bottle={latest} />
+          ) : (
+            <Text variant="small" colour="hint">
+              {t('own.summary.more')}
+            </Text>
+          ))}
       </Lead>
     </Card>
   );

@@ -21,6 +21,7 @@ export function LegalLinks(): ReactElement {
         {PAGES.map((page) => (
           <LinkButton
             key={page}
+            centred={false}
             label={t(`legal.${page}`)}
             onPress={() => navigation.navigate('Page', { page })}
           />
@@ -31,5 +32,5 @@ export function LegalLinks(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  links: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.xl },
+  links: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.l },
 });

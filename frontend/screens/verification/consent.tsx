@@ -6,6 +6,7 @@ import { Choice } from '../../components/choice';
 import { LinkButton } from '../../components/link-button';
 import { Question } from '../../components/question';
 import { Row } from '../../components/row';
+import { useLargeText } from '../../theme/large-text';
 import { Page } from './page';
 import { StartButton } from './start-button';
 
@@ -19,18 +20,22 @@ export function Consent(): ReactElement {
   const { t } = useTranslation(['verification', 'common']);
   const navigation = useNavigation();
   const [agreed, setAgreed] = useState(false);
+  // With large text the sentence would leave no room for what it agrees to, so it scrolls too.
+  const large = useLargeText();
+  const agreement = (
+    <Choice
+      role="checkbox"
+      label={t('consent.agree')}
+      checked={agreed}
+      onPress={() => setAgreed(!agreed)}
+    />
+  );
 
   return (
     <Page
       actions={
         <>
-          {' '}
-          <Choice
-            role="checkbox"
-            label={t('consent.agree')}
-            checked={agreed}
-            onPress={() => setAgreed(!agreed)}
-          />
+          {!large && agreement}
           <StartButton label={t('common:continue')} disabled={!agreed} />
         </>
       }
@@ -51,6 +56,7 @@ export function Consent(): ReactElement {
         label={t('consent.privacy')}
         onPress={() => navigation.navigate('Page', { page: 'privacy' })}
       />
+      {large && agreement}
     </Page>
   );
 }

@@ -13,6 +13,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { Sea } from '../../sea/sea';
 import { useAppSelector } from '../../store/hooks';
 import { selectIsLocal } from '../../store/session';
+import { useLargeText } from '../../theme/large-text';
 import { SPACE } from '../../theme/measures';
 import { useTheme } from '../../theme/theme';
 import { SamplePicker } from './sample-picker';
@@ -21,13 +22,21 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
   const { t } = useTranslation('welcome');
   const { colours } = useTheme();
   const { height } = useWindowDimensions();
+  const large = useLargeText();
   const focused = useIsFocused();
   const isLocal = useAppSelector(selectIsLocal);
   const [picking, setPicking] = useState(false);
 
   return (
     <Screen
-      backdrop={<Sea variant="welcome" resting={!focused} />}
+      backdrop={
+        // Large text reaches down over the waves and the bottle.
+        large ? (
+          <View style={[StyleSheet.absoluteFill, { backgroundColor: colours.brand }]} />
+        ) : (
+          <Sea variant="welcome" resting={!focused} />
+        )
+      }
       header={
         <TopBar>
           <Wordmark color={colours.white} />
