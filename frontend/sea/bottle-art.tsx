@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import Svg, { G, Path, Rect } from 'react-native-svg';
 import { BOTTLE_COLOURS as COLOURS } from '../theme/sea-colours';
 
@@ -79,7 +79,7 @@ interface BottleArtProps {
   parts?: readonly Part[];
 }
 
-export function BottleArt({
+export const BottleArt = memo(function BottleArt({
   height = BOTTLE.height,
   parts = ['glass', 'scroll', 'cork', 'shine'],
 }: BottleArtProps): ReactElement {
@@ -92,4 +92,4 @@ export function BottleArt({
       {parts.map((part) => PARTS[part])}
     </Svg>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
 import { BOTTLE_COLOURS } from '../theme/sea-colours';
 import { BOTTLE, BottleArt } from './bottle-art';
@@ -27,7 +27,9 @@ interface FloatingBottleProps extends Mooring {
 }
 
 /** A bottle that isn't afloat waits under water, so that it keeps time with its wave. */
-export function FloatingBottle(props: FloatingBottleProps): ReactElement {
+export const FloatingBottle = memo(function FloatingBottle(
+  props: FloatingBottleProps,
+): ReactElement {
   const { scape, swell, across, lean, own, afloat } = props;
   const name = own ? 'own-bottle' : 'floating-bottle';
   const height = props.height * scape.scale;
@@ -78,4 +80,4 @@ export function FloatingBottle(props: FloatingBottleProps): ReactElement {
       </Transition>
     </Layer>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 import { BOTTLE_COLOURS, type SeaColours } from '../theme/sea-colours';
@@ -26,7 +26,7 @@ const CLOUDS = [
   { across: 0.84, above: 72, width: 58, track: sway(38_000, { x: 12 }, { x: -26 }) },
 ];
 
-export function Sky({ scape, colours, night }: SkyProps): ReactElement {
+export const Sky = memo(function Sky({ scape, colours, night }: SkyProps): ReactElement {
   const { width, horizon, scale, spread } = scape;
   const radius = (night ? 23 : 44) * scale;
   const light = {
@@ -85,7 +85,7 @@ export function Sky({ scape, colours, night }: SkyProps): ReactElement {
       ))}
     </>
   );
-}
+});
 
 function Stars(props: { scape: Seascape; set: number; colour: string }): ReactElement {
   const { width, horizon } = props.scape;
@@ -126,7 +126,7 @@ const GLINTS = [
 ];
 
 /** The trail of the sun or the moon on the farthest water. */
-export function Glints({ scape }: { scape: Seascape }): ReactElement {
+export const Glints = memo(function Glints({ scape }: { scape: Seascape }): ReactElement {
   const width = 80 * scape.scale;
   const left = scape.width / 2 + LIGHT_ACROSS * scape.spread - width / 2;
 
@@ -141,6 +141,6 @@ export function Glints({ scape }: { scape: Seascape }): ReactElement {
       ))}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({ fixed: { position: 'absolute' } });

@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { Layer } from './layer';
@@ -14,7 +14,7 @@ interface WaveProps {
 }
 
 /** Only the thin strip that holds the crest moves. The water under it is a plain box. */
-export function Wave({ scape, swell, colour, foam }: WaveProps): ReactElement {
+export const Wave = memo(function Wave({ scape, swell, colour, foam }: WaveProps): ReactElement {
   const reach = Math.ceil(swell.amplitude * 1.1) + 2;
   const width = scape.width + swell.length;
   const height = reach * 2 + 2;
@@ -52,4 +52,4 @@ export function Wave({ scape, swell, colour, foam }: WaveProps): ReactElement {
       </Layer>
     </>
   );
-}
+});
