@@ -73,7 +73,8 @@ export function Navigator(): ReactElement {
   }, [scheme, colours]);
 
   useEffect(() => {
-    if (stage === 'complete') screens.preloadMemberScreens();
+    // Most starts end on the Ocean, so its download doesn't wait for the server's word.
+    if (stage === 'starting' || stage === 'complete') screens.preloadMemberScreens();
   }, [stage]);
 
   return (

@@ -43,7 +43,7 @@ export const Page = lazyScreen(
 
 /** Fetches the screens that must open at once, and still open when the connection drops. */
 export function preloadMemberScreens(): void {
-  [Ocean, FoundBottle, MyBottles, Conversation, History, Settings, Premium].forEach((screen) =>
-    screen.preload(),
+  [Ocean, FoundBottle, MyBottles, Conversation, History, Settings, Premium, Trust, Page].forEach(
+    (screen) => screen.preload(),
   );
 }
