@@ -16,7 +16,7 @@ const LABEL_COLOURS = {
   danger: 'white',
 } as const satisfies Record<string, ColourName>;
 
-export interface ButtonProps {
+interface ButtonProps {
   label: string;
   onPress: () => void;
   /** `brand` on plain ground; `white` and `black` on the sea. */

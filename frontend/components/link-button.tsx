@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { ColourName } from '../theme/colours';
+import { PINNED_TEXT_SCALE } from '../theme/large-text';
 import { TOUCH_TARGET } from '../theme/measures';
 import { Text } from './text';
 import { Touchable, type TouchableProps } from './touchable';
@@ -20,7 +21,13 @@ export function LinkButton({
 }: LinkButtonProps): ReactElement {
   return (
     <Touchable {...props} style={[styles.target, style]}>
-      <Text variant="small" bold centred={centred} colour={colour}>
+      <Text
+        variant="small"
+        bold
+        centred={centred}
+        colour={colour}
+        maxFontSizeMultiplier={PINNED_TEXT_SCALE}
+      >
         {label}
       </Text>
     </Touchable>

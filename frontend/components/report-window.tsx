@@ -14,7 +14,7 @@ import { Field } from './field';
 import { Text } from './text';
 import { Window } from './window';
 
-export interface ReportWindowProps {
+interface ReportWindowProps {
   target: { conversationId: string } | { bottleId: string };
   onClose: () => void;
   onReported: () => void;

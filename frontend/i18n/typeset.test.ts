@@ -18,7 +18,7 @@ test('French has a no-break space before each high mark, and curly apostrophes',
 });
 
 test.each([
-  ['fr', 1, 'Lancée le 1er mars'],
+  ['fr', 1, 'Lancée le 1er\u00a0mars'],
   ['fr', 11, 'Lancée le 11 mars'],
   ['de', 1, 'Geworfen am 1. März'],
 ])('%s spells out day %i', async (language, day, spelled) => {

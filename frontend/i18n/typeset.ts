@@ -10,5 +10,5 @@ export function formatDate(
   options: Intl.DateTimeFormatOptions,
 ): string {
   const text = new Intl.DateTimeFormat(language, options).format(date);
-  return language === 'fr' ? text.replace(/^1(?=\s)/, '1er') : text;
+  return language === 'fr' ? text.replace(/^1\s/, '1er\u00a0') : text;
 }

@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 
-/** How far text may grow where it never scrolls away, and so takes its room from the content. */
+/** How far buttons, and other text that never scrolls away, may grow into the content's room. */
 export const PINNED_TEXT_SCALE = 1.5;
 
 /** The top bar's title also has to fit between two buttons. */

@@ -33,13 +33,13 @@ export const settings: Catalogue<typeof en.settings> = {
     erased:
       'Profil, Gesichtsvorlage und Flaschen werden sofort gelöscht, und dein Gespräch endet. Deine Nachrichten verschwinden nach {{messageDays}} Tagen. Das ist endgültig.',
     erasedJoining:
-      'Deine Adresse und alle deine Angaben, auch die Selfies, werden sofort gelöscht. Das ist endgültig.',
+      'Adresse, Geburtsdatum, Profil und Gesichtsvorlage werden sofort gelöscht, Bilder bei der Moderation nach deren Entscheid. Das ist endgültig.',
     rejoining:
       'Kommst du innert {{standingDays}} Tagen zurück, gelten Vertrauenswert, Kontingent und eine vorläufige Sperre wieder. Eine dauerhafte Sperre bleibt für immer.',
     confirm: 'Endgültig löschen',
     done: 'Dein Konto ist gelöscht.',
   },
-  stopJoining: { label: 'Nicht weitermachen', later: 'Später geht es hier weiter' },
+  stopJoining: { label: 'Registrierung abbrechen', later: 'Später geht es hier weiter' },
   signOut: {
     title: 'Abmelden?',
     message: 'Entwürfe und ungesendete Nachrichten werden von diesem Gerät entfernt.',

@@ -30,7 +30,7 @@ export const settings = {
     erased:
       'Your profile, face template and bottles are erased now, and your conversation closes. Your messages go after {{messageDays}} days. This can’t be undone.',
     erasedJoining:
-      'Your address and all that you have given us, face pictures included, are erased now. This can’t be undone.',
+      'Your address, birth date, profile and face template are erased now. Pictures that a moderator is reviewing go after their decision. This can’t be undone.',
     rejoining:
       'If you rejoin within {{standingDays}} days, your trust score, quota and any suspension come back. A ban stays for good.',
     confirm: 'Delete for good',

@@ -8,7 +8,8 @@ export const ocean: Catalogue<typeof en.ocean> = {
   thrown: 'Ta bouteille prend le large',
   answered: 'Quelqu’un a répondu à ta bouteille !',
   counters: {
-    bottles: 'À lancer ce mois-ci',
+    // The word joiner keeps "ci" from wrapping alone.
+    bottles: 'À lancer ce mois-\u2060ci',
     pickups: 'À repêcher aujourd’hui',
     refill: 'Recharge : {{wait}}',
   },
@@ -25,7 +26,7 @@ export const ocean: Catalogue<typeof en.ocean> = {
   intro: {
     title: 'Mode d’emploi',
     throw: 'Lance un message à la mer.',
-    find: 'Quelqu’un le trouve, vous discutez.',
+    find: 'Quelqu’un le trouve et répond.',
     reveal: 'Dévoilez-vous d’un commun accord.',
     dismiss: 'Compris',
   },
@@ -65,7 +66,7 @@ export const ocean: Catalogue<typeof en.ocean> = {
   spent: {
     title: 'Bouteilles épuisées',
     next: 'Prochaine bouteille dans {{wait}}.',
-    offer: 'Avec Premium, c’est {{bottles}} par mois.',
+    offer: 'Premium t’en donne {{bottles}} par mois.',
     premium: 'Découvrir Premium',
     draft: 'Préparer un brouillon',
   },
@@ -76,7 +77,7 @@ export const ocean: Catalogue<typeof en.ocean> = {
     countdown: 'À toi pendant encore',
     open: 'Ouvrir et répondre',
     throwBack: 'Remettre à l’eau',
-    thrownBack: 'Remise à l’eau, sans être décomptée',
+    thrownBack: 'Remise à l’eau, non décomptée',
     leave: 'Retour à l’océan',
     lapsed: {
       title: 'La marée l’a reprise',

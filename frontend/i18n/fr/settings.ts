@@ -33,7 +33,7 @@ export const settings: Catalogue<typeof en.settings> = {
     erased:
       'Ton profil, ton empreinte faciale et tes bouteilles sont effacés tout de suite, et ta conversation se termine. Tes messages disparaissent après {{messageDays}} jours. C’est irréversible.',
     erasedJoining:
-      'Ton adresse et tout ce que tu nous as confié, selfies compris, sont effacés tout de suite. C’est irréversible.',
+      'Ton adresse, ta date de naissance, ton profil et ton empreinte faciale sont effacés tout de suite, et les photos en cours d’examen dès la décision prise. C’est irréversible.',
     rejoining:
       'Si tu reviens dans les {{standingDays}} jours, tu retrouves ton score de confiance, ton quota et une éventuelle suspension. Un bannissement est définitif.',
     confirm: 'Oui, supprimer',

@@ -44,7 +44,7 @@ export const signIn: Catalogue<typeof en.signIn> = {
   offer: {
     title: 'Plus besoin de code',
     message:
-      'Une clé d’accès te connecte avec le visage, l’empreinte ou le code qui déverrouille cet appareil. Ces données restent sur l’appareil.',
+      'Une clé d’accès te connecte avec le visage, l’empreinte ou le code qui déverrouille cet appareil. Nous n’en recevons rien.',
     accept: 'Créer une clé d’accès',
     decline: 'Pas maintenant',
     saved: 'Clé d’accès enregistrée.',

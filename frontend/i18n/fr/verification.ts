@@ -6,7 +6,7 @@ export const verification: Catalogue<typeof en.verification> = {
   contact: 'Nous contacter',
   consent: {
     heading: 'Montre-nous que c’est bien toi',
-    why: 'Sur Bottle, tout le monde passe par là.',
+    why: 'Sur Bottle, chaque membre est vérifié.',
     pictures: {
       label: 'Quatre selfies rapides',
       detail: 'Notre propre serveur vérifie que tu suis les étapes et estime ton âge.',
@@ -30,7 +30,7 @@ export const verification: Catalogue<typeof en.verification> = {
   denied: {
     title: 'La caméra est désactivée',
     message:
-      'Sans elle, la vérification est impossible, et tout le monde y passe. Autorise-la dans tes réglages, puis reviens.',
+      'La vérification est obligatoire, et impossible sans caméra. Autorise-la dans tes réglages, puis reviens.',
     settings: 'Ouvrir les réglages',
     browserTitle: 'Autoriser la caméra',
     browser:

@@ -33,7 +33,7 @@ export const settings: Catalogue<typeof en.settings> = {
     erased:
       'Profilo, impronta del volto e bottiglie sono cancellati subito, e la conversazione si chiude. I messaggi spariscono dopo {{messageDays}} giorni. È irreversibile.',
     erasedJoining:
-      'Il tuo indirizzo e tutto ciò che ci hai dato, selfie compresi, sono cancellati subito. È irreversibile.',
+      'Indirizzo, data di nascita, profilo e impronta del volto sono cancellati subito, le foto in esame dopo la decisione. È irreversibile.',
     rejoining:
       'Se torni entro {{standingDays}} giorni, ritrovi punteggio di fiducia, quota ed eventuale sospensione. Un bando è definitivo.',
     confirm: 'Sì, elimina',

@@ -26,7 +26,7 @@ export function BirthDateInput({ onChange, onSubmit }: BirthDateInputProps): Rea
   return (
     <View role="group" aria-label={t('age.label')} style={styles.parts}>
       {PARTS.map(({ name, digits }) => (
-        <View key={name} style={styles[name]}>
+        <View key={name} style={styles.part}>
           <Field
             label={t(`age.${name}.label`)}
             placeholder={t(`age.${name}.placeholder`)}
@@ -46,7 +46,5 @@ export function BirthDateInput({ onChange, onSubmit }: BirthDateInputProps): Rea
 
 const styles = StyleSheet.create({
   parts: { flexDirection: 'row', gap: SPACE.m },
-  day: { flex: 3 },
-  month: { flex: 3 },
-  year: { flex: 4 },
+  part: { flex: 1 },
 });

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Field } from '../../components/field';
 import type { ProfileForm } from './use-profile-form';
 
-export interface FieldsProps {
+interface FieldsProps {
   form: ProfileForm;
   autoFocus?: boolean;
   onSubmit?: () => void;
