@@ -1,4 +1,3 @@
-import { connect } from '../backend/realtime/testing/socket';
 import { BOTTLE_TEXT } from '../backend/testing/client';
 import {
   askToReveal,
@@ -9,6 +8,7 @@ import {
   exactly,
   faultyLink,
   input,
+  longConversation,
   say,
 } from './support/chat';
 import { expect, expectAccessible, test } from './support/fixtures';
@@ -172,10 +172,7 @@ test('older pages load on scrolling, without moving what is being read', async (
   app,
   openApp,
 }) => {
-  const { author, finder, conversationId } = await app.pair();
-  const partner = await connect(author);
-  const lines = Array.from({ length: 130 }, (_, index) => `Line ${index + 1}`);
-  await Promise.all(lines.map((line) => partner.say(conversationId, line)));
+  const { finder, partner, conversationId } = await longConversation(app);
 
   const page = await openApp(finder, { viewport: { width: 320, height: 568 } });
   await expect(page.getByText('130 new messages')).toBeVisible();

@@ -1,6 +1,5 @@
-import { connect } from '../backend/realtime/testing/socket';
 import { introduce } from '../backend/testing/client';
-import { bubbles, button, enterConversation, exactly } from './support/chat';
+import { bubbles, button, enterConversation, exactly, longConversation } from './support/chat';
 import { expect, test } from './support/fixtures';
 
 const DAY_MS = 86_400_000;
@@ -30,10 +29,7 @@ test('a conversation opens on its last page, however many have been read', async
   app,
   openApp,
 }) => {
-  const { author, finder, conversationId } = await app.pair();
-  const partner = await connect(author);
-  const lines = Array.from({ length: 130 }, (_, index) => `Line ${index + 1}`);
-  await Promise.all(lines.map((line) => partner.say(conversationId, line)));
+  const { finder, partner } = await longConversation(app);
   await partner.close();
 
   const page = await openApp(finder);

@@ -1,4 +1,5 @@
 import type { Page, WebSocketRoute } from '@playwright/test';
+import { connect } from '../../backend/realtime/testing/socket';
 import { expect } from './fixtures';
 
 export const button = (page: Page, name: string | RegExp) =>
@@ -31,6 +32,15 @@ export async function askToReveal(page: Page) {
   await button(page, 'Ask to reveal').click();
   await dialogButton(page, 'Ask').click();
   await expect(button(page, /Waiting for them/)).toBeVisible();
+}
+
+/** A conversation in which the author, still connected as `partner`, has written 130 lines. */
+export async function longConversation(app) {
+  const { author, finder, conversationId } = await app.pair();
+  const partner = await connect(author);
+  const lines = Array.from({ length: 130 }, (_, index) => `Line ${index + 1}`);
+  await Promise.all(lines.map((line) => partner.say(conversationId, line)));
+  return { finder, partner, conversationId };
 }
 
 /** Stands between a page and its socket, because going offline leaves an open socket up. */

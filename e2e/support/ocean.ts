@@ -1,11 +1,11 @@
 import type { Page } from '@playwright/test';
+import { button } from './chat';
 import { expect } from './fixtures';
+
+export { button };
 
 export const LETTER = 'I keep a list of benches with a good view. Which one should I add?';
 export const LONGEST_LETTER = `${LETTER} `.repeat(8).slice(0, 498) + '!!';
-
-export const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
 
 export const letterField = (page: Page) => page.getByRole('textbox', { name: 'Your message' });
 
