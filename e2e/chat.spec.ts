@@ -172,7 +172,7 @@ test('older pages load on scrolling, without moving what is being read', async (
   app,
   openApp,
 }) => {
-  const { finder, partner, conversationId } = await longConversation(app);
+  const { finder, partner, conversationId, lines } = await longConversation(app);
 
   const page = await openApp(finder, { viewport: { width: 320, height: 568 } });
   await expect(page.getByText('130 new messages')).toBeVisible();

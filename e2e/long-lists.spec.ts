@@ -29,7 +29,7 @@ test('a conversation opens on its last page, however many have been read', async
   app,
   openApp,
 }) => {
-  const { finder, partner } = await longConversation(app);
+  const { finder, partner, lines } = await longConversation(app);
   await partner.close();
 
   const page = await openApp(finder);

@@ -40,7 +40,7 @@ export async function longConversation(app) {
   const partner = await connect(author);
   const lines = Array.from({ length: 130 }, (_, index) => `Line ${index + 1}`);
   await Promise.all(lines.map((line) => partner.say(conversationId, line)));
-  return { finder, partner, conversationId };
+  return { finder, partner, conversationId, lines };
 }
 
 /** Stands between a page and its socket, because going offline leaves an open socket up. */
