@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
-import { bindPunctuation } from '../i18n/typeset';
 import { CARD_EDGE, SPACE } from '../theme/measures';
 import { themedStyles } from '../theme/theme';
 import type { TextVariant } from '../theme/typography';
@@ -26,7 +25,7 @@ export function Paper({
     <View {...props} style={[styles.paper, style]}>
       {text !== undefined && (
         <Text variant={variant} colour="ink" numberOfLines={numberOfLines}>
-          {bindPunctuation(text)}
+          {text}
         </Text>
       )}
       {children}

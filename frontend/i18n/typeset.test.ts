@@ -1,14 +1,5 @@
 import * as fr from './fr';
 import { i18n } from './i18n';
-import { bindPunctuation } from './typeset';
-
-test.each([
-  ['Son nom ? Dis-moi !', 'Son nom~? Dis-moi~!'],
-  ['Il a dit : « non »', 'Il a dit~: «~non~»'],
-  ["Hello :) '; -- a !b", "Hello :) '; -- a !b"],
-])('%j keeps its marks with their words', (typed, shown) => {
-  expect(bindPunctuation(typed)).toBe(shown.replaceAll('~', '\u00a0'));
-});
 
 test('French has a no-break space before each high mark, and curly apostrophes', () => {
   const texts = (node) => (typeof node === 'string' ? [node] : Object.values(node).flatMap(texts));

@@ -1,8 +1,3 @@
-/** French leaves a space before some marks. Members type a plain one, where a line could break. */
-export function bindPunctuation(text: string): string {
-  return text.replace(/ (?=[?!:;»]+(?:\s|$))/g, '\u00a0').replaceAll('« ', '«\u00a0');
-}
-
 /** Month names come from the system, which doesn't know that French writes "1er mars". */
 export function formatDate(
   date: Date,

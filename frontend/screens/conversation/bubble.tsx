@@ -6,7 +6,6 @@ import type { MessageRow } from '../../chat/timeline';
 import { LinkButton } from '../../components/link-button';
 import { Text } from '../../components/text';
 import { describeFailure } from '../../i18n/describe-failure';
-import { bindPunctuation } from '../../i18n/typeset';
 import { RADIUS, SPACE } from '../../theme/measures';
 import { themedStyles } from '../../theme/theme';
 
@@ -40,7 +39,7 @@ export const Bubble = memo(function Bubble({
         style={[styles.bubble, styles[look]]}
       >
         <Text selectable colour={look === 'sent' ? 'white' : 'text'}>
-          {bindPunctuation(text)}
+          {text}
         </Text>
       </View>
       {delivery?.state === 'refused' ? (

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Paper } from '../../components/paper';
 import { Text } from '../../components/text';
-import { bindPunctuation } from '../../i18n/typeset';
 import { SPACE } from '../../theme/measures';
 
 interface ConversationStartProps {
@@ -24,7 +23,7 @@ export function ConversationStart({ conversation, silent }: ConversationStartPro
           {t(bottleIsMine ? 'start.mine' : 'start.theirs')}
         </Text>
         <Text selectable colour={bottleText ? 'ink' : 'inkHint'}>
-          {bindPunctuation(bottleText) || t('start.gone')}
+          {bottleText || t('start.gone')}
         </Text>
       </Paper>
       {silent && state === 'active' && reveal !== 'revealed' && (

@@ -10,7 +10,6 @@ import { MemberImage } from '../../components/member-image';
 import { Text } from '../../components/text';
 import { Touchable } from '../../components/touchable';
 import { Window } from '../../components/window';
-import { bindPunctuation } from '../../i18n/typeset';
 import { RADIUS, SPACE, TOUCH_TARGET } from '../../theme/measures';
 import { themedStyles } from '../../theme/theme';
 
@@ -47,7 +46,7 @@ export function RevealCardWindow({ card, onClose }: RevealCardWindowProps): Reac
         label={t('card.photo', { firstName })}
         style={[styles.photo, { width: height * PHOTO_SHARE }]}
       />
-      {card.bio !== '' && <Text centred>{bindPunctuation(card.bio)}</Text>}
+      {card.bio !== '' && <Text centred>{card.bio}</Text>}
       {[...links].map((link) => (
         <Touchable key={link} role="link" onPress={() => openLink(link)} style={styles.link}>
           <Text variant="small" bold colour="accent" style={styles.address}>

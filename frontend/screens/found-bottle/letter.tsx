@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Paper } from '../../components/paper';
 import { Text } from '../../components/text';
-import { bindPunctuation } from '../../i18n/typeset';
 import { RADIUS, SPACE } from '../../theme/measures';
 import { useTheme } from '../../theme/theme';
 import { TYPE } from '../../theme/typography';
@@ -35,7 +34,7 @@ export function Letter({ text }: { text: string }): ReactElement {
         contentContainerStyle={styles.page}
       >
         <Text colour="ink" maxFontSizeMultiplier={LARGEST_SIZE / type.fontSize} style={type}>
-          {bindPunctuation(text)}
+          {text}
         </Text>
       </ScrollView>
       <LinearGradient colors={[`${colours.paper}00`, colours.paper]} style={styles.more} />
