@@ -5,6 +5,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { Column } from '../components/column';
 import { Text } from '../components/text';
 import { Touchable } from '../components/touchable';
+import { TAB_TEXT_SCALE } from '../theme/large-text';
 import { CONTROL_HEIGHT, SPACE } from '../theme/measures';
 import { themedStyles } from '../theme/theme';
 import type { TabRoutes } from './routes';
@@ -32,7 +33,12 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
               }}
             >
               <TabIcon tab={tab} filled={current} />
-              <Text variant="caption" bold={current} maxFontSizeMultiplier={1.4} numberOfLines={1}>
+              <Text
+                variant="caption"
+                bold={current}
+                maxFontSizeMultiplier={TAB_TEXT_SCALE}
+                numberOfLines={1}
+              >
                 {t(`tabs.${tab}`)}
               </Text>
             </Touchable>
