@@ -7,6 +7,21 @@ import { grantLocalPremium } from '../premium/subscriptions';
 import { daysAfter, zurichDay } from '../server/calendar';
 import { CREATURES, drawAvatar } from './avatars';
 
+/**
+ * Deals every number from `min` to under `max` before any comes again. Two members with one name
+ * or birth date would look like a leak to a test of anonymity.
+ */
+function dealer(min: number, max: number): () => number {
+  let deck: number[] = [];
+  return () => {
+    if (deck.length === 0) deck = Array.from({ length: max - min }, (_, place) => min + place);
+    return deck.splice(randomInt(deck.length), 1)[0] ?? min;
+  };
+}
+
+const dealNumber = dealer(100, 1000);
+const dealAgeInDays = dealer(25 * 366, 40 * 365);
+
 /** A verified adult with a whole profile, signed in. */
 export async function createLocalMember(tx: Tx, request: LocalMemberRequest): Promise<LocalMember> {
   const creature =
@@ -20,7 +35,7 @@ export async function createLocalMember(tx: Tx, request: LocalMemberRequest): Pr
     .insertInto('users')
     .values({
       email,
-      birth_date: zurichDay(daysAfter(tx.now, -randomInt(25 * 366, 40 * 365))).day,
+      birth_date: zurichDay(daysAfter(tx.now, -dealAgeInDays())).day,
       country: 'CH',
       verification: 'passed',
       trust_score: request.trustScore ?? TRUST.start,
@@ -34,7 +49,7 @@ export async function createLocalMember(tx: Tx, request: LocalMemberRequest): Pr
     .insertInto('profiles')
     .values({
       user_id: userId,
-      first_name: request.firstName ?? `${creature} ${randomInt(10, 100)}`,
+      first_name: request.firstName ?? `${creature} ${dealNumber()}`,
       bio: 'A sample member, made for trying the app.',
       social_links: [`https://bottle.example/${randomBytes(4).toString('hex')}`],
       photo: await drawAvatar(creature),
