@@ -12,6 +12,8 @@ export interface Cluster {
   url: string;
   /** `immediate` is a crash: the server comes back through its write-ahead log. */
   restart(mode?: 'fast' | 'immediate'): Promise<void>;
+  /** Stops the server for the length of `meanwhile`. */
+  suspend(meanwhile: () => Promise<void>): Promise<void>;
   stop(): Promise<void>;
 }
 
@@ -57,6 +59,10 @@ export async function startPostgres(): Promise<Cluster> {
   return {
     url: `postgres://postgres@127.0.0.1:${port}/postgres`,
     restart: (mode = 'fast') => call('pg_ctl', 'restart', '-m', mode, ...serving),
+    async suspend(meanwhile) {
+      await call('pg_ctl', 'stop', '-m', 'fast');
+      await meanwhile().finally(() => call('pg_ctl', 'start', ...serving));
+    },
     async stop() {
       await call('pg_ctl', 'stop', '-m', 'immediate');
       rmSync(folder, { recursive: true });

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
-import { onBothDatabases, onPostgres } from '../testing/harness';
+import { DatabaseOutage } from '../server/errors';
+import { onBothDatabases, onEmbedded, onPostgres } from '../testing/harness';
 import { QUERIES_BETWEEN_PLANS } from './dialect';
 
 onBothDatabases('statements', (app) => {
@@ -62,6 +63,14 @@ onBothDatabases('statements', (app) => {
 });
 
 onPostgres('statements', (app) => {
+  test('whose connection is cut under them fail as an outage, in a transaction too', async () => {
+    const cut = (db) => sql`select pg_terminate_backend(pg_backend_pid())`.execute(db);
+    await expect(app.db.transaction().execute(cut)).rejects.toBeInstanceOf(DatabaseOutage);
+    await expect(cut(app.db)).rejects.toBeInstanceOf(DatabaseOutage);
+
+    expect((await sql`select 1 as n`.execute(app.db)).rows).toEqual([{ n: 1 }]);
+  });
+
   test("work again after another node's migration has added a column", async () => {
     const read = () => sql`select * from notes where n = ${1}`.execute(app.db);
     await sql`create table notes as select 1 as n`.execute(app.db);
@@ -70,5 +79,13 @@ onPostgres('statements', (app) => {
     await sql`alter table notes add column text text`.execute(app.db);
 
     await expect.poll(async () => (await read()).rows).toEqual([{ n: 1, text: null }]);
+  });
+});
+
+// On a server of its own: the driver leaves the connection in disorder after this fault.
+onEmbedded('a value that the driver can’t write', (app) => {
+  test('is a fault, not an outage', async () => {
+    await app.server.idle();
+    await expect(sql`select ${{ n: 1n }}::jsonb`.execute(app.db)).rejects.toBeInstanceOf(TypeError);
   });
 });

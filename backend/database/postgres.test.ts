@@ -1,12 +1,14 @@
 import { execFile } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import pg from 'pg';
 import { describe, expect, onTestFinished, test } from 'vitest';
-import { findPostgres } from '../../scripts/postgres';
+import { findPostgres, startPostgres } from '../../scripts/postgres';
 import { askForCode } from '../accounts/testing/sign-in';
+import { browser } from '../back-office/testing/moderator';
 import { startSmtp } from '../notifications/testing/smtp';
-import { newMember } from '../testing/client';
+import { BOTTLE_TEXT, newMember } from '../testing/client';
 import { scratchFolder } from '../testing/folder';
 import { scratchDatabase, TEST_DATABASE_URL } from '../testing/postgres';
 import { BOTTLE, PRODUCTION, spawnServer } from '../testing/process';
@@ -41,6 +43,28 @@ describe.runIf(TEST_DATABASE_URL)('on PostgreSQL', () => {
 
     expect(await member.bottles()).toMatchObject([{ id, state: 'drifting' }]);
     expect(await member.me()).toMatchObject({ quota: { bottlesLeft: 0 } });
+  });
+
+  test.runIf(programs)('calls get 503 while it is down, and work once it is back', async () => {
+    const cluster = await startPostgres();
+    onTestFinished(cluster.stop);
+    const server = await running('stand-in', { DATABASE_URL: cluster.url });
+    const member = await newMember(server.url);
+    const bottle = { text: BOTTLE_TEXT, clientId: randomUUID() };
+    const office = browser(server.url);
+    await office.visit('/moderation/sign-in');
+
+    await cluster.suspend(async () => {
+      for (const answer of [await member.get('/health'), await member.post('/bottles', bottle)]) {
+        expect(answer).toMatchObject({ status: 503, code: 'unavailable' });
+        expect(answer.headers.get('retry-after')).toBe('1');
+      }
+      const page = await office.visit('/moderation/sign-in', { email: 'someone@example.org' });
+      expect(page.status).toBe(503);
+    });
+
+    await member.ok('POST', '/bottles', bottle);
+    expect(await member.bottles()).toHaveLength(1);
   });
 
   test('production starts without sample members', async () => {

@@ -1,4 +1,9 @@
-import type { ErrorBody, ErrorCode, ErrorDetails } from '@bottle/protocol/errors';
+import {
+  ERROR_STATUS,
+  type ErrorBody,
+  type ErrorCode,
+  type ErrorDetails,
+} from '@bottle/protocol/errors';
 
 /** A "no" that the caller is meant to read. Anything else thrown is a fault, and is logged. */
 export class Refusal extends Error {
@@ -28,6 +33,17 @@ export class TryLater extends Refusal {
 /** Also the answer for what belongs to someone else, so that ids can't be probed. */
 export function notFound(): Refusal {
   return new Refusal('not_found', 'There is nothing here.');
+}
+
+/** The link to the database failed. It is logged like a fault, but the caller may try again. */
+export class DatabaseOutage extends Error {
+  readonly statusCode = ERROR_STATUS.unavailable;
+  readonly code: string | undefined;
+
+  constructor(cause: NodeJS.ErrnoException) {
+    super(`The database can't be reached: ${cause.message}`, { cause });
+    this.code = cause.code;
+  }
 }
 
 /** A reason not to start, printed as one line without a stack. */

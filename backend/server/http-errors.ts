@@ -1,11 +1,11 @@
 import { ERROR_STATUS } from '@bottle/protocol/errors';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { notFound, Refusal, TryLater } from './errors';
+import { DatabaseOutage, notFound, Refusal, TryLater } from './errors';
 
 /** Answers whatever was thrown in the contract's one error shape. */
 export function sendError(error: Error, request: FastifyRequest, reply: FastifyReply): void {
   const refusal = error instanceof Refusal ? error : asRefusal(error as FastifyError);
-  if (refusal.code === 'internal') {
+  if (refusal.code === 'internal' || error instanceof DatabaseOutage) {
     request.log.error({ err: error, route: request.routeOptions.url }, 'request failed');
   }
   if (refusal instanceof TryLater) reply.header('retry-after', refusal.seconds);
@@ -16,6 +16,9 @@ export function sendError(error: Error, request: FastifyRequest, reply: FastifyR
 }
 
 function asRefusal(error: FastifyError): Refusal {
+  if (error instanceof DatabaseOutage) {
+    return new TryLater('unavailable', "The database can't be reached. Try again.", 1);
+  }
   const { statusCode = 500, validation, validationContext } = error;
   if (validationContext === 'params' || statusCode === 404 || statusCode === 414) return notFound();
 

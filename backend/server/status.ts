@@ -1,7 +1,6 @@
 import { serverConfig } from '@bottle/protocol/me';
 import { sql } from 'kysely';
 import { z } from 'zod';
-import { Refusal } from './errors';
 import type { Topic } from './topic';
 
 export const status: Topic = {
@@ -16,9 +15,7 @@ export const status: Topic = {
         },
       },
       async () => {
-        await sql`select 1`.execute(db).catch(() => {
-          throw new Refusal('unavailable', "The database can't be reached.");
-        });
+        await sql`select 1`.execute(db);
         return { status: 'ok' as const };
       },
     );
