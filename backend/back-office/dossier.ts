@@ -2,7 +2,7 @@ import type { TrustEntry } from '@bottle/protocol/trust';
 import type { Tx } from '../database/transaction';
 import { actionsOn } from '../moderation/actions';
 import { readCase } from '../moderation/cases';
-import { keepIdentity } from '../moderation/evidence';
+import { caseMessages, keepIdentity, type CaseMessage } from '../moderation/evidence';
 import { logAction } from '../moderation/log';
 import type { Case, LogAction, Row } from '../moderation/tables';
 import { readTrust } from '../moderation/trust';
@@ -24,7 +24,7 @@ export interface Dossier {
   identity?: Row<'case_identities'>;
   pictures: CasePicture[];
   /** Pages count back from the latest message, and each reads oldest first. */
-  messages: Paged<Row<'case_messages'>>;
+  messages: Paged<CaseMessage>;
   /** What led to a suspension for low trust. */
   trustChanges?: TrustEntry[];
   log: LogLine[];
@@ -73,12 +73,7 @@ interface Viewing {
 async function assemble(tx: Tx, { moderator, found, page, size }: Viewing): Promise<Dossier> {
   const { db } = tx;
   const { id: caseId, subject_id: memberId } = found;
-  const latestFirst = db
-    .selectFrom('case_messages')
-    .selectAll()
-    .where('case_id', '=', caseId)
-    .orderBy('seq', 'desc');
-  const messages = await readPage(latestFirst, page, size);
+  const messages = await readPage(caseMessages(tx, found), page, size);
   const pictures = await readCasePictures(tx, caseId);
   const identity = await db
     .selectFrom('case_identities')

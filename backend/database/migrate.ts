@@ -6,8 +6,12 @@ const FOLDER = new URL('./migrations/', import.meta.url);
 
 /** Applies the new files of `migrations/` in one transaction. Nodes that start together queue. */
 export async function migrate(db: Database): Promise<void> {
-  const { error } = await new Migrator({ db, provider: { getMigrations } }).migrateToLatest();
+  const { error } = await migrator(db).migrateToLatest();
   if (error) throw error;
+}
+
+export function migrator(db: Database): Migrator {
+  return new Migrator({ db, provider: { getMigrations } });
 }
 
 async function getMigrations(): Promise<Record<string, Migration>> {

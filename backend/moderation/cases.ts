@@ -14,7 +14,7 @@ export interface NewCase {
   score?: number;
 }
 
-/** Puts something in the moderators' queue, with a copy of what they will need to decide it. */
+/** Puts something in the moderators' queue, with what they will need to decide it. */
 export async function openCase(tx: Tx, newCase: NewCase): Promise<string> {
   const opened = await tx.db
     .insertInto('cases')

@@ -1,20 +1,27 @@
-import { sql } from 'kysely';
-import type { Tx } from '../database/transaction';
-import type { Case } from './tables';
+import { sql, type Expression, type SelectQueryBuilder } from 'kysely';
+import type { Tables } from '../database/tables';
+import type { Scope, Tx } from '../database/transaction';
+import type { Case, Row } from './tables';
+
+export type CaseMessage = Omit<Row<'case_messages'>, 'case_id'>;
 
 /** Nobody asked a moderator to read a flagged conversation, so they get only its latest lines. */
 const CONTEXT_MESSAGES = 20;
 
-/** Copies the conversation that a case is about, if any: all of it for a report. */
+/**
+ * Copies the bottle and the latest lines of the conversation that a case is about, if any. A report
+ * needs every line, and has closed the conversation, so it reads them in place instead.
+ */
 export async function keepConversation(tx: Tx, opened: Case): Promise<void> {
   const { id: caseId, subject_id: subjectId, evidence } = opened;
   if (!evidence.conversationId) return;
-  const whole = opened.kind === 'report';
+  const inPlace = opened.kind === 'report';
 
   await sql`
     with talk as (select * from conversations where id = ${evidence.conversationId}),
-    partner as (
-      update cases set other_id = case when user_a = subject_id then user_b else user_a end
+    linked as (
+      update cases set other_id = case when user_a = subject_id then user_b else user_a end,
+        conversation_id = case when ${inPlace} then talk.id end
       from talk where cases.id = ${caseId}
     )
     insert into case_messages (case_id, seq, by_subject, text, created_at)
@@ -23,8 +30,45 @@ export async function keepConversation(tx: Tx, opened: Case): Promise<void> {
     union all (
       select ${caseId}::uuid, seq, sender_id = ${subjectId}, text, created_at
       from messages where conversation_id = ${evidence.conversationId}
-      order by seq desc limit ${whole ? null : CONTEXT_MESSAGES}
+      order by seq desc limit ${inPlace ? 0 : CONTEXT_MESSAGES}
     )`.execute(tx.db);
+}
+
+/** Gives these cases their own copy of what they read in place, before some of it is erased. */
+export async function copyReportedMessages(
+  { db }: Tx,
+  caseIds: Expression<{ id: string }>,
+): Promise<void> {
+  await sql`
+    with copying as (
+      update cases set conversation_id = null
+      where id in ${caseIds} and conversation_id is not null
+      returning id, subject_id, (evidence ->> 'conversationId')::uuid as conversation_id
+    )
+    insert into case_messages (case_id, seq, by_subject, text, created_at)
+    select copying.id, seq, sender_id = subject_id, text, created_at
+    from copying join messages using (conversation_id)`.execute(db);
+}
+
+/** A case's conversation, latest line first. It is one statement, so a copy can't double a line. */
+export function caseMessages(
+  { db }: Scope,
+  { id, subject_id }: Case,
+): SelectQueryBuilder<Tables, 'case_messages', CaseMessage> {
+  const inPlace = db
+    .selectFrom('messages')
+    .select(['seq', sql<boolean>`sender_id = ${subject_id}`.as('by_subject'), 'text', 'created_at'])
+    .where(
+      'conversation_id',
+      '=',
+      db.selectFrom('cases').select('conversation_id').where('id', '=', id),
+    );
+  return db
+    .selectFrom('case_messages')
+    .select(['seq', 'by_subject', 'text', 'created_at'])
+    .where('case_id', '=', id)
+    .unionAll(inPlace)
+    .orderBy('seq', 'desc');
 }
 
 /** Copies who the subject is. After a reveal that is the card their partner saw, not today's profile. */

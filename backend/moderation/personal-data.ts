@@ -1,5 +1,6 @@
 import type { ModerationExport } from '@bottle/protocol/trust';
 import type { Scope, Tx } from '../database/transaction';
+import { copyReportedMessages } from './evidence';
 import { UNSETTLED } from './tables';
 import { listTrustChanges } from './trust';
 import { listWarnings } from './warnings';
@@ -8,8 +9,13 @@ import { listWarnings } from './warnings';
  * Erases what moderation holds about a deleted member, except what an unsettled case needs.
  * Settling that case calls this again.
  */
-export async function eraseModerationData({ db }: Tx, memberId: string): Promise<void> {
-  const settled = db.selectFrom('cases').select('id').where('state', 'not in', UNSETTLED);
+export async function eraseModerationData(tx: Tx, memberId: string): Promise<void> {
+  const { db } = tx;
+  const settledAboutOthers = db
+    .selectFrom('cases')
+    .select('id')
+    .where('state', 'not in', UNSETTLED)
+    .where('other_id', '=', memberId);
 
   await db.deleteFrom('trust_changes').where('user_id', '=', memberId).execute();
   await db.deleteFrom('warnings').where('user_id', '=', memberId).execute();
@@ -18,17 +24,16 @@ export async function eraseModerationData({ db }: Tx, memberId: string): Promise
     .where('subject_id', '=', memberId)
     .where('state', 'not in', UNSETTLED)
     .execute();
+  await copyReportedMessages(tx, settledAboutOthers);
   await db
     .deleteFrom('case_messages')
-    .where('case_id', 'in', settled.where('other_id', '=', memberId))
+    .where('case_id', 'in', settledAboutOthers)
     .where('by_subject', '=', false)
     .execute();
   await db
     .deleteFrom('reports')
     .where('reporter_id', '=', memberId)
-    .where((report) =>
-      report('case_id', 'is', null).or('case_id', 'in', settled.where('other_id', '=', memberId)),
-    )
+    .where((report) => report('case_id', 'is', null).or('case_id', 'in', settledAboutOthers))
     .execute();
   await db
     .updateTable('reports')

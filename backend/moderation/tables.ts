@@ -73,6 +73,8 @@ export interface ModerationTables {
     urgency: GeneratedAlways<number>;
     suspends: 'age_check' | 'low_trust' | null;
     evidence: Evidence;
+    /** The conversation that a report reads in place, until it needs a copy. */
+    conversation_id: string | null;
     state: Generated<CaseState>;
     note: string | null;
     escalation: Escalation | null;

@@ -2,6 +2,7 @@ import { TRUST } from '@bottle/protocol/limits';
 import { sql } from 'kysely';
 import { reading, transact, type Tx } from '../database/transaction';
 import { lockMember } from '../members/locks';
+import { copyReportedMessages } from '../moderation/evidence';
 import type { Context } from '../server/context';
 import { eraseBelongings } from './deletion';
 import { dropLapsedStandings } from './standing';
@@ -29,7 +30,14 @@ async function eraseNextDue(tx: Tx): Promise<boolean> {
 }
 
 /** The partner keeps their own words. A conversation that nobody is left to read goes whole. */
-async function eraseMessages({ db }: Tx, memberId: string): Promise<void> {
+async function eraseMessages(tx: Tx, memberId: string): Promise<void> {
+  const { db } = tx;
+  const theirCases = db
+    .selectFrom('cases')
+    .select('id')
+    .where((where) => where('subject_id', '=', memberId).or('other_id', '=', memberId));
+  await copyReportedMessages(tx, theirCases);
+
   const theirs = sql`(user_a = ${memberId} or user_b = ${memberId})`;
   await sql`
     delete from conversations

@@ -1,0 +1,57 @@
+import { Kysely, sql } from 'kysely';
+import { randomUUID } from 'node:crypto';
+import { expect, onTestFinished, test } from 'vitest';
+import { readCase } from '../moderation/cases';
+import { caseMessages } from '../moderation/evidence';
+import { createLog } from '../server/log';
+import { scratchDatabase, TEST_DATABASE_URL } from '../testing/postgres';
+import { openEmbedded } from './embedded';
+import { migrate, migrator } from './migrate';
+import { openPostgres } from './postgres';
+
+const LAST_OF_0_1_0 = '011-privacy';
+
+async function onPostgres() {
+  const { url, drop } = await scratchDatabase();
+  onTestFinished(drop);
+  return openPostgres(url, createLog('silent'));
+}
+
+const ENGINES = {
+  PGlite: () => openEmbedded(null),
+  ...(TEST_DATABASE_URL && { PostgreSQL: onPostgres }),
+};
+
+test.each(Object.keys(ENGINES))('a report of 0.1.0 keeps each line once, on %s', async (name) => {
+  const engine = await ENGINES[name]();
+  const db = new Kysely({ dialect: engine.dialect });
+  onTestFinished(() => db.destroy().then(engine.close));
+  expect((await migrator(db).migrateTo(LAST_OF_0_1_0)).error).toBeUndefined();
+
+  const [subject, reporter, conversationId, caseId] = Array.from({ length: 4 }, () => randomUUID());
+  await sql`
+    with members as (
+      insert into users (id, trust_score, created_at)
+      values (${subject}, 70, now()), (${reporter}, 70, now())
+    ), talk as (
+      insert into conversations (id, user_a, user_b, alias_a, alias_b, state, created_at)
+      values (${conversationId}, ${subject}, ${reporter}, 'A', 'B', 'closed', now())
+    ), said as (
+      insert into messages (conversation_id, seq, sender_id, client_id, text, created_at)
+      values (${conversationId}, 1, ${reporter}, 'one', 'Hello', now())
+    ), reported as (
+      insert into cases (id, kind, subject_id, other_id, evidence, created_at)
+      values (${caseId}, 'report', ${subject}, ${reporter}, ${{ conversationId }}, now())
+    )
+    insert into case_messages
+    values (${caseId}, 0, true, 'A bottle', now()), (${caseId}, 1, false, 'Hello', now())
+  `.execute(db);
+
+  await migrate(db);
+
+  const scope = { db, now: new Date() };
+  expect(await caseMessages(scope, await readCase(scope, caseId)).execute()).toMatchObject([
+    { seq: 1, by_subject: false, text: 'Hello' },
+    { seq: 0, by_subject: true, text: 'A bottle' },
+  ]);
+});
