@@ -55,19 +55,18 @@ export function caseMessages(
   { db }: Scope,
   { id, subject_id }: Case,
 ): SelectQueryBuilder<Tables, 'case_messages', CaseMessage> {
+  const conversationId = db.selectFrom('cases').select('conversation_id').where('id', '=', id);
   const inPlace = db
     .selectFrom('messages')
     .select(['seq', sql<boolean>`sender_id = ${subject_id}`.as('by_subject'), 'text', 'created_at'])
-    .where(
-      'conversation_id',
-      '=',
-      db.selectFrom('cases').select('conversation_id').where('id', '=', id),
-    );
+    .where('conversation_id', '=', conversationId)
+    // Without its own order, the planner sorts every message to show one page.
+    .orderBy('seq', 'desc');
   return db
     .selectFrom('case_messages')
     .select(['seq', 'by_subject', 'text', 'created_at'])
     .where('case_id', '=', id)
-    .unionAll(inPlace)
+    .unionAll(db.selectFrom(inPlace.as('in_place')).selectAll())
     .orderBy('seq', 'desc');
 }
 
