@@ -1,6 +1,7 @@
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
+import { floorsOf } from './scripts/floors.js';
 
 const tests = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**'];
 
@@ -21,6 +22,8 @@ export default defineConfig(
     ignores: tests,
     rules: { '@typescript-eslint/explicit-module-boundary-types': 'error' },
   },
+  { ...floorsOf('backend'), ignores: tests },
+  { ...floorsOf('frontend'), ignores: tests },
   {
     files: ['frontend/**/*.{ts,tsx}'],
     ignores: tests,

@@ -8,35 +8,35 @@ import { Providers } from './components/providers';
 import { restoreLanguage } from './i18n/language';
 import { Navigator } from './navigation/navigator';
 import { appResumed } from './store/events';
-import { startHost, type Host } from './store/host';
 import { watchResume } from './store/resume';
+import { startSessions, type SessionManager } from './store/session-manager';
 import { FONT_FILES } from './theme/fonts';
 
 void SplashScreen.preventAutoHideAsync();
 
-async function start(): Promise<Host> {
-  const [host] = await Promise.all([
-    startHost({ fetch: (url, init) => fetch(url, init), transport: webSocketTransport }),
+async function start(): Promise<SessionManager> {
+  const [sessions] = await Promise.all([
+    startSessions({ fetch: (url, init) => fetch(url, init), transport: webSocketTransport }),
     // The app is usable in a fallback font or language, so neither may stop it.
     Promise.allSettled([loadAsync({ ...FONT_FILES, ...ICON_FONT }), restoreLanguage()]),
   ]);
-  return host;
+  return sessions;
 }
 
 export function App(): ReactElement {
-  const [host, setHost] = useState<Host | null>(null);
+  const [sessions, setSessions] = useState<SessionManager | null>(null);
 
   useEffect(() => {
     const started = start();
-    void started.then(setHost).then(SplashScreen.hide);
+    void started.then(setSessions).then(SplashScreen.hide);
     return () => void started.then(({ stop }) => stop());
   }, []);
 
-  return <SafeAreaProvider>{host && <Session host={host} />}</SafeAreaProvider>;
+  return <SafeAreaProvider>{sessions && <Session sessions={sessions} />}</SafeAreaProvider>;
 }
 
-function Session({ host }: { host: Host }): ReactElement {
-  const runtime = useSyncExternalStore(host.subscribe, host.current);
+function Session({ sessions }: { sessions: SessionManager }): ReactElement {
+  const runtime = useSyncExternalStore(sessions.subscribe, sessions.current);
 
   useEffect(() => watchResume(() => runtime.store.dispatch(appResumed())), [runtime]);
 

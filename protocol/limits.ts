@@ -36,6 +36,7 @@ export const TRUST = {
 } as const;
 
 export const ADULT_AGE = 18;
+export const EARLIEST_BIRTH_DATE = '1900-01-01';
 export const MAX_SOCIAL_LINKS = 3;
 export const MAX_PICTURE_BYTES = 10 * 1024 * 1024;
 export const MAX_PICTURE_PIXELS = 50_000_000;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { readCode, readEmail } from './credentials';
-import { SIGN_IN_CODE } from './limits';
+import { EARLIEST_BIRTH_DATE, SIGN_IN_CODE } from './limits';
 
 const emailAddress = z
   .string()
@@ -29,7 +29,7 @@ export const birthDateRequest = z.object({
     .string()
     .trim()
     .pipe(z.iso.date('must be a real date, as YYYY-MM-DD'))
-    .refine((date) => date >= '1900', 'must be in 1900 or later'),
+    .refine((date) => date >= EARLIEST_BIRTH_DATE, `must be ${EARLIEST_BIRTH_DATE} or later`),
 });
 
 const base64url = z.string().regex(/^[\w-]+={0,2}$/, 'must be base64url');

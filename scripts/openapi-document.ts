@@ -6,8 +6,8 @@ import {
   serializerCompiler,
   validatorCompiler,
 } from 'fastify-type-provider-zod';
+import type { Api } from '../backend/http/topic';
 import { startStandIn } from '../backend/local/start';
-import type { Api } from '../backend/server/topic';
 import { TOPICS } from '../backend/server/topics';
 import { version } from '../package.json';
 

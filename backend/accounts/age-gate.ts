@@ -1,9 +1,10 @@
 import { ADULT_AGE } from '@bottle/protocol/limits';
-import { transact, type Tx } from '../database/transaction';
-import { ageAt, zurichDay } from '../server/calendar';
-import type { Context } from '../server/context';
-import { Refusal } from '../server/errors';
-import { eraseSignIn } from './erasure';
+import type { Context } from '../context/context';
+import { transact, type Tx } from '../context/transaction';
+import { dropDraftAccount, setBirthDate } from '../members/users';
+import { ageAt, zurichDay } from '../platform/calendar';
+import { Refusal } from '../platform/errors';
+import { eraseSignIns } from './erasure';
 
 /** Records a date of birth, once. Under 18, the draft account goes, address included. */
 export async function passAgeGate(
@@ -34,15 +35,11 @@ async function recordOrErase(tx: Tx, memberId: string, birthDate: string): Promi
   if (member.birth_date !== null) throw invalid("has been given already, and can't be changed");
 
   if (ageAt(birthDate, tx.now) < ADULT_AGE) {
-    await eraseSignIn(tx, memberId, member.email);
-    await tx.db.deleteFrom('users').where('id', '=', memberId).execute();
+    await eraseSignIns(tx, member.email);
+    await dropDraftAccount(tx, memberId);
     return false;
   }
-  await tx.db
-    .updateTable('users')
-    .set({ birth_date: birthDate })
-    .where('id', '=', memberId)
-    .execute();
+  await setBirthDate(tx, memberId, birthDate);
   return true;
 }
 

@@ -1,9 +1,9 @@
+import ipaddr from 'ipaddr.js';
 import { sql } from 'kysely';
-import { isIPv6 } from 'node:net';
-import type { Tx } from '../database/transaction';
-import { minutesAfter, secondsUntil } from '../server/calendar';
-import type { Context } from '../server/context';
-import { TryLater } from '../server/errors';
+import type { Context } from '../context/context';
+import type { Tx } from '../context/transaction';
+import { minutesAfter, secondsUntil } from '../platform/calendar';
+import { TryLater } from '../platform/errors';
 
 const LIMITS = {
   // Generous, because a mobile network puts many phones behind one address.
@@ -53,13 +53,11 @@ export async function forgetAttempts({ db, context }: Tx, email: string): Promis
 
 /** One IPv6 subscriber has a whole /64 to call from. */
 export function callerNetwork(ip: string): string {
-  if (!isIPv6(ip) || ip.includes('.')) return ip;
-  const [head = [], tail = []] = ip.split('::').map((half) => half.split(':').filter(Boolean));
-  const groups = [...head, ...Array<string>(8 - head.length - tail.length).fill('0'), ...tail];
-  return groups
-    .slice(0, 4)
-    .map((group) => parseInt(group, 16))
-    .join(':');
+  if (!ipaddr.isValid(ip)) return ip;
+  const address = ipaddr.process(ip);
+  return String(
+    address.kind() === 'ipv4' ? address : ipaddr.IPv6.networkAddressFromCIDR(`${ip}/64`),
+  );
 }
 
 function keyOf({ secrets }: Pick<Context, 'secrets'>, limit: Limit, subject: string): string {

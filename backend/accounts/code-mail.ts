@@ -1,6 +1,6 @@
 import type { Language } from '@bottle/protocol/languages';
 import { SIGN_IN_CODE } from '@bottle/protocol/limits';
-import type { Mail } from '../notifications/mailer';
+import type { Mail } from '../platform/mailer';
 
 const { minutes } = SIGN_IN_CODE;
 

@@ -2,22 +2,22 @@ import type { Country } from '@bottle/protocol/countries';
 import type { Language } from '@bottle/protocol/languages';
 import { SIGN_IN_CODE } from '@bottle/protocol/limits';
 import { randomInt } from 'node:crypto';
-import { minutesAfter } from '../server/calendar';
-import type { Context } from '../server/context';
-import { Refusal } from '../server/errors';
-import { hashToken, newToken } from '../server/secrets';
+import type { Context } from '../context/context';
+import { minutesAfter } from '../platform/calendar';
+import { Refusal } from '../platform/errors';
+import { hashToken, newToken } from '../platform/secrets';
 import { callerNetwork, countAttempt } from './attempts';
 import { codeMail } from './code-mail';
 import type { Audience } from './tables';
 
 /** Whoever asked for a code. Confirming it proves that the address is theirs. */
-export interface Claimant {
+export interface CodeOwner {
   email: string;
   language: Language;
   country: Country | null;
 }
 
-export interface CodeOrder extends Claimant {
+export interface NewCode extends CodeOwner {
   audience: Audience;
   ip: string;
 }
@@ -29,7 +29,7 @@ export interface IssuedCode {
   send(): Promise<void>;
 }
 
-export async function issueCode(context: Context, order: CodeOrder): Promise<IssuedCode> {
+export async function issueCode(context: Context, order: NewCode): Promise<IssuedCode> {
   const { ip, ...claim } = order;
   await countAttempt(context, 'codesByCaller', callerNetwork(ip));
   await countAttempt(context, 'codesByAddress', claim.email);
@@ -65,7 +65,7 @@ export async function confirmCode(
   audience: Audience,
   token: string,
   code: string,
-): Promise<Claimant> {
+): Promise<CodeOwner> {
   const tried = await context.db
     .updateTable('sign_in_codes')
     .set((eb) => ({ tries_left: eb('tries_left', '-', 1) }))

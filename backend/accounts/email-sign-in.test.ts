@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { DAY_MS, MINUTE_MS } from '../server/calendar';
+import { DAY_MS, MINUTE_MS } from '../platform/calendar';
 import { tablesHolding } from '../testing/dump';
 import { onBothDatabases } from '../testing/harness';
 import { callerNetwork } from './attempts';

@@ -1,13 +1,13 @@
 import { memberCountry } from '@bottle/protocol/countries';
 import { pickLanguage } from '@bottle/protocol/languages';
-import { TRUST } from '@bottle/protocol/limits';
 import type { CodeRequest } from '@bottle/protocol/sign-in';
-import { transact, type Tx } from '../database/transaction';
+import type { Context } from '../context/context';
+import { transact, type Tx } from '../context/transaction';
+import { restoreStanding } from '../members/former-accounts';
 import { startSession } from '../members/sessions';
-import { restoreStanding } from '../privacy/standing';
-import type { Context } from '../server/context';
-import { Refusal } from '../server/errors';
-import { confirmCode, issueCode, type Claimant } from './codes';
+import { createUser, setPreferences } from '../members/users';
+import { Refusal } from '../platform/errors';
+import { confirmCode, issueCode, type CodeOwner } from './codes';
 
 export interface Origin {
   ip: string;
@@ -43,28 +43,24 @@ export async function signInWithCode(
   token: string,
   code: string,
 ): Promise<string> {
-  const claimant = await confirmCode(context, 'member', token, code);
-  return transact(context, async (tx) => startSession(tx, await accountOf(tx, claimant)));
+  const owner = await confirmCode(context, 'member', token, code);
+  return transact(context, async (tx) => startSession(tx, await accountOf(tx, owner)));
 }
 
-async function accountOf(tx: Tx, claimant: Claimant): Promise<string> {
-  const { email, language } = claimant;
-  const created = await tx.db
-    .insertInto('users')
-    .values({ ...claimant, trust_score: TRUST.start, created_at: tx.now })
-    .onConflict((conflict) => conflict.column('email').doNothing())
-    .returning('id')
-    .executeTakeFirst();
-  if (created) {
-    await restoreStanding(tx, created.id, email);
-    return created.id;
+async function accountOf(tx: Tx, owner: CodeOwner): Promise<string> {
+  const { email, language } = owner;
+  const createdId = await createUser(tx, owner);
+  if (createdId) {
+    await restoreStanding(tx, createdId, email);
+    return createdId;
   }
 
   const { id } = await tx.db
-    .updateTable('users')
-    .set({ language })
+    .selectFrom('users')
+    .select('id')
     .where('email', '=', email)
-    .returning('id')
+    .forNoKeyUpdate()
     .executeTakeFirstOrThrow();
+  await setPreferences(tx, id, { language });
   return id;
 }

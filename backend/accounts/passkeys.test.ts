@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { MINUTE_MS } from '../server/calendar';
+import { MINUTE_MS } from '../platform/calendar';
 import { onBothDatabases } from '../testing/harness';
 import { authenticator } from './testing/authenticator';
 

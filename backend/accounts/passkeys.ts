@@ -6,11 +6,11 @@ import {
   verifyRegistrationResponse,
 } from '@simplewebauthn/server';
 import { decodeClientDataJSON } from '@simplewebauthn/server/helpers';
-import { reading, type Scope } from '../database/transaction';
+import type { Context } from '../context/context';
+import { reading, type Scope } from '../context/transaction';
 import { startSession } from '../members/sessions';
-import { minutesAfter } from '../server/calendar';
-import type { Context } from '../server/context';
-import { Refusal } from '../server/errors';
+import { minutesAfter } from '../platform/calendar';
+import { Refusal } from '../platform/errors';
 import { callerNetwork, countAttempt } from './attempts';
 import { relyingParty } from './relying-party';
 

@@ -1,5 +1,5 @@
-import type { Context } from '../server/context';
-import type { Settings } from '../server/settings';
+import type { Context } from '../context/context';
+import type { Settings } from '../platform/settings';
 
 /** The site that passkeys belong to, and the origins that may use them. */
 export function relyingParty({ publicUrl, settings }: Context): { id: string; origins: string[] } {

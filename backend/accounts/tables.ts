@@ -3,18 +3,26 @@ import type { Language } from '@bottle/protocol/languages';
 
 export type Audience = 'member' | 'moderator';
 
-export interface AccountTables {
-  sign_in_codes: {
-    token_hash: Buffer;
-    audience: Audience;
-    email: string;
-    code_hash: string;
-    tries_left: number;
-    language: Language;
-    country: Country | null;
-    expires_at: Date;
-  };
-  sign_in_attempts: { key: string; count: number; expires_at: Date };
-  passkeys: { id: string; user_id: string; public_key: Buffer; counter: number; created_at: Date };
-  passkey_challenges: { challenge: string; user_id: string | null; expires_at: Date };
+declare module '../database/tables' {
+  interface Tables {
+    sign_in_codes: {
+      token_hash: Buffer;
+      audience: Audience;
+      email: string;
+      code_hash: string;
+      tries_left: number;
+      language: Language;
+      country: Country | null;
+      expires_at: Date;
+    };
+    sign_in_attempts: { key: string; count: number; expires_at: Date };
+    passkeys: {
+      id: string;
+      user_id: string;
+      public_key: Buffer;
+      counter: number;
+      created_at: Date;
+    };
+    passkey_challenges: { challenge: string; user_id: string | null; expires_at: Date };
+  }
 }

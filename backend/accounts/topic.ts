@@ -7,14 +7,14 @@ import {
   passkeyAttestation,
   passkeyCount,
 } from '@bottle/protocol/sign-in';
-import { reading, transact } from '../database/transaction';
+import type { Context } from '../context/context';
+import { reading, transact } from '../context/transaction';
+import type { Api, Topic } from '../http/topic';
 import { bearerToken } from '../members/access';
 import { endSession } from '../members/sessions';
-import type { Context } from '../server/context';
-import type { Api, Topic } from '../server/topic';
 import { passAgeGate } from './age-gate';
 import { requestCode, signInWithCode } from './email-sign-in';
-import { dropAbandonedDrafts, dropExpiredSignIns } from './erasure';
+import { dropExpiredSignIns } from './erasure';
 import {
   addPasskey,
   listPasskeys,
@@ -22,6 +22,7 @@ import {
   signInOptions,
   signInWithPasskey,
 } from './passkeys';
+import { personalData } from './personal-data';
 import { androidAssociation, appleAssociation } from './relying-party';
 
 const PUBLIC = { access: 'public' } as const;
@@ -129,6 +130,6 @@ export const accounts: Topic = {
   },
   jobs: {
     dropExpiredSignIns: (context) => dropExpiredSignIns(reading(context)),
-    dropAbandonedDrafts: (context) => dropAbandonedDrafts(reading(context)),
   },
+  personalData,
 };

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
-import type { Api } from '../server/topic';
+import type { Api } from '../http/topic';
 import { PATHS, ROOT } from './paths';
 
 export const STYLE = readFileSync(new URL('style.css', import.meta.url), 'utf8');

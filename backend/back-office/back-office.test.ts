@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { darkColours, lightColours } from '../../frontend/theme/colours';
-import { transact } from '../database/transaction';
-import { openCase } from '../moderation/cases';
-import { sanction } from '../moderation/sanctions';
-import { recordFlag } from '../moderation/screening';
+import { openCase } from '../cases/cases';
+import { transact } from '../context/transaction';
+import { sanction } from '../members/sanctions';
 import { chatting, THREAT } from '../realtime/testing/chat';
 import { tablesHolding } from '../testing/dump';
 import { onBothDatabases } from '../testing/harness';
+import { recordFlag } from '../trust/screening';
 import { STYLE } from './assets';
 import { moderator, MODERATOR } from './testing/moderator';
 

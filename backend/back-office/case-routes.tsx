@@ -1,12 +1,12 @@
 /** @jsxRuntime automatic */
 /** @jsxImportSource preact */
 import { id, idParams } from '@bottle/protocol/fields';
-import { reading, transact } from '../database/transaction';
-import { readCase } from '../moderation/cases';
+import { readCase } from '../cases/cases';
+import type { Context } from '../context/context';
+import { reading, transact } from '../context/transaction';
+import type { Api } from '../http/topic';
 import { decideCase } from '../moderation/decisions';
-import type { Context } from '../server/context';
-import type { Api } from '../server/topic';
-import { downloadCase, viewCase } from './dossier';
+import { downloadCase, viewCase } from './case-details';
 import { decisionIn, formOf } from './forms';
 import { readLog, readQueue } from './lists';
 import { readMemberRecord } from './members';
@@ -43,10 +43,10 @@ export function caseRoutes(app: Api, context: Context): void {
     PATHS.case(':id'),
     { schema: { params: idParams, querystring: pageQuery } },
     async ({ viewer, params, query }, reply) => {
-      const dossier = await transact(context, (tx) =>
+      const details = await transact(context, (tx) =>
         viewCase(tx, viewer.email, params.id, query.page),
       );
-      return sendPage(reply, <CasePage viewer={viewer} dossier={dossier} />);
+      return sendPage(reply, <CasePage viewer={viewer} details={details} />);
     },
   );
 
@@ -63,8 +63,8 @@ export function caseRoutes(app: Api, context: Context): void {
     } catch (error) {
       draft = draftAfter(error, reply, 'action');
     }
-    const dossier = await transact(context, (tx) => viewCase(tx, viewer.email, params.id, 1));
-    return sendPage(reply, <CasePage viewer={viewer} dossier={dossier} draft={draft} />);
+    const details = await transact(context, (tx) => viewCase(tx, viewer.email, params.id, 1));
+    return sendPage(reply, <CasePage viewer={viewer} details={details} draft={draft} />);
   });
 
   app.get(

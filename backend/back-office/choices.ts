@@ -1,5 +1,6 @@
 import { TRUST } from '@bottle/protocol/limits';
-import type { Case, CaseAction, CaseKind } from '../moderation/tables';
+import type { Case, CaseKind } from '../cases/tables';
+import type { CaseAction } from '../moderation/tables';
 
 type Choice = [label: string, effect: string];
 

@@ -5,7 +5,7 @@ import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { Decision } from '../moderation/decisions';
 import { CASE_ACTIONS } from '../moderation/tables';
-import { Refusal } from '../server/errors';
+import { Refusal } from '../platform/errors';
 
 export type FormValues = Record<string, string>;
 

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { HOUR_MS } from '../server/calendar';
+import { HOUR_MS } from '../platform/calendar';
 import { onBothDatabases } from '../testing/harness';
 import { browser, moderator, MODERATOR } from './testing/moderator';
 

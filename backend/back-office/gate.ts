@@ -1,10 +1,10 @@
 import type { CookieSerializeOptions } from '@fastify/cookie';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { timingSafeEqual } from 'node:crypto';
-import type { Context } from '../server/context';
-import { Refusal } from '../server/errors';
-import { hashToken, newToken } from '../server/secrets';
-import type { Api } from '../server/topic';
+import type { Context } from '../context/context';
+import type { Api } from '../http/topic';
+import { Refusal } from '../platform/errors';
+import { hashToken, newToken } from '../platform/secrets';
 import { formOf } from './forms';
 import type { Viewer } from './pages/fields';
 import { PATHS, ROOT } from './paths';

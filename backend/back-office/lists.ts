@@ -1,5 +1,6 @@
-import type { Scope } from '../database/transaction';
-import type { Case, Row } from '../moderation/tables';
+import type { Case } from '../cases/tables';
+import type { Scope } from '../context/transaction';
+import type { Row } from '../database/tables';
 import { readPage, type Paged } from './paging';
 
 const PAGE_SIZE = 50;

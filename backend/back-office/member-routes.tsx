@@ -1,11 +1,11 @@
 /** @jsxRuntime automatic */
 /** @jsxImportSource preact */
 import { idParams } from '@bottle/protocol/fields';
-import { transact } from '../database/transaction';
+import type { Context } from '../context/context';
+import { transact } from '../context/transaction';
+import type { Api } from '../http/topic';
 import { decideMember } from '../moderation/decisions';
-import type { Context } from '../server/context';
-import { Refusal } from '../server/errors';
-import type { Api } from '../server/topic';
+import { Refusal } from '../platform/errors';
 import { addressIn, decisionIn, formOf } from './forms';
 import { findMember, viewMember } from './members';
 import type { Draft } from './pages/fields';

@@ -1,14 +1,15 @@
 import type { Country } from '@bottle/protocol/countries';
 import type { TrustEntry } from '@bottle/protocol/trust';
 import { sql } from 'kysely';
-import type { Scope, Tx } from '../database/transaction';
+import { suspendingCases } from '../cases/cases';
+import type { Case } from '../cases/tables';
+import type { Scope, Tx } from '../context/transaction';
+import { accountsOf, currentAccountOf, formerMemberAt } from '../members/former-accounts';
+import { readStanding, type Standing } from '../members/standing';
 import { logAction } from '../moderation/log';
-import { readStanding, suspendingCases, type Standing } from '../moderation/standing';
-import type { Case } from '../moderation/tables';
-import { readTrust } from '../moderation/trust';
-import { accountsOf, answerableMember, formerMemberAt } from '../privacy/standing';
-import { ageAt } from '../server/calendar';
-import { notFound } from '../server/errors';
+import { ageAt } from '../platform/calendar';
+import { notFound } from '../platform/errors';
+import { readTrust } from '../trust/score';
 import { readLog, type LogLine } from './lists';
 
 const RECENT_CASES = 50;
@@ -44,7 +45,7 @@ export interface MemberFile {
 }
 
 export async function readMemberRecord(scope: Scope, anyAccountId: string): Promise<MemberRecord> {
-  const id = await answerableMember(scope, anyAccountId);
+  const id = await currentAccountOf(scope, anyAccountId);
   const user = await scope.db
     .selectFrom('users')
     .select(['status', 'trust_score', 'country', 'birth_date', 'created_at'])

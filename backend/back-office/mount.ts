@@ -1,8 +1,8 @@
 import cookies from '@fastify/cookie';
 import forms from '@fastify/formbody';
-import type { Context } from '../server/context';
-import { notFound } from '../server/errors';
-import type { Api } from '../server/topic';
+import type { Context } from '../context/context';
+import type { Api } from '../http/topic';
+import { notFound } from '../platform/errors';
 import { serveAssets } from './assets';
 import { caseRoutes } from './case-routes';
 import { admitModerators, cookieOptions, COOKIES } from './gate';

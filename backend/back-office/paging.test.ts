@@ -1,9 +1,9 @@
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
-import { transact } from '../database/transaction';
+import { transact } from '../context/transaction';
 import { logAction } from '../moderation/log';
-import { recordFlag } from '../moderation/screening';
 import { onBothDatabases } from '../testing/harness';
+import { recordFlag } from '../trust/screening';
 import { moderator, MODERATOR } from './testing/moderator';
 
 const upTo = (count) => Array.from({ length: count }, (_, index) => index + 1);

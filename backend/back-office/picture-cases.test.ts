@@ -1,11 +1,11 @@
 import { expect, test, vi } from 'vitest';
-import { transact } from '../database/transaction';
+import { transact } from '../context/transaction';
 import { onBothDatabases } from '../testing/harness';
 import { openPictureCase } from '../verification/case-pictures';
+import { sealTemplate } from '../verification/encryption';
 import { modelsOf } from '../verification/models/model-thread';
 import { formOf, storedPictures } from '../verification/testing/joining';
 import { blankPicture } from '../verification/testing/pictures';
-import { sealTemplate } from '../verification/vault';
 import { moderator } from './testing/moderator';
 
 const photoOf = async (member) => (await member.get('/me/photo')).bytes.toString('base64');

@@ -4,7 +4,7 @@ import { ERROR_STATUS } from '@bottle/protocol/errors';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { VNode } from 'preact';
 import { renderToString } from 'preact-render-to-string';
-import { notFound, Refusal, TryLater } from '../server/errors';
+import { notFound, Refusal, TryLater } from '../platform/errors';
 import { formOf } from './forms';
 import type { Draft } from './pages/fields';
 import { ProblemPage } from './pages/problem-page';

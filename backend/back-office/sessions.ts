@@ -1,7 +1,7 @@
-import { reading } from '../database/transaction';
-import { minutesAfter } from '../server/calendar';
-import type { Context } from '../server/context';
-import { hashToken, newToken } from '../server/secrets';
+import type { Context } from '../context/context';
+import { reading } from '../context/transaction';
+import { minutesAfter } from '../platform/calendar';
+import { hashToken, newToken } from '../platform/secrets';
 
 /** One long shift. */
 export const SESSION_MINUTES = 12 * 60;

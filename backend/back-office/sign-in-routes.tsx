@@ -1,9 +1,9 @@
 /** @jsxRuntime automatic */
 /** @jsxImportSource preact */
 import { confirmCode, issueCode } from '../accounts/codes';
-import type { Context } from '../server/context';
-import { Refusal } from '../server/errors';
-import type { Api } from '../server/topic';
+import type { Context } from '../context/context';
+import type { Api } from '../http/topic';
+import { Refusal } from '../platform/errors';
 import { addressIn, codeIn, formOf } from './forms';
 import { admitVisitors, cookieOptions, COOKIES } from './gate';
 import { AddressPage, CodePage } from './pages/sign-in-pages';

@@ -2,9 +2,10 @@ import type { ContentRule } from '@bottle/protocol/content';
 import type { SanctionReason } from '@bottle/protocol/errors';
 import type { ReportReason } from '@bottle/protocol/reports';
 import type { TrustReason } from '@bottle/protocol/trust';
-import type { Standing } from '../moderation/standing';
-import type { Case, CaseKind, CaseState, LogAction } from '../moderation/tables';
-import { ZONE } from '../server/calendar';
+import type { Case, CaseKind, CaseState } from '../cases/tables';
+import type { Standing } from '../members/standing';
+import type { LogAction } from '../moderation/tables';
+import { ZONE } from '../platform/calendar';
 import type { PictureLabel } from '../verification/tables';
 import type { Tally } from './members';
 

@@ -1,12 +1,12 @@
 import type { RevealCard } from '@bottle/protocol/conversations';
 import { sql } from 'kysely';
-import type { Scope, Tx } from '../database/transaction';
-import { ageAt } from '../server/calendar';
-import { notFound } from '../server/errors';
-import { visibleConversation, type Seat } from './sides';
+import type { Scope, Tx } from '../context/transaction';
+import { ageAt } from '../platform/calendar';
+import { notFound } from '../platform/errors';
+import { visibleConversation, type Participant } from './sides';
 
 /** Copies a member's profile as it is now. Later edits don't reach the partner. */
-export async function keepCard(tx: Tx, { conversationId, memberId }: Seat): Promise<void> {
+export async function keepCard(tx: Tx, { conversationId, memberId }: Participant): Promise<void> {
   const { birthDate } = await tx.db
     .selectFrom('users')
     .select((select) => select.ref('birth_date').$notNull().as('birthDate'))
@@ -36,8 +36,8 @@ export async function cardsShownTo(
   );
 }
 
-export async function readCardPhoto(scope: Scope, seat: Seat): Promise<Buffer> {
-  const conversation = await visibleConversation(scope, seat);
+export async function readCardPhoto(scope: Scope, participant: Participant): Promise<Buffer> {
+  const conversation = await visibleConversation(scope, participant);
   const { photo } = await scope.db
     .selectFrom('cards')
     .select('photo')

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
-import type { Scope } from '../database/transaction';
-import { publishing, type Delivery, type MessageNews } from '../realtime/bus';
+import type { Scope } from '../context/transaction';
+import { publishing, type Delivery, type MessageNews } from '../database/bus';
 import { isConnected } from '../realtime/presence';
 import { acceptance, arrival } from './messages';
 import type { Letter } from './sending';

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
+import { DAY_MS } from '../platform/calendar';
 import { chatting } from '../realtime/testing/chat';
-import { DAY_MS } from '../server/calendar';
 import { BOTTLE_TEXT } from '../testing/client';
 import { onBothDatabases, START } from '../testing/harness';
 

@@ -1,18 +1,18 @@
-import type { Tx } from '../database/transaction';
+import type { Tx } from '../context/transaction';
 import { lockWithPartners } from '../members/locks';
-import { Refusal } from '../server/errors';
+import { Refusal } from '../platform/errors';
 import { closeConversation } from './lifecycle';
-import { ownConversation, type Seat } from './sides';
+import { ownConversation, type Participant } from './sides';
 
-export async function leaveConversation(tx: Tx, seat: Seat): Promise<void> {
-  await lockWithPartners(tx, [seat.memberId]);
-  await ownConversation(tx, seat);
-  await closeConversation(tx, { ...seat, reason: 'left' });
+export async function leaveConversation(tx: Tx, participant: Participant): Promise<void> {
+  await lockWithPartners(tx, [participant.memberId]);
+  await ownConversation(tx, participant);
+  await closeConversation(tx, { ...participant, reason: 'left' });
 }
 
 /** Takes a closed conversation out of one member's History. The partner keeps theirs. */
-export async function hideConversation(tx: Tx, seat: Seat): Promise<void> {
-  const { id, state, mine } = await ownConversation(tx, seat);
+export async function hideConversation(tx: Tx, participant: Participant): Promise<void> {
+  const { id, state, mine } = await ownConversation(tx, participant);
   if (state === 'active') {
     throw new Refusal('conversation_active', 'Leave this conversation before deleting it.');
   }

@@ -1,46 +1,9 @@
 import { sql } from 'kysely';
-import { randomInt } from 'node:crypto';
-import type { Tx } from '../database/transaction';
-import { notifyAway } from '../notifications/notify';
+import type { Tx } from '../context/transaction';
+import { activeConversationId } from '../members/active-conversation';
+import type { ShutOut } from '../members/hooks';
 import { refloatBottle, settleBottles } from '../ocean/availability';
 import type { CloseReason } from './tables';
-
-export interface Pairing {
-  bottleId: string;
-  authorId: string;
-  finderId: string;
-}
-
-/** Both members must be locked. */
-export async function startConversation(tx: Tx, pairing: Pairing): Promise<string> {
-  const { bottleId, authorId, finderId } = pairing;
-  const authorAlias = randomAlias();
-  let finderAlias = randomAlias();
-  while (finderAlias === authorAlias) finderAlias = randomAlias();
-
-  const { id: conversationId } = await tx.db
-    .insertInto('conversations')
-    .values({
-      bottle_id: bottleId,
-      user_a: authorId,
-      user_b: finderId,
-      alias_a: authorAlias,
-      alias_b: finderAlias,
-      created_at: tx.now,
-    })
-    .returning('id')
-    .executeTakeFirstOrThrow();
-
-  tx.tell(authorId, { type: 'conversation.opened', conversationId });
-  tx.tell(finderId, { type: 'conversation.opened', conversationId });
-  await settleBottles(tx, [authorId, finderId]);
-  await notifyAway(tx, [{ memberId: authorId, kind: 'bottle_answered', conversationId }]);
-  return conversationId;
-}
-
-function randomAlias(): string {
-  return `Wave #${randomInt(1000, 10_000)}`;
-}
 
 export interface Closing {
   conversationId: string;
@@ -81,6 +44,13 @@ export async function closeConversation(tx: Tx, closing: Closing): Promise<void>
   tx.tell(authorId, { type: 'conversation.closed', conversationId });
   tx.tell(finderId, { type: 'conversation.closed', conversationId });
   await settleBottles(tx, [authorId, finderId]);
+}
+
+/** To the partner, a deleted account has simply left. */
+export async function closeForShutOut(tx: Tx, { memberId, cause }: ShutOut): Promise<void> {
+  const conversationId = await activeConversationId(tx, memberId);
+  const reason = cause === 'sanction' ? 'moderation' : 'left';
+  if (conversationId) await closeConversation(tx, { conversationId, memberId, reason });
 }
 
 async function hasWritten(tx: Tx, conversationId: string, memberId: string): Promise<boolean> {

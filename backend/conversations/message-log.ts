@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import type { Tx } from '../database/transaction';
+import type { Tx } from '../context/transaction';
 import type { MessageRow } from './messages';
 
 /** As much of a conversation as sending needs. */

@@ -1,12 +1,11 @@
 import type { Message, MessagesQuery } from '@bottle/protocol/conversations';
 import { MESSAGE_PAGE } from '@bottle/protocol/limits';
 import type { ServerEvent } from '@bottle/protocol/socket';
-import type { Selectable } from 'kysely';
-import type { Scope } from '../database/transaction';
-import { visibleConversation, type Seat } from './sides';
-import type { ConversationTables } from './tables';
+import type { Scope } from '../context/transaction';
+import type { Row } from '../database/tables';
+import { visibleConversation, type Participant } from './sides';
 
-export type MessageRow = Selectable<ConversationTables['messages']>;
+export type MessageRow = Row<'messages'>;
 
 /** The sender's id never leaves the server, and their `clientId` goes to them alone. */
 export function messageSeenBy(row: MessageRow, memberId: string): Message {
@@ -43,10 +42,10 @@ export function arrival(row: MessageRow, partnerId: string): ServerEvent {
 /** One page, oldest first: the first ones past `after`, or else the last ones short of `before`. */
 export async function listMessages(
   scope: Scope,
-  seat: Seat,
+  participant: Participant,
   { after, before }: MessagesQuery,
 ): Promise<Message[]> {
-  const { id } = await visibleConversation(scope, seat);
+  const { id } = await visibleConversation(scope, participant);
   let query = scope.db.selectFrom('messages').selectAll().where('conversation_id', '=', id);
   if (after !== undefined) query = query.where('seq', '>', after);
   if (before !== undefined) query = query.where('seq', '<', before);
@@ -55,5 +54,5 @@ export async function listMessages(
     .orderBy('seq', after === undefined ? 'desc' : 'asc')
     .limit(MESSAGE_PAGE)
     .execute();
-  return rows.sort((a, b) => a.seq - b.seq).map((row) => messageSeenBy(row, seat.memberId));
+  return rows.sort((a, b) => a.seq - b.seq).map((row) => messageSeenBy(row, participant.memberId));
 }

@@ -1,19 +1,25 @@
-import type { Tx } from '../database/transaction';
+import type { Tx } from '../context/transaction';
 import { lockWithPartners } from '../members/locks';
-import { notifyAway } from '../notifications/notify';
-import { Refusal } from '../server/errors';
+import { notifyAway } from '../notices/notify';
+import { Refusal } from '../platform/errors';
 import { cardsShownTo, keepCard } from './cards';
-import { ownConversation, revealSeenBy, sidesOf, type ConversationRow, type Seat } from './sides';
+import {
+  ownConversation,
+  revealSeenBy,
+  sidesOf,
+  type ConversationRow,
+  type Participant,
+} from './sides';
 
-export interface RevealWish extends Seat {
+export interface RevealRequest extends Participant {
   requested: boolean;
 }
 
-/** Asks for the reveal, accepts it or withdraws. Of wishes and leaves that race, the first wins. */
-export async function setReveal(tx: Tx, wish: RevealWish): Promise<void> {
-  const { conversationId, memberId, requested } = wish;
+/** Asks for the reveal, accepts it or withdraws. Of requests and leaves that race, the first wins. */
+export async function setReveal(tx: Tx, request: RevealRequest): Promise<void> {
+  const { conversationId, memberId, requested } = request;
   await lockWithPartners(tx, [memberId]);
-  const before = await ownConversation(tx, wish);
+  const before = await ownConversation(tx, request);
   if (before.state === 'closed') {
     throw new Refusal('conversation_closed', 'This conversation is closed.');
   }
@@ -36,7 +42,7 @@ export async function setReveal(tx: Tx, wish: RevealWish): Promise<void> {
     .executeTakeFirstOrThrow();
 
   if (isMutual) {
-    await keepCard(tx, wish);
+    await keepCard(tx, request);
     await keepCard(tx, { conversationId, memberId: partnerId });
   } else if (!before[`asked_${mine}`]) {
     await notifyAway(tx, [{ memberId: partnerId, kind: 'reveal_asked', conversationId }]);

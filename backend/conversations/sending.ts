@@ -1,12 +1,12 @@
 import type { ErrorCode, ErrorDetails } from '@bottle/protocol/errors';
 import { randomUUID } from 'node:crypto';
 import { checkContent, type Judgement } from '../content/check';
-import { transact, type Tx } from '../database/transaction';
+import type { Context } from '../context/context';
+import { transact, type Tx } from '../context/transaction';
 import { lockWithPartners } from '../members/locks';
-import { chargeRejection, contactRefusal, recordFlag } from '../moderation/screening';
-import { notifyAway, type Notice } from '../notifications/notify';
-import type { Context } from '../server/context';
-import type { Refusal } from '../server/errors';
+import { notifyAway, type Notice } from '../notices/notify';
+import type { Refusal } from '../platform/errors';
+import { chargeRejection, contactRefusal, recordFlag } from '../trust/screening';
 import { appendMessages, findStored, lockThreads, sendingKey, type Thread } from './message-log';
 import { acceptance, arrival, type MessageRow } from './messages';
 

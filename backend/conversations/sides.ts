@@ -1,13 +1,12 @@
 import type { RevealState } from '@bottle/protocol/conversations';
-import type { Selectable } from 'kysely';
-import type { Scope } from '../database/transaction';
-import { notFound } from '../server/errors';
-import type { ConversationTables } from './tables';
+import type { Scope } from '../context/transaction';
+import type { Row } from '../database/tables';
+import { notFound } from '../platform/errors';
 
-export type ConversationRow = Selectable<ConversationTables['conversations']>;
+export type ConversationRow = Row<'conversations'>;
 
 /** A member's place in a conversation. */
-export interface Seat {
+export interface Participant {
   conversationId: string;
   memberId: string;
 }
@@ -31,8 +30,11 @@ export function revealSeenBy(
 }
 
 /** A conversation of this member's, hidden or not. Anyone else's doesn't exist. */
-export async function ownConversation({ db }: Scope, seat: Seat): Promise<ConversationRow & Sides> {
-  const { conversationId, memberId } = seat;
+export async function ownConversation(
+  { db }: Scope,
+  participant: Participant,
+): Promise<ConversationRow & Sides> {
+  const { conversationId, memberId } = participant;
   const row = await db
     .selectFrom('conversations')
     .selectAll()
@@ -44,9 +46,9 @@ export async function ownConversation({ db }: Scope, seat: Seat): Promise<Conver
 
 export async function visibleConversation(
   scope: Scope,
-  seat: Seat,
+  participant: Participant,
 ): Promise<ConversationRow & Sides> {
-  const conversation = await ownConversation(scope, seat);
+  const conversation = await ownConversation(scope, participant);
   if (conversation[`hidden_${conversation.mine}`]) throw notFound();
   return conversation;
 }

@@ -6,21 +6,46 @@ import {
   messagesQuery,
 } from '@bottle/protocol/conversations';
 import { idParams } from '@bottle/protocol/fields';
-import { reading, transact } from '../database/transaction';
+import { openAnswer } from '@bottle/protocol/ocean';
+import { reading, transact } from '../context/transaction';
+import type { Topic } from '../http/topic';
 import type { Caller } from '../members/sessions';
-import type { Topic } from '../server/topic';
 import { readCardPhoto } from './cards';
 import { hideConversation, leaveConversation } from './leaving';
+import { closeForShutOut } from './lifecycle';
 import { listMessages } from './messages';
-import type { Seat } from './sides';
+import { openBottle } from './opening';
+import { personalData } from './personal-data';
+import type { Participant } from './sides';
 import { listConversations, viewConversation } from './views';
 
-function seatOf({ caller, params }: { caller: Caller; params: { id: string } }): Seat {
+function participantOf({
+  caller,
+  params,
+}: {
+  caller: Caller;
+  params: { id: string };
+}): Participant {
   return { conversationId: params.id, memberId: caller.id };
 }
 
 export const conversations: Topic = {
   routes(api, context) {
+    api.post(
+      '/bottles/:id/open',
+      {
+        schema: {
+          summary: 'Open the held bottle',
+          params: idParams,
+          response: { 200: openAnswer },
+        },
+      },
+      async ({ caller, params }) => {
+        const hold = { bottleId: params.id, finderId: caller.id };
+        return { conversationId: await transact(context, (tx) => openBottle(tx, hold)) };
+      },
+    );
+
     api.get(
       '/conversations',
       {
@@ -38,7 +63,7 @@ export const conversations: Topic = {
       {
         schema: { summary: 'One conversation', params: idParams, response: { 200: conversation } },
       },
-      (request) => viewConversation(reading(context), seatOf(request)),
+      (request) => viewConversation(reading(context), participantOf(request)),
     );
 
     api.get(
@@ -52,7 +77,7 @@ export const conversations: Topic = {
         },
       },
       async (request) => ({
-        messages: await listMessages(reading(context), seatOf(request), request.query),
+        messages: await listMessages(reading(context), participantOf(request), request.query),
       }),
     );
 
@@ -60,7 +85,7 @@ export const conversations: Topic = {
       '/conversations/:id/photo',
       { schema: { summary: "The partner's photo as a JPEG, after the reveal", params: idParams } },
       async (request, reply) => {
-        const photo = await readCardPhoto(reading(context), seatOf(request));
+        const photo = await readCardPhoto(reading(context), participantOf(request));
         return reply.type('image/jpeg').send(photo);
       },
     );
@@ -69,7 +94,7 @@ export const conversations: Topic = {
       '/conversations/:id/leave',
       { schema: { summary: 'Close a conversation for both', params: idParams } },
       async (request, reply) => {
-        await transact(context, (tx) => leaveConversation(tx, seatOf(request)));
+        await transact(context, (tx) => leaveConversation(tx, participantOf(request)));
         return reply.code(204).send();
       },
     );
@@ -78,9 +103,11 @@ export const conversations: Topic = {
       '/conversations/:id',
       { schema: { summary: 'Hide a closed conversation from the caller', params: idParams } },
       async (request, reply) => {
-        await transact(context, (tx) => hideConversation(tx, seatOf(request)));
+        await transact(context, (tx) => hideConversation(tx, participantOf(request)));
         return reply.code(204).send();
       },
     );
   },
+  hooks: { memberShutOut: closeForShutOut },
+  personalData,
 };

@@ -1,16 +1,30 @@
 import type { Conversation, ConversationPage, RevealCard } from '@bottle/protocol/conversations';
 import { CONVERSATION_PAGE, REPORT_WINDOW_DAYS } from '@bottle/protocol/limits';
 import { sql, type RawBuilder } from 'kysely';
-import type { Scope } from '../database/transaction';
-import { daysAfter } from '../server/calendar';
-import { notFound } from '../server/errors';
+import type { Scope } from '../context/transaction';
+import { daysAfter } from '../platform/calendar';
+import { notFound } from '../platform/errors';
 import { cardsShownTo } from './cards';
-import { ownConversation, revealSeenBy, sidesOf, type ConversationRow, type Seat } from './sides';
+import {
+  ownConversation,
+  revealSeenBy,
+  sidesOf,
+  type ConversationRow,
+  type Participant,
+} from './sides';
 
 type Row = ConversationRow & { bottle_text: string | null };
 
-export async function viewConversation(scope: Scope, seat: Seat): Promise<Conversation> {
-  const [conversation] = await newest(scope, seat.memberId, sql`id = ${seat.conversationId}`, 1);
+export async function viewConversation(
+  scope: Scope,
+  participant: Participant,
+): Promise<Conversation> {
+  const [conversation] = await newest(
+    scope,
+    participant.memberId,
+    sql`id = ${participant.conversationId}`,
+    1,
+  );
   if (!conversation) throw notFound();
   return conversation;
 }

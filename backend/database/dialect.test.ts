@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
-import { DatabaseOutage } from '../server/errors';
+import { DatabaseOutage } from '../platform/errors';
 import { onBothDatabases, onEmbedded, onPostgres } from '../testing/harness';
 import { QUERIES_BETWEEN_PLANS } from './dialect';
 

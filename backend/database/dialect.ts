@@ -1,6 +1,6 @@
 import { PostgresDialect, type Dialect, type PostgresPoolClient } from 'kysely';
 import pg from 'pg';
-import { DatabaseOutage } from '../server/errors';
+import { DatabaseOutage } from '../platform/errors';
 
 /** Counts come back as numbers, and dates as they are written. */
 export const types = new pg.TypeOverrides();

@@ -2,8 +2,8 @@ import { sql } from 'kysely';
 import fs from 'node:fs';
 import { join } from 'node:path';
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { createLog } from '../server/log';
-import { readSettings } from '../server/settings';
+import { createLog } from '../platform/log';
+import { readSettings } from '../platform/settings';
 import { scratchFolder } from '../testing/folder';
 import { openDatabase, tidyEmbedded } from './open';
 

@@ -6,7 +6,7 @@ import { mkdir, open, rename, rm, type FileHandle } from 'node:fs/promises';
 import { join } from 'node:path';
 import { setImmediate } from 'node:timers/promises';
 import pg from 'pg';
-import { StartupError } from '../server/errors';
+import { StartupError } from '../platform/errors';
 import { preparingDialect, types, type Pool } from './dialect';
 import { SYNCED_TO_DISK } from './embedded-sync';
 import type { Engine } from './engine';

@@ -1,9 +1,9 @@
 import { Kysely, sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import { expect, onTestFinished, test } from 'vitest';
-import { readCase } from '../moderation/cases';
-import { caseMessages } from '../moderation/evidence';
-import { createLog } from '../server/log';
+import { readCase } from '../cases/cases';
+import { caseMessages } from '../cases/evidence';
+import { createLog } from '../platform/log';
 import { scratchDatabase, TEST_DATABASE_URL } from '../testing/postgres';
 import { openEmbedded } from './embedded';
 import { migrate, migrator } from './migrate';

@@ -1,8 +1,8 @@
 import { Kysely, sql } from 'kysely';
 import { randomBytes } from 'node:crypto';
 import type { Logger } from 'pino';
-import { StartupError } from '../server/errors';
-import type { Mode, Settings } from '../server/settings';
+import { StartupError } from '../platform/errors';
+import type { Mode, Settings } from '../platform/settings';
 import type { Engine } from './engine';
 import { migrate } from './migrate';
 import type { Database, Tables } from './tables';

@@ -7,7 +7,7 @@ import { describe, expect, onTestFinished, test } from 'vitest';
 import { findPostgres, startPostgres } from '../../scripts/postgres';
 import { askForCode } from '../accounts/testing/sign-in';
 import { browser } from '../back-office/testing/moderator';
-import { startSmtp } from '../notifications/testing/smtp';
+import { startSmtp } from '../mail/testing/smtp';
 import { BOTTLE_TEXT, newMember } from '../testing/client';
 import { scratchFolder } from '../testing/folder';
 import { scratchDatabase, TEST_DATABASE_URL } from '../testing/postgres';

@@ -1,6 +1,6 @@
 import pg from 'pg';
 import type { Logger } from 'pino';
-import { StartupError } from '../server/errors';
+import { StartupError } from '../platform/errors';
 import { preparingDialect, types } from './dialect';
 import type { Engine, Listener } from './engine';
 

@@ -1,31 +1,10 @@
-import type { Kysely } from 'kysely';
-import type { AccountTables } from '../accounts/tables';
-import type { ConversationTables } from '../conversations/tables';
-import type { MemberTables } from '../members/tables';
-import type { ModerationTables } from '../moderation/tables';
-import type { NotificationTables } from '../notifications/tables';
-import type { OceanTables } from '../ocean/tables';
-import type { PremiumTables } from '../premium/tables';
-import type { PrivacyTables } from '../privacy/tables';
-import type { ProfileTables } from '../profiles/tables';
-import type { RealtimeTables } from '../realtime/tables';
-import type { Mode } from '../server/settings';
-import type { VerificationTables } from '../verification/tables';
+import type { Kysely, Selectable } from 'kysely';
+import type { Mode } from '../platform/settings';
 
-export interface Tables
-  extends
-    AccountTables,
-    ConversationTables,
-    MemberTables,
-    ModerationTables,
-    NotificationTables,
-    OceanTables,
-    PremiumTables,
-    PrivacyTables,
-    ProfileTables,
-    RealtimeTables,
-    VerificationTables {
+/** Each topic adds its own tables to this, in its `tables.ts`. */
+export interface Tables {
   installation: { mode: Mode; local_secret: string | null };
 }
 
 export type Database = Kysely<Tables>;
+export type Row<Table extends keyof Tables> = Selectable<Tables[Table]>;

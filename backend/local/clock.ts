@@ -1,4 +1,4 @@
-import type { Clock } from '../server/clock';
+import type { Clock } from '../platform/clock';
 
 export interface MovableClock extends Clock {
   /** Jumps to an instant, and runs on from there. */

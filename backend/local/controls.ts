@@ -7,10 +7,10 @@ import {
   type SampleMembers,
 } from '@bottle/protocol/local';
 import { checkContent } from '../content/check';
-import { reading, transact } from '../database/transaction';
+import { reading, transact } from '../context/transaction';
+import type { Topic } from '../http/topic';
 import { startSession } from '../members/sessions';
-import { notFound } from '../server/errors';
-import type { Topic } from '../server/topic';
+import { notFound } from '../platform/errors';
 import type { MovableClock } from './clock';
 import { isDirectRequest } from './direct-request';
 import type { Mailbox } from './mailbox';
@@ -19,14 +19,14 @@ import { listSamples, readSample } from './samples';
 
 const CHECK_BODY_LIMIT = 32 * 1024 * 1024;
 
-export interface Levers {
+export interface LocalParts {
   clock: MovableClock;
   mailbox: Mailbox;
   runJobs(): Promise<void>;
 }
 
 /** The `/local` routes. They need no token, so they answer this machine alone. */
-export function localControls({ clock, mailbox, runJobs }: Levers): Topic {
+export function localControls({ clock, mailbox, runJobs }: LocalParts): Topic {
   return {
     unguarded(app, context) {
       app.addHook('onRequest', async (request) => {

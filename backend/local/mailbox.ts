@@ -1,4 +1,4 @@
-import type { Mail, Mailer } from '../notifications/mailer';
+import type { Mail, Mailer } from '../platform/mailer';
 
 export interface Mailbox extends Mailer {
   /** Oldest first. */

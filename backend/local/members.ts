@@ -1,10 +1,13 @@
-import { TRUST } from '@bottle/protocol/limits';
 import type { LocalMember, LocalMemberRequest } from '@bottle/protocol/local';
+import assert from 'node:assert';
 import { randomBytes, randomInt } from 'node:crypto';
-import type { Tx } from '../database/transaction';
+import type { Tx } from '../context/transaction';
 import { startSession } from '../members/sessions';
+import { createUser } from '../members/users';
+import { daysAfter, zurichDay } from '../platform/calendar';
 import { grantLocalPremium } from '../premium/subscriptions';
-import { daysAfter, zurichDay } from '../server/calendar';
+import { storePhoto } from '../profiles/photo';
+import { storeProfile } from '../profiles/profile';
 import { CREATURES, drawAvatar } from './avatars';
 
 /**
@@ -31,30 +34,22 @@ export async function createLocalMember(tx: Tx, request: LocalMemberRequest): Pr
   const handle = randomBytes(6).toString('hex');
   const email = `member-${handle}@bottle.example`;
 
-  const { id: userId } = await tx.db
-    .insertInto('users')
-    .values({
-      email,
-      birth_date: zurichDay(daysAfter(tx.now, -dealAgeInDays())).day,
-      country: 'CH',
-      verification: 'passed',
-      trust_score: request.trustScore ?? TRUST.start,
-      is_sample: request.sample,
-      created_at: tx.now,
-    })
-    .returning('id')
-    .executeTakeFirstOrThrow();
+  const userId = await createUser(tx, {
+    email,
+    birth_date: zurichDay(daysAfter(tx.now, -dealAgeInDays())).day,
+    country: 'CH',
+    verification: 'passed',
+    trust_score: request.trustScore,
+    is_sample: request.sample,
+  });
+  assert(userId, 'A random address was taken.');
 
-  await tx.db
-    .insertInto('profiles')
-    .values({
-      user_id: userId,
-      first_name: request.firstName ?? `${creature} ${dealNumber()}`,
-      bio: 'A sample member, made for trying the app.',
-      social_links: [`https://bottle.example/${randomBytes(4).toString('hex')}`],
-      photo: await drawAvatar(creature),
-    })
-    .execute();
+  await storeProfile(tx, userId, {
+    firstName: request.firstName ?? `${creature} ${dealNumber()}`,
+    bio: 'A sample member, made for trying the app.',
+    socialLinks: [`https://bottle.example/${randomBytes(4).toString('hex')}`],
+  });
+  await storePhoto(tx, userId, await drawAvatar(creature));
 
   if (request.premium) await grantLocalPremium(tx, userId);
   return { token: await startSession(tx, userId), userId, email };

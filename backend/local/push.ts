@@ -1,4 +1,4 @@
-import type { Push, PushSender } from '../notifications/push-sender';
+import type { Push, PushSender } from '../platform/push-sender';
 
 export interface LocalPush extends PushSender {
   /** The latest pushes, oldest first. */

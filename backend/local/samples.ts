@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import type { Scope, Tx } from '../database/transaction';
+import type { Scope, Tx } from '../context/transaction';
 import { lockMember } from '../members/locks';
 import { listOwnBottles } from '../ocean/own-bottles';
 import { setAdrift } from '../ocean/throwing';
-import { notFound } from '../server/errors';
+import { notFound } from '../platform/errors';
 import type { Creature } from './avatars';
 import { createLocalMember } from './members';
 

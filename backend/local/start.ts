@@ -1,10 +1,10 @@
 import type { DestinationStream } from 'pino';
-import { transact } from '../database/transaction';
-import { smtpMailer } from '../notifications/mailer';
-import { createLog } from '../server/log';
-import { readSettings, type Environment } from '../server/settings';
+import { transact } from '../context/transaction';
+import type { Topic } from '../http/topic';
+import { createLog } from '../platform/log';
+import { smtpMailer } from '../platform/mailer';
+import { readSettings, type Environment } from '../platform/settings';
 import { startServer, type Server } from '../server/start';
-import type { Topic } from '../server/topic';
 import { webApp } from '../server/web-app';
 import { movableClock, type MovableClock } from './clock';
 import { localControls } from './controls';

@@ -1,7 +1,7 @@
-import type { SanctionReason } from '@bottle/protocol/errors';
-import { reading } from '../database/transaction';
-import type { Context } from '../server/context';
-import { Refusal } from '../server/errors';
+import type { Context } from '../context/context';
+import { reading } from '../context/transaction';
+import { Refusal } from '../platform/errors';
+import { describeStanding } from './sanction-words';
 import { findCaller, type Caller } from './sessions';
 
 /**
@@ -9,12 +9,6 @@ import { findCaller, type Caller } from './sessions';
  * `joining` includes those who haven't finished getting in, and `member` is the default.
  */
 export type Access = 'public' | 'signed_in' | 'joining' | 'member';
-
-const SANCTION_CAUSES: Record<SanctionReason, string> = {
-  age_check: 'while a moderator checks your age',
-  low_trust: 'because its trust score fell too low',
-  rules: 'for breaking the rules',
-};
 
 export function bearerToken(authorization: string | undefined): string | null {
   return /^Bearer +(\S+) *$/i.exec(authorization ?? '')?.[1] ?? null;
@@ -42,13 +36,7 @@ export async function admit(
 function sanctioned(context: Context, status: 'suspended' | 'banned', caller: Caller): Refusal {
   const { reason = 'rules', note = null, automatic = false } = caller.sanction ?? {};
   const appealTo = context.settings.contactEmail;
-  const message = [
-    `Your account is ${status} ${SANCTION_CAUSES[reason]}.`,
-    automatic ? 'This was automatic.' : 'A moderator decided this.',
-    note,
-    `To appeal, write to ${appealTo ?? "this service's operator"}.`,
-  ];
-  return new Refusal(status, message.filter(Boolean).join(' '), {
-    sanction: { reason, note, automatic, appealTo },
-  });
+  const sanction = { reason, note, automatic, appealTo };
+  const { paragraphs } = describeStanding({ status, sanction }, 'en', appealTo);
+  return new Refusal(status, paragraphs.join(' '), { sanction });
 }

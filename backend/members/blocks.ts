@@ -1,5 +1,5 @@
-import type { Tx } from '../database/transaction';
-import { settleBottles } from '../ocean/availability';
+import { runHook } from '../context/hooks';
+import type { Tx } from '../context/transaction';
 
 /** Keeps two members' bottles from each other for good. Both must be locked. */
 export async function block(tx: Tx, blockerId: string, blockedId: string): Promise<void> {
@@ -8,5 +8,5 @@ export async function block(tx: Tx, blockerId: string, blockedId: string): Promi
     .values({ blocker_id: blockerId, blocked_id: blockedId, created_at: tx.now })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
-  await settleBottles(tx, [blockerId, blockedId]);
+  await runHook(tx, 'standingChanged', [blockerId, blockedId]);
 }

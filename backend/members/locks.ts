@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import type { Tx } from '../database/transaction';
+import type { Tx } from '../context/transaction';
 
 /** Makes one member's requests take turns. Foreign keys to the row are not held up. */
 export async function lockMember(tx: Tx, memberId: string): Promise<void> {

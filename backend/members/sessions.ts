@@ -1,9 +1,9 @@
 import { SESSION_IDLE_DAYS } from '@bottle/protocol/limits';
 import type { OnboardingStep } from '@bottle/protocol/me';
 import { sql } from 'kysely';
-import type { Scope, Tx } from '../database/transaction';
-import { daysAfter, HOUR_MS } from '../server/calendar';
-import { hashToken, newToken } from '../server/secrets';
+import type { Scope, Tx } from '../context/transaction';
+import { daysAfter, HOUR_MS } from '../platform/calendar';
+import { hashToken, newToken } from '../platform/secrets';
 import type { MemberStatus, StoredSanction } from './tables';
 
 /** Who is calling. */

@@ -7,29 +7,50 @@ import type { Generated } from 'kysely';
 export type MemberStatus = 'active' | 'suspended' | 'banned' | 'deleted';
 export type StoredSanction = Omit<Sanction, 'appealTo'>;
 
-export interface MemberTables {
-  users: {
-    id: Generated<string>;
-    email: string | null;
-    birth_date: string | null;
-    country: Country | null;
-    language: Generated<Language>;
-    verification: Generated<VerificationState>;
-    retake: string | null;
-    trust_score: number;
-    status: Generated<MemberStatus>;
-    sanction: StoredSanction | null;
-    mail_notifications: Generated<boolean>;
-    is_sample: Generated<boolean>;
-    created_at: Date;
-    deleted_at: Date | null;
-  };
-  sessions: {
-    id: Generated<string>;
-    user_id: string;
-    token_hash: Buffer;
-    created_at: Date;
-    last_used_at: Date;
-  };
-  blocks: { blocker_id: string; blocked_id: string; created_at: Date };
+export type StandingStatus = Exclude<MemberStatus, 'deleted'>;
+
+export interface KeptQuota {
+  month: string;
+  bottles_used: number;
+  pickups_day: string | null;
+  pickups_used: number;
+  finds_used: number;
+}
+
+declare module '../database/tables' {
+  interface Tables {
+    users: {
+      id: Generated<string>;
+      email: string | null;
+      birth_date: string | null;
+      country: Country | null;
+      language: Generated<Language>;
+      verification: Generated<VerificationState>;
+      retake: string | null;
+      trust_score: number;
+      status: Generated<MemberStatus>;
+      sanction: StoredSanction | null;
+      mail_notifications: Generated<boolean>;
+      is_sample: Generated<boolean>;
+      created_at: Date;
+      deleted_at: Date | null;
+    };
+    sessions: {
+      id: Generated<string>;
+      user_id: string;
+      token_hash: Buffer;
+      created_at: Date;
+      last_used_at: Date;
+    };
+    standings: {
+      address_hash: string;
+      former_ids: string[];
+      successor_id: string | null;
+      status: StandingStatus;
+      sanction: StoredSanction | null;
+      quota: KeptQuota | null;
+      deleted_at: Date;
+    };
+    blocks: { blocker_id: string; blocked_id: string; created_at: Date };
+  }
 }

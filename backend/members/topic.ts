@@ -1,19 +1,15 @@
-import { me } from '@bottle/protocol/me';
-import { reading } from '../database/transaction';
-import type { Topic } from '../server/topic';
-import { describeMe } from './me';
+import { reading } from '../context/transaction';
+import type { Topic } from '../http/topic';
+import { dropLapsedStandings } from './former-accounts';
+import { personalData } from './personal-data';
 import { dropIdleSessions } from './sessions';
+import { dropAbandonedDrafts } from './users';
 
 export const members: Topic = {
-  routes(api, context) {
-    api.get(
-      '/me',
-      {
-        config: { access: 'joining' },
-        schema: { summary: "The caller's state and quotas", response: { 200: me } },
-      },
-      ({ caller }) => describeMe(reading(context), caller),
-    );
+  jobs: {
+    dropIdleSessions: (context) => dropIdleSessions(reading(context)),
+    dropAbandonedDrafts: (context) => dropAbandonedDrafts(reading(context)),
+    dropLapsedStandings: (context) => dropLapsedStandings(reading(context)),
   },
-  jobs: { dropIdleSessions: (context) => dropIdleSessions(reading(context)) },
+  personalData,
 };

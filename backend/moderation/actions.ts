@@ -1,4 +1,5 @@
-import type { Case, CaseAction, CaseKind } from './tables';
+import type { Case, CaseKind } from '../cases/tables';
+import type { CaseAction } from './tables';
 
 const ON_TEXT: CaseAction[] = ['confirm', 'warn', 'suspend', 'ban', 'escalate'];
 const ON_FACE: CaseAction[] = ['pass', 'fail', 'ban', 'escalate'];

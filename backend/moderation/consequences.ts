@@ -1,11 +1,14 @@
 import { TRUST } from '@bottle/protocol/limits';
-import type { Tx } from '../database/transaction';
+import type { Case } from '../cases/tables';
+import type { Tx } from '../context/transaction';
+import { sanction } from '../members/sanctions';
+import { readStanding } from '../members/standing';
 import { removeBottle } from '../ocean/availability';
+import { clearBio } from '../profiles/profile';
+import { caseKey, overturnKey } from '../trust/event-keys';
+import { changeTrust, readTrust } from '../trust/score';
 import { reinstate, restoreAfter } from './reinstating';
-import { sanction } from './sanctions';
-import { readStanding } from './standing';
-import type { Case, CaseAction } from './tables';
-import { changeTrust, readTrust } from './trust';
+import type { CaseAction } from './tables';
 import { warn } from './warnings';
 
 // What a settled case does to `memberId`, the account that answers for its subject today.
@@ -16,7 +19,7 @@ export async function clear(tx: Tx, found: Case, memberId: string): Promise<void
       memberId,
       delta: -TRUST.rejection,
       reason: 'rejection_overturned',
-      eventKey: `overturned:${found.evidence.eventKey}`,
+      eventKey: overturnKey(found.evidence.eventKey ?? ''),
     });
     const { sanction: why } = await readStanding(tx, memberId);
     const { score } = await readTrust(tx, memberId);
@@ -51,7 +54,7 @@ export async function uphold(
   await takeDown(tx, found);
   await changeTrust(tx, {
     memberId,
-    eventKey: `case:${found.id}`,
+    eventKey: caseKey(found.id),
     ...(kind === 'report'
       ? { delta: TRUST.confirmedReport, reason: 'confirmed_report' }
       : { delta: TRUST.rejection, reason: 'rejection' }),
@@ -61,11 +64,5 @@ export async function uphold(
 async function takeDown(tx: Tx, { subject_id, evidence }: Case): Promise<void> {
   const { source, text = '', bottleId } = evidence;
   if (bottleId) await removeBottle(tx, bottleId);
-  if (source !== 'bio') return;
-  await tx.db
-    .updateTable('profiles')
-    .set({ bio: '' })
-    .where('user_id', '=', subject_id)
-    .where('bio', '=', text)
-    .execute();
+  if (source === 'bio') await clearBio(tx, subject_id, text);
 }

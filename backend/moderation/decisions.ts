@@ -1,21 +1,24 @@
 import { TRUST } from '@bottle/protocol/limits';
-import type { Tx } from '../database/transaction';
+import { escalateCase, readCase, settleCase } from '../cases/cases';
+import { eraseSettledCases } from '../cases/personal-data';
+import type { Case, CaseState, Escalation } from '../cases/tables';
+import type { Tx } from '../context/transaction';
+import { currentAccountOf } from '../members/former-accounts';
 import { lockWithPartners } from '../members/locks';
-import { answerableMember } from '../privacy/standing';
-import { zurichDay } from '../server/calendar';
-import { Refusal } from '../server/errors';
-import { settleFaceCase } from '../verification/review';
+import { sanction } from '../members/sanctions';
+import { readStanding } from '../members/standing';
+import { zurichDay } from '../platform/calendar';
+import { Refusal } from '../platform/errors';
+import { caseKey } from '../trust/event-keys';
+import { eraseTrustChanges } from '../trust/personal-data';
+import { changeTrust } from '../trust/score';
 import { actionsOn, CLEARING, NEEDING_NOTE } from './actions';
-import { readCase } from './cases';
 import { clear, uphold } from './consequences';
-import { keepIdentity } from './evidence';
+import { settleFaceCase } from './face-cases';
 import { logAction } from './log';
-import { eraseModerationData } from './personal-data';
+import { eraseReportsAndWarnings } from './personal-data';
 import { reinstate } from './reinstating';
-import { sanction } from './sanctions';
-import { readStanding } from './standing';
-import type { Case, CaseAction, CaseState, Escalation } from './tables';
-import { changeTrust } from './trust';
+import type { CaseAction } from './tables';
 
 export interface Decision extends Partial<Escalation> {
   moderator: string;
@@ -29,8 +32,8 @@ export interface Decision extends Partial<Escalation> {
 export async function decideCase(tx: Tx, caseId: string, decision: Decision): Promise<boolean> {
   const { moderator, action } = decision;
   const { subject_id, other_id, kind } = await readCase(tx, caseId);
-  const memberId = await answerableMember(tx, subject_id);
-  const reporterId = kind === 'report' && other_id ? await answerableMember(tx, other_id) : null;
+  const memberId = await currentAccountOf(tx, subject_id);
+  const reporterId = kind === 'report' && other_id ? await currentAccountOf(tx, other_id) : null;
   const involved = [subject_id, memberId, other_id, reporterId].filter((id) => id !== null);
   // Whatever changes a case holds its subject, so this lock also makes moderators take turns.
   await lockWithPartners(tx, involved);
@@ -49,7 +52,7 @@ export async function decideCase(tx: Tx, caseId: string, decision: Decision): Pr
   else await uphold(tx, found, memberId, decision);
   if (action === 'bad_faith' && reporterId) {
     const change = { delta: TRUST.badFaithReport, reason: 'bad_faith_report' } as const;
-    await changeTrust(tx, { ...change, memberId: reporterId, eventKey: `case:${caseId}` });
+    await changeTrust(tx, { ...change, memberId: reporterId, eventKey: caseKey(caseId) });
   }
   await eraseDeleted(tx, involved);
   return true;
@@ -64,7 +67,7 @@ export async function decideMember(
   if (action !== 'ban' && action !== 'reinstate') {
     throw invalid('action', 'Choose one of the decisions.');
   }
-  const memberId = await answerableMember(tx, subjectId);
+  const memberId = await currentAccountOf(tx, subjectId);
   await lockWithPartners(tx, [subjectId, memberId]);
   const { status } = await readStanding(tx, memberId);
   if (status === (action === 'ban' ? 'banned' : 'active')) return false;
@@ -84,17 +87,7 @@ async function escalate(tx: Tx, found: Case, memberId: string, sent: Decision): 
     throw invalid('sentOn', 'Give the day it was sent, between the opening of the case and today.');
   }
 
-  await tx.db
-    .updateTable('cases')
-    .set({
-      state: 'escalated',
-      suspected_minor: true,
-      suspends: 'age_check',
-      escalation: { sentTo, sentOn },
-    })
-    .where('id', '=', found.id)
-    .execute();
-  await keepIdentity(tx, found);
+  await escalateCase(tx, found, { sentTo, sentOn });
   if ((await readStanding(tx, memberId)).status === 'active') {
     const why = { reason: 'age_check', note: null, automatic: false } as const;
     await sanction(tx, memberId, 'suspended', why);
@@ -106,17 +99,12 @@ async function settle(tx: Tx, { id }: Case, { action, note }: Decision): Promise
   const cleared = CLEARING.includes(action);
   const state = cleared ? 'dismissed' : 'actioned';
 
-  await tx.db
-    .updateTable('cases')
-    .set({ state, note: NEEDING_NOTE.includes(action) ? note : null })
-    .where('id', '=', id)
-    .execute();
+  await settleCase(tx, id, state, NEEDING_NOTE.includes(action) ? note : null);
   await tx.db
     .updateTable('reports')
     .set({ state, bad_faith: action === 'bad_faith' })
     .where('case_id', '=', id)
     .execute();
-  await tx.db.deleteFrom('case_identities').where('case_id', '=', id).execute();
   await settleFaceCase(tx, id, cleared ? 'pass' : 'fail');
 }
 
@@ -128,7 +116,11 @@ async function eraseDeleted(tx: Tx, memberIds: string[]): Promise<void> {
     .where('id', 'in', memberIds)
     .where('status', '=', 'deleted')
     .execute();
-  for (const { id } of deleted) await eraseModerationData(tx, id);
+  for (const { id } of deleted) {
+    await eraseSettledCases(tx, id);
+    await eraseTrustChanges(tx, id);
+    await eraseReportsAndWarnings(tx, id);
+  }
 }
 
 function requireNote(action: CaseAction, note: string): void {

@@ -1,4 +1,4 @@
-import type { Scope } from '../database/transaction';
+import type { Scope } from '../context/transaction';
 import type { LogAction } from './tables';
 
 export interface LogEntry {

@@ -1,15 +1,11 @@
-import type { ModerationExport } from '@bottle/protocol/trust';
-import type { Scope, Tx } from '../database/transaction';
-import { copyReportedMessages } from './evidence';
-import { UNSETTLED } from './tables';
-import { listTrustChanges } from './trust';
+import { UNSETTLED } from '../cases/tables';
+import { deleteRowsOf, type PersonalData } from '../context/personal-data';
+import type { Tx } from '../context/transaction';
+import { CREATED_AT } from '../database/instants';
 import { listWarnings } from './warnings';
 
-/**
- * Erases what moderation holds about a deleted member, except what an unsettled case needs.
- * Settling that case calls this again.
- */
-export async function eraseModerationData(tx: Tx, memberId: string): Promise<void> {
+/** Erases all but what an unsettled case needs. The member's settled cases must have gone first. */
+export async function eraseReportsAndWarnings(tx: Tx, memberId: string): Promise<void> {
   const { db } = tx;
   const settledAboutOthers = db
     .selectFrom('cases')
@@ -17,19 +13,7 @@ export async function eraseModerationData(tx: Tx, memberId: string): Promise<voi
     .where('state', 'not in', UNSETTLED)
     .where('other_id', '=', memberId);
 
-  await db.deleteFrom('trust_changes').where('user_id', '=', memberId).execute();
-  await db.deleteFrom('warnings').where('user_id', '=', memberId).execute();
-  await db
-    .deleteFrom('cases')
-    .where('subject_id', '=', memberId)
-    .where('state', 'not in', UNSETTLED)
-    .execute();
-  await copyReportedMessages(tx, settledAboutOthers);
-  await db
-    .deleteFrom('case_messages')
-    .where('case_id', 'in', settledAboutOthers)
-    .where('by_subject', '=', false)
-    .execute();
+  await deleteRowsOf(tx, memberId, 'warnings');
   await db
     .deleteFrom('reports')
     .where('reporter_id', '=', memberId)
@@ -43,36 +27,19 @@ export async function eraseModerationData(tx: Tx, memberId: string): Promise<voi
     .execute();
 }
 
-/** Reports against the member are left out: even their dates would point to who made them. */
-export async function exportModerationData(
-  scope: Scope,
-  memberId: string,
-): Promise<ModerationExport> {
-  const reports = await scope.db
-    .selectFrom('reports')
-    .select(['reason', 'text', 'state', 'created_at'])
-    .where('reporter_id', '=', memberId)
-    .orderBy('created_at')
-    .execute();
-  const rejections = await scope.db
-    .selectFrom('cases')
-    .select(['evidence', 'created_at'])
-    .where('subject_id', '=', memberId)
-    .where('kind', '=', 'rejection')
-    .orderBy('created_at')
-    .execute();
+export const personalData: PersonalData = {
+  tables: { reports: 'kept', warnings: 'erased', moderation_log: 'kept' },
 
-  return {
-    trustChanges: await listTrustChanges(scope, memberId),
-    warnings: await listWarnings(scope, memberId, 'all'),
-    reports: reports.map(({ created_at, ...report }) => ({
-      ...report,
-      createdAt: created_at.toISOString(),
-    })),
-    rejectedTexts: rejections.map(({ evidence: { text = '', rule = '' }, created_at }) => ({
-      text,
-      rule,
-      createdAt: created_at.toISOString(),
-    })),
-  };
-}
+  // Reports against the member are left out: even their dates would point to who made them.
+  export: async (scope, { id }) => ({
+    warnings: await listWarnings(scope, id, 'all'),
+    reports: await scope.db
+      .selectFrom('reports')
+      .select(['reason', 'text', 'state', CREATED_AT])
+      .where('reporter_id', '=', id)
+      .orderBy('created_at')
+      .execute(),
+  }),
+
+  erase: eraseReportsAndWarnings,
+};

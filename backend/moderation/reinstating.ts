@@ -1,19 +1,19 @@
 import { TRUST } from '@bottle/protocol/limits';
 import { randomUUID } from 'node:crypto';
-import type { Tx } from '../database/transaction';
+import { settleCase, suspendingCases } from '../cases/cases';
+import type { Case } from '../cases/tables';
+import type { Tx } from '../context/transaction';
+import { mailSanction } from '../members/sanction-mail';
+import { GOOD_STANDING, readStanding, writeStanding } from '../members/standing';
 import { refloatBottle, settleBottles } from '../ocean/availability';
-import { mailStanding } from './letters';
-import { GOOD_STANDING, readStanding, suspendingCases, writeStanding } from './standing';
-import type { Case } from './tables';
-import { changeTrust, readTrust } from './trust';
+import { changeTrust, readTrust } from '../trust/score';
 
 // Each of these needs `lockWithPartners` first.
 
 /** Grants an appeal, which also answers any case about low trust. An age check has to be decided. */
 export async function reinstate(tx: Tx, memberId: string): Promise<void> {
   for (const { id, kind } of await suspendingCases(tx, memberId)) {
-    if (kind !== 'low_trust') continue;
-    await tx.db.updateTable('cases').set({ state: 'dismissed' }).where('id', '=', id).execute();
+    if (kind === 'low_trust') await settleCase(tx, id, 'dismissed');
   }
   await liftSanction(tx, memberId);
 }
@@ -43,7 +43,7 @@ async function liftSanction(tx: Tx, memberId: string): Promise<void> {
     await changeTrust(tx, { memberId, delta, reason: 'reinstated', eventKey: randomUUID() });
   }
   await settleBottles(tx, [memberId]);
-  await mailStanding(tx, memberId, GOOD_STANDING);
+  await mailSanction(tx, memberId, GOOD_STANDING);
 }
 
 /** The conversation can't reopen, but a bottle that was opened only to be reported can drift again. */

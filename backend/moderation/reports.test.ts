@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
+import { DAY_MS } from '../platform/calendar';
 import { chatting } from '../realtime/testing/chat';
-import { DAY_MS } from '../server/calendar';
 import { onBothDatabases } from '../testing/harness';
 
 onBothDatabases('reports', (app) => {

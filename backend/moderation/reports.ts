@@ -1,19 +1,19 @@
 import { REPORT_WINDOW_DAYS } from '@bottle/protocol/limits';
 import type { ReportRequest } from '@bottle/protocol/reports';
+import { openCase } from '../cases/cases';
+import { keepIdentity } from '../cases/evidence';
+import type { Evidence } from '../cases/tables';
+import type { Scope, Tx } from '../context/transaction';
 import { closeConversation } from '../conversations/lifecycle';
-import { ownConversation, type Seat } from '../conversations/sides';
+import { ownConversation, type Participant } from '../conversations/sides';
 import { isReportable } from '../conversations/views';
-import type { Scope, Tx } from '../database/transaction';
 import { block } from '../members/blocks';
+import { currentAccountOf } from '../members/former-accounts';
 import { lockWithPartners } from '../members/locks';
+import { sanction } from '../members/sanctions';
 import { lockBottlesOf } from '../ocean/availability';
 import { endHold, readFind } from '../ocean/holds';
-import { answerableMember } from '../privacy/standing';
-import { Refusal } from '../server/errors';
-import { openCase } from './cases';
-import { keepIdentity } from './evidence';
-import { sanction } from './sanctions';
-import type { Evidence } from './tables';
+import { Refusal } from '../platform/errors';
 
 /** A conversation or a bottle that its reporter has been shown. */
 interface Reportable {
@@ -36,7 +36,7 @@ export async function fileReport(
   const { targetId, leave } = conversationId
     ? await sharedConversation(tx, { conversationId, memberId: reporterId })
     : await foundBottle(tx, reporterId, bottleId ?? '');
-  const accountId = await answerableMember(tx, targetId);
+  const accountId = await currentAccountOf(tx, targetId);
   await lockWithPartners(tx, [reporterId, targetId, accountId]);
   const racing = await earlierReport(tx, reporterId, request);
   if (racing) return racing;
@@ -94,13 +94,13 @@ async function earlierReport(
   return report?.id;
 }
 
-async function sharedConversation(tx: Tx, seat: Seat): Promise<Reportable> {
-  const before = await ownConversation(tx, seat);
+async function sharedConversation(tx: Tx, participant: Participant): Promise<Reportable> {
+  const before = await ownConversation(tx, participant);
   return {
     targetId: before[`user_${before.theirs}`],
     async leave() {
-      await closeConversation(tx, { ...seat, reason: 'reported' });
-      const closed = await ownConversation(tx, seat);
+      await closeConversation(tx, { ...participant, reason: 'reported' });
+      const closed = await ownConversation(tx, participant);
       if (!isReportable(closed, tx.now)) {
         const message = `A conversation can be reported for ${REPORT_WINDOW_DAYS} days after it closes.`;
         throw new Refusal('not_found', message, { cause: 'too_late' });

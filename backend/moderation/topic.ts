@@ -1,13 +1,9 @@
 import { idParams } from '@bottle/protocol/fields';
 import { reportAnswer, reportRequest, unreadWarnings } from '@bottle/protocol/reports';
-import { trustRecord } from '@bottle/protocol/trust';
-import { mountBackOffice } from '../back-office/mount';
-import { dropModeratorSessions } from '../back-office/sessions';
-import { reading, transact } from '../database/transaction';
-import type { Topic } from '../server/topic';
-import { rewardCleanWeeks } from './clean-weeks';
+import { reading, transact } from '../context/transaction';
+import type { Topic } from '../http/topic';
+import { personalData } from './personal-data';
 import { fileReport } from './reports';
-import { readTrust } from './trust';
 import { acknowledgeWarning, listWarnings } from './warnings';
 
 export const moderation: Topic = {
@@ -24,17 +20,6 @@ export const moderation: Topic = {
       async ({ caller, body }) => ({
         id: await transact(context, (tx) => fileReport(tx, caller.id, body)),
       }),
-    );
-
-    api.get(
-      '/me/trust',
-      {
-        schema: {
-          summary: "The caller's trust score and its latest changes",
-          response: { 200: trustRecord },
-        },
-      },
-      ({ caller }) => readTrust(reading(context), caller.id),
     );
 
     api.get(
@@ -59,6 +44,5 @@ export const moderation: Topic = {
       },
     );
   },
-  unguarded: mountBackOffice,
-  jobs: { rewardCleanWeeks, dropModeratorSessions },
+  personalData,
 };

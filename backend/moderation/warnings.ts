@@ -1,7 +1,7 @@
 import type { Warning } from '@bottle/protocol/reports';
 import { sql } from 'kysely';
-import type { Scope, Tx } from '../database/transaction';
-import { notFound } from '../server/errors';
+import type { Scope, Tx } from '../context/transaction';
+import { notFound } from '../platform/errors';
 
 export async function warn(
   tx: Tx,

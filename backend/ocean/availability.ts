@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import type { Tx } from '../database/transaction';
+import type { Tx } from '../context/transaction';
 import { ADRIFT, isAnchored, isFree, keptApartFrom } from './eligibility';
 import { endHold, UNHELD, type Hold } from './holds';
 

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
-import { transact } from '../database/transaction';
+import { transact } from '../context/transaction';
 import { onBothDatabases } from '../testing/harness';
 import { drawBottle } from './draw';
 

@@ -1,5 +1,5 @@
 import { sql, type RawBuilder } from 'kysely';
-import type { Tx } from '../database/transaction';
+import type { Tx } from '../context/transaction';
 import { AFLOAT, findableBy, thrownBackBy } from './eligibility';
 
 export interface Drawn {

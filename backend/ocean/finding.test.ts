@@ -1,11 +1,11 @@
 import { expect, test } from 'vitest';
-import { transact } from '../database/transaction';
+import { transact } from '../context/transaction';
 import { block } from '../members/blocks';
-import { sanction } from '../moderation/sanctions';
-import { changeTrust } from '../moderation/trust';
-import { DAY_MS, MINUTE_MS } from '../server/calendar';
+import { sanction } from '../members/sanctions';
+import { DAY_MS, MINUTE_MS } from '../platform/calendar';
 import { BOTTLE_TEXT } from '../testing/client';
 import { onBothDatabases } from '../testing/harness';
+import { changeTrust } from '../trust/score';
 
 const pickupsLeft = async (member) => (await member.me()).quota.pickupsLeft;
 

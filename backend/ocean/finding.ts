@@ -1,17 +1,15 @@
 import { HOLD_MINUTES } from '@bottle/protocol/limits';
 import type { HeldBottle, OceanView } from '@bottle/protocol/ocean';
 import { sql } from 'kysely';
-import { activeConversationId } from '../conversations/active';
-import { startConversation } from '../conversations/lifecycle';
-import type { Scope, Tx } from '../database/transaction';
-import { lockMember, lockWithPartners } from '../members/locks';
-import { minutesAfter, secondsUntil } from '../server/calendar';
-import { Refusal, TryLater } from '../server/errors';
-import { lockBottlesOf } from './availability';
+import type { Scope, Tx } from '../context/transaction';
+import { activeConversationId } from '../members/active-conversation';
+import { lockMember } from '../members/locks';
+import { minutesAfter, secondsUntil } from '../platform/calendar';
+import { Refusal, TryLater } from '../platform/errors';
 import { drawBottle, type Drawn } from './draw';
 import { findableBy } from './eligibility';
-import { currentHold, endHold, readFind, UNHELD, type Hold } from './holds';
-import { readAllowance, spendPickup } from './quotas';
+import { currentHold, endHold, releaseLapsedHolds, type Hold } from './holds';
+import { readQuota, spendPickup } from './quotas';
 
 /** From this many findable bottles on, the app draws a full sea. */
 const MANY = 6;
@@ -23,11 +21,7 @@ export async function pickUpBottle(tx: Tx, finderId: string): Promise<HeldBottle
   if (held) return held;
 
   await refuseIfSpent(tx, finderId);
-  await tx.db
-    .updateTable('bottles')
-    .set({ state: 'drifting', ...UNHELD })
-    .where('held_by', '=', finderId)
-    .execute();
+  await releaseLapsedHolds(tx, finderId);
 
   const bottle = await drawBottle(tx, finderId);
   return bottle ? startHold(tx, finderId, bottle) : null;
@@ -60,28 +54,6 @@ export async function returnBottle(tx: Tx, hold: Hold): Promise<void> {
   await endHold(tx, hold, 'returned');
 }
 
-/** Starts the conversation and gives its id, the same one if the call is repeated. */
-export async function openBottle(tx: Tx, hold: Hold): Promise<string> {
-  const { bottleId, finderId } = hold;
-  const { authorId } = await readFind(tx, hold);
-  await lockWithPartners(tx, [finderId, authorId]);
-
-  const earlier = await tx.db
-    .selectFrom('conversations')
-    .select('id')
-    .where('bottle_id', '=', bottleId)
-    .where('user_b', '=', finderId)
-    .executeTakeFirst();
-  if (earlier) return earlier.id;
-
-  await refuseIfTalking(tx, finderId);
-  await lockBottlesOf(tx, [finderId, authorId]);
-  // A hold still running means that its author is free: `settleBottles` ends all the others.
-  await endHold(tx, hold, 'opened');
-  tx.tell(authorId, { type: 'bottles.changed' });
-  return startConversation(tx, { bottleId, authorId, finderId });
-}
-
 export async function viewOcean({ db, now }: Scope, finderId: string): Promise<OceanView> {
   const { rows } = await sql`
     select 1 from bottles b where ${findableBy(finderId, now)}
@@ -90,14 +62,14 @@ export async function viewOcean({ db, now }: Scope, finderId: string): Promise<O
   return { bottles: rows.length < MANY ? 'few' : 'many' };
 }
 
-async function refuseIfTalking(tx: Tx, memberId: string): Promise<void> {
+export async function refuseIfTalking(tx: Tx, memberId: string): Promise<void> {
   if (await activeConversationId(tx, memberId)) {
     throw new Refusal('conversation_active', 'Leave your conversation before starting another.');
   }
 }
 
 async function refuseIfSpent(tx: Tx, finderId: string): Promise<void> {
-  const { pickupsLeft, findsLeft, pickupsRefillAt } = await readAllowance(tx, finderId);
+  const { pickupsLeft, findsLeft, pickupsRefillAt } = await readQuota(tx, finderId);
   const wait = secondsUntil(pickupsRefillAt, tx.now);
   if (pickupsLeft === 0) throw new TryLater('pickup_quota', 'You have no pickup left today.', wait);
   if (findsLeft === 0)

@@ -1,7 +1,7 @@
 import type { HeldBottle } from '@bottle/protocol/ocean';
 import { sql } from 'kysely';
-import type { Scope, Tx } from '../database/transaction';
-import { notFound, Refusal } from '../server/errors';
+import type { Scope, Tx } from '../context/transaction';
+import { notFound, Refusal } from '../platform/errors';
 import { refundPickup } from './quotas';
 import type { FindOutcome } from './tables';
 
@@ -69,4 +69,16 @@ function whyNotHeld(outcome: FindOutcome): Refusal {
   return outcome === 'lost'
     ? new Refusal('bottle_unavailable', "This bottle can't be opened now. Your pickup is back.")
     : new Refusal('hold_lapsed', 'You no longer hold this bottle.');
+}
+
+/** Sends bottles whose hold has run out back to drifting, in the rows as the clock already has. */
+export async function releaseLapsedHolds({ db, now }: Scope, finderId?: string): Promise<void> {
+  // The sweep passes over busy rows. A finder's own must go before they can hold another.
+  const among = finderId
+    ? sql`held_by = ${finderId} for no key update`
+    : sql`held_by is not null for no key update skip locked`;
+  await sql`
+    update bottles set state = 'drifting', held_by = null, held_until = null
+    where id = any(array(select id from bottles where held_until <= ${now} and ${among}))
+  `.execute(db);
 }

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { randomUUID } from 'node:crypto';
 import { expect, test, vi } from 'vitest';
-import { MINUTE_MS } from '../server/calendar';
+import { MINUTE_MS } from '../platform/calendar';
 import { BOTTLE_TEXT } from '../testing/client';
 import { onBothDatabases, START } from '../testing/harness';
 import { OceanModel } from './testing/model';

@@ -1,12 +1,11 @@
 import type { OwnBottle } from '@bottle/protocol/ocean';
-import type { Selectable } from 'kysely';
-import type { Scope, Tx } from '../database/transaction';
+import type { Scope, Tx } from '../context/transaction';
+import type { Row } from '../database/tables';
 import { lockMember } from '../members/locks';
-import { notFound, Refusal } from '../server/errors';
+import { notFound, Refusal } from '../platform/errors';
 import { removeBottle } from './availability';
-import type { OceanTables } from './tables';
 
-type Bottle = Selectable<OceanTables['bottles']>;
+type Bottle = Row<'bottles'>;
 
 /** Newest first. The monthly quota keeps the list short. */
 export async function listOwnBottles({ db, now }: Scope, authorId: string): Promise<OwnBottle[]> {

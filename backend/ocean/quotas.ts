@@ -1,10 +1,11 @@
 import { FREE_PLAN, PREMIUM_PLAN } from '@bottle/protocol/limits';
 import { sql } from 'kysely';
-import type { Scope, Tx } from '../database/transaction';
+import type { Hooks } from '../context/hooks';
+import type { Scope, Tx } from '../context/transaction';
+import { zurichDay } from '../platform/calendar';
 import { hasPremium } from '../premium/subscriptions';
-import { zurichDay } from '../server/calendar';
 
-export interface Allowance {
+export interface QuotaLeft {
   isPremium: boolean;
   bottlesLeft: number;
   pickupsLeft: number;
@@ -20,7 +21,7 @@ interface Usage {
   finds: number | null;
 }
 
-export async function readAllowance({ db, now }: Scope, memberId: string): Promise<Allowance> {
+export async function readQuota({ db, now }: Scope, memberId: string): Promise<QuotaLeft> {
   const { day, month, nextDay, nextMonth } = zurichDay(now);
   const { rows } = await sql<Usage>`
     select ${hasPremium(memberId, now)} as premium,
@@ -67,4 +68,16 @@ export async function refundPickup({ db }: Tx, memberId: string, foundAt: Date):
   await sql`
     update quotas set pickups_used = pickups_used - 1
     where user_id = ${memberId} and pickups_day = ${zurichDay(foundAt).day}`.execute(db);
+}
+
+/** Deleting an account and rejoining earns no new bottle or pickup. */
+export async function restoreQuota(
+  { db }: Tx,
+  { memberId, quota }: Hooks['memberRejoined'],
+): Promise<void> {
+  if (!quota) return;
+  await db
+    .insertInto('quotas')
+    .values({ ...quota, user_id: memberId })
+    .execute();
 }

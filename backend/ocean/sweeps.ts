@@ -1,20 +1,11 @@
 import { sql } from 'kysely';
-import { transact, type Tx } from '../database/transaction';
-import type { Context } from '../server/context';
+import type { Context } from '../context/context';
+import { transact, type Tx } from '../context/transaction';
 import { ADRIFT } from './eligibility';
 
 // No rule waits for these: they keep the indexes small and tell authors that their bottle expired.
 
 const BATCH = 1000;
-
-export async function sweepLapsedHolds({ db, clock }: Context): Promise<void> {
-  await sql`
-    update bottles set state = 'drifting', held_by = null, held_until = null
-    where id = any(array(
-      select id from bottles where held_by is not null and held_until <= ${clock.now()}
-      for no key update skip locked
-    ))`.execute(db);
-}
 
 export async function sweepExpiredBottles(context: Context): Promise<void> {
   while ((await transact(context, expireBatch)) === BATCH);

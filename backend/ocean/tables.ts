@@ -5,34 +5,36 @@ export type BottleState = 'drifting' | 'held' | 'opened' | 'expired' | 'removed'
 /** `held` also stands for a hold that lapsed. `lost` is one that ended through no fault of the finder. */
 export type FindOutcome = 'held' | 'returned' | 'opened' | 'lost' | 'reported';
 
-export interface OceanTables {
-  bottles: {
-    id: Generated<string>;
-    slot: Generated<number>;
-    author_id: string;
-    client_id: string;
-    text: string;
-    state: Generated<BottleState>;
-    anchored: Generated<boolean>;
-    held_by: string | null;
-    held_until: Date | null;
-    times_found: Generated<number>;
-    created_at: Date;
-    expires_at: Date;
-  };
-  finds: {
-    finder_id: string;
-    bottle_id: string;
-    outcome: FindOutcome;
-    thrown_back: Generated<boolean>;
-    found_at: Date;
-  };
-  quotas: {
-    user_id: string;
-    month: string;
-    bottles_used: Generated<number>;
-    pickups_day: string | null;
-    pickups_used: Generated<number>;
-    finds_used: Generated<number>;
-  };
+declare module '../database/tables' {
+  interface Tables {
+    bottles: {
+      id: Generated<string>;
+      slot: Generated<number>;
+      author_id: string;
+      client_id: string;
+      text: string;
+      state: Generated<BottleState>;
+      anchored: Generated<boolean>;
+      held_by: string | null;
+      held_until: Date | null;
+      times_found: Generated<number>;
+      created_at: Date;
+      expires_at: Date;
+    };
+    finds: {
+      finder_id: string;
+      bottle_id: string;
+      outcome: FindOutcome;
+      thrown_back: Generated<boolean>;
+      found_at: Date;
+    };
+    quotas: {
+      user_id: string;
+      month: string;
+      bottles_used: Generated<number>;
+      pickups_day: string | null;
+      pickups_used: Generated<number>;
+      finds_used: Generated<number>;
+    };
+  }
 }

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
+import { DAY_MS } from '../platform/calendar';
 import { BOTTLE_TEXT } from '../testing/client';
-import { DAY_MS } from '../server/calendar';
 import { onBothDatabases, START } from '../testing/harness';
 
 const THREAT = 'I know where you live and I will kill you.';

@@ -1,14 +1,14 @@
 import { DRIFT_DAYS } from '@bottle/protocol/limits';
 import type { ThrownBottle, ThrowRequest } from '@bottle/protocol/ocean';
 import { checkContent } from '../content/check';
-import { reading, transact, type Scope, type Tx } from '../database/transaction';
+import type { Context } from '../context/context';
+import { reading, transact, type Scope, type Tx } from '../context/transaction';
 import { lockMember } from '../members/locks';
-import { contactRefusal, recordFlag, recordRejection } from '../moderation/screening';
-import { daysAfter, secondsUntil } from '../server/calendar';
-import type { Context } from '../server/context';
-import { TryLater } from '../server/errors';
+import { daysAfter, secondsUntil } from '../platform/calendar';
+import { TryLater } from '../platform/errors';
+import { contactRefusal, recordFlag, recordRejection } from '../trust/screening';
 import { isAnchored } from './eligibility';
-import { readAllowance, spendBottle } from './quotas';
+import { readQuota, spendBottle } from './quotas';
 
 export async function throwBottle(
   context: Context,
@@ -63,7 +63,7 @@ async function earlierThrowOrQuota(
     .executeTakeFirst();
   if (earlier) return { id: earlier.id, expiresAt: earlier.expires_at.toISOString() };
 
-  const { bottlesLeft, bottlesRefillAt } = await readAllowance(scope, authorId);
+  const { bottlesLeft, bottlesRefillAt } = await readQuota(scope, authorId);
   if (bottlesLeft > 0) return null;
   const wait = secondsUntil(bottlesRefillAt, scope.now);
   throw new TryLater('bottle_quota', 'You have no bottle left this month.', wait);

@@ -1,17 +1,20 @@
 import { idParams } from '@bottle/protocol/fields';
 import {
   oceanView,
-  openAnswer,
   ownBottles,
   pickupAnswer,
   thrownBottle,
   throwRequest,
 } from '@bottle/protocol/ocean';
-import { reading, transact } from '../database/transaction';
-import type { Topic } from '../server/topic';
-import { openBottle, pickUpBottle, returnBottle, viewOcean } from './finding';
+import { reading, transact } from '../context/transaction';
+import type { Topic } from '../http/topic';
+import { settleBottles } from './availability';
+import { pickUpBottle, returnBottle, viewOcean } from './finding';
+import { releaseLapsedHolds } from './holds';
 import { listOwnBottles, takeBack } from './own-bottles';
-import { sweepExpiredBottles, sweepLapsedHolds } from './sweeps';
+import { personalData } from './personal-data';
+import { restoreQuota } from './quotas';
+import { sweepExpiredBottles } from './sweeps';
 import { throwBottle } from './throwing';
 
 export const ocean: Topic = {
@@ -64,21 +67,11 @@ export const ocean: Topic = {
         return reply.code(204).send();
       },
     );
-
-    api.post(
-      '/bottles/:id/open',
-      {
-        schema: {
-          summary: 'Open the held bottle',
-          params: idParams,
-          response: { 200: openAnswer },
-        },
-      },
-      async ({ caller, params }) => {
-        const hold = { bottleId: params.id, finderId: caller.id };
-        return { conversationId: await transact(context, (tx) => openBottle(tx, hold)) };
-      },
-    );
   },
-  jobs: { sweepLapsedHolds, sweepExpiredBottles },
+  jobs: {
+    releaseLapsedHolds: (context) => releaseLapsedHolds(reading(context)),
+    sweepExpiredBottles,
+  },
+  hooks: { standingChanged: settleBottles, memberRejoined: restoreQuota },
+  personalData,
 };

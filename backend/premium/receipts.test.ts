@@ -5,9 +5,9 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
 import { freePort } from '../../scripts/postgres';
-import { transact } from '../database/transaction';
+import { transact } from '../context/transaction';
 import { createLocalMember } from '../local/members';
-import { startSmtp } from '../notifications/testing/smtp';
+import { startSmtp } from '../mail/testing/smtp';
 import { startProduction } from '../server/production';
 import { httpClient } from '../testing/client';
 

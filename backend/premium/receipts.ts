@@ -1,10 +1,10 @@
 import type { ReceiptProblem } from '@bottle/protocol/premium';
 import { localReceiptProduct, PREMIUM_MONTHLY } from '@bottle/protocol/products';
 import { addMonths, max } from 'date-fns';
-import type { Tx } from '../database/transaction';
+import type { Tx } from '../context/transaction';
 import { lockMember } from '../members/locks';
-import { Refusal } from '../server/errors';
-import type { Mode } from '../server/settings';
+import { Refusal } from '../platform/errors';
+import type { Mode } from '../platform/settings';
 import { readSubscription } from './subscriptions';
 
 const PROBLEMS: Record<ReceiptProblem, string> = {

@@ -1,7 +1,7 @@
 import { localReceipt, PREMIUM_MONTHLY } from '@bottle/protocol/products';
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { DAY_MS } from '../server/calendar';
+import { DAY_MS } from '../platform/calendar';
 import { onBothDatabases } from '../testing/harness';
 
 const newReceipt = () => localReceipt(PREMIUM_MONTHLY, randomUUID());

@@ -1,8 +1,8 @@
 import type { Subscription, SubscriptionState } from '@bottle/protocol/premium';
 import { GRACE_DAYS } from '@bottle/protocol/products';
 import { sql, type RawBuilder } from 'kysely';
-import type { Scope, Tx } from '../database/transaction';
-import { daysAfter } from '../server/calendar';
+import type { Scope, Tx } from '../context/transaction';
+import { daysAfter } from '../platform/calendar';
 
 /** Out of reach of any jump of the local clock. */
 const FOR_GOOD = new Date('9999-01-01T00:00:00Z');

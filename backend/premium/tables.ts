@@ -1,12 +1,14 @@
 import type { SubscriptionState } from '@bottle/protocol/premium';
 
-export interface PremiumTables {
-  subscriptions: {
-    user_id: string;
-    product_id: string;
-    state: SubscriptionState;
-    expires_at: Date;
-    receipt: string | null;
-  };
-  receipts: { receipt: string; user_id: string; product_id: string; redeemed_at: Date };
+declare module '../database/tables' {
+  interface Tables {
+    subscriptions: {
+      user_id: string;
+      product_id: string;
+      state: SubscriptionState;
+      expires_at: Date;
+      receipt: string | null;
+    };
+    receipts: { receipt: string; user_id: string; product_id: string; redeemed_at: Date };
+  }
 }

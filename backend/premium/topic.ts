@@ -1,6 +1,7 @@
 import { receiptRequest, subscriptionAnswer } from '@bottle/protocol/premium';
-import { reading, transact } from '../database/transaction';
-import type { Topic } from '../server/topic';
+import { reading, transact } from '../context/transaction';
+import type { Topic } from '../http/topic';
+import { personalData } from './personal-data';
 import { redeemReceipt } from './receipts';
 import { ageSubscriptions, readSubscription } from './subscriptions';
 
@@ -29,4 +30,5 @@ export const premium: Topic = {
     );
   },
   jobs: { ageSubscriptions: (context) => transact(context, ageSubscriptions) },
+  personalData,
 };

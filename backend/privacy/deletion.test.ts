@@ -1,6 +1,6 @@
 import { SOCKET_SESSION_ENDED } from '@bottle/protocol/wire';
 import { expect, test } from 'vitest';
-import { DAY_MS, MINUTE_MS } from '../server/calendar';
+import { DAY_MS, MINUTE_MS } from '../platform/calendar';
 import { BOTTLE_TEXT } from '../testing/client';
 import { onBothDatabases } from '../testing/harness';
 import { LEA, livedIn, tracesOf } from './testing/traces';

@@ -1,11 +1,13 @@
 import { memberExport } from '@bottle/protocol/export';
-import { reading, transact } from '../database/transaction';
-import type { Topic } from '../server/topic';
+import type { PersonalData } from '../context/personal-data';
+import { reading, transact } from '../context/transaction';
+import type { Topic } from '../http/topic';
 import { deleteMember } from './deletion';
 import { exportMember } from './export';
 import { purgeDeleted } from './purge';
 
-export const privacy: Topic = {
+/** Export and deletion, over what these topics hold. They take their turns in this order. */
+export const privacy = (owners: PersonalData[]): Topic => ({
   routes(api, context) {
     api.get(
       '/me/export',
@@ -13,17 +15,18 @@ export const privacy: Topic = {
         config: { access: 'signed_in' },
         schema: { summary: 'Everything held about the caller', response: { 200: memberExport } },
       },
-      ({ caller }) => exportMember(reading(context), caller),
+      ({ caller }) => exportMember(reading(context), owners, caller),
     );
 
     api.delete(
       '/me',
       { config: { access: 'signed_in' }, schema: { summary: "Delete the caller's account" } },
       async ({ caller }, reply) => {
-        await transact(context, (tx) => deleteMember(tx, caller.id));
+        await transact(context, (tx) => deleteMember(tx, owners, caller.id));
         return reply.code(204).send();
       },
     );
   },
-  jobs: { purgeDeleted },
-};
+  jobs: { purgeDeleted: (context) => purgeDeleted(context, owners) },
+  personalData: { tables: { erasures: 'kept' } },
+});

@@ -1,7 +1,7 @@
 import type { MismatchCause } from '@bottle/protocol/profile';
+import type { Mode } from '../platform/settings';
 import { isSameFace, THRESHOLDS } from '../verification/decision';
 import type { PhotoMeasurement } from '../verification/models/measurements';
-import type { Mode } from '../server/settings';
 
 export type Mismatch = Exclude<MismatchCause, 'in_review'>;
 

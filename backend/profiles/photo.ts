@@ -1,13 +1,13 @@
 import type { MismatchCause } from '@bottle/protocol/profile';
-import { transact, type Scope, type Tx } from '../database/transaction';
+import type { Context } from '../context/context';
+import { transact, type Scope, type Tx } from '../context/transaction';
 import type { Caller } from '../members/sessions';
-import type { Context } from '../server/context';
-import { Refusal } from '../server/errors';
+import { Refusal } from '../platform/errors';
 import { openPictureCase, type CasePicture } from '../verification/case-pictures';
+import { unsealTemplate } from '../verification/encryption';
 import { modelsOf } from '../verification/models/model-thread';
 import { pixelsOf } from '../verification/pictures';
 import { lockVerification } from '../verification/state';
-import { unsealTemplate } from '../verification/vault';
 import { decidePhoto, type Mismatch } from './photo-decision';
 import { requireVerified } from './profile';
 
@@ -73,7 +73,8 @@ async function readTemplate(tx: Tx, memberId: string): Promise<number[] | null> 
   return check?.template ? unsealTemplate(tx.context.secrets, memberId, check.template) : null;
 }
 
-async function storePhoto(tx: Tx, memberId: string, photo: Buffer): Promise<void> {
+/** Stores a photo with no check. */
+export async function storePhoto(tx: Tx, memberId: string, photo: Buffer): Promise<void> {
   await tx.db
     .insertInto('profiles')
     .values({ user_id: memberId, photo })

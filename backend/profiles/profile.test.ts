@@ -1,9 +1,9 @@
 import sharp from 'sharp';
 import { describe, expect, test, vi } from 'vitest';
-import { transact } from '../database/transaction';
+import { transact } from '../context/transaction';
+import { settleFaceCase } from '../moderation/face-cases';
 import { onBothDatabases } from '../testing/harness';
 import { modelsOf } from '../verification/models/model-thread';
-import { settleFaceCase } from '../verification/review';
 import { casesOf, formOf, newcomer, storedPictures } from '../verification/testing/joining';
 import {
   blankPicture,

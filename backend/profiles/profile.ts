@@ -1,11 +1,11 @@
 import type { OwnProfile, ProfileRequest } from '@bottle/protocol/profile';
 import { sql } from 'kysely';
 import { checkContent } from '../content/check';
-import { reading, transact, type Scope } from '../database/transaction';
+import type { Context } from '../context/context';
+import { reading, transact, type Scope } from '../context/transaction';
 import type { Caller } from '../members/sessions';
-import { recordFlag, recordRejection, type Finding } from '../moderation/screening';
-import type { Context } from '../server/context';
-import { Refusal } from '../server/errors';
+import { Refusal } from '../platform/errors';
+import { recordFlag, recordRejection, type Finding } from '../trust/screening';
 import { lockVerification } from '../verification/state';
 
 const TEXTS = [
@@ -64,19 +64,38 @@ export async function saveProfile(
     if (source === 'bio' || score >= NAME_FLAG_FROM) flags.push(finding);
   }
 
+  await transact(context, async (tx) => {
+    await lockVerification(tx, caller.id);
+    await storeProfile(tx, caller.id, profile);
+    for (const flag of flags) await recordFlag(tx, flag);
+    tx.tell(caller.id, { type: 'me.changed' });
+  });
+}
+
+/** Stores a profile with no check. */
+export async function storeProfile(
+  { db }: Scope,
+  memberId: string,
+  profile: ProfileRequest,
+): Promise<void> {
   const row = {
     first_name: profile.firstName,
     bio: profile.bio,
     social_links: profile.socialLinks,
   };
-  await transact(context, async (tx) => {
-    await lockVerification(tx, caller.id);
-    await tx.db
-      .insertInto('profiles')
-      .values({ user_id: caller.id, ...row })
-      .onConflict((conflict) => conflict.column('user_id').doUpdateSet(row))
-      .execute();
-    for (const flag of flags) await recordFlag(tx, flag);
-    tx.tell(caller.id, { type: 'me.changed' });
-  });
+  await db
+    .insertInto('profiles')
+    .values({ user_id: memberId, ...row })
+    .onConflict((conflict) => conflict.column('user_id').doUpdateSet(row))
+    .execute();
+}
+
+/** Empties a bio that a moderator found against the rules, unless it has been rewritten since. */
+export async function clearBio({ db }: Scope, memberId: string, bio: string): Promise<void> {
+  await db
+    .updateTable('profiles')
+    .set({ bio: '' })
+    .where('user_id', '=', memberId)
+    .where('bio', '=', bio)
+    .execute();
 }

@@ -1,12 +1,14 @@
 import type { Generated } from 'kysely';
 
-export interface ProfileTables {
-  profiles: {
-    user_id: string;
-    first_name: string | null;
-    bio: Generated<string>;
-    social_links: Generated<string[]>;
-    photo: Buffer | null;
-  };
-  photo_reviews: { user_id: string; mismatches: number; case_id: string | null };
+declare module '../database/tables' {
+  interface Tables {
+    profiles: {
+      user_id: string;
+      first_name: string | null;
+      bio: Generated<string>;
+      social_links: Generated<string[]>;
+      photo: Buffer | null;
+    };
+    photo_reviews: { user_id: string; mismatches: number; case_id: string | null };
+  }
 }

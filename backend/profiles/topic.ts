@@ -1,9 +1,10 @@
 import { PHOTO_SIDE } from '@bottle/protocol/picture-sizes';
 import { ownProfile, profileRequest } from '@bottle/protocol/profile';
-import { reading } from '../database/transaction';
-import { notFound } from '../server/errors';
-import type { Topic } from '../server/topic';
+import { reading } from '../context/transaction';
+import type { Topic } from '../http/topic';
+import { notFound } from '../platform/errors';
 import { pictureReader } from '../verification/uploads';
+import { personalData } from './personal-data';
 import { changePhoto, readPhoto } from './photo';
 import { readProfile, saveProfile } from './profile';
 
@@ -55,4 +56,5 @@ export const profiles: Topic = {
       },
     );
   },
+  personalData,
 };

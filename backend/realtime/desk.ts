@@ -1,10 +1,10 @@
 import { SOCKET_LIMITS } from '@bottle/protocol/socket';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
+import type { Context } from '../context/context';
+import { reading } from '../context/transaction';
 import { sendExpress } from '../conversations/express';
 import { sendAllowed, type Letter } from '../conversations/sending';
-import { reading } from '../database/transaction';
-import type { Context } from '../server/context';
-import { inBatches } from './batches';
+import { inBatches } from '../platform/batches';
 
 /** What the inboxes of one node share. */
 export interface Desk {

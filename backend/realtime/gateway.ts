@@ -4,14 +4,14 @@ import { once } from 'node:events';
 import type { IncomingMessage } from 'node:http';
 import type { Duplex } from 'node:stream';
 import { WebSocketServer, type ServerOptions } from 'ws';
+import type { Context } from '../context/context';
 import { unpackMessages } from '../conversations/express';
-import type { Context } from '../server/context';
-import { Refusal, TryLater } from '../server/errors';
-import type { Delivery } from './bus';
+import type { Delivery } from '../database/bus';
+import { Refusal, TryLater } from '../platform/errors';
 import { Connection, ExplainingSocket } from './connection';
+import { Connections } from './connections';
 import { openDesk } from './desk';
 import { admitUpgrade, refuseUpgrade } from './handshake';
-import { Hub } from './hub';
 import { Inbox } from './inbox';
 import { NODE_BEAT_MS, trackPresence } from './presence';
 
@@ -37,7 +37,7 @@ export interface Gateway {
 export function createGateway(context: Context): Gateway {
   const { bus, log, settings } = context;
   const server = new WebSocketServer(SERVER_OPTIONS);
-  const hub = new Hub();
+  const connections = new Connections();
   const presence = trackPresence(context);
   const desk = openDesk(context);
   const timers: NodeJS.Timeout[] = [];
@@ -50,7 +50,7 @@ export function createGateway(context: Context): Gateway {
     try {
       const { id, sessionId } = await admitUpgrade(context, request);
       if (!bus.isListening()) throw unavailable();
-      if (settings.rateLimits && hub.of(id).length >= SOCKET_LIMITS.perMember) {
+      if (settings.rateLimits && connections.of(id).length >= SOCKET_LIMITS.perMember) {
         throw new TryLater('rate_limited', 'Too many open sockets. Close one first.', 30);
       }
       server.handleUpgrade(request, stream, head, (socket) =>
@@ -66,8 +66,8 @@ export function createGateway(context: Context): Gateway {
     const { socket } = connection;
     const inbox = new Inbox(desk, connection);
     socket.pause();
-    // In the hub first, then the session once more: however it ends, one of the two notices.
-    hub.add(connection);
+    // In the connections first, then the session once more: however it ends, one of the two notices.
+    connections.add(connection);
     const arrival = presence.arrive(connection).then(
       (isAdmitted) => (isAdmitted ? connection.begin() : connection.close(SOCKET_SESSION_ENDED)),
       (err: unknown) => {
@@ -86,7 +86,7 @@ export function createGateway(context: Context): Gateway {
       inbox.receive(frame);
     });
     socket.on('close', () => {
-      hub.remove(connection);
+      connections.remove(connection);
       context.inBackground('departure', () =>
         arrival.then(() => presence.depart(connection)).catch(noteFailure),
       );
@@ -94,13 +94,14 @@ export function createGateway(context: Context): Gateway {
   }
 
   function start(): void {
-    const deliver = (deliveries: Delivery[]): void => deliveries.forEach((one) => hub.deliver(one));
+    const deliver = (deliveries: Delivery[]): void =>
+      deliveries.forEach((one) => connections.deliver(one));
     bus.events.on('deliveries', deliver);
     bus.events.on('messages', (news) => deliver(unpackMessages(news)));
-    bus.events.on('lost', () => hub.closeAll(TRY_AGAIN_LATER));
+    bus.events.on('lost', () => connections.closeAll(TRY_AGAIN_LATER));
 
     const beat = (): void => context.inBackground('beat', () => presence.beat().catch(noteFailure));
-    const probe = (): void => hub.all().forEach((connection) => connection.probe());
+    const probe = (): void => connections.all().forEach((connection) => connection.probe());
     timers.push(setInterval(beat, NODE_BEAT_MS), setInterval(probe, SOCKET_LIMITS.probeMs));
     beat();
   }
@@ -109,7 +110,7 @@ export function createGateway(context: Context): Gateway {
     for (const timer of timers) clearInterval(timer);
     const closed = once(server, 'close');
     server.close();
-    hub.closeAll(GOING_AWAY);
+    connections.closeAll(GOING_AWAY);
     await closed;
   }
 

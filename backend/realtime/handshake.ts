@@ -2,10 +2,10 @@ import { ERROR_STATUS } from '@bottle/protocol/errors';
 import { BEARER_PROTOCOL_PREFIX, SOCKET_PATH } from '@bottle/protocol/wire';
 import { IncomingMessage, STATUS_CODES } from 'node:http';
 import type { Duplex } from 'node:stream';
+import type { Context } from '../context/context';
 import { admit, bearerToken } from '../members/access';
 import type { Caller } from '../members/sessions';
-import type { Context } from '../server/context';
-import { TryLater, type Refusal } from '../server/errors';
+import { TryLater, type Refusal } from '../platform/errors';
 
 /**
  * Node hands every request with an `Upgrade` header to the socket's listener, even an ordinary call

@@ -1,9 +1,9 @@
 import { SOCKET_LIMITS, type ServerEvent } from '@bottle/protocol/socket';
 import { setImmediate } from 'node:timers/promises';
+import { transact } from '../context/transaction';
 import { setReveal } from '../conversations/reveal';
 import { screen, sendSuspect, type Letter } from '../conversations/sending';
-import { transact } from '../database/transaction';
-import { Refusal } from '../server/errors';
+import { Refusal } from '../platform/errors';
 import type { Connection } from './connection';
 import type { Desk } from './desk';
 import { readFrame, type Frame, type MessageName } from './frames';
@@ -140,9 +140,9 @@ export class Inbox {
     requested: boolean,
   ): Promise<Refusal['code'] | null> {
     const { context } = this.desk;
-    const wish = { conversationId, memberId: this.connection.memberId, requested };
+    const request = { conversationId, memberId: this.connection.memberId, requested };
     try {
-      await transact(context, (tx) => setReveal(tx, wish));
+      await transact(context, (tx) => setReveal(tx, request));
       this.answersUnderWay = true;
       return null;
     } catch (err) {

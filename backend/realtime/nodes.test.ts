@@ -1,9 +1,9 @@
 import { sql } from 'kysely';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { pendingSignIn } from '../accounts/testing/sign-in';
-import { reading, transact } from '../database/transaction';
-import { onPostgres, START } from '../testing/harness';
+import { reading, transact } from '../context/transaction';
 import { httpClient } from '../testing/client';
+import { onPostgres, START } from '../testing/harness';
 import { spawnServer } from '../testing/process';
 import { connectedAmong } from './presence';
 import { connect } from './testing/socket';

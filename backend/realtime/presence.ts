@@ -1,8 +1,8 @@
 import { sql, type Expression, type RawBuilder } from 'kysely';
 import { randomUUID } from 'node:crypto';
-import { transact, type Scope } from '../database/transaction';
-import type { Context } from '../server/context';
-import { inBatches } from './batches';
+import type { Context } from '../context/context';
+import { transact, type Scope } from '../context/transaction';
+import { inBatches } from '../platform/batches';
 
 export const NODE_BEAT_MS = 2000;
 /** By the database's own clock, which the local controls can't move. */

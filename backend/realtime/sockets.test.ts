@@ -2,7 +2,7 @@ import { SOCKET_LIMITS } from '@bottle/protocol/socket';
 import { once } from 'node:events';
 import { afterEach, expect, test, vi } from 'vitest';
 import { WebSocket, WebSocketServer } from 'ws';
-import { reading, transact } from '../database/transaction';
+import { reading, transact } from '../context/transaction';
 import { startSession } from '../members/sessions';
 import { onBothDatabases } from '../testing/harness';
 import { connectedAmong } from './presence';

@@ -1,4 +1,8 @@
-export interface RealtimeTables {
-  nodes: { id: string; seen_at: Date };
-  sockets: { id: string; node_id: string; user_id: string; session_id: string };
+export {};
+
+declare module '../database/tables' {
+  interface Tables {
+    nodes: { id: string; seen_at: Date };
+    sockets: { id: string; node_id: string; user_id: string; session_id: string };
+  }
 }

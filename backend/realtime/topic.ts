@@ -1,4 +1,4 @@
-import type { Topic } from '../server/topic';
+import type { Topic } from '../http/topic';
 import { createGateway } from './gateway';
 import { closeSocketsOfEndedSessions, forgetDeadNodes } from './presence';
 
@@ -11,4 +11,5 @@ export const realtime: Topic = {
     app.addHook('preClose', gateway.stop);
   },
   jobs: { forgetDeadNodes, closeSocketsOfEndedSessions },
+  personalData: { tables: { nodes: 'impersonal', sockets: 'kept' } },
 };

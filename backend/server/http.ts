@@ -2,15 +2,15 @@ import { SERVER_TIME_HEADER } from '@bottle/protocol/wire';
 import Fastify, { LogController, type FastifyBaseLogger } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 import type { ZodType } from 'zod';
+import type { Context } from '../context/context';
+import { drainOnClose } from '../http/draining';
+import { sendError } from '../http/error-replies';
+import { acceptJson } from '../http/json-body';
+import { addSecurityHeaders } from '../http/security-headers';
+import type { Api, Topic } from '../http/topic';
+import { guard } from '../members/guard';
+import { notFound } from '../platform/errors';
 import { RequestOrHandshake } from '../realtime/handshake';
-import type { Context } from './context';
-import { drainOnClose } from './draining';
-import { notFound } from './errors';
-import { guard } from './guard';
-import { sendError } from './http-errors';
-import { acceptJson } from './json-body';
-import { addSecurityHeaders } from './security-headers';
-import type { Api, Topic } from './topic';
 
 /** Room for the largest text even when every character of it is escaped. */
 const BODY_LIMIT = 256 * 1024;

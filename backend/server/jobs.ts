@@ -1,5 +1,5 @@
-import type { Context } from './context';
-import type { Topic } from './topic';
+import type { Context } from '../context/context';
+import type { Topic } from '../http/topic';
 
 /** Gives a function that runs every job once. Calls queue, and a failing job stops no other. */
 export function jobRunner(context: Context, topics: Topic[]): () => Promise<void> {

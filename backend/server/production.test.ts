@@ -1,5 +1,5 @@
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { startSmtp } from '../notifications/testing/smtp';
+import { startSmtp } from '../mail/testing/smtp';
 import { httpClient } from '../testing/client';
 import { scratchFolder } from '../testing/folder';
 import { BOTTLE, PRODUCTION, spawnServer } from '../testing/process';

@@ -1,8 +1,8 @@
-import { smtpMailer } from '../notifications/mailer';
-import { noPush } from '../notifications/push-sender';
-import { systemClock } from './clock';
-import { createLog } from './log';
-import { readSettings, type Environment } from './settings';
+import { systemClock } from '../platform/clock';
+import { createLog } from '../platform/log';
+import { smtpMailer } from '../platform/mailer';
+import { noPush } from '../platform/push-sender';
+import { readSettings, type Environment } from '../platform/settings';
 import { startServer, type Server } from './start';
 import { webApp } from './web-app';
 

@@ -1,4 +1,4 @@
-import { StartupError } from './errors';
+import { StartupError } from '../platform/errors';
 import type { Server } from './start';
 
 /** Runs a server as the whole process: one line if it can't start, a clean stop on a signal. */

@@ -1,14 +1,14 @@
 import { Cron } from 'croner';
 import type { AddressInfo } from 'node:net';
+import type { Context } from '../context/context';
+import { openBus } from '../database/bus';
 import { openDatabase, tidyEmbedded } from '../database/open';
-import { openBus } from '../realtime/bus';
-import type { Context } from './context';
-import { StartupError } from './errors';
+import type { Api, Topic } from '../http/topic';
+import { StartupError } from '../platform/errors';
+import { deriveSecrets } from '../platform/secrets';
+import type { Settings } from '../platform/settings';
 import { createHttp } from './http';
 import { jobRunner } from './jobs';
-import { deriveSecrets } from './secrets';
-import type { Settings } from './settings';
-import type { Api, Topic } from './topic';
 import { TOPICS } from './topics';
 
 /** What differs between production, local mode and tests. */
@@ -30,11 +30,14 @@ export async function startServer({ extraTopics, ...parts }: Parts): Promise<Ser
   const database = await openDatabase(settings, log);
   const underWay = new Set<Promise<unknown>>();
 
+  const topics = [...TOPICS, ...extraTopics];
+
   const context: Context = {
     ...parts,
     db: database.db,
     bus: await openBus(database.engine),
     secrets: deriveSecrets(database.secret),
+    hooks: topics.flatMap(({ hooks }) => hooks ?? []),
     // `localhost`, because a passkey can't belong to an IP address.
     publicUrl: () => settings.publicUrl ?? `http://localhost:${address().port}`,
     inBackground(name, work) {
@@ -45,7 +48,6 @@ export async function startServer({ extraTopics, ...parts }: Parts): Promise<Ser
     },
   };
 
-  const topics = [...TOPICS, ...extraTopics];
   const app = createHttp(context, topics);
   const address = (): AddressInfo => app.server.address() as AddressInfo;
   const runJobs = jobRunner(context, topics);

@@ -1,6 +1,6 @@
 import files from '@fastify/static';
 import { fileURLToPath } from 'node:url';
-import type { Topic } from './topic';
+import type { Topic } from '../http/topic';
 
 const BUILD = fileURLToPath(new URL('../../frontend/dist/', import.meta.url));
 const NAMED_BY_CONTENT = /[.-][0-9a-f]{32}[.@]/;

@@ -1,14 +1,15 @@
 import { VERIFICATION_ATTEMPTS } from '@bottle/protocol/limits';
 import type { FramesCause, VerificationStep } from '@bottle/protocol/verification';
-import type { Scope, Tx } from '../database/transaction';
+import type { Scope, Tx } from '../context/transaction';
 import type { Caller } from '../members/sessions';
-import { minutesAfter } from '../server/calendar';
-import { Refusal } from '../server/errors';
-import type { Secrets } from '../server/secrets';
+import { setVerification } from '../members/users';
+import { minutesAfter } from '../platform/calendar';
+import { Refusal } from '../platform/errors';
+import type { Secrets } from '../platform/secrets';
+import { seal } from './encryption';
 import { ModelsBusy } from './models/model-thread';
-import { lockVerification, setVerification } from './state';
+import { lockVerification } from './state';
 import { pickSteps } from './steps';
-import { seal } from './vault';
 
 const STEPS_MINUTES = 15;
 /** Across all nodes: under two minutes of work for one of them. */

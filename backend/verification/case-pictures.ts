@@ -1,7 +1,7 @@
-import type { Tx } from '../database/transaction';
-import { openCase, type NewCase } from '../moderation/cases';
+import { openCase, type NewCase } from '../cases/cases';
+import type { Tx } from '../context/transaction';
+import { seal, unseal } from './encryption';
 import type { PictureLabel } from './tables';
-import { seal, unseal } from './vault';
 
 export interface CasePicture {
   label: PictureLabel;
@@ -39,4 +39,8 @@ export async function readCasePictures(
     label,
     jpeg: unseal(context.secrets, caseId, picture),
   }));
+}
+
+export async function dropCasePictures({ db }: Tx, caseId: string): Promise<void> {
+  await db.deleteFrom('case_pictures').where('case_id', '=', caseId).execute();
 }

@@ -1,13 +1,13 @@
 import { VERIFICATION_ATTEMPTS } from '@bottle/protocol/limits';
 import type { VerificationStep } from '@bottle/protocol/verification';
-import type { Tx } from '../database/transaction';
+import type { Tx } from '../context/transaction';
 import { lockWithPartners } from '../members/locks';
-import { sanction } from '../moderation/sanctions';
+import { sanction } from '../members/sanctions';
+import { setVerification } from '../members/users';
 import { frameHash } from './attempts';
 import { openPictureCase } from './case-pictures';
 import type { Decision } from './decision';
-import { setVerification } from './state';
-import { sealTemplate } from './vault';
+import { sealTemplate } from './encryption';
 
 export interface Attempt {
   id: string;

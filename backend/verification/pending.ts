@@ -1,11 +1,11 @@
-import { transact } from '../database/transaction';
-import { minutesAfter } from '../server/calendar';
-import type { Context } from '../server/context';
+import type { Context } from '../context/context';
+import { transact } from '../context/transaction';
+import { minutesAfter } from '../platform/calendar';
 import { decide, type Decision } from './decision';
+import { unseal } from './encryption';
 import { ModelsBusy, modelsOf } from './models/model-thread';
 import { recordDecision, type Attempt } from './outcome';
 import { pixelsOf } from './pictures';
-import { unseal } from './vault';
 
 /** An attempt this old may be what keeps bringing its node down, so it isn't measured again. */
 export const GIVE_UP_MINUTES = 30;

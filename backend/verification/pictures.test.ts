@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
-import { pixelsOf, takeIn } from './pictures';
+import { pixelsOf, cleanPicture } from './pictures';
 import { blankPicture, HEIC_FILE, sideBySide, taggedSideways } from './testing/pictures';
 
 const noisy = () =>
@@ -18,12 +18,12 @@ test.each([
   ['a WebP', () => noisy().webp()],
 ])('%s becomes RGB within the size asked for, and is refused when cut short', async (_, make) => {
   const file = await make().toBuffer();
-  const { data, width, height } = await pixelsOf((await takeIn(file, 450)).jpeg);
+  const { data, width, height } = await pixelsOf((await cleanPicture(file, 450)).jpeg);
   expect([width, height, data.length]).toEqual([450, 350, 450 * 350 * 3]);
 
   for (const share of [0.001, 0.5, 0.95]) {
     const cut = file.subarray(0, Math.ceil(file.length * share));
-    expect((await takeIn(cut, 450)).cause).toBe('damaged');
+    expect((await cleanPicture(cut, 450)).cause).toBe('damaged');
   }
 });
 
@@ -32,7 +32,7 @@ test('a JPEG with rotation and GPS tags comes out upright with no metadata', asy
   const upload = await taggedSideways(await sideBySide(...(await Promise.all(halves))));
   expect(await sharp(upload).metadata()).toMatchObject({ orientation: 6, width: 80 });
 
-  const { jpeg } = await takeIn(upload, 640);
+  const { jpeg } = await cleanPicture(upload, 640);
   const { exif, xmp, iptc, icc, orientation } = await sharp(jpeg).metadata();
   expect([exif, xmp, iptc, icc, orientation].filter(Boolean)).toEqual([]);
   const { data, width } = await pixelsOf(jpeg);
@@ -48,14 +48,14 @@ test.each([
   ['over 10 MB', () => Buffer.alloc(10 * 1024 * 1024 + 1), 'file_size'],
   ['over 50 megapixels', () => blankPicture(7072, 7072).jpeg().toBuffer(), 'pixel_count'],
 ])('%s is refused by name', async (_, make, cause) => {
-  expect(await takeIn(await make(), 640)).toEqual({ jpeg: null, cause });
+  expect(await cleanPicture(await make(), 640)).toEqual({ jpeg: null, cause });
 });
 
 test('a corrupted picture is refused or usable, never a crash', async () => {
   const file = await blankPicture(64, 48).jpeg().toBuffer();
   await fc.assert(
     fc.asyncProperty(fc.nat(file.length - 1), fc.nat(255), async (at, byte) => {
-      const { jpeg, cause } = await takeIn(Buffer.from(file.with(at, byte)), 64);
+      const { jpeg, cause } = await cleanPicture(Buffer.from(file.with(at, byte)), 64);
       expect(cause ?? (await pixelsOf(jpeg)).width).toBeTruthy();
     }),
     { seed: 1, numRuns: 60 },

@@ -6,11 +6,11 @@ import type { Pixels } from './models/measurements';
 const ACCEPTED = /^(?:\xff\xd8\xff|\x89PNG\r\n\x1a\n|RIFF.{4}WEBP)/s;
 const HEIC = /^.{4}ftyp(?:hei[cxms]|hev[cxms]|m[is]f1)/s;
 
-export type Intake = { jpeg: Buffer; cause: null } | { jpeg: null; cause: PictureCause };
+export type CleanedPicture = { jpeg: Buffer; cause: null } | { jpeg: null; cause: PictureCause };
 
 /** Re-encodes an upload as an upright JPEG with no metadata, or says why it can't be used. */
-export async function takeIn(upload: Buffer, side: number): Promise<Intake> {
-  const refuse = (cause: PictureCause): Intake => ({ jpeg: null, cause });
+export async function cleanPicture(upload: Buffer, side: number): Promise<CleanedPicture> {
+  const refuse = (cause: PictureCause): CleanedPicture => ({ jpeg: null, cause });
   if (upload.length > MAX_PICTURE_BYTES) return refuse('file_size');
 
   const signature = upload.toString('latin1', 0, 12);
@@ -33,7 +33,7 @@ export async function takeIn(upload: Buffer, side: number): Promise<Intake> {
   }
 }
 
-/** Decodes what `takeIn` made. */
+/** Decodes what `cleanPicture` made. */
 export async function pixelsOf(jpeg: Buffer): Promise<Pixels> {
   const { default: sharp } = await import('sharp');
   const { data, info } = await sharp(jpeg).raw().toBuffer({ resolveWithObject: true });

@@ -1,7 +1,6 @@
 import type { VerificationState } from '@bottle/protocol/me';
-import type { RetakeReason } from '@bottle/protocol/verification';
-import type { Tx } from '../database/transaction';
-import { Refusal } from '../server/errors';
+import type { Tx } from '../context/transaction';
+import { Refusal } from '../platform/errors';
 
 /** Locks the member, who may have deleted their account while their pictures were being read. */
 export async function lockVerification(tx: Tx, memberId: string): Promise<VerificationState> {
@@ -13,18 +12,4 @@ export async function lockVerification(tx: Tx, memberId: string): Promise<Verifi
     .forNoKeyUpdate()
     .executeTakeFirstOrThrow(() => new Refusal('unauthenticated', 'Sign in to continue.'));
   return verification;
-}
-
-export async function setVerification(
-  tx: Tx,
-  memberId: string,
-  verification: VerificationState,
-  retake: RetakeReason | null = null,
-): Promise<void> {
-  await tx.db
-    .updateTable('users')
-    .set({ verification, retake })
-    .where('id', '=', memberId)
-    .execute();
-  tx.tell(memberId, { type: 'me.changed' });
 }

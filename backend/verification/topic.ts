@@ -5,11 +5,12 @@ import {
   verificationStatus,
   verificationSteps,
 } from '@bottle/protocol/verification';
-import { reading, transact } from '../database/transaction';
-import type { Topic } from '../server/topic';
+import { reading, transact } from '../context/transaction';
+import type { Topic } from '../http/topic';
 import { attemptsLeft, beginAttempt, submitFrames } from './attempts';
 import { modelsOf } from './models/model-thread';
 import { decideSoon, resumeFaceChecks } from './pending';
+import { personalData } from './personal-data';
 import { STEP_COUNT } from './steps';
 import { pictureReader } from './uploads';
 
@@ -64,4 +65,5 @@ export const verification: Topic = {
     );
   },
   jobs: { resumeFaceChecks },
+  personalData,
 };

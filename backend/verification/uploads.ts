@@ -4,10 +4,10 @@ import type { PictureCause } from '@bottle/protocol/verification';
 import multipart from '@fastify/multipart';
 import type { FastifyRequest } from 'fastify';
 import { RateLimiterMemory, type RateLimiterRes } from 'rate-limiter-flexible';
-import type { Context } from '../server/context';
-import { Refusal, TryLater } from '../server/errors';
-import type { Api } from '../server/topic';
-import { takeIn } from './pictures';
+import type { Context } from '../context/context';
+import type { Api } from '../http/topic';
+import { Refusal, TryLater } from '../platform/errors';
+import { cleanPicture } from './pictures';
 
 const UPLOADS = { points: 60, duration: 10 * 60 };
 /** Room for a form's boundaries and headers. */
@@ -34,7 +34,7 @@ export async function pictureReader(
   context: Context,
   form: Form,
 ): Promise<(request: FastifyRequest) => Promise<[Buffer, ...Buffer[]]>> {
-  // One byte over the limit is kept, which is how `takeIn` comes to name the cause.
+  // One byte over the limit is kept, which is how `cleanPicture` comes to name the cause.
   await api.register(multipart, {
     throwFileSizeLimit: false,
     limits: { fileSize: MAX_PICTURE_BYTES + 1, files: form.count, fields: 10, fieldSize: 1024 },
@@ -54,7 +54,7 @@ export async function pictureReader(
     }
     const pictures: Buffer[] = [];
     for (const file of await readFiles(request, form)) {
-      const { jpeg, cause } = await takeIn(file, form.side);
+      const { jpeg, cause } = await cleanPicture(file, form.side);
       if (cause) throw refusal(cause, form);
       pictures.push(jpeg);
     }

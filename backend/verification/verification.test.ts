@@ -1,12 +1,13 @@
 import sharp from 'sharp';
 import { describe, expect, test, vi } from 'vitest';
-import { transact } from '../database/transaction';
-import { MINUTE_MS } from '../server/calendar';
+import { transact } from '../context/transaction';
+import { settleFaceCase } from '../moderation/face-cases';
+import { MINUTE_MS } from '../platform/calendar';
 import { onBothDatabases } from '../testing/harness';
 import { MAX_WAITING_ATTEMPTS } from './attempts';
 import { readCasePictures } from './case-pictures';
 import { modelsOf } from './models/model-thread';
-import { eraseFaceAndProfile, settleFaceCase } from './review';
+import { personalData } from './personal-data';
 import { casesOf, formOf, newcomer, storedPictures } from './testing/joining';
 import {
   blankPicture,
@@ -190,7 +191,7 @@ onBothDatabases('face verification', (app) => {
       const [found] = await casesOf(app);
       expect(found).toMatchObject({ kind: 'age', suspected_minor: true });
 
-      await transact(app.server.context, (tx) => eraseFaceAndProfile(tx, member.id));
+      await transact(app.server.context, (tx) => personalData.erase(tx, member.id));
       expect(await app.db.selectFrom('face_checks').selectAll().execute()).toEqual([]);
       expect(await picturesOf(found.id)).toHaveLength(4);
       await settle(found.id, 'pass');

@@ -1,5 +1,5 @@
 // The real server and web app, with two routes that let each test start afresh.
-import { transact } from '../../backend/database/transaction';
+import { transact } from '../../backend/context/transaction';
 import { stockSamples } from '../../backend/local/samples';
 import { startStandIn } from '../../backend/local/start';
 import { webApp } from '../../backend/server/web-app';

@@ -1,7 +1,10 @@
 import type { Whereabouts } from '@bottle/protocol/countries';
 import type { TokenAnswer } from '@bottle/protocol/me';
-import type { CreationOptions, RequestOptions } from '../passkeys/prompts';
+import type * as Passkeys from 'react-native-passkeys';
 import type { Http } from './http';
+
+export type CreationOptions = Parameters<typeof Passkeys.create>[0];
+export type RequestOptions = Parameters<typeof Passkeys.get>[0];
 
 export const postEmailCode = (
   http: Http,

@@ -1,5 +1,5 @@
 import type { ServerConfig } from '@bottle/protocol/me';
-import type { Services } from '../store/services';
+import type { Http } from '../api/http';
 import { localBilling } from './local-billing';
 
 export interface Product {
@@ -36,6 +36,6 @@ const noStore: Billing = {
   currentEntitlement: async () => null,
 };
 
-export function createBilling(mode: ServerConfig['mode'], { http }: Services): Billing {
+export function createBilling(mode: ServerConfig['mode'], { http }: { http: Http }): Billing {
   return mode === 'local' ? localBilling(http) : noStore;
 }

@@ -8,14 +8,14 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo, type ReactElement } from 'react';
 import { WarningWindow } from '../components/warning-window';
+import { navigationRef } from '../routes/navigation-ref';
+import type { Routes } from '../routes/routes';
 import { StartingScreen } from '../screens/starting/starting-screen';
 import { WelcomeScreen } from '../screens/welcome/welcome-screen';
 import { useAppSelector } from '../store/hooks';
+import { selectStage, type Stage } from '../store/stage';
 import { useTheme } from '../theme/theme';
-import { navigationRef } from './navigation-ref';
-import type { Routes } from './routes';
 import * as screens from './screens';
-import { selectStage, type Stage } from './stage';
 import { Tabs } from './tabs';
 
 const Stack = createNativeStackNavigator<Routes>();

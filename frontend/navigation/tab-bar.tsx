@@ -5,10 +5,10 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { Column } from '../components/column';
 import { Text } from '../components/text';
 import { Touchable } from '../components/touchable';
+import type { TabRoutes } from '../routes/routes';
 import { TAB_TEXT_SCALE } from '../theme/large-text';
 import { CONTROL_HEIGHT, SPACE } from '../theme/measures';
 import { themedStyles } from '../theme/theme';
-import type { TabRoutes } from './routes';
 import { TabIcon } from './tab-icon';
 
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {

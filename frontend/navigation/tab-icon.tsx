@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import Svg, { Circle, G, Path } from 'react-native-svg';
+import type { TabRoutes } from '../routes/routes';
 import { useTheme } from '../theme/theme';
-import type { TabRoutes } from './routes';
 
 interface TabIconProps {
   tab: keyof TabRoutes;

@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import type { TabRoutes } from '../routes/routes';
 import { AsleepWhenCovered } from './asleep-when-covered';
-import type { TabRoutes } from './routes';
 import { History, Ocean, Settings } from './screens';
 import { TabBar } from './tab-bar';
 

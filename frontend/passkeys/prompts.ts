@@ -1,7 +1,5 @@
 import type * as Passkeys from 'react-native-passkeys';
-
-export type CreationOptions = Parameters<typeof Passkeys.create>[0];
-export type RequestOptions = Parameters<typeof Passkeys.get>[0];
+import type { CreationOptions, RequestOptions } from '../api/sign-in';
 
 // The library throws as it loads where its native module is missing, so it loads only when used.
 // eslint-disable-next-line @typescript-eslint/no-require-imports

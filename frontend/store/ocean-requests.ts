@@ -10,7 +10,7 @@ import {
   postPickup,
   postReturn,
 } from '../api/ocean';
-import type { PremiumReason } from '../navigation/routes';
+import type { PremiumReason } from '../routes/routes';
 import {
   noticeChanged,
   ownBottlesReceived,
@@ -24,7 +24,7 @@ import { createThunk, type AppThunk } from './thunk';
 import { toastHidden } from './toast';
 
 /** The limit that Premium would lift for this member, if that is what stopped them. */
-export function premiumCure({ code }: Failure, isPremium: boolean): PremiumReason | null {
+export function premiumReasonFor({ code }: Failure, isPremium: boolean): PremiumReason | null {
   const isLimit = code === 'bottle_quota' || code === 'pickup_quota' || code === 'find_limit';
   return isLimit && !isPremium ? code : null;
 }

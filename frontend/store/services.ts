@@ -9,21 +9,21 @@ export interface Suspension extends Sanction {
 }
 
 /** What the signed-out app has to explain about the session that just ended. */
-export interface Farewell {
+export interface SignOutNotice {
   toast?: string;
   underage?: boolean;
 }
 
-export interface Arrival {
+export interface SignInOptions {
   sample?: boolean;
   offerPasskey?: boolean;
 }
 
 /** Either call replaces the store, its services and the whole component tree. */
 export interface Account {
-  begin(token: string, arrival?: Arrival): Promise<void>;
+  begin(token: string, arrival?: SignInOptions): Promise<void>;
   /** Forgets the session on this device, without telling the server. */
-  end(farewell?: Farewell): Promise<void>;
+  end(farewell?: SignOutNotice): Promise<void>;
 }
 
 /** What thunks and listeners get as `extra`. All of it but the clock belongs to one session. */

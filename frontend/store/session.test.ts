@@ -1,11 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { selectStage } from '../navigation/stage';
 import { deviceStorage } from '../storage/storage';
 import { offline, refusal } from '../testing/fake-server';
 import { keychain } from '../testing/keychain';
 import { aMember, settle, startApp, TOKEN } from '../testing/test-app';
 import { appResumed } from './events';
 import { mePatched, refreshMe, signOut } from './session';
+import { selectStage } from './stage';
 
 const SANCTION = { reason: 'rules', note: null, automatic: false, appealTo: 'help@example.ch' };
 

@@ -3,8 +3,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, render, screen } from '@testing-library/react-native';
 import type { ComponentType } from 'react';
 import { Providers } from '../components/providers';
-import { navigationRef } from '../navigation/navigation-ref';
-import type { Routes } from '../navigation/routes';
+import { navigationRef } from '../routes/navigation-ref';
+import type { Routes } from '../routes/routes';
 import { settle, startApp, type TestAppOptions } from './test-app';
 
 const Stack = createNativeStackNavigator();

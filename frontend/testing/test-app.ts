@@ -2,7 +2,7 @@ import type { Me } from '@bottle/protocol/me';
 import { setImmediate } from 'node:timers/promises';
 import type { Transport } from '../chat/transport';
 import { saveToken } from '../storage/token';
-import { startHost, type Host } from '../store/host';
+import { startSessions, type SessionManager } from '../store/session-manager';
 import { createFakeLinks } from './fake-links';
 import { createFakeServer, type Answer } from './fake-server';
 
@@ -33,8 +33,8 @@ export interface TestAppOptions {
   transport?: Transport;
 }
 
-const hosts: Host[] = [];
-afterEach(() => hosts.splice(0).forEach((host) => host.stop()));
+const managers: SessionManager[] = [];
+afterEach(() => managers.splice(0).forEach((sessions) => sessions.stop()));
 
 /** Lets answers and storage reads land. It works under fake timers too. */
 export async function settle() {
@@ -51,8 +51,11 @@ export async function startApp({ me = {}, routes, transport }: TestAppOptions = 
   });
   if (me) await saveToken(TOKEN, { thisWindowOnly: false });
 
-  const host = await startHost({ fetch: server.fetch, transport: transport ?? links.transport });
-  hosts.push(host);
+  const sessions = await startSessions({
+    fetch: server.fetch,
+    transport: transport ?? links.transport,
+  });
+  managers.push(sessions);
   await settle();
-  return { host, server, links, ...host.current() };
+  return { sessions, server, links, ...sessions.current() };
 }

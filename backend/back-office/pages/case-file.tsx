@@ -1,9 +1,9 @@
 /** @jsxRuntime automatic */
 /** @jsxImportSource preact */
 import type { VNode } from 'preact';
-import { ZONE } from '../../server/calendar';
+import { ZONE } from '../../platform/calendar';
 import { STYLE } from '../assets';
-import type { CaseFileContents } from '../dossier';
+import type { CaseFileContents } from '../case-details';
 import { caseTitle } from '../words';
 import { Evidence } from './evidence';
 import { Card, Facts, Time } from './parts';
@@ -70,7 +70,7 @@ export function CaseFile({ contents, moderator, service, contactEmail }: CaseFil
               />
             </Card>
           )}
-          <Evidence dossier={contents} />
+          <Evidence details={contents} />
           <Card title="Latest lines of the log">
             <LogList lines={log} />
           </Card>

@@ -2,10 +2,10 @@
 /** @jsxImportSource preact */
 import type { VNode } from 'preact';
 import { actionsOn, NEEDING_NOTE } from '../../moderation/actions';
-import { zurichDay } from '../../server/calendar';
+import { zurichDay } from '../../platform/calendar';
+import type { CaseDetails } from '../case-details';
 import { CHANNELS } from '../channels';
 import { choiceFor } from '../choices';
-import type { Dossier } from '../dossier';
 import { PATHS } from '../paths';
 import { Field, Form, Problem, type Draft, type Viewer } from './fields';
 import { Card } from './parts';
@@ -14,11 +14,11 @@ const ANY_OF = new Intl.ListFormat('en-GB', { type: 'disjunction' });
 
 export interface CaseProps {
   viewer: Viewer;
-  dossier: Dossier;
+  details: CaseDetails;
   draft?: Draft;
 }
 
-export function DecisionForm({ viewer, dossier: { found }, draft }: CaseProps): VNode {
+export function DecisionForm({ viewer, details: { found }, draft }: CaseProps): VNode {
   const actions = actionsOn(found).filter((action) => action !== 'escalate');
   const needingNote = actions.filter((action) => NEEDING_NOTE.includes(action));
   return (
@@ -59,8 +59,8 @@ export function DecisionForm({ viewer, dossier: { found }, draft }: CaseProps): 
   );
 }
 
-export function EscalationForm({ viewer, dossier, draft }: CaseProps): VNode {
-  const { found, subject, identity, now } = dossier;
+export function EscalationForm({ viewer, details, draft }: CaseProps): VNode {
+  const { found, subject, identity, now } = details;
   const country = identity?.country ?? subject.country;
   const channels = country ? [CHANNELS[country]] : Object.values(CHANNELS);
   const recipient = country ? CHANNELS[country].recipient : undefined;

@@ -13,8 +13,8 @@ import { Card, Facts, Time } from './parts';
 import { Badges, LogList, RecordFacts } from './records';
 
 export function CasePage(props: CaseProps): VNode {
-  const { viewer, dossier, draft } = props;
-  const { found, subject, reporter, log } = dossier;
+  const { viewer, details, draft } = props;
+  const { found, subject, reporter, log } = details;
   const actions = actionsOn(found);
   const section = found.state === 'escalated' ? PATHS.escalated : PATHS.queue;
 
@@ -29,7 +29,7 @@ export function CasePage(props: CaseProps): VNode {
       <Problem draft={draft} field="seen" />
       <div class="columns">
         <div>
-          <Evidence dossier={dossier} />
+          <Evidence details={details} />
           <div class="pair">
             <Party title="The member" record={subject} />
             {reporter && <Party title="The reporter" record={reporter} />}

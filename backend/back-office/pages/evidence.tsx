@@ -1,14 +1,14 @@
 /** @jsxRuntime automatic */
 /** @jsxImportSource preact */
 import type { VNode } from 'preact';
-import type { Dossier } from '../dossier';
+import type { CaseDetails } from '../case-details';
 import { FINDINGS, PICTURES } from '../words';
 import { Card, Facts, Pager, Time } from './parts';
 import { TrustChanges } from './records';
 
 /** What a case holds, the same on its page and in its case file. */
-export function Evidence({ dossier }: { dossier: Dossier }): VNode {
-  const { found, report, identity, pictures, messages, trustChanges } = dossier;
+export function Evidence({ details }: { details: CaseDetails }): VNode {
+  const { found, report, identity, pictures, messages, trustChanges } = details;
   const { text, source, finding, estimatedAge } = found.evidence;
 
   return (
@@ -57,7 +57,7 @@ export function Evidence({ dossier }: { dossier: Dossier }): VNode {
           />
         </Card>
       )}
-      {messages.items.length > 0 && <Conversation dossier={dossier} />}
+      {messages.items.length > 0 && <Conversation details={details} />}
     </>
   );
 }
@@ -72,7 +72,7 @@ function Picture({ jpeg, caption }: { jpeg: Buffer; caption: string }): VNode {
   );
 }
 
-function Conversation({ dossier: { found, messages } }: { dossier: Dossier }): VNode {
+function Conversation({ details: { found, messages } }: { details: CaseDetails }): VNode {
   const isReport = found.kind === 'report';
   const other = isReport ? 'Reporter' : 'Partner';
   return (

@@ -2,7 +2,7 @@
 /** @jsxImportSource preact */
 import type { TrustEntry } from '@bottle/protocol/trust';
 import type { VNode } from 'preact';
-import type { Case } from '../../moderation/tables';
+import type { Case } from '../../cases/tables';
 import type { LogLine } from '../lists';
 import type { MemberRecord } from '../members';
 import { PATHS } from '../paths';

@@ -1,6 +1,6 @@
-import { transact } from '../../database/transaction';
+import { transact } from '../../context/transaction';
 import { lockWithPartners } from '../../members/locks';
-import { sanction } from '../../moderation/sanctions';
+import { sanction } from '../../members/sanctions';
 import type { TestApp } from '../../testing/harness';
 
 export function suspend(app: TestApp, { id }: { id: string }) {

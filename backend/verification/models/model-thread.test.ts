@@ -1,7 +1,7 @@
 import { FRAME_SIDE } from '@bottle/protocol/picture-sizes';
 import { afterAll, describe, expect, onTestFinished, test } from 'vitest';
 import { decide, isSameFace, THRESHOLDS } from '../decision';
-import { pixelsOf, takeIn } from '../pictures';
+import { pixelsOf, cleanPicture } from '../pictures';
 import { facePicture, canUseFaces, posing } from '../testing/pictures';
 import { ModelsBusy, ModelThread } from './model-thread';
 
@@ -49,7 +49,7 @@ describe('the thread', () => {
 describe.skipIf(!canUseFaces())('the real models', () => {
   const thread = new ModelThread();
   afterAll(() => thread.close());
-  const read = async (file) => pixelsOf((await takeIn(file, FRAME_SIDE)).jpeg);
+  const read = async (file) => pixelsOf((await cleanPicture(file, FRAME_SIDE)).jpeg);
   const measure = async (files) => thread.measureFrames(await Promise.all(files.map(read)));
   const steps = ['front', 'left', 'right', 'front'];
 

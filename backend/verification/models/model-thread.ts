@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { Worker } from 'node:worker_threads';
-import type { Context } from '../../server/context';
-import { TryLater } from '../../server/errors';
+import type { Context } from '../../context/context';
+import { TryLater } from '../../platform/errors';
 import type {
   Measurement,
   ModelResults,

@@ -1,3 +1,4 @@
+import { EARLIEST_BIRTH_DATE } from '@bottle/protocol/limits';
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -5,13 +6,7 @@ import { Platform } from 'react-native';
 import { Card } from '../../components/card';
 import { Row } from '../../components/row';
 import { useTheme } from '../../theme/theme';
-import {
-  EARLIEST_BIRTH_DATE,
-  spellOut,
-  toDate,
-  toDay,
-  type BirthDateInputProps,
-} from './birth-date';
+import { spellOut, toDate, toDay, type BirthDateInputProps } from './birth-date';
 
 /** Where the wheels start. It counts as an answer only once the member picks it. */
 const FIRST_SHOWN = '2000-01-01';

@@ -1,3 +1,4 @@
+import { EARLIEST_BIRTH_DATE } from '@bottle/protocol/limits';
 import { formatDate } from '../../i18n/typeset';
 
 /**
@@ -5,8 +6,6 @@ import { formatDate } from '../../i18n/typeset';
  * in UTC and is read in UTC, so the phone's time zone can't move it to another day.
  */
 export type Day = string;
-
-export const EARLIEST_BIRTH_DATE: Day = '1900-01-01';
 
 export const toDate = (day: Day): Date => new Date(`${day}T12:00:00Z`);
 

@@ -8,7 +8,7 @@ import { IconButton } from '../../components/icon-button';
 import { Screen } from '../../components/screen';
 import { ErrorState, LoadingState } from '../../components/states';
 import { TopBar } from '../../components/top-bar';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../routes/routes';
 import { conversationEnded, messagesSeen } from '../../store/conversation';
 import { selectThread } from '../../store/conversation-selectors';
 import { refreshConversation } from '../../store/conversation-thunks';

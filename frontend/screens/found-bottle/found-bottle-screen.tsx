@@ -10,7 +10,7 @@ import { IconButton } from '../../components/icon-button';
 import { ReportWindow } from '../../components/report-window';
 import { Screen } from '../../components/screen';
 import { TopBar } from '../../components/top-bar';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../routes/routes';
 import { Scene } from '../../sea/scenes/scene';
 import type { Frame } from '../../sea/scenes/script';
 import { findScript, tossScript } from '../../sea/scenes/scripts';
@@ -25,9 +25,9 @@ import { mePatched } from '../../store/session';
 import { toastShown } from '../../store/toast';
 import { PINNED_TEXT_SCALE } from '../../theme/large-text';
 import { SPACE } from '../../theme/measures';
+import { BottleText } from './bottle-text';
 import { Countdown } from './countdown';
 import { HoldEnded } from './hold-ended';
-import { Letter } from './letter';
 import { ReadingTable } from './reading-table';
 import { useHoldEnding } from './use-hold-ending';
 
@@ -76,7 +76,7 @@ function Reading({
     if (opened) navigation.replace('Conversation', { conversationId: opened });
   }, [opened, navigation]);
 
-  const letter = useMemo(() => <Letter text={bottle.text} />, [bottle.text]);
+  const letter = useMemo(() => <BottleText text={bottle.text} />, [bottle.text]);
   const script = useMemo(
     () => frame && (tossing ? tossScript : findScript)(scape, frame),
     [tossing, scape, frame],

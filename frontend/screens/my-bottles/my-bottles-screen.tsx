@@ -4,7 +4,7 @@ import { ConfirmWindow } from '../../components/confirm-window';
 import { Screen } from '../../components/screen';
 import { EmptyState, ErrorState, LoadingState } from '../../components/states';
 import { TopBar } from '../../components/top-bar';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../routes/routes';
 import { useAppSelector, useRequest } from '../../store/hooks';
 import { loadOwnBottles, takeBottleBack } from '../../store/ocean-requests';
 import { BottleCard } from './bottle-card';

@@ -1,10 +1,10 @@
 import type { HeldBottle } from '@bottle/protocol/ocean';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useRef } from 'react';
-import { openPremium } from '../../navigation/navigation-ref';
+import { openPremium } from '../../routes/navigation-ref';
 import { useAppDispatch, useAppSelector, useRequest } from '../../store/hooks';
 import { noticeChanged } from '../../store/ocean';
-import { findBottle, premiumCure } from '../../store/ocean-requests';
+import { findBottle, premiumReasonFor } from '../../store/ocean-requests';
 
 /** Finds a bottle. A hold that it didn't see begin, as after a restart, is shown once too. */
 export function useSearch(mayInterrupt: boolean): { start: () => void; busy: boolean } {
@@ -35,7 +35,7 @@ export function useSearch(mayInterrupt: boolean): { start: () => void; busy: boo
       return;
     }
     dispatch(noticeChanged(outcome.failure));
-    const reason = premiumCure(outcome.failure, isPremium);
+    const reason = premiumReasonFor(outcome.failure, isPremium);
     if (reason) openPremium(reason);
   }
 

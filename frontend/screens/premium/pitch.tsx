@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from '../../components/text';
-import type { PremiumReason } from '../../navigation/routes';
+import type { PremiumReason } from '../../routes/routes';
 import { BottleArt } from '../../sea/bottle-art';
 import { useAppSelector } from '../../store/hooks';
 import { useWait } from '../../store/ocean-time';

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Screen } from '../../components/screen';
 import { Text } from '../../components/text';
 import { TopBar } from '../../components/top-bar';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../routes/routes';
 import { useAppSelector } from '../../store/hooks';
 import { SPACE } from '../../theme/measures';
 import { WriteTo } from './write-to';

@@ -7,7 +7,7 @@ import type { IconName } from '../../components/icon';
 import { Row } from '../../components/row';
 import { Screen } from '../../components/screen';
 import { TopBar } from '../../components/top-bar';
-import type { PageName } from '../../navigation/routes';
+import type { PageName } from '../../routes/routes';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectMe, signOut } from '../../store/session';
 import { DataSection } from './data-section';

@@ -7,7 +7,7 @@ import { Screen } from '../../components/screen';
 import { ErrorState, LoadingState } from '../../components/states';
 import { Text } from '../../components/text';
 import { TopBar } from '../../components/top-bar';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../routes/routes';
 import { useAppSelector, useRequest } from '../../store/hooks';
 import { selectMe } from '../../store/session';
 import { loadTrust } from '../../store/settings';

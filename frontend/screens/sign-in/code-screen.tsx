@@ -8,7 +8,7 @@ import { Notice } from '../../components/notice';
 import { Question } from '../../components/question';
 import { Screen } from '../../components/screen';
 import { TopBar } from '../../components/top-bar';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../routes/routes';
 import { useAppDispatch, useAppSelector, useRequest } from '../../store/hooks';
 import { selectIsLocal } from '../../store/session';
 import { confirmCode, requestCode } from '../../store/sign-in';

@@ -9,7 +9,7 @@ import { Screen } from '../../components/screen';
 import { Text } from '../../components/text';
 import { TopBar } from '../../components/top-bar';
 import { Wordmark } from '../../components/wordmark';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../routes/routes';
 import { Sea } from '../../sea/sea';
 import { useAppSelector } from '../../store/hooks';
 import { selectIsLocal } from '../../store/session';

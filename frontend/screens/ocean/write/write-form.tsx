@@ -11,17 +11,17 @@ import { Paper } from '../../../components/paper';
 import { Text } from '../../../components/text';
 import { useContactDetails } from '../../../components/use-contact-details';
 import { describeFailure } from '../../../i18n/describe-failure';
-import type { PremiumReason } from '../../../navigation/routes';
+import type { PremiumReason } from '../../../routes/routes';
 import type { Frame } from '../../../sea/scenes/script';
 import { useAppDispatch, useAppSelector, useRequest } from '../../../store/hooks';
 import { draftEdited } from '../../../store/ocean';
-import { premiumCure, throwDraft } from '../../../store/ocean-requests';
+import { premiumReasonFor, throwDraft } from '../../../store/ocean-requests';
 import { toastShown } from '../../../store/toast';
 import { SPACE } from '../../../theme/measures';
 import { themedStyles, useTheme } from '../../../theme/theme';
 import { TYPE } from '../../../theme/typography';
+import { BottleInput } from './bottle-input';
 import { LengthLine } from './length-line';
-import { LetterInput } from './letter-input';
 import { PromptChip } from './prompt-chip';
 
 /** With less height than this, as above a small phone's keyboard, the letter needs it all. */
@@ -52,7 +52,7 @@ export function WriteForm({
   const { run, busy, failure, clearFailure } = useRequest(throwDraft);
   const [cramped, setCramped] = useState(false);
   const paper = useRef<View>(null);
-  const input = useRef<ComponentRef<typeof LetterInput>>(null);
+  const input = useRef<ComponentRef<typeof BottleInput>>(null);
 
   const { length, problem } = checkText(typed, BOTTLE_LENGTH);
   const contact = useContactDetails(problem === 'too_long' ? '' : typed);
@@ -75,7 +75,7 @@ export function WriteForm({
     paper.current?.measureInWindow((x, y, width, height) => onThrow({ x, y, width, height }));
     const outcome = await run();
     if (outcome.ok) return;
-    const reason = premiumCure(outcome.failure, me.isPremium);
+    const reason = premiumReasonFor(outcome.failure, me.isPremium);
     if (reason) onPremium(reason);
     // The sheet was dismissed meanwhile, yet a refusal must not pass for a throw.
     else if (!paper.current && !isUnreachable(outcome.failure)) {
@@ -94,7 +94,7 @@ export function WriteForm({
         <PromptChip hidden={cramped} />
         <View ref={paper} collapsable={false} style={styles.letter}>
           <Paper style={styles.paper}>
-            <LetterInput
+            <BottleInput
               ref={input}
               multiline
               value={typed}

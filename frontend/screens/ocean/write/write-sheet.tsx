@@ -1,8 +1,8 @@
 import { Portal } from '@gorhom/portal';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { openPremium } from '../../../navigation/navigation-ref';
-import type { PremiumReason } from '../../../navigation/routes';
+import { openPremium } from '../../../routes/navigation-ref';
+import type { PremiumReason } from '../../../routes/routes';
 import type { Frame } from '../../../sea/scenes/script';
 import { selectMe } from '../../../store/session';
 import { useSteadySelector } from '../use-steady-selector';

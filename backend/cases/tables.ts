@@ -1,0 +1,77 @@
+import type { ContentRule } from '@bottle/protocol/content';
+import type { Country } from '@bottle/protocol/countries';
+import type { ReportReason } from '@bottle/protocol/reports';
+import type { Generated, GeneratedAlways } from 'kysely';
+import type { Row } from '../database/tables';
+
+export type CaseKind =
+  'report' | 'flag' | 'rejection' | 'verification' | 'photo' | 'age' | 'low_trust';
+
+export type CaseState = 'open' | 'escalated' | 'actioned' | 'dismissed';
+
+/** The states in which a case keeps its evidence, and any suspension that it brought. */
+export const UNSETTLED = ['open', 'escalated'] as const;
+
+export type TextSource = 'bottle' | 'message' | 'bio' | 'name';
+
+/** Each kind of case fills the fields that it has. */
+export interface Evidence {
+  reason?: ReportReason;
+  source?: TextSource;
+  text?: string;
+  rule?: ContentRule;
+  bottleId?: string;
+  conversationId?: string;
+  /** Names the trust change that a rejection caused. */
+  eventKey?: string;
+  /** What the face or photo check found. */
+  finding?: string;
+  estimatedAge?: number;
+}
+
+export interface Escalation {
+  sentTo: string;
+  /** `YYYY-MM-DD` */
+  sentOn: string;
+}
+
+declare module '../database/tables' {
+  interface Tables {
+    cases: {
+      id: Generated<string>;
+      kind: CaseKind;
+      subject_id: string;
+      other_id: string | null;
+      suspected_minor: Generated<boolean>;
+      score: Generated<number>;
+      urgency: GeneratedAlways<number>;
+      suspends: 'age_check' | 'low_trust' | null;
+      evidence: Evidence;
+      /** The conversation that a report reads in place, until it needs a copy. */
+      conversation_id: string | null;
+      state: Generated<CaseState>;
+      note: string | null;
+      escalation: Escalation | null;
+      created_at: Date;
+    };
+    case_messages: {
+      case_id: string;
+      seq: number;
+      by_subject: boolean;
+      text: string;
+      created_at: Date;
+    };
+    case_identities: {
+      case_id: string;
+      email: string | null;
+      birth_date: string | null;
+      country: Country | null;
+      first_name: string | null;
+      bio: string | null;
+      social_links: string[] | null;
+      photo: Buffer | null;
+    };
+  }
+}
+
+export type Case = Row<'cases'>;

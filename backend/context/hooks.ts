@@ -1,0 +1,21 @@
+import type { Tx } from './transaction';
+
+/**
+ * How a lower floor sets off work above it. The lower topic adds the hook to this interface and
+ * runs it, and upper topics register for it in their `topic.ts`.
+ */
+// eslint-disable-next-line @typescript-eslint/no-empty-object-type
+export interface Hooks {}
+
+export type HookHandlers = {
+  [Name in keyof Hooks]?: (tx: Tx, event: Hooks[Name]) => Promise<void>;
+};
+
+/** Runs each topic's handler in the caller's transaction, and so under its locks. */
+export async function runHook<Name extends keyof Hooks>(
+  tx: Tx,
+  name: Name,
+  event: Hooks[Name],
+): Promise<void> {
+  for (const handlers of tx.context.hooks) await handlers[name]?.(tx, event);
+}

@@ -1,0 +1,91 @@
+import type { ServerEvent } from '@bottle/protocol/socket';
+import { sql, type RawBuilder } from 'kysely';
+import { randomUUID } from 'node:crypto';
+import { EventEmitter } from 'node:events';
+import type { Engine } from './engine';
+import type { Database } from './tables';
+
+export type Delivery =
+  { to: string; event: ServerEvent } | { to: string; disconnect: { sessionId?: string } };
+
+/** New messages in short. Each stands for two events, and they are most of what the bus carries. */
+export interface MessageNews {
+  at: string;
+  messages: [
+    id: string,
+    conversationId: string,
+    seq: number,
+    senderId: string,
+    partnerId: string,
+    clientId: string,
+    text: string,
+  ][];
+}
+
+/** What one commit has to say, or a mark that a node sends round to itself. */
+type News = Delivery[] | MessageNews | string;
+
+interface BusEvents {
+  deliveries: [Delivery[]];
+  messages: [MessageNews];
+  /** Deliveries are being missed, so open sockets can no longer promise every event. */
+  lost: [];
+}
+
+/** Carries events to every node, this one included, in commit order. */
+export interface Bus {
+  /** Call inside the transaction: nothing goes out unless it commits. */
+  publish(db: Database, deliveries: Delivery[]): Promise<void>;
+  events: EventEmitter<BusEvents>;
+  isListening(): boolean;
+  /** Resolves once this node has heard everything committed so far, or can no longer hear it. */
+  caughtUp(db: Database): Promise<void>;
+}
+
+const CHANNEL = 'bottle_events';
+
+export async function openBus(engine: Engine): Promise<Bus> {
+  const events = new EventEmitter<BusEvents>();
+  const awaitedMarks = new Map<string, () => void>();
+  let listening = false;
+  let parts: Buffer[] = [];
+
+  await engine.listen(CHANNEL, {
+    onPayload(payload) {
+      parts.push(Buffer.from(payload.slice(payload.indexOf(':') + 1), 'base64'));
+      if (!payload.startsWith('0:')) return;
+      const news = JSON.parse(Buffer.concat(parts.splice(0)).toString()) as News;
+      if (typeof news === 'string') awaitedMarks.get(news)?.();
+      else if (Array.isArray(news)) events.emit('deliveries', news);
+      else events.emit('messages', news);
+    },
+    onLost() {
+      listening = false;
+      parts = [];
+      events.emit('lost');
+      for (const giveUp of awaitedMarks.values()) giveUp();
+    },
+    onRestored: () => (listening = true),
+  });
+
+  async function caughtUp(db: Database): Promise<void> {
+    if (!listening) return;
+    const mark = randomUUID();
+    await new Promise<void>((resolve) => {
+      awaitedMarks.set(mark, resolve);
+      publish(db, mark).catch(() => resolve());
+    });
+    awaitedMarks.delete(mark);
+  }
+
+  return { events, publish, caughtUp, isListening: () => listening };
+}
+
+/** An SQL expression that publishes this JSON text when its statement commits. */
+export function publishing(json: RawBuilder<string>): RawBuilder<void> {
+  return sql`notify_in_parts(${CHANNEL}, ${json})`;
+}
+
+async function publish(db: Database, news: News): Promise<void> {
+  await sql`select ${publishing(sql`${JSON.stringify(news)}`)}`.execute(db);
+}

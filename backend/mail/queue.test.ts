@@ -1,0 +1,126 @@
+import { sql } from 'kysely';
+import { afterAll, beforeEach, expect, test } from 'vitest';
+import { transact } from '../context/transaction';
+import { startStandIn } from '../local/start';
+import { DAY_MS, HOUR_MS } from '../platform/calendar';
+import { onBothDatabases } from '../testing/harness';
+import { MAIL_ATTEMPTS, queueMail } from './queue';
+import { startSmtp } from './testing/smtp';
+
+const smtp = await startSmtp();
+const SMTP_URL = `${smtp.url}?greetingTimeout=2000&socketTimeout=2000`;
+const letter = (to = 'lea@example.ch') => ({ to, subject: 'Hello', text: 'From the sea' });
+
+beforeEach(() => void Object.assign(smtp, { mood: 'accepts', connections: 0, received: [] }));
+afterAll(smtp.close);
+
+onBothDatabases(
+  'mail over SMTP',
+  (app) => {
+    const queued = () => app.db.selectFrom('mail_queue').selectAll().execute();
+    const queue = (mail) => transact(app.server.context, (tx) => queueMail(tx, mail));
+    async function after(ms) {
+      await app.server.idle();
+      app.skip(ms);
+      await app.server.runJobs();
+    }
+
+    test('reaches the author, with the headers for unsubscribing', async () => {
+      const { author } = await app.pair();
+      await app.server.idle();
+
+      expect(smtp.received).toMatchObject([{ to: [author.email] }]);
+      const { source } = smtp.received[0];
+      expect(source).toMatch(/^From: Bottle <hello@bottle.example>/m);
+      expect(source).toMatch(/^List-Unsubscribe:\s+<http:\S+\/mail\/unsubscribe\/\S+>/m);
+      expect(source).toMatch(/^List-Unsubscribe-Post: List-Unsubscribe=One-Click/m);
+      expect(await queued()).toEqual([]);
+    });
+
+    test.each(['refuses', 'never greets', 'never answers'])(
+      'a server that %s fails no open, and gets the mail once when it recovers',
+      async (mood) => {
+        smtp.mood = mood;
+        const { author, conversationId } = await app.pair();
+        expect((await author.me()).activeConversationId).toBe(conversationId);
+        await app.server.idle();
+
+        smtp.mood = 'accepts';
+        await after(0);
+        expect(smtp.received).toEqual([]);
+        await after(HOUR_MS);
+        await after(DAY_MS);
+        expect(smtp.received).toMatchObject([{ to: [author.email] }]);
+        expect(app.logs.join()).not.toContain(author.email);
+      },
+    );
+
+    test('waits longer after each failure, and gives up in the end', async () => {
+      smtp.mood = 'refuses';
+      await queue(letter());
+      await after(20_000);
+      await after(20_000);
+      expect(smtp.connections).toBe(2);
+
+      while ((await queued()).length > 0) await after(DAY_MS);
+      expect(smtp.connections).toBe(MAIL_ATTEMPTS);
+      expect(app.logs.splice(0).at(-1)).toContain('mail given up');
+    });
+
+    test('sends nothing for a transaction that fails', async () => {
+      const failing = transact(app.server.context, async (tx) => {
+        await queueMail(tx, letter());
+        throw new Error('changed its mind');
+      });
+      await expect(failing).rejects.toThrow('changed its mind');
+      await after(DAY_MS);
+      expect(smtp.connections).toBe(0);
+    });
+
+    test('drops a waiting mail when its reader turns such mail off', async () => {
+      smtp.mood = 'refuses';
+      const { author } = await app.pair();
+      await queue(letter(author.email));
+      await app.server.idle();
+      await author.ok('PUT', '/me/preferences', { mail: false });
+      expect(await queued()).toMatchObject([{ subject: 'Hello' }]);
+    });
+
+    test('takes over from a node that died while sending, once its claim runs out', async () => {
+      const claim = (seconds) =>
+        sql`update mail_queue set claimed_until = now() + make_interval(secs => ${seconds})`.execute(
+          app.db,
+        );
+      smtp.mood = 'refuses';
+      await queue(letter());
+      await app.server.idle();
+      smtp.mood = 'accepts';
+
+      await claim(300);
+      await after(DAY_MS);
+      expect(smtp.received).toEqual([]);
+      await claim(-1);
+      await after(0);
+      expect(smtp.received).toHaveLength(1);
+    });
+
+    // The embedded database serves one node.
+    if (app.engine === 'PGlite') return;
+
+    test('two nodes send each mail once', async () => {
+      const other = await startStandIn({ PORT: '0', DATABASE_URL: app.databaseUrl, SMTP_URL });
+      await other.idle();
+      const addresses = Array.from({ length: 25 }, (_, index) => `m${10 + index}@example.ch`);
+      smtp.mood = 'refuses';
+      await Promise.all(addresses.map((address) => queue(letter(address))));
+      await app.server.idle();
+
+      smtp.mood = 'accepts';
+      app.skip(HOUR_MS);
+      other.clock.set(app.server.clock.now());
+      await Promise.all([app.server.runJobs(), other.runJobs()]).finally(other.close);
+      expect(smtp.received.flatMap(({ to }) => to).sort()).toEqual(addresses);
+    });
+  },
+  { SMTP_URL, CONTACT_EMAIL: 'hello@bottle.example' },
+);

@@ -1,0 +1,26 @@
+import { runHook } from '../context/hooks';
+import type { Tx } from '../context/transaction';
+import type { KeptQuota } from './tables';
+
+export interface ShutOut {
+  memberId: string;
+  cause: 'sanction' | 'deletion';
+}
+
+declare module '../context/hooks' {
+  interface Hooks {
+    /** The status, trust or blocks of these members changed. They are locked. */
+    standingChanged: string[];
+    /** A member can no longer talk. They and their partner are locked. */
+    memberShutOut: ShutOut;
+    /** A new account has the address of a deleted one. */
+    memberRejoined: { memberId: string; quota: KeptQuota | null };
+  }
+}
+
+/** Ends a member's conversation, holds and sockets, after their status has been written. */
+export async function shutOut(tx: Tx, event: ShutOut): Promise<void> {
+  await runHook(tx, 'memberShutOut', event);
+  await runHook(tx, 'standingChanged', [event.memberId]);
+  tx.disconnect(event.memberId);
+}

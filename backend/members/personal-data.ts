@@ -1,0 +1,29 @@
+import { deleteRowsOf, type PersonalData } from '../context/personal-data';
+import { CREATED_AT, iso } from '../database/instants';
+
+export const personalData: PersonalData = {
+  tables: { users: 'kept', standings: 'kept', sessions: 'erased', blocks: 'erased' },
+
+  export: async ({ db }, { id }) => ({
+    account: await db
+      .selectFrom('users')
+      .select(['id', 'email', 'birth_date as birthDate', 'country', 'status', 'sanction'])
+      .select(['verification', 'trust_score as trustScore', CREATED_AT])
+      .where('id', '=', id)
+      .executeTakeFirstOrThrow(),
+    sessions: await db
+      .selectFrom('sessions')
+      .select([CREATED_AT, iso('last_used_at').as('lastUsedAt')])
+      .where('user_id', '=', id)
+      .execute(),
+    blocks: await db.selectFrom('blocks').select(CREATED_AT).where('blocker_id', '=', id).execute(),
+  }),
+
+  async erase(tx, memberId) {
+    await deleteRowsOf(tx, memberId, 'sessions');
+    await tx.db
+      .deleteFrom('blocks')
+      .where((where) => where('blocker_id', '=', memberId).or('blocked_id', '=', memberId))
+      .execute();
+  },
+};

@@ -1,0 +1,110 @@
+import type { Language } from '@bottle/protocol/languages';
+import { TRUST } from '@bottle/protocol/limits';
+import type { VerificationState } from '@bottle/protocol/me';
+import type { RetakeReason } from '@bottle/protocol/verification';
+import { sql, type Insertable } from 'kysely';
+import type { Scope, Tx } from '../context/transaction';
+import type { Tables } from '../database/tables';
+
+// The writers of `users` that other topics call.
+
+type NewUser = Partial<Insertable<Tables['users']>> & { email: string };
+
+/** Gives the new member's id, or null if the address has an account. */
+export async function createUser({ db, now }: Scope, user: NewUser): Promise<string | null> {
+  const created = await db
+    .insertInto('users')
+    .values({ ...user, trust_score: user.trust_score ?? TRUST.start, created_at: now })
+    .onConflict((conflict) => conflict.column('email').doNothing())
+    .returning('id')
+    .executeTakeFirst();
+  return created?.id ?? null;
+}
+
+export async function setBirthDate({ db }: Tx, memberId: string, birthDate: string): Promise<void> {
+  await db.updateTable('users').set({ birth_date: birthDate }).where('id', '=', memberId).execute();
+}
+
+export async function setVerification(
+  tx: Tx,
+  memberId: string,
+  verification: VerificationState,
+  retake: RetakeReason | null = null,
+): Promise<void> {
+  await tx.db
+    .updateTable('users')
+    .set({ verification, retake })
+    .where('id', '=', memberId)
+    .execute();
+  tx.tell(memberId, { type: 'me.changed' });
+}
+
+/** Changes the ones that are given. Answers with nothing if the account is gone. */
+export async function setPreferences(
+  { db }: Scope,
+  memberId: string,
+  { language, mail }: { language?: Language; mail?: boolean },
+): Promise<{ language: Language; email: string } | undefined> {
+  return db
+    .updateTable('users')
+    .set(({ ref }) => ({
+      language: language ?? ref('language'),
+      mail_notifications: mail ?? ref('mail_notifications'),
+    }))
+    .where('id', '=', memberId)
+    .where('status', '<>', 'deleted')
+    .returning(['language', 'email'])
+    .$narrowType<{ email: string }>()
+    .executeTakeFirst();
+}
+
+export async function setTrustScores(
+  { db }: Tx,
+  scores: { memberId: string; score: number }[],
+): Promise<void> {
+  const ids = scores.map(({ memberId }) => memberId);
+  await sql`
+    update users
+    set trust_score = (${scores.map(({ score }) => score)}::int[])[array_position(${ids}::uuid[], id)]
+    where id = any(${ids}::uuid[])`.execute(db);
+}
+
+/** Removes an account that never passed the age gate, and so has nothing that others point to. */
+export async function dropDraftAccount(tx: Tx, memberId: string): Promise<void> {
+  await tx.db.deleteFrom('users').where('id', '=', memberId).execute();
+  tx.disconnect(memberId);
+}
+
+/** Someone who stopped before the age gate, and whose last session has ended. */
+export async function dropAbandonedDrafts({ db }: Scope): Promise<void> {
+  await db
+    .deleteFrom('users')
+    .where('birth_date', 'is', null)
+    .where('status', '=', 'active')
+    .where(({ not, exists, selectFrom }) =>
+      not(exists(selectFrom('sessions').select('id').whereRef('user_id', '=', 'users.id'))),
+    )
+    .execute();
+}
+
+/** Leaves an emptied row, which partners' conversations still point to. */
+export async function emptyAccount({ db, now }: Tx, memberId: string): Promise<void> {
+  await db
+    .updateTable('users')
+    .set({
+      status: 'deleted',
+      email: null,
+      birth_date: null,
+      country: null,
+      language: 'en',
+      verification: 'none',
+      retake: null,
+      sanction: null,
+      mail_notifications: false,
+      is_sample: false,
+      created_at: now,
+      deleted_at: now,
+    })
+    .where('id', '=', memberId)
+    .execute();
+}

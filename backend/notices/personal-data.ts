@@ -1,0 +1,16 @@
+import type { PersonalData } from '../context/personal-data';
+import { CREATED_AT } from '../database/instants';
+import { readPreferences } from './preferences';
+
+export const personalData: PersonalData = {
+  // A device goes with its session.
+  tables: { devices: 'erased' },
+  export: async (scope, member) => ({
+    preferences: await readPreferences(scope, member),
+    devices: await scope.db
+      .selectFrom('devices')
+      .select(['push_token as pushToken', 'platform', CREATED_AT])
+      .where('user_id', '=', member.id)
+      .execute(),
+  }),
+};

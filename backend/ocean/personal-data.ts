@@ -1,0 +1,46 @@
+import { deleteRowsOf, type PersonalData } from '../context/personal-data';
+import { iso } from '../database/instants';
+import { releaseLapsedHolds, UNHELD } from './holds';
+import { listOwnBottles } from './own-bottles';
+
+export const personalData: PersonalData = {
+  tables: { bottles: 'kept', finds: 'erased', quotas: 'erased' },
+
+  export: async (scope, { id }) => ({
+    bottles: await listOwnBottles(scope, id),
+    quotas: await scope.db
+      .selectFrom('quotas')
+      .select(['month', 'bottles_used as bottlesUsed'])
+      .select(['pickups_day as pickupsDay', 'pickups_used as pickupsUsed'])
+      .where('user_id', '=', id)
+      .orderBy('month')
+      .execute(),
+    finds: await scope.db
+      .selectFrom('finds')
+      .select(['outcome', iso('found_at').as('createdAt')])
+      .where('finder_id', '=', id)
+      .orderBy('found_at')
+      .execute(),
+  }),
+
+  // A bottle that somebody found stays as an empty row, so that they are told it is out of reach.
+  async erase(tx, memberId) {
+    await tx.db
+      .deleteFrom('bottles')
+      .where('author_id', '=', memberId)
+      .where('times_found', '=', 0)
+      .execute();
+    await tx.db
+      .updateTable('bottles')
+      .set({ text: '', state: 'removed', ...UNHELD })
+      .where('author_id', '=', memberId)
+      .execute();
+    await releaseLapsedHolds(tx, memberId);
+    await tx.db.deleteFrom('finds').where('finder_id', '=', memberId).execute();
+    await deleteRowsOf(tx, memberId, 'quotas');
+  },
+
+  async purge({ db }, memberId) {
+    await db.deleteFrom('bottles').where('author_id', '=', memberId).execute();
+  },
+};

@@ -1,0 +1,32 @@
+import { serverConfig } from '@bottle/protocol/me';
+import { sql } from 'kysely';
+import { z } from 'zod';
+import type { Topic } from '../http/topic';
+
+export const health: Topic = {
+  routes(api, { db, settings }) {
+    api.get(
+      '/health',
+      {
+        config: { access: 'public' },
+        schema: {
+          summary: 'Whether this node is ready',
+          response: { 200: z.object({ status: z.literal('ok') }) },
+        },
+      },
+      async () => {
+        await sql`select 1`.execute(db);
+        return { status: 'ok' as const };
+      },
+    );
+
+    api.get(
+      '/config',
+      {
+        config: { access: 'public' },
+        schema: { summary: 'What the app needs before sign-in', response: { 200: serverConfig } },
+      },
+      () => ({ mode: settings.mode, contactEmail: settings.contactEmail }),
+    );
+  },
+};

@@ -1,0 +1,79 @@
+import { findContactDetails } from '@bottle/protocol/contact-details';
+import type { ContentRule } from '@bottle/protocol/content';
+import { TRUST } from '@bottle/protocol/limits';
+import { openCase } from '../cases/cases';
+import type { Evidence, TextSource } from '../cases/tables';
+import type { Context } from '../context/context';
+import { transact, type Tx } from '../context/transaction';
+import { lockWithPartners } from '../members/locks';
+import { Refusal } from '../platform/errors';
+import { rejectionKey, repeatKey } from './event-keys';
+import { changeTrust } from './score';
+
+/** A text that the content check didn't allow, and where it was written. */
+export interface Finding {
+  authorId: string;
+  source: TextSource;
+  text: string;
+  rule: ContentRule;
+  score: number;
+  bottleId?: string;
+  conversationId?: string;
+}
+
+/** Contact details would make a reveal one-sided. Sharing them is no offence and costs no trust. */
+export function contactRefusal(text: string): Refusal | null {
+  const contact = findContactDetails(text);
+  if (contact === null) return null;
+  const message = `Leave out contact details (${contact}) until you have both revealed yourselves.`;
+  return new Refusal('contact_details', message, { contact });
+}
+
+/** Queues a text that was let through for a moderator. */
+export async function recordFlag(tx: Tx, finding: Finding): Promise<void> {
+  await queue(tx, 'flag', finding);
+}
+
+/** Charges for a rejected text, once however often it is sent. Call `lockWithPartners` first. */
+export async function chargeRejection(tx: Tx, finding: Finding): Promise<void> {
+  // A name is not a message to anyone, and a real one can look like an insult.
+  if (finding.source === 'name') return;
+
+  const eventKey = rejectionKey(tx.context.secrets, finding.text);
+  const change = { memberId: finding.authorId, reason: 'rejection' } as const;
+  if (await changeTrust(tx, { ...change, delta: TRUST.rejection, eventKey })) {
+    await queue(tx, 'rejection', finding, { eventKey });
+  } else {
+    // A repeat costs nothing, but its week is no longer a clean one.
+    await changeTrust(tx, { ...change, delta: 0, eventKey: repeatKey(eventKey, tx.now) });
+  }
+}
+
+/**
+ * Charges for a rejected text and gives the refusal to answer with. It commits by itself, because
+ * the refusal undoes the caller's own transaction.
+ */
+export async function recordRejection(context: Context, finding: Finding): Promise<Refusal> {
+  const { authorId, rule } = finding;
+  await transact(context, async (tx) => {
+    await lockWithPartners(tx, [authorId]);
+    await chargeRejection(tx, finding);
+  });
+  return new Refusal('content_rejected', `This text breaks the rules (${rule}).`, { rule });
+}
+
+async function queue(
+  tx: Tx,
+  kind: 'flag' | 'rejection',
+  finding: Finding,
+  more: Evidence = {},
+): Promise<void> {
+  const { authorId, score, ...evidence } = finding;
+  await openCase(tx, {
+    kind,
+    subjectId: authorId,
+    suspectedMinor: finding.rule === 'minor',
+    score,
+    evidence: { ...evidence, ...more },
+  });
+}

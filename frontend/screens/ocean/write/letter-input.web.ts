@@ -1,2 +1,0 @@
-/** The sheet's own input fails on the web, where the window itself shrinks for the keyboard. */
-export { TextInput as LetterInput } from 'react-native';

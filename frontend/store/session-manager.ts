@@ -1,0 +1,132 @@
+import type { Failure } from '../api/failure';
+import { createHttp, type Fetch } from '../api/http';
+import { createServerClock } from '../api/server-clock';
+import { createSocket } from '../chat/socket';
+import type { Transport } from '../chat/transport';
+import { describeFailure } from '../i18n/describe-failure';
+import { i18n } from '../i18n/i18n';
+import { createMemberStorage } from '../storage/storage';
+import { forgetToken, readToken, saveToken } from '../storage/token';
+import { serverEvent, sessionStarted, socketChanged } from './events';
+import type { SignInOptions, SignOutNotice, Services, Suspension } from './services';
+import { loadConfig, signedOutSession } from './session';
+import { createStore, type AppStore } from './store';
+
+/** The app as one session sees it. Being signed out is a session too. */
+export interface Runtime {
+  id: number;
+  store: AppStore;
+  services: Services;
+}
+
+export interface SessionManager {
+  current(): Runtime;
+  subscribe(listener: () => void): () => void;
+  stop(): void;
+}
+
+interface Network {
+  fetch: Fetch;
+  transport: Transport;
+}
+
+interface Opening extends SignInOptions, SignOutNotice {
+  token: string | null;
+  /** With a sanction, `token` serves only to export and delete, and lives only in memory. */
+  sanction?: Suspension;
+}
+
+/** Resumes the saved session, and builds a new runtime whenever the account changes. */
+export async function startSessions({ fetch, transport }: Network): Promise<SessionManager> {
+  const clock = createServerClock();
+  const listeners = new Set<() => void>();
+  let runtime: Runtime | undefined;
+  let lifetime: AbortController;
+
+  function open({
+    token,
+    sanction,
+    toast,
+    underage = false,
+    offerPasskey = false,
+  }: Opening): Runtime {
+    lifetime = new AbortController();
+    const { signal } = lifetime;
+    const sessionToken = sanction ? null : token;
+    const storage = createMemberStorage(sessionToken);
+    const socket = createSocket(transport, sessionToken);
+
+    async function replace(next: Opening): Promise<void> {
+      if (signal.aborted) return;
+      lifetime.abort();
+      // The app moves on even if the disk refuses: a stale token is only refused again.
+      await Promise.allSettled([storage.erase(), sessionToken && forgetToken(sessionToken)]);
+      if (next.token && !next.sanction) {
+        await saveToken(next.token, { thisWindowOnly: next.sample === true }).catch(console.error);
+      }
+      runtime = open(next);
+      listeners.forEach((listener) => listener());
+    }
+
+    const services: Services = {
+      clock,
+      socket,
+      storage,
+      lifetime: signal,
+      http: createHttp({
+        fetch,
+        clock,
+        token,
+        language: () => i18n.language,
+        onRefused: (failure) => void replace(afterRefusal(failure, token)),
+      }),
+      account: {
+        begin: (next, arrival) => replace({ ...arrival, token: next }),
+        end: (farewell) => replace({ ...farewell, token: null }),
+      },
+    };
+
+    const config = runtime?.store.getState().session.config ?? null;
+    const store = createStore(services, {
+      session: {
+        ...signedOutSession,
+        token: sessionToken,
+        sanction: sanction ?? null,
+        underage,
+        offerPasskey,
+        config,
+      },
+      toast: toast ? { message: toast } : null,
+    });
+
+    signal.addEventListener('abort', socket.stop);
+    socket.onEvent((event) => store.dispatch(serverEvent(event)));
+    socket.onStatus((status) => store.dispatch(socketChanged(status)));
+    if (sessionToken) store.dispatch(sessionStarted());
+    else if (!config) void store.dispatch(loadConfig());
+
+    return { id: (runtime?.id ?? 0) + 1, store, services };
+  }
+
+  // A keychain that can't be read, as after a restore on another phone, means signing in again.
+  const first = open({ token: await readToken().catch(() => null) });
+  runtime = first;
+
+  return {
+    current: () => runtime ?? first,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    stop: () => lifetime.abort(),
+  };
+}
+
+function afterRefusal(failure: Failure, token: string | null): Opening {
+  const { code, sanction } = failure;
+  if (code === 'underage') return { token: null, underage: true };
+  if (sanction && (code === 'suspended' || code === 'banned')) {
+    return { token, sanction: { ...sanction, status: code } };
+  }
+  return { token: null, toast: describeFailure(failure) };
+}
