@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { id, instant } from './fields';
+import { ownBottle } from './ocean';
 
 /** The reveal, from the caller's side: `waiting` means I asked, `asked` means they did. */
 const revealState = z.enum(['none', 'waiting', 'asked', 'revealed']);
@@ -23,11 +24,24 @@ export const conversation = z.object({
   /** Empty once the bottle's author has deleted their account. */
   bottleText: z.string(),
   bottleIsMine: z.boolean(),
+  /** Where the bottle is now, for its author alone. */
+  bottle: ownBottle.pick({ id: true, state: true, keptOut: true, expiresAt: true }).nullable(),
   messageCount: z.int(),
+  /** The partner's messages past the caller's read position. They are always the latest ones. */
+  unread: z.int(),
+  /** The caller owes the next message. */
+  myTurn: z.boolean(),
+  /** Each side has sent `MESSAGES_TO_TAKE`. */
+  taken: z.boolean(),
+  /** When silence would close it. Null if it never would. */
+  closesAt: instant.nullable(),
   reveal: revealState,
   card: revealCard.nullable(),
-  /** Closed by anything but the caller's own doing. It never says why. */
+  /** Closed by anything but silence or the caller's own doing. It never says why. */
   partnerLeft: z.boolean(),
+  closedForSilence: z.boolean(),
+  /** It closed without the caller asking, and they haven't read it to the end since. */
+  closingUnseen: z.boolean(),
   /** Whether the caller can still report it. */
   reportable: z.boolean(),
   createdAt: instant,
@@ -63,6 +77,8 @@ const seq = z.preprocess(
 
 export const messagesQuery = z.object({ after: seq.optional(), before: seq.optional() });
 export type MessagesQuery = z.infer<typeof messagesQuery>;
+
+export const readRequest = z.object({ seq: z.int('must be a whole number').min(0) });
 
 export const messagePage = z.object({ messages: z.array(message) });
 export type MessagePage = z.infer<typeof messagePage>;

@@ -44,6 +44,8 @@ export interface Sanction {
 export interface ErrorDetails {
   /** With `content_rejected`. */
   rule?: ContentRule;
+  /** With `content_rejected`: the points that it cost. A text is charged only once. */
+  trustCost?: number;
   /** With `contact_details`. */
   contact?: ContactKind;
   /** With `suspended` and `banned`. */

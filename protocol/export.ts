@@ -74,6 +74,7 @@ export const memberExport = z.object({
     }),
   ),
   bottles: z.array(ownBottle),
+  watching: z.boolean(),
   finds: z.array(dated.extend({ outcome: z.string() })),
   conversations: z.array(exportedConversation),
   blocks: z.array(dated),

@@ -24,6 +24,17 @@ export const PREMIUM_PLAN: Plan = { bottlesPerMonth: 10, pickupsPerDay: 10, find
 export const HOLD_MINUTES = 10;
 export const DRIFT_DAYS = 30;
 
+/** A conversation has taken once each side has sent this many messages. That spends its bottle. */
+export const MESSAGES_TO_TAKE = 3;
+
+/** Hours from the opening while the finder has written nothing, else from the unanswered message. */
+export const SILENCE_HOURS = {
+  finder: { remind: 12, close: 24 },
+  reply: { remind: 24, close: 72 },
+} as const;
+
+export const WATCH = { callsPerBottleHour: 3, missedCalls: 2 } as const;
+
 export const TRUST = {
   start: 70,
   max: 100,

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { id } from './fields';
-import { heldBottle, quota } from './ocean';
+import { endedHold, heldBottle, quota } from './ocean';
 
 export const verificationState = z.enum(['none', 'pending', 'passed', 'failed', 'review']);
 export type VerificationState = z.infer<typeof verificationState>;
@@ -20,6 +20,9 @@ export const me = z.object({
   quota,
   activeConversationId: id.nullable(),
   heldBottle: heldBottle.nullable(),
+  /** Null during a hold, and before the first. */
+  endedHold: endedHold.nullable(),
+  watching: z.boolean(),
 });
 export type Me = z.infer<typeof me>;
 

@@ -8,8 +8,23 @@ export type ThrowRequest = z.infer<typeof throwRequest>;
 export const thrownBottle = z.object({ id, expiresAt: instant });
 export type ThrownBottle = z.infer<typeof thrownBottle>;
 
-export const heldBottle = z.object({ id, text: z.string(), heldUntil: instant });
+export const heldBottle = z.object({
+  id,
+  text: z.string(),
+  heldUntil: instant,
+  /** The caller threw it back earlier, and there was no other. */
+  seenBefore: z.boolean(),
+});
 export type HeldBottle = z.infer<typeof heldBottle>;
+
+/** How the caller's latest hold ended. `unavailable` is through its author's doing or standing. */
+export const endedHold = z.object({
+  bottleId: id,
+  outcome: z.enum(['returned', 'opened', 'reported', 'lapsed', 'expired', 'unavailable']),
+  pickupBack: z.boolean(),
+  foundAt: instant,
+});
+export type EndedHold = z.infer<typeof endedHold>;
 
 export const pickupAnswer = z.object({ bottle: heldBottle.nullable() });
 export type PickupAnswer = z.infer<typeof pickupAnswer>;
@@ -25,7 +40,14 @@ export const ownBottle = z.object({
   state: z.enum(['drifting', 'opened', 'expired', 'removed']),
   /** Drifting, but out of reach while its author is in a conversation or low on trust. */
   anchored: z.boolean(),
+  /** How many people have found it. */
   timesFound: z.int(),
+  /** Taken back during its conversation, so it won't drift again. */
+  keptOut: z.boolean(),
+  /** Each conversation that it started, oldest first. */
+  openings: z.array(
+    z.object({ openedAt: instant, closedAt: instant.nullable(), closedForSilence: z.boolean() }),
+  ),
   createdAt: instant,
   expiresAt: instant,
 });
@@ -35,12 +57,18 @@ export const ownBottles = z.object({ bottles: z.array(ownBottle) });
 export type OwnBottles = z.infer<typeof ownBottles>;
 
 /** `GET /ocean`: roughly how many bottles the caller could find. */
-export const oceanView = z.object({ bottles: z.enum(['none', 'few', 'many']) });
+export const oceanView = z.object({
+  bottles: z.enum(['none', 'few', 'many']),
+  /** Whether any of them is one that the caller hasn't thrown back. */
+  hasNew: z.boolean(),
+});
 export type OceanView = z.infer<typeof oceanView>;
 
 export const quota = z.object({
   bottlesLeft: z.int(),
   pickupsLeft: z.int(),
+  /** New bottles that can still be read today, thrown back or not. It refills with the pickups. */
+  findsLeft: z.int(),
   bottlesRefillAt: instant,
   pickupsRefillAt: instant,
 });

@@ -4,7 +4,7 @@ import { LANGUAGES } from './languages';
 export const preferences = z.object({
   /** The language of mail and pushes. */
   language: z.enum(LANGUAGES),
-  /** An e-mail when a bottle is answered while its author is away. */
+  /** E-mails about what the member hasn't seen in the app. */
   mail: z.boolean(),
   /** Whether this session has a device that gets pushes. */
   push: z.boolean(),

@@ -51,6 +51,8 @@ export type ServerEvent =
   | { type: 'conversation.opened'; conversationId: string }
   | { type: 'conversation.closed'; conversationId: string }
   | { type: 'partner.left'; conversationId: string }
+  /** The member has read this far, on any of their devices. The partner never gets it. */
+  | { type: 'conversation.read'; conversationId: string; seq: number }
   /** Something in `GET /bottles/mine` changed. */
   | { type: 'bottles.changed' }
   /** The bottle that the member holds can no longer be opened. Their pickup is back. */

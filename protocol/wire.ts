@@ -8,3 +8,12 @@ export const BEARER_PROTOCOL_PREFIX = 'bearer.';
 
 /** The close code of a socket whose session ended, or whose member was suspended or deleted. */
 export const SOCKET_SESSION_ENDED = 4401;
+
+/** The web addresses that mails and pushes lead to. */
+export const SCREEN_PATHS = {
+  ocean: '/',
+  conversation: '/conversation',
+  history: '/history',
+  myBottles: '/my-bottles',
+  settings: '/settings',
+} as const;

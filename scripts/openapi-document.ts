@@ -30,6 +30,7 @@ const ERROR = {
         field: { ...TEXT, description: 'The input at fault, where a form has several' },
         cause: { ...TEXT, description: 'A finer cause than the code' },
         rule: { ...TEXT, description: 'With `content_rejected`' },
+        trustCost: { type: 'integer', description: 'With `content_rejected`' },
         contact: { ...TEXT, description: 'With `contact_details`' },
         sanction: {
           type: 'object',

@@ -47,7 +47,8 @@ export async function transact<T>(context: Context, work: (tx: Tx) => Promise<T>
 }
 
 async function runOnce<T>(context: Context, work: (tx: Tx) => Promise<T>): Promise<T> {
-  const deliveries: Delivery[] = [];
+  const events: Delivery[] = [];
+  const disconnects: Delivery[] = [];
   const effects: (() => void)[] = [];
 
   const result = await context.db.transaction().execute(async (db) => {
@@ -55,10 +56,12 @@ async function runOnce<T>(context: Context, work: (tx: Tx) => Promise<T>): Promi
       db,
       now: context.clock.now(),
       context,
-      tell: (to, event) => deliveries.push({ to, event }),
-      disconnect: (to, sessionId) => deliveries.push({ to, disconnect: { sessionId } }),
+      tell: (to, event) => events.push({ to, event }),
+      disconnect: (to, sessionId) => disconnects.push({ to, disconnect: { sessionId } }),
       afterCommit: (effect) => effects.push(effect),
     });
+    // A socket hears why before it is closed.
+    const deliveries = [...events, ...disconnects];
     if (deliveries.length > 0) await context.bus.publish(db, deliveries);
     return value;
   });

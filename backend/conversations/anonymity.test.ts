@@ -1,8 +1,13 @@
+import { LANGUAGES } from '@bottle/protocol/languages';
 import { randomBytes, randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
+import { NOTICE_KINDS } from '../notices/tables';
+import { WORDS } from '../notices/words';
+import { HOUR_MS } from '../platform/calendar';
 import { chatting, THREAT } from '../realtime/testing/chat';
 import { connect } from '../realtime/testing/socket';
 import { suspend } from '../realtime/testing/suspend';
+import { BOTTLE_TEXT, introduce } from '../testing/client';
 import { onBothDatabases } from '../testing/harness';
 
 onBothDatabases('anonymity', (app) => {
@@ -94,6 +99,58 @@ onBothDatabases('anonymity', (app) => {
       expect(found(after, untilRevealed)).toEqual(untilRevealed);
       expect(found(after, photo)).not.toEqual([]);
       expect(found(after, [...never, theirClientId])).toEqual([]);
+    },
+  );
+
+  test.each(LANGUAGES)(
+    'no mail or push in %s holds a name, an alias or a text',
+    async (language) => {
+      const me = await app.member({ premium: true });
+      await me.ok('PUT', '/me/preferences', { language });
+      await me.ok('PUT', '/me/device', { pushToken: 'phone', platform: 'ios' });
+      const secrets = [BOTTLE_TEXT, 'window', 'Wave'];
+
+      async function meet() {
+        const other = await app.member({ firstName: 'Apolline' });
+        const { conversationId: id } = await introduce(me, other);
+        const { never, untilRevealed } = await identityOf(other);
+        secrets.push(...never, ...untilRevealed);
+        return { other, id, theirs: await connect(other) };
+      }
+      const silent = await meet();
+      await silent.theirs.say(silent.id, 'What do you see from your window?');
+      for (const hours of [2, 24, 48]) await app.wait(hours * HOUR_MS);
+
+      const [{ id: bottleId }] = await me.bottles();
+      await me.ok('DELETE', `/bottles/${bottleId}`);
+      const { other, id, theirs } = await meet();
+      const mine = await connect(me);
+      for (const socket of [mine, mine, theirs, mine, theirs, theirs])
+        await socket.say(id, 'A window');
+      for (const hours of [2, 24]) await app.wait(hours * HOUR_MS);
+      for (const [socket, requested] of [
+        [theirs, true],
+        [theirs, false],
+        [mine, true],
+        [theirs, true],
+      ]) {
+        socket.reveal(id, requested);
+        await socket.settle();
+        await app.wait(2 * HOUR_MS);
+      }
+      await other.leave(id);
+      await me.ok('PUT', '/me/watch');
+      await (await app.member()).throw();
+      await me.throw();
+      for (const hours of [2, 31 * 24]) await app.wait(hours * HOUR_MS);
+
+      const mails = JSON.stringify(app.server.mailbox.read(me.email));
+      const pushes = JSON.stringify(app.server.push.sent);
+      for (const kind of NOTICE_KINDS) {
+        expect(mails, kind).toContain(WORDS[language][kind].body);
+        expect(pushes, kind).toContain(WORDS[language][kind].title);
+      }
+      expect(secrets.filter((secret) => (mails + pushes).includes(secret))).toEqual([]);
     },
   );
 

@@ -1,7 +1,9 @@
 import type { Tx } from '../context/transaction';
 import { lockWithPartners } from '../members/locks';
+import { dropSeenNotices } from '../notices/notices';
 import { Refusal } from '../platform/errors';
-import { closeConversation } from './lifecycle';
+import { closeConversation } from './closing';
+import { pastTheEnd } from './notices';
 import { ownConversation, type Participant } from './sides';
 
 export async function leaveConversation(tx: Tx, participant: Participant): Promise<void> {
@@ -12,7 +14,8 @@ export async function leaveConversation(tx: Tx, participant: Participant): Promi
 
 /** Takes a closed conversation out of one member's History. The partner keeps theirs. */
 export async function hideConversation(tx: Tx, participant: Participant): Promise<void> {
-  const { id, state, mine } = await ownConversation(tx, participant);
+  const row = await ownConversation(tx, participant);
+  const { id, state, mine } = row;
   if (state === 'active') {
     throw new Refusal('conversation_active', 'Leave this conversation before deleting it.');
   }
@@ -21,4 +24,5 @@ export async function hideConversation(tx: Tx, participant: Participant): Promis
     .set(`hidden_${mine}`, true)
     .where('id', '=', id)
     .execute();
+  await dropSeenNotices(tx, [pastTheEnd(row, mine)]);
 }

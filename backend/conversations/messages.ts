@@ -1,6 +1,5 @@
 import type { Message, MessagesQuery } from '@bottle/protocol/conversations';
 import { MESSAGE_PAGE } from '@bottle/protocol/limits';
-import type { ServerEvent } from '@bottle/protocol/socket';
 import type { Scope } from '../context/transaction';
 import type { Row } from '../database/tables';
 import { visibleConversation, type Participant } from './sides';
@@ -17,25 +16,6 @@ export function messageSeenBy(row: MessageRow, memberId: string): Message {
     clientId: mine ? row.client_id : undefined,
     text: row.text,
     createdAt: row.created_at.toISOString(),
-  };
-}
-
-export function acceptance(row: MessageRow, messageCount: number): ServerEvent {
-  return {
-    type: 'message.accepted',
-    conversationId: row.conversation_id,
-    clientId: row.client_id,
-    messageCount,
-    message: messageSeenBy(row, row.sender_id),
-  };
-}
-
-export function arrival(row: MessageRow, partnerId: string): ServerEvent {
-  return {
-    type: 'message.received',
-    conversationId: row.conversation_id,
-    messageCount: row.seq,
-    message: messageSeenBy(row, partnerId),
   };
 }
 

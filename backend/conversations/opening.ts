@@ -1,10 +1,10 @@
 import { randomInt } from 'node:crypto';
 import type { Tx } from '../context/transaction';
 import { lockWithPartners } from '../members/locks';
-import { notifyAway } from '../notices/notify';
 import { lockBottlesOf, settleBottles } from '../ocean/availability';
 import { refuseIfTalking } from '../ocean/finding';
 import { endHold, readFind, type Hold } from '../ocean/holds';
+import { endWatches } from '../ocean/watches';
 
 /** Starts the conversation and gives its id, the same one if the call is repeated. */
 export async function openBottle(tx: Tx, hold: Hold): Promise<string> {
@@ -49,6 +49,8 @@ async function startConversation(tx: Tx, pairing: Pairing): Promise<string> {
       user_b: finderId,
       alias_a: authorAlias,
       alias_b: finderAlias,
+      turn_since: tx.now,
+      check_at: tx.now,
       created_at: tx.now,
     })
     .returning('id')
@@ -57,7 +59,7 @@ async function startConversation(tx: Tx, pairing: Pairing): Promise<string> {
   tx.tell(authorId, { type: 'conversation.opened', conversationId });
   tx.tell(finderId, { type: 'conversation.opened', conversationId });
   await settleBottles(tx, [authorId, finderId]);
-  await notifyAway(tx, [{ memberId: authorId, kind: 'bottle_answered', conversationId }]);
+  await endWatches(tx, [authorId, finderId]);
   return conversationId;
 }
 

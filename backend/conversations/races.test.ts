@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout } from 'node:timers/promises';
 import { expect, test } from 'vitest';
-import { chatting } from '../realtime/testing/chat';
+import { DAY_MS, MINUTE_MS } from '../platform/calendar';
+import { chatting, FLAGGED } from '../realtime/testing/chat';
 import { connect } from '../realtime/testing/socket';
 import { onPostgres } from '../testing/harness';
+import { checkDueConversations } from './check-due';
 
 const ROUNDS = [0, 1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11];
 /** Staggers the racers differently in each round, so that each gets to win. */
@@ -87,18 +89,68 @@ onPostgres('races in a conversation', (app) => {
     }
   });
 
-  test('a first message against a leave: answered and kept, or adrift and unanswered', async () => {
+  test('the message that makes it take against a leave: stored and spent, or neither', async () => {
     for (const round of ROUNDS) {
-      const { author, id, path, a, b, settle } = await chatting(app);
+      const { author, id, path, a, b, settle, exchange } = await chatting(app);
+      await exchange(2);
+      await a.say(id, 'A third from me');
       await Promise.all([after(round, () => b.say(id, 'Hello')), author.leave(id)]);
       await settle();
 
-      const count = b.ofType('message.accepted').length;
-      expect(a.ofType('message.received')).toHaveLength(count);
-      expect((await author.ok('GET', path)).messageCount).toBe(count);
+      const count = b.ofType('message.accepted').length - 2;
+      expect(a.ofType('message.received')).toHaveLength(2 + count);
+      expect((await author.ok('GET', path)).messageCount).toBe(5 + count);
       const [bottle] = await author.bottles();
       expect(bottle.state).toBe(count === 1 ? 'opened' : 'drifting');
       if (count === 0) await author.delete(`/bottles/${bottle.id}`);
+    }
+  });
+
+  test('a reply against the closing for silence: stored and open, or refused and closed', async () => {
+    for (const round of ROUNDS) {
+      const { author, finder, bottleId, id, path, b } = await chatting(app);
+      app.skip(DAY_MS);
+      const [answer] = await Promise.all([
+        after(round, () => b.say(id, 'Just in time?')),
+        after(round % 3, () => checkDueConversations(app.server.context)),
+        checkDueConversations(app.server.context),
+      ]);
+      await app.wait(0);
+
+      const stored = answer.type === 'message.accepted';
+      expect(answer.code).toBe(stored ? undefined : 'conversation_closed');
+      expect(await author.ok('GET', path)).toMatchObject({
+        state: stored ? 'active' : 'closed',
+        messageCount: Number(stored),
+        bottle: { state: stored ? 'opened' : 'drifting' },
+      });
+      expect((await finder.me()).activeConversationId).toBe(stored ? id : null);
+      await author.ok('DELETE', `/bottles/${bottleId}`);
+    }
+  });
+
+  test('reading against the job that turns a message into a notice: no mail', async () => {
+    for (const round of ROUNDS) {
+      const { author, id, b } = await chatting(app);
+      await b.say(id, 'Hello');
+      app.skip(MINUTE_MS);
+      await Promise.all([
+        author.read(id, 1),
+        after(round, () => checkDueConversations(app.server.context)),
+      ]);
+      await app.wait(2 * MINUTE_MS);
+      expect(app.subjectsTo(author)).toEqual([]);
+    }
+  });
+
+  test('keeping a bottle out against a leave: it never drifts', async () => {
+    for (const round of ROUNDS) {
+      const { author, finder, bottleId, conversationId } = await app.pair();
+      await Promise.all([
+        after(round, () => author.ok('DELETE', `/bottles/${bottleId}`)),
+        after(3, () => finder.leave(conversationId)),
+      ]);
+      expect(await author.bottles()).toMatchObject([{ state: 'removed' }]);
     }
   });
 
@@ -107,7 +159,7 @@ onPostgres('races in a conversation', (app) => {
     const b2 = await connect(finder);
     for (const round of ROUNDS) {
       // A flagged message has a transaction of its own, so these two really do race.
-      const [text, clientId] = [`I am 15 years old, take ${round}`, randomUUID()];
+      const [text, clientId] = [`${FLAGGED} Take ${round}`, randomUUID()];
       await Promise.all([b.say(id, text, clientId), b2.say(id, text, clientId)]);
     }
     expect((await author.ok('GET', path)).messageCount).toBe(ROUNDS.length);

@@ -1,8 +1,9 @@
 import type { Tx } from '../context/transaction';
 import { lockWithPartners } from '../members/locks';
-import { notifyAway } from '../notices/notify';
+import { addNotices, dropNotices, setNoticesPaused } from '../notices/notices';
 import { Refusal } from '../platform/errors';
 import { cardsShownTo, keepCard } from './cards';
+import { noticeTo } from './notices';
 import {
   ownConversation,
   revealSeenBy,
@@ -44,8 +45,13 @@ export async function setReveal(tx: Tx, request: RevealRequest): Promise<void> {
   if (isMutual) {
     await keepCard(tx, request);
     await keepCard(tx, { conversationId, memberId: partnerId });
-  } else if (!before[`asked_${mine}`]) {
-    await notifyAway(tx, [{ memberId: partnerId, kind: 'reveal_asked', conversationId }]);
+    await dropNotices(tx, [memberId, partnerId], ['reveal_asked', 'closing_soon']);
+    await addNotices(tx, [noticeTo(after, theirs, 'revealed')]);
+  } else {
+    // However often a member asks and withdraws, the partner has the one notice.
+    const notice = noticeTo(after, theirs, 'reveal_asked');
+    if (before[`asked_${mine}`]) await setNoticesPaused(tx, notice, !requested);
+    else await addNotices(tx, [notice]);
   }
   await tellReveal(tx, after, memberId);
   await tellReveal(tx, after, partnerId);

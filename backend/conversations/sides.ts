@@ -1,7 +1,8 @@
 import type { RevealState } from '@bottle/protocol/conversations';
-import type { Scope } from '../context/transaction';
+import type { Scope, Tx } from '../context/transaction';
 import type { Row } from '../database/tables';
 import { notFound } from '../platform/errors';
+import type { Side } from './tables';
 
 export type ConversationRow = Row<'conversations'>;
 
@@ -12,8 +13,8 @@ export interface Participant {
 }
 
 export interface Sides {
-  mine: 'a' | 'b';
-  theirs: 'a' | 'b';
+  mine: Side;
+  theirs: Side;
 }
 
 export function sidesOf(row: Pick<ConversationRow, 'user_a'>, memberId: string): Sides {
@@ -30,16 +31,32 @@ export function revealSeenBy(
 }
 
 /** A conversation of this member's, hidden or not. Anyone else's doesn't exist. */
-export async function ownConversation(
-  { db }: Scope,
+export function ownConversation(
+  scope: Scope,
   participant: Participant,
 ): Promise<ConversationRow & Sides> {
-  const { conversationId, memberId } = participant;
+  return readOwn(scope, participant, false);
+}
+
+/** As `ownConversation`, and messages wait until the transaction ends. */
+export function lockConversation(
+  tx: Tx,
+  participant: Participant,
+): Promise<ConversationRow & Sides> {
+  return readOwn(tx, participant, true);
+}
+
+async function readOwn(
+  { db }: Scope,
+  { conversationId, memberId }: Participant,
+  lock: boolean,
+): Promise<ConversationRow & Sides> {
   const row = await db
     .selectFrom('conversations')
     .selectAll()
     .where('id', '=', conversationId)
     .where((where) => where('user_a', '=', memberId).or('user_b', '=', memberId))
+    .$if(lock, (query) => query.forNoKeyUpdate())
     .executeTakeFirstOrThrow(notFound);
   return { ...row, ...sidesOf(row, memberId) };
 }

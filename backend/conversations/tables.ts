@@ -1,6 +1,8 @@
 import type { Generated } from 'kysely';
 
-export type CloseReason = 'left' | 'reported' | 'moderation';
+export type CloseReason = 'left' | 'reported' | 'moderation' | 'silence';
+/** A wrote the bottle, and B found it. */
+export type Side = 'a' | 'b';
 type RevealFlag = 'none' | 'requested';
 
 declare module '../database/tables' {
@@ -24,6 +26,19 @@ declare module '../database/tables' {
       hidden_a: Generated<boolean>;
       hidden_b: Generated<boolean>;
       message_count: Generated<number>;
+      sent_a: Generated<number>;
+      sent_b: Generated<number>;
+      read_a: Generated<number>;
+      read_b: Generated<number>;
+      closing_unseen_a: Generated<boolean>;
+      closing_unseen_b: Generated<boolean>;
+      turn: Generated<Side>;
+      turn_seq: Generated<number>;
+      turn_since: Generated<Date>;
+      reminded: Generated<boolean>;
+      noticed_seq: Generated<number>;
+      notice_from: Date | null;
+      check_at: Date | null;
       created_at: Date;
     };
     active_members: { user_id: string; conversation_id: string; partner_id: string };

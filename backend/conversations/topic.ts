@@ -4,6 +4,7 @@ import {
   conversationsQuery,
   messagePage,
   messagesQuery,
+  readRequest,
 } from '@bottle/protocol/conversations';
 import { idParams } from '@bottle/protocol/fields';
 import { openAnswer } from '@bottle/protocol/ocean';
@@ -11,11 +12,13 @@ import { reading, transact } from '../context/transaction';
 import type { Topic } from '../http/topic';
 import type { Caller } from '../members/sessions';
 import { readCardPhoto } from './cards';
+import { checkDueConversations } from './check-due';
+import { closeForShutOut } from './closing';
 import { hideConversation, leaveConversation } from './leaving';
-import { closeForShutOut } from './lifecycle';
 import { listMessages } from './messages';
 import { openBottle } from './opening';
 import { personalData } from './personal-data';
+import { markRead } from './reading';
 import type { Participant } from './sides';
 import { listConversations, viewConversation } from './views';
 
@@ -91,6 +94,21 @@ export const conversations: Topic = {
     );
 
     api.post(
+      '/conversations/:id/read',
+      {
+        schema: {
+          summary: "Move the caller's read position forward",
+          params: idParams,
+          body: readRequest,
+        },
+      },
+      async (request, reply) => {
+        await transact(context, (tx) => markRead(tx, participantOf(request), request.body.seq));
+        return reply.code(204).send();
+      },
+    );
+
+    api.post(
       '/conversations/:id/leave',
       { schema: { summary: 'Close a conversation for both', params: idParams } },
       async (request, reply) => {
@@ -108,6 +126,7 @@ export const conversations: Topic = {
       },
     );
   },
+  frequentJobs: { checkDueConversations },
   hooks: { memberShutOut: closeForShutOut },
   personalData,
 };

@@ -2,9 +2,12 @@ import type { Conversation, ConversationPage, RevealCard } from '@bottle/protoco
 import { CONVERSATION_PAGE, REPORT_WINDOW_DAYS } from '@bottle/protocol/limits';
 import { sql, type RawBuilder } from 'kysely';
 import type { Scope } from '../context/transaction';
+import { stateSeenByAuthor } from '../ocean/own-bottles';
+import type { BottleState } from '../ocean/tables';
 import { daysAfter } from '../platform/calendar';
 import { notFound } from '../platform/errors';
 import { cardsShownTo } from './cards';
+import { closesAt, hasTaken } from './deadlines';
 import {
   ownConversation,
   revealSeenBy,
@@ -13,7 +16,15 @@ import {
   type Participant,
 } from './sides';
 
-type Row = ConversationRow & { bottle_text: string | null };
+type Row = ConversationRow & {
+  bottle: {
+    id: string;
+    text: string;
+    state: BottleState;
+    kept_out: boolean;
+    expires_at: string;
+  } | null;
+};
 
 export async function viewConversation(
   scope: Scope,
@@ -59,7 +70,11 @@ async function newest(
       and ${condition}
     ${newestFirst})`;
   const { rows } = await sql<Row>`
-    select *, (select text from bottles where bottles.id = bottle_id) as bottle_text
+    select *, (
+      select to_json(bottle) from (
+        select id, text, state, kept_out, expires_at from bottles where id = bottle_id
+      ) as bottle
+    ) as bottle
     from (${onSide('a')} union all ${onSide('b')}) as own
     ${newestFirst}`.execute(scope.db);
 
@@ -70,19 +85,38 @@ async function newest(
 
 function present(row: Row, memberId: string, card: RevealCard | null, now: Date): Conversation {
   const sides = sidesOf(row, memberId);
+  const closedForSilence = row.close_reason === 'silence';
   return {
     id: row.id,
     alias: row[`alias_${sides.theirs}`],
     state: row.state,
-    bottleText: row.bottle_text ?? '',
+    bottleText: row.bottle?.text ?? '',
     bottleIsMine: sides.mine === 'a',
+    bottle: sides.mine === 'a' ? presentBottle(row, now) : null,
     messageCount: row.message_count,
+    unread: row.message_count - row[`read_${sides.mine}`],
+    myTurn: row.state === 'active' && row.turn === sides.mine,
+    taken: hasTaken(row),
+    closesAt: closesAt(row)?.toISOString() ?? null,
     reveal: revealSeenBy(row, sides),
     card,
-    partnerLeft: row.state === 'closed' && row.closed_by !== memberId,
+    partnerLeft: row.state === 'closed' && !closedForSilence && row.closed_by !== memberId,
+    closedForSilence,
+    closingUnseen: row[`closing_unseen_${sides.mine}`],
     reportable: isReportable(row, now),
     createdAt: row.created_at.toISOString(),
     closedAt: row.closed_at?.toISOString() ?? null,
+  };
+}
+
+function presentBottle({ bottle }: Row, now: Date): Conversation['bottle'] {
+  if (!bottle) return null;
+  const expiresAt = new Date(bottle.expires_at);
+  return {
+    id: bottle.id,
+    state: stateSeenByAuthor({ state: bottle.state, expires_at: expiresAt }, now),
+    keptOut: bottle.kept_out,
+    expiresAt: expiresAt.toISOString(),
   };
 }
 

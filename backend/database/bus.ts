@@ -8,26 +8,15 @@ import type { Database } from './tables';
 export type Delivery =
   { to: string; event: ServerEvent } | { to: string; disconnect: { sessionId?: string } };
 
-/** New messages in short. Each stands for two events, and they are most of what the bus carries. */
-export interface MessageNews {
-  at: string;
-  messages: [
-    id: string,
-    conversationId: string,
-    seq: number,
-    senderId: string,
-    partnerId: string,
-    clientId: string,
-    text: string,
-  ][];
-}
+/** Events that a statement published by itself, in a short form that its own topic unpacks. */
+export type Packed = Record<string, unknown>;
 
 /** What one commit has to say, or a mark that a node sends round to itself. */
-type News = Delivery[] | MessageNews | string;
+type Broadcast = Delivery[] | Packed | string;
 
 interface BusEvents {
   deliveries: [Delivery[]];
-  messages: [MessageNews];
+  packed: [Packed];
   /** Deliveries are being missed, so open sockets can no longer promise every event. */
   lost: [];
 }
@@ -54,10 +43,10 @@ export async function openBus(engine: Engine): Promise<Bus> {
     onPayload(payload) {
       parts.push(Buffer.from(payload.slice(payload.indexOf(':') + 1), 'base64'));
       if (!payload.startsWith('0:')) return;
-      const news = JSON.parse(Buffer.concat(parts.splice(0)).toString()) as News;
-      if (typeof news === 'string') awaitedMarks.get(news)?.();
-      else if (Array.isArray(news)) events.emit('deliveries', news);
-      else events.emit('messages', news);
+      const broadcast = JSON.parse(Buffer.concat(parts.splice(0)).toString()) as Broadcast;
+      if (typeof broadcast === 'string') awaitedMarks.get(broadcast)?.();
+      else if (Array.isArray(broadcast)) events.emit('deliveries', broadcast);
+      else events.emit('packed', broadcast);
     },
     onLost() {
       listening = false;
@@ -86,6 +75,6 @@ export function publishing(json: RawBuilder<string>): RawBuilder<void> {
   return sql`notify_in_parts(${CHANNEL}, ${json})`;
 }
 
-async function publish(db: Database, news: News): Promise<void> {
-  await sql`select ${publishing(sql`${JSON.stringify(news)}`)}`.execute(db);
+async function publish(db: Database, broadcast: Broadcast): Promise<void> {
+  await sql`select ${publishing(sql`${JSON.stringify(broadcast)}`)}`.execute(db);
 }

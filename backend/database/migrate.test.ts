@@ -3,6 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { expect, onTestFinished, test } from 'vitest';
 import { readCase } from '../cases/cases';
 import { caseMessages } from '../cases/evidence';
+import { closesAt, remindsAt } from '../conversations/deadlines';
+import { HOUR_MS } from '../platform/calendar';
 import { createLog } from '../platform/log';
 import { scratchDatabase, TEST_DATABASE_URL } from '../testing/postgres';
 import { openEmbedded } from './embedded';
@@ -22,12 +24,16 @@ const ENGINES = {
   ...(TEST_DATABASE_URL && { PostgreSQL: onPostgres }),
 };
 
-test.each(Object.keys(ENGINES))('a report of 0.1.0 keeps each line once, on %s', async (name) => {
-  const engine = await ENGINES[name]();
+async function databaseAt(migration, engineName) {
+  const engine = await ENGINES[engineName]();
   const db = new Kysely({ dialect: engine.dialect });
   onTestFinished(() => db.destroy().then(engine.close));
-  expect((await migrator(db).migrateTo(LAST_OF_0_1_0)).error).toBeUndefined();
+  expect((await migrator(db).migrateTo(migration)).error).toBeUndefined();
+  return db;
+}
 
+test.each(Object.keys(ENGINES))('a report of 0.1.0 keeps each line once, on %s', async (name) => {
+  const db = await databaseAt(LAST_OF_0_1_0, name);
   const [subject, reporter, conversationId, caseId] = Array.from({ length: 4 }, () => randomUUID());
   await sql`
     with members as (
@@ -55,3 +61,37 @@ test.each(Object.keys(ENGINES))('a report of 0.1.0 keeps each line once, on %s',
     { seq: 0, by_subject: true, text: 'A bottle' },
   ]);
 });
+
+test.each(Object.keys(ENGINES))(
+  'an old conversation is read, and silent only from the upgrade, on %s',
+  async (name) => {
+    const db = await databaseAt('012-reported-conversations', name);
+    const [author, finder, id] = [randomUUID(), randomUUID(), randomUUID()];
+    await sql`
+    with members as (
+      insert into users (id, trust_score, created_at)
+      values (${author}, 70, now()), (${finder}, 70, now())
+    ), talk as (
+      insert into conversations (id, user_a, user_b, alias_a, alias_b, message_count, created_at)
+      values (${id}, ${author}, ${finder}, 'A', 'B', 3, '2020-01-01')
+    )
+    insert into messages (conversation_id, seq, sender_id, client_id, text, created_at)
+    select ${id}, seq, sender, seq, 'Hello', '2020-01-01'
+    from unnest(${[author, finder, finder]}::uuid[]) with ordinality as said (sender, seq)
+  `.execute(db);
+
+    await migrate(db);
+
+    const row = await db.selectFrom('conversations').selectAll().executeTakeFirstOrThrow();
+    expect(row).toMatchObject({
+      sent_a: 1,
+      sent_b: 2,
+      read_a: 3,
+      turn: 'a',
+      turn_seq: 2,
+      notice_from: null,
+    });
+    expect(remindsAt(row)).toBeNull();
+    expect((closesAt(row) - Date.now()) / HOUR_MS).toBeCloseTo(72, 1);
+  },
+);

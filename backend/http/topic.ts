@@ -18,7 +18,7 @@ export type Api = FastifyInstance<
   ZodTypeProvider
 >;
 
-/** Runs every minute on every node, so it must be safe to run twice, late or side by side. */
+/** Runs on every node, so it must be safe to run twice, late or side by side. */
 export type Job = (context: Context) => Promise<unknown>;
 
 /** What one folder adds to the server. Each part gets a Fastify scope of its own. */
@@ -27,7 +27,10 @@ export interface Topic {
   routes?(api: Api, context: Context): void | Promise<void>;
   /** Routes that do their own access control, such as HTML pages and the socket. */
   unguarded?(app: Api, context: Context): void | Promise<void>;
+  /** Every minute. */
   jobs?: Record<string, Job>;
+  /** Every five seconds. */
+  frequentJobs?: Record<string, Job>;
   hooks?: HookHandlers;
   personalData?: PersonalData;
 }

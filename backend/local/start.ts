@@ -25,12 +25,13 @@ export interface StandInOptions {
   print?(line: string): void;
   logTo?: DestinationStream;
   extraTopics?: Topic[];
+  scheduled?: boolean;
 }
 
 /** The real routes and rules with the local controls, in memory unless the settings say otherwise. */
 export async function startStandIn(
   environment: Environment,
-  { print = console.log, logTo, extraTopics = [] }: StandInOptions = {},
+  { print = console.log, logTo, extraTopics = [], scheduled }: StandInOptions = {},
 ): Promise<LocalServer> {
   const settings = readSettings('local', {
     ...environment,
@@ -45,6 +46,7 @@ export async function startStandIn(
     clock,
     mailer: settings.smtpUrl ? smtpMailer(settings) : mailbox,
     push,
+    scheduled,
     log: createLog(settings.logLevel, logTo),
     extraTopics: [
       localControls({ clock, mailbox, runJobs: () => server.runJobs() }),

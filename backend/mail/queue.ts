@@ -2,19 +2,12 @@ import { sql } from 'kysely';
 import type { Context } from '../context/context';
 import type { Scope, Tx } from '../context/transaction';
 import type { Row } from '../database/tables';
-import { HOUR_MS } from '../platform/calendar';
 import type { Mail } from '../platform/mailer';
+import { CLAIM, nextAttemptAt, UNCLAIMED } from './retries';
 
 type Queued = Row<'mail_queue'>;
 
-/** About two days of trying. */
-export const MAIL_ATTEMPTS = 16;
-const FIRST_WAIT_MS = 15_000;
-const LONGEST_WAIT_MS = 4 * HOUR_MS;
 const BATCH = 10;
-
-/** Outlasts the mailer's time-outs, so it only runs out when the node that was sending died. */
-const CLAIM = sql<Date>`clock_timestamp() + interval '5 minutes'`;
 
 /** Sends a mail if and when this commits. A failure is retried, and never reaches the caller. */
 export async function queueMail(tx: Tx, { to, subject, text, headers = {} }: Mail): Promise<void> {
@@ -41,7 +34,7 @@ async function claimDue({ db, clock }: Context): Promise<Queued[]> {
     where id = any(array(
       select id from mail_queue
       where due_at <= ${clock.now()}
-        and (claimed_until is null or claimed_until < clock_timestamp())
+        and ${UNCLAIMED}
       order by due_at limit ${BATCH}
       for update skip locked
     ))
@@ -61,34 +54,14 @@ async function deliver(context: Context, queued: Queued): Promise<boolean> {
   return true;
 }
 
-async function putOff({ db, clock, log }: Context, queued: Queued, err: unknown): Promise<void> {
-  const { id, attempts } = queued;
-  if (attempts >= MAIL_ATTEMPTS) {
-    log.error({ err, attempts }, 'mail given up');
-    await db.deleteFrom('mail_queue').where('id', '=', id).execute();
-    return;
-  }
-
-  log.warn({ err, attempts }, 'mail failed, and will be retried');
-  const wait = Math.min(FIRST_WAIT_MS * 4 ** (attempts - 1), LONGEST_WAIT_MS);
-  await db
-    .updateTable('mail_queue')
-    .set({ due_at: new Date(clock.now().getTime() + wait), claimed_until: null })
-    .where('id', '=', id)
-    .execute();
-}
-
-/** Drops what waits for an address: everything, or only the mail that a member can turn off. */
-export async function dropMailTo(
-  { db }: Scope,
-  email: string,
-  which: 'all' | 'optional',
-): Promise<void> {
-  await db
-    .deleteFrom('mail_queue')
-    .where('recipient', '=', email)
-    .$if(which === 'optional', (all) =>
-      all.where(sql<boolean>`headers ->> 'List-Unsubscribe' is not null`),
-    )
-    .execute();
+async function putOff(context: Context, { id, attempts }: Queued, err: unknown): Promise<void> {
+  const { db } = context;
+  const due_at = nextAttemptAt(context, attempts, err);
+  if (!due_at) await db.deleteFrom('mail_queue').where('id', '=', id).execute();
+  else
+    await db
+      .updateTable('mail_queue')
+      .set({ due_at, claimed_until: null })
+      .where('id', '=', id)
+      .execute();
 }

@@ -1,6 +1,7 @@
 import type { Context } from '../context/context';
-import { reading } from '../context/transaction';
+import { reading, transact } from '../context/transaction';
 import { Refusal } from '../platform/errors';
+import { markReturned } from './absence';
 import { describeStanding } from './sanction-words';
 import { findCaller, type Caller } from './sessions';
 
@@ -24,6 +25,7 @@ export async function admit(
   if (!caller || caller.status === 'deleted') {
     throw new Refusal('unauthenticated', 'Sign in to continue.');
   }
+  if (caller.awaited) await transact(context, (tx) => markReturned(tx, caller.id));
   if (access === 'signed_in') return caller;
 
   if (caller.status !== 'active') throw sanctioned(context, caller.status, caller);

@@ -9,10 +9,12 @@ export interface ShutOut {
 
 declare module '../context/hooks' {
   interface Hooks {
-    /** The status, trust or blocks of these members changed. They are locked. */
+    /** The status, trust, absence or blocks of these members changed. They are locked. */
     standingChanged: string[];
     /** A member can no longer talk. They and their partner are locked. */
     memberShutOut: ShutOut;
+    /** A member who was awaited has made a signed-in call. They are locked. */
+    memberReturned: string;
     /** A new account has the address of a deleted one. */
     memberRejoined: { memberId: string; quota: KeptQuota | null };
   }

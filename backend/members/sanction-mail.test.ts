@@ -24,11 +24,11 @@ onEmbedded(
       await office.decide(`/moderation/members/${author.id}`, 'reinstate');
       await app.server.idle();
 
-      const [, ...letters] = app.server.mailbox.read(author.email);
-      expect(letters.map(({ subject }) => subject)).toEqual(
+      const mails = app.server.mailbox.read(author.email);
+      expect(mails.map(({ subject }) => subject)).toEqual(
         subjects.map((words) => expect.stringContaining(words)),
       );
-      const [automatic, decided] = letters.map(({ text }) => text);
+      const [automatic, decided] = mails.map(({ text }) => text);
       for (const words of [deciders[0], APPEALS]) expect(automatic).toContain(words);
       for (const words of [deciders[1], NOTE, APPEALS]) expect(decided).toContain(words);
     });

@@ -13,6 +13,7 @@ export interface Caller {
   status: MemberStatus;
   sanction: StoredSanction | null;
   onboarding: OnboardingStep;
+  awaited: boolean;
 }
 
 export async function startSession({ db, now }: Scope, memberId: string): Promise<string> {
@@ -31,7 +32,8 @@ export async function endSession(tx: Tx, { id, sessionId }: Caller): Promise<voi
 
 export async function findCaller({ db, now }: Scope, token: string): Promise<Caller | null> {
   const { rows } = await sql<Caller & { lastUsedAt: Date }>`
-    select u.id, s.id as "sessionId", u.status, u.sanction, s.last_used_at as "lastUsedAt",
+    select u.id, s.id as "sessionId", u.status, u.sanction, u.awaited,
+      s.last_used_at as "lastUsedAt",
       case
         when u.birth_date is null then 'birth_date'
         when u.verification <> 'passed' then 'verification'
@@ -56,8 +58,21 @@ export async function findCaller({ db, now }: Scope, token: string): Promise<Cal
   return caller;
 }
 
-export async function dropIdleSessions({ db, now }: Scope): Promise<void> {
-  await db.deleteFrom('sessions').where('last_used_at', '<=', idleCutoff(now)).execute();
+/** Those of these sessions that haven't ended, and whose member hasn't been shut out. */
+export async function activeSessionsAmong({ db }: Scope, ids: string[]): Promise<Set<string>> {
+  const { rows } = await sql<{ id: string }>`
+    select s.id from sessions s join users u on u.id = s.user_id
+    where s.id = any(${ids}::uuid[]) and u.status = 'active'`.execute(db);
+  return new Set(rows.map(({ id }) => id));
+}
+
+export async function dropIdleSessions(tx: Tx): Promise<void> {
+  const ended = await tx.db
+    .deleteFrom('sessions')
+    .where('last_used_at', '<=', idleCutoff(tx.now))
+    .returning(['id', 'user_id'])
+    .execute();
+  for (const { id, user_id } of ended) tx.disconnect(user_id, id);
 }
 
 function idleCutoff(now: Date): Date {

@@ -31,6 +31,8 @@ declare module '../database/tables' {
       status: Generated<MemberStatus>;
       sanction: StoredSanction | null;
       mail_notifications: Generated<boolean>;
+      absent: Generated<boolean>;
+      awaited: Generated<boolean>;
       is_sample: Generated<boolean>;
       created_at: Date;
       deleted_at: Date | null;

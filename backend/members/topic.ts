@@ -1,4 +1,4 @@
-import { reading } from '../context/transaction';
+import { reading, transact } from '../context/transaction';
 import type { Topic } from '../http/topic';
 import { dropLapsedStandings } from './former-accounts';
 import { personalData } from './personal-data';
@@ -7,7 +7,7 @@ import { dropAbandonedDrafts } from './users';
 
 export const members: Topic = {
   jobs: {
-    dropIdleSessions: (context) => dropIdleSessions(reading(context)),
+    dropIdleSessions: (context) => transact(context, dropIdleSessions),
     dropAbandonedDrafts: (context) => dropAbandonedDrafts(reading(context)),
     dropLapsedStandings: (context) => dropLapsedStandings(reading(context)),
   },

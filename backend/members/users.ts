@@ -101,6 +101,8 @@ export async function emptyAccount({ db, now }: Tx, memberId: string): Promise<v
       retake: null,
       sanction: null,
       mail_notifications: false,
+      absent: false,
+      awaited: false,
       is_sample: false,
       created_at: now,
       deleted_at: now,

@@ -5,7 +5,7 @@ import type { Case } from '../cases/tables';
 import type { Tx } from '../context/transaction';
 import { mailSanction } from '../members/sanction-mail';
 import { GOOD_STANDING, readStanding, writeStanding } from '../members/standing';
-import { refloatBottle, settleBottles } from '../ocean/availability';
+import { settleBottles } from '../ocean/availability';
 import { changeTrust, readTrust } from '../trust/score';
 
 // Each of these needs `lockWithPartners` first.
@@ -21,7 +21,6 @@ export async function reinstate(tx: Tx, memberId: string): Promise<void> {
 /** Undoes what a dismissed case did to its subject. A sanction with another cause stays. */
 export async function restoreAfter(tx: Tx, dismissed: Case, memberId: string): Promise<void> {
   if (!dismissed.suspends) return;
-  await refloatUnanswered(tx, dismissed);
   const { status, sanction } = await readStanding(tx, memberId);
   if (status === 'suspended' && sanction?.reason === dismissed.suspends) {
     await liftSanction(tx, memberId);
@@ -44,28 +43,4 @@ async function liftSanction(tx: Tx, memberId: string): Promise<void> {
   }
   await settleBottles(tx, [memberId]);
   await mailSanction(tx, memberId, GOOD_STANDING);
-}
-
-/** The conversation can't reopen, but a bottle that was opened only to be reported can drift again. */
-async function refloatUnanswered(tx: Tx, { kind, evidence, other_id }: Case): Promise<void> {
-  if (kind !== 'report' || !evidence.conversationId) return;
-  const unanswered = await tx.db
-    .selectFrom('conversations as c')
-    .select('bottle_id')
-    .where('id', '=', evidence.conversationId)
-    .where('close_reason', '=', 'reported')
-    .where('closed_by', '=', other_id)
-    .where('user_b', '=', other_id)
-    .where(({ not, exists, selectFrom }) =>
-      not(
-        exists(
-          selectFrom('messages as m')
-            .select('seq')
-            .whereRef('m.conversation_id', '=', 'c.id')
-            .whereRef('m.sender_id', '=', 'c.user_b'),
-        ),
-      ),
-    )
-    .executeTakeFirst();
-  if (unanswered?.bottle_id) await refloatBottle(tx, unanswered.bottle_id);
 }

@@ -4,7 +4,7 @@ import { openCase } from '../cases/cases';
 import { keepIdentity } from '../cases/evidence';
 import type { Evidence } from '../cases/tables';
 import type { Scope, Tx } from '../context/transaction';
-import { closeConversation } from '../conversations/lifecycle';
+import { closeConversation } from '../conversations/closing';
 import { ownConversation, type Participant } from '../conversations/sides';
 import { isReportable } from '../conversations/views';
 import { block } from '../members/blocks';

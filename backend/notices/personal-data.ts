@@ -1,10 +1,10 @@
-import type { PersonalData } from '../context/personal-data';
+import { deleteRowsOf, type PersonalData } from '../context/personal-data';
 import { CREATED_AT } from '../database/instants';
 import { readPreferences } from './preferences';
 
 export const personalData: PersonalData = {
   // A device goes with its session.
-  tables: { devices: 'erased' },
+  tables: { devices: 'erased', notices: 'erased', notice_mailings: 'erased' },
   export: async (scope, member) => ({
     preferences: await readPreferences(scope, member),
     devices: await scope.db
@@ -13,4 +13,5 @@ export const personalData: PersonalData = {
       .where('user_id', '=', member.id)
       .execute(),
   }),
+  erase: (tx, memberId) => deleteRowsOf(tx, memberId, 'notices', 'notice_mailings'),
 };

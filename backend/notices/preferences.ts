@@ -1,10 +1,7 @@
-import type { Language } from '@bottle/protocol/languages';
-import type { Preferences, PreferencesChange } from '@bottle/protocol/preferences';
+import type { Preferences } from '@bottle/protocol/preferences';
 import { sql } from 'kysely';
 import type { Scope } from '../context/transaction';
-import { dropMailTo } from '../mail/queue';
 import type { Caller } from '../members/sessions';
-import { setPreferences } from '../members/users';
 
 export async function readPreferences(
   { db }: Scope,
@@ -18,13 +15,15 @@ export async function readPreferences(
     .executeTakeFirstOrThrow();
 }
 
-/** Gives the member's language, or null if their account is gone. */
-export async function changePreferences(
-  scope: Scope,
+/** Nothing if the account is gone. */
+export function readMailPreference(
+  { db }: Scope,
   memberId: string,
-  change: PreferencesChange,
-): Promise<Language | null> {
-  const member = await setPreferences(scope, memberId, change);
-  if (member && change.mail === false) await dropMailTo(scope, member.email, 'optional');
-  return member?.language ?? null;
+): Promise<Omit<Preferences, 'push'> | undefined> {
+  return db
+    .selectFrom('users')
+    .select(['language', 'mail_notifications as mail'])
+    .where('id', '=', memberId)
+    .where('status', '<>', 'deleted')
+    .executeTakeFirst();
 }

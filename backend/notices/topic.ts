@@ -1,9 +1,12 @@
 import { device, preferences, preferencesChange } from '@bottle/protocol/preferences';
 import { reading, transact } from '../context/transaction';
 import type { Topic } from '../http/topic';
+import { setPreferences } from '../members/users';
 import { forgetDevice, registerDevice } from './devices';
 import { personalData } from './personal-data';
-import { changePreferences, readPreferences } from './preferences';
+import { readPreferences } from './preferences';
+import { sendMails } from './send-mails';
+import { sendPushes } from './send-pushes';
 import { unsubscribePages } from './unsubscribe-pages';
 
 export const notices: Topic = {
@@ -24,7 +27,7 @@ export const notices: Topic = {
         schema: { summary: 'Change the language, or switch mail', body: preferencesChange },
       },
       async ({ caller, body }, reply) => {
-        await changePreferences(reading(context), caller.id, body);
+        await setPreferences(reading(context), caller.id, body);
         return reply.code(204).send();
       },
     );
@@ -48,5 +51,6 @@ export const notices: Topic = {
     );
   },
   unguarded: unsubscribePages,
+  frequentJobs: { sendPushes, sendMails },
   personalData,
 };

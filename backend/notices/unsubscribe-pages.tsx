@@ -6,9 +6,10 @@ import { render } from 'preact-render-to-string';
 import type { Context } from '../context/context';
 import { reading } from '../context/transaction';
 import type { Api } from '../http/topic';
-import { changePreferences } from './preferences';
+import { setPreferences } from '../members/users';
+import { readMailPreference } from './preferences';
 import { readLinkToken, SUBSCRIBE_PATH, UNSUBSCRIBE_PATH } from './unsubscribe-link';
-import { WORDS } from './words';
+import { PAGE_WORDS } from './unsubscribe-words';
 
 type LinkRequest = FastifyRequest<{ Params: { token: string } }>;
 
@@ -25,36 +26,40 @@ export function unsubscribePages(app: Api, context: Context): void {
   app.removeAllContentTypeParsers();
   app.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, _body, done) => done(null));
 
-  const switchMail = (mail: boolean) => async (request: LinkRequest, reply: FastifyReply) => {
-    const { token } = request.params;
-    const memberId = readLinkToken(context, token);
-    const language = memberId && (await changePreferences(reading(context), memberId, { mail }));
-    reply.type('text/html; charset=utf-8').header('cache-control', 'no-store');
+  /** Makes the change, and shows how things stand, with a button for the opposite. */
+  const answer =
+    (change: { mail?: boolean }) => async (request: LinkRequest, reply: FastifyReply) => {
+      const { token } = request.params;
+      const memberId = readLinkToken(context, token);
+      if (memberId && 'mail' in change) await setPreferences(reading(context), memberId, change);
+      const member = memberId && (await readMailPreference(reading(context), memberId));
+      reply.type('text/html; charset=utf-8').header('cache-control', 'no-store');
 
-    if (!language) {
-      const guess = pickLanguage((request.headers['accept-language'] ?? '').split(/[,;]/));
-      return reply.code(404).send(page({ language: guess, ...WORDS[guess].unknown }));
-    }
-    const { action: label, ...words } = WORDS[language][mail ? 'on' : 'off'];
-    const path = `${mail ? UNSUBSCRIBE_PATH : SUBSCRIBE_PATH}/${token}`;
-    return page({ language, ...words, undo: { label, path } });
-  };
+      if (!member) {
+        const guess = pickLanguage((request.headers['accept-language'] ?? '').split(/[,;]/));
+        return reply.code(404).send(page({ language: guess, ...PAGE_WORDS[guess].unknown }));
+      }
+      const { language, mail } = member;
+      const { action: label, ...words } = PAGE_WORDS[language][mail ? 'on' : 'off'];
+      const path = `${mail ? UNSUBSCRIBE_PATH : SUBSCRIBE_PATH}/${token}`;
+      return page({ language, ...words, button: { label, path } });
+    };
 
   const schema = { hide: true };
-  // Link scanners send HEAD, which must change nothing.
-  app.get(`${UNSUBSCRIBE_PATH}/:token`, { schema, exposeHeadRoute: false }, switchMail(false));
-  app.post(`${UNSUBSCRIBE_PATH}/:token`, { schema }, switchMail(false));
-  app.post(`${SUBSCRIBE_PATH}/:token`, { schema }, switchMail(true));
+  // Scanners fetch every link in a mail, so only a POST changes anything.
+  app.get(`${UNSUBSCRIBE_PATH}/:token`, { schema }, answer({}));
+  app.post(`${UNSUBSCRIBE_PATH}/:token`, { schema }, answer({ mail: false }));
+  app.post(`${SUBSCRIBE_PATH}/:token`, { schema }, answer({ mail: true }));
 }
 
 interface Page {
   language: Language;
   title: string;
   body: string;
-  undo?: { label: string; path: string };
+  button?: { label: string; path: string };
 }
 
-function page({ language, title, body, undo }: Page): string {
+function page({ language, title, body, button }: Page): string {
   const html = render(
     <html lang={language}>
       <head>
@@ -67,9 +72,9 @@ function page({ language, title, body, undo }: Page): string {
         <main>
           <h1>{title}</h1>
           <p>{body}</p>
-          {undo && (
-            <form method="post" action={undo.path}>
-              <button>{undo.label}</button>
+          {button && (
+            <form method="post" action={button.path}>
+              <button>{button.label}</button>
             </form>
           )}
         </main>

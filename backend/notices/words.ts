@@ -1,110 +1,169 @@
 import type { Language } from '@bottle/protocol/languages';
+import { DRIFT_DAYS } from '@bottle/protocol/limits';
+import type { NoticeKind } from './tables';
 
-const en = {
-  push: {
-    bottle_answered: 'Your bottle was answered.',
-    message: 'You have a new message.',
-    reveal_asked: 'Something is waiting for you in your conversation.',
-  },
-  answered: {
-    subject: 'Your bottle was answered',
-    body: 'Someone found your bottle and opened it. Your conversation is waiting in the app:',
+/** A title is a mail's subject and a push's whole text. */
+type Words = Record<NoticeKind, { title: string; body: string }> & { optOut: string };
+
+export const WORDS: Record<Language, Words> = {
+  en: {
+    closed: {
+      title: 'Your conversation has closed',
+      body: 'Your partner left. You can still read the conversation, and you’re free to find another bottle.',
+    },
+    closed_for_silence: {
+      title: 'Your conversation has closed',
+      body: 'Your conversation went quiet, so it closed by itself. You’re free to find another bottle.',
+    },
+    revealed: {
+      title: 'You can see each other now',
+      body: 'You both asked to reveal yourselves. Their card is waiting in your conversation.',
+    },
+    bottle_answered: {
+      title: 'Your bottle was answered',
+      body: 'Someone found your bottle and wrote to you.',
+    },
+    reveal_asked: {
+      title: 'They asked to reveal',
+      body: 'Your partner would like you both to reveal yourselves. Nothing is shown unless you agree.',
+    },
+    message: { title: 'You have a new message', body: 'Your partner wrote to you.' },
+    closing_soon: {
+      title: 'It’s your turn to write',
+      body: 'Your partner is waiting for a word from you. Without one, the conversation will close by itself.',
+    },
+    reminder: {
+      title: 'A message is still waiting',
+      body: 'Your partner’s last message is still waiting for you.',
+    },
+    bottle_adrift: {
+      title: 'A bottle is drifting by',
+      body: 'There’s a bottle in the ocean that you could find. It isn’t kept for you, so come and look soon.',
+    },
+    bottle_expired: {
+      title: 'Your bottle’s journey has ended',
+      body: `Your bottle’s ${DRIFT_DAYS} days are over, and it has expired. A new one may have better luck.`,
+    },
     optOut: 'To stop these e-mails, open this link:',
   },
-  off: {
-    title: 'These e-mails are off',
-    body: 'We won’t write to you when a bottle is answered. Sign-in codes and notices about your account still arrive.',
-    action: 'Turn them back on',
-  },
-  on: {
-    title: 'These e-mails are on again',
-    body: 'We’ll write to you when a bottle is answered while you’re away.',
-    action: 'Turn them off',
-  },
-  unknown: {
-    title: 'This link doesn’t work',
-    body: 'It may be incomplete, or its account may have been deleted. You can also turn e-mails off in the app, under Settings.',
-  },
-};
-
-export const WORDS: Record<Language, typeof en> = {
-  en,
   fr: {
-    push: {
-      bottle_answered: 'Quelqu’un a répondu à ta bouteille.',
-      message: 'Tu as un nouveau message.',
-      reveal_asked: 'Quelque chose t’attend dans ta conversation.',
+    closed: {
+      title: 'Ta conversation est terminée',
+      body: 'L’autre personne a quitté la conversation. Tu peux encore la relire, et chercher une autre bouteille.',
     },
-    answered: {
-      subject: 'Quelqu’un a répondu à ta bouteille',
-      body: 'Quelqu’un a repêché ta bouteille et l’a ouverte. Ta conversation t’attend dans l’app :',
-      optOut: 'Pour ne plus recevoir ces e-mails, ouvre ce lien :',
+    closed_for_silence: {
+      title: 'Ta conversation est terminée',
+      body: 'Ta conversation est restée silencieuse et s’est fermée d’elle-même. Tu peux chercher une autre bouteille.',
     },
-    off: {
-      title: 'Ces e-mails sont désactivés',
-      body: 'Nous ne t’écrirons plus quand une bouteille reçoit une réponse. Les codes de connexion et les avis sur ton compte arrivent toujours.',
-      action: 'Les réactiver',
+    revealed: {
+      title: 'Vous pouvez maintenant vous voir',
+      body: 'Vous avez choisi ensemble de vous dévoiler. Sa carte t’attend dans votre conversation.',
     },
-    on: {
-      title: 'Ces e-mails sont réactivés',
-      body: 'Nous t’écrirons quand une bouteille reçoit une réponse en ton absence.',
-      action: 'Les désactiver',
+    bottle_answered: {
+      title: 'Quelqu’un a répondu à ta bouteille',
+      body: 'Quelqu’un a repêché ta bouteille et t’a écrit.',
     },
-    unknown: {
-      title: 'Ce lien ne fonctionne pas',
-      body: 'Il est peut-être incomplet, ou son compte a été supprimé. Tu peux aussi désactiver les e-mails dans les réglages de l’app.',
+    reveal_asked: {
+      title: 'On te propose de vous dévoiler',
+      body: 'L’autre personne propose de vous dévoiler. Rien n’est montré sans ton accord.',
     },
+    message: { title: 'Tu as un nouveau message', body: 'L’autre personne t’a écrit.' },
+    closing_soon: {
+      title: 'À toi d’écrire',
+      body: 'L’autre personne attend un mot de toi. Sans cela, la conversation se fermera d’elle-même.',
+    },
+    reminder: {
+      title: 'Un message t’attend toujours',
+      body: 'Le dernier message de votre conversation t’attend toujours.',
+    },
+    bottle_adrift: {
+      title: 'Une bouteille passe au large',
+      body: 'Une bouteille dérive dans l’océan. Elle ne t’est pas réservée, alors viens vite voir.',
+    },
+    bottle_expired: {
+      title: 'Le voyage de ta bouteille est terminé',
+      body: `Les ${DRIFT_DAYS} jours de ta bouteille sont écoulés, et elle a expiré. La prochaine aura peut-être plus de chance.`,
+    },
+    optOut: 'Pour ne plus recevoir ces e-mails, ouvre ce lien :',
   },
   de: {
-    push: {
-      bottle_answered: 'Jemand hat auf deine Flaschenpost geantwortet.',
-      message: 'Du hast eine neue Nachricht.',
-      reveal_asked: 'In deinem Gespräch wartet etwas auf dich.',
+    closed: {
+      title: 'Dein Gespräch ist beendet',
+      body: 'Dein Gegenüber ist gegangen. Du kannst das Gespräch noch lesen und eine neue Flasche suchen.',
     },
-    answered: {
-      subject: 'Jemand hat auf deine Flaschenpost geantwortet',
-      body: 'Jemand hat deine Flasche gefunden und geöffnet. Euer Gespräch wartet in der App:',
-      optOut: 'Wenn du diese E-Mails nicht mehr möchtest, öffne diesen Link:',
+    closed_for_silence: {
+      title: 'Dein Gespräch ist beendet',
+      body: 'In deinem Gespräch blieb es still, darum hat es sich geschlossen. Du kannst eine neue Flasche suchen.',
     },
-    off: {
-      title: 'Diese E-Mails sind ausgeschaltet',
-      body: 'Wir schreiben dir nicht mehr, wenn eine Flaschenpost beantwortet wird. Anmeldecodes und Hinweise zu deinem Konto kommen weiterhin.',
-      action: 'Wieder einschalten',
+    revealed: {
+      title: 'Ihr könnt euch jetzt sehen',
+      body: 'Ihr wolltet euch beide zeigen. Die Karte deines Gegenübers wartet in eurem Gespräch.',
     },
-    on: {
-      title: 'Diese E-Mails sind wieder eingeschaltet',
-      body: 'Wir schreiben dir, wenn eine Flaschenpost in deiner Abwesenheit beantwortet wird.',
-      action: 'Ausschalten',
+    bottle_answered: {
+      title: 'Jemand hat auf deine Flaschenpost geantwortet',
+      body: 'Jemand hat deine Flasche gefunden und dir geschrieben.',
     },
-    unknown: {
-      title: 'Dieser Link funktioniert nicht',
-      body: 'Vielleicht ist er unvollständig, oder sein Konto wurde gelöscht. Du kannst E-Mails auch in den Einstellungen der App ausschalten.',
+    reveal_asked: {
+      title: 'Dein Gegenüber möchte, dass ihr euch zeigt',
+      body: 'Dein Gegenüber schlägt vor, dass ihr euch zeigt. Ohne dein Ja wird nichts sichtbar.',
     },
+    message: { title: 'Du hast eine neue Nachricht', body: 'Dein Gegenüber hat dir geschrieben.' },
+    closing_soon: {
+      title: 'Du bist dran',
+      body: 'Dein Gegenüber wartet auf ein Wort von dir. Sonst schliesst sich das Gespräch von selbst.',
+    },
+    reminder: {
+      title: 'Eine Nachricht wartet noch',
+      body: 'Die letzte Nachricht deines Gegenübers wartet noch auf dich.',
+    },
+    bottle_adrift: {
+      title: 'Eine Flasche treibt vorbei',
+      body: 'Im Ozean treibt eine Flasche, die du finden könntest. Sie ist nicht reserviert, also schau bald vorbei.',
+    },
+    bottle_expired: {
+      title: 'Die Reise deiner Flasche ist zu Ende',
+      body: `Die ${DRIFT_DAYS} Tage deiner Flasche sind vorbei, sie ist abgelaufen. Vielleicht hat die nächste mehr Glück.`,
+    },
+    optOut: 'Wenn du diese E-Mails nicht mehr möchtest, öffne diesen Link:',
   },
   it: {
-    push: {
-      bottle_answered: 'Qualcuno ha risposto alla tua bottiglia.',
-      message: 'Hai un nuovo messaggio.',
-      reveal_asked: 'Qualcosa ti aspetta nella tua conversazione.',
+    closed: {
+      title: 'La tua conversazione si è chiusa',
+      body: 'L’altra persona ha lasciato la conversazione. Puoi ancora rileggerla e cercare un’altra bottiglia.',
     },
-    answered: {
-      subject: 'Qualcuno ha risposto alla tua bottiglia',
-      body: 'Qualcuno ha trovato la tua bottiglia e l’ha aperta. La vostra conversazione ti aspetta nell’app:',
-      optOut: 'Per non ricevere più queste e-mail, apri questo link:',
+    closed_for_silence: {
+      title: 'La tua conversazione si è chiusa',
+      body: 'La conversazione è rimasta in silenzio e si è chiusa da sola. Puoi cercare un’altra bottiglia.',
     },
-    off: {
-      title: 'Queste e-mail sono disattivate',
-      body: 'Non ti scriveremo più quando una bottiglia riceve una risposta. I codici di accesso e gli avvisi sul tuo account continuano ad arrivare.',
-      action: 'Riattivale',
+    revealed: {
+      title: 'Ora potete vedervi',
+      body: 'Avete scelto insieme di svelarvi. La sua scheda ti aspetta nella vostra conversazione.',
     },
-    on: {
-      title: 'Queste e-mail sono di nuovo attive',
-      body: 'Ti scriveremo quando una bottiglia riceve una risposta in tua assenza.',
-      action: 'Disattivale',
+    bottle_answered: {
+      title: 'Qualcuno ha risposto alla tua bottiglia',
+      body: 'Qualcuno ha trovato la tua bottiglia e ti ha scritto.',
     },
-    unknown: {
-      title: 'Questo link non funziona',
-      body: 'Forse è incompleto, oppure il suo account è stato eliminato. Puoi disattivare le e-mail anche nelle impostazioni dell’app.',
+    reveal_asked: {
+      title: 'Ti propone di svelarvi',
+      body: 'L’altra persona propone di svelarvi. Niente viene mostrato senza il tuo consenso.',
     },
+    message: { title: 'Hai un nuovo messaggio', body: 'L’altra persona ti ha scritto.' },
+    closing_soon: {
+      title: 'Tocca a te scrivere',
+      body: 'L’altra persona aspetta una tua parola. Altrimenti la conversazione si chiuderà da sola.',
+    },
+    reminder: {
+      title: 'Un messaggio ti aspetta ancora',
+      body: 'L’ultimo messaggio della vostra conversazione ti aspetta ancora.',
+    },
+    bottle_adrift: {
+      title: 'Passa una bottiglia',
+      body: 'Nell’oceano c’è una bottiglia che potresti trovare. Non è riservata, quindi vieni presto a vedere.',
+    },
+    bottle_expired: {
+      title: 'Il viaggio della tua bottiglia è finito',
+      body: `I ${DRIFT_DAYS} giorni della tua bottiglia sono passati ed è scaduta. Forse la prossima avrà più fortuna.`,
+    },
+    optOut: 'Per non ricevere più queste e-mail, apri questo link:',
   },
 };

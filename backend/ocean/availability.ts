@@ -40,11 +40,14 @@ export async function settleBottles(tx: Tx, memberIds: string[]): Promise<void> 
   for (const hold of hopeless) await endHold(tx, hold, 'lost');
 }
 
-/** Sends an opened bottle back out, with its first expiry date. Follow it with `settleBottles`. */
+/**
+ * Sends an opened bottle back out with its first expiry date, unless its author has kept it out.
+ * Follow it with `settleBottles`.
+ */
 export async function refloatBottle(tx: Tx, bottleId: string): Promise<void> {
   const bottle = await tx.db
     .updateTable('bottles')
-    .set({ state: 'drifting' })
+    .set({ state: sql`case when kept_out then 'removed' else 'drifting' end` })
     .where('id', '=', bottleId)
     .where('state', '=', 'opened')
     .returning('author_id')

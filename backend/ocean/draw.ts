@@ -7,6 +7,8 @@ export interface Drawn {
   text: string;
   authorId: string;
   expiresAt: Date;
+  /** Null if this finder has never found it. */
+  thrownBack: boolean | null;
 }
 
 /** Slots tried in each round. The last finds a bottle when 1 slot in 1,000 has one. */
@@ -45,7 +47,8 @@ async function lockFirst(
   order: RawBuilder<unknown>,
 ): Promise<Drawn | undefined> {
   const { rows } = await sql<Drawn>`
-    select b.id, b.text, b.author_id as "authorId", b.expires_at as "expiresAt"
+    select b.id, b.text, b.author_id as "authorId", b.expires_at as "expiresAt",
+      (select thrown_back from finds where finder_id = ${finderId} and bottle_id = b.id) as "thrownBack"
     from bottles b
     where ${among} and ${findableBy(finderId, now)}
     order by ${order}

@@ -23,7 +23,7 @@ export function isFree(member: Member): RawBuilder<boolean> {
 export function isAnchored(author: Member): RawBuilder<boolean> {
   return sql`(
     not ${isFree(author)}
-    or (select trust_score from users where id = ${author}) < ${sql.lit(TRUST.hiddenBelow)}
+    or (select absent or trust_score < ${sql.lit(TRUST.hiddenBelow)} from users where id = ${author})
   )`;
 }
 
@@ -38,16 +38,16 @@ export function keptApartFrom(member: Member): RawBuilder<unknown> {
 }
 
 /** Holds and expiry are judged by the clock here, whether or not a job has swept them. */
-export function findableBy(finderId: string, now: Date): RawBuilder<boolean> {
+export function findableBy(finder: Member, now: Date): RawBuilder<boolean> {
   return sql`${AFLOAT}
     and (b.held_until is null or b.held_until <= ${now})
     and b.expires_at > ${now}
-    and b.author_id <> ${finderId}
-    and b.author_id not in ${keptApartFrom(finderId)}
-    and (select outcome from finds where finder_id = ${finderId} and bottle_id = b.id)
+    and b.author_id <> ${finder}
+    and b.author_id not in ${keptApartFrom(finder)}
+    and (select outcome from finds where finder_id = ${finder} and bottle_id = b.id)
       is distinct from 'reported'`;
 }
 
-export function thrownBackBy(finderId: string): RawBuilder<boolean> {
-  return sql`((select thrown_back from finds where finder_id = ${finderId} and bottle_id = b.id) is true)`;
+export function thrownBackBy(finder: Member): RawBuilder<boolean> {
+  return sql`((select thrown_back from finds where finder_id = ${finder} and bottle_id = b.id) is true)`;
 }

@@ -29,7 +29,12 @@ onBothDatabases('finding', (app) => {
     const { author, finder, id } = await adrift();
     const found = await finder.find();
 
-    expect(found).toEqual({ id, text: BOTTLE_TEXT, heldUntil: expect.stringContaining('T09:10:') });
+    expect(found).toEqual({
+      id,
+      text: BOTTLE_TEXT,
+      seenBefore: false,
+      heldUntil: expect.stringContaining('T09:10:'),
+    });
     expect(await finder.find()).toEqual(found);
     expect(await finder.me()).toMatchObject({ heldBottle: found, quota: { pickupsLeft: 2 } });
     expect(await author.bottles()).toMatchObject([{ state: 'drifting', timesFound: 1 }]);
@@ -64,13 +69,17 @@ onBothDatabases('finding', (app) => {
   });
 
   test('finds stop at thirty a day', async () => {
-    const { finder, id } = await adrift();
+    const { finder } = await adrift();
+    for (const count of [10, 10, 9]) {
+      const author = await app.member({ premium: true });
+      for (let thrown = 0; thrown < count; thrown += 1) await author.throw();
+    }
     for (let finds = 0; finds < 30; finds += 1) await finder.throwBack((await finder.find()).id);
 
     const refused = await finder.post('/bottles/pickup');
     expect(refused.code).toBe('find_limit');
     app.skip(Number(refused.headers.get('retry-after')) * 1000);
-    expect((await finder.find()).id).toBe(id);
+    expect((await finder.find()).seenBefore).toBe(true);
   });
 
   test('a hold lapses by the clock and stays counted, until midnight in Zurich', async () => {

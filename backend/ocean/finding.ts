@@ -4,10 +4,11 @@ import { sql } from 'kysely';
 import type { Scope, Tx } from '../context/transaction';
 import { activeConversationId } from '../members/active-conversation';
 import { lockMember } from '../members/locks';
+import { dropNotices } from '../notices/notices';
 import { minutesAfter, secondsUntil } from '../platform/calendar';
 import { Refusal, TryLater } from '../platform/errors';
 import { drawBottle, type Drawn } from './draw';
-import { findableBy } from './eligibility';
+import { findableBy, thrownBackBy } from './eligibility';
 import { currentHold, endHold, releaseLapsedHolds, type Hold } from './holds';
 import { readQuota, spendPickup } from './quotas';
 
@@ -22,31 +23,36 @@ export async function pickUpBottle(tx: Tx, finderId: string): Promise<HeldBottle
 
   await refuseIfSpent(tx, finderId);
   await releaseLapsedHolds(tx, finderId);
+  await dropNotices(tx, [finderId], ['bottle_adrift']);
 
   const bottle = await drawBottle(tx, finderId);
   return bottle ? startHold(tx, finderId, bottle) : null;
 }
 
 async function startHold(tx: Tx, finderId: string, bottle: Drawn): Promise<HeldBottle> {
-  const { id, text, authorId, expiresAt } = bottle;
+  const { id, text, authorId, expiresAt, thrownBack } = bottle;
   const fullHold = minutesAfter(tx.now, HOLD_MINUTES);
   // A hold never outlives its bottle, so the countdown that the finder sees is true.
-  const heldUntil = fullHold < expiresAt ? fullHold : expiresAt;
+  const expiresFirst = expiresAt <= fullHold;
+  const heldUntil = expiresFirst ? expiresAt : fullHold;
+  const isNewFinder = thrownBack === null;
+  const seenBefore = thrownBack === true;
 
   await sql`
     with held as (
       update bottles
       set state = 'held', held_by = ${finderId}, held_until = ${heldUntil},
-        times_found = times_found + 1
+        times_found = times_found + ${Number(isNewFinder)}
       where id = ${id}
     )
-    insert into finds (finder_id, bottle_id, outcome, found_at)
-    values (${finderId}, ${id}, 'held', ${tx.now})
-    on conflict (finder_id, bottle_id) do update set outcome = 'held', found_at = ${tx.now}
+    insert into finds (finder_id, bottle_id, outcome, found_at, expires_at)
+    values (${finderId}, ${id}, 'held', ${tx.now}, ${expiresFirst ? expiresAt : null})
+    on conflict (finder_id, bottle_id) do update
+    set outcome = 'held', found_at = excluded.found_at, expires_at = excluded.expires_at
   `.execute(tx.db);
-  await spendPickup(tx, finderId);
-  tx.tell(authorId, { type: 'bottles.changed' });
-  return { id, text, heldUntil: heldUntil.toISOString() };
+  await spendPickup(tx, finderId, { countsAsFind: !seenBefore });
+  if (isNewFinder) tx.tell(authorId, { type: 'bottles.changed' });
+  return { id, text, heldUntil: heldUntil.toISOString(), seenBefore };
 }
 
 export async function returnBottle(tx: Tx, hold: Hold): Promise<void> {
@@ -55,11 +61,14 @@ export async function returnBottle(tx: Tx, hold: Hold): Promise<void> {
 }
 
 export async function viewOcean({ db, now }: Scope, finderId: string): Promise<OceanView> {
-  const { rows } = await sql`
-    select 1 from bottles b where ${findableBy(finderId, now)}
-    order by slot desc limit ${sql.lit(MANY)}`.execute(db);
-  if (rows.length === 0) return { bottles: 'none' };
-  return { bottles: rows.length < MANY ? 'few' : 'many' };
+  const findable = sql`select true from bottles b where ${findableBy(finderId, now)}`;
+  const { rows } = await sql<{ count: number; hasNew: boolean | null }>`
+    select
+      (select count(*) from (${findable} order by slot desc limit ${sql.lit(MANY)}) as sample),
+      (${findable} and not ${thrownBackBy(finderId)} order by slot desc limit 1) as "hasNew"
+  `.execute(db);
+  const { count = 0, hasNew } = rows[0] ?? {};
+  return { bottles: count === 0 ? 'none' : count < MANY ? 'few' : 'many', hasNew: hasNew ?? false };
 }
 
 export async function refuseIfTalking(tx: Tx, memberId: string): Promise<void> {

@@ -1,7 +1,12 @@
-import type { HeldBottle } from '@bottle/protocol/ocean';
+import { HOLD_MINUTES } from '@bottle/protocol/limits';
+import type { EndedHold, HeldBottle } from '@bottle/protocol/ocean';
 import { sql } from 'kysely';
 import type { Scope, Tx } from '../context/transaction';
+import { iso } from '../database/instants';
+import type { Row } from '../database/tables';
+import { minutesAfter } from '../platform/calendar';
 import { notFound, Refusal } from '../platform/errors';
+import { thrownBackBy } from './eligibility';
 import { refundPickup } from './quotas';
 import type { FindOutcome } from './tables';
 
@@ -17,14 +22,42 @@ export async function currentHold(
   finderId: string,
 ): Promise<HeldBottle | null> {
   const bottle = await db
-    .selectFrom('bottles')
-    .select(['id', 'text', 'held_until'])
+    .selectFrom('bottles as b')
+    .select([
+      'id',
+      'text',
+      iso('held_until').as('heldUntil'),
+      thrownBackBy(finderId).as('seenBefore'),
+    ])
     .where('held_by', '=', finderId)
     .where('held_until', '>', now)
-    .$narrowType<{ held_until: Date }>()
     .executeTakeFirst();
-  if (!bottle) return null;
-  return { id: bottle.id, text: bottle.text, heldUntil: bottle.held_until.toISOString() };
+  return bottle ?? null;
+}
+
+/** Lets an app that was closed, or that lost an answer, say what became of the bottle. */
+export async function latestEndedHold(
+  { db, now }: Scope,
+  finderId: string,
+): Promise<EndedHold | null> {
+  const find = await db
+    .selectFrom('finds')
+    .selectAll()
+    .where('finder_id', '=', finderId)
+    .orderBy('found_at', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  const outcome = find && endingOf(find, now);
+  if (!outcome) return null;
+  const pickupBack = ['returned', 'expired', 'unavailable'].includes(outcome);
+  return { bottleId: find.bottle_id, outcome, pickupBack, foundAt: find.found_at.toISOString() };
+}
+
+function endingOf(find: Row<'finds'>, now: Date): EndedHold['outcome'] | null {
+  if (find.outcome === 'lost') return 'unavailable';
+  if (find.outcome !== 'held') return find.outcome;
+  if (find.expires_at) return find.expires_at <= now ? 'expired' : null;
+  return minutesAfter(find.found_at, HOLD_MINUTES) <= now ? 'lapsed' : null;
 }
 
 /** A bottle that this member has found at some time. Any other is none of their business. */

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { randomUUID } from 'node:crypto';
 import { expect, test, vi } from 'vitest';
 import { MINUTE_MS } from '../platform/calendar';
+import { connect } from '../realtime/testing/socket';
 import { BOTTLE_TEXT } from '../testing/client';
 import { onBothDatabases, START } from '../testing/harness';
 import { OceanModel } from './testing/model';
@@ -26,10 +27,9 @@ const MOVES = {
     const candidates = model.candidates(who);
     if (candidates.length === 0) return expect(body.bottle).toBeNull();
     expect(candidates.map(({ id }) => id)).toContain(body.bottle?.id);
-    model.find(
-      who,
-      candidates.find(({ id }) => id === body.bottle.id),
-    );
+    const bottle = candidates.find(({ id }) => id === body.bottle.id);
+    expect(body.bottle.seenBefore).toBe(model.threwBack(who, bottle));
+    model.find(who, bottle);
   },
 
   async throwBack(model, who, member) {
@@ -61,9 +61,34 @@ const MOVES = {
     model.leave(talk);
   },
 
+  async write(model, who, member) {
+    const talk = model.talkOf(who);
+    if (!talk) return;
+    expect((await member.socket.say(talk.id, 'Hello there')).type).toBe('message.accepted');
+    model.write(talk, who);
+  },
+
+  async chat(model, who, _member, members) {
+    const pair = (model.talkOf(who) ?? model.talks.find(({ active }) => active))?.members ?? [];
+    for (const one of [...pair, ...pair]) await MOVES.write(model, one, members[one]);
+  },
+
+  async read(model, who, member) {
+    const talk = model.talkOf(who);
+    if (!talk) return;
+    await member.read(talk.id, talk.messages.length);
+    model.read(talk, who);
+  },
+
+  async watch(model, who, member) {
+    await member.ok(model.watching.has(who) ? 'DELETE' : 'PUT', '/me/watch');
+    if (!model.watching.delete(who)) model.watching.add(who);
+  },
+
   async takeBack(model, who, member) {
     const bottle = model.bottles.find(
-      (own) => own.author === who && model.fate(own) === 'drifting',
+      (own) =>
+        own.author === who && (model.fate(own) === 'drifting' || own === model.talkOf(who)?.bottle),
     );
     if (!bottle) return;
     await member.ok('DELETE', `/bottles/${bottle.id}`);
@@ -85,32 +110,48 @@ const move = fc.record({
     'open',
     'leave',
     'takeBack',
+    'write',
+    'write',
+    'chat',
+    'chat',
+    'read',
+    'watch',
   ),
 });
 const jump = fc.record({
-  minutes: fc.constantFrom(4, 10, 10, 15 * 60, 12 * 24 * 60),
-  runJobs: fc.boolean(),
+  minutes: fc.constantFrom(4, 10, 10, 15 * 60, 24 * 60, 3 * 24 * 60, 12 * 24 * 60),
+  runJobs: fc.constantFrom(true, true, false),
 });
 const story = fc.array(fc.oneof({ arbitrary: move, weight: 10 }, { arbitrary: jump, weight: 1 }), {
-  minLength: 70,
-  maxLength: 70,
+  minLength: 105,
+  maxLength: 105,
 });
 
 async function expectSameState(model, members) {
   const check = async (member, who) => {
+    // Looking would count as their return.
+    if (model.absent.has(who)) return;
     const me = await member.me();
     expect({ ...me, heldBottle: me.heldBottle?.id }).toMatchObject({
       quota: { bottlesLeft: model.bottlesLeft(who), pickupsLeft: model.pickupsLeft(who) },
       activeConversationId: model.talkOf(who)?.id ?? null,
       heldBottle: model.holdOf(who)?.bottle.id,
+      watching: model.watching.has(who),
     });
+    const talk = model.talkOf(who);
+    if (talk) {
+      expect(await member.ok('GET', `/conversations/${talk.id}`)).toMatchObject({
+        unread: talk.messages.filter((message) => message.who !== who && !message.read).length,
+        closesAt: model.closesAt(talk) && new Date(model.closesAt(talk)).toISOString(),
+      });
+    }
     expect((await member.bottles()).reverse()).toMatchObject(
       model.bottles
         .filter(({ author }) => author === who)
         .map((bottle) => ({
           id: bottle.id,
           state: model.fate(bottle),
-          timesFound: model.finds.filter((find) => find.bottle === bottle).length,
+          timesFound: model.findersOf(bottle).size,
         })),
     );
   };
@@ -119,34 +160,48 @@ async function expectSameState(model, members) {
 
 onBothDatabases('the ocean against its model', (app) => {
   test(
-    'random throws, finds, returns, opens, leaves and clock jumps',
+    'random throws, finds, returns, opens, messages, leaves and clock jumps',
     { timeout: 240_000 },
     async () => {
       let model = new OceanModel(Date.parse(START), PREMIUM);
       // A stopped clock, so that the model and the server meet each deadline at the same instant.
       vi.spyOn(app.server.clock, 'now').mockImplementation(() => new Date(model.now));
-      let conversations = 0;
+      const talks = [];
+      let absences = 0;
 
       await fc.assert(
         fc.asyncProperty(story, async (steps) => {
           model = new OceanModel(Date.parse(START), PREMIUM);
           await app.reset();
           const members = await Promise.all(PREMIUM.map((premium) => app.member({ premium })));
+          for (const member of members) member.socket = await connect(member);
 
           for (const [index, step] of steps.entries()) {
             if ('minutes' in step) {
               model.now += step.minutes * MINUTE_MS;
-              if (step.runJobs) await app.server.runJobs();
+              if (step.runJobs) {
+                await app.server.runJobs();
+                model.closeSilentTalks();
+                absences += model.absent.size;
+              }
             } else {
-              await MOVES[step.name](model, step.who, members[step.who]);
+              if (model.absent.delete(step.who)) await members[step.who].me();
+              await MOVES[step.name](model, step.who, members[step.who], members);
             }
             if (index % 7 === 6) await expectSameState(model, members);
           }
-          conversations += model.talks.length;
+          talks.push(...model.talks);
+          await Promise.all(members.map(({ socket }) => socket.close()));
         }),
         { seed: 2027, numRuns: 10, endOnFailure: true },
       );
-      expect(conversations).toBeGreaterThan(5);
+      expect(talks.length).toBeGreaterThan(5);
+      const covered = [
+        talks.some(model.hasTaken),
+        talks.some(({ silent }) => silent),
+        absences > 0,
+      ];
+      expect(covered).toEqual([true, true, true]);
     },
   );
 });

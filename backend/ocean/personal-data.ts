@@ -2,12 +2,14 @@ import { deleteRowsOf, type PersonalData } from '../context/personal-data';
 import { iso } from '../database/instants';
 import { releaseLapsedHolds, UNHELD } from './holds';
 import { listOwnBottles } from './own-bottles';
+import { isWatching } from './watches';
 
 export const personalData: PersonalData = {
-  tables: { bottles: 'kept', finds: 'erased', quotas: 'erased' },
+  tables: { bottles: 'kept', finds: 'erased', quotas: 'erased', watches: 'erased' },
 
   export: async (scope, { id }) => ({
     bottles: await listOwnBottles(scope, id),
+    watching: await isWatching(scope, id),
     quotas: await scope.db
       .selectFrom('quotas')
       .select(['month', 'bottles_used as bottlesUsed'])
@@ -37,7 +39,7 @@ export const personalData: PersonalData = {
       .execute();
     await releaseLapsedHolds(tx, memberId);
     await tx.db.deleteFrom('finds').where('finder_id', '=', memberId).execute();
-    await deleteRowsOf(tx, memberId, 'quotas');
+    await deleteRowsOf(tx, memberId, 'quotas', 'watches');
   },
 
   async purge({ db }, memberId) {

@@ -22,11 +22,16 @@ interface Usage {
 }
 
 export async function readQuota({ db, now }: Scope, memberId: string): Promise<QuotaLeft> {
-  const { day, month, nextDay, nextMonth } = zurichDay(now);
+  const { day, month, start, nextDay, nextMonth } = zurichDay(now);
+  // Their pickups come back by the clock, with no job to wait for.
+  const expiredInHand = sql`(
+    select count(*) from finds
+    where finder_id = ${memberId} and found_at >= ${start} and outcome = 'held' and expires_at <= ${now}
+  )`;
   const { rows } = await sql<Usage>`
     select ${hasPremium(memberId, now)} as premium,
       max(bottles_used) as bottles,
-      max(pickups_used) filter (where pickups_day = ${day}) as pickups,
+      max(pickups_used) filter (where pickups_day = ${day}) - ${expiredInHand} as pickups,
       max(finds_used) filter (where pickups_day = ${day}) as finds
     from quotas
     where user_id = ${memberId} and month = ${month}`.execute(db);
@@ -52,15 +57,28 @@ export async function spendBottle({ db, now }: Tx, memberId: string): Promise<vo
     on conflict (user_id, month) do update set bottles_used = q.bottles_used + 1`.execute(db);
 }
 
-export async function spendPickup({ db, now }: Tx, memberId: string): Promise<void> {
+/** Goes back to the month it was spent in. A sample's bottle spent none. */
+export async function refundBottle({ db }: Tx, memberId: string, thrownAt: Date): Promise<void> {
+  await sql`
+    update quotas set bottles_used = bottles_used - 1
+    where user_id = ${memberId} and month = ${zurichDay(thrownAt).month} and bottles_used > 0
+  `.execute(db);
+}
+
+export async function spendPickup(
+  { db, now }: Tx,
+  memberId: string,
+  { countsAsFind }: { countsAsFind: boolean },
+): Promise<void> {
   const { day, month } = zurichDay(now);
   await sql`
     insert into quotas as q (user_id, month, pickups_day, pickups_used, finds_used)
-    values (${memberId}, ${month}, ${day}, 1, 1)
+    values (${memberId}, ${month}, ${day}, 1, ${Number(countsAsFind)})
     on conflict (user_id, month) do update set
       pickups_day = ${day},
       pickups_used = case when q.pickups_day = ${day} then q.pickups_used + 1 else 1 end,
-      finds_used = case when q.pickups_day = ${day} then q.finds_used + 1 else 1 end`.execute(db);
+      finds_used = excluded.finds_used + case when q.pickups_day = ${day} then q.finds_used else 0 end
+  `.execute(db);
 }
 
 /** Goes back to the day it was spent on, so a hold across midnight earns no extra pickup. */

@@ -96,7 +96,8 @@ onPostgres('races', (app) => {
       hopelessHolds: sql`select id from bottles
         where state = 'held' and (anchored or held_by in (select user_id from active_members))`,
       miscounted: sql`select user_id from quotas q
-        where bottles_used <> (select count(*) from bottles where author_id = q.user_id)
+        where bottles_used <> (select count(*) from bottles where author_id = q.user_id
+            and (state <> 'removed' or times_found > 0))
           or pickups_used <> (select count(*) from finds where finder_id = q.user_id and outcome in ('held', 'opened'))
           or bottles_used > 10 or pickups_used > 10`,
     };

@@ -17,6 +17,8 @@ declare module '../database/tables' {
       anchored: Generated<boolean>;
       held_by: string | null;
       held_until: Date | null;
+      kept_out: Generated<boolean>;
+      announce_at: Generated<Date>;
       times_found: Generated<number>;
       created_at: Date;
       expires_at: Date;
@@ -27,6 +29,13 @@ declare module '../database/tables' {
       outcome: FindOutcome;
       thrown_back: Generated<boolean>;
       found_at: Date;
+      expires_at: Date | null;
+    };
+    watches: {
+      user_id: string;
+      active: Generated<boolean>;
+      next_call_at: Date;
+      missed_calls: Generated<number>;
     };
     quotas: {
       user_id: string;

@@ -120,7 +120,7 @@ onBothDatabases('throwing', (app) => {
     expect((await stranger.find()).id).toBe(id);
   });
 
-  test('taking a bottle back keeps the quota spent, and only its author can', async () => {
+  test('taking back a bottle that nobody found returns its quota once, and only its author can', async () => {
     const [author, stranger] = [await app.member(), await app.member()];
     const { id } = await author.throw();
 
@@ -128,12 +128,21 @@ onBothDatabases('throwing', (app) => {
     expect((await author.delete(`/bottles/${id}`)).status).toBe(204);
     expect((await author.delete(`/bottles/${id}`)).status).toBe(204);
     expect(await author.bottles()).toMatchObject([{ state: 'removed' }]);
-    expect((await author.me()).quota.bottlesLeft).toBe(0);
+    expect((await author.me()).quota.bottlesLeft).toBe(1);
     expect(await stranger.find()).toBeNull();
   });
 
-  test("an answered bottle can't be taken back", async () => {
-    const { author, bottleId } = await app.pair();
-    expect((await author.delete(`/bottles/${bottleId}`)).code).toBe('bottle_unavailable');
+  test("a bottle that somebody found returns no quota, nor does last month's to this month", async () => {
+    const [author, finder] = [await app.member({ premium: true }), await app.member()];
+    const found = await author.throw();
+    await finder.throwBack((await finder.find()).id);
+    const old = await author.throw();
+    await author.ok('DELETE', `/bottles/${found.id}`);
+    expect((await author.me()).quota.bottlesLeft).toBe(8);
+
+    await app.setClock('2027-04-02T09:00:00Z');
+    await author.throw();
+    await author.ok('DELETE', `/bottles/${old.id}`);
+    expect((await author.me()).quota.bottlesLeft).toBe(9);
   });
 });

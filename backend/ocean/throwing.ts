@@ -83,6 +83,7 @@ export async function setAdrift(
       client_id: request.clientId,
       text: request.text,
       anchored: isAnchored(authorId),
+      announce_at: tx.now,
       created_at: tx.now,
       expires_at: expiresAt,
     })

@@ -8,7 +8,9 @@ import {
 } from '@bottle/protocol/ocean';
 import { reading, transact } from '../context/transaction';
 import type { Topic } from '../http/topic';
+import { dropNotices } from '../notices/notices';
 import { settleBottles } from './availability';
+import { callWatchers } from './call-watchers';
 import { pickUpBottle, returnBottle, viewOcean } from './finding';
 import { releaseLapsedHolds } from './holds';
 import { listOwnBottles, takeBack } from './own-bottles';
@@ -16,6 +18,7 @@ import { personalData } from './personal-data';
 import { restoreQuota } from './quotas';
 import { sweepExpiredBottles } from './sweeps';
 import { throwBottle } from './throwing';
+import { dropEndedWatches, endWatches, forgiveMissedCalls, startWatch } from './watches';
 
 export const ocean: Topic = {
   routes(api, context) {
@@ -41,9 +44,23 @@ export const ocean: Topic = {
       async ({ caller }) => ({ bottles: await listOwnBottles(reading(context), caller.id) }),
     );
 
+    api.post(
+      '/bottles/mine/read',
+      { schema: { summary: 'Say that the caller has seen what became of their bottles' } },
+      async ({ caller }, reply) => {
+        await dropNotices(reading(context), [caller.id], ['bottle_expired']);
+        return reply.code(204).send();
+      },
+    );
+
     api.delete(
       '/bottles/:id',
-      { schema: { summary: 'Take a drifting bottle back', params: idParams } },
+      {
+        schema: {
+          summary: 'Take a bottle back, or keep an opened one from drifting again',
+          params: idParams,
+        },
+      },
       async ({ caller, params }, reply) => {
         await transact(context, (tx) => takeBack(tx, caller.id, params.id));
         return reply.code(204).send();
@@ -67,11 +84,35 @@ export const ocean: Topic = {
         return reply.code(204).send();
       },
     );
+
+    api.put(
+      '/me/watch',
+      { schema: { summary: 'Ask to be told when a bottle drifts by' } },
+      async ({ caller }, reply) => {
+        await transact(context, (tx) => startWatch(tx, caller.id));
+        return reply.code(204).send();
+      },
+    );
+
+    api.delete(
+      '/me/watch',
+      { schema: { summary: 'Turn the watch off' } },
+      async ({ caller }, reply) => {
+        await transact(context, (tx) => endWatches(tx, [caller.id]));
+        return reply.code(204).send();
+      },
+    );
   },
   jobs: {
     releaseLapsedHolds: (context) => releaseLapsedHolds(reading(context)),
     sweepExpiredBottles,
+    dropEndedWatches: (context) => dropEndedWatches(reading(context)),
+    callWatchers,
   },
-  hooks: { standingChanged: settleBottles, memberRejoined: restoreQuota },
+  hooks: {
+    standingChanged: settleBottles,
+    memberRejoined: restoreQuota,
+    memberReturned: forgiveMissedCalls,
+  },
   personalData,
 };

@@ -5,8 +5,9 @@ export interface Push {
   token: string;
   platform: DevicePlatform;
   body: string;
-  /** What a tap opens. */
-  conversationId: string;
+  /** The web address of the screen that a tap opens. */
+  path: string;
+  conversationId: string | null;
 }
 
 export interface PushSender {

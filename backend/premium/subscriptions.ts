@@ -47,7 +47,9 @@ export async function ageSubscriptions(tx: Tx): Promise<void> {
   const { rows } = await sql<{ user_id: string }>`
     update subscriptions set state = ${stateAt(tx.now)}
     where user_id = any(array(
-      select user_id from subscriptions where state <> ${stateAt(tx.now)}
+      select user_id from subscriptions
+      where (state = 'active' and expires_at <= ${tx.now})
+        or (state = 'grace' and expires_at <= ${daysAfter(tx.now, -GRACE_DAYS)})
       for no key update skip locked
     ))
     returning user_id`.execute(tx.db);

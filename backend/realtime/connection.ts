@@ -1,7 +1,5 @@
 import { SOCKET_LIMITS, type ServerEvent } from '@bottle/protocol/socket';
-import { randomUUID } from 'node:crypto';
 import { WebSocket } from 'ws';
-import type { Visit } from './presence';
 
 /** Unsent bytes beyond which a client counts as no longer reading. */
 const MAX_BACKLOG_BYTES = 2 * 1024 * 1024;
@@ -22,8 +20,7 @@ export class ExplainingSocket extends WebSocket {
 }
 
 /** The server's end of one socket. A class, so that idle sockets share their methods. */
-export class Connection implements Visit {
-  readonly id = randomUUID();
+export class Connection {
   /** Events that came before `ready`, which has to be the first frame. */
   private early: ServerEvent[] | null = [];
   private heard = true;

@@ -9,15 +9,34 @@ const messageName = z.object({
 });
 export type MessageName = Omit<z.infer<typeof messageName>, 'type'>;
 
-export type Frame = ClientFrame | { type: 'malformed'; problem: string; message?: MessageName };
+export type Frame =
+  | ClientFrame
+  | { type: 'malformed'; problem: string; message?: MessageName }
+  | { type: 'over_limit'; conversationId?: string; message?: MessageName };
 
-export function readFrame(bytes: Buffer): Frame {
-  let json: unknown;
+const inConversation = z.object({ conversationId: z.string().max(100) });
+
+/** Undefined unless it is JSON. */
+export function parseFrame(bytes: Buffer): unknown {
   try {
-    json = JSON.parse(bytes.toString());
+    return JSON.parse(bytes.toString());
   } catch {
-    return { type: 'malformed', problem: 'A frame is one JSON object.' };
+    return undefined;
   }
+}
+
+export function isPing(json: unknown): boolean {
+  return (json as { type?: unknown } | null | undefined)?.type === 'ping';
+}
+
+/** Reads only what its refusal has to name: the text of a frame past the limit costs nothing. */
+export function overLimit(json: unknown): Frame {
+  const message = messageName.safeParse(json).data;
+  return { type: 'over_limit', ...inConversation.safeParse(json).data, message };
+}
+
+export function readFrame(json: unknown): Frame {
+  if (json === undefined) return { type: 'malformed', problem: 'A frame is one JSON object.' };
 
   const parsed = clientFrame.safeParse(json);
   if (parsed.success) return parsed.data;

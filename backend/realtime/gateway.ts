@@ -5,15 +5,17 @@ import type { IncomingMessage } from 'node:http';
 import type { Duplex } from 'node:stream';
 import { WebSocketServer, type ServerOptions } from 'ws';
 import type { Context } from '../context/context';
-import { unpackMessages } from '../conversations/express';
+import { reading } from '../context/transaction';
+import { unpackAnswers } from '../conversations/packed-answers';
 import type { Delivery } from '../database/bus';
+import { activeSessionsAmong } from '../members/sessions';
+import { inBatches } from '../platform/batches';
 import { Refusal, TryLater } from '../platform/errors';
 import { Connection, ExplainingSocket } from './connection';
 import { Connections } from './connections';
-import { openDesk } from './desk';
 import { admitUpgrade, refuseUpgrade } from './handshake';
 import { Inbox } from './inbox';
-import { NODE_BEAT_MS, trackPresence } from './presence';
+import { createInboxServices } from './inbox-services';
 
 const GOING_AWAY = 1001;
 const TRY_AGAIN_LATER = 1013;
@@ -38,11 +40,9 @@ export function createGateway(context: Context): Gateway {
   const { bus, log, settings } = context;
   const server = new WebSocketServer(SERVER_OPTIONS);
   const connections = new Connections();
-  const presence = trackPresence(context);
-  const desk = openDesk(context);
-  const timers: NodeJS.Timeout[] = [];
-
-  const noteFailure = (err: unknown): void => log.warn({ err }, 'presence not recorded');
+  const stillAdmitted = inBatches((ids: string[]) => activeSessionsAmong(reading(context), ids));
+  const services = createInboxServices(context);
+  let probing: NodeJS.Timeout | undefined;
 
   async function upgrade(request: IncomingMessage, stream: Duplex, head: Buffer): Promise<void> {
     // Node leaves an upgraded stream with no listener, and an unheard error ends the process.
@@ -54,7 +54,7 @@ export function createGateway(context: Context): Gateway {
         throw new TryLater('rate_limited', 'Too many open sockets. Close one first.', 30);
       }
       server.handleUpgrade(request, stream, head, (socket) =>
-        welcome(new Connection(socket, id, sessionId)),
+        accept(new Connection(socket, id, sessionId)),
       );
     } catch (err) {
       if (!(err instanceof Refusal)) log.error({ err }, 'handshake failed');
@@ -62,16 +62,19 @@ export function createGateway(context: Context): Gateway {
     }
   }
 
-  function welcome(connection: Connection): void {
+  function accept(connection: Connection): void {
     const { socket } = connection;
-    const inbox = new Inbox(desk, connection);
+    const inbox = new Inbox(services, connection);
     socket.pause();
     // In the connections first, then the session once more: however it ends, one of the two notices.
     connections.add(connection);
-    const arrival = presence.arrive(connection).then(
-      (isAdmitted) => (isAdmitted ? connection.begin() : connection.close(SOCKET_SESSION_ENDED)),
+    stillAdmitted([connection.sessionId]).then(
+      (sessions) =>
+        sessions.has(connection.sessionId)
+          ? connection.begin()
+          : connection.close(SOCKET_SESSION_ENDED),
       (err: unknown) => {
-        noteFailure(err);
+        log.warn({ err }, 'session not checked');
         connection.close(TRY_AGAIN_LATER);
       },
     );
@@ -85,29 +88,22 @@ export function createGateway(context: Context): Gateway {
       connection.noteSignOfLife();
       inbox.receive(frame);
     });
-    socket.on('close', () => {
-      connections.remove(connection);
-      context.inBackground('departure', () =>
-        arrival.then(() => presence.depart(connection)).catch(noteFailure),
-      );
-    });
+    socket.on('close', () => connections.remove(connection));
   }
 
   function start(): void {
     const deliver = (deliveries: Delivery[]): void =>
       deliveries.forEach((one) => connections.deliver(one));
     bus.events.on('deliveries', deliver);
-    bus.events.on('messages', (news) => deliver(unpackMessages(news)));
+    bus.events.on('packed', (packed) => deliver(unpackAnswers(packed)));
     bus.events.on('lost', () => connections.closeAll(TRY_AGAIN_LATER));
 
-    const beat = (): void => context.inBackground('beat', () => presence.beat().catch(noteFailure));
     const probe = (): void => connections.all().forEach((connection) => connection.probe());
-    timers.push(setInterval(beat, NODE_BEAT_MS), setInterval(probe, SOCKET_LIMITS.probeMs));
-    beat();
+    probing = setInterval(probe, SOCKET_LIMITS.probeMs);
   }
 
   async function stop(): Promise<void> {
-    for (const timer of timers) clearInterval(timer);
+    clearInterval(probing);
     const closed = once(server, 'close');
     server.close();
     connections.closeAll(GOING_AWAY);

@@ -2,11 +2,11 @@ import { SOCKET_LIMITS, type ServerEvent } from '@bottle/protocol/socket';
 import { setImmediate } from 'node:timers/promises';
 import { transact } from '../context/transaction';
 import { setReveal } from '../conversations/reveal';
-import { screen, sendSuspect, type Letter } from '../conversations/sending';
+import { checkMessage, sendSuspect, type CheckedMessage } from '../conversations/sending';
 import { Refusal } from '../platform/errors';
 import type { Connection } from './connection';
-import type { Desk } from './desk';
-import { readFrame, type Frame, type MessageName } from './frames';
+import { isPing, overLimit, parseFrame, readFrame, type Frame, type MessageName } from './frames';
+import type { InboxServices } from './inbox-services';
 
 const SERVER_FAULT = 1011;
 const FRAMES_AT_ONCE = 100;
@@ -14,11 +14,6 @@ const FRAMES_AT_ONCE = 100;
 const MAX_WAITING = { frames: 200, bytes: 256 * 1024 };
 
 type Retryable = 'unavailable' | 'rate_limited';
-
-/** A run is a row of messages to one conversation, which succeed or fail together. */
-function continues([first]: Letter[], frame: Frame): boolean {
-  return !first || (frame.type === 'message.send' && frame.conversationId === first.conversationId);
-}
 
 /** Acts on one socket's frames, and answers them, in the order sent. */
 export class Inbox {
@@ -31,7 +26,7 @@ export class Inbox {
   private stall: { clientId: string; code: Retryable; until: number } | null = null;
 
   constructor(
-    private readonly desk: Desk,
+    private readonly services: InboxServices,
     private readonly connection: Connection,
   ) {}
 
@@ -42,7 +37,7 @@ export class Inbox {
     if (this.isFull()) this.connection.socket.pause();
     if (this.working) return;
     this.working = true;
-    this.desk.context.inBackground('inbox', () => this.work());
+    this.services.context.inBackground('inbox', () => this.work());
   }
 
   private isFull(): boolean {
@@ -57,7 +52,7 @@ export class Inbox {
         const taken = this.waiting.splice(0, FRAMES_AT_ONCE);
         for (const frame of taken) this.waitingBytes -= frame.length;
         if (this.connection.socket.isPaused && !this.isFull()) this.connection.socket.resume();
-        await this.handle(taken.map(readFrame));
+        await this.handle(taken.map(parseFrame));
         // A flood that never reaches the database still gives other sockets their turn.
         if (this.waiting.length > 0) await setImmediate();
       }
@@ -70,65 +65,68 @@ export class Inbox {
     }
   }
 
-  private async handle(frames: Frame[]): Promise<void> {
+  private async handle(parsed: unknown[]): Promise<void> {
     const { memberId } = this.connection;
-    const counted = frames.filter((frame) => frame.type !== 'ping').length;
-    let allowance = await this.desk.allow(memberId, counted);
-    const run: Letter[] = [];
+    const counted = parsed.filter((json) => !isPing(json)).length;
+    let allowance = await this.services.allow(memberId, counted);
+    const run: CheckedMessage[] = [];
 
-    for (const frame of frames) {
-      const fits = frame.type === 'ping' || allowance-- > 0;
-      if (!continues(run, frame)) await this.sendRun(run.splice(0));
-      const letter =
-        frame.type === 'message.send' && fits && !this.stallBefore(frame)
-          ? screen(memberId, frame)
+    for (const json of parsed) {
+      const frame = isPing(json) || allowance-- > 0 ? readFrame(json) : overLimit(json);
+      const message =
+        frame.type === 'message.send' && !this.stallBefore(frame)
+          ? checkMessage(memberId, frame)
           : null;
-      if (letter?.judgement.verdict === 'allow') {
-        run.push(letter);
+      if (message?.judgement.verdict === 'allow') {
+        run.push(message);
         continue;
       }
       await this.sendRun(run.splice(0));
       if (this.connection.dismissed) return;
-      await (letter ? this.sendAlone(letter) : this.handleOther(frame, fits));
+      await (message ? this.sendAlone(message) : this.handleOther(frame));
     }
     await this.sendRun(run);
   }
 
-  private async sendRun(run: Letter[]): Promise<void> {
-    if (run.length > 0) await this.send(run, this.desk.sendTogether(run));
+  private async sendRun(run: CheckedMessage[]): Promise<void> {
+    if (run.length > 0) await this.send(run, this.services.sendTogether(run));
   }
 
-  private async sendAlone(letter: Letter): Promise<void> {
-    const stall = this.stallBefore(letter);
-    if (stall) await this.turnAway(letter, stall);
-    else await this.send([letter], sendSuspect(this.desk.context, letter));
+  private async sendAlone(message: CheckedMessage): Promise<void> {
+    const stall = this.stallBefore(message);
+    if (stall) await this.reject(message, stall);
+    else await this.send([message], sendSuspect(this.services.context, message));
   }
 
-  private async send(letters: Letter[], commit: Promise<void>): Promise<void> {
+  private async send(messages: CheckedMessage[], commit: Promise<void>): Promise<void> {
     try {
       await commit;
       this.answersUnderWay = true;
     } catch (err) {
-      this.desk.context.log.error({ err }, 'messages not stored');
-      for (const letter of letters) await this.stallOn(letter, 'unavailable');
+      this.services.context.log.error({ err }, 'messages not stored');
+      for (const message of messages) await this.stallOn(message, 'unavailable');
     }
   }
 
-  private async handleOther(frame: Frame, fits: boolean): Promise<void> {
+  private async handleOther(frame: Frame): Promise<void> {
     switch (frame.type) {
       case 'ping':
         return this.answer({ type: 'pong' });
       case 'malformed':
         return frame.message
-          ? this.turnAway(frame.message, 'invalid')
+          ? this.reject(frame.message, 'invalid')
           : this.answer({ type: 'error', code: 'invalid', message: frame.problem });
+      case 'over_limit': {
+        const { message, conversationId } = frame;
+        return message
+          ? this.stallOn(message, 'rate_limited')
+          : this.answer({ type: 'error', code: 'rate_limited', conversationId });
+      }
       case 'message.send':
-        return fits
-          ? this.turnAway(frame, this.stall?.code ?? 'unavailable')
-          : this.stallOn(frame, 'rate_limited');
+        return this.reject(frame, this.stall?.code ?? 'unavailable');
       case 'reveal.set': {
         const { conversationId } = frame;
-        const code = fits ? await this.reveal(conversationId, frame.requested) : 'rate_limited';
+        const code = await this.reveal(conversationId, frame.requested);
         if (code) await this.answer({ type: 'error', code, conversationId });
       }
     }
@@ -139,7 +137,7 @@ export class Inbox {
     conversationId: string,
     requested: boolean,
   ): Promise<Refusal['code'] | null> {
-    const { context } = this.desk;
+    const { context } = this.services;
     const request = { conversationId, memberId: this.connection.memberId, requested };
     try {
       await transact(context, (tx) => setReveal(tx, request));
@@ -164,19 +162,16 @@ export class Inbox {
     this.stallBefore(message);
     const { clientId } = this.stall ?? message;
     this.stall = { clientId, code, until: performance.now() + SOCKET_LIMITS.stallMs };
-    return this.turnAway(message, code);
+    return this.reject(message, code);
   }
 
-  private turnAway(
-    { conversationId, clientId }: MessageName,
-    code: Refusal['code'],
-  ): Promise<void> {
+  private reject({ conversationId, clientId }: MessageName, code: Refusal['code']): Promise<void> {
     return this.answer({ type: 'message.rejected', conversationId, clientId, code });
   }
 
   /** For what concerns this socket alone, and must get through when the database doesn't. */
   private async answer(event: ServerEvent): Promise<void> {
-    if (this.answersUnderWay) await this.desk.context.bus.caughtUp(this.desk.context.db);
+    if (this.answersUnderWay) await this.services.context.bus.caughtUp(this.services.context.db);
     this.answersUnderWay = false;
     this.connection.send(event);
   }

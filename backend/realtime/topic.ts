@@ -1,6 +1,5 @@
 import type { Topic } from '../http/topic';
 import { createGateway } from './gateway';
-import { closeSocketsOfEndedSessions, forgetDeadNodes } from './presence';
 
 export const realtime: Topic = {
   // Beside Fastify's router, which would keep a request and a reply in memory for every socket.
@@ -10,6 +9,4 @@ export const realtime: Topic = {
     app.server.once('listening', gateway.start);
     app.addHook('preClose', gateway.stop);
   },
-  jobs: { forgetDeadNodes, closeSocketsOfEndedSessions },
-  personalData: { tables: { nodes: 'impersonal', sockets: 'kept' } },
 };

@@ -3,8 +3,9 @@ import { reading, type Scope } from '../context/transaction';
 import type { Topic } from '../http/topic';
 import { activeConversationId } from '../members/active-conversation';
 import type { Caller } from '../members/sessions';
-import { currentHold } from '../ocean/holds';
+import { currentHold, latestEndedHold } from '../ocean/holds';
 import { readQuota } from '../ocean/quotas';
+import { isWatching } from '../ocean/watches';
 
 /** `GET /me`, which gathers from every topic. */
 export const me: Topic = {
@@ -21,7 +22,7 @@ export const me: Topic = {
 };
 
 async function describeMe(scope: Scope, caller: Caller): Promise<Me> {
-  const [user, left, conversationId, heldBottle] = await Promise.all([
+  const [user, left, conversationId, heldBottle, endedHold, watching] = await Promise.all([
     scope.db
       .selectFrom('users')
       .select(['verification', 'retake', 'trust_score as trustScore', 'is_sample as isSample'])
@@ -30,6 +31,8 @@ async function describeMe(scope: Scope, caller: Caller): Promise<Me> {
     readQuota(scope, caller.id),
     activeConversationId(scope, caller.id),
     currentHold(scope, caller.id),
+    latestEndedHold(scope, caller.id),
+    isWatching(scope, caller.id),
   ]);
 
   return {
@@ -39,10 +42,13 @@ async function describeMe(scope: Scope, caller: Caller): Promise<Me> {
     quota: {
       bottlesLeft: left.bottlesLeft,
       pickupsLeft: left.pickupsLeft,
+      findsLeft: left.findsLeft,
       bottlesRefillAt: left.bottlesRefillAt.toISOString(),
       pickupsRefillAt: left.pickupsRefillAt.toISOString(),
     },
     activeConversationId: conversationId,
     heldBottle,
+    endedHold: heldBottle ? null : endedHold,
+    watching,
   };
 }

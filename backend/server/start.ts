@@ -1,19 +1,20 @@
-import { Cron } from 'croner';
 import type { AddressInfo } from 'node:net';
 import type { Context } from '../context/context';
 import { openBus } from '../database/bus';
-import { openDatabase, tidyEmbedded } from '../database/open';
+import { openDatabase } from '../database/open';
 import type { Api, Topic } from '../http/topic';
 import { StartupError } from '../platform/errors';
 import { deriveSecrets } from '../platform/secrets';
 import type { Settings } from '../platform/settings';
 import { createHttp } from './http';
-import { jobRunner } from './jobs';
+import { createJobs } from './jobs';
 import { TOPICS } from './topics';
 
 /** What differs between production, local mode and tests. */
 export interface Parts extends Pick<Context, 'settings' | 'clock' | 'mailer' | 'push' | 'log'> {
   extraTopics: Topic[];
+  /** False leaves the jobs to `runJobs`, so that a test decides when time acts. */
+  scheduled?: boolean;
 }
 
 export interface Server {
@@ -25,7 +26,11 @@ export interface Server {
   close(): Promise<void>;
 }
 
-export async function startServer({ extraTopics, ...parts }: Parts): Promise<Server> {
+export async function startServer({
+  extraTopics,
+  scheduled = true,
+  ...parts
+}: Parts): Promise<Server> {
   const { settings, log } = parts;
   const database = await openDatabase(settings, log);
   const underWay = new Set<Promise<unknown>>();
@@ -50,15 +55,14 @@ export async function startServer({ extraTopics, ...parts }: Parts): Promise<Ser
 
   const app = createHttp(context, topics);
   const address = (): AddressInfo => app.server.address() as AddressInfo;
-  const runJobs = jobRunner(context, topics);
-  const schedules: Cron[] = [];
+  const jobs = createJobs(context, topics);
 
   async function idle(): Promise<void> {
     while (underWay.size > 0) await Promise.all(underWay);
   }
 
   async function close(): Promise<void> {
-    for (const schedule of schedules) schedule.stop();
+    jobs.stop();
     await app.close();
     await idle();
     await database.close();
@@ -70,13 +74,9 @@ export async function startServer({ extraTopics, ...parts }: Parts): Promise<Ser
   });
 
   const url = context.publicUrl();
-  context.inBackground('jobs', runJobs);
-  schedules.push(new Cron('* * * * *', () => context.inBackground('jobs', runJobs)));
-  if (!settings.databaseUrl) {
-    const tidy = (): void => context.inBackground('vacuum', ({ db }) => tidyEmbedded(db));
-    schedules.push(new Cron('*/5 * * * *', tidy));
-  }
-  return { url, context, runJobs, idle, close };
+  context.inBackground('jobs', jobs.runAll);
+  if (scheduled) jobs.schedule();
+  return { url, context, runJobs: jobs.runAll, idle, close };
 }
 
 async function listen(app: Api, { host, port }: Settings): Promise<void> {

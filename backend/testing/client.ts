@@ -57,6 +57,7 @@ export async function newMember(url: string, options = {}) {
     throwBack: (id: string) => client.ok('POST', `/bottles/${id}/return`),
     open: async (id: string) => (await client.ok('POST', `/bottles/${id}/open`)).conversationId,
     leave: (id: string) => client.ok('POST', `/conversations/${id}/leave`),
+    read: (id: string, seq: number) => client.ok('POST', `/conversations/${id}/read`, { seq }),
     bottles: async () => (await client.ok('GET', '/bottles/mine')).bottles,
   };
 }

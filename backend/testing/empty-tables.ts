@@ -7,6 +7,6 @@ export async function emptyTables(server: LocalServer) {
   await sql`do $$ begin execute (
     select 'truncate ' || string_agg(quote_ident(tablename), ', ') from pg_tables
     where schemaname = 'public' and tablename not like 'kysely%'
-      and tablename not in ('installation', 'nodes')
+      and tablename <> 'installation'
   ); end $$`.execute(server.context.db);
 }

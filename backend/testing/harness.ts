@@ -57,8 +57,16 @@ function useServer(engine: Engine, environment: object) {
     setClock: (now: string | Date) => app.client().ok('POST', '/local/clock', { now }),
     /** Moves the clock without running any job. */
     skip: (ms: number) => server.clock.set(new Date(server.clock.now().getTime() + ms)),
+    /** Moves the clock on, and runs the jobs that are due. */
+    async wait(ms: number) {
+      app.skip(ms);
+      await server.runJobs();
+      await server.idle();
+    },
+    subjectsTo: ({ email }) => server.mailbox.read(email).map(({ subject }) => subject),
     async reset() {
       await emptyTables(server);
+      server.push.sent.length = 0;
       server.clock.set(new Date(START));
     },
   };
@@ -67,7 +75,7 @@ function useServer(engine: Engine, environment: object) {
     if (engine === 'PostgreSQL') database = await scratchDatabase();
     server = await startStandIn(
       { PORT: '0', LOG_LEVEL: 'info', DATABASE_URL: database?.url, ...environment },
-      { print() {}, logTo: { write: (line) => void logs.push(line) } },
+      { print() {}, scheduled: false, logTo: { write: (line) => void logs.push(line) } },
     );
   });
   beforeEach(async () => {

@@ -34,19 +34,23 @@ export async function recordFlag(tx: Tx, finding: Finding): Promise<void> {
   await queue(tx, 'flag', finding);
 }
 
-/** Charges for a rejected text, once however often it is sent. Call `lockWithPartners` first. */
-export async function chargeRejection(tx: Tx, finding: Finding): Promise<void> {
+/**
+ * Charges for a rejected text, once however often it is sent, and gives the points that it cost.
+ * Call `lockWithPartners` first.
+ */
+export async function chargeRejection(tx: Tx, finding: Finding): Promise<number> {
   // A name is not a message to anyone, and a real one can look like an insult.
-  if (finding.source === 'name') return;
+  if (finding.source === 'name') return 0;
 
   const eventKey = rejectionKey(tx.context.secrets, finding.text);
   const change = { memberId: finding.authorId, reason: 'rejection' } as const;
   if (await changeTrust(tx, { ...change, delta: TRUST.rejection, eventKey })) {
     await queue(tx, 'rejection', finding, { eventKey });
-  } else {
-    // A repeat costs nothing, but its week is no longer a clean one.
-    await changeTrust(tx, { ...change, delta: 0, eventKey: repeatKey(eventKey, tx.now) });
+    return -TRUST.rejection;
   }
+  // A repeat costs nothing, but its week is no longer a clean one.
+  await changeTrust(tx, { ...change, delta: 0, eventKey: repeatKey(eventKey, tx.now) });
+  return 0;
 }
 
 /**
@@ -55,11 +59,14 @@ export async function chargeRejection(tx: Tx, finding: Finding): Promise<void> {
  */
 export async function recordRejection(context: Context, finding: Finding): Promise<Refusal> {
   const { authorId, rule } = finding;
-  await transact(context, async (tx) => {
+  const trustCost = await transact(context, async (tx) => {
     await lockWithPartners(tx, [authorId]);
-    await chargeRejection(tx, finding);
+    return chargeRejection(tx, finding);
   });
-  return new Refusal('content_rejected', `This text breaks the rules (${rule}).`, { rule });
+  return new Refusal('content_rejected', `This text breaks the rules (${rule}).`, {
+    rule,
+    trustCost,
+  });
 }
 
 async function queue(

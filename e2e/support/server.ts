@@ -20,4 +20,7 @@ const testControls = {
   },
 };
 
-const server = await startStandIn(process.env, { extraTopics: [webApp, testControls] });
+const server = await startStandIn(process.env, {
+  scheduled: false,
+  extraTopics: [webApp, testControls],
+});

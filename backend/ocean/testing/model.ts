@@ -1,4 +1,5 @@
 const MINUTE = 60_000;
+const HOUR = 60 * MINUTE;
 const dayOf = (time) => new Date(time).toLocaleDateString('sv', { timeZone: 'Europe/Zurich' });
 
 /** The ocean's rules in the plainest form, as a second opinion on the server. Members are numbers. */
@@ -6,6 +7,8 @@ export class OceanModel {
   bottles = [];
   finds = [];
   talks = [];
+  absent = new Set();
+  watching = new Set();
 
   constructor(
     public now: number,
@@ -15,20 +18,31 @@ export class OceanModel {
   talkOf = (who) => this.talks.find((talk) => talk.active && talk.members.includes(who));
   isRunning = (find) => find.outcome === 'held' && find.until > this.now;
   holdOf = (who) => this.finds.find((find) => find.who === who && this.isRunning(find));
+  expiredInHand = ({ until, bottle }) => until === bottle.expires && until <= this.now;
+  findersOf = (bottle) =>
+    new Set(this.finds.filter((find) => find.bottle === bottle).map(({ who }) => who));
+  threwBack = (who, bottle) =>
+    this.finds.some(
+      (find) => find.who === who && find.bottle === bottle && find.outcome === 'returned',
+    );
+  hasTaken = ({ members, messages }) =>
+    members.every((member) => messages.filter(({ who }) => who === member).length >= 3);
   fate = (bottle) =>
     bottle.state === 'drifting' && bottle.expires <= this.now ? 'expired' : bottle.state;
 
   bottlesLeft(who) {
     const month = dayOf(this.now).slice(0, 7);
     const used = this.bottles.filter(
-      (bottle) => bottle.author === who && bottle.day.startsWith(month),
+      (bottle) => bottle.author === who && bottle.day.startsWith(month) && !bottle.refunded,
     );
     return (this.premium[who] ? 10 : 1) - used.length;
   }
 
   pickupsLeft(who) {
     const today = this.finds.filter((find) => find.who === who && find.day === dayOf(this.now));
-    const counted = today.filter(({ outcome }) => outcome === 'held' || outcome === 'opened');
+    const counted = today.filter(
+      (find) => find.outcome === 'opened' || (find.outcome === 'held' && !this.expiredInHand(find)),
+    );
     return (this.premium[who] ? 10 : 3) - counted.length;
   }
 
@@ -38,15 +52,11 @@ export class OceanModel {
         this.fate(bottle) === 'drifting' &&
         bottle.author !== who &&
         !this.talkOf(bottle.author) &&
+        !this.absent.has(bottle.author) &&
         !this.finds.some((find) => find.bottle === bottle && this.isRunning(find)) &&
         !this.talks.some(({ members }) => members.includes(who) && members.includes(bottle.author)),
     );
-    const fresh = findable.filter(
-      (bottle) =>
-        !this.finds.some(
-          (find) => find.who === who && find.bottle === bottle && find.outcome === 'returned',
-        ),
-    );
+    const fresh = findable.filter((bottle) => !this.threwBack(who, bottle));
     return fresh.length > 0 ? fresh : findable;
   }
 
@@ -70,18 +80,58 @@ export class OceanModel {
     find.outcome = 'opened';
     find.bottle.state = 'opened';
     const members = [find.who, find.bottle.author];
-    this.talks.push({ id, members, bottle: find.bottle, active: true });
+    this.talks.push({
+      id,
+      members,
+      bottle: find.bottle,
+      active: true,
+      opened: this.now,
+      messages: [],
+    });
+    for (const who of members) this.watching.delete(who);
     this.lose(({ who, bottle }) => members.includes(who) || members.includes(bottle.author));
   }
 
-  /** Nobody writes in this model, so the bottle always drifts again. */
+  read(talk, who) {
+    for (const message of talk.messages) if (message.who !== who) message.read = true;
+  }
+
+  write(talk, who) {
+    this.read(talk, who);
+    talk.messages.push({ who, at: this.now, read: false });
+  }
+
+  firstUnanswered({ messages }) {
+    return messages[messages.findLastIndex(({ who }) => who !== messages.at(-1).who) + 1];
+  }
+
+  closesAt(talk) {
+    if (this.hasTaken(talk)) return null;
+    const finderWrote = talk.messages.some(({ who }) => who === talk.members[0]);
+    return finderWrote ? this.firstUnanswered(talk).at + 72 * HOUR : talk.opened + 24 * HOUR;
+  }
+
+  closeSilentTalks() {
+    for (const talk of this.talks) {
+      if (!talk.active || (this.closesAt(talk) ?? Infinity) > this.now) continue;
+      this.leave(talk);
+      talk.silent = true;
+      const waiting = this.firstUnanswered(talk);
+      if (waiting && !waiting.read)
+        this.absent.add(talk.members.find((who) => who !== waiting.who));
+    }
+  }
+
   leave(talk) {
     talk.active = false;
-    talk.bottle.state = 'drifting';
+    if (!this.hasTaken(talk)) talk.bottle.state = talk.bottle.keptOut ? 'removed' : 'drifting';
   }
 
   takeBack(bottle) {
+    bottle.keptOut = true;
+    if (bottle.state === 'opened') return;
     bottle.state = 'removed';
+    bottle.refunded = this.findersOf(bottle).size === 0;
     this.lose((find) => find.bottle === bottle);
   }
 

@@ -2,6 +2,7 @@ import type { TestApp } from '../../testing/harness';
 import { connect } from './socket';
 
 export const THREAT = 'I know where you live and I will kill you.';
+export const FLAGGED = 'Can you send me some money by Western Union?';
 
 /** Two new members in a conversation, each with a socket: `a` is the author's, `b` the finder's. */
 export async function chatting(app: TestApp, author = {}, finder = {}) {
@@ -23,5 +24,13 @@ export async function chatting(app: TestApp, author = {}, finder = {}) {
     await app.server.context.bus.caughtUp(app.db);
     await Promise.all([a.settle(), b.settle()]);
   }
-  return { ...pair, id, path: `/conversations/${id}`, a, b, revealBoth, settle };
+
+  /** The finder writes and the author answers, so many times. Three make the conversation take. */
+  async function exchange(times = 3) {
+    for (let time = 0; time < times; time += 1) {
+      await b.say(id, 'What do you see from your window?');
+      await a.say(id, 'The lake, and you?');
+    }
+  }
+  return { ...pair, id, path: `/conversations/${id}`, a, b, revealBoth, settle, exchange };
 }

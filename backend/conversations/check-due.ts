@@ -1,0 +1,75 @@
+import { min } from 'date-fns';
+import { sql } from 'kysely';
+import type { Context } from '../context/context';
+import { transact, type Tx } from '../context/transaction';
+import { addNotices, dropSeenNotices, dueAt, type Notice } from '../notices/notices';
+import { closeForSilence } from './closing';
+import { closesAt, remindsAt } from './deadlines';
+import { noticeTo, readPositions, unreadNotice } from './notices';
+import type { ConversationRow } from './sides';
+
+const BATCH = 200;
+
+/** Brings up to date each conversation that has new messages, or has reached a deadline. */
+export async function checkDueConversations(context: Context): Promise<void> {
+  for (let checked = BATCH; checked === BATCH;) {
+    const rows = await transact(context, checkBatch);
+    for (const row of rows) {
+      const deadline = closesAt(row);
+      if (!deadline || deadline > context.clock.now()) continue;
+      // A transaction of its own, because members are locked before their conversation.
+      await transact(context, (tx) => closeForSilence(tx, row));
+    }
+    checked = rows.length;
+  }
+}
+
+async function checkBatch(tx: Tx): Promise<ConversationRow[]> {
+  const { rows } = await sql<ConversationRow>`
+    select * from conversations where check_at <= ${tx.now}
+    order by check_at limit ${sql.lit(BATCH)}
+    for no key update skip locked`.execute(tx.db);
+  if (rows.length === 0) return rows;
+
+  const notices: Notice[] = [];
+  const changes = rows.map((before) => {
+    const row = takeDueNotices(before, tx.now, notices);
+    const { id, notice_from, noticed_seq, reminded } = row;
+    return { id, notice_from, noticed_seq, reminded, check_at: nextCheck(row) };
+  });
+
+  await dropSeenNotices(tx, rows.flatMap(readPositions));
+  await addNotices(tx, notices);
+  await sql`
+    update conversations c
+    set notice_from = next.notice_from, noticed_seq = next.noticed_seq, reminded = next.reminded,
+      check_at = next.check_at
+    from json_populate_recordset(null::conversations, ${JSON.stringify(changes)}::text::json) as next
+    where c.id = any(${rows.map(({ id }) => id)}::uuid[]) and c.id = next.id`.execute(tx.db);
+  return rows;
+}
+
+/** Adds what is due to `notices`, and gives the row as it is without them. */
+function takeDueNotices(before: ConversationRow, now: Date, notices: Notice[]): ConversationRow {
+  let row = before;
+  if (row.notice_from && dueAt('push', row.notice_from) <= now) {
+    notices.push(unreadNotice(row, row.notice_from));
+    row = { ...row, notice_from: null, noticed_seq: row.message_count };
+  }
+  const reminder = remindsAt(row);
+  if (reminder && reminder <= now) {
+    notices.push(noticeTo(row, row.turn, closesAt(row) ? 'closing_soon' : 'reminder', reminder));
+    row = { ...row, reminded: true };
+  }
+  return row;
+}
+
+function nextCheck(row: ConversationRow): Date | null {
+  const deadlines = [
+    row.notice_from && dueAt('push', row.notice_from),
+    remindsAt(row),
+    closesAt(row),
+  ];
+  const ahead = deadlines.filter((deadline) => deadline !== null);
+  return ahead.length > 0 ? min(ahead) : null;
+}

@@ -1,0 +1,27 @@
+import { runHook } from '../context/hooks';
+import type { Tx } from '../context/transaction';
+
+/** A locked member's bottles wait until their next signed-in call. */
+export async function markAbsent(tx: Tx, memberId: string): Promise<void> {
+  await tx.db
+    .updateTable('users')
+    .set({ absent: true, awaited: true })
+    .where('id', '=', memberId)
+    .execute();
+  await runHook(tx, 'standingChanged', [memberId]);
+}
+
+/** The next signed-in call of this locked member will run the `memberReturned` hook. */
+export async function awaitReturn({ db }: Tx, memberId: string): Promise<void> {
+  await db.updateTable('users').set({ awaited: true }).where('id', '=', memberId).execute();
+}
+
+export async function markReturned(tx: Tx, memberId: string): Promise<void> {
+  await tx.db
+    .updateTable('users')
+    .set({ absent: false, awaited: false })
+    .where('id', '=', memberId)
+    .execute();
+  await runHook(tx, 'standingChanged', [memberId]);
+  await runHook(tx, 'memberReturned', memberId);
+}

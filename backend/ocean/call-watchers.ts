@@ -1,0 +1,93 @@
+import { WATCH } from '@bottle/protocol/limits';
+import { max } from 'date-fns';
+import { sql, type RawBuilder } from 'kysely';
+import type { Context } from '../context/context';
+import { reading, transact, type Tx } from '../context/transaction';
+import { awaitReturn } from '../members/absence';
+import { addNotices } from '../notices/notices';
+import { daysAfter, minutesAfter } from '../platform/calendar';
+import { AFLOAT, findableBy, isFree, thrownBackBy } from './eligibility';
+import { readQuota } from './quotas';
+import { NOT_CALLED } from './watches';
+
+/** These two bound a minute's work, whatever the size of the ocean. */
+const BOTTLES_A_RUN = 100;
+const WATCHERS_A_RUN = 500;
+
+/** For a bottle that had nobody to tell, as while somebody holds it. */
+const RETRY_MINUTES = 5;
+
+const WATCHER = sql.ref('w.user_id');
+
+function isCallable(now: Date): RawBuilder<boolean> {
+  return sql`w.next_call_at <= ${now} and not ${NOT_CALLED} and ${isFree(WATCHER)}`;
+}
+
+/** Tells watchers of the bottles that they could find. A throw leaves this to the job. */
+export async function callWatchers(context: Context): Promise<void> {
+  const { db, now } = reading(context);
+  const { rows: bottles } = await sql<{ id: string }>`
+    select id from bottles b where ${AFLOAT} and announce_at <= ${now}
+    order by announce_at limit ${sql.lit(BOTTLES_A_RUN)}`.execute(db);
+  if (bottles.length === 0) return;
+
+  const { rows } = await sql<{ user_id: string }>`
+    select user_id from watches w where ${isCallable(now)}
+    order by random() limit ${sql.lit(WATCHERS_A_RUN)}`.execute(db);
+  let shuffled = rows.map(({ user_id }) => user_id);
+
+  for (const { id } of bottles) {
+    if (shuffled.length === 0) return;
+    const chosen = await transact(context, (tx) => announce(tx, id, shuffled));
+    shuffled = shuffled.filter((memberId) => !chosen.includes(memberId));
+  }
+}
+
+/** Gives the watchers that it chose: the first of `shuffled` who could find the bottle. */
+async function announce(tx: Tx, bottleId: string, shuffled: string[]): Promise<string[]> {
+  const { db, now } = tx;
+  // Neither lock is waited for, so taking the bottle before its watchers can't deadlock.
+  const bottle = await db
+    .selectFrom('bottles')
+    .select('announce_at')
+    .where('id', '=', bottleId)
+    .where('announce_at', '<=', now)
+    .forNoKeyUpdate()
+    .skipLocked()
+    .executeTakeFirst();
+  if (!bottle) return [];
+
+  const { rows: chosen } = await sql<{ user_id: string; next_call_at: Date }>`
+    select watcher.* from unnest(${shuffled}::uuid[]) as candidate, lateral (
+      select w.user_id, w.next_call_at from watches w, users member, bottles b
+      where w.user_id = candidate and member.id = candidate and b.id = ${bottleId}
+        and ${isCallable(now)} and ${findableBy(WATCHER, now)} and not ${thrownBackBy(WATCHER)}
+      for no key update of member, w skip locked
+    ) as watcher
+    limit ${sql.lit(WATCH.callsPerBottleHour)}`.execute(db);
+  for (const { user_id, next_call_at } of chosen) {
+    await call(tx, user_id, max([bottle.announce_at, next_call_at]));
+  }
+
+  await db
+    .updateTable('bottles')
+    .set({ announce_at: minutesAfter(now, chosen.length > 0 ? 60 : RETRY_MINUTES) })
+    .where('id', '=', bottleId)
+    .execute();
+  return chosen.map(({ user_id }) => user_id);
+}
+
+/** Someone with no pickup left couldn't find the bottle, so their turn waits for the refill. */
+async function call(tx: Tx, memberId: string, at: Date): Promise<void> {
+  const watch = tx.db.updateTable('watches').where('user_id', '=', memberId);
+  const { pickupsLeft, findsLeft, pickupsRefillAt } = await readQuota(tx, memberId);
+  if (pickupsLeft === 0 || findsLeft === 0) {
+    await watch.set({ next_call_at: pickupsRefillAt }).execute();
+    return;
+  }
+  await watch
+    .set({ next_call_at: daysAfter(tx.now, 1), missed_calls: sql`missed_calls + 1` })
+    .execute();
+  await awaitReturn(tx, memberId);
+  await addNotices(tx, [{ memberId, kind: 'bottle_adrift', at }]);
+}

@@ -1,0 +1,88 @@
+import { expect, test } from 'vitest';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../platform/calendar';
+import { introduce } from '../testing/client';
+import { onBothDatabases } from '../testing/harness';
+
+onBothDatabases('the watch', (app) => {
+  async function watcher(member?) {
+    member ??= await app.member();
+    await member.ok('PUT', '/me/watch');
+    return member;
+  }
+  const calls = (member) =>
+    app.subjectsTo(member).filter((subject) => subject === 'A bottle is drifting by').length;
+  const throwOne = async () => (await app.member()).throw();
+
+  test('it is turned on and off, however often each is asked', async () => {
+    const member = await watcher(await watcher());
+    expect((await member.me()).watching).toBe(true);
+    await member.ok('DELETE', '/me/watch');
+    await member.ok('DELETE', '/me/watch');
+    await throwOne();
+    await app.wait(HOUR_MS);
+    expect([(await member.me()).watching, calls(member)]).toEqual([false, 0]);
+  });
+
+  test('a bottle calls three watchers an hour, each once a day, and is kept for none', async () => {
+    const watchers = await Promise.all(Array.from({ length: 7 }, () => watcher()));
+    const { id } = await throwOne();
+    const totals = [];
+    for (const minutes of [3, 55, 10, 65, 65]) {
+      await app.wait(minutes * MINUTE_MS);
+      totals.push(watchers.reduce((sum, member) => sum + calls(member), 0));
+    }
+    expect(totals).toEqual([3, 3, 6, 7, 7]);
+    expect((await (await app.member()).find()).id).toBe(id);
+  });
+
+  test('nobody is called for their own bottle, one that they threw back, or with no pickup left', async () => {
+    const [author, choosy, spent] = [await app.member(), await app.member(), await app.member()];
+    await author.throw();
+    await choosy.throwBack((await choosy.find()).id);
+    for (let pickup = 0; pickup < 3; pickup += 1) {
+      await spent.find();
+      app.skip(11 * MINUTE_MS);
+    }
+    const watchers = await Promise.all([author, choosy, spent].map(watcher));
+    await app.wait(HOUR_MS);
+    expect(watchers.map(calls)).toEqual([0, 0, 0]);
+    await app.wait(DAY_MS);
+    expect(watchers.map(calls)).toEqual([0, 0, 1]);
+  });
+
+  test('looking before the mail goes drops it', async () => {
+    const member = await watcher();
+    await throwOne();
+    await app.wait(MINUTE_MS);
+    await member.find();
+    await app.wait(HOUR_MS);
+    expect(calls(member)).toBe(0);
+  });
+
+  test('turning it off and on earns no second call that day', async () => {
+    const member = await watcher();
+    await throwOne();
+    await app.wait(HOUR_MS);
+    await member.ok('DELETE', '/me/watch');
+    await app.wait(HOUR_MS);
+    await watcher(member);
+    await app.wait(2 * HOUR_MS);
+    expect(calls(member)).toBe(1);
+  });
+
+  test('it ends for whoever stays away after two calls in a row', async () => {
+    const [away, faithful] = [await watcher(), await watcher()];
+    await throwOne();
+    for (let day = 0; day < 4; day += 1) {
+      await app.wait(DAY_MS + HOUR_MS);
+      await faithful.me();
+    }
+    expect([calls(away), (await away.me()).watching]).toEqual([2, false]);
+    expect([calls(faithful), (await faithful.me()).watching]).toEqual([4, true]);
+  });
+
+  test('it ends for both when a conversation starts', async () => {
+    const { author, finder } = await introduce(await watcher(), await watcher());
+    expect([(await author.me()).watching, (await finder.me()).watching]).toEqual([false, false]);
+  });
+});

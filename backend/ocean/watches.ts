@@ -1,0 +1,51 @@
+import { WATCH } from '@bottle/protocol/limits';
+import { sql } from 'kysely';
+import type { Scope, Tx } from '../context/transaction';
+import { lockMember } from '../members/locks';
+import { dropNotices } from '../notices/notices';
+
+// A watch that ends keeps its row until its day is over, so that turning it on again earns no
+// second call that day.
+
+/** Spelled out, so that the planner can match the `watches_ending` index. */
+export const NOT_CALLED = sql<boolean>`(not active or missed_calls >= ${sql.lit(WATCH.missedCalls)})`;
+
+export async function startWatch(tx: Tx, memberId: string): Promise<void> {
+  await lockMember(tx, memberId);
+  await tx.db
+    .insertInto('watches')
+    .values({ user_id: memberId, next_call_at: tx.now })
+    .onConflict((conflict) =>
+      conflict.column('user_id').doUpdateSet({ active: true, missed_calls: 0 }),
+    )
+    .execute();
+  tx.tell(memberId, { type: 'me.changed' });
+}
+
+export async function endWatches(tx: Tx, memberIds: string[]): Promise<void> {
+  const { rows } = await sql<{ user_id: string }>`
+    update watches set active = false where user_id = any(${memberIds}::uuid[]) and active
+    returning user_id`.execute(tx.db);
+  for (const { user_id } of rows) tx.tell(user_id, { type: 'me.changed' });
+  if (rows.length > 0) await dropNotices(tx, memberIds, ['bottle_adrift']);
+}
+
+export async function isWatching({ db }: Scope, memberId: string): Promise<boolean> {
+  const watch = await db
+    .selectFrom('watches')
+    .select('active')
+    .where('user_id', '=', memberId)
+    .executeTakeFirst();
+  return watch?.active ?? false;
+}
+
+/** Coming back within a day of the last call keeps the watch going. */
+export async function forgiveMissedCalls({ db, now }: Tx, memberId: string): Promise<void> {
+  await sql`
+    update watches set missed_calls = 0, active = active and not (${NOT_CALLED} and next_call_at <= ${now})
+    where user_id = ${memberId}`.execute(db);
+}
+
+export async function dropEndedWatches({ db, now }: Scope): Promise<void> {
+  await sql`delete from watches where ${NOT_CALLED} and next_call_at <= ${now}`.execute(db);
+}
