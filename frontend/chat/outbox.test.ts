@@ -28,7 +28,7 @@ test('messages queued offline survive a restart, and go before one sent as the l
   const before = await startChat(chat);
   chat.network.cut();
   await before.send('1', '2', '3');
-  before.host.stop();
+  before.sessions.stop();
 
   const after = await startChat(chat);
   expect(after.shown()).toEqual(['1 (sending)', '2 (sending)', '3 (sending)']);
@@ -74,7 +74,7 @@ test('a rejected message keeps its place and its text, holds nothing up and is n
   await before.send('1');
   chat.refuseNext({ code: 'content_rejected', rule: 'threat' });
   await before.send('2', '3');
-  before.host.stop();
+  before.sessions.stop();
 
   const after = await startChat(chat);
   await pass(60_000);
@@ -104,7 +104,7 @@ test('two windows of one session don’t overwrite each other’s queue', async 
   chat.network.cut();
   await windows[0]!.send('1');
   await windows[1]!.send('2');
-  windows.forEach(({ host }) => host.stop());
+  windows.forEach(({ sessions }) => sessions.stop());
 
   chat.network.restore();
   await startChat(chat);

@@ -142,7 +142,7 @@ describe('the Ocean’s banner', () => {
     chat.partner.write('unread too');
     before.store.dispatch(draftChanged({ conversationId: CONVERSATION_ID, text: 'I was about' }));
     await settle();
-    before.host.stop();
+    before.sessions.stop();
 
     chat.network.cut();
     const after = await startChat(chat);
@@ -162,7 +162,7 @@ describe('the Ocean’s banner', () => {
 
   test('says that the partner left while the app was shut, until the member closes the view', async () => {
     const chat = createChatEmitter();
-    (await startChat(chat)).host.stop();
+    (await startChat(chat)).sessions.stop();
     chat.partner.leave();
 
     const told = await startChat(chat);
@@ -171,7 +171,7 @@ describe('the Ocean’s banner', () => {
     await settle();
     expect(told.banner()).toBeNull();
 
-    told.host.stop();
+    told.sessions.stop();
     expect((await startChat(chat)).banner()).toBeNull();
   });
 

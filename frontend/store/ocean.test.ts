@@ -24,7 +24,7 @@ test('a throw keeps its clientId across retries and restarts, until the text cha
   const before = await atSea({ 'POST /bottles': offline });
   await before.write(TEXT);
   await before.write(`${TEXT} `);
-  before.host.stop();
+  before.sessions.stop();
 
   const after = await atSea({ 'POST /bottles': offline });
   await after.store.dispatch(throwDraft());
@@ -111,7 +111,7 @@ test('the introduction is for the first visit only', async () => {
   expect(first.ocean().firstVisit).toBe(true);
   first.store.dispatch(introDismissed());
   await settle();
-  first.host.stop();
+  first.sessions.stop();
 
   expect((await atSea()).ocean().firstVisit).toBe(false);
 });

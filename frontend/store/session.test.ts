@@ -9,7 +9,7 @@ import { selectStage } from './stage';
 
 const SANCTION = { reason: 'rules', note: null, automatic: false, appealTo: 'help@example.ch' };
 
-const stateOf = (host) => host.current().store.getState();
+const stateOf = (sessions) => sessions.current().store.getState();
 
 test('resumes the saved session, and keeps its token out of ordinary storage', async () => {
   const { store, links } = await startApp();
@@ -22,7 +22,7 @@ test('resumes the saved session, and keeps its token out of ordinary storage', a
 });
 
 test('opens without a connection, as the member last seen', async () => {
-  (await startApp({ me: { trustScore: 55 } })).host.stop();
+  (await startApp({ me: { trustScore: 55 } })).sessions.stop();
   const { store } = await startApp({ routes: { 'GET /me': offline, 'GET /config': offline } });
 
   expect(store.getState().session.me).toMatchObject({ onboarding: 'complete', trustScore: 55 });
@@ -78,7 +78,7 @@ test('a slow answer doesn’t undo what is known since', async () => {
 });
 
 test('signing out leaves nothing of the member, even offline or with a write under way', async () => {
-  const { host, store, services, server, links } = await startApp({
+  const { sessions, store, services, server, links } = await startApp({
     routes: { 'POST /auth/sign-out': offline },
   });
   await deviceStorage.set('language', 'fr');
@@ -88,14 +88,14 @@ test('signing out leaves nothing of the member, even offline or with a write und
   await services.storage.set('outbox', ['Written too late']);
 
   expect(server.callsTo('POST /auth/sign-out')).toMatchObject([{ token: TOKEN }]);
-  expect(stateOf(host)).toMatchObject({ session: { token: null, me: null }, quotas: null });
+  expect(stateOf(sessions)).toMatchObject({ session: { token: null, me: null }, quotas: null });
   expect(await AsyncStorage.getAllKeys()).toEqual(['bottle.device.language']);
   expect(keychain.size).toBe(0);
   expect(links.latest().closed).toBe(true);
 });
 
 test('a late refusal of the previous member doesn’t sign out the next', async () => {
-  const { host, services, server } = await startApp();
+  const { sessions, services, server } = await startApp();
   await services.account.begin('token-of-the-second-member');
   await settle();
 
@@ -103,31 +103,31 @@ test('a late refusal of the previous member doesn’t sign out the next', async 
   await expect(services.http.get('/bottles/mine')).rejects.toThrow();
   await settle();
 
-  expect(stateOf(host).session.token).toBe('token-of-the-second-member');
+  expect(stateOf(sessions).session.token).toBe('token-of-the-second-member');
   expect([...keychain.values()]).toEqual(['token-of-the-second-member']);
 });
 
 test('a session that the server ended signs out and says so', async () => {
-  const { host } = await startApp({ routes: { 'GET /me': refusal('unauthenticated') } });
+  const { sessions } = await startApp({ routes: { 'GET /me': refusal('unauthenticated') } });
 
-  expect(selectStage(stateOf(host))).toBe('signed_out');
-  expect(stateOf(host).toast.message).toBe('Your session has ended. Please sign in again.');
+  expect(selectStage(stateOf(sessions))).toBe('signed_out');
+  expect(stateOf(sessions).toast.message).toBe('Your session has ended. Please sign in again.');
 });
 
 test.each([4401, 1006])(
   'a suspension behind close code %i signs out with the explanation, and export still works',
   async (code) => {
-    const { host, server, links } = await startApp({ routes: { 'GET /me/export': {} } });
+    const { sessions, server, links } = await startApp({ routes: { 'GET /me/export': {} } });
     server.routes['GET /me'] = refusal('suspended', { sanction: SANCTION });
     links.latest().drop(code);
-    await new Promise<void>((resolve) => host.subscribe(resolve));
+    await new Promise<void>((resolve) => sessions.subscribe(resolve));
 
-    expect(stateOf(host).session).toMatchObject({
+    expect(stateOf(sessions).session).toMatchObject({
       token: null,
       sanction: { ...SANCTION, status: 'suspended' },
     });
     expect(keychain.size).toBe(0);
-    await host.current().services.http.get('/me/export');
+    await sessions.current().services.http.get('/me/export');
     expect(server.callsTo('GET /me/export')).toMatchObject([{ token: TOKEN }]);
   },
 );

@@ -5,7 +5,7 @@ import { settle, startApp } from '../../testing/test-app';
 import { buildTimeline } from '../timeline';
 import { CONVERSATION_ID, type createChatEmitter } from './chat-emitter';
 
-/** The app without its screens, against the emitter. Stop its host and call again to restart. */
+/** The app without its screens, against the emitter. Stop its sessions and call again to restart. */
 export async function startChat(chat: ReturnType<typeof createChatEmitter>) {
   const app = await startApp(chat.options);
   const { dispatch, getState } = app.store;

@@ -66,11 +66,11 @@ test('the date that the wheels start on is not an answer', async () => {
 });
 
 test('under 18 ends the session with the explanation', async () => {
-  const { host } = await open(refusal('underage'));
+  const { sessions } = await open(refusal('underage'));
   await pick('2015-06-01T12:00:00Z');
   await press('Yes, that’s right');
 
-  expect(selectStage(host.current().store.getState())).toBe('underage');
+  expect(selectStage(sessions.current().store.getState())).toBe('underage');
   expect(keychain.size).toBe(0);
 });
 

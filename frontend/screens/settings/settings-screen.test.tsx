@@ -37,12 +37,12 @@ test('the export goes to the share sheet, and its copy goes with the session', a
 });
 
 test('a deletion that fails says so, and keeps the session', async () => {
-  const { host, id } = await open({ 'DELETE /me': offline });
+  const { sessions, id } = await open({ 'DELETE /me': offline });
   await press('button', 'Delete account');
   await press('button', 'Delete for good');
 
   expect(screen.getByText('No connection')).toBeTruthy();
-  expect(host.current().id).toBe(id);
+  expect(sessions.current().id).toBe(id);
 });
 
 test('a switch whose save fails stays as it was', async () => {

@@ -26,11 +26,11 @@ async function type(typed) {
 }
 
 test('a pasted code is read without its spaces and signs in by itself', async () => {
-  const { host, server } = await open({ [CONFIRM]: { token: 'session' } });
+  const { sessions, server } = await open({ [CONFIRM]: { token: 'session' } });
   await type(' 012 345');
 
   expect(server.callsTo(CONFIRM)).toMatchObject([{ token: 'first', body: { code: '012345' } }]);
-  expect(host.current().store.getState().session.token).toBe('session');
+  expect(sessions.current().store.getState().session.token).toBe('session');
 });
 
 test('a wrong code is cleared, and one that never arrived is kept', async () => {

@@ -86,7 +86,7 @@ test('offers no passkey where the phone can’t use one', async () => {
 test('a dismissed passkey prompt points to the code, and can be tried again', async () => {
   passkeysAvailable.mockReturnValue(true);
   get.mockRejectedValueOnce(new Error('UserCancelled')).mockResolvedValueOnce({ id: 'key' });
-  const { host } = await open(
+  const { sessions } = await open(
     {
       'POST /auth/passkey/options': { challenge: 'abc' },
       'POST /auth/passkey/verify': { token: 'session' },
@@ -98,7 +98,7 @@ test('a dismissed passkey prompt points to the code, and can be tried again', as
   expect(screen.getByRole('alert')).toHaveTextContent(/get a code by e-mail/);
 
   await press('Sign in with a passkey');
-  expect(host.current().store.getState().session).toMatchObject({
+  expect(sessions.current().store.getState().session).toMatchObject({
     token: 'session',
     offerPasskey: false,
   });

@@ -88,11 +88,11 @@ test('sends one small frame a step, waits for the result and leaves no picture b
 });
 
 test('a member under review can sign out, or delete their account', async () => {
-  const { host, server } = await renderScreen(VerificationScreen, {
+  const { sessions, server } = await renderScreen(VerificationScreen, {
     me: { ...JOINING, verification: 'review' },
     routes: { 'DELETE /me': offline },
   });
-  const { id } = host.current();
+  const { id } = sessions.current();
 
   await press('Stop signing up');
   await press('Delete account');
@@ -104,7 +104,7 @@ test('a member under review can sign out, or delete their account', async () => 
   await press('Stop signing up');
   fireEvent.press(screen.getByText('Sign out'));
   await act(settle);
-  expect(host.current().id).not.toBe(id);
+  expect(sessions.current().id).not.toBe(id);
 });
 
 test('a refused camera leads to the settings and no further', async () => {

@@ -4,7 +4,7 @@ import { settle } from '../../testing/test-app';
 import { WelcomeScreen } from './welcome-screen';
 
 test('local mode lets a visitor become a sample member', async () => {
-  const { host } = await renderScreen(WelcomeScreen, {
+  const { sessions } = await renderScreen(WelcomeScreen, {
     me: null,
     routes: {
       'GET /local/samples': { samples: [{ id: 'lea', firstName: 'Léa', photoUrl: '/lea' }] },
@@ -16,7 +16,7 @@ test('local mode lets a visitor become a sample member', async () => {
   fireEvent.press(await screen.findByRole('button', { name: /Léa/ }));
   await act(settle);
 
-  expect(host.current().store.getState().session.token).toBe('token-of-lea');
+  expect(sessions.current().store.getState().session.token).toBe('token-of-lea');
 });
 
 test('production offers no sample members', async () => {
