@@ -19,6 +19,8 @@ Settings, as environment variables (* needed in production)
   SECRET_KEY *          32 characters or more. Keep it with the backups.
   MODERATOR_EMAILS *    Who may sign in at /moderation, separated by commas.
   CONTACT_EMAIL *       The sender of mail, and where members appeal.
+  OPERATOR_NAME, OPERATOR_ADDRESS, HOSTING_COUNTRY
+                        Whom Privacy and Terms name, and where the data is kept, as CH.
   TRUSTED_PROXIES       Addresses or CIDR ranges whose X-Forwarded-For is believed.
   APP_ID, APPLE_TEAM_ID, ANDROID_CERTIFICATES
                         Let the phone apps use passkeys.

@@ -30,6 +30,12 @@ export type Me = z.infer<typeof me>;
 export const serverConfig = z.object({
   mode: z.enum(['local', 'production']),
   contactEmail: z.string().nullable(),
+  /** Whom Privacy and Terms name. */
+  operator: z.object({
+    name: z.string().nullable(),
+    address: z.string().nullable(),
+    hostingCountry: z.string().nullable().describe('An ISO 3166 code, such as CH'),
+  }),
 });
 export type ServerConfig = z.infer<typeof serverConfig>;
 

@@ -14,6 +14,8 @@ import { stockSamples } from './samples';
 
 /** Who may enter the back office when `MODERATOR_EMAILS` names nobody. */
 const LOCAL_MODERATOR = 'moderator@bottle.example';
+/** Where members appeal when there is no `CONTACT_EMAIL`. */
+const LOCAL_CONTACT = 'contact@bottle.example';
 
 export interface LocalServer extends Server {
   clock: MovableClock;
@@ -35,7 +37,8 @@ export async function startStandIn(
 ): Promise<LocalServer> {
   const settings = readSettings('local', {
     ...environment,
-    MODERATOR_EMAILS: environment.MODERATOR_EMAILS || LOCAL_MODERATOR,
+    MODERATOR_EMAILS: environment.MODERATOR_EMAILS?.trim() || LOCAL_MODERATOR,
+    CONTACT_EMAIL: environment.CONTACT_EMAIL?.trim() || LOCAL_CONTACT,
   });
   const clock = movableClock();
   const mailbox = localMailbox(print);

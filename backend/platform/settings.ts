@@ -1,5 +1,7 @@
+import type { ServerConfig } from '@bottle/protocol/me';
 import { resolve } from 'node:path';
 import { z } from 'zod';
+import { countryCode } from './country-code';
 import { StartupError } from './errors';
 
 export type Mode = 'local' | 'production';
@@ -17,6 +19,7 @@ export interface Settings {
   secretKey: string | null;
   moderatorEmails: string[];
   contactEmail: string | null;
+  operator: ServerConfig['operator'];
   /** Addresses or ranges whose `X-Forwarded-For` is believed. */
   trustedProxies: string[];
   /** For passkeys on phones: the apps' identifier, and who signs them. */
@@ -57,6 +60,13 @@ const variables = z.object({
   SECRET_KEY: z.string().min(32, 'must have at least 32 characters').optional(),
   MODERATOR_EMAILS: listOf(email),
   CONTACT_EMAIL: email.optional(),
+  OPERATOR_NAME: z.string().optional(),
+  OPERATOR_ADDRESS: z.string().optional(),
+  HOSTING_COUNTRY: z
+    .string()
+    .transform(countryCode)
+    .pipe(z.string("must be a country's name or two-letter code, such as CH"))
+    .optional(),
   TRUSTED_PROXIES: listOf(
     z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'must be addresses or CIDR ranges'),
   ),
@@ -108,6 +118,11 @@ export function readSettings(mode: Mode, environment: Environment): Settings {
     secretKey: data.SECRET_KEY ?? null,
     moderatorEmails: data.MODERATOR_EMAILS,
     contactEmail: data.CONTACT_EMAIL ?? null,
+    operator: {
+      name: data.OPERATOR_NAME ?? null,
+      address: data.OPERATOR_ADDRESS ?? null,
+      hostingCountry: data.HOSTING_COUNTRY ?? null,
+    },
     trustedProxies: data.TRUSTED_PROXIES,
     appId: data.APP_ID,
     appleTeamId: data.APPLE_TEAM_ID ?? null,

@@ -26,7 +26,11 @@ export const health: Topic = {
         config: { access: 'public' },
         schema: { summary: 'What the app needs before sign-in', response: { 200: serverConfig } },
       },
-      () => ({ mode: settings.mode, contactEmail: settings.contactEmail }),
+      () => ({
+        mode: settings.mode,
+        contactEmail: settings.contactEmail,
+        operator: settings.operator,
+      }),
     );
   },
 };

@@ -6,6 +6,7 @@ import type { Api, Topic } from '../http/topic';
 import { StartupError } from '../platform/errors';
 import { deriveSecrets } from '../platform/secrets';
 import type { Settings } from '../platform/settings';
+import { recordingFailures } from '../status/mail-failure';
 import { createHttp } from './http';
 import { createJobs } from './jobs';
 import { TOPICS } from './topics';
@@ -40,6 +41,7 @@ export async function startServer({
   const context: Context = {
     ...parts,
     db: database.db,
+    mailer: recordingFailures(parts.mailer, (...task) => context.inBackground(...task)),
     bus: await openBus(database.engine),
     secrets: deriveSecrets(database.secret),
     hooks: topics.flatMap(({ hooks }) => hooks ?? []),

@@ -12,6 +12,7 @@ import { premium } from '../premium/topic';
 import { privacy } from '../privacy/topic';
 import { profiles } from '../profiles/topic';
 import { realtime } from '../realtime/topic';
+import { status } from '../status/topic';
 import { trust } from '../trust/topic';
 import { verification } from '../verification/topic';
 import { health } from './health';
@@ -32,6 +33,7 @@ const OWNERS: Topic[] = [
   conversations,
   realtime,
   moderation,
+  status,
   backOffice,
 ];
 

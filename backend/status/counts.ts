@@ -1,0 +1,69 @@
+import { MESSAGES_TO_TAKE } from '@bottle/protocol/limits';
+import { sql, type RawBuilder } from 'kysely';
+import type { Scope } from '../context/transaction';
+import type { Database } from '../database/tables';
+import { AFLOAT } from '../ocean/eligibility';
+import { minutesAfter } from '../platform/calendar';
+
+export interface Totals {
+  accounts: number;
+  members: number;
+  findable: number;
+  watchers: number;
+  bottles: number;
+  taken: number;
+}
+
+export interface Waiting {
+  cases: number;
+  minors: number;
+  oldestCaseAt: Date | null;
+  mail: number;
+}
+
+/** Totals read whole tables. From this many rows on, they are counted once a minute at most. */
+const MANY_ROWS = 5000;
+const recent = new WeakMap<Database, { totals: Totals; at: Date }>();
+
+const count = (rows: RawBuilder<unknown>): RawBuilder<number> =>
+  sql`(select count(*) from ${rows})`;
+
+export async function countTotals({ db, now }: Scope): Promise<Totals> {
+  const last = recent.get(db);
+  if (last && last.at <= now && now < minutesAfter(last.at, 1)) return last.totals;
+
+  const totals = await db
+    .selectNoFrom([
+      count(sql`users where status <> 'deleted'`).as('accounts'),
+      // The profile is the last step of getting in, and goes with the account.
+      count(sql`profiles where first_name is not null and photo is not null`).as('members'),
+      count(sql`bottles b where ${AFLOAT} and b.expires_at > ${now}
+        and (b.held_until is null or b.held_until <= ${now})`).as('findable'),
+      count(sql`watches where active`).as('watchers'),
+      count(sql`bottles`).as('bottles'),
+      count(sql`conversations
+        where bottle_id is not null and least(sent_a, sent_b) >= ${MESSAGES_TO_TAKE}`).as('taken'),
+    ])
+    .executeTakeFirstOrThrow();
+  if (totals.accounts + totals.bottles >= MANY_ROWS) recent.set(db, { totals, at: now });
+  return totals;
+}
+
+export function countWaiting({ db, now }: Scope): Promise<Waiting> {
+  // A member's notices go out as one mail.
+  const mail = sql<number>`${count(sql`mail_queue`)} + (
+    select count(distinct user_id) from notices where channel = 'mail' and (
+      due_at <= ${now} or user_id in (select user_id from notice_mailings where failures > 0)
+    )
+  )`;
+  return db
+    .selectFrom('cases')
+    .select([
+      sql<number>`count(*)`.as('cases'),
+      sql<number>`count(*) filter (where suspected_minor)`.as('minors'),
+      sql<Date | null>`min(created_at)`.as('oldestCaseAt'),
+      mail.as('mail'),
+    ])
+    .where(sql<boolean>`state = 'open'`)
+    .executeTakeFirstOrThrow();
+}

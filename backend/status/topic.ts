@@ -1,0 +1,5 @@
+import type { Topic } from '../http/topic';
+
+export const status: Topic = {
+  personalData: { tables: { last_mail_failure: 'impersonal' } },
+};
