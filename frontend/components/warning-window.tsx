@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { selectConfig } from '../store/me';
 import { acknowledgeWarning, selectWarning } from '../store/moderation';
 import { Button } from './button';
 import { Notice } from './notice';
@@ -12,7 +13,7 @@ export function WarningWindow(): ReactElement | null {
   const { t } = useTranslation(['report', 'common']);
   const dispatch = useAppDispatch();
   const warning = useAppSelector(selectWarning);
-  const address = useAppSelector(({ session }) => session.config?.contactEmail);
+  const address = useAppSelector((state) => selectConfig(state)?.contactEmail);
   if (!warning) return null;
 
   const { id, rule, note } = warning;

@@ -18,7 +18,8 @@ import {
 import { selectCurrentId, selectCurrentThread, selectThread } from './conversation-selectors';
 import { refreshConversation } from './conversation-thunks';
 import { appResumed, isServerEvent, sessionStarted } from './events';
-import { mePatched, selectIsConnected, selectMe } from './session';
+import { mePatched, selectMe } from './me';
+import { selectIsConnected } from './session';
 import type { Listen } from './store';
 
 const SAVED_THREAD = 'conversation';

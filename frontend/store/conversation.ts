@@ -5,7 +5,7 @@ import type { Failure } from '../api/failure';
 import type { Outgoing, Written } from '../chat/outbox';
 import { EMPTY_THREAD, mergeMessages, newestSeq, type Thread } from '../chat/thread';
 import { isServerEvent } from './events';
-import { mePatched, meReceived } from './session';
+import { meApi, mePatched } from './me';
 
 export interface Draft {
   conversationId: string;
@@ -138,8 +138,10 @@ export const conversationSlice = createSlice({
       .addCase(messageWritten, (state) => {
         state.draft = null;
       })
-      .addCase(meReceived, (state, { payload }) => follow(state, payload.me.activeConversationId))
       .addCase(mePatched, (state, { payload }) => follow(state, payload.activeConversationId))
+      .addMatcher(meApi.endpoints.me.matchFulfilled, (state, { payload }) =>
+        follow(state, payload.activeConversationId),
+      )
       .addMatcher(isServerEvent('conversation.opened'), (state, { payload }) =>
         follow(state, payload.conversationId),
       )

@@ -1,6 +1,7 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 import { i18n } from '../i18n/i18n';
 import { appResumed, isServerEvent, sessionStarted } from './events';
+import { refreshMe, selectMe } from './me';
 import { oceanRestored, ownBottlesReceived, type Draft } from './ocean';
 import {
   findBottle,
@@ -10,7 +11,6 @@ import {
   returnBottle,
   throwDraft,
 } from './ocean-requests';
-import { refreshMe } from './session';
 import type { Listen } from './store';
 import { toastShown } from './toast';
 
@@ -23,8 +23,7 @@ export function oceanListeners(listen: Listen): void {
   const reconnected = isAnyOf(appResumed, isServerEvent('ready'));
 
   listen({
-    predicate: (action, { session }) =>
-      reconnected(action) && session.me?.onboarding === 'complete',
+    predicate: (action, state) => reconnected(action) && selectMe(state)?.onboarding === 'complete',
     effect(_, { dispatch }) {
       void dispatch(lookAtOcean());
       void dispatch(loadOwnBottles());

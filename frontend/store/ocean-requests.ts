@@ -11,6 +11,7 @@ import {
   postReturn,
 } from '../api/ocean';
 import type { PremiumReason } from '../routes/routes';
+import { mePatched, refreshMe, selectQuota } from './me';
 import {
   noticeChanged,
   ownBottlesReceived,
@@ -19,7 +20,6 @@ import {
   throwConfirmed,
   viewReceived,
 } from './ocean';
-import { mePatched, refreshMe } from './session';
 import { createThunk, type AppThunk } from './thunk';
 import { toastHidden } from './toast';
 
@@ -52,7 +52,8 @@ export const lookAtOcean: AppThunk = createThunk(
       return;
     }
 
-    const { quotas, ocean } = getState();
+    const { ocean } = getState();
+    const quotas = selectQuota(getState());
     const isPast = (instant: string) => Date.parse(instant) <= extra.clock.now();
     if (quotas && isPast(quotas.pickupsRefillAt)) void dispatch(refreshMe());
     if (!ocean.own?.every(({ state, expiresAt }) => state !== 'drifting' || !isPast(expiresAt))) {

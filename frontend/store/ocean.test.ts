@@ -2,6 +2,7 @@ import type { ThrowRequest } from '@bottle/protocol/ocean';
 import { anOwnBottle, CALM_SEA, TEXT } from '../screens/ocean/testing/bottles';
 import { offline, refusal, type Answer } from '../testing/fake-server';
 import { aMember, settle, startApp } from '../testing/test-app';
+import { selectQuota } from './me';
 import { draftEdited, introDismissed, launchShown } from './ocean';
 import { findBottle, loadOwnBottles, lookAtOcean, throwDraft } from './ocean-requests';
 
@@ -103,7 +104,7 @@ test('a look at the ocean after midnight refills the counters', async () => {
   app.server.routes['GET /me'] = aMember();
   await app.store.dispatch(lookAtOcean());
   await settle();
-  expect(app.store.getState().quotas?.pickupsLeft).toBe(3);
+  expect(selectQuota(app.store.getState())?.pickupsLeft).toBe(3);
 });
 
 test('the introduction is for the first visit only', async () => {

@@ -3,8 +3,8 @@ import { createSlice, isFulfilled } from '@reduxjs/toolkit';
 import { getSubscription, postReceipt } from '../api/premium';
 import { getConfig } from '../api/session';
 import { createBilling, type Billing, type Entitlement, type Product } from '../billing/billing';
+import { refreshMe, selectConfig } from './me';
 import type { Services } from './services';
-import { refreshMe } from './session';
 import type { AppDispatch, RootState } from './store';
 import { createThunk, type AppThunk } from './thunk';
 
@@ -20,7 +20,7 @@ interface ThunkApi {
 }
 
 async function billingOf({ getState, extra }: ThunkApi): Promise<Billing> {
-  const { mode } = getState().session.config ?? (await getConfig(extra.http));
+  const { mode } = selectConfig(getState()) ?? (await getConfig(extra.http));
   return createBilling(mode, extra);
 }
 

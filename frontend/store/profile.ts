@@ -1,7 +1,7 @@
 import type { OwnProfile, ProfileRequest } from '@bottle/protocol/profile';
 import { createSlice } from '@reduxjs/toolkit';
 import { getProfile, putPhoto, putProfile } from '../api/profile';
-import { refreshMe } from './session';
+import { refreshMe } from './me';
 import type { RootState } from './store';
 import { createThunk, type AppThunk } from './thunk';
 

@@ -8,8 +8,9 @@ import { i18n } from '../i18n/i18n';
 import { createMemberStorage } from '../storage/storage';
 import { forgetToken, readToken, saveToken } from '../storage/token';
 import { serverEvent, sessionStarted, socketChanged } from './events';
+import { meApi, selectConfig } from './me';
 import type { SignInOptions, SignOutNotice, Services, Suspension } from './services';
-import { loadConfig, signedOutSession } from './session';
+import { signedOutSession } from './session';
 import { createStore, type AppStore } from './store';
 
 /** The app as one session sees it. Being signed out is a session too. */
@@ -86,7 +87,7 @@ export async function startSessions({ fetch, transport }: Network): Promise<Sess
       },
     };
 
-    const config = runtime?.store.getState().session.config ?? null;
+    const config = runtime && selectConfig(runtime.store.getState());
     const store = createStore(services, {
       session: {
         ...signedOutSession,
@@ -94,7 +95,6 @@ export async function startSessions({ fetch, transport }: Network): Promise<Sess
         sanction: sanction ?? null,
         underage,
         offerPasskey,
-        config,
       },
       toast: toast ? { message: toast } : null,
     });
@@ -102,8 +102,12 @@ export async function startSessions({ fetch, transport }: Network): Promise<Sess
     signal.addEventListener('abort', socket.stop);
     socket.onEvent((event) => store.dispatch(serverEvent(event)));
     socket.onStatus((status) => store.dispatch(socketChanged(status)));
+    if (config)
+      store.dispatch(
+        meApi.util.upsertQueryEntries([{ endpointName: 'config', arg: undefined, value: config }]),
+      );
+    void store.dispatch(meApi.endpoints.config.initiate());
     if (sessionToken) store.dispatch(sessionStarted());
-    else if (!config) void store.dispatch(loadConfig());
 
     return { id: (runtime?.id ?? 0) + 1, store, services };
   }

@@ -4,7 +4,8 @@ import { offline, refusal } from '../testing/fake-server';
 import { keychain } from '../testing/keychain';
 import { aMember, settle, startApp, TOKEN } from '../testing/test-app';
 import { appResumed } from './events';
-import { mePatched, refreshMe, signOut } from './session';
+import { mePatched, refreshMe, selectMe, selectQuota } from './me';
+import { signOut } from './session';
 import { selectStage } from './stage';
 
 const SANCTION = { reason: 'rules', note: null, automatic: false, appealTo: 'help@example.ch' };
@@ -15,7 +16,7 @@ test('resumes the saved session, and keeps its token out of ordinary storage', a
   const { store, links } = await startApp();
 
   expect(selectStage(store.getState())).toBe('complete');
-  expect(store.getState().quotas).toMatchObject({ bottlesLeft: 1, pickupsLeft: 3 });
+  expect(selectQuota(store.getState())).toMatchObject({ bottlesLeft: 1, pickupsLeft: 3 });
   expect(links.all.map((link) => link.token)).toEqual([TOKEN]);
   const stored = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
   expect(JSON.stringify(stored)).not.toContain(TOKEN);
@@ -25,7 +26,7 @@ test('opens without a connection, as the member last seen', async () => {
   (await startApp({ me: { trustScore: 55 } })).sessions.stop();
   const { store } = await startApp({ routes: { 'GET /me': offline, 'GET /config': offline } });
 
-  expect(store.getState().session.me).toMatchObject({ onboarding: 'complete', trustScore: 55 });
+  expect(selectMe(store.getState())).toMatchObject({ onboarding: 'complete', trustScore: 55 });
 });
 
 test('onboarding resumes at the server’s step, and follows it live', async () => {
@@ -46,7 +47,7 @@ test.each(['ready', 'me.changed', 'conversation.opened', 'conversation.closed', 
     links.latest().emit({ type, conversationId: 'c1', bottleId: 'b1' });
     await settle();
 
-    expect(store.getState().session.me.trustScore).toBe(12);
+    expect(selectMe(store.getState()).trustScore).toBe(12);
   },
 );
 
@@ -59,7 +60,7 @@ test('coming back to the foreground refetches the member and reconnects at once'
   store.dispatch(appResumed());
   expect(links.all).toHaveLength(2);
   await settle();
-  expect(store.getState().session.me.isPremium).toBe(true);
+  expect(selectMe(store.getState()).isPremium).toBe(true);
 });
 
 test('a slow answer doesn’t undo what is known since', async () => {
@@ -74,7 +75,7 @@ test('a slow answer doesn’t undo what is known since', async () => {
   answerLate(aMember());
   await slow;
 
-  expect(store.getState().session.me.activeConversationId).toBe('c1');
+  expect(selectMe(store.getState()).activeConversationId).toBe('c1');
 });
 
 test('signing out leaves nothing of the member, even offline or with a write under way', async () => {
@@ -88,7 +89,8 @@ test('signing out leaves nothing of the member, even offline or with a write und
   await services.storage.set('outbox', ['Written too late']);
 
   expect(server.callsTo('POST /auth/sign-out')).toMatchObject([{ token: TOKEN }]);
-  expect(stateOf(sessions)).toMatchObject({ session: { token: null, me: null }, quotas: null });
+  expect(stateOf(sessions)).toMatchObject({ session: { token: null } });
+  expect(selectMe(stateOf(sessions))).toBeNull();
   expect(await AsyncStorage.getAllKeys()).toEqual(['bottle.device.language']);
   expect(keychain.size).toBe(0);
   expect(links.latest().closed).toBe(true);

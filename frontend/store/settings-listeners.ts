@@ -1,5 +1,6 @@
 import { i18n } from '../i18n/i18n';
 import { isServerEvent, sessionStarted } from './events';
+import { selectConfig } from './me';
 import { selectPush, shareLanguage } from './settings';
 import type { Listen } from './store';
 import { toastShown } from './toast';
@@ -24,7 +25,7 @@ export function settingsListeners(listen: Listen): void {
   listen({
     actionCreator: sessionStarted,
     async effect(_, { condition, dispatch, getState, extra }) {
-      if (!getState().session.config) await condition((_, { session }) => session.config !== null);
+      if (!selectConfig(getState())) await condition((_, state) => selectConfig(state) !== null);
       const stop = selectPush(getState())?.onMessage(({ body }) => dispatch(toastShown(body)));
       if (stop) extra.lifetime.addEventListener('abort', stop);
     },

@@ -6,6 +6,7 @@ import { Platform } from 'react-native';
 import { deleteDevice, getPreferences, getTrust, putDevice, putPreferences } from '../api/settings';
 import { i18n } from '../i18n/i18n';
 import { pushFor, type Push } from '../push/push';
+import { selectConfig } from './me';
 import type { RootState } from './store';
 import { createThunk, type AppThunk } from './thunk';
 
@@ -67,4 +68,4 @@ export const settingsSlice = createSlice({
 
 export const selectPreferences = (state: RootState): Preferences | null => state.settings;
 
-export const selectPush = (state: RootState): Push | null => pushFor(state.session.config?.mode);
+export const selectPush = (state: RootState): Push | null => pushFor(selectConfig(state)?.mode);

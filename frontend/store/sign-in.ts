@@ -14,14 +14,15 @@ import { createBilling } from '../billing/billing';
 import { i18n } from '../i18n/i18n';
 import { passkeysAvailable } from '../passkeys/available';
 import { choosePasskey, createPasskey } from '../passkeys/prompts';
+import { mePatched, refreshMe, selectConfig } from './me';
 import type { Services } from './services';
-import { mePatched, passkeyOfferClosed, refreshMe } from './session';
+import { passkeyOfferClosed } from './session';
 import type { RootState } from './store';
 import { createThunk, type AppThunk } from './thunk';
 import { toastShown } from './toast';
 
 async function locate(state: RootState, services: Services): Promise<Whereabouts> {
-  const { mode } = state.session.config ?? (await getConfig(services.http));
+  const { mode } = selectConfig(state) ?? (await getConfig(services.http));
   const [{ regionCode }] = getLocales();
   return {
     storeRegion: await createBilling(mode, services).storeRegion(),

@@ -7,30 +7,32 @@ import {
   type TypedStartListening,
   type UnknownAction,
 } from '@reduxjs/toolkit';
-import { historySlice } from './history';
-import { quotasSlice } from './quotas';
-import type { Services } from './services';
-import { toastSlice } from './toast';
-import { sessionSlice } from './session';
-import { sessionListeners } from './session-listeners';
-import { oceanSlice } from './ocean';
-import { oceanListeners } from './ocean-listeners';
 import { conversationSlice } from './conversation';
 import { conversationListeners } from './conversation-listeners';
-import { verificationSlice } from './verification';
-import { verificationListeners } from './verification-listeners';
-import { profileSlice } from './profile';
-import { profileListeners } from './profile-listeners';
+import { historySlice } from './history';
+import { meListeners } from './me-listeners';
 import { moderationSlice } from './moderation';
 import { moderationListeners } from './moderation-listeners';
+import { oceanSlice } from './ocean';
+import { oceanListeners } from './ocean-listeners';
 import { premiumSlice } from './premium';
 import { premiumListeners } from './premium-listeners';
+import { profileSlice } from './profile';
+import { profileListeners } from './profile-listeners';
+import { server } from './server';
+import { serverListeners } from './server-listeners';
+import type { Services } from './services';
+import { sessionSlice } from './session';
+import { sessionListeners } from './session-listeners';
 import { settingsSlice } from './settings';
 import { settingsListeners } from './settings-listeners';
+import { toastSlice } from './toast';
+import { verificationSlice } from './verification';
+import { verificationListeners } from './verification-listeners';
 
 const reducer = combineReducers({
   session: sessionSlice.reducer,
-  quotas: quotasSlice.reducer,
+  server: server.reducer,
   toast: toastSlice.reducer,
   ocean: oceanSlice.reducer,
   conversation: conversationSlice.reducer,
@@ -44,6 +46,8 @@ const reducer = combineReducers({
 
 const TOPIC_LISTENERS = [
   sessionListeners,
+  serverListeners,
+  meListeners,
   oceanListeners,
   conversationListeners,
   verificationListeners,
@@ -68,6 +72,8 @@ export function createStore(services: Services, preloadedState: Partial<RootStat
     reducer,
     preloadedState,
     middleware: (defaults) =>
-      defaults({ thunk: { extraArgument: services } }).prepend(listeners.middleware),
+      defaults({ thunk: { extraArgument: services } })
+        .prepend(listeners.middleware)
+        .concat(server.middleware),
   });
 }

@@ -1,5 +1,5 @@
 import { isAnyOf } from '@reduxjs/toolkit';
-import { mePatched, meReceived, refreshMe, selectMe } from './session';
+import { meApi, mePatched, refreshMe, selectMe } from './me';
 import type { Listen } from './store';
 import { attemptEnded } from './verification';
 
@@ -8,7 +8,11 @@ const POLL_MS = 2000;
 /** The socket brings the decision. Asking as well keeps a member whose socket is down moving. */
 export function verificationListeners(listen: Listen): void {
   listen({
-    matcher: isAnyOf(meReceived, mePatched, refreshMe.rejected),
+    matcher: isAnyOf(
+      meApi.endpoints.me.matchFulfilled,
+      meApi.endpoints.me.matchRejected,
+      mePatched,
+    ),
     async effect(_, { cancelActiveListeners, delay, dispatch, getState }) {
       cancelActiveListeners();
       if (selectMe(getState())?.verification !== 'pending') return;

@@ -1,7 +1,7 @@
 import type { VerificationStep } from '@bottle/protocol/verification';
 import { createSlice } from '@reduxjs/toolkit';
 import { getVerification, postConsent, putFrames } from '../api/verification';
-import { mePatched, refreshMe } from './session';
+import { mePatched, refreshMe } from './me';
 import { createThunk, type AppThunk } from './thunk';
 
 interface VerificationState {

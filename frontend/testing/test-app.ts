@@ -18,11 +18,14 @@ export const aMember = (changes: Partial<Me> = {}): Me => ({
   quota: {
     bottlesLeft: 1,
     pickupsLeft: 3,
+    findsLeft: 30,
     bottlesRefillAt: '2099-01-31T23:00:00.000Z',
     pickupsRefillAt: '2099-01-06T23:00:00.000Z',
   },
   activeConversationId: null,
   heldBottle: null,
+  endedHold: null,
+  watching: false,
   ...changes,
 });
 

@@ -19,9 +19,9 @@ import { useInView } from '../../sea/use-in-view';
 import { useSeascape } from '../../sea/use-seascape';
 import { Veil } from '../../sea/veil';
 import { useAppDispatch, useAppSelector, useRequest } from '../../store/hooks';
+import { mePatched, selectMe } from '../../store/me';
 import { arrivalShown } from '../../store/ocean';
 import { openBottle, returnBottle } from '../../store/ocean-requests';
-import { mePatched } from '../../store/session';
 import { toastShown } from '../../store/toast';
 import { PINNED_TEXT_SCALE } from '../../theme/large-text';
 import { SPACE } from '../../theme/measures';
@@ -35,7 +35,7 @@ type Navigation = ScreenProps<'FoundBottle'>['navigation'];
 
 export function FoundBottleScreen({ navigation }: ScreenProps<'FoundBottle'>): ReactElement | null {
   // The screen outlives the hold, to play the toss or to say what happened.
-  const [bottle] = useState(useAppSelector(({ session }) => session.me?.heldBottle));
+  const [bottle] = useState(useAppSelector((state) => selectMe(state)?.heldBottle));
 
   // The browser's Forward button can lead here with nothing in hand.
   useEffect(() => {
@@ -57,7 +57,7 @@ function Reading({
   const scape = useSeascape('reading');
   const inView = useInView();
   const arriving = useAppSelector(({ ocean }) => ocean.arriving === bottle.id);
-  const conversationId = useAppSelector(({ session }) => session.me?.activeConversationId);
+  const conversationId = useAppSelector((state) => selectMe(state)?.activeConversationId);
   const opening = useRequest(openBottle);
   const returning = useRequest(returnBottle);
   const [tossing, setTossing] = useState(false);

@@ -1,6 +1,7 @@
 import type { HeldBottle } from '@bottle/protocol/ocean';
 import type { Failure } from '../../api/failure';
 import { useAppSelector } from '../../store/hooks';
+import { selectMe } from '../../store/me';
 import { useHasPassed } from '../../store/ocean-time';
 
 /** Why a bottle can no longer be opened. `busy`: the finder's own bottle was answered meanwhile. */
@@ -14,8 +15,8 @@ const REFUSALS: Partial<Record<Failure['code'], HoldEnding>> = {
 };
 
 export function useHoldEnding(bottle: HeldBottle, refusal: Failure | null): HoldEnding | null {
-  const held = useAppSelector(({ session }) => session.me?.heldBottle?.id === bottle.id);
-  const talking = useAppSelector(({ session }) => Boolean(session.me?.activeConversationId));
+  const held = useAppSelector((state) => selectMe(state)?.heldBottle?.id === bottle.id);
+  const talking = useAppSelector((state) => Boolean(selectMe(state)?.activeConversationId));
   const timeIsUp = useHasPassed(bottle.heldUntil);
 
   if (talking) return 'busy';

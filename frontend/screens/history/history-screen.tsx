@@ -12,7 +12,8 @@ import { EmptyState, ErrorState, LoadingState } from '../../components/states';
 import { TopBar } from '../../components/top-bar';
 import { loadHistory, reloadHistory } from '../../store/history';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectIsConnected, selectMe } from '../../store/session';
+import { selectMe } from '../../store/me';
+import { selectIsConnected } from '../../store/session';
 import { HistoryRow } from './history-row';
 import { HistoryWindows, type OpenWindow } from './history-windows';
 

@@ -9,6 +9,7 @@ import { LinkButton } from '../../components/link-button';
 import { Paper } from '../../components/paper';
 import { Text } from '../../components/text';
 import { useAppSelector } from '../../store/hooks';
+import { selectMe } from '../../store/me';
 import { useLargeText } from '../../theme/large-text';
 import { SPACE, TOUCH_TARGET } from '../../theme/measures';
 import { themedStyles } from '../../theme/theme';
@@ -30,7 +31,7 @@ interface BottleCardProps {
 export function BottleCard({ bottle, onTakeBack }: BottleCardProps): ReactElement {
   const { t } = useTranslation('ocean');
   const styles = useStyles();
-  const talking = useAppSelector(({ session }) => Boolean(session.me?.activeConversationId));
+  const talking = useAppSelector((state) => Boolean(selectMe(state)?.activeConversationId));
   const large = useLargeText();
   const fate = bottle.anchored ? 'anchored' : bottle.state;
   const adrift = bottle.state === 'drifting';

@@ -8,8 +8,8 @@ import { Text } from '../../components/text';
 import type { PremiumReason } from '../../routes/routes';
 import { BottleArt } from '../../sea/bottle-art';
 import { useAppSelector } from '../../store/hooks';
+import { selectQuota } from '../../store/me';
 import { useWait } from '../../store/ocean-time';
-import { selectQuota } from '../../store/quotas';
 import { SPACE } from '../../theme/measures';
 
 /** On a shorter phone the bottle would push the plan out of sight. */

@@ -9,8 +9,8 @@ import { Text } from '../../components/text';
 import { TopBar } from '../../components/top-bar';
 import type { ScreenProps } from '../../routes/routes';
 import { useAppSelector, useRequest } from '../../store/hooks';
+import { selectIsLocal } from '../../store/me';
 import { buyPremium, loadOffer, restorePremium, selectOffer } from '../../store/premium';
-import { selectIsLocal } from '../../store/session';
 import { Pitch } from './pitch';
 import { PlanCard } from './plan-card';
 

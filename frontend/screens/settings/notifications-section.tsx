@@ -7,7 +7,7 @@ import { Row } from '../../components/row';
 import { Toggle } from '../../components/toggle';
 import { localPush } from '../../push/local-push';
 import { useAppSelector, useRequest } from '../../store/hooks';
-import { selectIsLocal } from '../../store/session';
+import { selectIsLocal } from '../../store/me';
 import {
   loadPreferences,
   selectPreferences,

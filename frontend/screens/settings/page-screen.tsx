@@ -8,6 +8,7 @@ import { Text } from '../../components/text';
 import { TopBar } from '../../components/top-bar';
 import type { ScreenProps } from '../../routes/routes';
 import { useAppSelector } from '../../store/hooks';
+import { selectConfig } from '../../store/me';
 import { SPACE } from '../../theme/measures';
 import { WriteTo } from './write-to';
 
@@ -23,7 +24,7 @@ const FIGURES = {
 export function PageScreen({ navigation, route }: ScreenProps<'Page'>): ReactElement {
   const { t } = useTranslation('pages');
   const { page } = route.params;
-  const contactEmail = useAppSelector((state) => state.session.config?.contactEmail);
+  const contactEmail = useAppSelector((state) => selectConfig(state)?.contactEmail);
   const parts: Record<string, { heading: string; body: string }> = t(`${page}.parts`, {
     returnObjects: true,
     ...FIGURES,

@@ -9,7 +9,7 @@ import { Text } from '../../components/text';
 import { TopBar } from '../../components/top-bar';
 import type { ScreenProps } from '../../routes/routes';
 import { useAppSelector, useRequest } from '../../store/hooks';
-import { selectMe } from '../../store/session';
+import { selectMe } from '../../store/me';
 import { loadTrust } from '../../store/settings';
 import { SPACE } from '../../theme/measures';
 import { themedStyles } from '../../theme/theme';

@@ -10,7 +10,7 @@ import { Screen } from '../../components/screen';
 import { TopBar } from '../../components/top-bar';
 import type { ScreenProps } from '../../routes/routes';
 import { useAppDispatch, useAppSelector, useRequest } from '../../store/hooks';
-import { selectIsLocal } from '../../store/session';
+import { selectIsLocal } from '../../store/me';
 import { confirmCode, requestCode } from '../../store/sign-in';
 import { toastShown } from '../../store/toast';
 import { CodeInput } from './code-input';

@@ -3,15 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { LinkButton } from '../../components/link-button';
 import { Screen } from '../../components/screen';
 import { ErrorState, LoadingState } from '../../components/states';
-import { useAppDispatch, useAppSelector, useRequest } from '../../store/hooks';
-import { refreshMe, signOut } from '../../store/session';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { meApi, selectMeFailure } from '../../store/me';
+import { signOut } from '../../store/session';
 
 /** Shown between getting a token and first hearing whose it is. */
 export function StartingScreen(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const retry = useRequest(refreshMe);
-  const failure = useAppSelector((state) => state.session.meFailure);
+  const { isFetching, refetch } = meApi.useMeQuery();
+  const failure = useAppSelector((state) => selectMeFailure(state));
 
   return (
     <Screen
@@ -19,8 +20,8 @@ export function StartingScreen(): ReactElement {
         failure && <LinkButton label={t('signOut')} onPress={() => void dispatch(signOut())} />
       }
     >
-      {failure && !retry.busy ? (
-        <ErrorState failure={failure} onRetry={() => void retry.run()} />
+      {failure && !isFetching ? (
+        <ErrorState failure={failure} onRetry={() => void refetch()} />
       ) : (
         <LoadingState />
       )}

@@ -9,6 +9,7 @@ import type { IconName } from '../../components/icon';
 import { Notice } from '../../components/notice';
 import { EmptyState, ErrorState, LoadingState } from '../../components/states';
 import { useAppSelector, useRequest } from '../../store/hooks';
+import { selectMeFailure } from '../../store/me';
 import { loadAttemptsLeft } from '../../store/verification';
 import { useTheme } from '../../theme/theme';
 import { Page } from './page';
@@ -24,7 +25,7 @@ const RETAKE_ICONS: Record<RetakeReason, IconName> = {
 export function Pending(): ReactElement {
   const { t } = useTranslation(['verification', 'common']);
   const { colours } = useTheme();
-  const failure = useAppSelector((state) => state.session.meFailure);
+  const failure = useAppSelector((state) => selectMeFailure(state));
   return (
     <Page actions={<ErrorText centred error={failure} />}>
       <EmptyState icon="shield" title={t('pending.title')} message={t('pending.message')}>

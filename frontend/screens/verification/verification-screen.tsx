@@ -1,7 +1,7 @@
 import type { RetakeReason } from '@bottle/protocol/verification';
 import type { ReactElement } from 'react';
 import { useAppSelector } from '../../store/hooks';
-import { selectMe } from '../../store/session';
+import { selectMe } from '../../store/me';
 import { CameraAccess } from './camera-access';
 import { Capture } from './capture';
 import { Consent } from './consent';

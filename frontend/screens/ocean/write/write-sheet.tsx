@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { openPremium } from '../../../routes/navigation-ref';
 import type { PremiumReason } from '../../../routes/routes';
 import type { Frame } from '../../../sea/scenes/script';
-import { selectMe } from '../../../store/session';
+import { selectMe } from '../../../store/me';
 import { useSteadySelector } from '../use-steady-selector';
 import { QuotaOffer } from './quota-offer';
 import { Sheet } from './sheet';
