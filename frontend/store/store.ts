@@ -7,54 +7,33 @@ import {
   type TypedStartListening,
   type UnknownAction,
 } from '@reduxjs/toolkit';
-import { conversationSlice } from './conversation';
-import { conversationListeners } from './conversation-listeners';
-import { historySlice } from './history';
+import { chatParts } from './chat-parts';
 import { meListeners } from './me-listeners';
-import { moderationSlice } from './moderation';
-import { moderationListeners } from './moderation-listeners';
 import { oceanSlice } from './ocean';
 import { oceanListeners } from './ocean-listeners';
-import { premiumSlice } from './premium';
-import { premiumListeners } from './premium-listeners';
-import { profileSlice } from './profile';
-import { profileListeners } from './profile-listeners';
 import { server } from './server';
 import { serverListeners } from './server-listeners';
 import type { Services } from './services';
-import { sessionSlice } from './session';
-import { sessionListeners } from './session-listeners';
-import { settingsSlice } from './settings';
-import { settingsListeners } from './settings-listeners';
+import { sessionParts } from './session-parts';
+import { settingsParts } from './settings-parts';
 import { toastSlice } from './toast';
-import { verificationSlice } from './verification';
-import { verificationListeners } from './verification-listeners';
 
 const reducer = combineReducers({
-  session: sessionSlice.reducer,
+  ...sessionParts.reducers,
   server: server.reducer,
   toast: toastSlice.reducer,
   ocean: oceanSlice.reducer,
-  conversation: conversationSlice.reducer,
-  history: historySlice.reducer,
-  verification: verificationSlice.reducer,
-  profile: profileSlice.reducer,
-  moderation: moderationSlice.reducer,
-  premium: premiumSlice.reducer,
-  settings: settingsSlice.reducer,
+  ...chatParts.reducers,
+  ...settingsParts.reducers,
 });
 
 const TOPIC_LISTENERS = [
-  sessionListeners,
+  ...sessionParts.listeners,
   serverListeners,
   meListeners,
   oceanListeners,
-  conversationListeners,
-  verificationListeners,
-  profileListeners,
-  moderationListeners,
-  premiumListeners,
-  settingsListeners,
+  ...chatParts.listeners,
+  ...settingsParts.listeners,
 ];
 
 export type RootState = ReturnType<typeof reducer>;
