@@ -24,6 +24,8 @@ export type ReportAnswer = z.infer<typeof reportAnswer>;
 
 export const warning = z.object({
   id,
+  /** A `note` is the reason for a decision that carries no warning. */
+  kind: z.enum(['warning', 'note']).optional(),
   /** The rule that was broken, when it is one of the named ones. */
   rule: z.enum(CONTENT_RULES).nullable(),
   /** The moderator's own words. */

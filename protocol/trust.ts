@@ -5,18 +5,29 @@ import { reportReason, warning } from './reports';
 const trustReason = z.enum([
   'rejection',
   'rejection_overturned',
+  'confirmed_flag',
   'confirmed_report',
+  'decision_reversed',
   'bad_faith_report',
   'clean_week',
   'reinstated',
 ]);
 export type TrustReason = z.infer<typeof trustReason>;
 
+const chargedText = z.object({
+  source: z.enum(['bottle', 'message', 'bio', 'name']),
+  /** Its first words. */
+  excerpt: z.string(),
+});
+export type ChargedText = z.infer<typeof chargedText>;
+
 const trustEntry = z.object({
   /** What the score really moved by: it never leaves 0 to 100. */
   delta: z.int(),
   scoreAfter: z.int(),
   reason: trustReason,
+  /** The member's own text that the change is about, if any. */
+  text: chargedText.nullish(),
   createdAt: instant,
 });
 export type TrustEntry = z.infer<typeof trustEntry>;

@@ -3,18 +3,31 @@ import { sql } from 'kysely';
 import type { Scope, Tx } from '../context/transaction';
 import { ageAt } from '../platform/calendar';
 import { notFound } from '../platform/errors';
+import { readProfile } from '../profiles/profile';
 import { visibleConversation, type Participant } from './sides';
 
-/** Copies a member's profile as it is now. Later edits don't reach the partner. */
-export async function keepCard(tx: Tx, { conversationId, memberId }: Participant): Promise<void> {
-  const { birthDate } = await tx.db
+/** The card that a partner would get if the reveal came now. */
+export async function previewCard(scope: Scope, memberId: string): Promise<RevealCard> {
+  const { firstName, bio, socialLinks, photoUrl } = await readProfile(scope, memberId);
+  if (!photoUrl) throw notFound();
+  return { firstName, age: await ageOf(scope, memberId), photoUrl, socialLinks, bio };
+}
+
+async function ageOf({ db, now }: Scope, memberId: string): Promise<number> {
+  const { birthDate } = await db
     .selectFrom('users')
     .select((select) => select.ref('birth_date').$notNull().as('birthDate'))
     .where('id', '=', memberId)
     .executeTakeFirstOrThrow();
+  return ageAt(birthDate, now);
+}
+
+/** Copies a member's profile as it is now. Later edits don't reach the partner. */
+export async function keepCard(tx: Tx, { conversationId, memberId }: Participant): Promise<void> {
+  const age = await ageOf(tx, memberId);
   await sql`
     insert into cards (conversation_id, owner_id, first_name, age, bio, social_links, photo)
-    select ${conversationId}, user_id, first_name, ${ageAt(birthDate, tx.now)}, bio, social_links, photo
+    select ${conversationId}, user_id, first_name, ${age}, bio, social_links, photo
     from profiles where user_id = ${memberId}`.execute(tx.db);
 }
 

@@ -5,13 +5,14 @@ import {
   messagePage,
   messagesQuery,
   readRequest,
+  revealCard,
 } from '@bottle/protocol/conversations';
 import { idParams } from '@bottle/protocol/fields';
 import { openAnswer } from '@bottle/protocol/ocean';
 import { reading, transact } from '../context/transaction';
 import type { Topic } from '../http/topic';
 import type { Caller } from '../members/sessions';
-import { readCardPhoto } from './cards';
+import { previewCard, readCardPhoto } from './cards';
 import { checkDueConversations } from './check-due';
 import { closeForShutOut } from './closing';
 import { hideConversation, leaveConversation } from './leaving';
@@ -91,6 +92,17 @@ export const conversations: Topic = {
         const photo = await readCardPhoto(reading(context), participantOf(request));
         return reply.type('image/jpeg').send(photo);
       },
+    );
+
+    api.get(
+      '/me/card',
+      {
+        schema: {
+          summary: "The caller's own card, as a partner would get it",
+          response: { 200: revealCard },
+        },
+      },
+      ({ caller }) => previewCard(reading(context), caller.id),
     );
 
     api.post(

@@ -3,6 +3,7 @@ import type { ContentRule } from '@bottle/protocol/content';
 import { TRUST } from '@bottle/protocol/limits';
 import { openCase } from '../cases/cases';
 import type { Evidence, TextSource } from '../cases/tables';
+import type { Judgement } from '../content/check';
 import type { Context } from '../context/context';
 import { transact, type Tx } from '../context/transaction';
 import { lockWithPartners } from '../members/locks';
@@ -27,6 +28,11 @@ export function contactRefusal(text: string): Refusal | null {
   if (contact === null) return null;
   const message = `Leave out contact details (${contact}) until you have both revealed yourselves.`;
   return new Refusal('contact_details', message, { contact });
+}
+
+/** The writer plainly says that they are under 18. No other refusal may come before this one. */
+export function statesUnderage({ verdict, rule }: Judgement): boolean {
+  return verdict === 'reject' && rule === 'minor';
 }
 
 /** Queues a text that was let through for a moderator. */
