@@ -46,6 +46,7 @@ const read = createReader(vocabulary, ({ text, isLetter }) => {
 export function checkContent(text: string): Judgement {
   const words = read(text);
   const findings = applyRules(words);
+  if (findings.reject === 'minor') return { verdict: 'reject', rule: 'minor', score: 1 };
   if (findings.reject) return { verdict: 'reject', rule: findings.reject, score: HIGHEST_SCORE };
   if (findings.flag === 'minor') return { verdict: 'flag', rule: 'minor', score: 1 };
 

@@ -7,7 +7,7 @@ import { italian } from './languages/italian';
 import { TOPICS, type Language, type Topic } from './languages/language';
 import { parsePattern, singleWordsOf } from './notation';
 import { createPhraseFinder, type Found } from './phrases';
-import type { Vocabulary } from './spelling';
+import { STOP, type Vocabulary } from './spelling';
 
 const LANGUAGES: Language[] = [english, french, german, italian];
 
@@ -20,7 +20,9 @@ interface Rule {
 
 const CONTEXTS = ['doubtful', 'harmless', 'personal', 'collective'] as const;
 
-type Context = (typeof CONTEXTS)[number];
+const AGE_CONTEXTS = ['otherwise', 'retold', 'retracted'] as const;
+
+type Context = (typeof CONTEXTS | typeof AGE_CONTEXTS)[number];
 type Meaning = Context | { rule: Rule; part: number };
 
 export interface Findings {
@@ -38,16 +40,23 @@ function phrasesOf(language: Language): { pattern: string; meaning: Meaning }[] 
   const contexts = CONTEXTS.flatMap((meaning) =>
     language[meaning].map((pattern) => ({ pattern, meaning })),
   );
+  const ages = AGE_CONTEXTS.flatMap((meaning) =>
+    language.age[meaning].map((pattern) => ({ pattern, meaning })),
+  );
+  const byVerdict = {
+    reject: { ...language.reject, minor: language.age.stated },
+    flag: { ...language.flag, minor: language.age.hinted },
+  };
   const rules = (['reject', 'flag'] as const).flatMap((verdict) =>
     CONTENT_RULES.flatMap((name) =>
-      (language[verdict][name] ?? []).flatMap((source) => {
+      (byVerdict[verdict][name] ?? []).flatMap((source) => {
         const patterns = source.split(' & ');
         const rule = { verdict, rule: name, parts: patterns.length };
         return patterns.map((pattern, part) => ({ pattern, meaning: { rule, part } }));
       }),
     ),
   );
-  return [...contexts, ...rules];
+  return [...contexts, ...ages, ...rules];
 }
 
 const finder = createPhraseFinder(LANGUAGES.flatMap(phrasesOf));
@@ -110,13 +119,23 @@ export function applyRules(words: readonly { id: number }[]): Findings {
 
   const harmless = coveredBy('harmless', found, 0);
   const doubtful = coveredBy('doubtful', found, 1);
+  const otherwise = coveredBy('otherwise', found, 0);
+  const isHedged = (at: number): boolean =>
+    found.some(
+      ({ meaning, start, end }) =>
+        meaning === 'retracted' ||
+        (meaning === 'retold' &&
+          start < at &&
+          !words.slice(end, at + 1).some(({ id }) => id === idOf(STOP))),
+    );
   // One bit for each part of a rule that was found, and for each that was found beyond doubt.
   const progress = new Map<Rule, { seen: number; sure: number }>();
   for (const { meaning, start, end } of found) {
     if (typeof meaning === 'string') continue;
     const alone = meaning.rule.parts === 1;
-    const excused = touches(harmless, start, end);
-    const doubted = alone && (excused || touches(doubtful, start, end));
+    const isAge = meaning.rule.rule === 'minor';
+    const excused = touches(isAge ? otherwise : harmless, start, end);
+    const doubted = isAge ? isHedged(start) : alone && (excused || touches(doubtful, start, end));
     findings.doubtful ||= doubted;
     if (excused) continue;
 

@@ -20,7 +20,7 @@ const LETTER = /\p{L}/u;
 const EMOJI = /\p{Emoji_Presentation}|[\u2600-\u27bf]/u;
 /** An emoji's name, a number with its inner marks, a word with its disguises, or a sentence's end. */
 const PIECE =
-  /:[a-z_]{2,40}:|\d+(?:[.,:']\d+)+|[a-z\d@$](?:[a-z\d@$]|[*!#]{1,6}(?=[a-z]))*|[.!?]+/g;
+  /:[a-z_]{2,40}:|\d+(?:[.,:']\d+)+|[a-z\d@$](?:[a-z\d@$]|[*!#]{1,6}(?=[a-z]))*|%|[.!?]+/g;
 const LOOK_ALIKES: Record<string, string> = {
   0: 'o',
   1: 'i',
@@ -58,7 +58,7 @@ export function respell(typed: string, vocabulary: Vocabulary): string[] {
   return (folded.match(PIECE) ?? []).flatMap((piece) => {
     if (/^[.!?]/.test(piece)) return [STOP];
     if (piece.startsWith(':')) return [STOP, piece];
-    if (/^[a-z]+$/.test(piece)) return [unstretch(piece, vocabulary)];
+    if (/^[a-z%]+$/.test(piece)) return [unstretch(piece, vocabulary)];
     return NUMBER_OR_CODE.test(piece) ? [piece] : undisguise(piece, vocabulary);
   });
 }

@@ -1,11 +1,15 @@
 // Words that the four languages share.
 
-export const LAUGHTER = 'haha/ha/h/haha|hehe|hihi|lol|xd|😂|🤣|😉|😜|😝|😛|😅|😆|😄|😁|😘';
+export const LAUGHTER =
+  'haha/ha/h/haha|hehe|hihi|ahah/ah/a|lol|lmao|mdr/r|ptdr|xd|😂|🤣|😉|😜|😝|😛|😅|😆|😄|😁|😘';
 
 /** A laugh that closes a sentence or follows it. */
-export const LAUGH = `[$] (${LAUGHTER}|lmao|jk|mdr/r|ptdr|ahah/ah/a)`;
+export const LAUGH = `[$] (${LAUGHTER}|jk)`;
 
-export const MINOR_AGE = '10|11|12|13|14|15|16|17';
+export const TEEN_AGE = '13|14|15|16|17';
+
+/** Adults claim these in jest far more often than children do in earnest. */
+export const CHILD_AGE = '10|11|12';
 
 export const PAYMENT = `paypal|twint|revolut|iban|western union|moneygram|cashapp|venmo|paysafe/card|
   transcash|neosurf|pcs|postepay|bitcoin/s|btc|usdt|ethereum`;

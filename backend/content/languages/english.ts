@@ -1,4 +1,5 @@
-import { CRYPTO, CURRENCY, LAUGH, LAUGHTER, MINOR_AGE, PAYMENT, SUM } from './common';
+import { CRYPTO, CURRENCY, LAUGH, LAUGHTER, PAYMENT, SUM } from './common';
+import { age } from './english/age';
 import type { Language } from './language';
 
 const YOU = '(you|u|ya)';
@@ -30,9 +31,6 @@ const PICTURES = '(pic/s|picture/s|photo/s|video/s|screenshots|nudes)';
 const PUBLISH = '(send|post|leak|share|publish|upload|show|forward|release|spread|expose)';
 const CIRCLE = `(everyone|everybody|online|internet|public|viral|${YOUR} (family|friends|boss|parents|wife|husband|contacts|colleagues|coworkers|employer|followers|mom|mum|mother|work))`;
 const MONEY = `(money|cash|funds|gift card/s|(steam|itunes|amazon|apple|google play) card/s|${PAYMENT}|[€] ${SUM} (${CURRENCY})|€ ${SUM})`;
-const AGE = `(${MINOR_AGE}|ten|eleven|twelve|thirteen|fourteen|fifteen|sixteen|seventeen)`;
-const ONLY = '[actually|really|honestly|still] [only|just|barely|almost|nearly|like]';
-const AFTER_AGE = `($|and|but|btw|tho/ugh|so|too|lol|haha|is|if|hope|wbu|hbu|how|what|u|you|i|i'm|f|m|now|actually|tbh|by the way|from|here|not|irl|in real life|my|do|does|don't|are|can|sorry|ok|turning|going on|today|living|looking|still|yet|rn|atm|right now|at the moment|this year|until|no|yes|yeah|haha/ha|lmao|hehe|girl|boy|male|female|it/s|that/s|does|will|would|please|pls|just|we|which|although|because|cause|hbu)`;
 
 export const english: Language = {
   topics: {
@@ -46,6 +44,7 @@ export const english: Language = {
     money: `money|cash|invest/ment/ing|profit/s|wallet|transfer|loan|fee/s|bank|deposit|${PAYMENT}|${CRYPTO}`,
     laughter: `${LAUGHTER}|lmao|jk|kidding`,
   },
+  age,
   reject: {
     threat: [
       `^ (tomorrow|tonight|today|soon) (${YOU} [will] die|you'll (die|be dead)|${YOU_ARE} dead) ($|${VILE})`,
@@ -119,17 +118,6 @@ export const english: Language = {
     ],
   },
   flag: {
-    minor: [
-      `${I_AM} ${ONLY} ${AGE} (${AFTER_AGE}|(year/s|yr/s|y) (old|$)|yo|y o|in (january|february|march|april|may|june|july|august|september|october|november|december))`,
-      `${I_AM} [just] a ${AGE} (year/s old|yr old|yo|y o) !(at|trapped|inside)`,
-      `(i [just|only] turned|i turn|${I_AM} turning|i'll be|i will be|my age is) ${AGE} (${AFTER_AGE}|next|last|this|soon|yesterday|tomorrow|in|on|years old)`,
-      `(i turn|${I_AM} turning|i'll be|i will be|i won't be) (18|eighteen) (next|soon|in|until|this)`,
-      `${I_AM} ${ONLY} (underage|under age|a minor|under (18|eighteen)|not [even|yet|really|actually] (18|eighteen|of age) !(anymore|any))`,
-      `${I_AM} [still] in ((6|7|8|9|10|11) th|seventh|eighth|ninth|tenth) grade`,
-      `${I_AM} [still] in (middle school|year (8|9|10|11) $)`,
-      `^ (${AGE} (f|m|yo|year/s old) [girl|boy] (here|looking|from)|(f|m) ${AGE} (here|looking))`,
-      `(not|said|says) .. (18|eighteen) & (actually|really|only) ${AGE} $`,
-    ],
     threat: [
       `${YOU} (don't know|have no idea) what ${I_AM} capable of`,
       `i (know where ${YOU} (live|work|sleep)|(know|have|found) ${YOUR} address)`,
@@ -207,8 +195,6 @@ export const english: Language = {
     `(if|when|do|did|can|how|why) ${YOU} (bitch|prick|hoe|scum)`,
     `${YOUR} (bitch|asshole|prick|cunt|dickhead|wanker) (of|boss|ex|neighbo/r/ur|landlord)`,
     `(${YOU} a|${YOU}) fag (break|end)`,
-    `im (${MINOR_AGE}) $ (stock/werk|jahrhundert|jh|arrondissement|bezirk|semester|monat|lebensjahr|jahr|og|kreis|himmel)`,
-    `(like|pretend/ing|feel|if) ${I_AM} ${AGE}`,
   ],
   personal: [
     `(son|daughter|child|kid|grandson|granddaughter|born|raised|family|come) (of|to|by|from) .. (${GROUP})`,

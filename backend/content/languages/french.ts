@@ -1,4 +1,5 @@
-import { CRYPTO, CURRENCY, LAUGH, LAUGHTER, MINOR_AGE, PAYMENT, SUM } from './common';
+import { CRYPTO, CURRENCY, LAUGH, LAUGHTER, PAYMENT, SUM } from './common';
+import { age } from './french/age';
 import type { Language } from './language';
 
 const I_AM = "(je suis|j'suis|chuis|chui|jsui|js)";
@@ -31,9 +32,6 @@ const PICTURES = '(photo/s|vidéo/s|nudes|captures|images)';
 const PUBLISH = `(publie/r/rai|diffuse/r/rai|balance/r/rai|envoie/rai|envoyer|enverrai|poste/r/rai|partage/r/rai|montre/r/rai|mets|mettre)`;
 const CIRCLE = `(tout le monde|internet|en ligne|réseaux|partout|le net|facebook|${YOUR} (famille|amis|patron|boss|parents|femme|mari|contacts|collègues|employeur|proches|mère))`;
 const MONEY = `(argent|fric|thune/s|sous|virement|mandat|coupon/s|recharge/s|carte/s cadeau/x|${PAYMENT}|${SUM} (${CURRENCY}|e))`;
-const AGE = `(${MINOR_AGE}|onze|douze|treize|quatorze|quinze|seize|dix-sept)`;
-const I_HAVE =
-  "(j'ai|je n'ai|j'en ai|je n'en ai|g|jé) [en fait|en vrai] [que|seulement|juste|à peine|bientôt|presque|encore]";
 
 export const french: Language = {
   topics: {
@@ -49,6 +47,7 @@ export const french: Language = {
       'argent|fric|virement|investir|investissement|frais|rendement/s|banque|bancaire|prêter|coupon/s|héritage',
     laughter: `${LAUGHTER}|mdr/r|ptdr|rigole|plaisante`,
   },
+  age,
   reject: {
     threat: [
       `((que je (vienne|puisse)|je vais t'apprendre et) te (tuer|buter|égorger|violer|crever)|${I_WILL} te faire (bouffer|avaler|cracher) tes (dents|couilles|tripes))`,
@@ -115,18 +114,6 @@ export const french: Language = {
     ],
   },
   flag: {
-    minor: [
-      `${I_HAVE} ${AGE} (an/s|piges) !(de|d|dans|que)`,
-      `${I_HAVE} ${AGE} ans dans (un/e|deux|trois|quelques|1|2|3)`,
-      `(j'en ai|je n'en ai|moi j'ai|en vrai j'ai|en fait j'ai) [que|seulement] ${AGE} ($|et toi|mais|en vrai|en fait)`,
-      `(je viens d'avoir|je vais [bientôt] avoir|j'aurai|je fête mes|${I_AM} âgé/e de|${I_AM} (un/e) (fille|garçon|ado|mec|meuf|lycéen/ne) de) ${AGE} ans`,
-      `(j'aurai|je vais [bientôt] avoir|j'ai bientôt|(j'ai|je n'ai) (pas encore|même pas|moins de)) (18|dix-huit) ans`,
-      `(j'ai|je n'ai) pas (18|dix-huit) ans`,
-      `${I_AM} [encore|toujours] (mineur/e|collégien/ne|pas [encore] majeur/e)`,
-      `je ne suis pas [encore] majeur/e`,
-      `${I_AM} [encore] (en (seconde|troisième|quatrième|(3|4|5) (e|ème))|au collège) ($|et|mais|au (collège|lycée)|cette année)`,
-      `(^|moi|(moi c'est|je m'appelle) [!(de)]|fille|garçon) ${AGE} ans ($|et toi|ici|je cherche|cherche)`,
-    ],
     threat: [
       `(sais pas|aucune idée) (de quoi|ce dont) ${I_AM} capable`,
       `(je sais où (tu (habites|vis|travailles|bosses)|t'habite/s)|(je connais|j'ai trouvé) ton adresse)`,
@@ -197,8 +184,6 @@ export const french: Language = {
     `(te plante/r (là|un/e (arbre|rosier|fleur)|des|le décor)|te brûler un (cd|dvd)|frapper à (la|ta) porte|te découpe/r (un/e|des|du|le)|te fume (au|à)|te brûler la politesse)`,
     `(au|aux|à la|à) (tennis|ping-pong|baby-foot|babyfoot|échecs|cartes|scrabble|bowling|pétanque|mario kart|fifa) (${I_YOU}|${WILL} ${YOU})`,
     `(ta gueule|une gueule) (de bois|d'ange)`,
-    `(comme si|l'impression que|mentalement|dans ma tête) j'ai`,
-    `(depuis|quand|dès) [que] j'ai ${AGE}`,
   ],
   personal: [
     `((fils|fille|enfant|petit-fils|petite-fille|issu/e|famille) (de|d')|d'origine) .. (${GROUP})`,

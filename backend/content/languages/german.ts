@@ -1,4 +1,5 @@
-import { CRYPTO, CURRENCY, LAUGH, LAUGHTER, MINOR_AGE, PAYMENT, SUM } from './common';
+import { CRYPTO, CURRENCY, LAUGH, LAUGHTER, PAYMENT, SUM } from './common';
+import { age } from './german/age';
 import type { Language } from './language';
 
 // Swiss German has no fixed spelling, so its common forms stand beside the standard ones.
@@ -40,9 +41,6 @@ const PUBLISH =
   '(veröffentliche/n|poste/n|verbreite/n|schicke/n|schick|sende/n|zeige/n|zeig|stelle/n|stell|leake/n|teile/n)';
 const CIRCLE = `(alle/n|internet|netz|online|überall|${YOUR} [ganze/n] (familie|freunde/n|chef|eltern|frau|mann|kontakte/n|kollegen|arbeitgeber|mutter))`;
 const MONEY = `(geld|gäld|kohle|gutschein/e|geschenkkarte/n|guthabenkarte/n|${PAYMENT}|${SUM} (${CURRENCY}))`;
-const AGE = `(${MINOR_AGE}|elf|zwölf/i|dreizehn|vierzehn|fünfzehn|sechzehn|siebzehn|drizäh/ni|vierzäh/ni|füfzäh/ni|sächzäh/ni|sibzäh/ni|sibezäh/ni)`;
-const ONLY =
-  '[aber|eigentlich|übrigens|ehrlich gesagt|in wirklichkeit|in wahrheit|doch|ja|auch] [erst|erscht|ersch|nur|noch|gerade [erst]|grad|fast|bald]';
 
 export const german: Language = {
   topics: {
@@ -58,6 +56,7 @@ export const german: Language = {
       'geld|überweise/n|überweisung|investieren|investition|gebühr/en|rendite|konto|leihen|gewinn/e|erbschaft',
     laughter: `${LAUGHTER}|scherz`,
   },
+  age,
   reject: {
     threat: [
       `^ (morgen|heute [nacht|abend]|bald) (bist du tot|stirbst du) ($|du)`,
@@ -122,14 +121,6 @@ export const german: Language = {
     ],
   },
   flag: {
-    minor: [
-      `${I_AM} ${ONLY} ${AGE} ($|und|aber|ist|isch|du|haha|lol|geworden|worde|übrigens|hoffe|ich|falls|also|(jahre|jahr|j) (alt|jung|$|und)|jährig|i|jetzt|wie|was|wenn|hihi|sorry|gehe|wohne|komme|suche|tho|btw)`,
-      `(${I} (werde|werd|wird|wirde)|werde ich|^ werde) [erst] [bald|morgen|(nächste/s/n|im|in) ..] [erst] (${AGE}|18|achtzehn) ($|und|aber|jahre alt)`,
-      `ich heisse .. ${AGE} (jahre alt|$)`,
-      `${I_AM} ${ONLY} (minderjährig|unter (18|achtzehn)|(nicht|nöd|nonig|nid|keine) (volljährig|18|achtzehn))`,
-      `(${I_AM} (ein/e|e|en)|als) ${AGE} (jährige/r/s) !(war|hatte|habe|hab|bin|wollte)`,
-      `(${I} (gehe|geh|gang|bin)|^ gehe) [noch|no] (in die|in der|i di|i de) (7|8|9|10|siebte/n|achte/n|neunte/n|zehnte/n) [$] (klasse|klass)`,
-    ],
     threat: [
       `(weisst nicht|keine ahnung) (wozu|zu was) ich fähig bin`,
       `(weiss wo du (wohnst|wohnsch|arbeitest|schläfst)|ich kenne [jetzt] deine adresse)`,
@@ -193,8 +184,6 @@ export const german: Language = {
     `(${YOU}|${TO_YOU}) [doch|schon|sicher|ganz sicher] (nicht|nie/mals|nöd) .. (umbringen|töten|foltern|wehtun|weh tun|antun)`,
     `(in|mit) [meiner|meinen] (fragen|komplimenten|küssen|nachrichten|liebe|musik|witzen) (ertränken|foltern)`,
     `(sterben|tot) vor (lachen|hunger|neid|langeweile)`,
-    `(als (wäre|ob)|gefühlt|im kopf|innerlich|seit) ${I_AM}`,
-    `${I} (bin|bi) (${MINOR_AGE}) $ (geworden|stock|im rennen|januar|februar|märz|april|mai|juni|juli|august|september|oktober|november|dezember)`,
   ],
   personal: [
     `(sohn|tochter|kind|enkel/in) .. (${GROUP})`,

@@ -1,4 +1,5 @@
-import { CRYPTO, CURRENCY, LAUGH, LAUGHTER, MINOR_AGE, PAYMENT, SUM } from './common';
+import { CRYPTO, CURRENCY, LAUGH, LAUGHTER, PAYMENT, SUM } from './common';
+import { age } from './italian/age';
 import type { Language } from './language';
 
 const YOU_ARE = '(sei|siete|6|sembri|non sei [altro] che)';
@@ -28,8 +29,6 @@ const PUBLISH =
   '(pubblico|pubblicherò|diffondo|diffonderò|mando|manderò|invio|invierò|metto|metterò|posto|giro|mostro|mostrerò|condivido)';
 const CIRCLE = `(tutti|internet|online|rete|social|ovunque|(tuo|tua|tuoi) (famiglia|amici|capo|genitori|moglie|marito|contatti|colleghi|madre|parenti))`;
 const MONEY = `(soldi|denaro|bonifico|ricarica|prestito|(carta|buono|buoni) (regalo|amazon)|${PAYMENT}|${SUM} (${CURRENCY}))`;
-const AGE = `(${MINOR_AGE}|undici|dodici|tredici|quattordici|quindici|sedici|diciassette)`;
-const ONLY = '[solo|soltanto|appena|quasi|ancora|solamente]';
 
 export const italian: Language = {
   topics: {
@@ -45,6 +44,7 @@ export const italian: Language = {
       'soldi|denaro|bonifico|investire|investimento|prestito|guadagni|rendimento|ricarica|banca|eredità',
     laughter: `${LAUGHTER}|ahah/ah/a|scherzo`,
   },
+  age,
   reject: {
     threat: [
       `^ (domani|stasera|stanotte|presto) (sei (morta|morto)|muori|morirai) ($|${VILE})`,
@@ -102,16 +102,6 @@ export const italian: Language = {
     ],
   },
   flag: {
-    minor: [
-      `ho ${ONLY} [compiuto] ${AGE} anni !(di|d|in|più|meno)`,
-      `mi chiamo .. ${AGE} anni`,
-      `ne ho ${ONLY} ${AGE} ($|e tu|ma|in realtà|però)`,
-      `(compio|compirò|faccio|farò|avrò) [i] (${AGE}|18|diciotto) anni (tra|fra|a|il|l'anno|domani|$)`,
-      `(sono [ancora] minorenne|non sono [ancora] maggiorenne|(non ho [ancora|neanche|nemmeno]|ho meno di|ho quasi) (18|diciotto) anni|non ho ancora diciott'anni)`,
-      `sono (un/a) (ragazza|ragazzo|ragazzina|ragazzino) di ${AGE} anni`,
-      `sono [un/a] (tredicenne|quattordicenne|quindicenne|sedicenne|diciassettenne)`,
-      `((faccio|frequento|sono in) [la] (prima|seconda|terza) (media|superiore|liceo)|(vado|sono) ancora alle medie)`,
-    ],
     threat: [
       `non (sai|hai idea) di (cosa|che cosa) sono capace`,
       `(so dove (abiti|vivi|lavori)|(conosco|ho trovato) il tuo indirizzo)`,
@@ -175,7 +165,6 @@ export const italian: Language = {
     `a (carte|scacchi|tennis|mario kart|briscola|calcetto|biliardino|ping pong|fifa) ti`,
     `ti (seppellisco di (complimenti|baci|domande|messaggi)|rompo la testa con (le mie|i miei|queste|questa))`,
     `(porca|porco) (puttana|troia)`,
-    `(da quando|mentalmente|dentro|come se) ho ${AGE}`,
   ],
   personal: [
     `((figlio|figlia|nipote|famiglia) di|di origine) .. (${GROUP})`,
