@@ -36,6 +36,8 @@ const noStore: Billing = {
   currentEntitlement: async () => null,
 };
 
+export const hasStore = (mode: ServerConfig['mode'] | undefined): boolean => mode === 'local';
+
 export function createBilling(mode: ServerConfig['mode'], { http }: { http: Http }): Billing {
-  return mode === 'local' ? localBilling(http) : noStore;
+  return hasStore(mode) ? localBilling(http) : noStore;
 }

@@ -2,7 +2,13 @@ import type { Subscription } from '@bottle/protocol/premium';
 import { createSlice, isFulfilled } from '@reduxjs/toolkit';
 import { getSubscription, postReceipt } from '../api/premium';
 import { getConfig } from '../api/session';
-import { createBilling, type Billing, type Entitlement, type Product } from '../billing/billing';
+import {
+  createBilling,
+  hasStore,
+  type Billing,
+  type Entitlement,
+  type Product,
+} from '../billing/billing';
 import { refreshMe, selectConfig } from './me';
 import type { Services } from './services';
 import type { AppDispatch, RootState } from './store';
@@ -70,3 +76,7 @@ export const premiumSlice = createSlice({
 });
 
 export const selectOffer = (state: RootState): Offer | null => state.premium;
+
+/** While this is false, no screen may offer Premium. */
+export const selectPremiumOnSale = (state: RootState): boolean =>
+  hasStore(selectConfig(state)?.mode);
