@@ -23,7 +23,12 @@ export function toFailure(error: unknown): Failure {
   return { code: 'internal' };
 }
 
-/** No answer came, so the server may or may not have acted on the request. */
+/** Nothing answered at all. */
 export function isUnreachable(failure: Failure): boolean {
   return failure.code === 'offline' || failure.code === 'timeout';
+}
+
+/** Not a refusal: the server may or may not have acted on the request. */
+export function isAnswerLost(failure: Failure): boolean {
+  return isUnreachable(failure) || failure.code === 'unavailable' || failure.code === 'internal';
 }

@@ -3,8 +3,9 @@ import type { Quota } from '@bottle/protocol/ocean';
 import { createAction } from '@reduxjs/toolkit';
 import type { Failure } from '../api/failure';
 import { getConfig, getMe } from '../api/session';
-import { server } from './server';
-import type { AppDispatch, RootState } from './store';
+import { refetch, type Refetch } from './refetch';
+import { failureOf, server } from './server';
+import type { RootState } from './store';
 
 export const meApi = server.injectEndpoints({
   endpoints: (build) => ({
@@ -18,29 +19,17 @@ export const meApi = server.injectEndpoints({
 });
 
 /** Applies what an answer has just made certain, ahead of the refetch that follows. */
-export const mePatched = createAction<Partial<Omit<Me, 'quota'>>>('me/patched');
+export const mePatched = createAction<Partial<Me>>('me/patched');
 
-/** Resolves once the server has been asked afresh. An answer that was under way may be stale. */
-export const refreshMe =
-  () =>
-  async (dispatch: AppDispatch): Promise<void> => {
-    const running = dispatch(meApi.util.getRunningQueryThunk('me', undefined));
-    running?.abort();
-    await running;
-    await dispatch(
-      meApi.endpoints.me.initiate(undefined, { forceRefetch: true, subscribe: false }),
-    );
-  };
+export const refreshMe = (): Refetch<Me> => refetch(meApi.endpoints.me);
 
 const selectMeQuery = meApi.endpoints.me.select();
 const selectConfigQuery = meApi.endpoints.config.select();
 
 export const selectMe = (state: RootState): Me | null => selectMeQuery(state).data ?? null;
 
-export function selectMeFailure(state: RootState): Failure | null {
-  const { error } = selectMeQuery(state);
-  return error?.code ? (error as Failure) : null;
-}
+export const selectMeFailure = (state: RootState): Failure | null =>
+  failureOf(selectMeQuery(state).error);
 
 export const selectQuota = (state: RootState): Quota | null => selectMe(state)?.quota ?? null;
 

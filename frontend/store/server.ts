@@ -1,4 +1,11 @@
-import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
+import type { SerializedError } from '@reduxjs/toolkit';
+import {
+  createApi,
+  type ApiEndpointQuery,
+  type BaseQueryFn,
+  type EndpointDefinitions,
+  type QueryDefinition,
+} from '@reduxjs/toolkit/query/react';
 import { toFailure, type Failure } from '../api/failure';
 import type { Http } from '../api/http';
 import type { Services } from './services';
@@ -39,3 +46,14 @@ export const server = createApi({
   keepUnusedDataFor: Infinity,
   endpoints: () => ({}),
 });
+
+/** An endpoint that takes no argument. */
+export type Query<Answer> = ApiEndpointQuery<
+  QueryDefinition<void, typeof baseQuery, Tag, Answer, 'server'>,
+  EndpointDefinitions
+>;
+
+/** Narrows the `error` of a query or a mutation. A request that was aborted hasn't failed. */
+export function failureOf(error: Failure | SerializedError | undefined): Failure | null {
+  return error?.code ? (error as Failure) : null;
+}
