@@ -36,7 +36,9 @@ const TOPIC_LISTENERS = [
   ...settingsParts.listeners,
 ];
 
-export type RootState = ReturnType<typeof reducer>;
+// An alias would be circular: the parts that make up the state also list listeners, which read it.
+// eslint-disable-next-line @typescript-eslint/no-empty-object-type
+export interface RootState extends ReturnType<typeof reducer> {}
 export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 export type Listen = TypedStartListening<RootState, AppDispatch, Services>;
