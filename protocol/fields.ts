@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { MAX_TEXT_BYTES, type LengthLimit } from './limits';
-import { checkText, type TextProblem } from './text';
+import { checkText, MAX_MARKS, type TextProblem } from './text';
 
 export const id = z.guid().toLowerCase();
 export const idParams = z.object({ id });
@@ -9,7 +9,7 @@ export const instant = z.iso.datetime();
 /** Members' text: cleaned, then counted as a person would count it. */
 export function memberText(limit: LengthLimit): z.ZodType<string, string> {
   const messages: Record<TextProblem, string> = {
-    unreadable: 'holds a NUL or half of a surrogate pair',
+    unreadable: `holds a NUL, half of a surrogate pair, or over ${MAX_MARKS} marks on one character`,
     too_short: `needs at least ${limit.min} visible character${limit.min === 1 ? '' : 's'}`,
     too_long: `allows at most ${limit.max} characters and ${MAX_TEXT_BYTES / 1024} KB`,
   };

@@ -33,8 +33,43 @@ test.each([
   ['a'.repeat(20) + '\0', 'unreadable'],
   ['a'.repeat(20) + '\udc00', 'unreadable'],
   ['a'.repeat(20) + '\u0301'.repeat(17_000), 'too_long'],
+  ['a'.repeat(20) + '\u0301'.repeat(30), null],
+  ['a'.repeat(20) + '\u0301'.repeat(31), 'unreadable'],
+  ['a'.repeat(20) + '\u0301\uff9e'.repeat(16), 'unreadable'],
+  ['a'.repeat(20) + '\u0301\u200d'.repeat(40), 'unreadable'],
+  ['a'.repeat(20) + '\u0301\u200b\u200b\u200b'.repeat(40), 'unreadable'],
+  ['a'.repeat(20) + '❤\u200d'.repeat(3000), 'unreadable'],
+  ['👩🏽‍❤️‍💋‍👨🏿'.repeat(20), null],
+  [`a${'\n'.repeat(300)}b`, 'too_short'],
+  [`a${' '.repeat(300)}b`, 'too_short'],
+  [`😀${' \u00a0\u200b\t'.repeat(30)}b`, 'too_short'],
+  [`😀${' '.repeat(3000)}b`, 'too_long'],
 ])('bottle text %#', (text, problem) => {
   expect(checkText(text, BOTTLE_LENGTH).problem).toBe(problem);
+});
+
+test('stacked marks are refused before they are normalised', () => {
+  const normalize = vi.spyOn(String.prototype, 'normalize');
+  const { problem } = checkText(`a${'\u0301\u0316'.repeat(5000)}`, BOTTLE_LENGTH);
+  const calls = normalize.mock.calls.length;
+  normalize.mockRestore();
+  expect([problem, calls]).toEqual(['unreadable', 0]);
+});
+
+test.each([
+  ['a\n\n\n\nb', 'a\n\nb'],
+  ['a\r\n \r\n\u200b\r\n\u2800\r\n  b', 'a\n\n  b'],
+  ['a\u2028\u2029\u2028b', 'a\n\nb'],
+  ['a\nb  c', 'a\nb  c'],
+  [`a${'\u200b'.repeat(10_000)}b`, 'ab'],
+  [`❤️${'\u2060'.repeat(50)} b`, '❤️ b'],
+  ['می\u200cروم', 'می\u200cروم'],
+])('stored text %#', (typed, text) => {
+  expect(measureText(typed).text).toBe(text);
+});
+
+test('a run of white space counts once toward the minimum, and in full toward the maximum', () => {
+  expect(checkText('sea     air', BOTTLE_LENGTH)).toMatchObject({ length: 11, missing: 13 });
 });
 
 test('padding and decomposed accents change nothing, and cleaning twice is cleaning once', () => {
