@@ -1,4 +1,5 @@
 import { LinkifyIt } from 'linkify-it';
+import type { ContactDetail } from './content';
 
 /** Endings that start no sentence in the app's languages. */
 const SURE_ENDINGS = 'com|ch|fr|org|net|biz|xyz|swiss|gg|ly|ru|uk|nl|gouv|edu|gov'.split('|');
@@ -44,27 +45,59 @@ const DISGUISED_LINK = new RegExp(
 const ANNOUNCES_LINK =
   /\b(?:site|website|webseite|seite|sito|blog|page|link|lien|visit\w{0,2}|besuch\w?|auf|unter|su)\W{1,3}$/;
 
-/** Finds an e-mail address or a link in lower-case text without accents. */
-export function findAddress(plain: string): 'email' | 'link' | null {
-  if (!MAY_HOLD_ADDRESS.test(plain)) return null;
-  const text = plain.replace(/\s+/g, ' ');
-  if (DISGUISED_EMAIL.test(text)) return 'email';
+/** A company that goes by its domain leads to nobody, unless a path follows. */
+const COMPANY =
+  /^(?:booking|hotels|match|chess|lastminute|trip|amazon|leboncoin|ricardo|anibis|tutti|comparis|homegate|jobs|local|search|sbb|cff|ffs|sncf|20min|subito|immobiliare)\.[a-z]+$/;
+const NAMES_EMPLOYER =
+  /\b(?:(?:boss|travaill|stag|job|boulot|entretien)\w* chez|(?:work|job|intern|interview)\w* (?:at|for)|(?:arbeit|schaff|job|praktikum)\w* (?:bei|bi|fur)|(?:lavor|colloquio)\w* (?:per|da|a|in|presso)) $/;
+/** Spares linkify the words that can't be an address. */
+const MAY_BE_ADDRESS = new RegExp(
+  `://|www\\.|\\w\\.(?:${ENDING}|[a-z]{2,}/\\w)|@[\\w-]+\\.[a-z]{2}`,
+);
 
-  for (const { 0: word, index } of text.matchAll(/[^ ]+/g)) {
-    if (!/\w\.\w|:\/\//.test(word)) continue;
+/** Finds an e-mail address or a link in plain text. */
+export function findAddress(plain: string): ContactDetail | null {
+  if (!MAY_HOLD_ADDRESS.test(plain)) return null;
+  return (
+    findDisguised('email', DISGUISED_EMAIL, plain) ??
+    findWritten(plain) ??
+    findDisguised('link', DISGUISED_LINK, plain)
+  );
+}
+
+/** The patterns match an address's middle, so the detail is widened to its first and last label. */
+function findDisguised(
+  kind: 'email' | 'link',
+  pattern: RegExp,
+  plain: string,
+): ContactDetail | null {
+  const match = pattern.exec(plain);
+  if (!match) return null;
+  let start = match.index;
+  while (/[\w.+-]/.test(plain.charAt(start - 1))) start--;
+  const end = match.index + match[0].length;
+  return { kind, start, end: end + (/^(?:\.?\w)*/.exec(plain.slice(end))?.[0].length ?? 0) };
+}
+
+function findWritten(plain: string): ContactDetail | null {
+  for (const { 0: word, index } of plain.matchAll(/[^ ]{4,}/g)) {
+    if (!MAY_BE_ADDRESS.test(word)) continue;
     for (const match of linkify.match(word.slice(0, LONGEST_ADDRESS)) ?? []) {
-      if (match.schema === 'mailto:') return 'email';
       const start = index + match.index;
       const end = index + match.lastIndex;
-      const before = text.slice(Math.max(0, start - 12), start);
-      if (match.schema || isBareDomain(match.raw, before, text.slice(end, end + 2))) return 'link';
+      if (match.schema === 'mailto:') return { kind: 'email', start, end };
+      const before = plain.slice(Math.max(0, start - 24), start);
+      if (match.schema || isBareDomain(match.raw, before, plain.slice(end, end + 2))) {
+        return { kind: 'link', start, end };
+      }
     }
   }
-  return DISGUISED_LINK.test(text) ? 'link' : null;
+  return null;
 }
 
 function isBareDomain(address: string, before: string, after: string): boolean {
   if (/^www\.|\.[a-z]+\/\w/.test(address)) return true;
+  if (COMPANY.test(address) || NAMES_EMPLOYER.test(before)) return false;
 
   const labels = address.replace(/[/?#:].*/, '').split('.');
   const ending = labels.pop() ?? '';

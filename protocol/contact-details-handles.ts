@@ -1,57 +1,104 @@
+import { isWord } from './contact-details-words';
+import type { ContactDetail } from './content';
+
 const NETWORK =
   '(?:insta(?:gram)?|ig|snap(?:chat)?|tik ?tok|telegram|whats?app|discord|facebook|fb|messenger|' +
   'twitter|threema|kik|skype|wechat|viber|onlyfans|linkedin|reddit|twitch|bereal|pseudo|' +
   'username|benutzername)';
 const MY = '(?:my|mon|mein|meine|min|mis|mi|mio)';
-const IS = "(?:is|c'? ?est|c|ist|isch|lautet|heisst|e'?)";
-const LINKING_WORD =
-  `(?:${IS}|est|it'?s|i'?m|i am|je suis|ich bin|ich heisse|bin ich|heisse ich|sono|me|moi|mich|` +
-  'as|at|under|sous|unter|als|come|name|nom|nome|id|handle|account|compte|profil[eo]?)';
+const IS = "(?:is|c'? ?est|est|c|ist|isch|lautet|heisst|e'?)";
+const ON = '(?:on|sur|auf|uf|bei|su)';
+const I_AM =
+  "(?:it'?s|i'?m|i am|je suis|je m'appelle|ich bin|ich heisse|bin ich|heisse? ich|sono|mi chiamo)";
+const AS = '(?:as|at|under|sous|unter|als|come)';
+const ACCOUNT = '(?:name|nom|nome|id|handle|account|compte|profil[eo]?)';
+const LINKING_WORD = `(?:${IS}|${I_AM}|${AS}|${ACCOUNT}|me|moi|mich)`;
 const ADD_ME =
-  '(?:(?:add|follow|find|dm) me|(?:ajoute|suis|cherche|add)[ -]moi|(?:adde?|folge?|such) mi(?:ch|r)|' +
-  'aggiungimi|seguimi|cercami)';
+  '(?:(?:add|follow|find|dm|message|text) me|(?:hit|look) me up|hmu|' +
+  '(?:r?ajoute|suis|cherche|add|(?:re)?trouve|rejoins|ecris|contacte)[ -]moi|me (?:re)?trouver?a?s?|' +
+  '(?:adde?|folge?|suche?|schreibe?|findest(?: du)?|findsch) mi(?:ch|r)?|' +
+  'aggiungimi|seguimi|cercami|scrivimi|mi trovi)';
 
-/** Has an underscore, an inner dot or closing digits, as no ordinary word does. */
+/** Has an underscore or closing digits, as no ordinary word does. */
 const MARKED_NAME =
-  '(?:[a-z0-9.]{0,30}_[\\w.]{0,30}[a-z0-9]_?|[a-z]{2,30}_|[a-z]{2,30}\\.?\\d{1,6}[a-z]{0,20})\\b';
-const DOTTED_NAME = '[a-z]{2,30}\\.[a-z][a-z0-9.]{0,30}';
+  '((?:[a-z0-9.]{0,30}_[\\w.]{0,30}[a-z0-9]_?|[a-z]{2,30}_|[a-z]{2,30}\\.?\\d{1,6}[a-z]{0,20})\\b)';
+const DOTTED_NAME = '([a-z]{2,30}\\.[a-z](?:\\.?[a-z0-9]){0,30})';
+const PLAIN_NAME = `["«]? ?(?!${NETWORK}\\b)([a-z]{3,30})(?![\\w'-])`;
 const SENTENCE_END = "(?= ?(?:$|[^\\w\\s'-]))";
+const CLAUSE_END = `(?:${SENTENCE_END}|(?= (?:add|ajoute|si|if|falls|wenn|se|et|and|und|e|btw|lol|mdr|stp|pls|please)\\b))`;
 
-const AT_NAME =
-  /(?:^|[^\w@])@(?!(?:home|work|night|noon|toute?|tte|plus|bientot|demain)\b)[a-z_][\w.]{2}/;
-const TAGGED_NAME = /[a-z]#\d{4}\b/;
+const every = (sources: string[]): RegExp[] => sources.map((source) => new RegExp(source, 'g'));
+
 const MAY_NAME_ACCOUNT = new RegExp(`\\b(?:${NETWORK}|${ADD_ME})\\b`);
-const NAME_BESIDE_NETWORK = new RegExp(
-  [
-    `\\b(?:${NETWORK}|${ADD_ME})\\b(?:[^\\w]{1,5}${LINKING_WORD}\\b){0,3}[^\\w]{1,5}${MARKED_NAME}`,
-    `\\b${NETWORK}(?: ${LINKING_WORD}){0,3}(?: ?[:=>-]{1,2} ?| ${IS} )${DOTTED_NAME}`,
-    `\\b${NETWORK}(?: ${LINKING_WORD}){0,3},? ${DOTTED_NAME}${SENTENCE_END}`,
-    `\\b${NETWORK}(?: ${LINKING_WORD}){0,3}:? @ [a-z]`,
-    `\\b(?:${MARKED_NAME}|${DOTTED_NAME}) (?:on|sur|auf|uf|bei|su) ${NETWORK}\\b`,
-    '\\bthreema\\b.{1,10}\\b(?=[a-z]{0,7}\\d)[a-z0-9]{8}\\b',
-  ].join('|'),
-);
-const PLAIN_NAME = new RegExp(
-  `\\b(?:${MY} ${NETWORK}(?: (?:name|id|handle))? ${IS}:? |${NETWORK} ?[:=] ?)` +
-    `([a-z]{3,30})(?:${SENTENCE_END}| (?:add|ajoute|si|if|falls|wenn|se)\\b)`,
-  'g',
-);
-/** What people say about an account, where a name could stand. */
-const REMARK = new RegExp(
-  '^(?:priv\\w+|secret\\w?|segreto|geheim|publi\\w+|pubblico|offentlich|empty|vide|leer|vuoto|' +
-    'dead|mort|tot|morto|nul|bof|fini|rien|old|new|alt|neu|weg|off|down|gone|bad|sad|lame|fun|' +
-    'cool|nice|great|fine|good|gut|mine|chiant|pareil|perso|pro|boulot|chiuso|kaputt|trash|' +
-    'yes|nope|never|oui|non|jamais|nein|nie|mai|\\w{3,}(?:ing|ed|ig|lich|iert|ive|less|oso|ato))$',
-);
+const NAMES_NETWORK = new RegExp(`\\b(?:${NETWORK}|(?:add|follow) me)\\b`);
+/** A name whose shape gives it away. In these patterns and the next, the name is the one group. */
+const SHAPED_NAMES = every([
+  `\\b(?:${NETWORK}|${ADD_ME})\\b(?:\\W{1,5}${LINKING_WORD}\\b){0,3}\\W{1,5}${MARKED_NAME}`,
+  `\\b${NETWORK}(?: ${LINKING_WORD}){0,3}(?: ?[:=>-]{1,2} ?| ${IS} )${DOTTED_NAME}`,
+  `\\b${NETWORK}(?: ${LINKING_WORD}){0,3},? ${DOTTED_NAME}${CLAUSE_END}`,
+  `\\b${NETWORK}(?: ${LINKING_WORD}){0,3}:? (@ [a-z][\\w.]{0,30})`,
+  `(?<![\\w.])${MARKED_NAME} ${ON} ${NETWORK}\\b`,
+  `(?<![\\w.])${DOTTED_NAME} ${ON} ${NETWORK}\\b`,
+  '\\bthreema\\b.{1,10}\\b(?=[a-z]{0,7}\\d)([a-z0-9]{8})\\b',
+]);
+/** Places where either a name or a remark can stand: "my snap is leadupont", "my snap is broken". */
+const NAMES_OR_REMARKS = every([
+  `\\b${MY} ${NETWORK}(?:[ -](?:${ACCOUNT}|${NETWORK}))?,?(?: ${IS})?:? ${PLAIN_NAME}${CLAUSE_END}`,
+  `\\b${NETWORK} ?(?:[:=]|->) ?${PLAIN_NAME}${CLAUSE_END}`,
+  `\\b${ADD_ME} ${ON} ${NETWORK}(?:\\W{1,4}${LINKING_WORD}\\b){0,3}[^\\w.!?]{1,4}${PLAIN_NAME}`,
+  `\\b${ON} ${NETWORK},? (?:${AS}|${I_AM}|c'? ?est) ${PLAIN_NAME}${CLAUSE_END}`,
+  `\\b(?:${I_AM}|c'? ?est|add|search|look up|ajoute|cherche|suche?|cerca) ${PLAIN_NAME}"? ${ON} ${NETWORK}\\b`,
+  `^(?!ig )${NETWORK} ${PLAIN_NAME}$`,
+]);
 
-/** Whether lower-case text without accents names an account on a social network. */
-export function hasHandle(plain: string): boolean {
-  if (AT_NAME.test(plain) || TAGGED_NAME.test(plain)) return true;
-  if (!MAY_NAME_ACCOUNT.test(plain)) return false;
+const AT_NAME = /(?<![\w@])@(?!tte\b)([a-z_](?:\.?\w){2,30})/g;
+const CAPITALISED_AFTER_AT = /@\p{Lu}\p{Ll}+(?!\p{L})/u;
+const LEADS_TO_PLACE =
+  /\b(?:meet|see you|lunch|dinner|coffee|drinks?|work\w*|rdv|rendez-vous|se (?:voit|retrouve)|cafe|verre|bosse|treffe\w*|kaffee|vediamo|aperitivo)\b[^.!?:]*$/;
+/** Discord's older names. "Wave#4821" is the alias that this app gives. */
+const TAGGED_NAME = /\b(?!wave#)\w{0,30}[a-z]#\d{4}\b/;
 
-  const text = plain.replace(/\s+/g, ' ');
+/** Finds the name of an account on a social network in plain text. */
+export function findHandle(plain: string, typed: string): ContactDetail | null {
+  const tagged = plain.includes('#') && TAGGED_NAME.exec(plain);
+  if (tagged) return handleIn(tagged, tagged[0]);
+  const afterAt = plain.includes('@') && findAtName(plain, typed);
+  if (afterAt) return afterAt;
+  if (!MAY_NAME_ACCOUNT.test(plain)) return null;
   return (
-    NAME_BESIDE_NETWORK.test(text) ||
-    Array.from(text.matchAll(PLAIN_NAME)).some(([, name = '']) => !REMARK.test(name))
+    findName(SHAPED_NAMES, plain, () => true) ??
+    findName(NAMES_OR_REMARKS, plain, (name) => !isWord(name))
   );
+}
+
+/** "@" also reads "at", as in "@home" and "meet me @Starbucks". */
+function findAtName(plain: string, typed: string): ContactDetail | null {
+  const namesNetwork = NAMES_NETWORK.test(plain);
+  const capitalised = CAPITALISED_AFTER_AT.test(typed);
+  for (const match of plain.matchAll(AT_NAME)) {
+    const { 0: handle, 1: name = '', index } = match;
+    if (namesNetwork || /[^a-z]/.test(name)) return handleIn(match, handle);
+    const before = plain.slice(Math.max(0, index - 24), index);
+    if (!capitalised && !isWord(name) && !LEADS_TO_PLACE.test(before))
+      return handleIn(match, handle);
+  }
+  return null;
+}
+
+function findName(
+  patterns: RegExp[],
+  plain: string,
+  isName: (name: string) => boolean,
+): ContactDetail | null {
+  for (const pattern of patterns) {
+    for (const match of plain.matchAll(pattern)) {
+      if (match[1] && isName(match[1])) return handleIn(match, match[1]);
+    }
+  }
+  return null;
+}
+
+function handleIn(match: RegExpExecArray, name: string): ContactDetail {
+  const start = match.index + match[0].lastIndexOf(name);
+  return { kind: 'handle', start, end: start + name.length };
 }

@@ -22,7 +22,7 @@ const SMALL = [
   'neunzehn diciannove nineteen',
 ];
 const TENS = [
-  'vingt zwanzig venti vent twenty',
+  'vingt vingts zwanzig venti vent twenty',
   'trente dreissig trenta trent thirty',
   'quarante vierzig quaranta quarant forty',
   'cinquante funfzig cinquanta cinquant fifty',
@@ -37,33 +37,51 @@ const VALUES = new Map([
   ...SMALL.flatMap((words, value) => words.split(' ').map((word) => [word, value] as const)),
   ...TENS.flatMap((words, row) => words.split(' ').map((word) => [word, 20 + row * 10] as const)),
 ]);
+const JOINING = ['und', 'et'];
 const PART = new RegExp(
-  [...VALUES.keys(), 'und', 'et'].sort((a, b) => b.length - a.length).join('|'),
+  [...VALUES.keys(), ...JOINING].sort((a, b) => b.length - a.length).join('|'),
   'g',
 );
+const MAY_BE_NUMBER = new RegExp(`(?<![a-z])(?:${PART.source})[a-z]*`, 'g');
 
-/** Rewrites spoken numbers as digits: "zero six trente-quatre" becomes "0 6 34". */
+/** Pads the digits to the length of their words, so that positions in the text stay the same. */
+export const FILLER = '\ue000';
+
+/** Rewrites spoken numbers as digits: "zero six trente-quatre" becomes "0 6 34", padded. */
 export function spellInDigits(plain: string): string {
-  const text = plain.replace(/quatre[ -]?vingts?/g, 'huitante');
-  const output: string[] = [];
+  let output = '';
   let spoken: string[] = [];
-  for (const piece of [...(text.match(/[a-z]+|[^a-z]+/g) ?? []), '!']) {
-    const parts = piece.match(PART);
-    if (parts?.join('') === piece) {
-      spoken.push(...parts);
-    } else if (spoken.length === 0 || !/^[ -]$/.test(piece)) {
-      if (spoken.length > 0) output.push(` ${addUp(spoken).join(' ')} `);
-      output.push(piece === 'plus' ? '+' : piece);
-      spoken = [];
-    }
+  let start = 0;
+  let end = 0;
+
+  function flush(): void {
+    if (spoken.length === 0) return;
+    output +=
+      plain.slice(output.length, start) +
+      addUp(spoken)
+        .join(' ')
+        .padEnd(end - start, FILLER);
+    spoken = [];
   }
-  return output.join('');
+
+  for (const { 0: word, index } of plain.matchAll(MAY_BE_NUMBER)) {
+    const parts = VALUES.has(word) ? [word] : (word.match(PART) ?? []);
+    if (parts.join('') !== word) continue;
+    if (index !== end + 1 || !' -'.includes(plain.charAt(end))) flush();
+    if (spoken.length === 0 && JOINING.includes(word)) continue;
+    if (spoken.length === 0) start = index;
+    spoken.push(...parts);
+    end = index + word.length;
+  }
+  flush();
+  return (output + plain.slice(output.length)).replace(/\bplus\b/g, '+'.padEnd(4, FILLER));
 }
 
 function addUp(parts: string[]): number[] {
   const numbers: number[] = [];
   parts.forEach((part, index) => {
-    const value = VALUES.get(part);
+    if (part === 'quatre' && parts[index + 1]?.startsWith('vingt')) return;
+    const value = part.startsWith('vingt') && parts[index - 1] === 'quatre' ? 80 : VALUES.get(part);
     if (value === undefined) return;
     const last = numbers.pop();
     if (last === undefined) numbers.push(value);

@@ -1,20 +1,26 @@
-import { isPossiblePhoneNumber } from 'libphonenumber-js/min';
-import { spellInDigits } from './contact-details-numbers';
+import { getCountries, getCountryCallingCode, Metadata } from 'libphonenumber-js/min';
+import { FILLER, spellInDigits } from './contact-details-numbers';
+import type { ContactDetail } from './content';
 
+const FEWEST_DIGITS = 9;
 const MOST_DIGITS = 17;
 const MAY_BE_SPOKEN =
   /\b(?:zero|null|oh (?:six|seven)|plus (?:\d|quarante|trente|vier|four))|\b0\d{0,2}[ ,-]+[a-z]/;
-const ENOUGH_DIGITS = /\d(?:\D{0,5}\d){7}/;
+const ENOUGH_DIGITS = /\d(?:\D{0,14}\d){7}/;
 const UUID = /\b[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}\b/g;
 const LETTER_FOR_ZERO = /(?:\b|(?<=\d))o(?=\d)|(?<=\d)o\b/g;
-/** Groups of digits with at most a few marks between them. */
-const DIGIT_RUN = /(?:\+ {0,2})?\d(?:[^a-z\d:'%€$+]{0,5}\d)*/g;
-const GROUP = /\d+/g;
+const THEN = '(?:(?:et|and|und|e) )?(?:puis|ensuite|apres|then|dann|denn|danach|poi|tiret|dash)';
+/** "06 et 07.08.2027" is two days, so a bare "and" joins only what is already several groups. */
+const AND = '(?<=\\d[ .]\\d{2,3} )(?:et|and|und|e)';
+const GAP = `(?:[^a-z\\d:'%€$+${FILLER}]{0,5}|[ ,.]{1,4}(?:${THEN}|${AND}) )`;
+/** Groups of digits with at most a few marks, or a "then", between them. */
+const DIGIT_RUN = new RegExp(`(?:\\+${FILLER}* ?)?\\d${FILLER}*(?:${GAP}\\d${FILLER}*)*`, 'g');
+const GROUP = new RegExp(`(\\d+)${FILLER}*`, 'g');
 
 const DATE =
   /^(?:0?[1-9]|[12]\d|3[01])([./-])(?:0?[1-9]|1[0-2])\1(?:(?:19|20)\d\d|\d\d(?! \d\d \d\d))(?!\d|\1\d)/;
-const TIME_OR_DECIMAL = /^\d\d?[.,]\d\d\.?(?: ?[-/,] ?| )\d\d?[.,]\d\d|^0[.,]\d{3}/;
-const BANK_ACCOUNT = /^(?:\d{4} ){3}/;
+const TIME_OR_DECIMAL = /^\d\d?[.,]\d\d\.?(?: ?[-/,] ?|,? (?:[a-z ]+ )?)\d\d?[.,]\d\d|^0[.,]\d{3}/;
+const BANK_ACCOUNT = /^(?!00)(?:\d{4} ){3}/;
 
 /** Numbers that people give without any prefix, known by their grouping. */
 const BARE_MOBILES = [
@@ -22,43 +28,87 @@ const BARE_MOBILES = [
   /^[67](?:[ .-]\d\d){4}$/, // French
   /^3[2-9]\d[ .-]\d{3}[ .-]?\d{4}$/, // Italian
 ];
-/** Swiss and French numbers have ten digits; German and British mobiles have one or two more. */
-const NATIONAL = /^0(?:[1-9]\d{8}|1[5-7]\d{8,9}|7\d{9})$/;
-const MOBILE_WITHOUT_PLUS = /^(?:417[5-9]\d{7}|33[67]\d{8})$/;
+/** How a number without "+" or "00" may open, and the digits that it then has. */
+const NATIONAL: [RegExp, number[]][] = [
+  [/^01[5-7]/, [10, 11, 12]], // Paris, or a German mobile
+  [/^07/, [10, 11]], // A Swiss, French or British mobile
+  [/^0[1-9]/, [10]],
+  [/^(?:417[5-9]|33[67])/, [11]],
+];
 
-/** Whether lower-case text without accents holds a phone number, in digits or in words. */
-export function hasPhoneNumber(plain: string): boolean {
-  return hasDigits(plain) || (MAY_BE_SPOKEN.test(plain) && hasDigits(spellInDigits(plain)));
+const lengthsByCallingCode = new Map<string, number[]>();
+for (const country of getCountries()) {
+  const metadata = new Metadata();
+  metadata.selectNumberingPlan(country);
+  const code = getCountryCallingCode(country);
+  const lengths = [
+    lengthsByCallingCode.get(code) ?? [],
+    metadata.numberingPlan?.possibleLengths() ?? [],
+  ];
+  lengthsByCallingCode.set(code, [...new Set(lengths.flat())]);
 }
 
-function hasDigits(plain: string): boolean {
-  if (!ENOUGH_DIGITS.test(plain)) return false;
-  const runs = plain.replace(UUID, 'id').replace(LETTER_FOR_ZERO, '0').match(DIGIT_RUN) ?? [];
-  return runs.some((run) => BARE_MOBILES.some((shape) => shape.test(run)) || holdsNumber(run));
+/** Finds a phone number, in digits or in words, in plain text. */
+export function findPhoneNumber(plain: string): ContactDetail | null {
+  const inDigits = ENOUGH_DIGITS.test(plain) ? findDigits(plain) : null;
+  if (inDigits || !MAY_BE_SPOKEN.test(plain)) return inDigits;
+  const spelled = spellInDigits(plain);
+  return spelled === plain ? null : findDigits(spelled);
+}
+
+function findDigits(plain: string): ContactDetail | null {
+  const text = plain.replace(UUID, (id) => 'x'.repeat(id.length)).replace(LETTER_FOR_ZERO, '0');
+  for (const { 0: run, index } of text.matchAll(DIGIT_RUN)) {
+    const span = run.length >= FEWEST_DIGITS && findInRun(run);
+    if (span) return { kind: 'phone', start: index + span[0], end: index + span[1] };
+  }
+  return null;
 }
 
 /** A number may sit among other figures, so each group after a space is tried as its start. */
-function holdsNumber(run: string): boolean {
-  if (BANK_ACCOUNT.test(run) && !run.startsWith('00')) return false;
-  const groups = Array.from(run.matchAll(GROUP));
-  return groups.some(({ index }, first) => {
-    if (first > 0 && !/[\s(]/.test(run.charAt(index - 1))) return false;
-    const opening = run.slice(index, index + 20);
-    if (DATE.test(opening) || TIME_OR_DECIMAL.test(opening)) return false;
+function findInRun(run: string): [start: number, end: number] | null {
+  if (BARE_MOBILES.some((shape) => shape.test(run))) return [0, run.length];
+  if (BANK_ACCOUNT.test(run)) return null;
 
-    let number = first === 0 && run.startsWith('+') ? '+' : '';
-    for (const [digits] of groups.slice(first, first + MOST_DIGITS)) {
-      number += digits;
-      if (number.length > MOST_DIGITS) return false;
-      if (isPhoneNumber(number)) return true;
+  let digits = '';
+  const openings: { start: number; digitsBefore: number }[] = [];
+  const endByDigits = new Map<number, number>();
+  for (const { 0: group, 1: own = '', index } of run.matchAll(GROUP)) {
+    if (digits === '') openings.push({ start: 0, digitsBefore: 0 });
+    else if (' ('.includes(run.charAt(index - 1)) && '034'.includes(own.charAt(0))) {
+      openings.push({ start: index, digitsBefore: digits.length });
     }
-    return false;
-  });
+    digits += own;
+    endByDigits.set(digits.length, index + group.length);
+  }
+
+  for (const { start, digitsBefore } of openings) {
+    const opening = (run[start] === '+' ? '+' : '') + digits.slice(digitsBefore, digitsBefore + 6);
+    for (const length of possibleLengths(opening)) {
+      const end = endByDigits.get(digitsBefore + length);
+      if (end === undefined || length < FEWEST_DIGITS || length > MOST_DIGITS) continue;
+      const written = run.slice(start, start + 24);
+      if (!DATE.test(written) && !TIME_OR_DECIMAL.test(written)) return [start, end];
+    }
+  }
+  return null;
 }
 
-function isPhoneNumber(number: string): boolean {
-  if (number.length < 10) return false;
-  const international = /^(?:\+|00)([1-9]\d+)$/.exec(number);
-  if (international) return isPossiblePhoneNumber(`+${international[1]}`);
-  return NATIONAL.test(number) || MOBILE_WITHOUT_PLUS.test(number);
+/** How many digits a phone number that opens this way can have. */
+function possibleLengths(opening: string): number[] {
+  const zeros = opening.startsWith('00') ? 2 : 0;
+  if (zeros === 0 && !opening.startsWith('+')) {
+    return NATIONAL.find(([shape]) => shape.test(opening))?.[1] ?? [];
+  }
+
+  const number = opening.slice(zeros || 1);
+  for (let size = 1; size <= 3; size++) {
+    const lengths = lengthsByCallingCode
+      .get(number.slice(0, size))
+      ?.map((rest) => zeros + size + rest);
+    // As in "+41 (0)79", the national zero may be kept.
+    if (lengths)
+      return number[size] === '0' ? [...lengths.map((each) => each + 1), ...lengths] : lengths;
+  }
+  return [];
 }

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { findContactDetails } from './contact-details';
+import { findContactDetails, locateContactDetails } from './contact-details';
 
 const found = {
   phone: [
@@ -38,6 +38,9 @@ const found = {
     'null neunundsiebzig 123 fünfundvierzig siebenundsechzig',
     'zero sette nove uno due tre quarantacinque sessantotto',
     'zero seven nine, one two three, four five, six seven',
+    '06 12 34 puis 56 78',
+    '079 123 und dann 45 67',
+    '06 12 34 et 56 78',
     '06 douze 34 cinquante-six 78',
   ],
   email: [
@@ -67,6 +70,7 @@ const found = {
     'example point com',
     'example[.]com',
     'EXAMPLE.FR',
+    'booking.com/hotel/lea',
   ],
   handle: [
     '@lea_92',
@@ -84,6 +88,18 @@ const found = {
     'add me lea_92',
     'add me on snapchat, I am lea92',
     'lea#1234',
+    'Add me on insta annamuster',
+    'Ajoute moi sur snap leadupont',
+    'find me on instagram as leadupont',
+    'Folg mir auf Insta, annamuster, wenn du magst',
+    'cercami su instagram come giuliarossi',
+    "I'm tomkeller on snap",
+    'mon snap leadupont',
+    'auf Insta heisse ich annamuster',
+    '@leadupont',
+    'insta @Sunshine',
+    'mon insta: julie',
+    'my snap is sunnygirl add me',
   ],
 };
 
@@ -127,6 +143,22 @@ const harmless = [
   'Instagram: never again',
   'I quit Facebook in 2019',
   'I use gmail at work',
+  'Meet me @Starbucks',
+  'rdv @migros à midi',
+  'My snap is broken',
+  'Je bosse chez Booking.com',
+  'I work at Example.com',
+  'Hi Wave#4821',
+  'Instagram : superficiel. Les lettres : magiques.',
+  'Mein Insta ist peinlich',
+  'TikTok: Zeitverschwendung.',
+  'il mio instagram è triste',
+  "mon snap c'est relou",
+  'you can add me on insta afterwards',
+  'Ajoute-moi sur snap après la révélation',
+  'my insta is boriiing',
+  'ig bi müed, ig chume',
+  'Wave#4821, tu es sur insta ?',
   '<img src=x onerror=alert(1)>',
 ];
 
@@ -144,4 +176,23 @@ describe('findContactDetails', () => {
   test('finds a detail at the end of a long text', () => {
     expect(findContactDetails(`${'la mer. '.repeat(120)}079 123 45 67`)).toBe('phone');
   });
+});
+
+test.each([
+  ['Écris-moi  vite…  au 06 12 34 puis 56 78 !', '06 12 34 puis 56 78'],
+  ['dès le 12.03.2027 079 123 45 67 18h', '079 123 45 67'],
+  ['😀 +41 (0)79 123 45 67.', '+41 (0)79 123 45 67'],
+  ['Grüße: ０７９ １２３ ４５ ６７, ja?', '０７９ １２３ ４５ ６７'],
+  [
+    'fais le zéro six douze trente-quatre cinquante-six dix, ok',
+    'zéro six douze trente-quatre cinquante-six dix',
+  ],
+  ['Écris à Lea.Muster+x@Example.co.uk.', 'Lea.Muster+x@Example.co.uk'],
+  ['oui, léa (at) example point ch merci', 'léa (at) example point ch'],
+  ['e\u0301te\u0301\n\nt.me/lea92 !', 't.me/lea92'],
+  ['Add me on insta annamuster please', 'annamuster'],
+  ['c’est @lea_92, à plus', '@lea_92'],
+])('the detail in %j is %j', (text, words) => {
+  const detail = locateContactDetails(text);
+  expect(text.slice(detail?.start, detail?.end)).toBe(words);
 });

@@ -1,19 +1,7 @@
 import type { ContactKind } from '@bottle/protocol/content';
-import { useEffect, useMemo, useState } from 'react';
+import { useContactDetector } from './contact-detector';
 
-type Detector = (text: string) => ContactKind | null;
-
-/** The contact detail that a text gives away. The detector is heavy, so the web fetches it late. */
+/** The kind of contact detail that a text gives away. */
 export function useContactDetails(text: string): ContactKind | null {
-  const [detect, setDetect] = useState<Detector>();
-
-  useEffect(() => {
-    import('@bottle/protocol/contact-details').then(
-      ({ findContactDetails }) => setDetect(() => findContactDetails),
-      // Without it nothing slips through: the server refuses the same texts, at no cost.
-      () => undefined,
-    );
-  }, []);
-
-  return useMemo(() => detect?.(text) ?? null, [detect, text]);
+  return useContactDetector(text)?.kind ?? null;
 }

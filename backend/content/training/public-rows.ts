@@ -77,3 +77,8 @@ function framesOf({ text, source }: Row): string[] {
   }
   return frames;
 }
+
+/** The folder named on the command line. */
+export function dataFolder(): string {
+  return process.argv[2] ?? DEFAULT_DATA_FOLDER;
+}
