@@ -1,7 +1,7 @@
 import { createRequire } from 'node:module';
+import { BOTTLE_TEXT } from '../backend/testing/client';
 import { askToReveal, button, dialogButton, enterConversation } from './support/chat';
 import { expect, test } from './support/fixtures';
-import { LETTER } from './support/ocean';
 import { latestCode } from './support/sign-in';
 import { enlargeText, textFaults } from './support/text-fit';
 
@@ -55,13 +55,13 @@ for (const { viewport, scale, wordsMayBreak } of PHONES) {
     const author = await app.member();
     const socialLinks = ['instagram.com/maximiliane.vom.zuerichsee'];
     await author.ok('PUT', '/me/profile', { firstName: 'Maximiliane', bio: '', socialLinks });
-    await author.throw(LETTER);
+    await author.throw(BOTTLE_TEXT);
     page = await openApp(await app.member(), phone);
 
     await test.step('the ocean', async () => {
       await check(ocean.intro.title);
       await press(ocean.throw);
-      await fill(ocean.write.label, LETTER);
+      await fill(ocean.write.label, BOTTLE_TEXT);
       await check(ocean.write.title);
       await dialogButton(page, ocean.write.submit).click();
       await press(ocean.own.summary.drifting_one);

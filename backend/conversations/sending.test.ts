@@ -1,12 +1,12 @@
-import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
+import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { chatting, THREAT } from '../realtime/testing/chat';
 import { connect } from '../realtime/testing/socket';
 import { introduce } from '../testing/client';
 import { onBothDatabases } from '../testing/harness';
 
-const FLAGGED = 'I am 15 years old';
+const FLAGGED = "I'm in 9th grade";
 const PHONE = 'Call me on +41 79 123 45 67';
 const numbers = (count: number) => Array.from({ length: count }, (_, index) => index + 1);
 

@@ -3,7 +3,7 @@ import { checkContent, type Judgement } from '../content/check';
 import type { Context } from '../context/context';
 import { reading, transact } from '../context/transaction';
 import { lockWithPartners } from '../members/locks';
-import { chargeRejection, recordFlag } from '../trust/screening';
+import { chargeRejection, recordFlag, statesUnderage } from '../trust/screening';
 import { storeMessages, type NewMessage } from './store-messages';
 
 /** A message on its way in, with what can be said of it without the database. */
@@ -17,8 +17,8 @@ export function checkMessage(
   senderId: string,
   { conversationId, clientId, text }: Pick<NewMessage, 'conversationId' | 'clientId' | 'text'>,
 ): CheckedMessage {
-  const contact = findContactDetails(text);
   const judgement = checkContent(text);
+  const contact = statesUnderage(judgement) ? null : findContactDetails(text);
   const breaksRules = judgement.verdict === 'reject';
   return { senderId, conversationId, clientId, text, contact, breaksRules, judgement };
 }

@@ -85,12 +85,14 @@ async function newest(
 
 function present(row: Row, memberId: string, card: RevealCard | null, now: Date): Conversation {
   const sides = sidesOf(row, memberId);
+  // A card taken by a block or a ban looks like a deleted account, whose bottle is emptied too.
+  const looksDeleted = row.revealed_at !== null && card === null;
   const closedForSilence = row.close_reason === 'silence';
   return {
     id: row.id,
     alias: row[`alias_${sides.theirs}`],
     state: row.state,
-    bottleText: row.bottle?.text ?? '',
+    bottleText: looksDeleted && sides.mine === 'b' ? '' : (row.bottle?.text ?? ''),
     bottleIsMine: sides.mine === 'a',
     bottle: sides.mine === 'a' ? presentBottle(row, now) : null,
     messageCount: row.message_count,

@@ -5,6 +5,7 @@ export type NoticeChannel = 'push' | 'mail';
 
 /** In order of importance: a mail takes its subject from the first that it holds. */
 export const NOTICE_KINDS = [
+  'reopened',
   'closed',
   'closed_for_silence',
   'revealed',

@@ -7,6 +7,10 @@ type Words = Record<NoticeKind, { title: string; body: string }> & { optOut: str
 
 export const WORDS: Record<Language, Words> = {
   en: {
+    reopened: {
+      title: 'Your conversation is open again',
+      body: 'Your conversation was closed by mistake. You can carry on where you left off.',
+    },
     closed: {
       title: 'Your conversation has closed',
       body: 'Your partner left. You can still read the conversation, and you’re free to find another bottle.',
@@ -47,6 +51,10 @@ export const WORDS: Record<Language, Words> = {
     optOut: 'To stop these e-mails, open this link:',
   },
   fr: {
+    reopened: {
+      title: 'Ta conversation est rouverte',
+      body: 'Ta conversation a été fermée par erreur. Tu peux la reprendre là où elle s’était arrêtée.',
+    },
     closed: {
       title: 'Ta conversation est terminée',
       body: 'L’autre personne a quitté la conversation. Tu peux encore la relire, et chercher une autre bouteille.',
@@ -87,6 +95,10 @@ export const WORDS: Record<Language, Words> = {
     optOut: 'Pour ne plus recevoir ces e-mails, ouvre ce lien :',
   },
   de: {
+    reopened: {
+      title: 'Dein Gespräch ist wieder offen',
+      body: 'Dein Gespräch wurde irrtümlich beendet. Du kannst dort weitermachen, wo ihr aufgehört habt.',
+    },
     closed: {
       title: 'Dein Gespräch ist beendet',
       body: 'Dein Gegenüber ist gegangen. Du kannst das Gespräch noch lesen und eine neue Flasche suchen.',
@@ -127,6 +139,10 @@ export const WORDS: Record<Language, Words> = {
     optOut: 'Wenn du diese E-Mails nicht mehr möchtest, öffne diesen Link:',
   },
   it: {
+    reopened: {
+      title: 'La tua conversazione è di nuovo aperta',
+      body: 'La tua conversazione è stata chiusa per errore. Puoi riprenderla da dove si era fermata.',
+    },
     closed: {
       title: 'La tua conversazione si è chiusa',
       body: 'L’altra persona ha lasciato la conversazione. Puoi ancora rileggerla e cercare un’altra bottiglia.',

@@ -99,7 +99,9 @@ onBothDatabases('throwing', (app) => {
 
   test('a flagged bottle drifts, and waits for a moderator', async () => {
     const author = await app.member();
-    const { id } = await author.throw("Salut, j'ai 15 ans et je cherche quelqu'un à qui parler");
+    const { id } = await author.throw(
+      "Salut, je suis en 3ème et je cherche quelqu'un à qui parler",
+    );
 
     expect(await app.db.selectFrom('cases').selectAll().execute()).toMatchObject([
       { kind: 'flag', subject_id: author.id, suspected_minor: true },

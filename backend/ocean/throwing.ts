@@ -6,7 +6,7 @@ import { reading, transact, type Scope, type Tx } from '../context/transaction';
 import { lockMember } from '../members/locks';
 import { daysAfter, secondsUntil } from '../platform/calendar';
 import { TryLater } from '../platform/errors';
-import { contactRefusal, recordFlag, recordRejection } from '../trust/screening';
+import { contactRefusal, recordFlag, recordRejection, statesUnderage } from '../trust/screening';
 import { isAnchored } from './eligibility';
 import { readQuota, spendBottle } from './quotas';
 
@@ -20,7 +20,7 @@ export async function throwBottle(
   const judgement = checkContent(text);
   const origin = { authorId, source: 'bottle', text } as const;
 
-  if (contactDetails || judgement.verdict === 'reject') {
+  if (!statesUnderage(judgement) && (contactDetails || judgement.verdict === 'reject')) {
     // Nobody is penalised for a bottle that they couldn't have thrown anyway.
     const earlier = await earlierThrowOrQuota(reading(context), authorId, request);
     if (earlier) return earlier;
