@@ -1,38 +1,26 @@
 import { cpSync } from 'node:fs';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { httpClient, newMember } from './testing/client';
 import { scratchFolder } from './testing/folder';
-import { BOTTLE, launch, PRODUCTION, spawnServer } from './testing/process';
-
-async function running(settings, words = []) {
-  const server = await spawnServer(settings, [BOTTLE, ...words]);
-  onTestFinished(() => server.stop('SIGKILL'));
-  return server;
-}
-
-async function refusal(settings, words = []) {
-  const attempt = launch([BOTTLE, ...words], settings);
-  expect(await attempt.exitCode).not.toBe(0);
-  expect(attempt.output().trim().split('\n')).toHaveLength(1);
-  return attempt.output();
-}
+import { PRODUCTION } from './testing/process';
+import { refusal, running } from './testing/process-in-test';
 
 test(
   'bottles and quotas survive kill -9, a clean stop, and a copy of the folder',
   { timeout: 180_000 },
   async () => {
     const [folder, backup] = [scratchFolder(), scratchFolder()];
-    let server = await running({ DATA_DIR: folder });
+    let server = await running('', { DATA_DIR: folder });
     const { port } = server;
     const member = await newMember(server.url);
     const { id } = await member.throw();
     const found = await member.find();
 
     await server.stop('SIGKILL');
-    server = await running({ DATA_DIR: folder, PORT: port });
+    server = await running('', { DATA_DIR: folder, PORT: port });
     expect(await server.stop('SIGTERM')).toBe(0);
     cpSync(folder, backup, { recursive: true });
-    await running({ DATA_DIR: backup, PORT: port });
+    await running('', { DATA_DIR: backup, PORT: port });
 
     expect(await member.bottles()).toMatchObject([{ id, state: 'drifting' }]);
     expect(await member.me()).toMatchObject({
@@ -48,27 +36,25 @@ test(
   { timeout: 180_000 },
   async () => {
     const folder = scratchFolder();
-    const server = await running({ DATA_DIR: folder }, ['stand-in']);
+    const server = await running('stand-in', { DATA_DIR: folder });
 
-    expect(await refusal({ PORT: server.port }, ['stand-in'])).toContain(
+    expect(await refusal('stand-in', { PORT: server.port })).toContain(
       `Port ${server.port} is in use`,
     );
-    expect(await refusal({ DATA_DIR: folder, PORT: '0' })).toContain(
-      'locked by another Bottle server',
-    );
+    expect(await refusal('', { DATA_DIR: folder })).toContain('locked by another Bottle server');
     expect((await httpClient(server.url).get('/local/samples')).body).toEqual({ samples: [] });
 
     await server.stop();
-    expect(await refusal({ ...PRODUCTION, DATA_DIR: folder, PORT: '0' }, ['serve'])).toContain(
+    expect(await refusal('serve', { ...PRODUCTION, DATA_DIR: folder })).toContain(
       'created in local mode',
     );
   },
 );
 
 test.each([
-  [['serve'], {}, 'SECRET_KEY is missing'],
-  [['sail'], {}, 'bottle --help'],
-  [['stand-in'], { DATABASE_URL: 'postgres://127.0.0.1:1/bottle' }, "Can't reach DATABASE_URL"],
-])('bottle %j with %j says "%s"', async (words, settings, line) => {
-  expect(await refusal(settings, words)).toContain(line);
+  ['serve', {}, 'SECRET_KEY is missing'],
+  ['sail', {}, 'bottle --help'],
+  ['stand-in', { DATABASE_URL: 'postgres://127.0.0.1:1/bottle' }, "Can't reach DATABASE_URL"],
+])('bottle %s with %j says "%s"', async (command, settings, line) => {
+  expect(await refusal(command, settings)).toContain(line);
 });

@@ -1,12 +1,12 @@
 import manifest from '../package.json' with { type: 'json' };
-import { runUntilStopped } from './server/run';
-import type { Server } from './server/start';
+import { runCommand, stopOnSignal } from './server/run';
 
 const HELP = `Bottle ${manifest.version}: anonymous message-in-a-bottle dating.
 
 Usage
   bottle            Local mode: the app, the API and the back office, with sample members.
   bottle serve      Production.
+  bottle status     How the running server is doing. Exits 1 when something needs you.
   bottle stand-in   The API alone, on an empty in-memory database.
   bottle --help, bottle --version
 
@@ -27,8 +27,8 @@ Settings, as environment variables (* needed in production)
   LOG_LEVEL             debug, info, warn, error or silent.
   RATE_LIMITS=off       For benchmarks. Production ignores it.`;
 
-// Each mode loads only its own code, so production never has the local controls in memory.
-const MODES: Record<string, () => Promise<Server>> = {
+// Each command loads only its own code, so production never has the local controls in memory.
+const COMMANDS: Record<string, () => Promise<void>> = {
   async ''() {
     const server = await (await import('./local/start')).startLocal(process.env);
     const [moderator] = server.context.settings.moderatorEmails;
@@ -38,28 +38,31 @@ Bottle is running in local mode at ${server.url}
   Back office: ${server.url}/moderation, as ${moderator}
   Sign-in codes appear here, unless SMTP_URL is set. Ctrl-C stops the server.
 `);
-    return server;
+    stopOnSignal(server);
   },
   async 'stand-in'() {
     const server = await (await import('./local/start')).startStandIn(process.env);
     console.log(`The stand-in is running at ${server.url}`);
-    return server;
+    stopOnSignal(server);
   },
   async serve() {
-    return (await import('./server/production')).startProduction(process.env);
+    stopOnSignal(await (await import('./server/production')).startProduction(process.env));
+  },
+  async status() {
+    await (await import('./status/command')).printStatus(process.env);
   },
 };
 
 const words = process.argv.slice(2);
 const command = words.join(' ');
-const start = Object.hasOwn(MODES, command) ? MODES[command] : undefined;
+const run = Object.hasOwn(COMMANDS, command) ? COMMANDS[command] : undefined;
 
 if (words.some((word) => ['--help', '-h', 'help'].includes(word))) {
   console.log(HELP);
 } else if (['--version', '-v'].includes(command)) {
   console.log(manifest.version);
-} else if (start) {
-  await runUntilStopped(start);
+} else if (run) {
+  await runCommand(run);
 } else {
   console.error(`"${command}" isn't a command. Try bottle --help.`);
   process.exitCode = 2;

@@ -1,6 +1,14 @@
 import { execFile, execFileSync } from 'node:child_process';
 import { once } from 'node:events';
-import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
+import {
+  chownSync,
+  existsSync,
+  mkdtempSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  writeFileSync,
+} from 'node:fs';
 import { createServer, type AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
@@ -14,6 +22,11 @@ export interface Cluster {
   restart(mode?: 'fast' | 'immediate'): Promise<void>;
   /** Stops the server for the length of `meanwhile`. */
   suspend(meanwhile: () => Promise<void>): Promise<void>;
+  /** Restarts as a read-only standby, until `promote`. */
+  demote(): Promise<void>;
+  promote(): Promise<void>;
+  /** Halts every process of the server with SIGSTOP, for the length of `meanwhile`. */
+  freeze(meanwhile: () => Promise<void>): Promise<void>;
   stop(): Promise<void>;
 }
 
@@ -63,11 +76,33 @@ export async function startPostgres(): Promise<Cluster> {
       await call('pg_ctl', 'stop', '-m', 'fast');
       await meanwhile().finally(() => call('pg_ctl', 'start', ...serving));
     },
+    demote() {
+      writeFileSync(join(folder, 'standby.signal'), '');
+      return call('pg_ctl', 'restart', '-m', 'fast', ...serving);
+    },
+    promote: () => call('pg_ctl', 'promote', '-w'),
+    freeze(meanwhile) {
+      const postmaster = parseInt(readFileSync(join(folder, 'postmaster.pid'), 'utf8'));
+      // First, so that it starts no further process.
+      return whileFrozen([postmaster], () => {
+        const children = execFileSync('pgrep', ['-P', String(postmaster)], { encoding: 'utf8' });
+        return whileFrozen(children.trim().split('\n').map(Number), meanwhile);
+      });
+    },
     async stop() {
       await call('pg_ctl', 'stop', '-m', 'immediate');
       rmSync(folder, { recursive: true });
     },
   };
+}
+
+export async function whileFrozen(pids: number[], meanwhile: () => Promise<void>): Promise<void> {
+  try {
+    for (const pid of pids) process.kill(pid, 'SIGSTOP');
+    await meanwhile();
+  } finally {
+    for (const pid of pids) process.kill(pid, 'SIGCONT');
+  }
 }
 
 /** PostgreSQL refuses to run as root. */

@@ -4,8 +4,10 @@ import type { Tx } from './transaction';
  * How a lower floor sets off work above it. The lower topic adds the hook to this interface and
  * runs it, and upper topics register for it in their `topic.ts`.
  */
-// eslint-disable-next-line @typescript-eslint/no-empty-object-type
-export interface Hooks {}
+export interface Hooks {
+  /** At start-up: `SECRET_KEY` was lost, and what it hashed or encrypted is of no more use. */
+  keyReplaced: null;
+}
 
 export type HookHandlers = {
   [Name in keyof Hooks]?: (tx: Tx, event: Hooks[Name]) => Promise<void>;

@@ -1,4 +1,4 @@
-import type { MemberExport } from '@bottle/protocol/export';
+import type { ExportedConversation, MemberExport } from '@bottle/protocol/export';
 import type { Tables } from '../database/tables';
 import type { Scope, Tx } from './transaction';
 
@@ -8,11 +8,20 @@ import type { Scope, Tx } from './transaction';
  */
 export type Retention = 'erased' | 'kept' | 'impersonal';
 
+export interface PagedConversation extends Omit<ExportedConversation, 'messages'> {
+  messagePages: AsyncIterable<ExportedConversation['messages']>;
+}
+
+/** A member's export. Conversations have no bound on their size, so they are read bit by bit. */
+export interface ExportParts extends Omit<MemberExport, 'conversations'> {
+  conversations: AsyncIterable<PagedConversation>;
+}
+
 /** A topic's tables, and how it exports and deletes what they hold of a member. */
 export interface PersonalData {
   /** Every table that the topic owns. A test fails if one is missing, or another topic writes it. */
   tables: Partial<Record<keyof Tables, Retention>>;
-  export?(scope: Scope, member: { id: string; sessionId: string }): Promise<Partial<MemberExport>>;
+  export?(scope: Scope, member: { id: string; sessionId: string }): Promise<Partial<ExportParts>>;
   /** What goes with the account. It runs again later, for what a request under way wrote. */
   erase?(tx: Tx, memberId: string): Promise<void>;
   /** What goes with the account, but is stored under its address. */

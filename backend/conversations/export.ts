@@ -1,5 +1,6 @@
 import type { ExportedConversation } from '@bottle/protocol/export';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
+import type { PagedConversation } from '../context/personal-data';
 import type { Scope } from '../context/transaction';
 import { iso } from '../database/instants';
 import { revealSeenBy, sidesOf } from './sides';
@@ -7,18 +8,53 @@ import { revealSeenBy, sidesOf } from './sides';
 type Message = ExportedConversation['messages'][number];
 type Card = NonNullable<ExportedConversation['card']> & { mine: boolean };
 
+/** Bottles and messages that one query reads. Each may weigh 32 KB. */
+export const TEXTS_AT_ONCE = 200;
+
 /** Oldest first. How one ended is left out, since that would tell a member who reported them. */
-export async function exportConversations(
-  { db }: Scope,
+export async function* exportConversations(
+  scope: Scope,
   memberId: string,
-): Promise<ExportedConversation[]> {
-  const messages = sql<Message[] | null>`(
-    select json_agg(message) from (
+): AsyncGenerator<PagedConversation> {
+  const all = await scope.db
+    .selectFrom('conversations')
+    .select(['id', 'message_count'])
+    .where((where) => where('user_a', '=', memberId).or('user_b', '=', memberId))
+    .orderBy('created_at')
+    .execute();
+
+  // Short conversations share a query.
+  const batches: { ids: string[]; texts: number }[] = [];
+  for (const { id, message_count } of all) {
+    const [last, texts] = [batches.at(-1), message_count + 1];
+    if (last && last.texts + texts <= TEXTS_AT_ONCE) {
+      last.ids.push(id);
+      last.texts += texts;
+    } else {
+      batches.push({ ids: [id], texts });
+    }
+  }
+  for (const { ids } of batches) yield* await readBatch(scope, memberId, ids);
+}
+
+/** SQL for one page of the messages of `conversations c`. */
+function messagesAfter(seq: number, memberId: string): RawBuilder<Message[]> {
+  return sql`(
+    select coalesce(json_agg(message), '[]') from (
       select seq, sender_id = ${memberId} as mine, text, ${iso('created_at')} as "createdAt"
-      from messages where conversation_id = c.id and c.message_count > 0
+      from messages
+      where conversation_id = c.id and c.message_count > 0
+        and seq > ${seq} and seq <= ${seq + TEXTS_AT_ONCE}
       order by seq
     ) as message
   )`;
+}
+
+async function readBatch(
+  { db }: Scope,
+  memberId: string,
+  ids: string[],
+): Promise<PagedConversation[]> {
   const cards = sql<Card[] | null>`(
     select json_agg(card) from (
       select owner_id = ${memberId} as mine, first_name as "firstName", age, bio,
@@ -29,10 +65,11 @@ export async function exportConversations(
   const rows = await db
     .selectFrom('conversations as c')
     .select(['id', 'user_a', 'alias_a', 'alias_b', 'hidden_a', 'hidden_b', 'state'])
-    .select(['reveal_a', 'reveal_b', 'revealed_at', messages.as('messages'), cards.as('cards')])
+    .select(['reveal_a', 'reveal_b', 'revealed_at', 'message_count', cards.as('cards')])
+    .select(messagesAfter(0, memberId).as('messages'))
     .select([iso('created_at').as('createdAt'), iso('closed_at').as('closedAt')])
     .select(sql<string | null>`(select text from bottles where id = bottle_id)`.as('bottleText'))
-    .where((where) => where('user_a', '=', memberId).or('user_b', '=', memberId))
+    .where(sql<boolean>`id = any(${ids}::uuid[])`)
     .orderBy('created_at')
     .execute();
 
@@ -41,7 +78,21 @@ export async function exportConversations(
     const hidden = row[`hidden_${sides.mine}`];
     const bottleIsMine = sides.mine === 'a';
     const isShown = ({ mine }: { mine: boolean }): boolean => mine || !hidden;
-    const shownCards = row.cards?.filter(isShown);
+    // However a card was taken away, it looks as it does when its owner deletes their account.
+    const cardIsGone = row.revealed_at !== null && !row.cards?.some(({ mine }) => !mine);
+    const shownCards = cardIsGone ? [] : row.cards?.filter(isShown);
+
+    async function* messagePages(): AsyncGenerator<Message[]> {
+      yield row.messages.filter(isShown);
+      for (let seq = TEXTS_AT_ONCE; seq < row.message_count; seq += TEXTS_AT_ONCE) {
+        const page = await db
+          .selectFrom('conversations as c')
+          .select(messagesAfter(seq, memberId).as('messages'))
+          .where('id', '=', row.id)
+          .executeTakeFirst();
+        yield page?.messages.filter(isShown) ?? [];
+      }
+    }
 
     return {
       id: row.id,
@@ -49,12 +100,12 @@ export async function exportConversations(
       ownAlias: row[`alias_${sides.mine}`],
       state: row.state,
       hidden,
-      bottleText: isShown({ mine: bottleIsMine }) ? (row.bottleText ?? '') : '',
+      bottleText: bottleIsMine || !(hidden || cardIsGone) ? (row.bottleText ?? '') : '',
       bottleIsMine,
       reveal: revealSeenBy(row, sides),
       card: shownCards?.find(({ mine }) => !mine) ?? null,
       ownCard: shownCards?.find(({ mine }) => mine) ?? null,
-      messages: row.messages?.filter(isShown) ?? [],
+      messagePages: messagePages(),
       createdAt: row.createdAt,
       closedAt: row.closedAt,
     };

@@ -8,7 +8,7 @@ function conversationsOf(memberId: string): RawBuilder<string> {
 
 export const personalData: PersonalData = {
   tables: { conversations: 'kept', messages: 'kept', cards: 'erased', active_members: 'erased' },
-  export: async (scope, { id }) => ({ conversations: await exportConversations(scope, id) }),
+  export: async (scope, { id }) => ({ conversations: exportConversations(scope, id) }),
 
   async erase({ db }, memberId) {
     await sql`delete from cards where conversation_id in ${conversationsOf(memberId)}`.execute(db);

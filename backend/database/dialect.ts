@@ -16,11 +16,16 @@ export const QUERIES_BETWEEN_PLANS = 1000;
 /** What a prepared statement fails with once another node's migration has changed its columns. */
 const OUTDATED_STATEMENT = '0A000';
 
-/** How the codes begin with which PostgreSQL ends a connection. */
-const SHUTDOWN_CLASS = '57P';
+/**
+ * PostgreSQL is ending the connection, has run out of disk or memory, or is a standby. The
+ * connection is dropped in each case: after a failover, a new one reaches the new primary.
+ */
+const CANNOT_SERVE = /^(57P|53|25006)/;
 
 export interface Pool {
   connect(): Promise<pg.PoolClient>;
+  /** Sees every query while it is unanswered. */
+  watch?<Result>(client: pg.PoolClient, answer: Promise<Result>): Promise<Result>;
   end(): Promise<void>;
 }
 
@@ -52,9 +57,10 @@ export function preparingDialect(pool: Pool): Dialect {
     }
 
     function query(text: string, values: unknown[]): Promise<unknown> {
-      return run(text, values).catch((error: pg.DatabaseError) => {
+      const answer = run(text, values);
+      return (pool.watch?.(client, answer) ?? answer).catch((error: pg.DatabaseError) => {
         isOutdated ||= error.code === OUTDATED_STATEMENT;
-        if (error.code?.startsWith(SHUTDOWN_CLASS)) noteCut();
+        if (CANNOT_SERVE.test(error.code ?? '')) noteCut();
         throw isCut ? new DatabaseOutage(error) : error;
       });
     }

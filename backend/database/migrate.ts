@@ -1,13 +1,23 @@
 import { Migrator, sql, type Migration } from 'kysely';
 import { readdir, readFile } from 'node:fs/promises';
+import { StartupError } from '../platform/errors';
 import type { Database } from './tables';
 
 const FOLDER = new URL('./migrations/', import.meta.url);
+/** Kysely's words. It has no class or code for this error. */
+const UNKNOWN_MIGRATION = /previously executed migration (\S+) is missing/;
 
 /** Applies the new files of `migrations/` in one transaction. Nodes that start together queue. */
 export async function migrate(db: Database): Promise<void> {
   const { error } = await migrator(db).migrateToLatest();
-  if (error) throw error;
+  if (!error) return;
+
+  const [, unknown] = UNKNOWN_MIGRATION.exec(String(error)) ?? [];
+  if (!unknown) throw error;
+  throw new StartupError(
+    `This database was upgraded by a newer version of Bottle (${unknown}). ` +
+      'Run that version, or restore a backup from before the upgrade.',
+  );
 }
 
 export function migrator(db: Database): Migrator {

@@ -1,11 +1,15 @@
 import { Kysely, sql } from 'kysely';
 import { randomBytes } from 'node:crypto';
+import pg from 'pg';
 import type { Logger } from 'pino';
-import { StartupError } from '../platform/errors';
+import { DatabaseOutage, StartupError } from '../platform/errors';
 import type { Mode, Settings } from '../platform/settings';
 import type { Engine } from './engine';
 import { migrate } from './migrate';
 import type { Database, Tables } from './tables';
+
+/** The second is what a user gets who may not even look into the schema. */
+const MISSING_RIGHTS = ['42501', '3F000'];
 
 export interface OpenDatabase {
   db: Database;
@@ -35,8 +39,19 @@ export async function openDatabase(settings: Settings, log: Logger): Promise<Ope
     return { db, engine, secret, close };
   } catch (error) {
     await close();
-    throw error;
+    throw explain(error);
   }
+}
+
+function explain(error: unknown): unknown {
+  if (error instanceof DatabaseOutage) return new StartupError(`${error.message}.`);
+  if (!(error instanceof pg.DatabaseError)) return error;
+
+  const { code = '', message } = error;
+  const advice = MISSING_RIGHTS.includes(code)
+    ? ' The user in DATABASE_URL must own the database and its tables.'
+    : '';
+  return new StartupError(`Can't set up the database: ${message}.${advice}`);
 }
 
 /** Local mode hands out sessions and Premium to anyone, so its data must never mix with real data. */

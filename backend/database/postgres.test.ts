@@ -2,7 +2,6 @@ import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
-import pg from 'pg';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { findPostgres, startPostgres } from '../../scripts/postgres';
 import { askForCode } from '../accounts/testing/sign-in';
@@ -10,23 +9,12 @@ import { browser } from '../back-office/testing/moderator';
 import { startSmtp } from '../mail/testing/smtp';
 import { BOTTLE_TEXT, newMember } from '../testing/client';
 import { scratchFolder } from '../testing/folder';
-import { scratchDatabase, TEST_DATABASE_URL } from '../testing/postgres';
-import { BOTTLE, PRODUCTION, spawnServer } from '../testing/process';
+import { TEST_DATABASE_URL } from '../testing/postgres';
+import { PRODUCTION } from '../testing/process';
+import { newDatabase, running } from '../testing/process-in-test';
 
 const programs = findPostgres();
 const run = (program, ...words) => promisify(execFile)(join(programs, program), words);
-
-async function newDatabase() {
-  const { url, drop } = await scratchDatabase();
-  onTestFinished(drop);
-  return url;
-}
-
-async function running(command, settings) {
-  const server = await spawnServer(settings, [BOTTLE, command]);
-  onTestFinished(() => server.stop('SIGKILL'));
-  return server;
-}
 
 describe.runIf(TEST_DATABASE_URL)('on PostgreSQL', () => {
   test.runIf(programs)('a restored dump keeps a session, a bottle and the quota', async () => {
@@ -71,10 +59,7 @@ describe.runIf(TEST_DATABASE_URL)('on PostgreSQL', () => {
     const DATABASE_URL = await newDatabase();
     await running('serve', { ...PRODUCTION, DATABASE_URL });
 
-    const client = new pg.Client(DATABASE_URL);
-    await client.connect();
-    const { rows } = await client.query('select id from users').finally(() => client.end());
-    expect(rows).toEqual([]);
+    expect(await query(DATABASE_URL, 'select id from users')).toEqual([]);
   });
 
   test('two nodes started together share the limit on sign-in codes', async () => {

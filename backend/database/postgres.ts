@@ -1,10 +1,10 @@
-import pg from 'pg';
+import type pg from 'pg';
 import type { Logger } from 'pino';
 import { StartupError } from '../platform/errors';
 import { preparingDialect, types } from './dialect';
-import type { Engine, Listener } from './engine';
-
-const RELISTEN_MS = 500;
+import type { Engine } from './engine';
+import { keepListening } from './postgres-listener';
+import { WatchedPool } from './postgres-pool';
 
 export async function openPostgres(url: string, log: Logger): Promise<Engine> {
   const config: pg.ClientConfig = {
@@ -15,42 +15,26 @@ export async function openPostgres(url: string, log: Logger): Promise<Engine> {
     types,
   };
 
-  // A connection that breaks emits `error`, which would end the process if nobody listened.
-  const noteBreak = (err: Error): void => log.warn({ err }, 'database connection lost');
-  // Compiling a query takes some 200 ms, far more than it saves on any of ours.
-  const pool = new pg.Pool({ ...config, onConnect: (client) => client.query('set jit = off') });
-  pool.on('connect', (client) => client.on('error', noteBreak));
-  pool.on('error', () => {});
-  await pool.query('select 1').catch((error: NodeJS.ErrnoException) => {
+  const pool = new WatchedPool(config, log);
+  const first = await pool.connect().catch((error: NodeJS.ErrnoException) => {
     throw new StartupError(`Can't reach DATABASE_URL: ${error.message || error.code}.`);
   });
+  first.release();
 
-  let listening: pg.Client | undefined;
-  let retry: NodeJS.Timeout | undefined;
-  let closed = false;
-
-  async function listen(channel: string, listener: Listener): Promise<void> {
-    const client = (listening = new pg.Client(config));
-    client.on('error', noteBreak);
-    client.on('notification', ({ payload = '' }) => listener.onPayload(payload));
-    client.once('end', () => {
-      if (closed) return;
-      listener.onLost();
-      // A failed attempt ends its client too, and so schedules the next one.
-      retry = setTimeout(() => listen(channel, listener).catch(noteBreak), RELISTEN_MS);
-    });
-    await client.connect();
-    await client.query(`listen ${client.escapeIdentifier(channel)}`);
-    listener.onRestored();
-  }
+  const closing = new AbortController();
+  let listening: Promise<void> | undefined;
 
   return {
     dialect: preparingDialect(pool),
-    listen,
+    // A node that can't listen yet starts all the same, and fails its health check until it can.
+    listen: (channel, listener) =>
+      new Promise((onFirstAttempt) => {
+        const { signal } = closing;
+        listening = keepListening({ config, channel, listener, pool, log, signal, onFirstAttempt });
+      }),
     async close() {
-      closed = true;
-      clearTimeout(retry);
-      await listening?.end();
+      closing.abort();
+      await listening;
     },
   };
 }

@@ -6,8 +6,10 @@ import { smtpMailer } from '../platform/mailer';
 import { readSettings, type Environment } from '../platform/settings';
 import { startServer, type Server } from '../server/start';
 import { webApp } from '../server/web-app';
+import { statusRoute } from '../status/route';
 import { movableClock, type MovableClock } from './clock';
 import { localControls } from './controls';
+import { isDirectRequest } from './direct-request';
 import { localMailbox, type Mailbox } from './mailbox';
 import { localPush, type LocalPush } from './push';
 import { stockSamples } from './samples';
@@ -53,6 +55,7 @@ export async function startStandIn(
     log: createLog(settings.logLevel, logTo),
     extraTopics: [
       localControls({ clock, mailbox, runJobs: () => server.runJobs() }),
+      statusRoute(isDirectRequest),
       ...extraTopics,
     ],
   });

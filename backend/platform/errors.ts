@@ -35,16 +35,21 @@ export function notFound(): Refusal {
   return new Refusal('not_found', 'There is nothing here.');
 }
 
-/** The link to the database failed. It is logged like a fault, but the caller may try again. */
+/** The database can't serve just now. It is logged like a fault, but the caller may try again. */
 export class DatabaseOutage extends Error {
   readonly statusCode = ERROR_STATUS.unavailable;
   readonly code: string | undefined;
 
   constructor(cause: NodeJS.ErrnoException) {
-    super(`The database can't be reached: ${cause.message}`, { cause });
+    super(`The database is unavailable: ${cause.message}`, { cause });
     this.code = cause.code;
   }
 }
 
 /** A reason not to start, printed as one line without a stack. */
 export class StartupError extends Error {}
+
+export function exitWith(message: string): never {
+  console.error(message);
+  process.exit(1);
+}

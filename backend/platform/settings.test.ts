@@ -24,6 +24,8 @@ test.each([
   ['PUBLIC_URL', 'example.ch'],
   ['SECRET_KEY', 'short'],
   ['MODERATOR_EMAILS', 'a@example.org, b'],
+  ['HOSTING_COUNTRY', 'Atlantis'],
+  ['HOSTING_COUNTRY', 'QQ'],
   ['TRUSTED_PROXIES', 'everyone'],
 ])('%s=%s is refused by name, without its value', (name, value) => {
   expect(() => readSettings('local', { [name]: value })).toThrow(
@@ -48,4 +50,16 @@ test('production keeps its rate limits', () => {
   expect(
     readSettings('production', { ...PRODUCTION, DATA_DIR: 'data', RATE_LIMITS: 'off' }).rateLimits,
   ).toBe(true);
+});
+
+test.each([
+  ['ch', 'CH'],
+  ['Switzerland', 'CH'],
+  ['suisse', 'CH'],
+  ['Deutschland', 'DE'],
+  ['France', 'FR'],
+  ['UK', 'GB'],
+  ['etats unis', 'US'],
+])('HOSTING_COUNTRY=%s is %s', (HOSTING_COUNTRY, code) => {
+  expect(readSettings('local', { HOSTING_COUNTRY }).operator.hostingCountry).toBe(code);
 });

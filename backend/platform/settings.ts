@@ -17,6 +17,8 @@ export interface Settings {
   smtpUrl: string | null;
   publicUrl: string | null;
   secretKey: string | null;
+  /** What the refusal of a new key gave as the way to go on with it. */
+  replaceLostKey: string | null;
   moderatorEmails: string[];
   contactEmail: string | null;
   operator: ServerConfig['operator'];
@@ -58,6 +60,7 @@ const variables = z.object({
   SMTP_URL: url(/^smtps?$/, 'smtps://user:password@mail.example.org').optional(),
   PUBLIC_URL: url(/^https?$/, 'https://bottle.example.org').optional(),
   SECRET_KEY: z.string().min(32, 'must have at least 32 characters').optional(),
+  REPLACE_LOST_KEY: z.string().toLowerCase().optional(),
   MODERATOR_EMAILS: listOf(email),
   CONTACT_EMAIL: email.optional(),
   OPERATOR_NAME: z.string().optional(),
@@ -116,6 +119,7 @@ export function readSettings(mode: Mode, environment: Environment): Settings {
     smtpUrl: data.SMTP_URL ?? null,
     publicUrl: data.PUBLIC_URL ? new URL(data.PUBLIC_URL).origin : null,
     secretKey: data.SECRET_KEY ?? null,
+    replaceLostKey: data.REPLACE_LOST_KEY ?? null,
     moderatorEmails: data.MODERATOR_EMAILS,
     contactEmail: data.CONTACT_EMAIL ?? null,
     operator: {

@@ -1,6 +1,9 @@
+import { memberExport } from '@bottle/protocol/export';
+import { sql } from 'kysely';
 import { expect, test } from 'vitest';
+import { TEXTS_AT_ONCE } from '../conversations/export';
 import { chatting } from '../realtime/testing/chat';
-import { BOTTLE_TEXT } from '../testing/client';
+import { BOTTLE_TEXT, introduce } from '../testing/client';
 import { onBothDatabases } from '../testing/harness';
 import { LEA, livedIn } from './testing/traces';
 
@@ -98,5 +101,47 @@ onBothDatabases('exporting', (app) => {
     expect((await exportOf(lea)).conversations).toMatchObject([
       { hidden: true, card: null, messages: [{ text: LEA.message }] },
     ]);
+  });
+
+  async function fill({ conversationId, author, finder }, count, letters) {
+    await sql`
+      with counted as (update conversations set message_count = ${count} where id = ${conversationId})
+      insert into messages (conversation_id, seq, sender_id, client_id, text, created_at)
+      select ${conversationId}, seq, case when seq > ${count / 2} then ${author.id}::uuid else ${finder.id} end,
+        seq, repeat('a', ${letters}), now()
+      from generate_series(1, ${count}::int) as seq`.execute(app.db);
+  }
+
+  test('keeps long conversations whole and in order, with only the fields of the schema', async () => {
+    const author = await app.member({ premium: true });
+    const lengths = [2, 0, TEXTS_AT_ONCE, 4, 2 * TEXTS_AT_ONCE + 2];
+    for (const length of lengths) {
+      const pair = await introduce(author, await app.member());
+      await fill(pair, length, 1);
+      await author.ok('DELETE', `/bottles/${pair.bottleId}`);
+      await author.leave(pair.conversationId);
+    }
+
+    const exported = await exportOf(author);
+    expect(exported).toStrictEqual(memberExport.parse(exported));
+    expect(exported.conversations.map(({ messages }) => messages.map(({ seq }) => seq))).toEqual(
+      lengths.map((length) => Array.from({ length }, (_, index) => index + 1)),
+    );
+
+    await author.ok('DELETE', `/conversations/${exported.conversations.at(-1).id}`);
+    expect((await exportOf(author)).conversations.at(-1).messages).toHaveLength(TEXTS_AT_ONCE + 1);
+  });
+
+  test('reads no further than its client has, and holds nobody up meanwhile', async () => {
+    const pair = await app.pair();
+    await fill(pair, 2000, 32_000);
+    const headers = { authorization: `Bearer ${pair.author.token}` };
+    const unread = await fetch(`${app.url}/me/export`, { headers });
+
+    for (let call = 0; call < 20; call += 1) await pair.finder.me();
+    await app.db.updateTable('messages').set({ text: 'Late' }).where('seq', '=', 2000).execute();
+
+    const { messages } = (await unread.json()).conversations[0];
+    expect([messages.length, messages.at(-1).text.slice(0, 9)]).toEqual([2000, 'Late']);
   });
 });

@@ -1,4 +1,5 @@
 import { memberExport } from '@bottle/protocol/export';
+import type { FastifyReply } from 'fastify';
 import type { PersonalData } from '../context/personal-data';
 import { reading, transact } from '../context/transaction';
 import type { Topic } from '../http/topic';
@@ -15,7 +16,11 @@ export const privacy = (owners: PersonalData[]): Topic => ({
         config: { access: 'signed_in' },
         schema: { summary: 'Everything held about the caller', response: { 200: memberExport } },
       },
-      ({ caller }) => exportMember(reading(context), owners, caller),
+      async ({ caller }, reply) => {
+        const json = await exportMember(reading(context), owners, caller);
+        // The schema documents the answer. Fastify's types don't know that a stream bypasses it.
+        return (reply as FastifyReply).type('application/json; charset=utf-8').send(json);
+      },
     );
 
     api.delete(

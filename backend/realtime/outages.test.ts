@@ -1,22 +1,13 @@
 import { describe, expect, onTestFinished, test } from 'vitest';
-import { findPostgres, startPostgres } from '../../scripts/postgres';
+import { findPostgres, startPostgres, whileFrozen } from '../../scripts/postgres';
 import { introduce, newMember } from '../testing/client';
 import { scratchFolder } from '../testing/folder';
-import { scratchDatabase, TEST_DATABASE_URL } from '../testing/postgres';
-import { spawnServer } from '../testing/process';
+import { query, TEST_DATABASE_URL } from '../testing/postgres';
+import { newDatabase, running } from '../testing/process-in-test';
 import { phone } from './testing/phone';
+import { connect } from './testing/socket';
 
-async function startNode(settings: Record<string, string>) {
-  const node = await spawnServer({ ...settings, RATE_LIMITS: 'off' });
-  onTestFinished(async () => void (await node.stop('SIGKILL')));
-  return node;
-}
-
-async function newDatabase() {
-  const { url, drop } = await scratchDatabase();
-  onTestFinished(drop);
-  return { DATABASE_URL: url };
-}
+const startNode = (settings) => running('stand-in', { ...settings, RATE_LIMITS: 'off' });
 
 /** Two partners who write without pause, each through the node that their function names. */
 async function startChat(authorUrl: () => string, finderUrl = authorUrl) {
@@ -52,14 +43,14 @@ describe('nothing acknowledged is lost or doubled', { timeout: 180_000 }, () => 
   });
 
   test.runIf(TEST_DATABASE_URL)('by kill -9 in mid-chat, on PostgreSQL', async () => {
-    await survivesKill(await newDatabase());
+    await survivesKill({ DATABASE_URL: await newDatabase() });
   });
 
   test.runIf(TEST_DATABASE_URL).each([
     ['SIGKILL', null],
     ['SIGTERM', 0],
   ] as const)('when one of two nodes gets %s in mid-chat', async (signal, exitCode) => {
-    const settings = await newDatabase();
+    const settings = { DATABASE_URL: await newDatabase() };
     const [survivor, doomed] = await Promise.all([startNode(settings), startNode(settings)]);
     let findersNode = doomed;
     const chat = await startChat(
@@ -96,4 +87,93 @@ describe('nothing acknowledged is lost or doubled', { timeout: 180_000 }, () => 
       expect(Math.min(...chat.connections())).toBeGreaterThanOrEqual(3);
     },
   );
+});
+
+describe.runIf(findPostgres())('a node recovers by itself', { timeout: 180_000 }, () => {
+  const APP_PATIENCE_MS = 15_000;
+
+  async function nodeOnCluster() {
+    const cluster = await startPostgres();
+    onTestFinished(cluster.stop);
+    const node = await startNode({ DATABASE_URL: cluster.url });
+    const member = await newMember(node.url);
+
+    async function processesNamed(name) {
+      const rows = await query(
+        cluster.url,
+        `select pid from pg_stat_activity where application_name = '${name}'
+           and backend_type = 'client backend' and pid <> pg_backend_pid()`,
+      );
+      return rows.map(({ pid }) => pid);
+    }
+    return { cluster, node, member, processesNamed };
+  }
+
+  async function within(ms, work) {
+    const start = performance.now();
+    const result = await work;
+    expect(performance.now() - start).toBeLessThan(ms);
+    return result;
+  }
+
+  test('when PostgreSQL comes back as a standby, and is then promoted', async () => {
+    const { cluster, node, member } = await nodeOnCluster();
+    const chat = await startChat(() => node.url);
+    await chat.progress();
+
+    await cluster.demote();
+    await expect.poll(node.output, { timeout: 30_000 }).toContain('LISTEN during recovery');
+    expect(await member.get('/health')).toMatchObject({ status: 503 });
+    expect(await member.put('/me/watch')).toMatchObject({ status: 503, code: 'unavailable' });
+    await expect(connect(member)).rejects.toMatchObject({ status: 503 });
+
+    await cluster.promote();
+    await within(10_000, chat.progress());
+    await member.ok('GET', '/health');
+    await chat.expectNothingLostOrDoubled();
+  });
+
+  test("when all of PostgreSQL's processes freeze, and can be stopped meanwhile", async () => {
+    const { cluster, node, member } = await nodeOnCluster();
+    const chat = await startChat(() => node.url);
+    await chat.progress();
+
+    await cluster.freeze(async () => {
+      // More than the pool has connections.
+      const calls = ['/health', ...Array(30).fill('/me')].map(member.get);
+      const answers = await within(APP_PATIENCE_MS, Promise.all(calls));
+      expect(new Set(answers.map(({ status }) => status))).toEqual(new Set([503]));
+    });
+    await chat.progress();
+    await chat.expectNothingLostOrDoubled();
+
+    await cluster.freeze(async () => {
+      const call = member.get('/me').catch(() => {});
+      await within(APP_PATIENCE_MS, Promise.all([call, node.stop('SIGTERM')]));
+    });
+  });
+
+  test('when only the listening process freezes', async () => {
+    const { node, processesNamed } = await nodeOnCluster();
+    await whileFrozen(await processesNamed('bottle listener'), async () => {
+      const chat = await startChat(() => node.url);
+      await chat.progress();
+      await chat.expectNothingLostOrDoubled();
+    });
+  });
+
+  test("when only the pool's connections go silent, but lets a slow query finish", async () => {
+    const { cluster, member, processesNamed } = await nodeOnCluster();
+    // The first jobs finish, so that no process is frozen in mid-query.
+    await member.ok('POST', '/local/clock', { now: new Date() });
+    await whileFrozen(await processesNamed(''), async () => {
+      expect(await within(APP_PATIENCE_MS, member.get('/me'))).toMatchObject({ status: 503 });
+    });
+
+    const slow = query(cluster.url, 'begin; lock table watches; select pg_sleep(8); commit');
+    const locks = `select from pg_stat_activity where wait_event = 'PgSleep'`;
+    await expect.poll(() => query(cluster.url, locks), { timeout: 8000 }).toHaveLength(1);
+    expect(await member.get('/me')).toMatchObject({ status: 200 });
+    await slow;
+  });
 });

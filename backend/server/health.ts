@@ -2,9 +2,10 @@ import { serverConfig } from '@bottle/protocol/me';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Topic } from '../http/topic';
+import { TryLater } from '../platform/errors';
 
 export const health: Topic = {
-  routes(api, { db, settings }) {
+  routes(api, { db, bus, settings }) {
     api.get(
       '/health',
       {
@@ -15,6 +16,9 @@ export const health: Topic = {
         },
       },
       async () => {
+        if (!bus.isListening()) {
+          throw new TryLater('unavailable', "This node can't hear the database's events.", 1);
+        }
         await sql`select 1`.execute(db);
         return { status: 'ok' as const };
       },

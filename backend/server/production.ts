@@ -3,6 +3,7 @@ import { createLog } from '../platform/log';
 import { smtpMailer } from '../platform/mailer';
 import { noPush } from '../platform/push-sender';
 import { readSettings, type Environment } from '../platform/settings';
+import { statusRoute } from '../status/route';
 import { startServer, type Server } from './start';
 import { webApp } from './web-app';
 
@@ -15,6 +16,6 @@ export function startProduction(environment: Environment): Promise<Server> {
     mailer: smtpMailer(settings),
     push: noPush,
     log: createLog(settings.logLevel),
-    extraTopics: [webApp],
+    extraTopics: [statusRoute(), webApp],
   });
 }

@@ -1,17 +1,29 @@
-import { StartupError } from '../platform/errors';
+import { exitWith, StartupError } from '../platform/errors';
 import type { Server } from './start';
 
-/** Runs a server as the whole process: one line if it can't start, a clean stop on a signal. */
-export async function runUntilStopped(start: () => Promise<Server>): Promise<void> {
+/** Leaves time to close after the 8 seconds that requests under way are given. */
+const STOP_SECONDS = 12;
+
+/** Runs a command as the whole process. What the operator can mend is told in one line. */
+export async function runCommand(command: () => Promise<void>): Promise<void> {
   try {
-    const server = await start();
-    let stopping: Promise<void> | undefined;
-    // Ctrl-C under npm delivers the signal twice.
-    const stop = (): void => void (stopping ??= server.close().then(() => process.exit(0)));
-    process.on('SIGINT', stop).on('SIGTERM', stop);
+    await command();
   } catch (error) {
     if (!(error instanceof StartupError)) throw error;
-    console.error(error.message);
-    process.exit(1);
+    exitWith(error.message);
   }
+}
+
+export function stopOnSignal(server: Server): void {
+  async function stop(): Promise<void> {
+    const late = `Stopped with work unfinished after ${STOP_SECONDS} s. Check the database and the mail server.`;
+    setTimeout(() => exitWith(late), STOP_SECONDS * 1000);
+    await server.close();
+    process.exit(0);
+  }
+
+  let stopping: Promise<void> | undefined;
+  // Ctrl-C under npm delivers the signal twice.
+  const stopOnce = (): void => void (stopping ??= stop());
+  process.on('SIGINT', stopOnce).on('SIGTERM', stopOnce);
 }

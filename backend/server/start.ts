@@ -9,6 +9,7 @@ import type { Settings } from '../platform/settings';
 import { recordingFailures } from '../status/mail-failure';
 import { createHttp } from './http';
 import { createJobs } from './jobs';
+import { checkSecretKey } from './secret-key';
 import { TOPICS } from './topics';
 
 /** What differs between production, local mode and tests. */
@@ -70,10 +71,13 @@ export async function startServer({
     await database.close();
   }
 
-  await listen(app, settings).catch(async (error: unknown) => {
+  try {
+    await checkSecretKey(context);
+    await listen(app, settings);
+  } catch (error) {
     await close();
     throw error;
-  });
+  }
 
   const url = context.publicUrl();
   context.inBackground('jobs', jobs.runAll);

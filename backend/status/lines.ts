@@ -1,5 +1,6 @@
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import type { Scope } from '../context/transaction';
+import type { Bus } from '../database/bus';
 import { hoursAfter } from '../platform/calendar';
 import { countTotals, countWaiting, type Totals, type Waiting } from './counts';
 import type { MailFailure } from './tables';
@@ -29,6 +30,12 @@ export async function statusLines(scope: Scope): Promise<StatusLine[]> {
     line('Waiting mail', waiting.mail),
     mailFailureLine(mailFailure, scope.now),
   ];
+}
+
+export function chatLine(bus: Bus): StatusLine {
+  return bus.isListening()
+    ? line('Chat', 'working')
+    : line('Chat', "down, since this node can't hear the database's events", true);
 }
 
 function line(label: string, value: string | number, needsOperator = false): StatusLine {

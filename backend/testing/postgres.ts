@@ -4,11 +4,14 @@ import pg from 'pg';
 /** A PostgreSQL server on which tests may create databases. Without it they use PGlite alone. */
 export const TEST_DATABASE_URL = process.env.TEST_DATABASE_URL;
 
-async function administer(statement: string) {
-  const client = new pg.Client(TEST_DATABASE_URL);
+/** The rows of one statement, on a connection of its own. */
+export async function query(url: string | undefined, statement: string) {
+  const client = new pg.Client(url);
   await client.connect();
-  await client.query(statement).finally(() => client.end());
+  return (await client.query(statement).finally(() => client.end())).rows;
 }
+
+const administer = (statement: string) => query(TEST_DATABASE_URL, statement).then(() => {});
 
 export async function scratchDatabase() {
   const name = `bottle_test_${randomBytes(6).toString('hex')}`;

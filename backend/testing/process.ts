@@ -8,10 +8,16 @@ export const BOTTLE = fileURLToPath(new URL('../../bin/bottle.js', import.meta.u
 
 type Variables = Record<string, string | undefined>;
 
-/** Runs Node with only these settings, whatever the developer's shell holds. */
-export function launch(nodeArguments: string[], settings: Variables = {}, cwd?: string) {
+/** Runs Node with only these settings, whatever the developer's shell holds, under a `wrapper` if any. */
+export function launch(
+  nodeArguments: string[],
+  settings: Variables = {},
+  cwd?: string,
+  wrapper: string[] = [],
+) {
   const env = { PATH: process.env.PATH, HOME: process.env.HOME, ...settings };
-  const child = spawn(process.execPath, nodeArguments, {
+  const [program = '', ...words] = [...wrapper, process.execPath, ...nodeArguments];
+  const child = spawn(program, words, {
     env,
     cwd,
     stdio: ['ignore', 'pipe', 'pipe'],

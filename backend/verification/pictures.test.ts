@@ -47,6 +47,22 @@ test.each([
   ['HEIC', () => HEIC_FILE, 'heic'],
   ['over 10 MB', () => Buffer.alloc(10 * 1024 * 1024 + 1), 'file_size'],
   ['over 50 megapixels', () => blankPicture(7072, 7072).jpeg().toBuffer(), 'pixel_count'],
+  [
+    'a progressive JPEG too heavy to hold',
+    () =>
+      blankPicture(5000, 5000).jpeg({ progressive: true, chromaSubsampling: '4:4:4' }).toBuffer(),
+    'pixel_count',
+  ],
+  [
+    'an interlaced PNG too heavy to hold',
+    () =>
+      blankPicture(5000, 3000)
+        .toColourspace('rgb16')
+        .png({ progressive: true, compressionLevel: 1 })
+        .toBuffer(),
+    'pixel_count',
+  ],
+  ['a PNG with endless rows', () => blankPicture(500_000, 8).png().toBuffer(), 'pixel_count'],
 ])('%s is refused by name', async (_, make, cause) => {
   expect(await cleanPicture(await make(), 640)).toEqual({ jpeg: null, cause });
 });
@@ -60,4 +76,19 @@ test('a corrupted picture is refused or usable, never a crash', async () => {
     }),
     { seed: 1, numRuns: 60 },
   );
+});
+
+test.each([
+  ['a 48-megapixel photo', () => blankPicture(8064, 6048).jpeg()],
+  ['a panorama', () => blankPicture(14_000, 3500).jpeg()],
+  [
+    'a 24-megapixel photo saved as progressive',
+    () => blankPicture(5712, 4284).jpeg({ progressive: true }),
+  ],
+  [
+    'a 16-bit screenshot',
+    () => blankPicture(1320, 2868).ensureAlpha().toColourspace('rgb16').png(),
+  ],
+])("%s, a phone's ordinary picture, fits", async (_, make) => {
+  expect((await cleanPicture(await make().toBuffer(), 640)).cause).toBeNull();
 });

@@ -7,18 +7,27 @@ import { RateLimiterMemory, type RateLimiterRes } from 'rate-limiter-flexible';
 import type { Context } from '../context/context';
 import type { Api } from '../http/topic';
 import { Refusal, TryLater } from '../platform/errors';
+import { ModelsBusy } from './models/model-thread';
 import { cleanPicture } from './pictures';
 
 const UPLOADS = { points: 60, duration: 10 * 60 };
 /** Room for a form's boundaries and headers. */
 const FORM_OVERHEAD = 64 * 1024;
 
+/** Large uploads share this many bytes. What the app has shrunk is never refused for them. */
+const MOST_IN_MEMORY = 17 * MAX_PICTURE_BYTES;
+const ALWAYS_FITS = 1024 * 1024;
+let bytesInMemory = 0;
+
 const REFUSALS: Record<PictureCause, [ErrorCode, string]> = {
   not_a_picture: ['invalid', 'That file is not a picture. Send a JPEG, PNG or WebP.'],
   heic: ['invalid', 'That picture is in HEIC format. Convert it to JPEG first.'],
   damaged: ['invalid', 'That picture is truncated or damaged.'],
   file_size: ['too_large', `That file is over ${MAX_PICTURE_BYTES / 1024 / 1024} MB.`],
-  pixel_count: ['too_large', `That picture is over ${MAX_PICTURE_PIXELS / 1e6} megapixels.`],
+  pixel_count: [
+    'too_large',
+    `That picture has too many pixels. A camera's JPEG may have ${MAX_PICTURE_PIXELS / 1e6} megapixels, and a progressive JPEG, an interlaced PNG or a WebP fewer. Send a smaller copy.`,
+  ],
 };
 
 interface Form {
@@ -26,6 +35,8 @@ interface Form {
   count: number;
   /** The longer side that each picture is reduced to. */
   side: number;
+  /** The request waits for the models, so it is refused before decoding if they have no room. */
+  waitsForModels?: boolean;
 }
 
 /** Gives a reader that turns a request into exactly `count` clean JPEGs, or refuses it. */
@@ -45,6 +56,23 @@ export async function pictureReader(
     if (routeOptions.schema?.consumes && !isForm) throw malformed(form);
   });
   const uploads = new RateLimiterMemory(UPLOADS);
+  let cleaning = 0;
+
+  async function cleanAll(files: Buffer[]): Promise<Buffer[]> {
+    if (form.waitsForModels && cleaning >= 23) throw new ModelsBusy();
+    cleaning += 1;
+    try {
+      const pictures: Buffer[] = [];
+      for (const file of files) {
+        const { jpeg, cause } = await cleanPicture(file, form.side);
+        if (cause) throw refusal(cause, form);
+        pictures.push(jpeg);
+      }
+      return pictures;
+    } finally {
+      cleaning -= 1;
+    }
+  }
 
   return async (request) => {
     if (context.settings.rateLimits) {
@@ -52,22 +80,30 @@ export async function pictureReader(
         throw new TryLater('rate_limited', 'Too many pictures. Wait a while.', msBeforeNext / 1000);
       });
     }
-    const pictures: Buffer[] = [];
-    for (const file of await readFiles(request, form)) {
-      const { jpeg, cause } = await cleanPicture(file, form.side);
-      if (cause) throw refusal(cause, form);
-      pictures.push(jpeg);
-    }
-    const [first, ...others] = pictures;
-    if (!first || pictures.length !== form.count) throw malformed(form);
+    const [first, ...others] = await withRoomFor(sizeOf(request, form), async () =>
+      cleanAll(await readFiles(request, form)),
+    );
+    if (!first || others.length + 1 !== form.count) throw malformed(form);
     return [first, ...others];
   };
 }
 
+/** The bytes that a request declares, or else the most that it may hold. */
+function sizeOf({ headers }: FastifyRequest, form: Form): number {
+  const most = form.count * MAX_PICTURE_BYTES + FORM_OVERHEAD;
+  const size = Number(headers['content-length'] ?? most);
+  if (size > most) throw refusal('file_size', form);
+  return size;
+}
+
+async function withRoomFor<Result>(bytes: number, read: () => Promise<Result>): Promise<Result> {
+  if (bytes <= ALWAYS_FITS) return read();
+  if (bytesInMemory + bytes > MOST_IN_MEMORY) throw new ModelsBusy();
+  bytesInMemory += bytes;
+  return read().finally(() => (bytesInMemory -= bytes));
+}
+
 async function readFiles(request: FastifyRequest, form: Form): Promise<Buffer[]> {
-  if (Number(request.headers['content-length']) > form.count * MAX_PICTURE_BYTES + FORM_OVERHEAD) {
-    throw refusal('file_size', form);
-  }
   const files: Buffer[] = [];
   try {
     for await (const part of request.files()) {
