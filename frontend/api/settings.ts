@@ -2,6 +2,8 @@ import type { Device, Preferences, PreferencesChange } from '@bottle/protocol/pr
 import type { TrustRecord } from '@bottle/protocol/trust';
 import type { Http } from './http';
 
+export const EXPORT_FILE = 'bottle-data.json';
+
 export const getPreferences = (http: Http): Promise<Preferences> => http.get('/me/preferences');
 
 export const putPreferences = (http: Http, change: PreferencesChange): Promise<void> =>

@@ -1,0 +1,2 @@
+/** A browser holds pictures and exports in memory only. */
+export function clearCache(): void {}
