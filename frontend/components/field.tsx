@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type Ref } from 'react';
+import { useLayoutEffect, useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import type { Failure } from '../api/failure';
@@ -23,6 +23,11 @@ export function Field({ label, hint, error, counter, style, ...input }: FieldPro
   const styles = useStyles();
   const [focused, setFocused] = useState(false);
 
+  // In a window, `value` comes one commit after the key. A phone would undo the key meanwhile.
+  const [justTyped, setJustTyped] = useState<string>();
+  // eslint-disable-next-line react-hooks/set-state-in-effect
+  useLayoutEffect(() => setJustTyped(undefined), [justTyped]);
+
   return (
     <View style={styles.field}>
       <Text aria-hidden variant="small" bold>
@@ -35,6 +40,11 @@ export function Field({ label, hint, error, counter, style, ...input }: FieldPro
         placeholderTextColor={colours.hint}
         keyboardAppearance={scheme}
         {...input}
+        value={input.value === undefined ? undefined : (justTyped ?? input.value)}
+        onChangeText={(text) => {
+          setJustTyped(text);
+          input.onChangeText?.(text);
+        }}
         onFocus={(event) => {
           setFocused(true);
           input.onFocus?.(event);

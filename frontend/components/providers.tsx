@@ -6,6 +6,7 @@ import { ClockContext } from '../store/hooks';
 import type { Runtime } from '../store/session-manager';
 import { InputRoot } from './input-root';
 import { Toast } from './toast';
+import { WindowHost } from './window-host';
 
 interface ProvidersProps {
   runtime: Runtime;
@@ -18,7 +19,9 @@ export function Providers({ runtime, children }: ProvidersProps): ReactElement {
     <Provider store={runtime.store}>
       <ClockContext value={runtime.services.clock}>
         <InputRoot style={styles.root}>
-          <PortalProvider>{children}</PortalProvider>
+          <WindowHost>
+            <PortalProvider>{children}</PortalProvider>
+          </WindowHost>
           <Toast />
         </InputRoot>
       </ClockContext>

@@ -1,15 +1,18 @@
-import type { ReactElement } from 'react';
+import { Children, type ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import type { ColourName } from '../theme/colours';
 import { FONTS } from '../theme/fonts';
 import { themedStyles } from '../theme/theme';
 import { TYPE, type TextVariant } from '../theme/typography';
+import { useAnnouncement } from './use-announcement';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   colour?: ColourName;
   bold?: boolean;
   centred?: boolean;
+  /** Has a screen reader say the text when it appears or changes. */
+  'aria-live'?: 'polite' | 'assertive';
 }
 
 /** These are large already; scaled in full, one word no longer fits a line. */
@@ -28,13 +31,21 @@ export function Text({
   ...props
 }: TextProps): ReactElement {
   const inks = useInks();
+  const Base = props['aria-live'] ? SpokenText : NativeText;
   return (
-    <NativeText
+    <Base
       maxFontSizeMultiplier={MAX_SCALES[variant]}
       {...props}
       style={[styles[variant], inks[colour], bold && styles.bold, centred && styles.centred, style]}
     />
   );
+}
+
+/** React Native's own `Text` ignores `aria-live`. */
+function SpokenText(props: NativeTextProps): ReactElement {
+  const words = Children.toArray(props.children).filter((child) => typeof child !== 'object');
+  useAnnouncement(words.join(''));
+  return <NativeText {...props} />;
 }
 
 const styles = StyleSheet.create({

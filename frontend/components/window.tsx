@@ -1,11 +1,13 @@
-import type { ReactElement, ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { NavigationContext } from '@react-navigation/native';
+import { use, type ContextType, type ReactElement, type ReactNode } from 'react';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { CARD_EDGE, SPACE } from '../theme/measures';
-import { useReducedMotion } from '../theme/reduced-motion';
 import { themedStyles } from '../theme/theme';
 import { KeyboardAvoider } from './keyboard-avoider';
 import { Text } from './text';
+import { useBackHandler } from './use-back-handler';
+import { useHostedWindow } from './window-host';
 
 interface WindowProps {
   title: string;
@@ -17,23 +19,38 @@ interface WindowProps {
 }
 
 /** A themed dialog. It is open for as long as it is rendered. */
-export function Window({ title, children, actions, onClose }: WindowProps): ReactElement {
+export function Window(props: WindowProps): null {
+  const { title, onClose } = props;
+  const navigation = use(NavigationContext);
+  useHostedWindow({
+    title,
+    onClose,
+    children: <HostedWindow {...props} navigation={navigation} />,
+  });
+  return null;
+}
+
+interface HostedWindowProps extends WindowProps {
+  /** That of the screen which opened it, since the host is outside every screen. */
+  navigation: ContextType<typeof NavigationContext>;
+}
+
+function HostedWindow({
+  title,
+  children,
+  actions,
+  onClose,
+  navigation,
+}: HostedWindowProps): ReactElement {
   const styles = useStyles();
-  const reducedMotion = useReducedMotion();
+  useBackHandler(true, () => onClose?.());
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      animationType={reducedMotion ? 'none' : 'fade'}
-      onRequestClose={() => onClose?.()}
-    >
+    <NavigationContext value={navigation}>
       <KeyboardAvoider style={styles.scrim}>
         <SafeAreaView style={styles.stage}>
           {/* It takes the first focus itself, or a second Enter would press its first button unread. */}
-          <View tabIndex={-1} style={styles.window} onAccessibilityEscape={onClose}>
+          <View tabIndex={-1} style={styles.window}>
             <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
               <Text role="heading" variant="title" centred style={styles.title}>
                 {title}
@@ -51,7 +68,7 @@ export function Window({ title, children, actions, onClose }: WindowProps): Reac
           />
         </SafeAreaView>
       </KeyboardAvoider>
-    </Modal>
+    </NavigationContext>
   );
 }
 

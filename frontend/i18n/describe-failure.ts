@@ -2,12 +2,16 @@ import type { Failure } from '../api/failure';
 import { i18n } from './i18n';
 
 /** One message for a failure, in the member's language, as precise as its details allow. */
-export function describeFailure({ code, rule, contact, retryAfterSeconds }: Failure): string {
-  if (rule) return i18n.t(`rules.${rule}`);
-  if (contact) return i18n.t(`contact.${contact}`);
+export function describeFailure(failure: Failure): string {
+  const { trustCost, retryAfterSeconds } = failure;
+  const cause = describeCause(failure);
+  if (trustCost) return `${cause} ${i18n.t('trustCost', { count: trustCost })}`;
+  return retryAfterSeconds ? `${cause} ${describeWait(retryAfterSeconds)}` : cause;
+}
 
-  const message = i18n.t(`errors.${code}`);
-  return retryAfterSeconds ? `${message} ${describeWait(retryAfterSeconds)}` : message;
+function describeCause({ code, rule, contact }: Failure): string {
+  if (rule) return i18n.t(`rules.${rule}`);
+  return contact ? i18n.t(`contact.${contact}`) : i18n.t(`errors.${code}`);
 }
 
 function describeWait(seconds: number): string {

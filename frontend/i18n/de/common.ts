@@ -15,6 +15,16 @@ export const common: Catalogue<typeof en.common> = {
   checkConnection: 'Prüfe deine Verbindung und versuch es nochmals.',
   counter: '{{length}} / {{max}}',
   tabs: { Ocean: 'Meer', History: 'Verlauf', Settings: 'Einstellungen' },
+  trustCost_one: 'Das hat dich {{count}} Vertrauenspunkt gekostet.',
+  trustCost_other: 'Das hat dich {{count}} Vertrauenspunkte gekostet.',
+  waiting_one: '{{count}} neu',
+  waiting_other: '{{count}} neu',
+  waitingTitle: '({{waiting}}) Bottle',
+  crash: {
+    title: 'Da ging etwas schief',
+    message: 'Das liegt an uns, nicht an dir. Deine Entwürfe und Nachrichten sind noch da.',
+    restart: 'Zurück zum Start',
+  },
   errors: {
     offline: 'Keine Verbindung',
     timeout: 'Keine Verbindung: Der Server hat zu lange gebraucht.',

@@ -12,6 +12,16 @@ export const common = {
   checkConnection: 'Check your connection, then try again.',
   counter: '{{length}} / {{max}}',
   tabs: { Ocean: 'Ocean', History: 'History', Settings: 'Settings' },
+  trustCost_one: 'That cost you {{count}} trust point.',
+  trustCost_other: 'That cost you {{count}} trust points.',
+  waiting_one: '{{count}} new',
+  waiting_other: '{{count}} new',
+  waitingTitle: '({{waiting}}) Bottle',
+  crash: {
+    title: 'Something broke',
+    message: 'It’s our fault, not yours. Your drafts and messages are safe.',
+    restart: 'Back to the start',
+  },
   errors: {
     offline: 'No connection',
     timeout: 'No connection: the server took too long to answer.',

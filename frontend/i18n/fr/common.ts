@@ -15,6 +15,16 @@ export const common: Catalogue<typeof en.common> = {
   checkConnection: 'Vérifie ta connexion, puis réessaie.',
   counter: '{{length}} / {{max}}',
   tabs: { Ocean: 'Océan', History: 'Historique', Settings: 'Réglages' },
+  trustCost_one: 'Ça t’a coûté {{count}} point de confiance.',
+  trustCost_other: 'Ça t’a coûté {{count}} points de confiance.',
+  waiting_one: '{{count}} nouveauté',
+  waiting_other: '{{count}} nouveautés',
+  waitingTitle: '({{waiting}}) Bottle',
+  crash: {
+    title: 'Il y a eu un pépin',
+    message: 'Tu n’y es pour rien. Tes brouillons et tes messages sont à l’abri.',
+    restart: 'Revenir au début',
+  },
   errors: {
     offline: 'Pas de connexion',
     timeout: 'Pas de connexion : le serveur met trop de temps à répondre.',

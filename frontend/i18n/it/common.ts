@@ -15,6 +15,16 @@ export const common: Catalogue<typeof en.common> = {
   checkConnection: 'Controlla la connessione e riprova.',
   counter: '{{length}} / {{max}}',
   tabs: { Ocean: 'Oceano', History: 'Archivio', Settings: 'Impostazioni' },
+  trustCost_one: 'Ti è costato {{count}} punto di fiducia.',
+  trustCost_other: 'Ti è costato {{count}} punti di fiducia.',
+  waiting_one: '{{count}} novità',
+  waiting_other: '{{count}} novità',
+  waitingTitle: '({{waiting}}) Bottle',
+  crash: {
+    title: 'Qualcosa è andato storto',
+    message: 'È colpa nostra, non tua. Le tue bozze e i tuoi messaggi sono al sicuro.',
+    restart: 'Torna all’inizio',
+  },
   errors: {
     offline: 'Nessuna connessione',
     timeout: 'Nessuna connessione: il server tarda a rispondere.',

@@ -1,0 +1,1 @@
+export { addBackHandler as takeBackButton } from './back-handlers';
