@@ -5,7 +5,8 @@ import { checkSocialLink, MAX_LINK_LENGTH, type LinkProblem } from './social-lin
 
 const LINK_MESSAGES: Record<LinkProblem, string> = {
   not_https: 'must be an https link',
-  not_an_address: 'must be a web address, such as instagram.com/name',
+  not_an_address:
+    'must be a whole web address, not a handle: instagram.com/name, or https://name.example',
   too_long: `allows at most ${MAX_LINK_LENGTH} characters`,
 };
 

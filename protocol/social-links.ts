@@ -9,6 +9,9 @@ const SCHEME = /^[a-z][a-z\d+-]*:/i;
 const WEB_SCHEME = /^https?:\/\//i;
 // Hosts are ASCII so that a look-alike letter can't pass for a known site. No user, port or IP.
 const ADDRESS = /^((?:[a-z\d](?:[a-z\d-]*[a-z\d])?\.)+[a-z]{2,})([/?#][^\s\p{C}<>"\\]*)?$/iu;
+/** A handle such as "lea.martin" has the shape of a host. These are what a handle doesn't have. */
+const SURELY_A_SITE =
+  /^(?:https?:|www\.)|\/[^/]|\.(?:com|org|net|info|ch|swiss|fr|de|it|eu|uk|co|io|dev)(?:[/?#]|$)/i;
 
 /**
  * Turns a link as people type it into an https one. Written without `URL`, whose React Native
@@ -22,7 +25,7 @@ export function checkSocialLink(typed: string): CheckedLink {
     return { link: null, problem: 'not_https' };
   }
   const [, host, rest = ''] = ADDRESS.exec(cleaned.replace(WEB_SCHEME, '')) ?? [];
-  if (!host) return { link: null, problem: 'not_an_address' };
+  if (!host || !SURELY_A_SITE.test(cleaned)) return { link: null, problem: 'not_an_address' };
 
   const link = `https://${host.toLowerCase()}${rest}`;
   return link.length > MAX_LINK_LENGTH

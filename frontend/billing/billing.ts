@@ -2,6 +2,8 @@ import type { ServerConfig } from '@bottle/protocol/me';
 import type { Http } from '../api/http';
 import { localBilling } from './local-billing';
 
+export type Mode = ServerConfig['mode'];
+
 export interface Product {
   id: string;
   /** For one month, as the store words it. */
@@ -36,8 +38,8 @@ const noStore: Billing = {
   currentEntitlement: async () => null,
 };
 
-export const hasStore = (mode: ServerConfig['mode'] | undefined): boolean => mode === 'local';
+export const hasStore = (mode: Mode | undefined): boolean => mode === 'local';
 
-export function createBilling(mode: ServerConfig['mode'], { http }: { http: Http }): Billing {
+export function createBilling(mode: Mode, { http }: { http: Http }): Billing {
   return hasStore(mode) ? localBilling(http) : noStore;
 }

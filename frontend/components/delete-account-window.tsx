@@ -1,8 +1,10 @@
 import { MESSAGES_KEPT_DAYS, STANDING_KEPT_DAYS } from '@bottle/protocol/retention';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRequest } from '../store/hooks';
-import { deleteAccount } from '../store/privacy';
+import { useAppSelector } from '../store/hooks';
+import { selectMe } from '../store/me';
+import { useDeleteAccountMutation } from '../store/privacy';
+import { failureOf } from '../store/server';
 import { ConfirmWindow } from './confirm-window';
 
 interface DeleteAccountWindowProps {
@@ -13,20 +15,26 @@ interface DeleteAccountWindowProps {
 
 export function DeleteAccountWindow({ joining, onClose }: DeleteAccountWindowProps): ReactElement {
   const { t } = useTranslation('settings');
-  const { run, busy, failure } = useRequest(deleteAccount);
-  const erased = joining
-    ? t('deletion.erasedJoining')
-    : t('deletion.erased', { messageDays: MESSAGES_KEPT_DAYS });
+  const [deleteAccount, { isLoading, error }] = useDeleteAccountMutation();
+  // A member who is locked out can't read their plan.
+  const mayHavePremium = useAppSelector((state) => selectMe(state)?.isPremium ?? true);
+  const paragraphs: string[] = [
+    joining
+      ? t('deletion.erasedJoining')
+      : t('deletion.erased', { messageDays: MESSAGES_KEPT_DAYS }),
+    t('deletion.rejoining', { standingDays: STANDING_KEPT_DAYS }),
+  ];
+  if (mayHavePremium) paragraphs.unshift(t('deletion.premium'));
 
   return (
     <ConfirmWindow
       danger
       title={t('deletion.title')}
-      message={`${erased}\n\n${t('deletion.rejoining', { standingDays: STANDING_KEPT_DAYS })}`}
+      message={paragraphs.join('\n\n')}
       confirmLabel={t('deletion.confirm')}
-      busy={busy}
-      error={failure}
-      onConfirm={() => void run()}
+      busy={isLoading}
+      error={failureOf(error)}
+      onConfirm={() => void deleteAccount()}
       onClose={onClose}
     />
   );

@@ -31,3 +31,12 @@ test('warnings show one at a time, and can be closed without a connection', asyn
   await acknowledge();
   expect(screen.queryByText('A warning from a moderator')).toBeNull();
 });
+
+test('a moderator’s reason for a decision is shown without a threat', async () => {
+  const warnings = [{ id: 'first', kind: 'note', rule: 'scam', note: 'No crypto, please.' }];
+  await renderScreen(WarningWindow, { routes: { 'GET /me/warnings': { warnings } } });
+
+  expect(await screen.findByText('A word from a moderator')).toBeTruthy();
+  expect(screen.getByText('No crypto, please.')).toBeTruthy();
+  expect(screen.queryByText(/suspended/)).toBeNull();
+});

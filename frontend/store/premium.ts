@@ -1,81 +1,63 @@
 import type { Subscription } from '@bottle/protocol/premium';
-import { createSlice, isFulfilled } from '@reduxjs/toolkit';
+import type { Http } from '../api/http';
+import { checkIfLost } from '../api/lost-answer';
 import { getSubscription, postReceipt } from '../api/premium';
-import { getConfig } from '../api/session';
 import {
   createBilling,
   hasStore,
-  type Billing,
   type Entitlement,
+  type Mode,
   type Product,
 } from '../billing/billing';
-import { refreshMe, selectConfig } from './me';
-import type { Services } from './services';
-import type { AppDispatch, RootState } from './store';
-import { createThunk, type AppThunk } from './thunk';
+import { selectConfig } from './me';
+import { server } from './server';
+import type { RootState } from './store';
 
 export interface Offer {
   products: Product[];
   subscription: Subscription | null;
 }
 
-interface ThunkApi {
-  dispatch: AppDispatch;
-  getState: () => RootState;
-  extra: Services;
-}
-
-async function billingOf({ getState, extra }: ThunkApi): Promise<Billing> {
-  const { mode } = selectConfig(getState()) ?? (await getConfig(extra.http));
-  return createBilling(mode, extra);
-}
+const readSubscription = async (http: Http): Promise<Subscription | null> =>
+  (await getSubscription(http)).subscription;
 
 /** Only the server makes a member Premium, so whatever fails before it leaves the free plan. */
-async function submit(
-  entitlement: Entitlement | null,
-  { dispatch, extra }: ThunkApi,
-): Promise<Subscription | null> {
-  if (!entitlement) return null;
-  const { subscription } = await postReceipt(extra.http, entitlement.receipt);
-  await dispatch(refreshMe());
-  return subscription;
+async function submit(http: Http, entitlement: Entitlement | null): Promise<void> {
+  if (!entitlement) return;
+  await checkIfLost(
+    postReceipt(http, entitlement.receipt),
+    async () => (await readSubscription(http))?.receipt === entitlement.receipt,
+  );
 }
 
-export const loadOffer: AppThunk<Offer> = createThunk('premium/loadOffer', async (_, api) => {
-  const { subscription } = await getSubscription(api.extra.http);
-  const billing = await billingOf(api);
-  return { subscription, products: await billing.getProducts() };
-});
-
-/** Gives null when the buyer cancels. A purchase that is still running is never made twice. */
-export const buyPremium: AppThunk<Subscription | null, string> = createThunk(
-  'premium/buy',
-  async (productId, api) => {
-    const billing = await billingOf(api);
-    const owned = await billing.currentEntitlement();
-    return submit(owned ?? (await billing.purchase(productId)), api);
-  },
-);
-
-/** Gives null when the store remembers no purchase. */
-export const restorePremium: AppThunk<Subscription | null> = createThunk(
-  'premium/restore',
-  async (_, api) => submit(await (await billingOf(api)).restore(), api),
-);
-
-export const premiumSlice = createSlice({
-  name: 'premium',
-  initialState: null as Offer | null,
-  reducers: {},
-  extraReducers: (builder) =>
-    builder
-      .addCase(loadOffer.fulfilled, (_, { payload }) => payload)
-      .addMatcher(isFulfilled(buyPremium, restorePremium), (offer, { payload }) => {
-        if (offer && payload) offer.subscription = payload;
+export const { useOfferQuery, useBuyPremiumMutation, useRestorePremiumMutation } =
+  server.injectEndpoints({
+    endpoints: (build) => ({
+      offer: build.query<Offer, Mode>({
+        query: (mode) => async (http) => ({
+          subscription: await readSubscription(http),
+          products: await createBilling(mode, { http }).getProducts(),
+        }),
+        providesTags: ['Me'],
       }),
-});
-
-export const selectOffer = (state: RootState): Offer | null => state.premium;
+      buyPremium: build.mutation<null, { mode: Mode; productId: string }>({
+        query:
+          ({ mode, productId }) =>
+          async (http) => {
+            const billing = createBilling(mode, { http });
+            // A purchase that is still running is never made twice.
+            const owned = await billing.currentEntitlement();
+            await submit(http, owned ?? (await billing.purchase(productId)));
+          },
+        invalidatesTags: ['Me'],
+      }),
+      restorePremium: build.mutation<null, Mode>({
+        query: (mode) => async (http) =>
+          submit(http, await createBilling(mode, { http }).restore()),
+        invalidatesTags: ['Me'],
+      }),
+    }),
+  });
 
 /** While this is false, no screen may offer Premium. */
 export const selectPremiumOnSale = (state: RootState): boolean =>

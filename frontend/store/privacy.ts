@@ -1,16 +1,27 @@
-import { deleteMe, getExport } from '../api/settings';
+import { deleteMe, EXPORT_FILE, getExport } from '../api/settings';
 import { i18n } from '../i18n/i18n';
 import { handOver } from '../storage/hand-over';
-import { createThunk, type AppThunk } from './thunk';
+import { server } from './server';
 
-const EXPORT_FILE = 'bottle-data.json';
-
-export const exportData: AppThunk = createThunk('privacy/export', async (_, { extra }) => {
-  const data = await getExport(extra.http);
-  await handOver(EXPORT_FILE, JSON.stringify(data, null, 2), extra.lifetime);
-});
-
-export const deleteAccount: AppThunk = createThunk('privacy/delete', async (_, { extra }) => {
-  await deleteMe(extra.http);
-  await extra.account.end({ toast: i18n.t('settings:deletion.done') });
+export const { useExportDataMutation, useDeleteAccountMutation } = server.injectEndpoints({
+  endpoints: (build) => ({
+    exportData: build.mutation<null, void>({
+      query:
+        () =>
+        async (http, { lifetime }) => {
+          const json = JSON.stringify(await getExport(http), null, 2);
+          // Whoever holds the phone after a sign-out must not be handed it.
+          if (!lifetime.aborted) await handOver(EXPORT_FILE, json);
+        },
+    }),
+    deleteAccount: build.mutation<null, void>({
+      query:
+        () =>
+        async (http, { account }) => {
+          const notice = { toast: i18n.t('settings:deletion.done') };
+          await deleteMe(http);
+          await account.end(notice);
+        },
+    }),
+  }),
 });

@@ -1,44 +1,53 @@
 import type { OwnProfile, ProfileRequest } from '@bottle/protocol/profile';
-import { createSlice } from '@reduxjs/toolkit';
+import { checkIfLost } from '../api/lost-answer';
 import { getProfile, putPhoto, putProfile } from '../api/profile';
-import { refreshMe } from './me';
-import type { RootState } from './store';
-import { createThunk, type AppThunk } from './thunk';
+import { server } from './server';
 
-interface ProfileState {
-  own: OwnProfile | null;
-}
+/** The server can't tell a question that was skipped from one not yet asked, so the device does. */
+const SETUP_STEP = 'profile-step';
 
-export const loadProfile: AppThunk<OwnProfile> = createThunk('profile/load', (_, { extra }) =>
-  getProfile(extra.http),
-);
+const textsOf = ({ firstName, bio, socialLinks }: ProfileRequest): string =>
+  JSON.stringify([firstName, bio, socialLinks]);
 
-export const saveProfile: AppThunk<void, ProfileRequest> = createThunk(
-  'profile/save',
-  (profile, { extra }) => putProfile(extra.http, profile),
-);
-
-/** An accepted photo may end set-up, and a refused one may have gone to a moderator. */
-export const sendPhoto: AppThunk<void, string> = createThunk(
-  'profile/sendPhoto',
-  (uri, { dispatch, extra }) =>
-    putPhoto(extra.http, uri).finally(() =>
-      Promise.all([dispatch(loadProfile()), dispatch(refreshMe())]),
-    ),
-);
-
-export const profileSlice = createSlice({
-  name: 'profile',
-  initialState: { own: null } as ProfileState,
-  reducers: {},
-  extraReducers: (builder) =>
-    builder
-      .addCase(loadProfile.fulfilled, (state, { payload }) => {
-        state.own = payload;
-      })
-      .addCase(saveProfile.fulfilled, (state, { meta }) => {
-        if (state.own) Object.assign(state.own, meta.arg);
-      }),
+export const {
+  useProfileQuery,
+  useSaveProfileMutation,
+  useSavePhotoMutation,
+  useSetupStepQuery,
+  useSaveSetupStepMutation,
+} = server.injectEndpoints({
+  endpoints: (build) => ({
+    profile: build.query<OwnProfile, void>({ query: () => getProfile, providesTags: ['Me'] }),
+    saveProfile: build.mutation<null, ProfileRequest>({
+      query: (profile) => (http) =>
+        checkIfLost(
+          putProfile(http, profile),
+          async () => textsOf(await getProfile(http)) === textsOf(profile),
+        ),
+      invalidatesTags: ['Me'],
+    }),
+    savePhoto: build.mutation<null, { uri: string; replaces: OwnProfile['photoUrl'] }>({
+      query:
+        ({ uri, replaces }) =>
+        (http) =>
+          checkIfLost(
+            putPhoto(http, uri),
+            async () => (await getProfile(http)).photoUrl !== replaces,
+          ),
+      // An accepted photo may end set-up, and a refused one may have gone to a moderator.
+      invalidatesTags: ['Me'],
+    }),
+    setupStep: build.query<number | null, void>({
+      query:
+        () =>
+        (_, { storage }) =>
+          storage.get(SETUP_STEP),
+    }),
+    saveSetupStep: build.mutation<null, number>({
+      query:
+        (step) =>
+        (_, { storage }) =>
+          storage.set(SETUP_STEP, step),
+    }),
+  }),
 });
-
-export const selectProfile = (state: RootState): OwnProfile | null => state.profile.own;

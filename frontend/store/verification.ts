@@ -1,50 +1,25 @@
-import type { VerificationStep } from '@bottle/protocol/verification';
-import { createSlice } from '@reduxjs/toolkit';
+import type { VerificationStatus, VerificationSteps } from '@bottle/protocol/verification';
+import { checkIfLost } from '../api/lost-answer';
+import { getMe } from '../api/session';
 import { getVerification, postConsent, putFrames } from '../api/verification';
-import { mePatched, refreshMe } from './me';
-import { createThunk, type AppThunk } from './thunk';
+import { server } from './server';
 
-interface VerificationState {
-  /** The steps of the attempt in hand, from the consent until its frames are accepted. */
-  steps: VerificationStep[] | null;
-}
-
-export const loadAttemptsLeft: AppThunk<number> = createThunk(
-  'verification/loadAttemptsLeft',
-  async (_, { extra }) => (await getVerification(extra.http)).attemptsLeft,
-);
-
-export const beginAttempt: AppThunk<VerificationStep[]> = createThunk(
-  'verification/beginAttempt',
-  async (_, { extra }) => (await postConsent(extra.http)).steps,
-);
-
-export const sendFrames: AppThunk<void, string[]> = createThunk(
-  'verification/sendFrames',
-  async (uris, { dispatch, extra }) => {
-    try {
-      await putFrames(extra.http, uris);
-    } catch (error) {
-      // The frames may have arrived even though the answer didn't.
-      void dispatch(refreshMe());
-      throw error;
-    }
-    dispatch(mePatched({ verification: 'pending', retake: null }));
-  },
-);
-
-export const verificationSlice = createSlice({
-  name: 'verification',
-  initialState: { steps: null } as VerificationState,
-  reducers: {
-    attemptEnded(state) {
-      state.steps = null;
-    },
-  },
-  extraReducers: (builder) =>
-    builder.addCase(beginAttempt.fulfilled, (state, { payload }) => {
-      state.steps = payload;
+export const { useVerificationQuery, useBeginAttemptMutation, useSendFramesMutation } =
+  server.injectEndpoints({
+    endpoints: (build) => ({
+      verification: build.query<VerificationStatus, void>({
+        query: () => getVerification,
+        providesTags: ['Me'],
+        // Each attempt changes it, whether or not the socket says so.
+        keepUnusedDataFor: 0,
+      }),
+      beginAttempt: build.mutation<VerificationSteps, void>({ query: () => postConsent }),
+      sendFrames: build.mutation<null, string[]>({
+        query: (uris) => (http) =>
+          checkIfLost(putFrames(http, uris), async () =>
+            ['pending', 'passed', 'review'].includes((await getMe(http)).verification),
+          ),
+        invalidatesTags: (_, error) => (error ? ['Me'] : []),
+      }),
     }),
-});
-
-export const { attemptEnded } = verificationSlice.actions;
+  });

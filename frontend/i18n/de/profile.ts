@@ -28,6 +28,7 @@ export const profile: Catalogue<typeof en.profile> = {
     question: 'Füge dein Foto hinzu',
     hint: 'Nur du, mit sichtbarem Gesicht. Verborgen, bis ihr euch beide zeigt.',
     label: 'Dein Foto',
+    unsaved: 'Dein neues Foto, noch nicht gespeichert',
     choose: 'Foto wählen',
     change: 'Foto ändern',
     inReview:
@@ -52,7 +53,8 @@ export const profile: Catalogue<typeof en.profile> = {
   },
   linkProblems: {
     not_https: 'Nur Weblinks sind erlaubt, etwa instagram.com/dein.name.',
-    not_an_address: 'Gib die ganze Adresse ein, etwa instagram.com/dein.name.',
+    not_an_address:
+      'Ein Profilname reicht nicht. Gib die ganze Adresse ein, etwa instagram.com/dein.name oder https://deine.site.',
     too_long: 'Dieser Link ist zu lang.',
   },
   edit: {
@@ -60,9 +62,12 @@ export const profile: Catalogue<typeof en.profile> = {
     hidden: 'Verborgen, bis ihr euch beide zeigt. Schon gezeigte Karten bleiben, wie sie waren.',
     save: 'Speichern',
     saved: 'Profil gespeichert',
+    savedInReview: 'Gespeichert. Die Moderation prüft dein Foto.',
     notSaved: 'Noch nicht gespeichert. Prüfe die roten Felder.',
     discardTitle: 'Änderungen verwerfen?',
-    discardMessage: 'Deine Eingaben sind nicht gespeichert.',
+    discardMessage: 'Dein Profil bleibt, wie es war.',
+    discardWords:
+      'Dein neues Foto ist schon gesendet und bleibt. Deine Eingaben sind nicht gespeichert.',
     discard: 'Verwerfen',
     keep: 'Weiter bearbeiten',
   },

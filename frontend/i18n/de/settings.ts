@@ -18,24 +18,27 @@ export const settings: Catalogue<typeof en.settings> = {
   },
   push: {
     label: 'Push-Mitteilungen',
-    detail: 'Ohne Namen und Inhalte',
+    detail: 'Auf diesem Gerät',
     unavailable: 'Noch nicht verfügbar',
     refused:
       'Mitteilungen sind in den Geräteeinstellungen blockiert. Solange die App offen ist, erhältst du trotzdem alles sofort.',
     test: 'Testmitteilung senden',
     testMessage: 'Das ist eine Testmitteilung.',
   },
-  mail: { label: 'E-Mail', detail: 'Wenn eine Flasche beantwortet wird, während du weg bist' },
+  mail: { label: 'E-Mail', detail: 'Für alles, was du in der App nicht gesehen hast' },
+  notices:
+    'Nachrichten, Anfragen zum Zeigen, Erinnerungen, beendete Gespräche und Flaschen, nie mit Namen oder Inhalten. Anmeldecodes und Entscheide zu deinem Konto kommen immer per E-Mail.',
   export: 'Daten exportieren',
   deletion: {
     label: 'Konto löschen',
     title: 'Dein Konto löschen?',
+    premium: 'Verbleibende Premium-Zeit verfällt und lässt sich nicht wiederherstellen.',
     erased:
       'Profil, Gesichtsvorlage und Flaschen werden sofort gelöscht, und dein Gespräch endet. Deine Nachrichten verschwinden nach {{messageDays}} Tagen. Das ist endgültig.',
     erasedJoining:
       'Adresse, Geburtsdatum, Profil und Gesichtsvorlage werden sofort gelöscht, Bilder bei der Moderation nach deren Entscheid. Das ist endgültig.',
     rejoining:
-      'Kommst du innert {{standingDays}} Tagen zurück, gelten Vertrauenswert, Kontingent und eine vorläufige Sperre wieder. Eine dauerhafte Sperre bleibt für immer.',
+      'Kommst du innert {{standingDays}} Tagen zurück, gelten Vertrauenswert, Kontingent, eine vorläufige Sperre und eine abgelehnte Gesichtsprüfung wieder. Eine dauerhafte Sperre und Blockierungen durch andere bleiben.',
     confirm: 'Endgültig löschen',
     done: 'Dein Konto ist gelöscht.',
   },
@@ -59,16 +62,33 @@ export const settings: Catalogue<typeof en.settings> = {
       clean_week: 'Woche ohne Verstoss',
       rejection: 'Abgelehnter Text',
       rejection_overturned: 'Aufgehobene Ablehnung',
+      confirmed_flag: 'Regelwidriger Text',
       confirmed_report: 'Bestätigte Meldung',
+      decision_reversed: 'Aufgehobener Entscheid',
       bad_faith_report: 'Böswillige Meldung',
       reinstated: 'Konto entsperrt',
     },
+    texts: {
+      bottle: 'Flasche: «{{excerpt}}»',
+      message: 'Nachricht: «{{excerpt}}»',
+      bio: 'Bio: «{{excerpt}}»',
+      name: 'Vorname: «{{excerpt}}»',
+    },
     details: {
-      clean_week: 'Du hast geschrieben, ohne Ablehnung oder bestätigte Meldung',
+      clean_week: 'Du hast geschrieben, und nichts vom Folgenden ist passiert',
       rejection: 'Einmal pro Text, und erstattet, wenn die Moderation die Ablehnung aufhebt',
+      confirmed_flag: 'Er kam durch, dann hat ihn die Moderation beanstandet. Einmal pro Text',
       confirmed_report: 'Die Moderation hat eine Meldung über dich bestätigt',
       bad_faith_report: 'Laut Moderation hast du eine Meldung erfunden',
     },
+  },
+  warning: {
+    title: 'Verwarnung der Moderation',
+    noteTitle: 'Ein Wort der Moderation',
+    unnamedRule: 'Du hast gegen die Regeln verstossen.',
+    consequence: 'Kommt das wieder vor, kann dein Konto gesperrt werden.',
+    appeal: 'Für eine Einsprache schreib an {{address}}.',
+    acknowledge: 'Verstanden',
   },
   noAddress: 'Dieser Server nennt keine Kontaktadresse.',
   sanction: {

@@ -32,7 +32,7 @@ export const verification: Catalogue<typeof en.verification> = {
   denied: {
     title: 'Die Kamera ist aus',
     message:
-      'Alle auf Bottle sind verifiziert, ohne Kamera geht es also nicht weiter. Erlaube sie in den Einstellungen und komm dann zurück.',
+      'Alle auf Bottle sind verifiziert, ohne Kamera geht es also nicht weiter. Erlaube sie in den Einstellungen, schliesse andere Apps, die sie nutzen, und komm dann zurück.',
     settings: 'Einstellungen öffnen',
     browserTitle: 'Erlaube die Kamera',
     browser:
@@ -47,6 +47,7 @@ export const verification: Catalogue<typeof en.verification> = {
     shoot: 'Foto aufnehmen',
     cameraFailed:
       'Die Kamera liefert kein Bild. Schliesse andere Apps, die sie nutzen, und versuch es nochmals.',
+    sideways: 'Dein Handy liegt quer. Halte es aufrecht und mach dieses Foto nochmals.',
     resend: 'Nochmals senden',
     refused: 'Diese Bilder sind nicht mehr verwendbar. Bitte mach neue.',
     restart: 'Neu beginnen',

@@ -24,6 +24,7 @@ export const profile = {
     question: 'Add your photo',
     hint: 'Just you, with your face in view. Hidden until you both reveal.',
     label: 'Your photo',
+    unsaved: 'Your new photo, not saved yet',
     choose: 'Choose a photo',
     change: 'Change photo',
     inReview:
@@ -47,7 +48,8 @@ export const profile = {
   },
   linkProblems: {
     not_https: 'Only web links are allowed, such as instagram.com/your.name.',
-    not_an_address: 'Enter the whole address, such as instagram.com/your.name.',
+    not_an_address:
+      'A handle isn’t enough. Enter the whole address, such as instagram.com/your.name or https://your.site.',
     too_long: 'That link is too long.',
   },
   edit: {
@@ -55,9 +57,12 @@ export const profile = {
     hidden: 'Hidden until you both reveal. Past reveals keep what they showed.',
     save: 'Save',
     saved: 'Profile saved',
+    savedInReview: 'Saved. A moderator will look at your photo.',
     notSaved: 'Not saved yet. Check the fields in red.',
     discardTitle: 'Discard your changes?',
-    discardMessage: 'What you typed hasn’t been saved.',
+    discardMessage: 'Your profile stays as it was.',
+    discardWords:
+      'Your new photo has already been sent, and stays. What you typed hasn’t been saved.',
     discard: 'Discard',
     keep: 'Keep editing',
   },

@@ -15,24 +15,27 @@ export const settings = {
   },
   push: {
     label: 'Push notifications',
-    detail: 'No names or message text',
+    detail: 'On this device',
     unavailable: 'Not available yet',
     refused:
       'Notifications are blocked in this device’s settings. You still get everything live while the app is open.',
     test: 'Send a test notification',
     testMessage: 'This is a test notification.',
   },
-  mail: { label: 'E-mail', detail: 'When a bottle is answered while you’re away' },
+  mail: { label: 'E-mail', detail: 'About what you haven’t seen in the app' },
+  notices:
+    'Messages, reveals, reminders, closings and bottles, never with a name or anyone’s words. Sign-in codes and decisions about your account are always mailed.',
   export: 'Export my data',
   deletion: {
     label: 'Delete account',
     title: 'Delete your account?',
+    premium: 'Any Premium time you have left is lost, and can’t be restored.',
     erased:
       'Your profile, face template and bottles are erased now, and your conversation closes. Your messages go after {{messageDays}} days. This can’t be undone.',
     erasedJoining:
       'Your address, birth date, profile and face template are erased now. Pictures that a moderator is reviewing go after their decision. This can’t be undone.',
     rejoining:
-      'If you rejoin within {{standingDays}} days, your trust score, quota and any suspension come back. A ban stays for good.',
+      'If you rejoin within {{standingDays}} days, your trust score, quota, any suspension and a declined face check come back. A ban stays for good, and whoever blocked you still does.',
     confirm: 'Delete for good',
     done: 'Your account is deleted.',
   },
@@ -56,16 +59,33 @@ export const settings = {
       clean_week: 'A clean week',
       rejection: 'A rejected text',
       rejection_overturned: 'A rejection overturned',
+      confirmed_flag: 'A text that broke the rules',
       confirmed_report: 'A confirmed report',
+      decision_reversed: 'A decision reversed',
       bad_faith_report: 'A report in bad faith',
       reinstated: 'Account reinstated',
     },
+    texts: {
+      bottle: 'Bottle: “{{excerpt}}”',
+      message: 'Message: “{{excerpt}}”',
+      bio: 'Bio: “{{excerpt}}”',
+      name: 'First name: “{{excerpt}}”',
+    },
     details: {
-      clean_week: 'You wrote, with no rejection or confirmed report',
+      clean_week: 'You wrote, and none of the following happened',
       rejection: 'Once for the same text, and refunded if a moderator overturns it',
+      confirmed_flag: 'It went through, then a moderator ruled against it. Once for the same text',
       confirmed_report: 'A moderator agreed with a report about you',
       bad_faith_report: 'A moderator found that you made a report up',
     },
+  },
+  warning: {
+    title: 'A warning from a moderator',
+    noteTitle: 'A word from a moderator',
+    unnamedRule: 'Something you did broke the rules.',
+    consequence: 'If it happens again, your account may be suspended.',
+    appeal: 'To appeal, write to {{address}}.',
+    acknowledge: 'I understand',
   },
   noAddress: 'This server hasn’t given a contact address.',
   sanction: {

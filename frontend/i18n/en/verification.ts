@@ -27,7 +27,7 @@ export const verification = {
   denied: {
     title: 'The camera is off',
     message:
-      'Everyone on Bottle is verified, so you can’t continue without it. Allow the camera in your settings, then come back.',
+      'Everyone on Bottle is verified, so you can’t continue without it. Allow the camera in your settings, close any other app that uses it, then come back.',
     settings: 'Open settings',
     browserTitle: 'Allow the camera',
     browser:
@@ -41,6 +41,7 @@ export const verification = {
   capture: {
     shoot: 'Take the picture',
     cameraFailed: 'The camera gave no picture. Close any other app that uses it, then try again.',
+    sideways: 'Your phone is sideways. Hold it upright, and take this one again.',
     resend: 'Send again',
     refused: 'These pictures can’t be used any more. Please take new ones.',
     restart: 'Start again',

@@ -28,6 +28,7 @@ export const profile: Catalogue<typeof en.profile> = {
     question: 'Ajoute ta photo',
     hint: 'Rien que toi, le visage bien visible. Cachée tant que tu restes anonyme.',
     label: 'Ta photo',
+    unsaved: 'Ta nouvelle photo, pas encore enregistrée',
     choose: 'Choisir une photo',
     change: 'Changer de photo',
     inReview:
@@ -53,7 +54,8 @@ export const profile: Catalogue<typeof en.profile> = {
   },
   linkProblems: {
     not_https: 'Seuls les liens web sont acceptés, comme instagram.com/ton.nom.',
-    not_an_address: 'Indique l’adresse entière, comme instagram.com/ton.nom.',
+    not_an_address:
+      'Un pseudo ne suffit pas. Indique l’adresse entière, comme instagram.com/ton.nom ou https://ton.site.',
     too_long: 'Ce lien est trop long.',
   },
   edit: {
@@ -61,9 +63,12 @@ export const profile: Catalogue<typeof en.profile> = {
     hidden: 'Caché tant que tu restes anonyme. Ce qui a déjà été dévoilé ne change pas.',
     save: 'Enregistrer',
     saved: 'Profil enregistré',
+    savedInReview: 'Enregistré. La modération va examiner ta photo.',
     notSaved: 'Pas encore enregistré. Vérifie les champs en rouge.',
     discardTitle: 'Abandonner tes modifications ?',
-    discardMessage: 'Ce que tu as écrit n’est pas enregistré.',
+    discardMessage: 'Ton profil restera comme avant.',
+    discardWords:
+      'Ta nouvelle photo est déjà envoyée, et reste. Ce que tu as écrit n’est pas enregistré.',
     discard: 'Abandonner',
     keep: 'Continuer à modifier',
   },

@@ -18,24 +18,27 @@ export const settings: Catalogue<typeof en.settings> = {
   },
   push: {
     label: 'Notifications push',
-    detail: 'Sans nom ni extrait',
+    detail: 'Sur cet appareil',
     unavailable: 'Pas encore disponibles',
     refused:
       'Les notifications sont bloquées dans les réglages de cet appareil. Tu reçois quand même tout en direct tant que l’app est ouverte.',
     test: 'Envoyer une notification d’essai',
     testMessage: 'Ceci est une notification d’essai.',
   },
-  mail: { label: 'E-mail', detail: 'Quand une bouteille reçoit une réponse en ton absence' },
+  mail: { label: 'E-mail', detail: 'Pour ce que tu n’as pas vu dans l’app' },
+  notices:
+    'Messages, dévoilements, rappels, fins de conversation et bouteilles, sans nom ni extrait. Les codes de connexion et les décisions sur ton compte arrivent toujours par e-mail.',
   export: 'Exporter mes données',
   deletion: {
     label: 'Supprimer le compte',
     title: 'Supprimer ton compte ?',
+    premium: 'Le temps de Premium qu’il te reste sera perdu, et ne pourra pas être restauré.',
     erased:
       'Ton profil, ton empreinte faciale et tes bouteilles sont effacés tout de suite, et ta conversation se termine. Tes messages disparaissent après {{messageDays}} jours. C’est irréversible.',
     erasedJoining:
       'Ton adresse, ta date de naissance, ton profil et ton empreinte faciale sont effacés tout de suite, et les photos en cours d’examen dès la décision prise. C’est irréversible.',
     rejoining:
-      'Si tu reviens dans les {{standingDays}} jours, tu retrouves ton score de confiance, ton quota et une éventuelle suspension. Un bannissement est définitif.',
+      'Si tu reviens dans les {{standingDays}} jours, tu retrouves ton score de confiance, ton quota et, le cas échéant, ta suspension ou ta vérification refusée. Un bannissement est définitif, et les blocages te visant demeurent.',
     confirm: 'Oui, supprimer',
     done: 'Ton compte est supprimé.',
   },
@@ -59,17 +62,34 @@ export const settings: Catalogue<typeof en.settings> = {
       clean_week: 'Une semaine sans incident',
       rejection: 'Un texte refusé',
       rejection_overturned: 'Un refus annulé',
+      confirmed_flag: 'Un texte contraire aux règles',
       confirmed_report: 'Un signalement confirmé',
+      decision_reversed: 'Une décision annulée',
       bad_faith_report: 'Un signalement de mauvaise foi',
       reinstated: 'Compte rétabli',
     },
+    texts: {
+      bottle: 'Bouteille : « {{excerpt}} »',
+      message: 'Message : « {{excerpt}} »',
+      bio: 'Bio : « {{excerpt}} »',
+      name: 'Prénom : « {{excerpt}} »',
+    },
     details: {
-      clean_week: 'Tu as écrit, sans refus ni signalement confirmé',
+      clean_week: 'Tu as écrit, sans aucun des incidents ci-dessous',
       rejection:
         'Une seule fois par texte. Les points sont rendus si la modération annule le refus',
+      confirmed_flag: 'Il est passé, puis la modération l’a sanctionné. Une seule fois par texte',
       confirmed_report: 'La modération a donné raison à un signalement te concernant',
       bad_faith_report: 'La modération a jugé que ton signalement était inventé',
     },
+  },
+  warning: {
+    title: 'Avertissement',
+    noteTitle: 'Un mot de la modération',
+    unnamedRule: 'Tu as enfreint les règles.',
+    consequence: 'Si cela se reproduit, ton compte pourra être suspendu.',
+    appeal: 'Pour contester, écris à {{address}}.',
+    acknowledge: 'J’ai compris',
   },
   noAddress: 'Ce serveur n’a pas indiqué d’adresse de contact.',
   sanction: {

@@ -30,7 +30,7 @@ export const verification: Catalogue<typeof en.verification> = {
   denied: {
     title: 'La caméra est désactivée',
     message:
-      'La vérification est obligatoire, et impossible sans caméra. Autorise-la dans tes réglages, puis reviens.',
+      'La vérification est obligatoire, et impossible sans caméra. Autorise-la dans tes réglages, ferme les autres apps qui l’utilisent, puis reviens.',
     settings: 'Ouvrir les réglages',
     browserTitle: 'Autoriser la caméra',
     browser:
@@ -44,6 +44,7 @@ export const verification: Catalogue<typeof en.verification> = {
   capture: {
     shoot: 'Prendre la photo',
     cameraFailed: 'La caméra ne répond pas. Ferme les autres apps qui l’utilisent, puis réessaie.',
+    sideways: 'Ton téléphone est à l’horizontale. Tiens-le droit, et reprends cette photo.',
     resend: 'Renvoyer',
     refused: 'Ces photos ne sont plus utilisables. Prends-en de nouvelles.',
     restart: 'Recommencer',

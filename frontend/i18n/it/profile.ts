@@ -28,6 +28,7 @@ export const profile: Catalogue<typeof en.profile> = {
     question: 'Aggiungi la tua foto',
     hint: 'Solo tu, a volto scoperto. Nascosta finché non vi svelate.',
     label: 'La tua foto',
+    unsaved: 'La tua nuova foto, non ancora salvata',
     choose: 'Scegli una foto',
     change: 'Cambia foto',
     inReview:
@@ -51,7 +52,8 @@ export const profile: Catalogue<typeof en.profile> = {
   },
   linkProblems: {
     not_https: 'Sono ammessi solo link web, come instagram.com/tuo.nome.',
-    not_an_address: 'Inserisci l’indirizzo completo, come instagram.com/tuo.nome.',
+    not_an_address:
+      'Il nome utente non basta. Inserisci l’indirizzo completo, come instagram.com/tuo.nome o https://tuo.sito.',
     too_long: 'Il link è troppo lungo.',
   },
   edit: {
@@ -59,9 +61,12 @@ export const profile: Catalogue<typeof en.profile> = {
     hidden: 'Nascosto finché non vi svelate. Le schede già svelate non cambiano.',
     save: 'Salva',
     saved: 'Profilo salvato',
+    savedInReview: 'Salvato. La moderazione guarderà la tua foto.',
     notSaved: 'Non ancora salvato. Controlla i campi in rosso.',
     discardTitle: 'Scartare le modifiche?',
-    discardMessage: 'Ciò che hai scritto non è stato salvato.',
+    discardMessage: 'Il tuo profilo resta com’era.',
+    discardWords:
+      'La nuova foto è già stata inviata, e resta. Ciò che hai scritto non è stato salvato.',
     discard: 'Scarta',
     keep: 'Continua a modificare',
   },

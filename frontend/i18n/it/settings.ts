@@ -18,24 +18,27 @@ export const settings: Catalogue<typeof en.settings> = {
   },
   push: {
     label: 'Notifiche push',
-    detail: 'Senza nomi né testo dei messaggi',
+    detail: 'Su questo dispositivo',
     unavailable: 'Non ancora disponibili',
     refused:
       'Le notifiche sono bloccate nelle impostazioni del dispositivo. Con l’app aperta ricevi comunque tutto in tempo reale.',
     test: 'Invia una notifica di prova',
     testMessage: 'Questa è una notifica di prova.',
   },
-  mail: { label: 'E-mail', detail: 'Se rispondono a una bottiglia mentre non ci sei' },
+  mail: { label: 'E-mail', detail: 'Per ciò che non hai visto nell’app' },
+  notices:
+    'Messaggi, svelamenti, promemoria, chiusure e bottiglie, mai con nomi o testi. I codici di accesso e le decisioni sul tuo account arrivano sempre per e-mail.',
   export: 'Esporta i miei dati',
   deletion: {
     label: 'Elimina account',
     title: 'Eliminare l’account?',
+    premium: 'Il tempo Premium che ti resta va perso, e non si può ripristinare.',
     erased:
       'Profilo, impronta del volto e bottiglie sono cancellati subito, e la conversazione si chiude. I messaggi spariscono dopo {{messageDays}} giorni. È irreversibile.',
     erasedJoining:
       'Indirizzo, data di nascita, profilo e impronta del volto sono cancellati subito, le foto in esame dopo la decisione. È irreversibile.',
     rejoining:
-      'Se torni entro {{standingDays}} giorni, ritrovi punteggio di fiducia, quota ed eventuale sospensione. Un bando è definitivo.',
+      'Se torni entro {{standingDays}} giorni, ritrovi punteggio di fiducia, quota ed eventuale sospensione o verifica rifiutata. Un bando è definitivo, e i blocchi degli altri restano.',
     confirm: 'Sì, elimina',
     done: 'Account eliminato.',
   },
@@ -59,16 +62,33 @@ export const settings: Catalogue<typeof en.settings> = {
       clean_week: 'Una settimana serena',
       rejection: 'Un testo rifiutato',
       rejection_overturned: 'Un rifiuto annullato',
+      confirmed_flag: 'Un testo contro le regole',
       confirmed_report: 'Una segnalazione confermata',
+      decision_reversed: 'Una decisione annullata',
       bad_faith_report: 'Una segnalazione in malafede',
       reinstated: 'Account ripristinato',
     },
+    texts: {
+      bottle: 'Bottiglia: «{{excerpt}}»',
+      message: 'Messaggio: «{{excerpt}}»',
+      bio: 'Bio: «{{excerpt}}»',
+      name: 'Nome: «{{excerpt}}»',
+    },
     details: {
-      clean_week: 'Hai scritto, senza rifiuti né segnalazioni confermate',
+      clean_week: 'Hai scritto, senza nessuno dei casi qui sotto',
       rejection: 'Una sola volta per testo; punti resi se la moderazione annulla il rifiuto',
+      confirmed_flag: 'È passato, poi la moderazione lo ha sanzionato. Una sola volta per testo',
       confirmed_report: 'La moderazione ha accolto una segnalazione su di te',
       bad_faith_report: 'La moderazione ha ritenuto inventata una tua segnalazione',
     },
+  },
+  warning: {
+    title: 'Un avviso dalla moderazione',
+    noteTitle: 'Una nota dalla moderazione',
+    unnamedRule: 'Hai violato le regole.',
+    consequence: 'Se succede di nuovo, il tuo account potrà essere sospeso.',
+    appeal: 'Per fare ricorso, scrivi a {{address}}.',
+    acknowledge: 'Ho capito',
   },
   noAddress: 'Questo server non ha indicato un indirizzo di contatto.',
   sanction: {

@@ -30,7 +30,7 @@ export const verification: Catalogue<typeof en.verification> = {
   denied: {
     title: 'La fotocamera è disattivata',
     message:
-      'Su Bottle ogni persona è verificata: senza non puoi continuare. Consenti la fotocamera nelle impostazioni, poi torna qui.',
+      'Su Bottle ogni persona è verificata: senza non puoi continuare. Consenti la fotocamera nelle impostazioni, chiudi le altre app che la usano, poi torna qui.',
     settings: 'Apri le impostazioni',
     browserTitle: 'Consenti la fotocamera',
     browser:
@@ -47,6 +47,7 @@ export const verification: Catalogue<typeof en.verification> = {
   capture: {
     shoot: 'Scatta la foto',
     cameraFailed: 'La fotocamera non risponde. Chiudi le altre app che la usano e riprova.',
+    sideways: 'Il telefono è in orizzontale. Tienilo dritto e rifai questa foto.',
     resend: 'Invia di nuovo',
     refused: 'Queste foto non sono più utilizzabili. Scattane di nuove.',
     restart: 'Ricomincia',

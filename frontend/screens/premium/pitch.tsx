@@ -1,3 +1,4 @@
+import { FREE_PLAN } from '@bottle/protocol/limits';
 import type { Subscription } from '@bottle/protocol/premium';
 import { GRACE_DAYS } from '@bottle/protocol/products';
 import { addDays } from 'date-fns/addDays';
@@ -10,10 +11,14 @@ import { BottleArt } from '../../sea/bottle-art';
 import { useAppSelector } from '../../store/hooks';
 import { selectQuota } from '../../store/me';
 import { useWait } from '../../store/ocean-time';
+import { selectPremiumOnSale } from '../../store/premium';
 import { SPACE } from '../../theme/measures';
 
 /** On a shorter phone the bottle would push the plan out of sight. */
 const ROOM_FOR_ART = 700;
+
+/** When the Premium of local mode's sample members ends. */
+const ENDLESS_YEAR = '9999';
 
 interface PitchProps {
   isPremium: boolean;
@@ -25,12 +30,20 @@ interface PitchProps {
 export function Pitch({ isPremium, subscription, reason }: PitchProps): ReactElement {
   const { t } = useTranslation('premium');
   const quota = useAppSelector(selectQuota);
+  const isOnSale = useAppSelector(selectPremiumOnSale);
   const { height } = useWindowDimensions();
   const kind = reason === 'bottle_quota' ? 'bottles' : 'pickups';
 
   function describePlan(): string {
-    if (!subscription?.receipt) return t('promise');
-    const { state, expiresAt } = subscription;
+    if (!subscription) return isOnSale ? t('promise') : t('freePlan', { ...FREE_PLAN });
+    const { state, expiresAt, receipt } = subscription;
+    if (!receipt) {
+      if (expiresAt.startsWith(ENDLESS_YEAR)) return t('promise');
+      // A gift ends as its last day does, with no grace.
+      return t(isPremium ? 'state.given' : 'state.expired', {
+        date: new Date(Date.parse(expiresAt) - 1),
+      });
+    }
     const date = addDays(expiresAt, state === 'active' ? 0 : GRACE_DAYS);
     return t(`state.${state}`, { date });
   }
@@ -43,11 +56,14 @@ export function Pitch({ isPremium, subscription, reason }: PitchProps): ReactEle
         </View>
       )}
       <Text role="heading" variant="heading" centred>
-        {t(isPremium ? 'owned' : `headline.${reason ?? 'offer'}`)}
+        {t(isPremium ? 'owned' : `headline.${reason ?? (isOnSale ? 'offer' : 'free')}`)}
       </Text>
       <Text centred colour="hint">
         {reason && quota && !isPremium ? (
-          <Refill kind={kind} at={quota[`${kind}RefillAt`]} />
+          <>
+            <Refill kind={kind} at={quota[`${kind}RefillAt`]} />
+            {isOnSale && ` ${t(`sooner.${kind}`)}`}
+          </>
         ) : (
           describePlan()
         )}

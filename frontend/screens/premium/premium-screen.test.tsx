@@ -60,7 +60,21 @@ test('a cancelled purchase sends nothing and shows no error', async () => {
   expect(screen.getByRole('button', { name: BUY })).toBeTruthy();
 });
 
-test('trying again after a lost answer does not buy a second month', async () => {
+test('a purchase whose answer is lost shows as made', async () => {
+  const { server } = await open();
+  server.routes['POST /me/subscription'] = ({ body }) => {
+    server.routes['GET /me/subscription'] = {
+      subscription: { ...bought().subscription, ...(body as object) },
+    };
+    offline();
+  };
+  await press(BUY);
+
+  expect(screen.getByText('You’re Premium')).toBeTruthy();
+  expect(screen.queryByText('No connection')).toBeNull();
+});
+
+test('trying again after an outage does not buy a second month', async () => {
   const { server } = await open({ routes: { 'POST /me/subscription': offline } });
   await press(BUY);
   expect(screen.getByText('No connection')).toBeTruthy();
@@ -74,6 +88,7 @@ test('trying again after a lost answer does not buy a second month', async () =>
 test('Restore submits what the store remembers, which the server had not seen', async () => {
   storeThat({ restore: async () => ({ productId: 'premium.monthly', receipt: 'remembered' }) });
   const { server } = await open();
+  server.routes['POST /me/subscription'] = () => (server.routes['GET /me/subscription'] = bought());
   await press('Restore');
 
   expect(server.callsTo('POST /me/subscription')).toMatchObject([
@@ -89,9 +104,27 @@ test('in the grace period it says by when to renew, and lets the member', async 
   expect(screen.getByRole('button', { name: BUY })).toBeTruthy();
 });
 
-test('production says that buying is not available', async () => {
-  await open({ routes: { 'GET /config': { mode: 'production', contactEmail: null } } });
+const PRODUCTION = { 'GET /config': { mode: 'production', contactEmail: null } };
 
-  expect(screen.getByText('Buying Premium isn’t available yet.')).toBeTruthy();
-  expect(screen.queryByRole('button', { name: BUY })).toBeNull();
+test.each([undefined, 'bottle_quota', 'pickup_quota', 'find_limit'])(
+  'with nothing on sale it promises nothing, when opened for %s',
+  async (reason) => {
+    await open({ params: { reason }, routes: PRODUCTION });
+
+    expect(screen.getByText('Buying Premium isn’t available.')).toBeTruthy();
+    expect(screen.queryByText(/With Premium|more chances|more tries|instead of/)).toBeNull();
+    expect(screen.queryByRole('button', { name: BUY })).toBeNull();
+  },
+);
+
+test.each([
+  ['active', 'It’s on us, until April 9, 2027.', 0],
+  ['expired', 'Your Premium ended on April 9, 2027.', 1],
+])('a moderator’s gift that is %s names its last day', async (state, text, notices) => {
+  const expiresAt = new Date(2027, 3, 10).toISOString();
+  const subscription = { productId: 'premium.given', state, expiresAt, receipt: null };
+  await open({ routes: { ...PRODUCTION, 'GET /me/subscription': { subscription } } });
+
+  expect(screen.getByText(text)).toBeTruthy();
+  expect(screen.queryAllByText(/isn’t available/)).toHaveLength(notices);
 });

@@ -12,6 +12,7 @@ import { useAppDispatch } from '../../store/hooks';
 import { toastShown } from '../../store/toast';
 import { PhotoField } from './photo-field';
 import { BioField, LinkFields, NameField } from './profile-fields';
+import { usePhoto } from './use-photo';
 import { PROFILE_FIELDS, useProfileForm } from './use-profile-form';
 import { WithProfile } from './with-profile';
 
@@ -32,23 +33,32 @@ function EditForm({ profile }: { profile: OwnProfile }): ReactElement {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const form = useProfileForm(profile);
+  const photo = usePhoto(profile);
+  // The photo and the words are two calls, and the second may fail alone.
+  const [photoSent, setPhotoSent] = useState(false);
   const [saved, setSaved] = useState(false);
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
 
-  usePreventRemove(form.changed && !saved, ({ data }) => setLeaving(data.action));
+  usePreventRemove((form.changed || photo.chosen !== null) && !saved, ({ data }) =>
+    setLeaving(data.action),
+  );
   useEffect(() => {
     if (saved) navigation.goBack();
   }, [saved, navigation]);
 
   async function save(): Promise<void> {
-    if (!(await form.save(PROFILE_FIELDS))) return;
-    dispatch(toastShown(t('edit.saved')));
+    if (!form.check(PROFILE_FIELDS)) return;
+    const outcome = photo.chosen && (await photo.save(photo.chosen));
+    if (outcome === 'failed') return;
+    if (outcome) setPhotoSent(true);
+    if (form.changed && !(await form.save(PROFILE_FIELDS))) return;
+    dispatch(toastShown(t(outcome === 'in_review' ? 'edit.savedInReview' : 'edit.saved')));
     setSaved(true);
   }
 
   // The field at fault may be scrolled out of view.
   const { firstName, bio, socialLinks } = form.errors;
-  const hasErrors = [firstName, bio, ...socialLinks].some(Boolean);
+  const hasErrors = [photo.error, firstName, bio, ...socialLinks].some(Boolean);
 
   return (
     <Screen
@@ -56,12 +66,16 @@ function EditForm({ profile }: { profile: OwnProfile }): ReactElement {
       footer={
         <>
           <ErrorText centred error={hasErrors ? t('edit.notSaved') : form.failure} />
-          <Button label={t('edit.save')} busy={form.busy} onPress={() => void save()} />
+          <Button
+            label={t('edit.save')}
+            busy={form.busy || photo.busy}
+            onPress={() => void save()}
+          />
         </>
       }
     >
       <Notice icon="eye-off" message={t('edit.hidden')} />
-      <PhotoField profile={profile} />
+      <PhotoField profile={profile} photo={photo} onChoose={() => void photo.choose()} />
       <NameField form={form} />
       <BioField form={form} />
       <LinkFields form={form} />
@@ -69,7 +83,7 @@ function EditForm({ profile }: { profile: OwnProfile }): ReactElement {
         <ConfirmWindow
           danger
           title={t('edit.discardTitle')}
-          message={t('edit.discardMessage')}
+          message={t(photoSent ? 'edit.discardWords' : 'edit.discardMessage')}
           confirmLabel={t('edit.discard')}
           cancelLabel={t('edit.keep')}
           onConfirm={() => navigation.dispatch(leaving)}

@@ -8,8 +8,10 @@ import { Screen } from '../../components/screen';
 import { EmptyState } from '../../components/states';
 import { StepBar } from '../../components/step-bar';
 import { StopJoiningLink } from '../../components/stop-joining-link';
+import { useSaveSetupStepMutation, useSetupStepQuery } from '../../store/profile';
 import { PhotoField } from './photo-field';
 import { BioField, LinkFields, NameField } from './profile-fields';
+import { usePhoto } from './use-photo';
 import { PROFILE_FIELDS, useProfileForm } from './use-profile-form';
 import { WithProfile } from './with-profile';
 
@@ -17,18 +19,22 @@ import { WithProfile } from './with-profile';
 const QUESTIONS = [...PROFILE_FIELDS, 'photo'] as const;
 const FIELDS = { firstName: NameField, socialLinks: LinkFields, bio: BioField };
 
-export function ProfileSetupScreen(): ReactElement {
+export function ProfileSetupScreen(): ReactElement | null {
+  const { data: reached, isLoading } = useSetupStepQuery();
+  if (isLoading) return null;
   return (
     <WithProfile footer={<StopJoiningLink />}>
-      {(profile) => <Setup profile={profile} />}
+      {(profile) => <Setup profile={profile} reached={reached ?? -1} />}
     </WithProfile>
   );
 }
 
-function Setup({ profile }: { profile: OwnProfile }): ReactElement {
+function Setup({ profile, reached }: { profile: OwnProfile; reached: number }): ReactElement {
   const { t } = useTranslation(['profile', 'common']);
   const form = useProfileForm(profile);
-  const [index, setIndex] = useState(() => resumeAt(profile));
+  const photo = usePhoto(profile);
+  const [saveStep] = useSaveSetupStepMutation();
+  const [index, setIndex] = useState(() => Math.max(reached, resumeAt(profile)));
   const question = QUESTIONS[index];
 
   if (!question) {
@@ -47,7 +53,14 @@ function Setup({ profile }: { profile: OwnProfile }): ReactElement {
   }
 
   async function next(): Promise<void> {
-    if (question && question !== 'photo' && (await form.save([question]))) setIndex(index + 1);
+    if (!question || question === 'photo' || !(await form.save([question]))) return;
+    await saveStep(index + 1);
+    setIndex(index + 1);
+  }
+
+  async function choosePhoto(): Promise<void> {
+    const uri = await photo.choose();
+    if (uri) await photo.save(uri);
   }
 
   const Fields = question === 'photo' ? null : FIELDS[question];
@@ -72,7 +85,7 @@ function Setup({ profile }: { profile: OwnProfile }): ReactElement {
       {Fields ? (
         <Fields form={form} autoFocus onSubmit={() => void next()} />
       ) : (
-        <PhotoField profile={profile} />
+        <PhotoField profile={profile} photo={photo} onChoose={() => void choosePhoto()} />
       )}
     </Screen>
   );

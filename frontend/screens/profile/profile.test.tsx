@@ -1,18 +1,22 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import {
+  cachedFiles,
+  watchUploads,
+  writeToCache as mockWriteToCache,
+} from '../../pictures/testing/device';
 import { offline, refusal } from '../../testing/fake-server';
 import { renderScreen } from '../../testing/render';
 import { settle } from '../../testing/test-app';
 import { EditProfileScreen } from './edit-profile-screen';
 import { ProfileSetupScreen } from './profile-setup-screen';
 
-jest.mock('expo-file-system', () => jest.requireActual('../../pictures/testing/device').fileSystem);
 jest.mock(
   'expo-image-manipulator',
   () => jest.requireActual('../../pictures/testing/device').imageManipulator,
 );
 jest.mock('expo-image-picker', () => ({
   launchImageLibraryAsync: async () => ({
-    assets: [{ uri: 'heic.jpg', width: 4032, height: 3024 }],
+    assets: [{ uri: mockWriteToCache('ImagePicker', 'heic.jpg'), width: 4032, height: 3024 }],
   }),
 }));
 
@@ -20,7 +24,13 @@ const EMPTY = { firstName: '', bio: '', socialLinks: [], photoUrl: null, photoIn
 const LEA = { ...EMPTY, firstName: 'Léa', bio: 'Night trains.' };
 
 const open = (Screen: typeof EditProfileScreen, profile: object) =>
-  renderScreen(Screen, { routes: { 'GET /me/profile': profile, 'PUT /me/profile': undefined } });
+  renderScreen(Screen, {
+    routes: {
+      'GET /me/profile': profile,
+      'PUT /me/profile': undefined,
+      'PUT /me/photo': undefined,
+    },
+  });
 const type = (label: string, text: string) =>
   fireEvent.changeText(screen.getByLabelText(label), text);
 
@@ -56,10 +66,9 @@ test('set-up asks one question at a time and saves each answer', async () => {
 test('set-up resumes at the photo, which is sent as a small JPEG and may be refused', async () => {
   const { server, links } = await open(ProfileSetupScreen, LEA);
   server.routes['PUT /me/photo'] = refusal('photo_mismatch', { cause: 'two_faces' });
+  const uploaded = watchUploads();
   await press('Choose a photo');
-  expect((server.callsTo('PUT /me/photo')[0]?.body as FormData).getAll('photo')).toEqual([
-    'heic.jpg.width1080.jpeg',
-  ]);
+  expect(uploaded()).toEqual(['heic.jpg.width1080.jpeg']);
   expect(screen.getByText(/more than one face/)).toBeVisible();
 
   server.routes['PUT /me/photo'] = refusal('photo_mismatch', { cause: 'in_review' });
@@ -99,5 +108,76 @@ test('leaving with unsaved changes asks first', async () => {
 
   await press('Back');
   await press('Discard');
+  expect(currentRoute()?.name).toBe('Tabs');
+});
+
+test('a restart remembers the questions that were skipped', async () => {
+  const named = { ...EMPTY, firstName: 'Léa' };
+  const { sessions } = await open(ProfileSetupScreen, named);
+  await press('Continue');
+  await press('Continue');
+  screen.unmount();
+  sessions.stop();
+
+  await open(ProfileSetupScreen, named);
+  expect(screen.getByText('Add your photo')).toBeVisible();
+});
+
+test('discarding an edit discards its photo too', async () => {
+  const { server, currentRoute } = await open(EditProfileScreen, LEA);
+  await press('Choose a photo');
+  expect(screen.getByLabelText('Your new photo, not saved yet')).toBeVisible();
+  await press('Back');
+  await press('Discard');
+
+  expect(currentRoute()?.name).toBe('Tabs');
+  expect(server.callsTo('PUT /me/photo')).toEqual([]);
+  expect(cachedFiles()).toEqual([]);
+});
+
+test('a refused photo saves nothing, and one that met no connection waits for the next Save', async () => {
+  const { server, currentRoute } = await open(EditProfileScreen, LEA);
+  type('Bio', 'Lakes.');
+  server.routes['PUT /me/photo'] = refusal('photo_mismatch', { cause: 'two_faces' });
+  await press('Choose a photo');
+  await press('Save');
+  expect(screen.getByText(/more than one face/)).toBeVisible();
+
+  server.routes['PUT /me/photo'] = offline;
+  await press('Choose a photo');
+  await press('Save');
+  expect(server.callsTo('PUT /me/profile')).toEqual([]);
+
+  server.routes['PUT /me/photo'] = undefined;
+  await press('Save');
+  expect(server.callsTo('PUT /me/photo')).toHaveLength(3);
+  expect(server.callsTo('PUT /me/profile')).toMatchObject([{ body: { bio: 'Lakes.' } }]);
+  expect(currentRoute()?.name).toBe('Tabs');
+});
+
+test('when Save stored only the photo, discarding says that it stays', async () => {
+  const { server } = await open(EditProfileScreen, LEA);
+  server.routes['PUT /me/profile'] = refusal('content_rejected', { field: 'bio', rule: 'threat' });
+  type('Bio', 'Something rude');
+  await press('Choose a photo');
+  await press('Save');
+  await press('Back');
+  expect(screen.getByText(/new photo has already been sent/)).toBeVisible();
+});
+
+test('a handle is not saved as a link', async () => {
+  const { server } = await open(EditProfileScreen, LEA);
+  type('Link 1', 'lea.martin');
+  await press('Save');
+  expect(screen.getByText(/A handle isn’t enough/)).toBeVisible();
+  expect(server.callsTo('PUT /me/profile')).toEqual([]);
+});
+
+test('a save whose answer is lost counts once the server shows it', async () => {
+  const { server, currentRoute } = await open(EditProfileScreen, LEA);
+  server.routes['PUT /me/profile'] = offline;
+  server.routes['GET /me/profile'] = { ...LEA, bio: 'Lakes.' };
+  type('Bio', 'Lakes.');
+  await press('Save');
   expect(currentRoute()?.name).toBe('Tabs');
 });

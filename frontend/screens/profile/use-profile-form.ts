@@ -5,8 +5,8 @@ import { checkText, measureText } from '@bottle/protocol/text';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Failure } from '../../api/failure';
-import { useRequest } from '../../store/hooks';
-import { saveProfile } from '../../store/profile';
+import { useSaveProfileMutation } from '../../store/profile';
+import { failureOf } from '../../store/server';
 
 export const PROFILE_FIELDS = ['firstName', 'socialLinks', 'bio'] as const;
 export type ProfileField = (typeof PROFILE_FIELDS)[number];
@@ -22,13 +22,18 @@ export interface ProfileForm {
   busy: boolean;
   changed: boolean;
   change: (changes: Partial<ProfileRequest>) => void;
+  /** Shows what is wrong with these fields. True when nothing is. */
+  check: (fields: readonly ProfileField[]) => boolean;
   /** Saves these fields and leaves the others as they are. False when that didn't work. */
   save: (fields: readonly ProfileField[]) => Promise<boolean>;
 }
 
-export function useProfileForm(saved: ProfileRequest): ProfileForm {
+export function useProfileForm(initial: ProfileRequest): ProfileForm {
   const { t } = useTranslation('profile');
-  const { run, busy, failure, clearFailure } = useRequest(saveProfile);
+  const [saveProfile, { isLoading: busy, error, reset }] = useSaveProfileMutation();
+  const failure = failureOf(error);
+  // The next step may be saved before the cache has caught up with this one.
+  const [saved, setSaved] = useState(initial);
   const [tried, setTried] = useState<readonly ProfileField[]>([]);
   const [typed, setTyped] = useState<ProfileRequest>(() => ({
     firstName: saved.firstName,
@@ -57,6 +62,11 @@ export function useProfileForm(saved: ProfileRequest): ProfileForm {
   const textProblem = (problem: typeof name.problem, max: number): string | null =>
     problem && t(`textProblems.${problem}`, { max });
 
+  function check(fields: readonly ProfileField[]): boolean {
+    setTried(fields);
+    return !fields.some((field) => invalid[field]);
+  }
+
   return {
     typed,
     errors: {
@@ -74,20 +84,22 @@ export function useProfileForm(saved: ProfileRequest): ProfileForm {
       (field) => invalid[field] || JSON.stringify(clean[field]) !== JSON.stringify(saved[field]),
     ),
     change(changes) {
-      clearFailure();
+      if (failure) reset();
       setTyped((before) => ({ ...before, ...changes }));
     },
+    check,
     async save(fields) {
-      setTried(fields);
-      if (busy || fields.some((field) => invalid[field])) return false;
+      if (busy || !check(fields)) return false;
       const from = (field: ProfileField): ProfileRequest =>
         fields.includes(field) ? clean : saved;
-      const { ok } = await run({
+      const profile = {
         firstName: from('firstName').firstName,
         bio: from('bio').bio,
         socialLinks: from('socialLinks').socialLinks,
-      });
-      return ok;
+      };
+      const outcome = await saveProfile(profile);
+      if (!outcome.error) setSaved(profile);
+      return !outcome.error;
     },
   };
 }

@@ -1,9 +1,9 @@
 import type { OwnProfile } from '@bottle/protocol/profile';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { Screen } from '../../components/screen';
 import { ErrorState, LoadingState } from '../../components/states';
-import { useAppSelector, useRequest } from '../../store/hooks';
-import { loadProfile, selectProfile } from '../../store/profile';
+import { useProfileQuery } from '../../store/profile';
+import { failureOf } from '../../store/server';
 
 interface WithProfileProps {
   children: (profile: OwnProfile) => ReactElement;
@@ -14,14 +14,20 @@ interface WithProfileProps {
 
 /** Waits for a fresh copy, since a form seeded from an old one would save it over newer edits. */
 export function WithProfile({ children, header, footer }: WithProfileProps): ReactElement {
-  const { run, failure, value } = useRequest(loadProfile);
-  const profile = useAppSelector(selectProfile);
-  useEffect(() => void run(), [run]);
+  const {
+    data: profile,
+    error,
+    isError,
+    fulfilledTimeStamp,
+    refetch,
+  } = useProfileQuery(undefined, { refetchOnMountOrArgChange: true });
+  const [cachedAt] = useState(fulfilledTimeStamp);
+  const failure = isError && failureOf(error);
 
-  if (value && profile) return children(profile);
+  if (profile && fulfilledTimeStamp !== cachedAt) return children(profile);
   return (
     <Screen header={header} footer={footer}>
-      {failure ? <ErrorState failure={failure} onRetry={() => void run()} /> : <LoadingState />}
+      {failure ? <ErrorState failure={failure} onRetry={() => void refetch()} /> : <LoadingState />}
     </Screen>
   );
 }

@@ -3,24 +3,24 @@ import { useTranslation } from 'react-i18next';
 import { DeleteAccountWindow } from '../../components/delete-account-window';
 import { ErrorText } from '../../components/error-text';
 import { Row } from '../../components/row';
-import { useRequest } from '../../store/hooks';
-import { exportData } from '../../store/privacy';
+import { useExportDataMutation } from '../../store/privacy';
+import { failureOf } from '../../store/server';
 import { Section } from './section';
 import { TaskRow } from './task-row';
 
 /** Export and deletion, which stay open to a member who is suspended or banned. */
 export function DataSection(): ReactElement {
   const { t } = useTranslation('settings');
-  const exporting = useRequest(exportData);
+  const [exportData, exporting] = useExportDataMutation();
   const [confirming, setConfirming] = useState(false);
 
   return (
-    <Section title={t('sections.data')} below={<ErrorText error={exporting.failure} />}>
+    <Section title={t('sections.data')} below={<ErrorText error={failureOf(exporting.error)} />}>
       <TaskRow
         icon="download"
         label={t('export')}
-        busy={exporting.busy}
-        onPress={() => void exporting.run()}
+        busy={exporting.isLoading}
+        onPress={() => void exportData()}
       />
       <Row
         divided

@@ -4,42 +4,44 @@ import { useTranslation } from 'react-i18next';
 import { ErrorText } from '../../components/error-text';
 import { LinkButton } from '../../components/link-button';
 import { Row } from '../../components/row';
+import { Text } from '../../components/text';
 import { Toggle } from '../../components/toggle';
 import { localPush } from '../../push/local-push';
-import { useAppSelector, useRequest } from '../../store/hooks';
-import { selectIsLocal } from '../../store/me';
+import { pushFor } from '../../push/push';
+import { useAppSelector } from '../../store/hooks';
+import { selectConfig } from '../../store/me';
+import { failureOf } from '../../store/server';
 import {
-  loadPreferences,
-  selectPreferences,
-  selectPush,
-  switchMail,
-  switchPush,
+  usePreferencesQuery,
+  useSwitchMailMutation,
+  useSwitchPushMutation,
 } from '../../store/settings';
 import { Section } from './section';
 
 export function NotificationsSection(): ReactElement {
   const { t } = useTranslation(['settings', 'common']);
-  const preferences = useAppSelector(selectPreferences);
-  const hasPush = useAppSelector(selectPush) !== null;
-  const isLocal = useAppSelector(selectIsLocal);
-  const { run: load, failure: loadFailure } = useRequest(loadPreferences);
-  const pushing = useRequest(switchPush);
-  const mailing = useRequest(switchMail);
+  const mode = useAppSelector((state) => selectConfig(state)?.mode);
+  const hasPush = pushFor(mode) !== null;
+  const { data: preferences, error, refetch } = usePreferencesQuery();
+  const [switchPush, pushing] = useSwitchPushMutation();
+  const [switchMail, mailing] = useSwitchMailMutation();
 
-  // The link in a mail changes these too.
-  useFocusEffect(useCallback(() => void load(), [load]));
+  // The page that a mail links to changes these too.
+  useFocusEffect(useCallback(() => void refetch(), [refetch]));
 
-  const isStuck = !preferences && loadFailure !== null;
-  const refusal = pushing.value === 'refused' && !pushing.busy ? t('push.refused') : null;
+  const isStuck = !preferences && error !== undefined;
 
   return (
     <Section
       title={t('sections.notifications')}
       below={
         <>
-          <ErrorText error={isStuck ? loadFailure : (pushing.failure ?? mailing.failure)} />
-          <ErrorText error={refusal} />
-          {isStuck && <LinkButton label={t('common:retry')} onPress={() => void load()} />}
+          <ErrorText error={failureOf(isStuck ? error : (pushing.error ?? mailing.error))} />
+          <ErrorText error={pushing.data === 'refused' ? t('push.refused') : null} />
+          {isStuck && <LinkButton label={t('common:retry')} onPress={() => void refetch()} />}
+          <Text variant="small" colour="hint">
+            {t('notices')}
+          </Text>
         </>
       }
     >
@@ -49,9 +51,9 @@ export function NotificationsSection(): ReactElement {
         detail={t(hasPush ? 'push.detail' : 'push.unavailable')}
         value={preferences?.push ?? false}
         disabled={!preferences || !hasPush}
-        onChange={(wanted) => void pushing.run(wanted)}
+        onChange={(wanted) => void switchPush({ mode, wanted })}
       />
-      {isLocal && preferences?.push && (
+      {mode === 'local' && preferences?.push && (
         <Row
           divided
           icon="send"
@@ -67,7 +69,7 @@ export function NotificationsSection(): ReactElement {
         detail={t('mail.detail')}
         value={preferences?.mail ?? false}
         disabled={!preferences}
-        onChange={(wanted) => void mailing.run(wanted)}
+        onChange={(wanted) => void switchMail(wanted)}
       />
     </Section>
   );

@@ -9,15 +9,18 @@ import { SettingsScreen } from './settings-screen';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
-const open = (routes = {}) =>
-  renderScreen(SettingsScreen, {
+function open(routes = {}, me = {}) {
+  const preferences = { language: 'en', mail: true, push: false };
+  return renderScreen(SettingsScreen, {
+    me,
     routes: {
-      'GET /me/preferences': { language: 'en', mail: true, push: false },
+      'GET /me/preferences': preferences,
       'PUT /me/preferences': undefined,
-      'PUT /me/device': undefined,
+      'PUT /me/device': () => void (preferences.push = true),
       ...routes,
     },
   });
+}
 
 async function press(role: 'button' | 'switch', name: string | RegExp) {
   fireEvent.press(screen.getByRole(role, { name }));
@@ -43,6 +46,21 @@ test('a deletion that fails says so, and keeps the session', async () => {
 
   expect(screen.getByText('No connection')).toBeTruthy();
   expect(sessions.current().id).toBe(id);
+});
+
+test.each([true, false])('deleting warns that Premium is lost: %s', async (isPremium) => {
+  await open({}, { isPremium });
+  await press('button', 'Delete account');
+  expect(screen.queryByText(/Premium time you have left is lost/) !== null).toBe(isPremium);
+});
+
+test('a switch whose answer is lost shows what the server has', async () => {
+  const { server } = await open({ 'PUT /me/preferences': offline });
+  server.routes['GET /me/preferences'] = { language: 'en', mail: false, push: false };
+  await press('switch', /^E-mail/);
+
+  expect(screen.getByRole('switch', { name: /^E-mail/, checked: false })).toBeTruthy();
+  expect(screen.queryByText('No connection')).toBeNull();
 });
 
 test('a switch whose save fails stays as it was', async () => {

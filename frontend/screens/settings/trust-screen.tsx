@@ -1,5 +1,6 @@
 import { TRUST } from '@bottle/protocol/limits';
-import { useEffect, type ReactElement } from 'react';
+import type { TrustEntry } from '@bottle/protocol/trust';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Row } from '../../components/row';
@@ -8,9 +9,8 @@ import { ErrorState, LoadingState } from '../../components/states';
 import { Text } from '../../components/text';
 import { TopBar } from '../../components/top-bar';
 import type { ScreenProps } from '../../routes/routes';
-import { useAppSelector, useRequest } from '../../store/hooks';
-import { selectMe } from '../../store/me';
-import { loadTrust } from '../../store/settings';
+import { failureOf } from '../../store/server';
+import { useTrustQuery } from '../../store/settings';
 import { SPACE } from '../../theme/measures';
 import { themedStyles } from '../../theme/theme';
 import { Section } from './section';
@@ -18,6 +18,7 @@ import { Section } from './section';
 const CAUSES = [
   ['clean_week', TRUST.cleanWeek],
   ['rejection', TRUST.rejection],
+  ['confirmed_flag', TRUST.rejection],
   ['confirmed_report', TRUST.confirmedReport],
   ['bad_faith_report', TRUST.badFaithReport],
 ] as const;
@@ -25,16 +26,22 @@ const CAUSES = [
 export function TrustScreen({ navigation }: ScreenProps<'Trust'>): ReactElement {
   const { t } = useTranslation('settings');
   const styles = useStyles();
-  const liveScore = useAppSelector(selectMe)?.trustScore;
-  const { run: load, value: record, failure } = useRequest(loadTrust);
-
-  useEffect(() => void load(), [load, liveScore]);
+  const {
+    data: record,
+    error,
+    refetch,
+  } = useTrustQuery(undefined, { refetchOnMountOrArgChange: true });
+  const failure = failureOf(error);
 
   const header = <TopBar title={t('trust.title')} onBack={navigation.goBack} />;
   if (!record) {
     return (
       <Screen header={header}>
-        {failure ? <ErrorState failure={failure} onRetry={() => void load()} /> : <LoadingState />}
+        {failure ? (
+          <ErrorState failure={failure} onRetry={() => void refetch()} />
+        ) : (
+          <LoadingState />
+        )}
       </Screen>
     );
   }
@@ -66,14 +73,8 @@ export function TrustScreen({ navigation }: ScreenProps<'Trust'>): ReactElement 
 
       <Section title={t('trust.recent')}>
         {changes.length === 0 && <Row label={t('trust.noChange')} />}
-        {changes.map(({ reason, delta, createdAt }, index) => (
-          <Row
-            key={index}
-            divided={index > 0}
-            label={t(`trust.reasons.${reason}`)}
-            detail={t('trust.date', { date: new Date(createdAt) })}
-            right={<Points delta={delta} />}
-          />
+        {changes.map((change, index) => (
+          <Change key={index} change={change} divided={index > 0} />
         ))}
       </Section>
 
@@ -89,6 +90,21 @@ export function TrustScreen({ navigation }: ScreenProps<'Trust'>): ReactElement 
         ))}
       </Section>
     </Screen>
+  );
+}
+
+function Change({ change, divided }: { change: TrustEntry; divided: boolean }): ReactElement {
+  const { t } = useTranslation('settings');
+  const { reason, text, delta, createdAt } = change;
+  const date = t('trust.date', { date: new Date(createdAt) });
+  const quoted = text && t(`trust.texts.${text.source}`, { excerpt: text.excerpt });
+  return (
+    <Row
+      divided={divided}
+      label={t(`trust.reasons.${reason}`)}
+      detail={quoted ? `${quoted}\n${date}` : date}
+      right={<Points delta={delta} />}
+    />
   );
 }
 

@@ -7,8 +7,13 @@ import { EmptyState, LoadingState } from '../../components/states';
 import { Page } from './page';
 import { SettingsButton } from './settings-button';
 
+interface CameraAccessProps {
+  children: ReactElement;
+  onBack: () => void;
+}
+
 /** Shows its children once the camera may be used. There is no way past a refusal. */
-export function CameraAccess({ children }: { children: ReactElement }): ReactElement {
+export function CameraAccess({ children, onBack }: CameraAccessProps): ReactElement {
   const { t } = useTranslation(['verification', 'common']);
   const [permission, request, recheck] = useCameraPermissions();
   const granted = permission?.granted;
@@ -25,20 +30,24 @@ export function CameraAccess({ children }: { children: ReactElement }): ReactEle
   if (granted) return children;
   if (!permission) {
     return (
-      <Page>
+      <Page onBack={onBack}>
         <LoadingState />
       </Page>
     );
   }
   if (permission.status === 'undetermined') {
     return (
-      <Page actions={<Button label={t('camera.open')} onPress={() => void request()} />}>
+      <Page
+        onBack={onBack}
+        actions={<Button label={t('camera.open')} onPress={() => void request()} />}
+      >
         <EmptyState icon="camera" title={t('camera.title')} message={t('camera.message')} />
       </Page>
     );
   }
   return (
     <Page
+      onBack={onBack}
       actions={
         <>
           <SettingsButton />

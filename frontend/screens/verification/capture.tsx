@@ -1,7 +1,6 @@
-import { FRAME_SIDE } from '@bottle/protocol/picture-sizes';
 import type { VerificationStep } from '@bottle/protocol/verification';
 import type { CameraView } from 'expo-camera';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/button';
@@ -9,67 +8,69 @@ import { ErrorText } from '../../components/error-text';
 import { Screen } from '../../components/screen';
 import { StepBar } from '../../components/step-bar';
 import { Text } from '../../components/text';
-import { discard } from '../../pictures/discard';
-import { shrink } from '../../pictures/shrink';
-import { useAppDispatch, useRequest } from '../../store/hooks';
-import { attemptEnded, sendFrames } from '../../store/verification';
+import { useAppDispatch } from '../../store/hooks';
+import { mePatched } from '../../store/me';
+import { failureOf } from '../../store/server';
+import { useSendFramesMutation } from '../../store/verification';
+import { useCamera } from './use-camera';
 import { Viewfinder } from './viewfinder';
 
-export function Capture({ steps }: { steps: VerificationStep[] }): ReactElement {
+interface CaptureProps {
+  steps: VerificationStep[];
+  onBack: () => void;
+}
+
+export function Capture({ steps, onBack }: CaptureProps): ReactElement {
   const { t } = useTranslation(['verification', 'common']);
   const dispatch = useAppDispatch();
-  const send = useRequest(sendFrames);
-  const camera = useRef<CameraView>(null);
+  const [sendFrames, sending] = useSendFramesMutation();
+  const view = useRef<CameraView>(null);
+  const camera = useCamera(view);
   const [frames, setFrames] = useState<string[]>([]);
-  const [ready, setReady] = useState(false);
-  const [shooting, setShooting] = useState(false);
-  const [cameraFailed, setCameraFailed] = useState(false);
-
-  const [files] = useState<string[]>(() => []);
-  useEffect(() => () => files.forEach(discard), [files]);
 
   const index = Math.min(frames.length, steps.length - 1);
   const step = steps[index] ?? 'front';
-  const leave = (): void => void dispatch(attemptEnded());
+  const failure = failureOf(sending.error);
 
-  async function shoot(): Promise<void> {
-    if (!camera.current) return;
-    setShooting(true);
-    setCameraFailed(false);
-    try {
-      const shot = await camera.current.takePictureAsync({ shutterSound: false });
-      files.push(shot.uri);
-      const frame = await shrink(shot, FRAME_SIDE);
-      files.push(frame);
-      setFrames([...frames, frame]);
-      if (frames.length + 1 === steps.length) void send.run([...frames, frame]);
-    } catch {
-      setCameraFailed(true);
-    }
-    setShooting(false);
+  async function send(all: string[]): Promise<void> {
+    const { error } = await sendFrames(all);
+    if (!error) dispatch(mePatched({ verification: 'pending', retake: null }));
   }
 
-  const footer = send.failure ? (
+  async function shoot(): Promise<void> {
+    const frame = await camera.shoot();
+    if (!frame) return;
+    setFrames([...frames, frame]);
+    if (frames.length + 1 === steps.length) await send([...frames, frame]);
+  }
+
+  const isComplete = frames.length === steps.length;
+  const footer = failure ? (
     // Frames that the server refused are no use; those that never reached it can be sent again.
-    send.failure.code === 'invalid' ? (
+    failure.code === 'invalid' ? (
       <>
         <ErrorText centred error={t('capture.refused')} />
-        <Button label={t('capture.restart')} onPress={leave} />
+        <Button label={t('capture.restart')} onPress={onBack} />
       </>
     ) : (
       <>
-        <ErrorText centred error={send.failure} />
-        <Button label={t('capture.resend')} onPress={() => void send.run(frames)} />
+        <ErrorText centred error={failure} />
+        <Button label={t('capture.resend')} onPress={() => void send(frames)} />
       </>
     )
+  ) : camera.state === 'failed' && !isComplete ? (
+    <>
+      <ErrorText centred error={t('capture.cameraFailed')} />
+      <Button label={t('common:retry')} onPress={camera.restart} />
+    </>
   ) : (
     <>
-      <ErrorText centred error={cameraFailed ? t('capture.cameraFailed') : null} />
+      <ErrorText centred error={camera.state === 'sideways' ? t('capture.sideways') : null} />
       <Button
         icon="camera"
         label={t('capture.shoot')}
-        disabled={!ready}
-        busy={shooting || frames.length === steps.length}
+        disabled={camera.state === 'starting'}
+        busy={camera.state === 'shooting' || isComplete}
         onPress={() => void shoot()}
       />
     </>
@@ -77,7 +78,7 @@ export function Capture({ steps }: { steps: VerificationStep[] }): ReactElement 
 
   return (
     <Screen
-      header={<StepBar step={index + 1} count={steps.length} onBack={leave} />}
+      header={<StepBar step={index + 1} count={steps.length} onBack={onBack} />}
       footer={footer}
       style={styles.content}
     >
@@ -85,10 +86,11 @@ export function Capture({ steps }: { steps: VerificationStep[] }): ReactElement 
         {t(`steps.${step}.prompt`)}
       </Text>
       <Viewfinder
-        ref={camera}
+        key={camera.restarts}
+        ref={view}
         step={step}
-        onCameraReady={() => setReady(true)}
-        onMountError={() => setCameraFailed(true)}
+        onCameraReady={camera.onReady}
+        onMountError={camera.onError}
       />
       <Text centred colour="hint">
         {t(`steps.${step}.hint`)}

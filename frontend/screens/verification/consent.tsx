@@ -8,7 +8,7 @@ import { Question } from '../../components/question';
 import { Row } from '../../components/row';
 import { useLargeText } from '../../theme/large-text';
 import { Page } from './page';
-import { StartButton } from './start-button';
+import { StartButton, type StartProps } from './start-button';
 
 const FACTS = [
   ['pictures', 'camera'],
@@ -16,7 +16,7 @@ const FACTS = [
   ['template', 'lock'],
 ] as const;
 
-export function Consent(): ReactElement {
+export function Consent({ onStart }: StartProps): ReactElement {
   const { t } = useTranslation(['verification', 'common']);
   const navigation = useNavigation();
   const [agreed, setAgreed] = useState(false);
@@ -36,7 +36,7 @@ export function Consent(): ReactElement {
       actions={
         <>
           {!large && agreement}
-          <StartButton label={t('common:continue')} disabled={!agreed} />
+          <StartButton label={t('common:continue')} disabled={!agreed} onStart={onStart} />
         </>
       }
     >

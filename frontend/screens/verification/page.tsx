@@ -7,14 +7,15 @@ import { TopBar } from '../../components/top-bar';
 interface PageProps {
   children: ReactNode;
   actions?: ReactNode;
+  onBack?: () => void;
 }
 
 /** What every state of the face check shares, apart from the camera itself. */
-export function Page({ children, actions }: PageProps): ReactElement {
+export function Page({ children, actions, onBack }: PageProps): ReactElement {
   const { t } = useTranslation('verification');
   return (
     <Screen
-      header={<TopBar title={t('title')} />}
+      header={<TopBar title={t('title')} onBack={onBack} />}
       footer={
         <>
           {actions}

@@ -1,6 +1,6 @@
 import type { RetakeReason } from '@bottle/protocol/verification';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { Button } from '../../components/button';
@@ -8,12 +8,14 @@ import { ErrorText } from '../../components/error-text';
 import type { IconName } from '../../components/icon';
 import { Notice } from '../../components/notice';
 import { EmptyState, ErrorState, LoadingState } from '../../components/states';
-import { useAppSelector, useRequest } from '../../store/hooks';
-import { selectMeFailure } from '../../store/me';
-import { loadAttemptsLeft } from '../../store/verification';
+import { meApi } from '../../store/me';
+import { failureOf } from '../../store/server';
+import { useVerificationQuery } from '../../store/verification';
 import { useTheme } from '../../theme/theme';
 import { Page } from './page';
-import { StartButton } from './start-button';
+import { StartButton, type StartProps } from './start-button';
+
+const POLL_MS = 2000;
 
 const RETAKE_ICONS: Record<RetakeReason, IconName> = {
   no_face: 'user-x',
@@ -25,9 +27,10 @@ const RETAKE_ICONS: Record<RetakeReason, IconName> = {
 export function Pending(): ReactElement {
   const { t } = useTranslation(['verification', 'common']);
   const { colours } = useTheme();
-  const failure = useAppSelector((state) => selectMeFailure(state));
+  // The socket brings the decision. Asking as well keeps a member whose socket is down moving.
+  const { error } = meApi.useMeQuery(undefined, { pollingInterval: POLL_MS });
   return (
-    <Page actions={<ErrorText centred error={failure} />}>
+    <Page actions={<ErrorText centred error={failureOf(error)} />}>
       <EmptyState icon="shield" title={t('pending.title')} message={t('pending.message')}>
         <ActivityIndicator aria-label={t('common:loading')} size="large" color={colours.accent} />
       </EmptyState>
@@ -35,10 +38,10 @@ export function Pending(): ReactElement {
   );
 }
 
-export function Retake({ reason }: { reason: RetakeReason }): ReactElement {
+export function Retake({ reason, onStart }: StartProps & { reason: RetakeReason }): ReactElement {
   const { t } = useTranslation('verification');
   return (
-    <Page actions={<StartButton label={t('retake.start')} />}>
+    <Page actions={<StartButton label={t('retake.start')} onStart={onStart} />}>
       <EmptyState
         icon={RETAKE_ICONS[reason]}
         title={t(`retake.${reason}.title`)}
@@ -50,19 +53,23 @@ export function Retake({ reason }: { reason: RetakeReason }): ReactElement {
   );
 }
 
-export function Failed(): ReactElement {
+export function Failed({ onStart }: StartProps): ReactElement {
   const { t } = useTranslation(['verification', 'common']);
-  const { run, failure, value: attemptsLeft } = useRequest(loadAttemptsLeft);
-  useEffect(() => void run(), [run]);
+  const { data, error, refetch } = useVerificationQuery();
+  const failure = failureOf(error);
 
-  if (attemptsLeft === undefined) {
+  if (!data) {
     return (
       <Page>
-        {failure ? <ErrorState failure={failure} onRetry={() => void run()} /> : <LoadingState />}
+        {failure ? (
+          <ErrorState failure={failure} onRetry={() => void refetch()} />
+        ) : (
+          <LoadingState />
+        )}
       </Page>
     );
   }
-  if (attemptsLeft === 0) {
+  if (data.attemptsLeft === 0) {
     return (
       <Page actions={<ContactButton />}>
         <EmptyState icon="x-circle" title={t('declined.title')} message={t('declined.message')} />
@@ -70,9 +77,9 @@ export function Failed(): ReactElement {
     );
   }
   return (
-    <Page actions={<StartButton label={t('common:retry')} />}>
+    <Page actions={<StartButton label={t('common:retry')} onStart={onStart} />}>
       <EmptyState icon="alert-circle" title={t('failed.title')} message={t('failed.message')}>
-        <Notice message={t('failed.left', { count: attemptsLeft })} />
+        <Notice message={t('failed.left', { count: data.attemptsLeft })} />
       </EmptyState>
     </Page>
   );

@@ -1,20 +1,31 @@
+import type { VerificationStep } from '@bottle/protocol/verification';
 import type { ReactElement } from 'react';
 import { Button } from '../../components/button';
 import { ErrorText } from '../../components/error-text';
-import { useRequest } from '../../store/hooks';
-import { beginAttempt } from '../../store/verification';
+import { failureOf } from '../../store/server';
+import { useBeginAttemptMutation } from '../../store/verification';
 
-interface StartButtonProps {
+export interface StartProps {
+  onStart: (steps: VerificationStep[]) => void;
+}
+
+interface StartButtonProps extends StartProps {
   label: string;
   disabled?: boolean;
 }
 
-export function StartButton({ label, disabled }: StartButtonProps): ReactElement {
-  const { run, busy, failure } = useRequest(beginAttempt);
+export function StartButton({ label, disabled, onStart }: StartButtonProps): ReactElement {
+  const [begin, { isLoading, error }] = useBeginAttemptMutation();
+
+  async function start(): Promise<void> {
+    const { data } = await begin();
+    if (data) onStart(data.steps);
+  }
+
   return (
     <>
-      <ErrorText centred error={failure} />
-      <Button label={label} busy={busy} disabled={disabled} onPress={() => void run()} />
+      <ErrorText centred error={failureOf(error)} />
+      <Button label={label} busy={isLoading} disabled={disabled} onPress={() => void start()} />
     </>
   );
 }

@@ -1,14 +1,22 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { cache } from '../../pictures/testing/device';
+import { cachedFiles, watchUploads, writeToCache } from '../../pictures/testing/device';
 import { offline, refusal } from '../../testing/fake-server';
 import { renderScreen } from '../../testing/render';
 import { aMember, settle } from '../../testing/test-app';
 import { VerificationScreen } from './verification-screen';
 
-const mockCamera = { before: 'granted', answer: 'granted', shots: 0, cache };
+const UPRIGHT = { width: 3000, height: 4000 };
+const CAMERA = {
+  before: 'granted',
+  answer: 'granted',
+  shots: 0,
+  size: UPRIGHT,
+  inUse: false,
+  exposure: Promise.resolve(),
+};
+const mockCamera = { ...CAMERA, writeToCache };
 
-jest.mock('expo-file-system', () => jest.requireActual('../../pictures/testing/device').fileSystem);
 jest.mock(
   'expo-image-manipulator',
   () => jest.requireActual('../../pictures/testing/device').imageManipulator,
@@ -20,13 +28,21 @@ jest.mock('expo-camera', () => {
       const [status, setStatus] = useState(mockCamera.before);
       return [{ status, granted: status === 'granted' }, () => setStatus(mockCamera.answer)];
     },
-    CameraView({ ref, onCameraReady }: { ref: unknown; onCameraReady(): void }) {
-      useEffect(() => void onCameraReady(), [onCameraReady]);
+    CameraView({ ref, ...events }: { ref: unknown; onCameraReady(): void; onMountError(): void }) {
+      // As in the library: the device is opened once, and the web says "ready" even after a failure.
+      const [{ inUse, onCameraReady, onMountError }] = useState({ ...events, ...mockCamera });
+      useEffect(() => {
+        if (inUse) onMountError();
+        onCameraReady();
+      }, [inUse, onCameraReady, onMountError]);
       useImperativeHandle(ref, () => ({
         async takePictureAsync() {
-          const uri = `shot${++mockCamera.shots}`;
-          mockCamera.cache.add(uri);
-          return { uri, width: 3000, height: 4000 };
+          if (inUse) throw new Error('ERR_CAMERA_NOT_READY');
+          await mockCamera.exposure;
+          return {
+            uri: mockCamera.writeToCache('Camera', `shot${++mockCamera.shots}`),
+            ...mockCamera.size,
+          };
         },
       }));
       return null;
@@ -65,23 +81,19 @@ async function followPrompts() {
   }
 }
 
-beforeEach(() => {
-  Object.assign(mockCamera, { before: 'granted', answer: 'granted', shots: 0 });
-  cache.clear();
-});
+beforeEach(() => void Object.assign(mockCamera, CAMERA));
 
 test('sends one small frame a step, waits for the result and leaves no picture behind', async () => {
   mockCamera.before = 'undetermined';
   const { server } = await consent({ 'PUT /me/verification': undefined });
+  const uploaded = watchUploads();
   await press('Open the camera');
   server.routes['GET /me'] = aMember({ ...JOINING, verification: 'pending' });
   await followPrompts();
 
-  expect((server.callsTo('PUT /me/verification')[0]?.body as FormData).getAll('frames')).toEqual(
-    [1, 2, 3, 4].map((shot) => `shot${shot}.height640.jpeg`),
-  );
+  expect(uploaded()).toEqual([1, 2, 3, 4].map((shot) => `shot${shot}.height640.jpeg`));
   expect(screen.getByText('Checking your pictures')).toBeVisible();
-  expect(cache.size).toBe(0);
+  expect(cachedFiles()).toEqual([]);
 
   server.routes['GET /me'] = aMember({ ...JOINING, retake: 'too_dark' });
   expect(await screen.findByText('It was too dark', {}, { timeout: 20_000 })).toBeVisible();
@@ -127,7 +139,7 @@ test('frames that met no connection can be sent again, and refused ones are reta
   await press('Send again');
   expect(mockCamera.shots).toBe(4);
   await press('Start again');
-  expect(cache.size).toBe(0);
+  expect(cachedFiles()).toEqual([]);
 });
 
 test.each([
@@ -141,4 +153,50 @@ test.each([
   });
   expect(screen.getByText(text)).toBeVisible();
   expect(screen.queryByRole('button', { name: 'Try again' }) !== null).toBe(mayRetry);
+});
+
+test('frames whose answer is lost are not asked for again', async () => {
+  const { server } = await consent({ 'PUT /me/verification': offline });
+  server.routes['GET /me'] = aMember({ ...JOINING, verification: 'pending' });
+  await followPrompts();
+
+  expect(screen.getByText('Checking your pictures')).toBeVisible();
+  expect(screen.queryByText('No connection')).toBeNull();
+});
+
+test('a camera that was in use is opened afresh by Try again', async () => {
+  mockCamera.inUse = true;
+  await consent();
+  await press('Try again');
+  expect(screen.getByText(/Close any other app/)).toBeVisible();
+
+  mockCamera.inUse = false;
+  await press('Try again');
+  await press('Take the picture');
+  expect(screen.getByText('Look straight ahead')).toBeVisible();
+});
+
+test('a shot that the camera turned sideways is taken again, and never sent', async () => {
+  await consent({ 'PUT /me/verification': undefined });
+  const uploaded = watchUploads();
+  mockCamera.size = { width: 4000, height: 3000 };
+  await press('Take the picture');
+  expect(screen.getByText(/Hold it upright/)).toBeVisible();
+
+  mockCamera.size = UPRIGHT;
+  await followPrompts();
+  expect(uploaded()).toEqual([2, 3, 4, 5].map((shot) => `shot${shot}.height640.jpeg`));
+});
+
+test('a shot that lands after the member went back is not left in the cache', async () => {
+  await consent();
+  let expose = () => {};
+  mockCamera.exposure = new Promise((resolve) => (expose = resolve));
+  await press('Take the picture');
+  await press('Back');
+  expose();
+  await act(settle);
+
+  expect(mockCamera.shots).toBe(1);
+  expect(cachedFiles()).toEqual([]);
 });

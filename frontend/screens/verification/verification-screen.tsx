@@ -1,5 +1,6 @@
-import type { RetakeReason } from '@bottle/protocol/verification';
-import type { ReactElement } from 'react';
+import type { Me } from '@bottle/protocol/me';
+import type { RetakeReason, VerificationStep } from '@bottle/protocol/verification';
+import { useState, type ReactElement } from 'react';
 import { useAppSelector } from '../../store/hooks';
 import { selectMe } from '../../store/me';
 import { CameraAccess } from './camera-access';
@@ -9,17 +10,27 @@ import { Failed, InReview, Pending, Retake } from './results';
 
 export function VerificationScreen(): ReactElement {
   const me = useAppSelector(selectMe);
-  const steps = useAppSelector((state) => state.verification.steps);
 
   if (!me || me.verification === 'pending' || me.verification === 'passed') return <Pending />;
-  if (me.verification === 'review') return <InReview />;
+  return me.verification === 'review' ? <InReview /> : <Attempt key={me.verification} me={me} />;
+}
+
+/** From the consent, or the last result, until the server has the new frames. */
+function Attempt({ me }: { me: Me }): ReactElement {
+  const [steps, setSteps] = useState<VerificationStep[] | null>(null);
+  const leave = (): void => setSteps(null);
+
   if (steps) {
     return (
-      <CameraAccess>
-        <Capture steps={steps} />
+      <CameraAccess onBack={leave}>
+        <Capture steps={steps} onBack={leave} />
       </CameraAccess>
     );
   }
-  if (me.retake) return <Retake reason={me.retake as RetakeReason} />;
-  return me.verification === 'failed' ? <Failed /> : <Consent />;
+  if (me.retake) return <Retake reason={me.retake as RetakeReason} onStart={setSteps} />;
+  return me.verification === 'failed' ? (
+    <Failed onStart={setSteps} />
+  ) : (
+    <Consent onStart={setSteps} />
+  );
 }
