@@ -3,6 +3,7 @@ import { afterAll, beforeEach, expect, test } from 'vitest';
 import { transact } from '../context/transaction';
 import { startStandIn } from '../local/start';
 import { DAY_MS, HOUR_MS } from '../platform/calendar';
+import { chatting } from '../realtime/testing/chat';
 import { onBothDatabases } from '../testing/harness';
 import { queueMail } from './queue';
 import { MAIL_ATTEMPTS } from './retries';
@@ -12,7 +13,7 @@ const smtp = await startSmtp();
 const SMTP_URL = `${smtp.url}?greetingTimeout=2000&socketTimeout=2000`;
 const greeting = (to = 'lea@example.ch') => ({ to, subject: 'Hello', text: 'From the sea' });
 
-beforeEach(() => void Object.assign(smtp, { mood: 'accepts', connections: 0, received: [] }));
+beforeEach(() => void Object.assign(smtp, { mood: 'accepts', offers: 0, received: [] }));
 afterAll(smtp.close);
 
 onBothDatabases(
@@ -35,7 +36,7 @@ onBothDatabases(
       expect(await queued()).toEqual([]);
     });
 
-    test.each(['refuses', 'never greets', 'never answers'])(
+    test.each(['refuses', 'relays nothing', 'never greets', 'never answers'])(
       'a server that %s fails no call, and gets the mail once when it recovers',
       async (mood) => {
         smtp.mood = mood;
@@ -57,11 +58,42 @@ onBothDatabases(
       await queue(greeting());
       await after(20_000);
       await after(20_000);
-      expect(smtp.connections).toBe(2);
+      expect(smtp.offers).toBe(2);
 
       while ((await queued()).length > 0) await after(DAY_MS);
-      expect(smtp.connections).toBe(MAIL_ATTEMPTS);
+      expect(smtp.offers).toBe(MAIL_ATTEMPTS);
       expect(app.logs.splice(0).at(-1)).toContain('mail given up');
+    });
+
+    test('an address refused with 550 is tried once', async () => {
+      smtp.mood = 'knows nobody';
+      await queue(greeting());
+      await after(DAY_MS);
+
+      expect(smtp.offers).toBe(1);
+      expect(await queued()).toEqual([]);
+    });
+
+    test('a notice to an address refused with 550 is tried once', async () => {
+      const chat = await chatting(app);
+      smtp.mood = 'knows nobody';
+      await chat.b.say(chat.id, 'Hello');
+      for (let hour = 0; hour < 3; hour += 1) await app.wait(HOUR_MS);
+
+      expect(smtp.offers).toBe(1);
+    });
+
+    test('one reader gets all their mail in order, however much an outage held back', async () => {
+      const subjects = Array.from({ length: MAIL_ATTEMPTS + 2 }, (_, index) => `Mail ${index}`);
+      for (const subject of subjects) {
+        smtp.mood = subject === subjects.at(-1) ? 'accepts' : 'refuses';
+        await queue({ ...greeting(), subject });
+        await app.server.idle();
+      }
+
+      expect(smtp.received.map(({ source }) => source.match(/^Subject: (.*)/m)[1])).toEqual(
+        subjects,
+      );
     });
 
     test('sends nothing for a transaction that fails', async () => {
@@ -71,7 +103,7 @@ onBothDatabases(
       });
       await expect(failing).rejects.toThrow('changed its mind');
       await after(DAY_MS);
-      expect(smtp.connections).toBe(0);
+      expect(smtp.offers).toBe(0);
     });
 
     test('takes over from a node that died while sending, once its claim runs out', async () => {

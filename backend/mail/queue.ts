@@ -1,6 +1,6 @@
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Context } from '../context/context';
-import type { Scope, Tx } from '../context/transaction';
+import type { Tx } from '../context/transaction';
 import type { Row } from '../database/tables';
 import type { Mail } from '../platform/mailer';
 import { CLAIM, nextAttemptAt, UNCLAIMED } from './retries';
@@ -9,32 +9,43 @@ type Queued = Row<'mail_queue'>;
 
 const BATCH = 10;
 
-/** Sends a mail if and when this commits. A failure is retried, and never reaches the caller. */
+/**
+ * Sends a mail if and when this commits, after any that still wait for the same reader, so that
+ * the last word is the latest. A failure is retried, and never reaches the caller.
+ */
 export async function queueMail(tx: Tx, { to, subject, text, headers = {} }: Mail): Promise<void> {
-  const queued = await tx.db
+  await tx.db
     .insertInto('mail_queue')
-    .values({ recipient: to, subject, text, headers, due_at: tx.now, claimed_until: CLAIM })
-    .returningAll()
-    .executeTakeFirstOrThrow();
-  tx.afterCommit(() => tx.context.inBackground('mail', (context) => deliver(context, queued)));
+    .values({ recipient: to, subject, text, headers, attempts: 0, due_at: tx.now })
+    .execute();
+  tx.afterCommit(() =>
+    tx.context.inBackground('mail', (context) => sendQueued(context, sql`recipient = ${to}`)),
+  );
+}
+
+export function retryMail(context: Context): Promise<void> {
+  return sendQueued(context, sql`due_at <= ${context.clock.now()}`);
 }
 
 /** Stops when a whole batch fails, so that a dead mail server doesn't hold up the other jobs. */
-export async function retryMail(context: Context): Promise<void> {
-  let sent: boolean[];
+async function sendQueued(context: Context, which: RawBuilder<unknown>): Promise<void> {
+  let settled: boolean[];
   do {
-    const batch = await claimDue(context);
-    sent = await Promise.all(batch.map((queued) => deliver(context, queued)));
-  } while (sent.includes(true));
+    const batch = await claim(context, which);
+    settled = await Promise.all(batch.map((queued) => deliver(context, queued)));
+  } while (settled.includes(true));
 }
 
-async function claimDue({ db, clock }: Context): Promise<Queued[]> {
+/** A try ahead of its time isn't counted, or newer mail would use up an older one's attempts. */
+async function claim({ db, clock }: Context, which: RawBuilder<unknown>): Promise<Queued[]> {
   const { rows } = await sql<Queued>`
-    update mail_queue set attempts = attempts + 1, claimed_until = ${CLAIM}
+    update mail_queue
+    set attempts = attempts + (due_at <= ${clock.now()})::int, claimed_until = ${CLAIM}
     where id = any(array(
-      select id from mail_queue
-      where due_at <= ${clock.now()}
+      select id from mail_queue mail
+      where ${which}
         and ${UNCLAIMED}
+        and not exists (select from mail_queue where recipient = mail.recipient and id < mail.id)
       order by due_at limit ${BATCH}
       for update skip locked
     ))
@@ -42,26 +53,23 @@ async function claimDue({ db, clock }: Context): Promise<Queued[]> {
   return rows;
 }
 
+/** False if the mail still waits. */
 async function deliver(context: Context, queued: Queued): Promise<boolean> {
-  const { id, recipient: to, subject, text, headers } = queued;
-  try {
-    await context.mailer.send({ to, subject, text, headers });
-  } catch (error) {
-    await putOff(context, queued, error);
-    return false;
+  const { db, clock, mailer } = context;
+  const { id, recipient: to, subject, text, headers, attempts, due_at } = queued;
+  const retryAt = await mailer.send({ to, subject, text, headers }).then(
+    () => null,
+    (error: unknown) => nextAttemptAt(context, attempts, error),
+  );
+  if (!retryAt) {
+    await db.deleteFrom('mail_queue').where('id', '=', id).execute();
+    return true;
   }
-  await context.db.deleteFrom('mail_queue').where('id', '=', id).execute();
-  return true;
-}
 
-async function putOff(context: Context, { id, attempts }: Queued, err: unknown): Promise<void> {
-  const { db } = context;
-  const due_at = nextAttemptAt(context, attempts, err);
-  if (!due_at) await db.deleteFrom('mail_queue').where('id', '=', id).execute();
-  else
-    await db
-      .updateTable('mail_queue')
-      .set({ due_at, claimed_until: null })
-      .where('id', '=', id)
-      .execute();
+  await db
+    .updateTable('mail_queue')
+    .set({ due_at: due_at > clock.now() ? due_at : retryAt, claimed_until: null })
+    .where('id', '=', id)
+    .execute();
+  return false;
 }

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import type { Context } from '../context/context';
 import { HOUR_MS } from '../platform/calendar';
+import { isAddressRefused } from '../platform/mailer';
 
 /** About two days of trying. */
 export const MAIL_ATTEMPTS = 16;
@@ -17,6 +18,10 @@ export function nextAttemptAt(
   attempts: number,
   err: unknown,
 ): Date | null {
+  if (isAddressRefused(err)) {
+    log.warn({ err }, 'mail given up, as its address was refused');
+    return null;
+  }
   if (attempts >= MAIL_ATTEMPTS) {
     log.error({ err, attempts }, 'mail given up');
     return null;

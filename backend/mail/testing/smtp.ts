@@ -1,27 +1,39 @@
 import { text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
 
-type Mood = 'accepts' | 'refuses' | 'never greets' | 'never answers';
+const REFUSALS = {
+  refuses: [451, '4.3.0 Try again later'],
+  'knows nobody': [550, '5.1.1 No such mailbox'],
+  'relays nothing': [550, '5.7.1 Relaying denied'],
+};
+
+type Mood = 'accepts' | 'never greets' | 'never answers' | keyof typeof REFUSALS;
 
 /** A real mail server on loopback, whose mood a test sets. */
-export async function startSmtp() {
+export async function startSmtp({ maxClients = Infinity } = {}) {
   const smtp = {
     mood: 'accepts' as Mood,
-    connections: 0,
+    /** How often it was asked to take a mail. */
+    offers: 0,
+    /** It keeps its answer to an offer back until this resolves. */
+    pause: undefined as Promise<unknown> | undefined,
     received: [] as { to: string[]; source: string }[],
   };
 
   const server = new SMTPServer({
+    maxClients,
     authOptional: true,
     disabledCommands: ['STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
     onConnect(_session, proceed) {
-      smtp.connections += 1;
       if (smtp.mood !== 'never greets') proceed();
     },
-    onRcptTo(_address, _session, proceed) {
-      if (smtp.mood === 'refuses') proceed(new Error('Mailbox unavailable'));
+    async onRcptTo(_address, _session, proceed) {
+      smtp.offers += 1;
+      await smtp.pause;
+      const [responseCode, message] = REFUSALS[smtp.mood] ?? [];
+      if (responseCode) proceed(Object.assign(new Error(message), { responseCode }));
       else if (smtp.mood === 'accepts') proceed();
     },
     async onData(stream, { envelope }, done) {

@@ -1,0 +1,1 @@
+create index on mail_queue (recipient, id);
