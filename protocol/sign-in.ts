@@ -4,7 +4,6 @@ import { EARLIEST_BIRTH_DATE, SIGN_IN_CODE } from './limits';
 
 const emailAddress = z
   .string()
-  .max(1000)
   .transform(readEmail)
   .pipe(z.string('must be one e-mail address, with no space, and no accent before the @'));
 
@@ -21,6 +20,13 @@ export const codeRequest = z.object({
   timeZone: z.string().max(100).nullish(),
 });
 export type CodeRequest = z.infer<typeof codeRequest>;
+
+export const codeAnswer = z.object({
+  token: z.string(),
+  /** The mail server is slow, and hasn't taken the mail yet. */
+  delayed: z.literal(true).optional(),
+});
+export type CodeAnswer = z.infer<typeof codeAnswer>;
 
 export const codeConfirmation = z.object({ code: signInCode });
 

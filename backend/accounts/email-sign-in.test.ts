@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { DAY_MS, MINUTE_MS } from '../platform/calendar';
 import { tablesHolding } from '../testing/dump';
 import { onBothDatabases } from '../testing/harness';
-import { callerNetwork } from './attempts';
+import { LIMITS } from './attempts';
 import { askForCode, pendingSignIn, signIn } from './testing/sign-in';
 
 const LEA = 'lea@example.ch';
@@ -42,6 +42,65 @@ onBothDatabases('signing in by e-mail', (app) => {
 
     expect(answers.map((answer) => answer.code)).toEqual(Array(mistakes).fill('wrong_code'));
     expect((await confirm()).status).toBe(status);
+  });
+
+  test.each(['mailto:lea@example.ch', 'Léa Muster <lea@example.ch>'])(
+    '%j is read as the address in it',
+    async (pasted) => {
+      app.server.mailbox.clear();
+      await askForCode(app.url, pasted);
+      expect(app.server.mailbox.read()).toMatchObject([{ to: LEA }]);
+    },
+  );
+
+  test.each([
+    [1, 0],
+    [1, 1],
+    [0, 0],
+    [0, 1],
+  ])('after asking again, token %i takes code %i, once', async (token, code) => {
+    const asked = [await pendingSignIn(app.url, LEA), await pendingSignIn(app.url, LEA)];
+
+    expect((await asked[token].confirm(asked[code].code)).status).toBe(200);
+    for (const { confirm } of asked) expect((await confirm(asked[code].code)).status).toBe(401);
+  });
+
+  test('asking again gives the earlier code no more tries', async () => {
+    const first = await pendingSignIn(app.url, LEA);
+    for (let tries = 0; tries < 3; tries += 1) await first.confirm(wrong(first.code));
+    const second = await pendingSignIn(app.url, LEA);
+    for (let tries = 0; tries < 2; tries += 1) await second.confirm(wrong(first.code));
+
+    expect((await second.confirm(first.code)).status).toBe(401);
+    expect((await first.confirm()).status).toBe(401);
+    expect((await second.confirm()).status).toBe(200);
+  });
+
+  test('asking again gives the earlier code no more time', async () => {
+    const first = await pendingSignIn(app.url, LEA);
+    app.skip(9 * MINUTE_MS);
+    const second = await pendingSignIn(app.url, LEA);
+    app.skip(MINUTE_MS);
+
+    expect((await second.confirm(first.code)).code).toBe('wrong_code');
+    expect((await second.confirm()).status).toBe(200);
+  });
+
+  test("another address's code is wrong, and its guesses cost this one nothing", async () => {
+    const lea = await pendingSignIn(app.url, LEA);
+    const noah = await pendingSignIn(app.url, 'noah@example.ch');
+
+    for (let tries = 0; tries < 5; tries += 1)
+      expect((await noah.confirm(lea.code)).code).toBe('wrong_code');
+    expect((await lea.confirm()).status).toBe(200);
+  });
+
+  test('a code that version 0.1 mailed just before the upgrade works', async () => {
+    const { token, confirm } = await pendingSignIn(app.url, LEA);
+    const code_hash = app.server.context.secrets.fingerprint('sign-in code', `${token} 012345`);
+    await app.db.updateTable('sign_in_codes').set({ code_hash }).execute();
+
+    expect((await confirm('012345')).status).toBe(200);
   });
 
   test('a code lasts ten minutes', async () => {
@@ -118,7 +177,9 @@ onBothDatabases('signing in by e-mail', (app) => {
           { email: `n${n}@example.ch`, locale: 'fr-CH' },
           { 'x-forwarded-for': `203.0.113.${n}` },
         );
-    const answers = await Promise.all(Array.from({ length: 62 }, (_, n) => ask(n)));
+    const answers = await Promise.all(
+      Array.from({ length: LIMITS.codesByCaller.allowed + 2 }, (_, n) => ask(n)),
+    );
     expect(answers.filter(({ code }) => code === 'rate_limited')).toHaveLength(2);
   });
 
@@ -175,10 +236,4 @@ onBothDatabases('signing in by e-mail', (app) => {
     ]);
     expect(await users()).toMatchObject([{ birth_date: '2000-03-01' }]);
   });
-});
-
-test('callers in one IPv6 /64 count as one', () => {
-  expect(callerNetwork('2001:db8::1')).toBe(callerNetwork('2001:0db8:0:0:ffff::2'));
-  expect(callerNetwork('2001:db8:0:1::1')).not.toBe(callerNetwork('2001:db8::1'));
-  expect(callerNetwork('::ffff:203.0.113.1')).not.toBe(callerNetwork('::ffff:203.0.113.2'));
 });

@@ -1,6 +1,8 @@
 import { memberCountry } from '@bottle/protocol/countries';
 import { pickLanguage } from '@bottle/protocol/languages';
-import type { CodeRequest } from '@bottle/protocol/sign-in';
+import { REQUEST_TIMEOUT_MS } from '@bottle/protocol/limits';
+import type { CodeAnswer, CodeRequest } from '@bottle/protocol/sign-in';
+import { setTimeout } from 'node:timers/promises';
 import type { Context } from '../context/context';
 import { transact, type Tx } from '../context/transaction';
 import { restoreStanding } from '../members/former-accounts';
@@ -9,8 +11,11 @@ import { createUser, setPreferences } from '../members/users';
 import { Refusal } from '../platform/errors';
 import { confirmCode, issueCode, type CodeOwner } from './codes';
 
+/** The app must have its token before it gives up, or the code would come with nowhere to type it. */
+const MAIL_WAIT_MS = REQUEST_TIMEOUT_MS - 4_000;
+
 export interface Origin {
-  ip: string;
+  network: string | null;
   /** The app's own language, which may differ from the phone's locale. */
   acceptLanguage?: string;
 }
@@ -20,7 +25,7 @@ export async function requestCode(
   context: Context,
   request: CodeRequest,
   origin: Origin,
-): Promise<string> {
+): Promise<CodeAnswer> {
   const country = memberCountry(request);
   if (!country) {
     throw new Refusal('country_unavailable', 'Bottle is only available in Switzerland and France.');
@@ -31,10 +36,15 @@ export async function requestCode(
     email: request.email,
     language: pickLanguage([...(origin.acceptLanguage ?? '').split(/[,;]/), request.locale]),
     country,
-    ip: origin.ip,
+    network: origin.network,
   });
-  await send();
-  return token;
+  const sending = send();
+  context.inBackground('sign-in code', () => sending);
+
+  const slow = setTimeout(MAIL_WAIT_MS, 'slow' as const, { ref: false });
+  const outcome = await Promise.race([sending, slow]);
+  if (outcome instanceof Refusal) throw outcome;
+  return outcome === 'slow' ? { token, delayed: true } : { token };
 }
 
 /** Gives a session, on a new draft account if the address has none. */

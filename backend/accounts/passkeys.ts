@@ -7,11 +7,11 @@ import {
 } from '@simplewebauthn/server';
 import { decodeClientDataJSON } from '@simplewebauthn/server/helpers';
 import type { Context } from '../context/context';
-import { reading, type Scope } from '../context/transaction';
+import { reading, transact, type Scope } from '../context/transaction';
 import { startSession } from '../members/sessions';
 import { minutesAfter } from '../platform/calendar';
 import { Refusal } from '../platform/errors';
-import { callerNetwork, countAttempt } from './attempts';
+import { countAttempts } from './attempts';
 import { relyingParty } from './relying-party';
 
 const CHALLENGE_MINUTES = 5;
@@ -77,8 +77,8 @@ export async function addPasskey(
 }
 
 /** Names no account: the phone offers whichever passkeys it has for this site. */
-export async function signInOptions(context: Context, ip: string): Promise<object> {
-  await countAttempt(context, 'passkeysByCaller', callerNetwork(ip));
+export async function signInOptions(context: Context, network: string | null): Promise<object> {
+  await transact(context, (tx) => countAttempts(tx, 'member', { passkeysByCaller: network }));
   const options = await generateAuthenticationOptions({
     rpID: relyingParty(context).id,
     userVerification: 'required',

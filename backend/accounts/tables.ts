@@ -1,7 +1,8 @@
 import type { Country } from '@bottle/protocol/countries';
 import type { Language } from '@bottle/protocol/languages';
 
-export type Audience = 'member' | 'moderator';
+export const AUDIENCES = ['member', 'moderator'] as const;
+export type Audience = (typeof AUDIENCES)[number];
 
 declare module '../database/tables' {
   interface Tables {

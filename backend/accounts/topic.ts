@@ -1,6 +1,7 @@
 import { tokenAnswer } from '@bottle/protocol/me';
 import {
   birthDateRequest,
+  codeAnswer,
   codeConfirmation,
   codeRequest,
   passkeyAssertion,
@@ -13,6 +14,7 @@ import type { Api, Topic } from '../http/topic';
 import { bearerToken } from '../members/access';
 import { endSession } from '../members/sessions';
 import { passAgeGate } from './age-gate';
+import { callerNetwork } from './caller-network';
 import { requestCode, signInWithCode } from './email-sign-in';
 import { dropExpiredSignIns } from './erasure';
 import {
@@ -34,11 +36,13 @@ function signInRoutes(api: Api, context: Context): void {
     '/auth/email-code',
     {
       config: PUBLIC,
-      schema: { summary: 'Mail a sign-in code', body: codeRequest, response: givesToken },
+      schema: { summary: 'Mail a sign-in code', body: codeRequest, response: { 200: codeAnswer } },
     },
-    async ({ body, ip, headers }) => ({
-      token: await requestCode(context, body, { ip, acceptLanguage: headers['accept-language'] }),
-    }),
+    (request) =>
+      requestCode(context, request.body, {
+        network: callerNetwork(context.settings, request),
+        acceptLanguage: request.headers['accept-language'],
+      }),
   );
 
   api.post(
@@ -82,7 +86,7 @@ function passkeyRoutes(api: Api, context: Context): void {
   api.post(
     '/auth/passkey/options',
     { config: PUBLIC, schema: { summary: 'WebAuthn options for signing in' } },
-    ({ ip }) => signInOptions(context, ip),
+    (request) => signInOptions(context, callerNetwork(context.settings, request)),
   );
 
   api.post(

@@ -1,5 +1,6 @@
 /** @jsxRuntime automatic */
 /** @jsxImportSource preact */
+import { callerNetwork } from '../accounts/caller-network';
 import { confirmCode, issueCode } from '../accounts/codes';
 import type { Context } from '../context/context';
 import type { Api } from '../http/topic';
@@ -18,7 +19,8 @@ export function signInRoutes(app: Api, context: Context): void {
 
   app.post(PATHS.signIn, async (request, reply) => {
     try {
-      const token = await orderCode(context, addressIn(formOf(request)), request.ip);
+      const network = callerNetwork(context.settings, request);
+      const token = await requestCode(context, addressIn(formOf(request)), network);
       return reply.setCookie(COOKIES.code, token, cookieOptions(context)).redirect(PATHS.code, 303);
     } catch (error) {
       const draft = draftAfter(error, reply, 'email');
@@ -45,9 +47,18 @@ export function signInRoutes(app: Api, context: Context): void {
 }
 
 /** Neither the answer nor the time it takes shows whether the address is a moderator's. */
-async function orderCode(context: Context, email: string, ip: string): Promise<string> {
-  const order = { audience: 'moderator', email, language: 'en', country: null, ip } as const;
-  const { token, send } = await issueCode(context, order);
+async function requestCode(
+  context: Context,
+  email: string,
+  network: string | null,
+): Promise<string> {
+  const { token, send } = await issueCode(context, {
+    audience: 'moderator',
+    email,
+    language: 'en',
+    country: null,
+    network,
+  });
   if (isModerator(context, email)) context.inBackground('moderator code', send);
   return token;
 }
