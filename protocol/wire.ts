@@ -17,3 +17,14 @@ export const SCREEN_PATHS = {
   myBottles: '/my-bottles',
   settings: '/settings',
 } as const;
+
+/** The pages that need no account. */
+export const PAGE_PATHS = {
+  privacy: '/privacy',
+  terms: '/terms',
+  rules: '/rules',
+  safety: '/safety',
+} as const;
+
+/** Every address at which the web app is served. All others are the server's own. */
+export const APP_PATHS: string[] = Object.values({ ...SCREEN_PATHS, ...PAGE_PATHS });
