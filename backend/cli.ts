@@ -22,6 +22,7 @@ Settings, as environment variables (* needed in production)
   OPERATOR_NAME, OPERATOR_ADDRESS, HOSTING_COUNTRY
                         Whom Privacy and Terms name, and where the data is kept, as CH.
   TRUSTED_PROXIES       Addresses or CIDR ranges whose X-Forwarded-For is believed.
+                        Production's default is this machine and private networks.
   APP_ID, APPLE_TEAM_ID, ANDROID_CERTIFICATES
                         Let the phone apps use passkeys.
   LOG_LEVEL             debug, info, warn, error or silent.

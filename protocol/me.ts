@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { id } from './fields';
+import { LANGUAGES } from './languages';
 import { endedHold, heldBottle, quota } from './ocean';
 
 export const verificationState = z.enum(['none', 'pending', 'passed', 'failed', 'review']);
@@ -35,6 +36,7 @@ export const serverConfig = z.object({
     name: z.string().nullable(),
     address: z.string().nullable(),
     hostingCountry: z.string().nullable().describe('An ISO 3166 code, such as CH'),
+    hostingCountryNames: z.record(z.enum(LANGUAGES), z.string()).nullable(),
   }),
 });
 export type ServerConfig = z.infer<typeof serverConfig>;

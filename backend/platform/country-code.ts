@@ -1,4 +1,4 @@
-import { LANGUAGES } from '@bottle/protocol/languages';
+import { LANGUAGES, type Language } from '@bottle/protocol/languages';
 
 const LETTERS = [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ'];
 
@@ -14,4 +14,14 @@ export function countryCode(typed: string): string | undefined {
   });
   // Turns a withdrawn code, such as DD or UK, into today's.
   return found && new Intl.Locale('und', { region: found }).region;
+}
+
+/** For the phone apps, whose JavaScript engine knows no country names. */
+export function countryNames(code: string): Record<Language, string> {
+  return Object.fromEntries(
+    LANGUAGES.map((language) => [
+      language,
+      new Intl.DisplayNames(language, { type: 'region' }).of(code),
+    ]),
+  ) as Record<Language, string>;
 }

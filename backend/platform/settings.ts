@@ -1,7 +1,7 @@
 import type { ServerConfig } from '@bottle/protocol/me';
 import { resolve } from 'node:path';
 import { z } from 'zod';
-import { countryCode } from './country-code';
+import { countryCode, countryNames } from './country-code';
 import { StartupError } from './errors';
 
 export type Mode = 'local' | 'production';
@@ -126,6 +126,7 @@ export function readSettings(mode: Mode, environment: Environment): Settings {
       name: data.OPERATOR_NAME ?? null,
       address: data.OPERATOR_ADDRESS ?? null,
       hostingCountry: data.HOSTING_COUNTRY ?? null,
+      hostingCountryNames: data.HOSTING_COUNTRY ? countryNames(data.HOSTING_COUNTRY) : null,
     },
     trustedProxies: data.TRUSTED_PROXIES,
     appId: data.APP_ID,

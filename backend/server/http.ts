@@ -2,6 +2,7 @@ import { SERVER_TIME_HEADER } from '@bottle/protocol/wire';
 import Fastify, { LogController, type FastifyBaseLogger } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 import type { ZodType } from 'zod';
+import { believedProxies } from '../accounts/caller-network';
 import type { Context } from '../context/context';
 import { drainOnClose } from '../http/draining';
 import { sendError } from '../http/error-replies';
@@ -17,13 +18,12 @@ const BODY_LIMIT = 256 * 1024;
 
 /** The HTTP server with every topic's routes. They load when it is first awaited or listens. */
 export function createHttp(context: Context, topics: Topic[]): Api {
-  const { trustedProxies } = context.settings;
   const app: Api = Fastify({
     loggerInstance: context.log as FastifyBaseLogger,
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: BODY_LIMIT,
     requestTimeout: 120_000,
-    trustProxy: trustedProxies.length > 0 && trustedProxies,
+    trustProxy: believedProxies(context.settings),
     frameworkErrors: sendError,
     http: { IncomingMessage: RequestOrHandshake },
     // Both are left to `drainOnClose`.

@@ -1,31 +1,41 @@
 import { expect, onTestFinished, test, vi } from 'vitest';
+import { LIMITS } from '../accounts/attempts';
+import { askForCode } from '../accounts/testing/sign-in';
 import { startSmtp } from '../mail/testing/smtp';
 import { httpClient } from '../testing/client';
 import { scratchFolder } from '../testing/folder';
-import { BOTTLE, PRODUCTION, spawnServer } from '../testing/process';
+import { PRODUCTION } from '../testing/process';
+import { running } from '../testing/process-in-test';
 
 // Each test creates an embedded database, which is slow on a busy machine.
 vi.setConfig({ testTimeout: 180_000 });
 
-const CODES_PER_CALLER = 60;
+const CODES_PER_CALLER = LIMITS.codesByCaller.allowed;
 
 async function serving(settings = {}) {
   const smtp = await startSmtp();
   onTestFinished(smtp.close);
-  const server = await spawnServer(
-    { ...PRODUCTION, SMTP_URL: smtp.url, DATA_DIR: scratchFolder(), ...settings },
-    [BOTTLE, 'serve'],
-  );
-  onTestFinished(() => server.stop('SIGKILL'));
-  return server;
+  return running('serve', {
+    ...PRODUCTION,
+    SMTP_URL: smtp.url,
+    DATA_DIR: scratchFolder(),
+    ...settings,
+  });
 }
 
-test('has no local controls, sends security headers and stops cleanly', async () => {
-  const server = await serving();
+test('has no local controls, names its operator, sends security headers and stops cleanly', async () => {
+  const server = await serving({ OPERATOR_NAME: 'Bouteille SA', HOSTING_COUNTRY: 'ch' });
   const client = httpClient(server.url);
 
   expect((await client.get('/local/samples')).status).toBe(404);
   expect((await client.post('/local/members', {})).status).toBe(404);
+
+  expect((await client.ok('GET', '/config')).operator).toEqual({
+    name: 'Bouteille SA',
+    address: null,
+    hostingCountry: 'CH',
+    hostingCountryNames: { en: 'Switzerland', fr: 'Suisse', de: 'Schweiz', it: 'Svizzera' },
+  });
 
   for (const path of ['/health', '/moderation', '/me']) {
     expect(Object.fromEntries((await client.get(path)).headers)).toMatchObject({
@@ -39,7 +49,7 @@ test('has no local controls, sends security headers and stops cleanly', async ()
 });
 
 test.each([
-  ['ignored by default', undefined, 429],
+  ['believed from this machine by default', undefined, 200],
   ['ignored from an address that is not listed', '192.0.2.1', 429],
   ['believed from a trusted proxy', '127.0.0.0/8', 200],
 ])('X-Forwarded-For is %s', async (_, TRUSTED_PROXIES, statusForAnotherCaller) => {
@@ -56,4 +66,12 @@ test.each([
 
   expect(await askFrom('203.0.113.1')).toBe(429);
   expect(await askFrom('203.0.113.2')).toBe(statusForAnotherCaller);
+});
+
+test('members behind a proxy that names no caller share no limit', async () => {
+  const { url } = await serving();
+  const answers = await Promise.all(
+    Array.from({ length: CODES_PER_CALLER + 1 }, (_, n) => askForCode(url, `m${n}@example.org`)),
+  );
+  expect(new Set(answers.map(({ status }) => status))).toEqual(new Set([200]));
 });

@@ -68,6 +68,7 @@ export async function startServer({
     jobs.stop();
     await app.close();
     await idle();
+    parts.mailer.close?.();
     await database.close();
   }
 

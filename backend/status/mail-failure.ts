@@ -1,14 +1,9 @@
 import type { Context } from '../context/context';
-import type { Mailer } from '../platform/mailer';
+import { isAddressRefused, type Mailer, type SmtpError } from '../platform/mailer';
 
-/** What Nodemailer adds to an error. Its message is never stored, since it may hold an address. */
-interface SmtpError {
-  code?: string;
-  command?: string;
-  responseCode?: number;
-}
-
+/** By Nodemailer's codes. Its message is never stored, since it may hold an address. */
 const CAUSES: Record<string, string> = {
+  ABORT_ERR: "didn't answer in time",
   EAUTH: 'refused the user or password',
   EDNS: "has a name that can't be found",
   ECONNECTION: 'closed the connection',
@@ -32,8 +27,8 @@ export function recordingFailures(mailer: Mailer, inBackground: Context['inBackg
 }
 
 async function recordFailure({ db, clock }: Context, error: SmtpError): Promise<void> {
-  const { code = '', command, responseCode = 0 } = error;
-  const isBadAddress = command === 'RCPT TO' && responseCode >= 500;
+  const { code = '', responseCode } = error;
+  const isBadAddress = isAddressRefused(error);
   const what = CAUSES[code] ?? (isBadAddress ? 'refused an address' : "didn't take a mail");
   const failure = {
     failed_at: clock.now(),
