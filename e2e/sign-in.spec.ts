@@ -69,6 +69,69 @@ test('a wrong code says so, and the right one still works', async ({ app, openAp
   await expect(ageGate(page)).toBeVisible();
 });
 
+test('a reload while reading the mail keeps the code screen, and a late first code works', async ({
+  app,
+  openApp,
+}) => {
+  const page = await openApp();
+  await askForCode(page, 'Léa Muster <lea@example.ch>');
+  const first = await latestCode(app, 'lea@example.ch');
+  await page.reload();
+
+  await button(page, 'Send a new code').click();
+  await expect(page.getByText('A new code is on its way.')).toBeVisible();
+  await page.reload();
+
+  await expect(page.getByLabel('Sign-in code')).toBeFocused();
+  expect(page.url()).not.toMatch(/lea|token/i);
+  await page.keyboard.type(first);
+  await expect(ageGate(page)).toBeVisible();
+  expect(await storedValues(page)).not.toContain('lea@example.ch');
+});
+
+test('someone who goes back from the code screen isn’t sent there again', async ({ openApp }) => {
+  const page = await openApp();
+  await askForCode(page, 'lea@exmaple.ch');
+  await page.reload();
+  await expect(page.getByLabel('Sign-in code')).toBeFocused();
+  await button(page, 'Back').click();
+  await expect(page.getByLabel('E-mail address')).toBeVisible();
+
+  await page.reload();
+  await expect(button(page, 'Create account')).toBeVisible();
+  expect(await storedValues(page)).not.toContain('lea@');
+});
+
+test('a minor whose answer is lost still reads that Bottle is for adults', async ({
+  app,
+  openApp,
+}) => {
+  const page = await openApp();
+  await page.route('/me/birth-date', async (route) => {
+    await route.fetch();
+    await route.abort();
+  });
+  await signIn(app, page, 'lea@example.ch');
+  await giveBirthDate(page, format(subYears(new Date(), 17), 'yyyy-MM-dd'));
+
+  await expect(page.getByRole('heading', { name: 'Bottle is for adults only' })).toBeVisible();
+});
+
+test('signing out offline ends the session once the link returns', async ({ app, openApp }) => {
+  const member = await app.member();
+  const page = await openApp(member);
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await expect(button(page, 'Sign out')).toBeVisible();
+
+  await page.context().setOffline(true);
+  await signOut(page);
+  expect((await member.get('/me')).status).toBe(200);
+
+  await page.context().setOffline(false);
+  await expect.poll(async () => (await member.get('/me')).status).toBe(401);
+  await expect.poll(() => storedValues(page)).not.toContain(member.token);
+});
+
 test('the browser’s Back button returns to the address, as typed', async ({ openApp }) => {
   const page = await openApp();
   await askForCode(page, 'lea@exmaple.ch');
@@ -148,7 +211,7 @@ test('a passkey added in Settings signs in', async ({ app, openApp }) => {
   await button(page, /^Add a passkey/).click();
   await expect(page.getByText('Passkey saved.')).toBeVisible();
   await button(page, /^Add a passkey/).click();
-  await expect(page.getByText('No new passkey was made.')).toBeVisible();
+  await expect(page.getByText('This device already has your passkey.')).toBeVisible();
   await signOut(page);
 
   await button(page, 'Sign in').click();
@@ -156,7 +219,10 @@ test('a passkey added in Settings signs in', async ({ app, openApp }) => {
   await expect(oceanTab(page)).toBeVisible();
 });
 
-test('a passkey is offered after a code, and then signs in by itself', async ({ app, openApp }) => {
+test('a passkey is offered once after a code, and then signs in by itself', async ({
+  app,
+  openApp,
+}) => {
   const member = await app.member();
   const page = await openApp();
   await installAuthenticator(page);
@@ -170,6 +236,10 @@ test('a passkey is offered after a code, and then signs in by itself', async ({ 
   await button(page, 'Sign in with a passkey').click();
   await expect(oceanTab(page)).toBeVisible();
   expect(await app.mail(member.email)).toHaveLength(1);
+
+  await signOut(page);
+  await signIn(app, page, member.email);
+  await expect(oceanTab(page)).toBeVisible();
 });
 
 test('the next member on a phone gets none of the last one’s draft, outbox, chat or pushes', async ({

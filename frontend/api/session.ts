@@ -5,4 +5,5 @@ export const getConfig = (http: Http): Promise<ServerConfig> => http.get('/confi
 
 export const getMe = (http: Http): Promise<Me> => http.get('/me');
 
-export const postSignOut = (http: Http): Promise<void> => http.post('/auth/sign-out');
+export const postSignOut = (http: Http, token: string): Promise<void> =>
+  http.post('/auth/sign-out', undefined, { token });

@@ -1,5 +1,6 @@
 import type { Whereabouts } from '@bottle/protocol/countries';
 import type { TokenAnswer } from '@bottle/protocol/me';
+import type { CodeAnswer } from '@bottle/protocol/sign-in';
 import type * as Passkeys from 'react-native-passkeys';
 import type { Http } from './http';
 
@@ -9,7 +10,7 @@ export type RequestOptions = Parameters<typeof Passkeys.get>[0];
 export const postEmailCode = (
   http: Http,
   body: Whereabouts & { email: string },
-): Promise<TokenAnswer> => http.post('/auth/email-code', body);
+): Promise<CodeAnswer> => http.post('/auth/email-code', body);
 
 export const postCodeConfirmation = (
   http: Http,
@@ -22,6 +23,9 @@ export const postPasskeyChallenge = (http: Http): Promise<RequestOptions> =>
 
 export const postPasskeyAssertion = (http: Http, assertion: object): Promise<TokenAnswer> =>
   http.post('/auth/passkey/verify', assertion);
+
+export const getPasskeyCount = async (http: Http, token?: string): Promise<number> =>
+  (await http.get<{ count: number }>('/me/passkeys', { token })).count;
 
 export const postNewPasskeyChallenge = (http: Http): Promise<CreationOptions> =>
   http.post('/me/passkeys/options');

@@ -8,17 +8,30 @@ const library = (): typeof Passkeys => require('react-native-passkeys');
 // It answers an extension that a browser lacks with `alert`, and the server needs none.
 const NO_EXTENSIONS = { extensions: undefined };
 
-// For privacy's sake, a system doesn't say whether its prompt was dismissed or found no passkey.
-const nothing = () => null;
+/** Why a prompt gave no passkey. For privacy's sake, finding none looks like being dismissed. */
+export type NoPasskey = 'dismissed' | 'exists' | 'failed';
 
-export function createPasskey(options: CreationOptions): Promise<object | null> {
-  return library()
-    .create({ ...options, ...NO_EXTENSIONS })
-    .catch(nothing);
+// Browsers give the cause in an error's name, Android in its message, and iOS in its code. The
+// library has no name for iOS's error 1006, which is a match with an excluded credential.
+const EXISTS = /InvalidStateError|AuthorizationError\D+1006/;
+const DISMISSED = /NotAllowedError|AbortError|User_?Cancelled|NoCredentials|Interrupted/i;
+
+function causeOf({ name, code, message }: Error & { code?: string }): NoPasskey {
+  const words = `${name} ${code} ${message}`;
+  if (EXISTS.test(words)) return 'exists';
+  if (DISMISSED.test(words)) return 'dismissed';
+  console.warn(`The passkey prompt failed: ${words}`);
+  return 'failed';
 }
 
-export function choosePasskey(options: RequestOptions): Promise<object | null> {
-  return library()
-    .get({ ...options, ...NO_EXTENSIONS })
-    .catch(nothing);
+function outcomeOf(prompt: Promise<object | null>): Promise<object | NoPasskey> {
+  return prompt.then((credential) => credential ?? 'dismissed', causeOf);
+}
+
+export function createPasskey(options: CreationOptions): Promise<object | NoPasskey> {
+  return outcomeOf(library().create({ ...options, ...NO_EXTENSIONS }));
+}
+
+export function choosePasskey(options: RequestOptions): Promise<object | NoPasskey> {
+  return outcomeOf(library().get({ ...options, ...NO_EXTENSIONS }));
 }

@@ -1,4 +1,6 @@
 const KEY = 'bottle.token';
+/** A key each, so that two windows can't overwrite one another's. */
+const RETIRED_PREFIX = 'bottle.retired.';
 
 export async function readToken(): Promise<string | null> {
   return sessionStorage.getItem(KEY) ?? localStorage.getItem(KEY);
@@ -17,4 +19,19 @@ export async function forgetToken(token: string): Promise<void> {
   for (const storage of [sessionStorage, localStorage]) {
     if (storage.getItem(KEY) === token) storage.removeItem(KEY);
   }
+}
+
+/** Tokens that are kept only until the server has ended their sessions. */
+export async function readRetiredTokens(): Promise<string[]> {
+  return Object.keys(localStorage)
+    .filter((key) => key.startsWith(RETIRED_PREFIX))
+    .map((key) => key.slice(RETIRED_PREFIX.length));
+}
+
+export async function retireToken(token: string): Promise<void> {
+  localStorage.setItem(RETIRED_PREFIX + token, '');
+}
+
+export async function dropRetiredToken(token: string): Promise<void> {
+  localStorage.removeItem(RETIRED_PREFIX + token);
 }

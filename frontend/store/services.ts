@@ -3,6 +3,7 @@ import type { Http } from '../api/http';
 import type { ServerClock } from '../api/server-clock';
 import type { ChatSocket } from '../chat/socket';
 import type { KeyValueStorage } from '../storage/storage';
+import type { SignOuts } from './sign-outs';
 
 export interface Suspension extends Sanction {
   status: 'suspended' | 'banned';
@@ -19,20 +20,25 @@ export interface SignInOptions {
   offerPasskey?: boolean;
 }
 
-/** Either call replaces the store, its services and the whole component tree. */
+/** Each call replaces the store, its services and the whole component tree. */
 export interface Account {
-  begin(token: string, arrival?: SignInOptions): Promise<void>;
-  /** Forgets the session on this device, without telling the server. */
-  end(farewell?: SignOutNotice): Promise<void>;
+  begin(token: string, options?: SignInOptions): Promise<void>;
+  /** Takes up the session that a sanction interrupted. */
+  resume(options: SignInOptions): Promise<void>;
+  /** Forgets a session that the server has ended. */
+  end(notice?: SignOutNotice): Promise<void>;
+  /** Forgets the session at once, and ends it on the server as soon as that can be reached. */
+  signOut(): Promise<void>;
 }
 
-/** What thunks and listeners get as `extra`. All of it but the clock belongs to one session. */
+/** What thunks and listeners get as `extra`. Only `clock` and `signOuts` outlast a session. */
 export interface Services {
   http: Http;
   socket: ChatSocket;
   storage: KeyValueStorage;
   clock: ServerClock;
   account: Account;
+  signOuts: SignOuts;
   /** Aborts when the session ends: the moment to clear timers and subscriptions. */
   lifetime: AbortSignal;
 }

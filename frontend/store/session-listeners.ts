@@ -1,4 +1,5 @@
 import { isAnyOf } from '@reduxjs/toolkit';
+import { getMe } from '../api/session';
 import { appResumed, sessionStarted, socketChanged } from './events';
 import { refreshMe } from './me';
 import type { Listen } from './store';
@@ -10,6 +11,21 @@ export function sessionListeners(listen: Listen): void {
   listen({
     matcher: isAnyOf(sessionStarted, appResumed),
     effect: (_, { extra }) => extra.socket.wake(),
+  });
+
+  listen({
+    actionCreator: appResumed,
+    effect: (_, { extra }) => extra.signOuts.send(),
+  });
+
+  // A refusal brings the sanction up to date, and an answer means that it has been lifted.
+  listen({
+    actionCreator: appResumed,
+    async effect(_, { getState, extra }) {
+      if (!getState().session.sanction) return;
+      const me = await getMe(extra.http).catch(() => null);
+      if (me) await extra.account.resume({ sample: me.isSample });
+    },
   });
 
   // Neither a close code nor a refused handshake says why. `GET /me` does, and signs out if it must.

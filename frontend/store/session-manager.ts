@@ -10,7 +10,8 @@ import { forgetToken, readToken, saveToken } from '../storage/token';
 import { serverEvent, sessionStarted, socketChanged } from './events';
 import { meApi, selectConfig } from './me';
 import type { SignInOptions, SignOutNotice, Services, Suspension } from './services';
-import { signedOutSession } from './session';
+import { sanctionChanged, signedOutSession, STATED_UNDERAGE } from './session';
+import { createSignOuts } from './sign-outs';
 import { createStore, type AppStore } from './store';
 
 /** The app as one session sees it. Being signed out is a session too. */
@@ -40,6 +41,8 @@ interface Opening extends SignInOptions, SignOutNotice {
 /** Resumes the saved session, and builds a new runtime whenever the account changes. */
 export async function startSessions({ fetch, transport }: Network): Promise<SessionManager> {
   const clock = createServerClock();
+  const client = { fetch, clock, language: () => i18n.language };
+  const signOuts = createSignOuts(createHttp({ ...client, token: null, onRefused() {} }));
   const listeners = new Set<() => void>();
   let runtime: Runtime | undefined;
   let lifetime: AbortController;
@@ -69,21 +72,36 @@ export async function startSessions({ fetch, transport }: Network): Promise<Sess
       listeners.forEach((listener) => listener());
     }
 
+    async function onRefused(failure: Failure): Promise<void> {
+      const latest = sanctionIn(failure);
+      // In place, so that an export or a deletion under way on the sanction screen goes on.
+      if (latest && sanction) return void store.dispatch(sanctionChanged(latest));
+      if (latest) return replace({ token, sanction: latest });
+
+      const isUnderage =
+        failure.code === 'underage' || (await storage.get(STATED_UNDERAGE).catch(() => false));
+      return services.account.end(
+        isUnderage ? { underage: true } : { toast: describeFailure(failure) },
+      );
+    }
+
+    async function signOut(): Promise<void> {
+      if (token) await signOuts.add(token);
+      await replace({ token: null });
+    }
+
     const services: Services = {
       clock,
       socket,
       storage,
       lifetime: signal,
-      http: createHttp({
-        fetch,
-        clock,
-        token,
-        language: () => i18n.language,
-        onRefused: (failure) => void replace(afterRefusal(failure, token)),
-      }),
+      signOuts,
+      http: createHttp({ ...client, token, onRefused: (failure) => void onRefused(failure) }),
       account: {
-        begin: (next, arrival) => replace({ ...arrival, token: next }),
-        end: (farewell) => replace({ ...farewell, token: null }),
+        begin: (next, options) => replace({ ...options, token: next }),
+        resume: (options) => replace({ ...options, token }),
+        end: (notice) => replace({ ...notice, token: null }),
+        signOut,
       },
     };
 
@@ -115,6 +133,7 @@ export async function startSessions({ fetch, transport }: Network): Promise<Sess
   // A keychain that can't be read, as after a restore on another phone, means signing in again.
   const first = open({ token: await readToken().catch(() => null) });
   runtime = first;
+  void signOuts.send();
 
   return {
     current: () => runtime ?? first,
@@ -122,15 +141,15 @@ export async function startSessions({ fetch, transport }: Network): Promise<Sess
       listeners.add(listener);
       return () => void listeners.delete(listener);
     },
-    stop: () => lifetime.abort(),
+    stop() {
+      lifetime.abort();
+      signOuts.stop();
+    },
   };
 }
 
-function afterRefusal(failure: Failure, token: string | null): Opening {
-  const { code, sanction } = failure;
-  if (code === 'underage') return { token: null, underage: true };
-  if (sanction && (code === 'suspended' || code === 'banned')) {
-    return { token, sanction: { ...sanction, status: code } };
-  }
-  return { token: null, toast: describeFailure(failure) };
+function sanctionIn({ code, sanction }: Failure): Suspension | null {
+  return sanction && (code === 'suspended' || code === 'banned')
+    ? { ...sanction, status: code }
+    : null;
 }

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { deviceStorage } from '../storage/storage';
+import { createMemberStorage, deviceStorage } from '../storage/storage';
+import { readToken } from '../storage/token';
 import { offline, refusal } from '../testing/fake-server';
 import { keychain } from '../testing/keychain';
 import { aMember, settle, startApp, TOKEN } from '../testing/test-app';
@@ -92,8 +93,105 @@ test('signing out leaves nothing of the member, even offline or with a write und
   expect(stateOf(sessions)).toMatchObject({ session: { token: null } });
   expect(selectMe(stateOf(sessions))).toBeNull();
   expect(await AsyncStorage.getAllKeys()).toEqual(['bottle.device.language']);
-  expect(keychain.size).toBe(0);
+  expect(await readToken()).toBeNull();
   expect(links.latest().closed).toBe(true);
+});
+
+describe('a sign-out that didn’t reach the server', () => {
+  const SIGN_OUT = 'POST /auth/sign-out';
+
+  async function signOutDuring(fault) {
+    const app = await startApp({ routes: { [SIGN_OUT]: fault } });
+    await app.store.dispatch(signOut());
+    await settle();
+    app.server.routes[SIGN_OUT] = undefined;
+    return app;
+  }
+
+  afterEach(() => jest.useRealTimers());
+
+  test('is sent when the link returns, and then its token is gone', async () => {
+    const { sessions, server } = await signOutDuring(offline);
+    sessions.current().store.dispatch(appResumed());
+    await settle();
+
+    expect(server.callsTo(SIGN_OUT)).toMatchObject([{ token: TOKEN }, { token: TOKEN }]);
+    expect(keychain.size).toBe(0);
+  });
+
+  test('is sent by itself once the server is back', async () => {
+    jest.useFakeTimers();
+    const { server } = await signOutDuring(() => new Response('Bad gateway', { status: 502 }));
+    await jest.advanceTimersByTimeAsync(30_000);
+    await settle();
+
+    expect(server.callsTo(SIGN_OUT)).toHaveLength(2);
+    expect(keychain.size).toBe(0);
+  });
+
+  test('is sent after a restart, and its refusal leaves the next member signed in', async () => {
+    const { sessions } = await signOutDuring(offline);
+    await sessions.current().services.account.begin('token-of-the-second-member');
+    sessions.stop();
+    const next = await startApp({ me: null, routes: { [SIGN_OUT]: refusal('unauthenticated') } });
+
+    expect(next.server.callsTo(SIGN_OUT)).toMatchObject([{ token: TOKEN }]);
+    expect(stateOf(next.sessions).session.token).toBe('token-of-the-second-member');
+    expect([...keychain.values()]).toEqual(['token-of-the-second-member']);
+  });
+});
+
+test('a reinstall starts signed out, and ends the session that the keychain kept', async () => {
+  (await startApp()).sessions.stop();
+  await AsyncStorage.clear();
+  const { store, server } = await startApp({
+    me: null,
+    routes: { 'POST /auth/sign-out': undefined },
+  });
+
+  expect(selectStage(store.getState())).toBe('signed_out');
+  expect(server.callsTo('GET /me')).toEqual([]);
+  expect(server.callsTo('POST /auth/sign-out')).toMatchObject([{ token: TOKEN }]);
+  expect(keychain.size).toBe(0);
+});
+
+test('an update from version 0.1 stays signed in, even offline', async () => {
+  keychain.set('bottle.token', TOKEN);
+  await createMemberStorage(TOKEN).set('me', aMember());
+  const { store } = await startApp({ me: null, routes: { 'GET /me': offline } });
+
+  expect(selectStage(store.getState())).toBe('complete');
+});
+
+test('a restart before the server’s first answer stays signed in', async () => {
+  (await startApp({ routes: { 'GET /me': offline } })).sessions.stop();
+  const { store } = await startApp({ me: null });
+
+  expect(store.getState().session.token).toBe(TOKEN);
+});
+
+test('coming to the front follows a sanction as it changes, and lets a reinstated member in', async () => {
+  const { sessions, server, links } = await startApp({
+    routes: { 'GET /me': refusal('suspended', { sanction: SANCTION }) },
+  });
+  const { store } = sessions.current();
+  async function resumeTo(answer) {
+    server.routes['GET /me'] = answer;
+    store.dispatch(appResumed());
+    await settle();
+  }
+
+  await resumeTo(offline);
+  expect(stateOf(sessions).session.sanction.status).toBe('suspended');
+
+  await resumeTo(refusal('banned', { sanction: { ...SANCTION, note: 'Threats' } }));
+  expect(stateOf(sessions).session.sanction).toMatchObject({ status: 'banned', note: 'Threats' });
+  expect(sessions.current().store).toBe(store);
+
+  await resumeTo(aMember());
+  expect(selectStage(stateOf(sessions))).toBe('complete');
+  expect(await readToken()).toBe(TOKEN);
+  expect(links.latest()).toMatchObject({ token: TOKEN, closed: false });
 });
 
 test('a late refusal of the previous member doesn’t sign out the next', async () => {

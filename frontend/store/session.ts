@@ -1,5 +1,4 @@
-import { createSlice } from '@reduxjs/toolkit';
-import { postSignOut } from '../api/session';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { SocketStatus } from '../chat/socket';
 import { socketChanged } from './events';
 import type { Suspension } from './services';
@@ -22,10 +21,12 @@ export const signedOutSession: SessionState = {
   offerPasskey: false,
 };
 
-/** The device is cleared at once and whatever the server answers: signing out works offline. */
-export const signOut: AppThunk = createThunk('session/signOut', async (_, { extra }) => {
-  await Promise.allSettled([postSignOut(extra.http), extra.account.end()]);
-});
+/** Saved before a birth date is sent: if the answer is lost, it tells why the session is gone. */
+export const STATED_UNDERAGE = 'statedUnderage';
+
+export const signOut: AppThunk = createThunk('session/signOut', (_, { extra }) =>
+  extra.account.signOut(),
+);
 
 export const sessionSlice = createSlice({
   name: 'session',
@@ -33,6 +34,9 @@ export const sessionSlice = createSlice({
   reducers: {
     underageAcknowledged(state) {
       state.underage = false;
+    },
+    sanctionChanged(state, { payload }: PayloadAction<Suspension>) {
+      state.sanction = payload;
     },
     passkeyOfferClosed(state) {
       state.offerPasskey = false;
@@ -44,6 +48,6 @@ export const sessionSlice = createSlice({
     }),
 });
 
-export const { passkeyOfferClosed, underageAcknowledged } = sessionSlice.actions;
+export const { passkeyOfferClosed, sanctionChanged, underageAcknowledged } = sessionSlice.actions;
 
 export const selectIsConnected = (state: RootState): boolean => state.session.socket === 'ready';

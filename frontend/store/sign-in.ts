@@ -1,28 +1,21 @@
 import { memberCountry, type Whereabouts } from '@bottle/protocol/countries';
+import type { ServerConfig } from '@bottle/protocol/me';
+import type { CodeAnswer } from '@bottle/protocol/sign-in';
 import { getCalendars, getLocales } from 'expo-localization';
 import { getConfig } from '../api/session';
-import {
-  postCodeConfirmation,
-  postEmailCode,
-  postNewPasskey,
-  postNewPasskeyChallenge,
-  postPasskeyAssertion,
-  postPasskeyChallenge,
-  putBirthDate,
-} from '../api/sign-in';
+import { getPasskeyCount, postCodeConfirmation, postEmailCode, putBirthDate } from '../api/sign-in';
 import { createBilling } from '../billing/billing';
 import { i18n } from '../i18n/i18n';
 import { passkeysAvailable } from '../passkeys/available';
-import { choosePasskey, createPasskey } from '../passkeys/prompts';
-import { mePatched, refreshMe, selectConfig } from './me';
+import { mePatched, refreshMe } from './me';
+import { server } from './server';
 import type { Services } from './services';
-import { passkeyOfferClosed } from './session';
-import type { RootState } from './store';
-import { createThunk, type AppThunk } from './thunk';
-import { toastShown } from './toast';
+import { STATED_UNDERAGE } from './session';
+import { saveAwaitedCode } from './sign-in-code';
+import type { AppDispatch } from './store';
 
-async function locate(state: RootState, services: Services): Promise<Whereabouts> {
-  const { mode } = selectConfig(state) ?? (await getConfig(services.http));
+async function locate(services: Services, config: ServerConfig | null): Promise<Whereabouts> {
+  const { mode } = config ?? (await getConfig(services.http));
   const [{ regionCode }] = getLocales();
   return {
     storeRegion: await createBilling(mode, services).storeRegion(),
@@ -32,64 +25,57 @@ async function locate(state: RootState, services: Services): Promise<Whereabouts
   };
 }
 
-/** Whether Bottle is open in this phone's country. The server checks again. */
-export const checkCountry: AppThunk<boolean> = createThunk(
-  'signIn/checkCountry',
-  async (_, { getState, extra }) => memberCountry(await locate(getState(), extra)) !== null,
-);
+export const {
+  useConfirmCodeMutation,
+  useInCountryQuery,
+  useRequestCodeMutation,
+  useSaveBirthDateMutation,
+} = server.injectEndpoints({
+  endpoints: (build) => ({
+    /** Whether Bottle is open in this phone's country. The server checks again. */
+    inCountry: build.query<boolean, ServerConfig>({
+      query: (config) => async (_, services) =>
+        memberCountry(await locate(services, config)) !== null,
+    }),
 
-/** Gives the token that the code must be confirmed with. */
-export const requestCode: AppThunk<string, string> = createThunk(
-  'signIn/requestCode',
-  async (email, { getState, extra }) => {
-    const whereabouts = await locate(getState(), extra);
-    return (await postEmailCode(extra.http, { email, ...whereabouts })).token;
-  },
-);
+    requestCode: build.mutation<CodeAnswer, { email: string; config: ServerConfig | null }>({
+      query:
+        ({ email, config }) =>
+        async (http, services) => {
+          const answer = await postEmailCode(http, { email, ...(await locate(services, config)) });
+          await saveAwaitedCode(services.storage, { email, codeToken: answer.token });
+          return answer;
+        },
+    }),
 
-export const confirmCode: AppThunk<void, { codeToken: string; code: string }> = createThunk(
-  'signIn/confirmCode',
-  async ({ codeToken, code }, { extra }) => {
-    const { token } = await postCodeConfirmation(extra.http, codeToken, code);
-    await extra.account.begin(token, { offerPasskey: passkeysAvailable() });
-  },
-);
+    confirmCode: build.mutation<null, { codeToken: string; code: string }>({
+      query:
+        ({ codeToken, code }) =>
+        async (http, { account }) => {
+          const { token } = await postCodeConfirmation(http, codeToken, code);
+          // Passkeys sync between devices, and no system tells an app which ones it holds.
+          const offerPasskey =
+            passkeysAvailable() && (await getPasskeyCount(http, token).catch(() => null)) === 0;
+          await account.begin(token, { offerPasskey });
+        },
+    }),
 
-/** False when the member came back from the system's prompt without a passkey. */
-export const signInWithPasskey: AppThunk<boolean> = createThunk(
-  'signIn/withPasskey',
-  async (_, { extra: { http, account } }) => {
-    const assertion = await choosePasskey(await postPasskeyChallenge(http));
-    if (!assertion) return false;
-    await account.begin((await postPasskeyAssertion(http, assertion)).token);
-    return true;
-  },
-);
-
-/** False when the system's prompt made no passkey. */
-export const addPasskey: AppThunk<boolean> = createThunk(
-  'signIn/addPasskey',
-  async (_, { dispatch, extra: { http } }) => {
-    const attestation = await createPasskey(await postNewPasskeyChallenge(http));
-    if (!attestation) return false;
-    await postNewPasskey(http, attestation);
-    dispatch(passkeyOfferClosed());
-    dispatch(toastShown(i18n.t('signIn:offer.saved')));
-    return true;
-  },
-);
-
-/** Under 18 the server deletes the account, and its refusal ends the session. */
-export const saveBirthDate: AppThunk<void, string> = createThunk(
-  'signIn/saveBirthDate',
-  async (birthDate, { dispatch, extra }) => {
-    try {
-      await putBirthDate(extra.http, birthDate);
-    } catch (error) {
-      // The date can be set only once, so a try whose answer was lost may have been the one.
-      void dispatch(refreshMe());
-      throw error;
-    }
-    dispatch(mePatched({ onboarding: 'verification' }));
-  },
-);
+    /** Under 18 the server deletes the account, and its refusal ends the session. */
+    saveBirthDate: build.mutation<null, { birthDate: string; underage: boolean }>({
+      async queryFn({ birthDate, underage }, { dispatch }, _, call) {
+        const { error } = await call(async (http, { storage }) => {
+          await storage.set(STATED_UNDERAGE, underage).catch(console.error);
+          await putBirthDate(http, birthDate);
+          await storage.remove(STATED_UNDERAGE);
+        });
+        if (!error) {
+          dispatch(mePatched({ onboarding: 'verification' }));
+          return { data: null };
+        }
+        // The date can be set only once, so a try whose answer was lost may have been the one.
+        const me = await (dispatch as AppDispatch)(refreshMe());
+        return me && me.onboarding !== 'birth_date' ? { data: null } : { error };
+      },
+    }),
+  }),
+});

@@ -13,6 +13,7 @@ export const signIn: Catalogue<typeof en.signIn> = {
     placeholder: 'du@example.com',
     send: 'Code senden',
     malformed: 'Das sieht nicht nach einer E-Mail-Adresse aus.',
+    refused: 'Diese Adresse nimmt keine E-Mails an. Prüfe die Schreibweise.',
   },
   legal: {
     agreement:
@@ -29,6 +30,7 @@ export const signIn: Catalogue<typeof en.signIn> = {
       'Der lokale Modus sendet keine E-Mail. Der Code steht im Terminal, in dem Bottle läuft.',
     resend: 'Neuen Code senden',
     resent: 'Ein neuer Code ist unterwegs.',
+    delayed: 'E-Mails sind gerade langsam. Dein Code kann eine Minute brauchen.',
     spent: 'Dieser Code gilt nicht mehr. Fordere einen neuen an.',
   },
   passkey: {
@@ -36,6 +38,10 @@ export const signIn: Catalogue<typeof en.signIn> = {
     or: 'oder per E-Mail-Code',
     unused: 'Kein Passkey verwendet. Versuch es nochmals oder hol dir einen Code per E-Mail.',
     unknown: 'Diesen Passkey kennen wir nicht. Hol dir einen Code per E-Mail.',
+    saved: 'Passkey gespeichert.',
+    exists: 'Dieses Gerät hat deinen Passkey schon.',
+    dismissed: 'Es wurde kein neuer Passkey erstellt.',
+    failed: 'Passkeys funktionieren auf diesem Gerät nicht. Ein Code per E-Mail geht immer.',
   },
   offer: {
     title: 'Nächstes Mal ohne Code',
@@ -43,8 +49,6 @@ export const signIn: Catalogue<typeof en.signIn> = {
       'Ein Passkey meldet dich mit Gesicht, Fingerabdruck oder PIN dieses Geräts an. Diese Daten verlassen es nie.',
     accept: 'Passkey erstellen',
     decline: 'Nicht jetzt',
-    saved: 'Passkey gespeichert.',
-    unmade: 'Es wurde kein neuer Passkey erstellt. Versuch es nochmals oder mach ohne weiter.',
   },
   waitingList: {
     title: 'Noch nicht an deinem Ufer',

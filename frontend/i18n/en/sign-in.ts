@@ -13,6 +13,7 @@ export const signIn = {
     placeholder: 'you@example.com',
     send: 'Send me a code',
     malformed: 'That doesn’t look like an e-mail address.',
+    refused: 'That address doesn’t take mail. Check its spelling.',
   },
   legal: {
     agreement: 'By continuing, you agree to the terms, the rules and how we handle your data.',
@@ -27,6 +28,7 @@ export const signIn = {
     localHint: 'Local mode sends no e-mail. The code is in the terminal where Bottle is running.',
     resend: 'Send a new code',
     resent: 'A new code is on its way.',
+    delayed: 'Mail is slow right now. Your code may take a minute.',
     spent: 'This code no longer works. Ask for a new one.',
   },
   passkey: {
@@ -34,6 +36,10 @@ export const signIn = {
     or: 'or get a code by e-mail',
     unused: 'No passkey was used. Try again, or get a code by e-mail.',
     unknown: 'We don’t know that passkey. Get a code by e-mail instead.',
+    saved: 'Passkey saved.',
+    exists: 'This device already has your passkey.',
+    dismissed: 'No new passkey was made.',
+    failed: 'Passkeys aren’t working on this device. You can always get a code by e-mail.',
   },
   offer: {
     title: 'Skip the code next time',
@@ -41,8 +47,6 @@ export const signIn = {
       'A passkey signs you in with the face, fingerprint or PIN that unlocks this device. Those never leave it.',
     accept: 'Create a passkey',
     decline: 'Not now',
-    saved: 'Passkey saved.',
-    unmade: 'No new passkey was made. Try again, or carry on without one.',
   },
   waitingList: {
     title: 'Not on your shore yet',

@@ -16,6 +16,7 @@ export const signIn: Catalogue<typeof en.signIn> = {
     placeholder: 'toi@example.com',
     send: 'Recevoir un code',
     malformed: 'Cette adresse ne semble pas valide.',
+    refused: 'Cette adresse ne reçoit pas d’e-mails. Vérifie son orthographe.',
   },
   legal: {
     agreement:
@@ -33,6 +34,7 @@ export const signIn: Catalogue<typeof en.signIn> = {
       'En mode local, aucun e-mail ne part. Le code s’affiche dans le terminal où tourne Bottle.',
     resend: 'Envoyer un nouveau code',
     resent: 'Un nouveau code est en route.',
+    delayed: 'Les e-mails sont lents en ce moment. Ton code peut mettre une minute.',
     spent: 'Ce code n’est plus valable. Demandes-en un nouveau.',
   },
   passkey: {
@@ -40,6 +42,11 @@ export const signIn: Catalogue<typeof en.signIn> = {
     or: 'ou reçois un code par e-mail',
     unused: 'Aucune clé d’accès n’a été utilisée. Réessaie, ou reçois un code par e-mail.',
     unknown: 'Cette clé d’accès nous est inconnue. Reçois plutôt un code par e-mail.',
+    saved: 'Clé d’accès enregistrée.',
+    exists: 'Cet appareil a déjà ta clé d’accès.',
+    dismissed: 'Aucune nouvelle clé d’accès n’a été créée.',
+    failed:
+      'Les clés d’accès ne fonctionnent pas sur cet appareil. Tu peux toujours recevoir un code par e-mail.',
   },
   offer: {
     title: 'Plus besoin de code',
@@ -47,8 +54,6 @@ export const signIn: Catalogue<typeof en.signIn> = {
       'Une clé d’accès te connecte avec le visage, l’empreinte ou le code qui déverrouille cet appareil. Nous n’en recevons rien.',
     accept: 'Créer une clé d’accès',
     decline: 'Pas maintenant',
-    saved: 'Clé d’accès enregistrée.',
-    unmade: 'Aucune nouvelle clé d’accès n’a été créée. Réessaie, ou continue sans.',
   },
   waitingList: {
     title: 'Pas encore sur ton rivage',

@@ -12,6 +12,7 @@ export const signIn: Catalogue<typeof en.signIn> = {
     placeholder: 'tu@example.com',
     send: 'Inviami un codice',
     malformed: 'Non sembra un indirizzo e-mail.',
+    refused: 'Questo indirizzo non riceve e-mail. Controlla come è scritto.',
   },
   legal: {
     agreement:
@@ -28,6 +29,7 @@ export const signIn: Catalogue<typeof en.signIn> = {
       'In modalità locale non partono e-mail. Il codice è nel terminale in cui gira Bottle.',
     resend: 'Invia un nuovo codice',
     resent: 'Un nuovo codice è in arrivo.',
+    delayed: 'Le e-mail sono lente in questo momento. Il codice può metterci un minuto.',
     spent: 'Questo codice non vale più. Chiedine uno nuovo.',
   },
   passkey: {
@@ -35,6 +37,11 @@ export const signIn: Catalogue<typeof en.signIn> = {
     or: 'o ricevi un codice via e-mail',
     unused: 'Nessuna passkey usata. Riprova, o ricevi un codice via e-mail.',
     unknown: 'Non conosciamo questa passkey. Chiedi un codice via e-mail.',
+    saved: 'Passkey salvata.',
+    exists: 'Questo dispositivo ha già la tua passkey.',
+    dismissed: 'Nessuna nuova passkey creata.',
+    failed:
+      'Le passkey non funzionano su questo dispositivo. Puoi sempre ricevere un codice via e-mail.',
   },
   offer: {
     title: 'Mai più codici',
@@ -42,8 +49,6 @@ export const signIn: Catalogue<typeof en.signIn> = {
       'Con una passkey accedi con il volto, l’impronta o il PIN che sblocca questo dispositivo. Non lo lasciano mai.',
     accept: 'Crea una passkey',
     decline: 'Non ora',
-    saved: 'Passkey salvata.',
-    unmade: 'Nessuna nuova passkey creata. Riprova, o continua senza.',
   },
   waitingList: {
     title: 'Non ancora sulla tua riva',

@@ -2,12 +2,12 @@ import DateTimePicker from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { selectStage } from '../../store/stage';
-import { refusal } from '../../testing/fake-server';
+import { offline, refusal } from '../../testing/fake-server';
 import { keychain } from '../../testing/keychain';
 import { renderScreen } from '../../testing/render';
-import { settle } from '../../testing/test-app';
+import { aMember, settle, startApp } from '../../testing/test-app';
 import { AgeGateScreen } from './age-gate-screen';
-import { isPossibleBirthDate } from './birth-date';
+import { isPossibleBirthDate, looksUnderage } from './birth-date';
 
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
@@ -72,6 +72,46 @@ test('under 18 ends the session with the explanation', async () => {
 
   expect(selectStage(sessions.current().store.getState())).toBe('underage');
   expect(keychain.size).toBe(0);
+});
+
+describe('when the answer is lost', () => {
+  const CHILD = `${new Date().getFullYear() - 15}-06-01T12:00:00Z`;
+  const ADULT = '1990-06-01T12:00:00Z';
+  const stageOf = ({ sessions }) => selectStage(sessions.current().store.getState());
+
+  async function give(birthDate, me) {
+    const app = await open(offline);
+    app.server.routes['GET /me'] = me;
+    await pick(birthDate);
+    await press('Yes, that’s right');
+    return app;
+  }
+
+  test.each([
+    ['a minor reads why', CHILD, refusal('unauthenticated'), 'underage'],
+    ['an adult goes on', ADULT, aMember({ onboarding: 'verification' }), 'verification'],
+    ['an adult is never called a minor', ADULT, refusal('unauthenticated'), 'signed_out'],
+  ])('%s', async (_, birthDate, me, stage) => {
+    expect(stageOf(await give(birthDate, me))).toBe(stage);
+  });
+
+  test('a minor reads why after a restart too', async () => {
+    const { sessions } = await give(CHILD, offline);
+    expect(await screen.findByRole('alert')).toHaveTextContent('No connection');
+    sessions.stop();
+
+    const restarted = await startApp({ routes: { 'GET /me': refusal('unauthenticated') } });
+    expect(stageOf(restarted)).toBe('underage');
+  });
+});
+
+test.each([
+  ['2009-01-06', '2027-01-06', false],
+  ['2009-01-07', '2027-01-06', true],
+  ['2008-02-29', '2026-02-28', true],
+  ['2008-02-29', '2026-03-01', false],
+])('whether someone born on %s looks under 18 on %s: %s', (birthDate, today, underage) => {
+  expect(looksUnderage(birthDate, today)).toBe(underage);
 });
 
 test.each([

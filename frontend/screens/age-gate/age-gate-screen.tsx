@@ -8,15 +8,16 @@ import { Question } from '../../components/question';
 import { Screen } from '../../components/screen';
 import { StopJoiningLink } from '../../components/stop-joining-link';
 import { TopBar } from '../../components/top-bar';
-import { useRequest, useServerClock } from '../../store/hooks';
-import { saveBirthDate } from '../../store/sign-in';
-import { isPossibleBirthDate, spellOut, toDay, type Day } from './birth-date';
+import { useServerClock } from '../../store/hooks';
+import { failureOf } from '../../store/server';
+import { useSaveBirthDateMutation } from '../../store/sign-in';
+import { isPossibleBirthDate, looksUnderage, spellOut, toDay, type Day } from './birth-date';
 import { BirthDateInput } from './birth-date-input';
 
 export function AgeGateScreen(): ReactElement {
   const { t, i18n } = useTranslation(['signIn', 'common']);
   const today = toDay(new Date(useServerClock().now()));
-  const saving = useRequest(saveBirthDate);
+  const [save, saving] = useSaveBirthDateMutation();
   const [day, setDay] = useState<Day | null>(null);
   const [submitted, setSubmitted] = useState(false);
 
@@ -50,12 +51,12 @@ export function AgeGateScreen(): ReactElement {
           message={t('age.confirm.message', { age: ADULT_AGE })}
           confirmLabel={t('age.confirm.yes')}
           cancelLabel={t('age.confirm.no')}
-          busy={saving.busy}
-          error={saving.failure}
-          onConfirm={() => void saving.run(day)}
+          busy={saving.isLoading}
+          error={failureOf(saving.error)}
+          onConfirm={() => void save({ birthDate: day, underage: looksUnderage(day, today) })}
           onClose={() => {
             setSubmitted(false);
-            saving.clearFailure();
+            saving.reset();
           }}
         />
       )}

@@ -1,4 +1,4 @@
-import { EARLIEST_BIRTH_DATE } from '@bottle/protocol/limits';
+import { ADULT_AGE, EARLIEST_BIRTH_DATE } from '@bottle/protocol/limits';
 import { formatDate } from '../../i18n/typeset';
 
 /**
@@ -33,4 +33,9 @@ export interface BirthDateInputProps {
   today: Day;
   onChange: (day: Day | null) => void;
   onSubmit: () => void;
+}
+
+/** Only to explain a deleted account whose explanation was lost. The server decides. */
+export function looksUnderage(birthDate: Day, today: Day): boolean {
+  return birthDate.replace(/^\d+/, (year) => String(Number(year) + ADULT_AGE)) > today;
 }

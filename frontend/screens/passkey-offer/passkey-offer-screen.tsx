@@ -5,24 +5,31 @@ import { ErrorText } from '../../components/error-text';
 import { LinkButton } from '../../components/link-button';
 import { Screen } from '../../components/screen';
 import { EmptyState } from '../../components/states';
-import { useAppDispatch, useRequest } from '../../store/hooks';
+import { useAppDispatch } from '../../store/hooks';
+import { useAddPasskeyMutation } from '../../store/passkeys';
+import { failureOf } from '../../store/server';
 import { passkeyOfferClosed } from '../../store/session';
-import { addPasskey } from '../../store/sign-in';
+import { toastShown } from '../../store/toast';
 
 export function PasskeyOfferScreen(): ReactElement {
   const { t } = useTranslation('signIn');
   const dispatch = useAppDispatch();
-  const { run, busy, failure, value: added } = useRequest(addPasskey);
+  const [addPasskey, { isLoading, error, data }] = useAddPasskeyMutation();
+  const unmade = data === 'dismissed' || data === 'failed' ? t(`passkey.${data}`) : null;
+
+  async function add(): Promise<void> {
+    const { data: outcome } = await addPasskey();
+    if (outcome !== 'saved' && outcome !== 'exists') return;
+    dispatch(passkeyOfferClosed());
+    dispatch(toastShown(t(`passkey.${outcome}`)));
+  }
 
   return (
     <Screen
       footer={
         <>
-          <ErrorText
-            centred
-            error={failure ?? (added === false && !busy ? t('offer.unmade') : null)}
-          />
-          <Button label={t('offer.accept')} busy={busy} onPress={() => void run()} />
+          <ErrorText centred error={failureOf(error) ?? unmade} />
+          <Button label={t('offer.accept')} busy={isLoading} onPress={() => void add()} />
           <LinkButton label={t('offer.decline')} onPress={() => dispatch(passkeyOfferClosed())} />
         </>
       }

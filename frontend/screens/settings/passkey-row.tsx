@@ -2,21 +2,23 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeFailure } from '../../i18n/describe-failure';
 import { passkeysAvailable } from '../../passkeys/available';
-import { useAppDispatch, useRequest } from '../../store/hooks';
-import { addPasskey } from '../../store/sign-in';
+import { useAppDispatch } from '../../store/hooks';
+import { useAddPasskeyMutation } from '../../store/passkeys';
+import { failureOf } from '../../store/server';
 import { toastShown } from '../../store/toast';
 import { TaskRow } from './task-row';
 
 export function PasskeyRow(): ReactElement | null {
-  const { t } = useTranslation('settings');
+  const { t } = useTranslation(['settings', 'signIn']);
   const dispatch = useAppDispatch();
-  const { run, busy } = useRequest(addPasskey);
+  const [addPasskey, { isLoading }] = useAddPasskeyMutation();
   if (!passkeysAvailable()) return null;
 
   async function add(): Promise<void> {
-    const outcome = await run();
-    if (!outcome.ok) dispatch(toastShown(describeFailure(outcome.failure)));
-    else if (!outcome.value) dispatch(toastShown(t('passkey.unmade')));
+    const { data: outcome, error } = await addPasskey();
+    const failure = failureOf(error);
+    if (failure) dispatch(toastShown(describeFailure(failure)));
+    if (outcome) dispatch(toastShown(t(`signIn:passkey.${outcome}`)));
   }
 
   return (
@@ -25,7 +27,7 @@ export function PasskeyRow(): ReactElement | null {
       icon="key"
       label={t('passkey.label')}
       detail={t('passkey.detail')}
-      busy={busy}
+      busy={isLoading}
       onPress={() => void add()}
     />
   );

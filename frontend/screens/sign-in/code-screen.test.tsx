@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { passkeysAvailable } from '../../passkeys/available';
 import { offline, refusal } from '../../testing/fake-server';
 import { renderScreen } from '../../testing/render';
 import { settle } from '../../testing/test-app';
@@ -8,6 +9,7 @@ jest.mock('expo-localization', () => ({
   getLocales: () => [{ regionCode: 'CH' }],
   getCalendars: () => [{ timeZone: 'Europe/Zurich' }],
 }));
+jest.mock('../../passkeys/available');
 
 const CONFIRM = 'POST /auth/email-code/confirm';
 
@@ -31,6 +33,24 @@ test('a pasted code is read without its spaces and signs in by itself', async ()
 
   expect(server.callsTo(CONFIRM)).toMatchObject([{ token: 'first', body: { code: '012345' } }]);
   expect(sessions.current().store.getState().session.token).toBe('session');
+});
+
+test.each([
+  ['has none', { count: 0 }, true],
+  ['has one', { count: 1 }, false],
+  ['can’t be asked', offline, false],
+])('whether a passkey is offered to an account that %s', async (_, passkeys, offerPasskey) => {
+  passkeysAvailable.mockReturnValueOnce(true);
+  const { sessions } = await open({
+    [CONFIRM]: { token: 'session' },
+    'GET /me/passkeys': passkeys,
+  });
+  await type('012345');
+
+  expect(sessions.current().store.getState().session).toMatchObject({
+    token: 'session',
+    offerPasskey,
+  });
 });
 
 test('a wrong code is cleared, and one that never arrived is kept', async () => {

@@ -1,5 +1,5 @@
 import { SIGN_IN_CODE } from '@bottle/protocol/limits';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/button';
 import { ErrorText } from '../../components/error-text';
@@ -9,9 +9,11 @@ import { Question } from '../../components/question';
 import { Screen } from '../../components/screen';
 import { TopBar } from '../../components/top-bar';
 import type { ScreenProps } from '../../routes/routes';
-import { useAppDispatch, useAppSelector, useRequest } from '../../store/hooks';
-import { selectIsLocal } from '../../store/me';
-import { confirmCode, requestCode } from '../../store/sign-in';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectConfig, selectIsLocal } from '../../store/me';
+import { failureOf } from '../../store/server';
+import { useConfirmCodeMutation, useRequestCodeMutation } from '../../store/sign-in';
+import { forgetAwaitedCode } from '../../store/sign-in-code';
 import { toastShown } from '../../store/toast';
 import { CodeInput } from './code-input';
 
@@ -22,33 +24,39 @@ export function CodeScreen({ navigation, route }: ScreenProps<'SignInCode'>): Re
   const { email, codeToken } = route.params;
   const dispatch = useAppDispatch();
   const isLocal = useAppSelector(selectIsLocal);
-  const confirming = useRequest(confirmCode);
-  const resending = useRequest(requestCode);
+  const config = useAppSelector(selectConfig);
+  const [confirmCode, confirming] = useConfirmCodeMutation();
+  const [requestCode, resending] = useRequestCodeMutation();
   const [code, setCode] = useState('');
 
+  useEffect(
+    () => navigation.addListener('beforeRemove', () => void dispatch(forgetAwaitedCode())),
+    [dispatch, navigation],
+  );
+
   async function confirm(whole: string): Promise<void> {
-    const outcome = await confirming.run({ codeToken, code: whole });
-    if (!outcome.ok && outcome.failure.code === 'wrong_code') setCode('');
+    const { error } = await confirmCode({ codeToken, code: whole });
+    if (error?.code === 'wrong_code') setCode('');
   }
 
   function type(next: string): void {
-    if (confirming.busy || next === code) return;
+    if (confirming.isLoading || next === code) return;
     setCode(next);
-    confirming.clearFailure();
-    resending.clearFailure();
+    confirming.reset();
+    if (resending.isError) resending.reset();
     if (next.length === digits) void confirm(next);
   }
 
   async function resend(): Promise<void> {
-    confirming.clearFailure();
-    const sent = await resending.run(email);
-    if (!sent.ok) return;
+    if (confirming.isError) confirming.reset();
     setCode('');
-    navigation.setParams({ codeToken: sent.value });
-    dispatch(toastShown(t('code.resent')));
+    const { data: sent } = await requestCode({ email, config });
+    if (!sent) return;
+    navigation.setParams({ codeToken: sent.token });
+    dispatch(toastShown(t(sent.delayed ? 'code.delayed' : 'code.resent')));
   }
 
-  const { failure } = confirming;
+  const failure = failureOf(confirming.error);
   const spent = failure?.code === 'unauthenticated';
 
   return (
@@ -58,7 +66,7 @@ export function CodeScreen({ navigation, route }: ScreenProps<'SignInCode'>): Re
         <Button
           label={t('common:continue')}
           disabled={code.length < digits}
-          busy={confirming.busy}
+          busy={confirming.isLoading}
           onPress={() => void confirm(code)}
         />
       }
@@ -70,11 +78,11 @@ export function CodeScreen({ navigation, route }: ScreenProps<'SignInCode'>): Re
         invalid={spent || failure?.code === 'wrong_code'}
         onChange={type}
       />
-      <ErrorText error={spent ? t('code.spent') : (failure ?? resending.failure)} />
+      <ErrorText error={spent ? t('code.spent') : (failure ?? failureOf(resending.error))} />
       {isLocal && <Notice icon="terminal" message={t('code.localHint')} />}
       <LinkButton
         label={t('code.resend')}
-        disabled={resending.busy}
+        disabled={resending.isLoading}
         onPress={() => void resend()}
       />
     </Screen>

@@ -2,19 +2,20 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/button';
 import { ErrorText } from '../../components/error-text';
-import { useRequest } from '../../store/hooks';
-import { signInWithPasskey } from '../../store/sign-in';
+import { useSignInWithPasskeyMutation } from '../../store/passkeys';
+import { failureOf } from '../../store/server';
 
 export function PasskeyButton(): ReactElement {
   const { t } = useTranslation('signIn');
-  const { run, busy, failure, value: signedIn } = useRequest(signInWithPasskey);
+  const [signIn, { isLoading, error, data: cause }] = useSignInWithPasskeyMutation();
 
+  const failure = failureOf(error);
   const refused = failure?.code === 'unauthenticated' && t('passkey.unknown');
-  const unused = signedIn === false && !busy ? t('passkey.unused') : null;
+  const unused = cause && t(cause === 'failed' ? 'passkey.failed' : 'passkey.unused');
 
   return (
     <>
-      <Button icon="key" label={t('passkey.use')} busy={busy} onPress={() => void run()} />
+      <Button icon="key" label={t('passkey.use')} busy={isLoading} onPress={() => void signIn()} />
       <ErrorText centred error={refused || failure || unused} />
     </>
   );

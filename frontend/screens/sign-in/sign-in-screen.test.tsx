@@ -63,6 +63,34 @@ test.each([
   expect(screen.getByDisplayValue(typed)).toBeOnTheScreen();
 });
 
+test.each(['create', 'return'])(
+  'the terms are shown to someone who comes to %s',
+  async (intent) => {
+    const { currentRoute } = await open({}, intent);
+    expect(screen.getByText(/you agree to the terms/)).toBeOnTheScreen();
+
+    await press('Terms');
+    expect(currentRoute()).toMatchObject({ name: 'Page', params: { page: 'terms' } });
+  },
+);
+
+test('an address that the mail server refuses is named as the cause', async () => {
+  await open({ 'POST /auth/email-code': refusal('invalid', { field: 'email' }) });
+  await askForCode('lea@exmaple.ch');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/doesn’t take mail/);
+});
+
+test('a slow mail server leads to the code screen, with a word about the wait', async () => {
+  const { store, currentRoute } = await open({
+    'POST /auth/email-code': { token: 'for-a-code', delayed: true },
+  });
+  await askForCode('Léa Muster <lea@example.ch>');
+
+  expect(currentRoute()).toMatchObject({ name: 'SignInCode', params: { email: 'lea@example.ch' } });
+  expect(store.getState().toast.message).toMatch(/Mail is slow/);
+});
+
 test('abroad, the waiting list takes the form’s place before anything is sent', async () => {
   await open(PRODUCTION);
 

@@ -1,5 +1,6 @@
 import { readEmail } from '@bottle/protocol/credentials';
-import { useEffect, useState, type ReactElement } from 'react';
+import { skipToken } from '@reduxjs/toolkit/query/react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/button';
 import { Field } from '../../components/field';
@@ -9,8 +10,11 @@ import { Text } from '../../components/text';
 import { TopBar } from '../../components/top-bar';
 import { passkeysAvailable } from '../../passkeys/available';
 import type { ScreenProps } from '../../routes/routes';
-import { useRequest } from '../../store/hooks';
-import { checkCountry, requestCode } from '../../store/sign-in';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectConfig } from '../../store/me';
+import { failureOf } from '../../store/server';
+import { useInCountryQuery, useRequestCodeMutation } from '../../store/sign-in';
+import { toastShown } from '../../store/toast';
 import { LegalLinks } from './legal-links';
 import { PasskeyButton } from './passkey-button';
 import { WaitingList } from './waiting-list';
@@ -18,25 +22,30 @@ import { WaitingList } from './waiting-list';
 export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): ReactElement {
   const { t } = useTranslation('signIn');
   const { intent } = route.params;
-  const { run: check, value: inCountry } = useRequest(checkCountry);
-  const sending = useRequest(requestCode);
+  const dispatch = useAppDispatch();
+  const config = useAppSelector(selectConfig);
+  const { data: inCountry } = useInCountryQuery(config ?? skipToken);
+  const [requestCode, sending] = useRequestCodeMutation();
   const [typed, setTyped] = useState('');
   const [malformed, setMalformed] = useState(false);
   const passkeyFirst = intent === 'return' && passkeysAvailable();
 
-  useEffect(() => void check(), [check]);
+  const failure = failureOf(sending.error);
+  const unsent = failure?.code === 'invalid' ? t('email.refused') : failure;
 
   async function send(): Promise<void> {
     const email = readEmail(typed);
     setMalformed(email === null);
-    if (email === null || sending.busy) return;
-    const sent = await sending.run(email);
-    if (sent.ok) navigation.navigate('SignInCode', { email, codeToken: sent.value });
+    if (email === null || sending.isLoading) return;
+    const { data: sent } = await requestCode({ email, config });
+    if (!sent) return;
+    navigation.navigate('SignInCode', { email, codeToken: sent.token });
+    if (sent.delayed) dispatch(toastShown(t('code.delayed')));
   }
 
   const header = <TopBar onBack={navigation.goBack} />;
 
-  if (inCountry === false || sending.failure?.code === 'country_unavailable') {
+  if (inCountry === false || failure?.code === 'country_unavailable') {
     return (
       <Screen header={header} footer={passkeyFirst && <PasskeyButton />}>
         <WaitingList />
@@ -51,7 +60,7 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): Reac
         <Button
           label={t('email.send')}
           variant={passkeyFirst && typed === '' ? 'outline' : 'brand'}
-          busy={sending.busy}
+          busy={sending.isLoading}
           onPress={() => void send()}
         />
       }
@@ -69,9 +78,7 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): Reac
         label={t('email.label')}
         placeholder={t('email.placeholder')}
         value={typed}
-        error={
-          malformed || sending.failure?.code === 'invalid' ? t('email.malformed') : sending.failure
-        }
+        error={malformed ? t('email.malformed') : unsent}
         autoFocus={!passkeyFirst}
         inputMode="email"
         autoComplete="email"
@@ -81,11 +88,12 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): Reac
         onChangeText={(text) => {
           setTyped(text);
           setMalformed(false);
-          sending.clearFailure();
+          if (failure) sending.reset();
         }}
         onSubmitEditing={() => void send()}
       />
-      {intent === 'create' && <LegalLinks />}
+      {/* Either way in makes an account for a new address, and nothing may tell which are new. */}
+      <LegalLinks />
     </Screen>
   );
 }

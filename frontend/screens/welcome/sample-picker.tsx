@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/button';
@@ -9,15 +9,18 @@ import { Row } from '../../components/row';
 import { ErrorState, LoadingState } from '../../components/states';
 import { Text } from '../../components/text';
 import { Window } from '../../components/window';
-import { useRequest } from '../../store/hooks';
-import { becomeSample, loadSamples } from '../../store/samples';
+import { useBecomeSampleMutation, useSamplesQuery } from '../../store/samples';
+import { failureOf } from '../../store/server';
 
 export function SamplePicker({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation(['welcome', 'common']);
-  const { run: load, value: list, failure } = useRequest(loadSamples);
-  const become = useRequest(becomeSample);
-
-  useEffect(() => void load(), [load]);
+  const {
+    data: list,
+    error,
+    refetch,
+  } = useSamplesQuery(undefined, { refetchOnMountOrArgChange: true });
+  const [become, becoming] = useBecomeSampleMutation();
+  const failure = failureOf(error);
 
   return (
     <Window
@@ -25,11 +28,11 @@ export function SamplePicker({ onClose }: { onClose: () => void }): ReactElement
       onClose={onClose}
       actions={
         <>
-          <ErrorText centred error={become.failure} />
+          <ErrorText centred error={failureOf(becoming.error)} />
           <Button
             label={t('samples.create')}
-            busy={become.busy}
-            onPress={() => void become.run(null)}
+            busy={becoming.isLoading}
+            onPress={() => void become(null)}
           />
           <LinkButton label={t('common:cancel')} onPress={onClose} />
         </>
@@ -38,7 +41,7 @@ export function SamplePicker({ onClose }: { onClose: () => void }): ReactElement
       <Text variant="small" centred colour="hint">
         {t('samples.intro')}
       </Text>
-      {failure && <ErrorState failure={failure} onRetry={() => void load()} />}
+      {failure && <ErrorState failure={failure} onRetry={() => void refetch()} />}
       {!failure && !list && <LoadingState />}
       <View>
         {list?.samples.map(({ id, firstName, photoUrl }, index) => (
@@ -48,8 +51,8 @@ export function SamplePicker({ onClose }: { onClose: () => void }): ReactElement
             value={t('samples.badge')}
             left={<MemberImage path={photoUrl} label="" style={styles.avatar} />}
             divided={index > 0}
-            disabled={become.busy}
-            onPress={() => void become.run(id)}
+            disabled={becoming.isLoading}
+            onPress={() => void become(id)}
           />
         ))}
       </View>

@@ -1,4 +1,7 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { createMemberStorage } from '../../storage/storage';
+import { saveAwaitedCode } from '../../store/sign-in-code';
 import { renderScreen } from '../../testing/render';
 import { settle } from '../../testing/test-app';
 import { WelcomeScreen } from './welcome-screen';
@@ -28,4 +31,26 @@ test('production offers no sample members', async () => {
   expect(screen.queryByText('Try as a sample member')).toBeNull();
   fireEvent.press(screen.getByRole('button', { name: 'Create account' }));
   expect(currentRoute()).toMatchObject({ name: 'SignIn', params: { intent: 'create' } });
+});
+
+describe('after a restart', () => {
+  const awaited = { email: 'lea@example.ch', codeToken: 'for-a-code' };
+
+  async function restartAfter(minutes) {
+    const clock = jest.spyOn(Date, 'now').mockReturnValue(new Date().getTime() - minutes * 60_000);
+    await saveAwaitedCode(createMemberStorage(null), awaited);
+    clock.mockRestore();
+    return renderScreen(WelcomeScreen, { me: null });
+  }
+
+  test('a code that is still good is asked for', async () => {
+    const { currentRoute } = await restartAfter(8);
+    expect(currentRoute()).toMatchObject({ name: 'SignInCode', params: awaited });
+  });
+
+  test('one that has expired is forgotten, with its address', async () => {
+    const { currentRoute } = await restartAfter(10);
+    expect(currentRoute().name).toBe('Subject');
+    expect(await AsyncStorage.getAllKeys()).toEqual([]);
+  });
 });

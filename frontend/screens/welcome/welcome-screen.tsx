@@ -17,6 +17,7 @@ import { useLargeText } from '../../theme/large-text';
 import { SPACE } from '../../theme/measures';
 import { useTheme } from '../../theme/theme';
 import { SamplePicker } from './sample-picker';
+import { useAwaitedCode } from './use-awaited-code';
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
   const { t } = useTranslation('welcome');
@@ -26,6 +27,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
   const focused = useIsFocused();
   const isLocal = useAppSelector(selectIsLocal);
   const [picking, setPicking] = useState(false);
+  useAwaitedCode(navigation);
 
   return (
     <Screen
