@@ -86,18 +86,20 @@ test('a refused permission leaves the toggle off, and a granted one registers th
   await expect(page.getByText('This is a test notification.')).toBeVisible();
 });
 
-test('the link in the mail turns it off, and Settings turns it on again', async ({
+test('the page that a mail links to turns it off, and Settings turns it on again', async ({
   app,
   openApp,
 }) => {
-  const { author } = await app.pair();
+  const { author, finder, conversationId } = await app.pair();
+  await finder.leave(conversationId);
+  await app.setClock(new Date((await finder.me()).quota.bottlesRefillAt));
+  await expect.poll(() => app.mail(author.email)).not.toEqual([]);
   const [{ text }] = await app.mail(author.email);
   const page = await openApp(author);
 
   await page.goto(text.trim().split('\n').at(-1));
-  await expect(heading(page, 'These e-mails are off')).toBeVisible();
+  await expect(heading(page, 'These e-mails are on')).toBeVisible();
   await expectAccessible(page);
-  await button(page, 'Turn them back on').click();
   await button(page, 'Turn them off').click();
   await expect(heading(page, 'These e-mails are off')).toBeVisible();
 
@@ -124,6 +126,33 @@ test('Settings, the trust score and the pages read well to axe', async ({ app, o
   await expect(page.getByText(/any suspension for 90 days/)).toBeVisible();
   await expect(page.getByRole('link', { name: 'contact@bottle.example' })).toBeVisible();
   await expectAccessible(page);
+});
+
+test('a handle is refused as a link, and one stored as a link blocks no save', async ({
+  app,
+  openApp,
+}) => {
+  const member = await app.member();
+  const save = (link) => member.put('/me/profile', { firstName: 'Léa', socialLinks: [link] });
+  expect(await save('lea.martin')).toMatchObject({ status: 400, code: 'invalid' });
+  expect((await save('https://lea.martin')).status).toBe(204);
+
+  const page = await inSettings(openApp(member));
+  await button(page, /^Edit profile/).click();
+  await page.getByRole('textbox', { name: 'Bio' }).fill('Lakes and night trains.');
+  await button(page, 'Save').click();
+  await expect(page.getByText('Profile saved')).toBeVisible();
+  expect((await member.ok('GET', '/me/profile')).bio).toBe('Lakes and night trains.');
+});
+
+test('a deletion whose answer is lost is still reported as done', async ({ app, openApp }) => {
+  const page = await inSettings(openApp(await app.member()));
+  await page.route('**/me', async (route) => {
+    if (route.request().method() !== 'DELETE') return route.continue();
+    await route.fetch();
+    await route.fulfill({ status: 502, body: 'Bad Gateway' });
+  });
+  await deleteAccount(page);
 });
 
 test('a suspended member reads why and where to appeal, and can export and delete', async ({

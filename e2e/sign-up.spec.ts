@@ -51,21 +51,27 @@ test('a newcomer goes from Welcome to a thrown bottle, and returns with a passke
     await press('Create a passkey');
   });
 
-  await test.step('fail the face check by keeping still, then pass it', async () => {
+  await test.step('fail the face check by keeping still', async () => {
     await page.getByRole('checkbox', { name: /I agree/ }).click();
     await expectAccessible(page);
     await press('Continue');
     await press('Open the camera');
     await followPrompts(page, () => 'composite-b-front');
     await see(/2 tries left/);
+  });
 
+  await test.step('find the camera in use, free it, and pass', async () => {
+    await page.context().grantPermissions(['camera']);
+    await page.evaluate(() => (window.cameraInUse = true));
     await press('Try again');
-    await press('Open the camera');
+    await see(/Close any other app/);
+    await page.evaluate(() => (window.cameraInUse = false));
+    await press('Try again');
     await followPrompts(page, (step) => `composite-a-${step}`);
     await see('You’re verified');
   });
 
-  await test.step('build the profile, across a reload', async () => {
+  await test.step('build the profile, across reloads and with no bio', async () => {
     await press('Continue');
     await fill('First name', 'Léa');
     await press('Continue');
@@ -74,8 +80,10 @@ test('a newcomer goes from Welcome to a thrown bottle, and returns with a passke
     await fill('Link 1', 'instagram.com/lea');
     await expectAccessible(page);
     await press('Continue');
-    await fill('Bio', 'Lakes and night trains.');
+    await see('A few words about you');
     await press('Continue');
+    await see('Add your photo');
+    await page.reload();
 
     await choosePhoto(HEIC_FILE);
     await see(/HEIC/);

@@ -15,7 +15,10 @@ export function installCamera(page: Page) {
     const picture = new Image();
     // A canvas sends a frame only when it is drawn on.
     setInterval(() => canvas.getContext('2d').drawImage(picture, 0, 0, 640, 640), 50);
-    navigator.mediaDevices.getUserMedia = async () => canvas.captureStream();
+    navigator.mediaDevices.getUserMedia = async () => {
+      if (window.cameraInUse) throw new DOMException('Device in use', 'NotReadableError');
+      return canvas.captureStream();
+    };
 
     window.showToCamera = async (source) => {
       picture.src = source;

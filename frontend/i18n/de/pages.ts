@@ -17,13 +17,25 @@ export const pages: Catalogue<typeof en.pages> = {
         heading: 'Zeigt euch beide oder gar nicht',
         body: 'Telefonnummern, E-Mail-Adressen, Links und Profilnamen werden abgelehnt, bis ihr euch beide gezeigt habt. Ein Versuch kostet kein Vertrauen. Ihr könnt beide jederzeit gehen.',
       },
+      secondChance: {
+        heading: 'Die zweite Chance einer Flasche',
+        body: 'Eine Flasche ist erst verbraucht, wenn ihr je {{messagesToTake}} Nachrichten gesendet habt. Endet das Gespräch früher, treibt sie weiter, ausser wer sie schrieb, nimmt sie aus dem Meer. Ihre {{driftDays}} Tage laufen die ganze Zeit weiter.',
+      },
+      silence: {
+        heading: 'Wenn es still wird',
+        body: 'Bis ihr diese Nachrichten gesendet oder euch gezeigt habt, beendet Stille das Gespräch: nach {{finderHours}} Stunden, wenn die findende Person nichts schreibt, oder {{replyDays}} Tage nach einer unbeantworteten Nachricht. Hast du diese nie gelesen, warten deine Flaschen, bis du zurück bist.',
+      },
+      watch: {
+        heading: 'Wenn es nichts Neues gibt',
+        body: 'Auf Wunsch sagen wir dir, wenn eine Flasche vorbeitreibt, höchstens einmal am Tag. Sie ist nicht für dich reserviert. Wir hören auf, wenn du es ausschaltest, ein Gespräch beginnst oder {{missedCalls}}-mal in Folge nicht kommst.',
+      },
       checks: {
         heading: 'So setzen wir sie durch',
         body: 'Software prüft jede Flasche und jede Nachricht. Was sie ablehnt oder markiert, sieht sich die Moderation an. Verstösse senken deinen Vertrauenswert und können zu einer Verwarnung oder einer vorläufigen oder dauerhaften Sperre führen. Du erfährst, warum und wo du Einsprache erheben kannst.',
       },
       report: {
         heading: 'Melden',
-        body: 'Du kannst eine Flasche melden, die du hältst, oder ein Gespräch bis {{reportDays}} Tage nach seinem Ende. Die andere Person sieht nur, dass du gegangen bist.',
+        body: 'Du kannst eine Flasche bis {{reportDays}} Tage nach dem Fund melden, ein Gespräch bis {{reportDays}} Tage nach seinem Ende. Die andere Person sieht nur, dass du gegangen bist. Wir sagen dir, wenn entschieden ist.',
       },
     },
   },
@@ -32,11 +44,15 @@ export const pages: Catalogue<typeof en.pages> = {
     parts: {
       kept: {
         heading: 'Was wir speichern',
-        body: 'E-Mail-Adresse, Geburtsdatum, Land, Sprache, Profil, Passkeys, Flaschen, Gespräche, Vertrauenswert, Meldungen und Abo. Es gibt weder Werbung noch Tracker, und wir fragen nie, wo du bist. Eine Sitzung endet nach {{sessionDays}} Tagen ohne Nutzung.',
+        body: 'E-Mail-Adresse, Geburtsdatum, Land, Sprache, Profil, Passkeys, Flaschen, Funde, Gespräche und wie weit du sie gelesen hast, Vertrauenswert, Meldungen, Blockierungen, Abo und deine Wahl bei Mitteilungen. Es gibt weder Werbung noch Tracker, und wir fragen nie, wo du bist. Eine Sitzung endet nach {{sessionDays}} Tagen ohne Nutzung.',
       },
       members: {
         heading: 'Was andere Mitglieder sehen',
-        body: 'Deine Worte, in jedem Gespräch unter einem neuen Pseudonym. Wenn ihr euch beide zeigt: Foto, Vorname, Alter, Links und Bio. Nie deine E-Mail-Adresse, dein Geburtsdatum oder deinen Vertrauenswert.',
+        body: 'Deine Worte, in jedem Gespräch unter einem neuen Pseudonym. Wenn ihr euch beide zeigt: eine Karte mit Foto, Vorname, Alter, Links und Bio. Dein Gegenüber behält sie, ausser du blockierst es, es wird dauerhaft gesperrt oder du löschst dein Konto. Nie sieht es deine E-Mail-Adresse, dein Geburtsdatum, deinen Vertrauenswert oder ob du eine Nachricht gelesen hast.',
+      },
+      notices: {
+        heading: 'E-Mails und Mitteilungen',
+        body: 'Wir melden dir, was du in der App nicht gesehen hast: eine Nachricht, das Zeigen oder die Anfrage dazu, ein beendetes Gespräch, eine abgelaufene Flasche und auf Wunsch eine, die vorbeitreibt. Bist du mit Schreiben dran, erinnern wir dich höchstens einmal. Nichts davon enthält Namen, Pseudonyme oder Inhalte. Du kannst es in den Einstellungen ausschalten.',
       },
       face: {
         heading: 'Dein Gesicht',
@@ -44,15 +60,23 @@ export const pages: Catalogue<typeof en.pages> = {
       },
       moderators: {
         heading: 'Was die Moderation sieht',
-        body: 'Nachrichten sind nicht Ende-zu-Ende-verschlüsselt: Software prüft jede einzelne. Die Moderation sieht, was gemeldet, markiert oder abgelehnt wurde, das Gespräch dazu und Gesichtsprüfungen, die einen Menschen brauchen. Jede Einsicht in ein Gespräch oder ein Gesicht wird protokolliert.',
+        body: 'Nachrichten sind nicht Ende-zu-Ende-verschlüsselt: Software prüft jede einzelne. Die Moderation sieht eine gemeldete Flasche, ein gemeldetes Gespräch in voller Länge, einen markierten oder abgelehnten Text mit den Nachrichten davor sowie Gesichtsprüfungen und Fotos, die einen Menschen brauchen. Andere Gespräche kann sie nicht durchsehen.\n\nSie sieht auch E-Mail-Adresse, Alter, Land, Abo, Vertrauensverlauf, Verwarnungen und die Zahl der Meldungen, und dein Profil, wenn du minderjährig sein könntest oder nach dem Zeigen gemeldet wirst. Jede Einsicht wird protokolliert. Der Fall einer mutmasslich minderjährigen Person kann mit den Adressen der Beteiligten an die Polizei gehen.',
       },
       deletion: {
         heading: 'Export und Löschung',
-        body: 'Beides findest du in den Einstellungen. Profil, Vorlage, Flaschen, Passkeys und gezeigte Karten werden sofort gelöscht. Deine Nachrichten bleiben {{messageDays}} Tage unter deinem Pseudonym, damit sie gemeldet werden können. Beweise bleiben, solange ein Fall offen ist oder bei den Behörden liegt.',
+        body: 'Beides findest du in den Einstellungen. Adresse, Geburtsdatum, Profil, Vorlage, Flaschen, Passkeys, gezeigte Karten und Premium werden sofort gelöscht.',
+      },
+      outlives: {
+        heading: 'Was dein Konto überdauert',
+        body: 'Deine Nachrichten bleiben {{messageDays}} Tage unter deinem Pseudonym, damit sie gemeldet werden können. Beweise bleiben, solange ein Fall offen ist oder bei den Behörden liegt. Das Protokoll der Moderation sowie Grund und Ausgang von Meldungen bleiben dauerhaft unter einer Zufallsnummer, ohne deine Worte.',
       },
       rejoining: {
         heading: 'Wenn du zurückkommst',
-        body: 'Ein Hash deiner Adresse mit geheimem Schlüssel bewahrt Vertrauenswert, Monatskontingent und eine vorläufige Sperre {{standingDays}} Tage lang, eine dauerhafte Sperre für immer.',
+        body: 'Wir behalten einen Hash deines Postfachs mit geheimem Schlüssel, in jeder Schreibweise, und nie die Adresse selbst. Er bewahrt dein Kontingent bis Monatsende; Vertrauenswert, eine abgelehnte Gesichtsprüfung und eine vorläufige Sperre {{standingDays}} Tage lang; eine dauerhafte Sperre für immer; und eine Blockierung, solange die blockierende Person ein Konto hat.',
+      },
+      complain: {
+        heading: 'Wo du dich beschweren kannst',
+        body: 'Schreib uns, um deine Daten einzusehen, zu berichtigen, zu löschen oder ihrer Nutzung zu widersprechen. Du kannst dich auch an den EDÖB in der Schweiz (edoeb.admin.ch) oder an die CNIL in Frankreich (cnil.fr) wenden.',
       },
     },
   },
@@ -69,7 +93,7 @@ export const pages: Catalogue<typeof en.pages> = {
       },
       report: {
         heading: 'Wenn jemand minderjährig wirkt',
-        body: 'Melde die Flasche oder das Gespräch mit diesem Grund. Das Konto wird sofort vorläufig gesperrt und als Erstes geprüft. Die Moderation gibt es wieder frei oder übergibt den Fall den Behörden.',
+        body: 'Melde die Flasche oder das Gespräch mit diesem Grund. Sofort wird das Konto vorläufig gesperrt oder seine Flasche verborgen, und der Fall wird als Erstes geprüft. Die Moderation gibt es wieder frei oder übergibt den Fall den Behörden. Auch wer ein Alter unter {{adultAge}} nennt, wird vorläufig gesperrt.',
       },
       help: {
         heading: 'Wenn ein Kind in Gefahr ist',
@@ -96,6 +120,10 @@ export const pages: Catalogue<typeof en.pages> = {
         heading: 'Aufhören',
         body: 'Du kannst dein Konto jederzeit löschen. Bei Verstössen können wir es vorläufig oder dauerhaft sperren. Deine Daten kannst du auch dann exportieren und löschen.',
       },
+      complain: {
+        heading: 'Wo du dich beschweren kannst',
+        body: 'Schreib zuerst uns. In der Schweiz kannst du unlautere Geschäftspraktiken dem SECO melden (seco.admin.ch). In Frankreich gibt es SignalConso (signal.conso.gouv.fr) und, wenn es um unsere Moderation geht, die Arcom (arcom.fr).',
+      },
     },
   },
   contact: {
@@ -110,5 +138,10 @@ export const pages: Catalogue<typeof en.pages> = {
         body: 'Wähle «Melden» bei der Flasche oder im Gespräch. Das geht mit allem Nötigen direkt an die Moderation.',
       },
     },
+  },
+  updated: 'Stand: {{date, datetime(dateStyle: long)}}',
+  operator: {
+    title: 'Wer Bottle betreibt',
+    hosting: 'Wo deine Daten liegen: {{country}}',
   },
 };

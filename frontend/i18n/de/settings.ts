@@ -38,7 +38,7 @@ export const settings: Catalogue<typeof en.settings> = {
     erasedJoining:
       'Adresse, Geburtsdatum, Profil und Gesichtsvorlage werden sofort gelöscht, Bilder bei der Moderation nach deren Entscheid. Das ist endgültig.',
     rejoining:
-      'Kommst du innert {{standingDays}} Tagen zurück, gelten Vertrauenswert, Kontingent, eine vorläufige Sperre und eine abgelehnte Gesichtsprüfung wieder. Eine dauerhafte Sperre und Blockierungen durch andere bleiben.',
+      'Kommst du innert {{standingDays}} Tagen zurück, gelten Vertrauenswert und Sanktionen wieder. Dauerhafte Sperren und Blockierungen durch andere bleiben.',
     confirm: 'Endgültig löschen',
     done: 'Dein Konto ist gelöscht.',
   },

@@ -35,7 +35,7 @@ export const settings = {
     erasedJoining:
       'Your address, birth date, profile and face template are erased now. Pictures that a moderator is reviewing go after their decision. This can’t be undone.',
     rejoining:
-      'If you rejoin within {{standingDays}} days, your trust score, quota, any suspension and a declined face check come back. A ban stays for good, and whoever blocked you still does.',
+      'If you rejoin within {{standingDays}} days, your trust score and any sanction come back. Bans and others’ blocks stay.',
     confirm: 'Delete for good',
     done: 'Your account is deleted.',
   },

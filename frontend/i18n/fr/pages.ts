@@ -17,13 +17,25 @@ export const pages: Catalogue<typeof en.pages> = {
         heading: 'Se dévoiler à deux, ou pas du tout',
         body: 'Les numéros, adresses e-mail, liens et pseudos sont refusés tant que vous ne vous êtes pas dévoilés. Un tel refus ne coûte aucun point. Chacun peut partir à tout moment.',
       },
+      secondChance: {
+        heading: 'La seconde chance d’une bouteille',
+        body: 'Une bouteille n’a fini son voyage que lorsque vous avez envoyé {{messagesToTake}} messages chacun. Si la conversation se termine avant, elle repart à la dérive, sauf si la personne qui l’a écrite la retire. Ses {{driftDays}} jours continuent de s’écouler pendant ce temps.',
+      },
+      silence: {
+        heading: 'En cas de silence',
+        body: 'Avant ces messages ou un dévoilement, le silence met fin à la conversation : après {{finderHours}} heures si la personne qui a trouvé la bouteille n’écrit rien, ou {{replyDays}} jours après un message resté sans réponse. Si tu n’as pas lu ce message, tes bouteilles attendent ton retour.',
+      },
+      watch: {
+        heading: 'S’il n’y a rien de nouveau',
+        body: 'Tu peux nous demander de te prévenir quand une bouteille passe, une fois par jour au plus. Elle ne t’est pas réservée. Nous arrêtons si tu coupes l’alerte, commences une conversation ou ne viens pas {{missedCalls}} fois de suite.',
+      },
       checks: {
         heading: 'Comment les règles s’appliquent',
         body: 'Un logiciel vérifie chaque bouteille et chaque message, et la modération revoit ce qu’il refuse ou signale. Enfreindre les règles fait baisser ton score de confiance, et peut mener à un avertissement, une suspension ou un bannissement. Nous te disons pourquoi, et où contester.',
       },
       report: {
         heading: 'Signaler',
-        body: 'Tu peux signaler une bouteille que tu tiens, ou une conversation jusqu’à {{reportDays}} jours après sa fin. L’autre personne ne voit que ton départ.',
+        body: 'Tu peux signaler une bouteille pendant {{reportDays}} jours après l’avoir trouvée, ou une conversation jusqu’à {{reportDays}} jours après sa fin. L’autre personne ne voit que ton départ. Nous te prévenons une fois la décision prise.',
       },
     },
   },
@@ -32,11 +44,15 @@ export const pages: Catalogue<typeof en.pages> = {
     parts: {
       kept: {
         heading: 'Ce que nous gardons',
-        body: 'Ton adresse e-mail, ta date de naissance, ton pays, ta langue, ton profil, tes clés d’accès, tes bouteilles, tes conversations, ton score de confiance, tes signalements et ton abonnement. Il n’y a ni publicité ni traceur, et nous ne demandons jamais ta position. Une session prend fin après {{sessionDays}} jours sans usage.',
+        body: 'Ton adresse e-mail, ta date de naissance, ton pays, ta langue, ton profil, tes clés d’accès, tes bouteilles lancées et trouvées, tes conversations et jusqu’où tu les as lues, ton score de confiance, tes signalements, tes blocages, ton abonnement et tes choix de notifications. Il n’y a ni publicité ni traceur, et nous ne demandons jamais ta position. Une session prend fin après {{sessionDays}} jours sans usage.',
       },
       members: {
         heading: 'Ce que voient les autres membres',
-        body: 'Tes mots, sous un nouvel alias à chaque conversation. Une fois que vous vous êtes dévoilés : ta photo, ton prénom, ton âge, tes liens et ta bio. Jamais ton adresse e-mail, ta date de naissance ni ton score.',
+        body: 'Tes mots, sous un nouvel alias à chaque conversation. Une fois que vous vous êtes dévoilés : une carte avec ta photo, ton prénom, ton âge, tes liens et ta bio. L’autre personne la garde, sauf si tu la bloques, si elle est bannie ou si tu supprimes ton compte. Elle ne voit jamais ton adresse e-mail, ta date de naissance, ton score, ni si tu as lu un message.',
+      },
+      notices: {
+        heading: 'E-mails et notifications',
+        body: 'Nous te prévenons de ce que tu n’as pas vu dans l’app : un message, un dévoilement ou sa demande, une conversation terminée, une bouteille expirée et, si tu l’as demandé, une bouteille qui passe. Quand c’est à toi d’écrire, nous pouvons te le rappeler une fois. Ces avis ne contiennent ni nom, ni alias, ni extrait. Tu peux les couper dans les réglages.',
       },
       face: {
         heading: 'Ton visage',
@@ -44,15 +60,23 @@ export const pages: Catalogue<typeof en.pages> = {
       },
       moderators: {
         heading: 'Ce que voit la modération',
-        body: 'Les messages ne sont pas chiffrés de bout en bout : un logiciel vérifie chacun d’eux. La modération voit ce qui a été signalé ou refusé, la conversation qui l’entoure, et les vérifications qui demandent un avis humain. Chaque consultation d’une conversation ou d’un visage est consignée.',
+        body: 'Les messages ne sont pas chiffrés de bout en bout : un logiciel vérifie chacun d’eux. La modération voit une bouteille signalée, une conversation signalée en entier, un texte douteux ou refusé avec les messages qui le précèdent, et les vérifications et photos qui demandent un avis humain. Elle ne peut pas parcourir les autres conversations.\n\nElle voit aussi ton adresse e-mail, ton âge, ton pays, ton offre, l’historique de ton score, tes avertissements et le nombre de signalements, ainsi que ton profil en cas de doute sur ta majorité ou de signalement après un dévoilement. Chaque consultation est consignée. Le dossier d’un mineur présumé peut être transmis à la police, avec les adresses des personnes concernées.',
       },
       deletion: {
         heading: 'Export et suppression',
-        body: 'Les deux se trouvent dans les réglages. La suppression efface aussitôt ton profil, ton empreinte, tes bouteilles, tes clés d’accès et tes cartes dévoilées. Tes messages restent {{messageDays}} jours sous ton alias, pour pouvoir être signalés. Les preuves restent tant qu’un dossier est en attente ou transmis aux autorités.',
+        body: 'Les deux se trouvent dans les réglages. La suppression efface aussitôt ton adresse, ta date de naissance, ton profil, ton empreinte, tes bouteilles, tes clés d’accès, tes cartes dévoilées et ton Premium.',
+      },
+      outlives: {
+        heading: 'Ce qui survit à ton compte',
+        body: 'Tes messages restent {{messageDays}} jours sous ton alias, pour pouvoir être signalés. Les preuves restent tant qu’un dossier est en attente ou transmis aux autorités. Le journal de la modération, ainsi que le motif et l’issue des signalements, restent sans limite de durée sous un numéro aléatoire, sans tes mots.',
       },
       rejoining: {
         heading: 'Si tu reviens',
-        body: 'Une empreinte illisible de ton adresse (un hachage à clé) nous permet de conserver ton score, le quota du mois et une éventuelle suspension pendant {{standingDays}} jours, et un bannissement pour toujours.',
+        body: 'Nous gardons une empreinte illisible de ta boîte e-mail (un hachage à clé), quelle qu’en soit la graphie, et jamais l’adresse elle-même. Elle conserve ton quota jusqu’à la fin du mois ; ton score, une vérification refusée et une suspension pendant {{standingDays}} jours ; un bannissement pour toujours ; et un blocage tant que la personne qui l’a décidé a un compte.',
+      },
+      complain: {
+        heading: 'Où te plaindre',
+        body: 'Pour consulter, corriger ou effacer tes données, ou t’opposer à leur usage, écris-nous. Tu peux aussi saisir le Préposé fédéral à la protection des données et à la transparence en Suisse (edoeb.admin.ch), ou la CNIL en France (cnil.fr).',
       },
     },
   },
@@ -69,7 +93,7 @@ export const pages: Catalogue<typeof en.pages> = {
       },
       report: {
         heading: 'Si quelqu’un semble mineur',
-        body: 'Signale la bouteille ou la conversation en donnant ce motif. Le compte est aussitôt suspendu et passe en tête de la file de modération, qui le rétablit ou transmet le dossier aux autorités.',
+        body: 'Signale la bouteille ou la conversation en donnant ce motif. Le compte est aussitôt suspendu, ou sa bouteille cachée, et le dossier passe en tête de la file de modération, qui rétablit le compte ou saisit les autorités. Dire qu’on a moins de {{adultAge}} ans suspend aussi le compte.',
       },
       help: {
         heading: 'Si un enfant est en danger',
@@ -96,6 +120,10 @@ export const pages: Catalogue<typeof en.pages> = {
         heading: 'Partir',
         body: 'Tu peux supprimer ton compte à tout moment. Nous pouvons suspendre ou bannir un compte qui enfreint les règles ; ses données restent exportables et supprimables.',
       },
+      complain: {
+        heading: 'Où te plaindre',
+        body: 'Écris-nous d’abord. En Suisse, tu peux signaler une pratique commerciale déloyale au SECO (seco.admin.ch). En France, passe par SignalConso (signal.conso.gouv.fr), ou par l’Arcom (arcom.fr) s’il s’agit de notre modération.',
+      },
     },
   },
   contact: {
@@ -110,5 +138,10 @@ export const pages: Catalogue<typeof en.pages> = {
         body: 'Choisis « Signaler » sur la bouteille ou dans la conversation. La modération reçoit ton signalement directement, avec ce qu’il lui faut.',
       },
     },
+  },
+  updated: 'Mis à jour le {{date, datetime(dateStyle: long)}}',
+  operator: {
+    title: 'Qui exploite Bottle',
+    hosting: 'Pays où tes données sont hébergées : {{country}}',
   },
 };

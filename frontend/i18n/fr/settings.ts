@@ -38,7 +38,7 @@ export const settings: Catalogue<typeof en.settings> = {
     erasedJoining:
       'Ton adresse, ta date de naissance, ton profil et ton empreinte faciale sont effacés tout de suite, et les photos en cours d’examen dès la décision prise. C’est irréversible.',
     rejoining:
-      'Si tu reviens dans les {{standingDays}} jours, tu retrouves ton score de confiance, ton quota et, le cas échéant, ta suspension ou ta vérification refusée. Un bannissement est définitif, et les blocages te visant demeurent.',
+      'Si tu reviens dans les {{standingDays}} jours, tu retrouves ton score et toute sanction. Bannissements et blocages subis demeurent.',
     confirm: 'Oui, supprimer',
     done: 'Ton compte est supprimé.',
   },

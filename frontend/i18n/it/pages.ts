@@ -17,13 +17,25 @@ export const pages: Catalogue<typeof en.pages> = {
         heading: 'Ci si svela in due, o per niente',
         body: 'Numeri di telefono, e-mail, link e profili social sono rifiutati finché non vi svelate. Provarci non costa punti. Ognuno può andarsene quando vuole.',
       },
+      secondChance: {
+        heading: 'La seconda occasione di una bottiglia',
+        body: 'Una bottiglia finisce il suo viaggio solo quando avete inviato {{messagesToTake}} messaggi a testa. Se la conversazione si chiude prima, torna alla deriva, a meno che chi l’ha scritta non la ritiri. Intanto i suoi {{driftDays}} giorni continuano a scorrere.',
+      },
+      silence: {
+        heading: 'Se cala il silenzio',
+        body: 'Finché non avete inviato quei messaggi o non vi siete svelati, il silenzio chiude la conversazione: dopo {{finderHours}} ore se chi ha trovato la bottiglia non scrive, o {{replyDays}} giorni dopo un messaggio senza risposta. Se non lo hai mai letto, le tue bottiglie aspettano il tuo ritorno.',
+      },
+      watch: {
+        heading: 'Se non c’è niente di nuovo',
+        body: 'Puoi chiederci di avvisarti quando passa una bottiglia, al massimo una volta al giorno. Non è riservata a te. Smettiamo se disattivi l’avviso, inizi una conversazione o non vieni per {{missedCalls}} volte di fila.',
+      },
       checks: {
         heading: 'Come le facciamo rispettare',
         body: 'Un software controlla ogni bottiglia e messaggio, e la moderazione rivede ciò che rifiuta o segnala. Violare le regole abbassa il punteggio di fiducia e può portare a un avviso, una sospensione o un bando. Ti diciamo perché, e dove fare ricorso.',
       },
       report: {
         heading: 'Segnalare',
-        body: 'Puoi segnalare una bottiglia che hai in mano, o una conversazione fino a {{reportDays}} giorni dopo la chiusura. L’altra persona vede solo che l’hai lasciata.',
+        body: 'Puoi segnalare una bottiglia fino a {{reportDays}} giorni dopo averla trovata, o una conversazione fino a {{reportDays}} giorni dopo la chiusura. L’altra persona vede solo che l’hai lasciata. Ti avvisiamo quando c’è una decisione.',
       },
     },
   },
@@ -32,11 +44,15 @@ export const pages: Catalogue<typeof en.pages> = {
     parts: {
       kept: {
         heading: 'Cosa conserviamo',
-        body: 'Indirizzo e-mail, data di nascita, paese, lingua, profilo, passkey, bottiglie, conversazioni, punteggio di fiducia, segnalazioni e abbonamento. Non ci sono pubblicità né tracker, e non chiediamo mai dove sei. Una sessione scade dopo {{sessionDays}} giorni di inattività.',
+        body: 'Indirizzo e-mail, data di nascita, paese, lingua, profilo, passkey, bottiglie lanciate e trovate, conversazioni e fin dove le hai lette, punteggio di fiducia, segnalazioni, blocchi, abbonamento e scelte sulle notifiche. Non ci sono pubblicità né tracker, e non chiediamo mai dove sei. Una sessione scade dopo {{sessionDays}} giorni di inattività.',
       },
       members: {
         heading: 'Cosa vedono gli altri membri',
-        body: 'Le tue parole, con un nuovo alias in ogni conversazione. Quando vi svelate: foto, nome, età, link e bio. Mai l’indirizzo e-mail, la data di nascita o il punteggio.',
+        body: 'Le tue parole, con un nuovo alias in ogni conversazione. Quando vi svelate: una scheda con foto, nome, età, link e bio. L’altra persona la conserva, a meno che tu la blocchi, venga bandita o tu elimini l’account. Non vede mai l’indirizzo e-mail, la data di nascita, il punteggio, né se hai letto un messaggio.',
+      },
+      notices: {
+        heading: 'E-mail e notifiche',
+        body: 'Ti avvisiamo di ciò che non hai visto nell’app: un messaggio, uno svelamento o la sua richiesta, una chiusura, una bottiglia scaduta e, se lo hai chiesto, una che passa. Quando tocca a te scrivere, possiamo ricordartelo una volta. Nessun avviso contiene nomi, alias o testi. Puoi disattivarli nelle Impostazioni.',
       },
       face: {
         heading: 'Il tuo volto',
@@ -44,15 +60,23 @@ export const pages: Catalogue<typeof en.pages> = {
       },
       moderators: {
         heading: 'Cosa vede la moderazione',
-        body: 'I messaggi non sono cifrati end-to-end: un software li controlla tutti. La moderazione vede ciò che è stato segnalato o rifiutato, la conversazione attorno e le verifiche del volto che richiedono una persona. Ogni accesso a una conversazione o a un volto è registrato.',
+        body: 'I messaggi non sono cifrati end-to-end: un software li controlla tutti. La moderazione vede una bottiglia segnalata, una conversazione segnalata per intero, un testo dubbio o rifiutato con i messaggi che lo precedono, e le verifiche e le foto che richiedono una persona. Non può sfogliare le altre conversazioni.\n\nVede anche indirizzo e-mail, età, paese, piano, storico del punteggio, avvisi e numero di segnalazioni, e il tuo profilo se potresti essere minorenne o ricevi una segnalazione dopo uno svelamento. Ogni accesso è registrato. Il caso di un presunto minorenne può andare alla polizia, con gli indirizzi delle persone coinvolte.',
       },
       deletion: {
         heading: 'Esportare ed eliminare',
-        body: 'Trovi tutto nelle Impostazioni. L’eliminazione cancella subito profilo, impronta, bottiglie, passkey e schede svelate. I messaggi restano con il tuo alias per {{messageDays}} giorni, perché si possano segnalare. Le prove restano finché un caso è aperto o in mano alle autorità.',
+        body: 'Trovi tutto nelle Impostazioni. L’eliminazione cancella subito indirizzo, data di nascita, profilo, impronta, bottiglie, passkey, schede svelate e Premium.',
+      },
+      outlives: {
+        heading: 'Cosa resta dopo l’account',
+        body: 'I messaggi restano con il tuo alias per {{messageDays}} giorni, perché si possano segnalare. Le prove restano finché un caso è aperto o in mano alle autorità. Il registro della moderazione, e il motivo e l’esito delle segnalazioni, restano per sempre sotto un numero casuale, senza le tue parole.',
       },
       rejoining: {
         heading: 'Se torni',
-        body: 'Un hash con chiave del tuo indirizzo conserva punteggio di fiducia, quota del mese ed eventuale sospensione per {{standingDays}} giorni, e un bando per sempre.',
+        body: 'Conserviamo un hash con chiave della tua casella, comunque sia scritta, e mai l’indirizzo stesso. Mantiene la quota fino a fine mese; punteggio di fiducia, verifica rifiutata ed eventuale sospensione per {{standingDays}} giorni; un bando per sempre; e un blocco finché chi lo ha deciso ha un account.',
+      },
+      complain: {
+        heading: 'Dove reclamare',
+        body: 'Per consultare, correggere o cancellare i tuoi dati, o opporti al loro uso, scrivici. Puoi anche rivolgerti all’Incaricato federale della protezione dei dati e della trasparenza in Svizzera (edoeb.admin.ch), o alla CNIL in Francia (cnil.fr).',
       },
     },
   },
@@ -69,7 +93,7 @@ export const pages: Catalogue<typeof en.pages> = {
       },
       report: {
         heading: 'Se qualcuno sembra minorenne',
-        body: 'Segnala la bottiglia o la conversazione con questo motivo. L’account è sospeso subito e passa in cima alla coda della moderazione, che lo ripristina o trasmette il caso alle autorità.',
+        body: 'Segnala la bottiglia o la conversazione con questo motivo. L’account è subito sospeso, o la sua bottiglia nascosta, e il caso passa in cima alla coda della moderazione, che ripristina l’account o informa le autorità. Anche dichiarare meno di {{adultAge}} anni sospende l’account.',
       },
       help: {
         heading: 'Se un minore è in pericolo',
@@ -96,6 +120,10 @@ export const pages: Catalogue<typeof en.pages> = {
         heading: 'Andarsene',
         body: 'Puoi eliminare l’account quando vuoi. Possiamo sospendere o bandire chi viola le regole, che può comunque esportare ed eliminare i propri dati.',
       },
+      complain: {
+        heading: 'Dove reclamare',
+        body: 'Prima scrivi a noi. In Svizzera puoi segnalare pratiche commerciali sleali alla SECO (seco.admin.ch). In Francia usa SignalConso (signal.conso.gouv.fr), o rivolgiti all’Arcom (arcom.fr) se riguarda la nostra moderazione.',
+      },
     },
   },
   contact: {
@@ -110,5 +138,10 @@ export const pages: Catalogue<typeof en.pages> = {
         body: 'Usa Segnala sulla bottiglia o nella conversazione. Arriva dritto alla moderazione, con tutto ciò che serve.',
       },
     },
+  },
+  updated: 'Ultima modifica: {{date, datetime(dateStyle: long)}}',
+  operator: {
+    title: 'Chi gestisce Bottle',
+    hosting: 'Dove sono conservati i tuoi dati: {{country}}',
   },
 };

@@ -38,7 +38,7 @@ export const settings: Catalogue<typeof en.settings> = {
     erasedJoining:
       'Indirizzo, data di nascita, profilo e impronta del volto sono cancellati subito, le foto in esame dopo la decisione. È irreversibile.',
     rejoining:
-      'Se torni entro {{standingDays}} giorni, ritrovi punteggio di fiducia, quota ed eventuale sospensione o verifica rifiutata. Un bando è definitivo, e i blocchi degli altri restano.',
+      'Se torni entro {{standingDays}} giorni, ritrovi punteggio ed eventuali sanzioni. Bandi e blocchi subiti restano.',
     confirm: 'Sì, elimina',
     done: 'Account eliminato.',
   },

@@ -32,7 +32,13 @@ export function PurchaseButtons({
     <>
       <ErrorText centred error={failureOf(buying.error ?? restoring.error)} />
       {restoring.isSuccess && !isStale && (
-        <Text role="status" variant="small" centred colour={hasPurchase ? 'success' : 'hint'}>
+        <Text
+          role="status"
+          aria-live="polite"
+          variant="small"
+          centred
+          colour={hasPurchase ? 'success' : 'hint'}
+        >
           {t(hasPurchase ? 'restored' : 'nothingToRestore')}
         </Text>
       )}

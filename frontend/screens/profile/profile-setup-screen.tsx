@@ -8,6 +8,7 @@ import { Screen } from '../../components/screen';
 import { EmptyState } from '../../components/states';
 import { StepBar } from '../../components/step-bar';
 import { StopJoiningLink } from '../../components/stop-joining-link';
+import { useBackHandler } from '../../components/use-back-handler';
 import { useSaveSetupStepMutation, useSetupStepQuery } from '../../store/profile';
 import { PhotoField } from './photo-field';
 import { BioField, LinkFields, NameField } from './profile-fields';
@@ -36,6 +37,8 @@ function Setup({ profile, reached }: { profile: OwnProfile; reached: number }): 
   const [saveStep] = useSaveSetupStepMutation();
   const [index, setIndex] = useState(() => Math.max(reached, resumeAt(profile)));
   const question = QUESTIONS[index];
+  const back = (): void => setIndex(index - 1);
+  useBackHandler(question !== undefined, back);
 
   if (!question) {
     return (
@@ -67,9 +70,7 @@ function Setup({ profile, reached }: { profile: OwnProfile; reached: number }): 
   return (
     <Screen
       key={question}
-      header={
-        <StepBar step={index + 1} count={QUESTIONS.length} onBack={() => setIndex(index - 1)} />
-      }
+      header={<StepBar step={index + 1} count={QUESTIONS.length} onBack={back} />}
       footer={
         Fields ? (
           <>

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 import {
   cachedFiles,
   watchUploads,
@@ -180,4 +181,15 @@ test('a save whose answer is lost counts once the server shows it', async () => 
   type('Bio', 'Lakes.');
   await press('Save');
   expect(currentRoute()?.name).toBe('Tabs');
+});
+
+test('Android’s Back goes to the question before, and keeps what was typed', async () => {
+  const listen = jest.spyOn(BackHandler, 'addEventListener');
+  await open(ProfileSetupScreen, { ...EMPTY, firstName: 'Léa' });
+  type('Link 1', 'instagram.com/lea');
+
+  act(() => expect(listen.mock.lastCall[1]()).toBe(true));
+  expect(screen.getByLabelText('First name')).toHaveDisplayValue('Léa');
+  await press('Continue');
+  expect(screen.getByLabelText('Link 1')).toHaveDisplayValue('instagram.com/lea');
 });

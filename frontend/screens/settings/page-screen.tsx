@@ -1,20 +1,33 @@
-import { ADULT_AGE, REPORT_WINDOW_DAYS, SESSION_IDLE_DAYS } from '@bottle/protocol/limits';
+import {
+  ADULT_AGE,
+  DRIFT_DAYS,
+  MESSAGES_TO_TAKE,
+  REPORT_WINDOW_DAYS,
+  SESSION_IDLE_DAYS,
+  SILENCE_HOURS,
+  WATCH,
+} from '@bottle/protocol/limits';
 import { MESSAGES_KEPT_DAYS, STANDING_KEPT_DAYS } from '@bottle/protocol/retention';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { Screen } from '../../components/screen';
 import { Text } from '../../components/text';
 import { TopBar } from '../../components/top-bar';
 import type { ScreenProps } from '../../routes/routes';
-import { useAppSelector } from '../../store/hooks';
-import { selectConfig } from '../../store/me';
-import { SPACE } from '../../theme/measures';
-import { WriteTo } from './write-to';
+import { Operator } from './operator';
+import { PagePart } from './page-part';
+
+/** Move it on whenever the meaning of a page in `i18n/` changes. Without a zone, it is local time. */
+const LAST_CHANGED = new Date('2027-01-06T12:00');
 
 /** The pages quote the code's own limits, so that they can't drift apart. */
 const FIGURES = {
   adultAge: ADULT_AGE,
+  driftDays: DRIFT_DAYS,
+  messagesToTake: MESSAGES_TO_TAKE,
+  finderHours: SILENCE_HOURS.finder.close,
+  replyDays: SILENCE_HOURS.reply.close / 24,
+  missedCalls: WATCH.missedCalls,
   reportDays: REPORT_WINDOW_DAYS,
   sessionDays: SESSION_IDLE_DAYS,
   messageDays: MESSAGES_KEPT_DAYS,
@@ -24,7 +37,6 @@ const FIGURES = {
 export function PageScreen({ navigation, route }: ScreenProps<'Page'>): ReactElement {
   const { t } = useTranslation('pages');
   const { page } = route.params;
-  const contactEmail = useAppSelector((state) => selectConfig(state)?.contactEmail);
   const parts: Record<string, { heading: string; body: string }> = t(`${page}.parts`, {
     returnObjects: true,
     ...FIGURES,
@@ -33,16 +45,12 @@ export function PageScreen({ navigation, route }: ScreenProps<'Page'>): ReactEle
   return (
     <Screen header={<TopBar title={t(`${page}.title`)} onBack={navigation.goBack} />}>
       {Object.values(parts).map(({ heading, body }) => (
-        <View key={heading} style={styles.part}>
-          <Text role="heading" aria-level={2} bold>
-            {heading}
-          </Text>
-          <Text>{body}</Text>
-        </View>
+        <PagePart key={heading} heading={heading} body={body} />
       ))}
-      <WriteTo address={contactEmail} />
+      <Operator />
+      <Text variant="small" colour="hint">
+        {t('updated', { date: LAST_CHANGED })}
+      </Text>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ part: { gap: SPACE.xs, paddingBottom: SPACE.s } });

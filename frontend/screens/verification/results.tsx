@@ -1,6 +1,6 @@
 import type { RetakeReason } from '@bottle/protocol/verification';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { Button } from '../../components/button';
@@ -8,6 +8,7 @@ import { ErrorText } from '../../components/error-text';
 import type { IconName } from '../../components/icon';
 import { Notice } from '../../components/notice';
 import { EmptyState, ErrorState, LoadingState } from '../../components/states';
+import { useAnnouncement } from '../../components/use-announcement';
 import { meApi } from '../../store/me';
 import { failureOf } from '../../store/server';
 import { useVerificationQuery } from '../../store/verification';
@@ -31,9 +32,9 @@ export function Pending(): ReactElement {
   const { error } = meApi.useMeQuery(undefined, { pollingInterval: POLL_MS });
   return (
     <Page actions={<ErrorText centred error={failureOf(error)} />}>
-      <EmptyState icon="shield" title={t('pending.title')} message={t('pending.message')}>
+      <Result icon="shield" title={t('pending.title')} message={t('pending.message')}>
         <ActivityIndicator aria-label={t('common:loading')} size="large" color={colours.accent} />
-      </EmptyState>
+      </Result>
     </Page>
   );
 }
@@ -42,13 +43,13 @@ export function Retake({ reason, onStart }: StartProps & { reason: RetakeReason 
   const { t } = useTranslation('verification');
   return (
     <Page actions={<StartButton label={t('retake.start')} onStart={onStart} />}>
-      <EmptyState
+      <Result
         icon={RETAKE_ICONS[reason]}
         title={t(`retake.${reason}.title`)}
         message={t(`retake.${reason}.message`)}
       >
         <Notice message={t('retake.free')} />
-      </EmptyState>
+      </Result>
     </Page>
   );
 }
@@ -72,15 +73,15 @@ export function Failed({ onStart }: StartProps): ReactElement {
   if (data.attemptsLeft === 0) {
     return (
       <Page actions={<ContactButton />}>
-        <EmptyState icon="x-circle" title={t('declined.title')} message={t('declined.message')} />
+        <Result icon="x-circle" title={t('declined.title')} message={t('declined.message')} />
       </Page>
     );
   }
   return (
     <Page actions={<StartButton label={t('common:retry')} onStart={onStart} />}>
-      <EmptyState icon="alert-circle" title={t('failed.title')} message={t('failed.message')}>
+      <Result icon="alert-circle" title={t('failed.title')} message={t('failed.message')}>
         <Notice message={t('failed.left', { count: data.attemptsLeft })} />
-      </EmptyState>
+      </Result>
     </Page>
   );
 }
@@ -89,9 +90,15 @@ export function InReview(): ReactElement {
   const { t } = useTranslation('verification');
   return (
     <Page actions={<ContactButton />}>
-      <EmptyState icon="clock" title={t('review.title')} message={t('review.message')} />
+      <Result icon="clock" title={t('review.title')} message={t('review.message')} />
     </Page>
   );
+}
+
+/** It arrives with no tap, so a screen reader has to be told. */
+function Result(props: ComponentProps<typeof EmptyState>): ReactElement {
+  useAnnouncement(props.title);
+  return <EmptyState {...props} />;
 }
 
 function ContactButton(): ReactElement {

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { AccessibilityInfo, BackHandler, Linking } from 'react-native';
 import { cachedFiles, watchUploads, writeToCache } from '../../pictures/testing/device';
 import { offline, refusal } from '../../testing/fake-server';
 import { renderScreen } from '../../testing/render';
@@ -200,3 +200,24 @@ test('a shot that lands after the member went back is not left in the cache', as
   expect(mockCamera.shots).toBe(1);
   expect(cachedFiles()).toEqual([]);
 });
+
+test('each prompt is spoken, and so is what follows', async () => {
+  const { server } = await consent({ 'PUT /me/verification': undefined });
+  server.routes['GET /me'] = aMember({ ...JOINING, verification: 'pending' });
+  await followPrompts();
+
+  const spoken = jest.mocked(AccessibilityInfo.announceForAccessibility).mock.calls.flat();
+  expect(spoken.slice(-5)).toEqual([...PROMPTS, 'Checking your pictures']);
+});
+
+test.each(['granted', 'denied'])(
+  'Android’s Back leaves a %s camera, not the app',
+  async (before) => {
+    mockCamera.before = before;
+    const listen = jest.spyOn(BackHandler, 'addEventListener');
+    await consent();
+
+    act(() => expect(listen.mock.lastCall[1]()).toBe(true));
+    expect(screen.getByText('Show us it’s really you')).toBeVisible();
+  },
+);

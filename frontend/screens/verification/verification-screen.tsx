@@ -1,6 +1,7 @@
 import type { Me } from '@bottle/protocol/me';
 import type { RetakeReason, VerificationStep } from '@bottle/protocol/verification';
 import { useState, type ReactElement } from 'react';
+import { useBackHandler } from '../../components/use-back-handler';
 import { useAppSelector } from '../../store/hooks';
 import { selectMe } from '../../store/me';
 import { CameraAccess } from './camera-access';
@@ -19,6 +20,7 @@ export function VerificationScreen(): ReactElement {
 function Attempt({ me }: { me: Me }): ReactElement {
   const [steps, setSteps] = useState<VerificationStep[] | null>(null);
   const leave = (): void => setSteps(null);
+  useBackHandler(steps !== null, leave);
 
   if (steps) {
     return (
