@@ -9,9 +9,8 @@ import { tablesHolding } from '../testing/dump';
 import { onBothDatabases } from '../testing/harness';
 import { recordFlag } from '../trust/screening';
 import { STYLE } from './assets';
-import { moderator, MODERATOR } from './testing/moderator';
+import { moderator, MODERATOR, SENT } from './testing/moderator';
 
-const SENT = { sentTo: 'Cantonal police', sentOn: '2027-03-09' };
 const sanctionOf = async (member) => (await member.get('/me')).body.error?.sanction.reason;
 const offend = (member, take = 0) =>
   member.post('/bottles', { text: `${THREAT} ${take}`, clientId: randomUUID() });
@@ -50,13 +49,13 @@ onBothDatabases('the back office', (app) => {
 
   test('a minor comes first, and a bad-faith report is undone at its author’s cost', async () => {
     await reported('scam');
-    const { author, finder, bottleId } = await reported('minor');
+    const { author, finder } = await reported('minor');
     const office = await moderator(app);
     expect((await office.decideFirst('confirm')).status).toBe(400);
     await office.decideFirst('bad_faith');
 
     expect([(await author.me()).trustScore, (await finder.me()).trustScore]).toEqual([70, 50]);
-    expect((await (await app.member()).find()).id).toBe(bottleId);
+    expect(await author.bottles()).toMatchObject([{ state: 'drifting', anchored: false }]);
     const { html } = await office.visit(`/moderation/members/${finder.id}`);
     expect(html).toContain('1 (1 in bad faith)');
   });
@@ -78,7 +77,7 @@ onBothDatabases('the back office', (app) => {
   test('a low-trust case shows the changes that led to it', async () => {
     await offend(await app.member({ trustScore: 12 }));
     const office = await moderator(app);
-    const { html } = await office.visit((await office.queue())[0]);
+    const { html } = await office.visit((await office.queue())[1]);
     expect(html).toContain('A text broke the rules, to 7');
   });
 
@@ -145,7 +144,7 @@ onBothDatabases('the back office', (app) => {
 
     for (const { id } of [adult, offender]) {
       await transact(app.server.context, async (tx) => {
-        await openCase(tx, { kind: 'age', subjectId: id, suspectedMinor: true });
+        await openCase(tx, { kind: 'age', subjectId: id, suspends: 'age_check' });
         await sanction(tx, id, 'suspended', { reason: 'age_check', note: null, automatic: true });
       });
       await office.decideFirst('pass');

@@ -1,12 +1,16 @@
 import type { TrustEntry } from '@bottle/protocol/trust';
 import { readCase } from '../cases/cases';
 import { caseMessages, keepIdentity, type CaseMessage } from '../cases/evidence';
+import { rejectedMessagesOf, type RejectedMessage } from '../cases/rejected-messages';
 import type { Case } from '../cases/tables';
 import type { Tx } from '../context/transaction';
 import type { Row } from '../database/tables';
 import { actionsOn } from '../moderation/actions';
+import { reportersOf, reportsOf } from '../moderation/case-reports';
+import { chargeFor, refundFor, type Charge } from '../moderation/charges';
+import { removableBottleOf } from '../moderation/consequences';
 import { logAction } from '../moderation/log';
-import type { LogAction } from '../moderation/tables';
+import type { LogAction, Report } from '../moderation/tables';
 import { notFound } from '../platform/errors';
 import { readTrust } from '../trust/score';
 import { readCasePictures, type CasePicture } from '../verification/case-pictures';
@@ -15,18 +19,24 @@ import { emailOf, readMemberRecord, type MemberRecord } from './members';
 import { readPage, type Paged } from './paging';
 
 const MESSAGES_A_PAGE = 200;
-const EVERY_MESSAGE = 2 ** 31;
 
 /** A case with everything needed to decide it. */
 export interface CaseDetails {
   found: Case;
-  report?: Row<'reports'>;
+  reports: Report[];
   subject: MemberRecord;
-  reporter?: MemberRecord;
+  /** By the account that made the report. */
+  reporters: Map<string, MemberRecord>;
   identity?: Row<'case_identities'>;
   pictures: CasePicture[];
   /** Pages count back from the latest message, and each reads oldest first. */
   messages: Paged<CaseMessage>;
+  rejected: RejectedMessage[];
+  /** What upholding the case would cost the member, and what clearing it would give back. */
+  charge: Charge | null;
+  refund: Charge | null;
+  /** The member wrote the reported conversation's bottle, which could drift again. */
+  canRemoveBottle: boolean;
   /** What led to a suspension for low trust. */
   trustChanges?: TrustEntry[];
   log: LogLine[];
@@ -49,6 +59,7 @@ export async function viewCase(
   return assemble(tx, { moderator, found, page, size: MESSAGES_A_PAGE });
 }
 
+/** Holds only the last message: `caseFileParts` reads them all, a few at a time. */
 export async function downloadCase(
   tx: Tx,
   moderator: string,
@@ -59,8 +70,10 @@ export async function downloadCase(
 
   await keepIdentity(tx, found);
   await logAction(tx, { moderator, action: 'download', caseId, memberId: found.subject_id });
+  const details = await assemble(tx, { moderator, found, page: 1, size: 1 });
   return {
-    ...(await assemble(tx, { moderator, found, page: 1, size: EVERY_MESSAGE })),
+    ...details,
+    messages: { ...details.messages, hasMore: false },
     otherEmail: found.other_id && (await emailOf(tx, found.other_id)),
   };
 }
@@ -76,31 +89,34 @@ async function assemble(tx: Tx, { moderator, found, page, size }: Viewing): Prom
   const { db } = tx;
   const { id: caseId, subject_id: memberId } = found;
   const messages = await readPage(caseMessages(tx, found), page, size);
+  const rejected = await rejectedMessagesOf(tx, found);
   const pictures = await readCasePictures(tx, caseId);
   const identity = await db
     .selectFrom('case_identities')
     .selectAll()
     .where('case_id', '=', caseId)
     .executeTakeFirst();
-  const report = await db
-    .selectFrom('reports')
-    .selectAll()
-    .where('case_id', '=', caseId)
-    .executeTakeFirst();
+  const reports = await reportsOf(tx, caseId);
+  const reporters = new Map<string, MemberRecord>();
+  for (const id of reportersOf(reports)) reporters.set(id, await readMemberRecord(tx, id));
 
   const seen = (action: LogAction): Promise<void> =>
     logAction(tx, { moderator, action, caseId, memberId });
-  if (messages.items.length > 0) await seen('view_conversation');
+  if (messages.items.length + rejected.length > 0) await seen('view_conversation');
   if (pictures.length > 0 || identity?.photo) await seen('view_face');
 
   return {
     found,
-    report,
+    reports,
     subject: await readMemberRecord(tx, memberId),
-    reporter: report && (await readMemberRecord(tx, report.reporter_id)),
+    reporters,
     identity,
     pictures,
     messages: { ...messages, items: messages.items.toReversed() },
+    rejected,
+    charge: await chargeFor(tx, found),
+    refund: await refundFor(tx, found),
+    canRemoveBottle: (await removableBottleOf(tx, found)) !== undefined,
     trustChanges: found.kind === 'low_trust' ? (await readTrust(tx, memberId)).changes : undefined,
     log: (await readLog(tx, 1, { caseId })).items,
     now: tx.now,

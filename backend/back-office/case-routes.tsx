@@ -1,28 +1,33 @@
 /** @jsxRuntime automatic */
 /** @jsxImportSource preact */
 import { id, idParams } from '@bottle/protocol/fields';
-import { readCase } from '../cases/cases';
+import { Readable } from 'node:stream';
 import type { Context } from '../context/context';
 import { reading, transact } from '../context/transaction';
 import type { Api } from '../http/topic';
 import { decideCase } from '../moderation/decisions';
+import { statusLines } from '../status/lines';
 import { downloadCase, viewCase } from './case-details';
-import { decisionIn, formOf } from './forms';
-import { readLog, readQueue } from './lists';
-import { readMemberRecord } from './members';
-import { CaseFile } from './pages/case-file';
+import { caseFileParts } from './case-file-parts';
+import { caseDecisionIn, formOf } from './forms';
+import { nextCaseId, readLog, readQueue } from './lists';
+import { readMemberRecord, type MemberRecord } from './members';
 import { CasePage } from './pages/case-page';
 import type { Draft } from './pages/fields';
 import { LogPage, QueuePage } from './pages/list-pages';
 import { pageQuery } from './paging';
 import { PATHS } from './paths';
-import { draftAfter, sendPage } from './replies';
+import { draftAfter, HTML, sendPage } from './replies';
 
 const queueQuery = pageQuery.extend({ decided: id.optional().catch(undefined) });
 
-const TOO_LATE = 'This case was decided while you had it open. Your decision changed nothing.';
+const TOO_LATE =
+  'This case was decided, or more was added to it, while you had it open. Your decision changed nothing.';
 
 export function caseRoutes(app: Api, context: Context): void {
+  const recordOf = async (memberId?: string): Promise<MemberRecord | undefined> =>
+    memberId ? readMemberRecord(reading(context), memberId) : undefined;
+
   for (const [path, state] of [
     [PATHS.queue, 'open'],
     [PATHS.escalated, 'escalated'],
@@ -30,8 +35,9 @@ export function caseRoutes(app: Api, context: Context): void {
     app.get(path, { schema: { querystring: queueQuery } }, async ({ viewer, query }, reply) => {
       const scope = reading(context);
       const queue = await readQueue(scope, state, query.page);
-      const decided = query.decided ? await readMemberRecord(scope, query.decided) : undefined;
-      return sendPage(reply, <QueuePage {...{ viewer, state, queue, decided }} />);
+      const status = state === 'open' ? await statusLines(scope) : undefined;
+      const decided = await recordOf(query.decided);
+      return sendPage(reply, <QueuePage {...{ viewer, state, queue, status, decided }} />);
     });
   }
 
@@ -41,12 +47,13 @@ export function caseRoutes(app: Api, context: Context): void {
 
   app.get(
     PATHS.case(':id'),
-    { schema: { params: idParams, querystring: pageQuery } },
+    { schema: { params: idParams, querystring: queueQuery } },
     async ({ viewer, params, query }, reply) => {
       const details = await transact(context, (tx) =>
         viewCase(tx, viewer.email, params.id, query.page),
       );
-      return sendPage(reply, <CasePage viewer={viewer} details={details} />);
+      const decided = await recordOf(query.decided);
+      return sendPage(reply, <CasePage {...{ viewer, details, decided }} />);
     },
   );
 
@@ -54,10 +61,12 @@ export function caseRoutes(app: Api, context: Context): void {
     const { viewer, params } = request;
     let draft: Draft = { values: formOf(request), field: 'seen', message: TOO_LATE };
     try {
-      const decision = decisionIn(draft.values, viewer.email);
-      const { subject_id } = await readCase(reading(context), params.id);
-      if (await transact(context, (tx) => decideCase(tx, params.id, decision))) {
-        return reply.redirect(PATHS.decided(subject_id), 303);
+      const decision = caseDecisionIn(request, context);
+      const subjectId = await transact(context, (tx) => decideCase(tx, params.id, decision));
+      if (subjectId) {
+        const nextId = await nextCaseId(reading(context));
+        const next = nextId ? PATHS.case(nextId) : PATHS.queue;
+        return reply.redirect(PATHS.decided(next, subjectId), 303);
       }
       reply.code(409);
     } catch (error) {
@@ -73,15 +82,8 @@ export function caseRoutes(app: Api, context: Context): void {
     async ({ viewer, params }, reply) => {
       const contents = await transact(context, (tx) => downloadCase(tx, viewer.email, params.id));
       reply.header('content-disposition', `attachment; filename="bottle-case-${params.id}.html"`);
-      return sendPage(
-        reply,
-        <CaseFile
-          contents={contents}
-          moderator={viewer.email}
-          service={context.publicUrl()}
-          contactEmail={context.settings.contactEmail}
-        />,
-      );
+      const parts = caseFileParts(context, contents, viewer.email);
+      return reply.type(HTML).send(Readable.from(parts, { objectMode: false }));
     },
   );
 }

@@ -1,43 +1,114 @@
 import { TRUST } from '@bottle/protocol/limits';
-import type { Case, CaseKind } from '../cases/tables';
+import { CLEARING, startsAgeCheck } from '../moderation/actions';
+import { reportersOf, reportsDecidedBy } from '../moderation/case-reports';
 import type { CaseAction } from '../moderation/tables';
+import type { CaseDetails } from './case-details';
+import type { MemberRecord } from './members';
+import { shortId } from './words';
 
-type Choice = [label: string, effect: string];
-
-const costs = (delta: number): string => `${-delta} trust`;
-const RESTORES = `Ends the suspension unless another case justifies it, and lifts trust to at least ${TRUST.hiddenBelow}.`;
-
-const CHOICES: Record<CaseAction, Choice> = {
-  dismiss: ['Dismiss', 'Nothing was wrong.'],
-  bad_faith: ['Dismiss as bad faith', `Also costs the reporter ${costs(TRUST.badFaithReport)}.`],
-  confirm: ['Confirm', 'The rejection and its cost stand.'],
-  warn: ['Warn', 'Confirms, and shows your reason in the app.'],
-  suspend: ['Suspend', 'Confirms, and locks the member out until they are reinstated.'],
-  ban: ['Ban', 'Locks the member out for good, even if they rejoin.'],
-  reinstate: ['Reinstate', RESTORES],
-  pass: ['Pass', 'A real adult. The frames are deleted.'],
-  fail: ['Fail', 'The member can’t join. The frames are deleted.'],
-  escalate: ['Escalate', 'Keeps the member suspended and the evidence in place.'],
+const LABELS: Record<CaseAction, string> = {
+  dismiss: 'Dismiss',
+  bad_faith: 'Dismiss as bad faith',
+  confirm: 'Confirm',
+  warn: 'Warn',
+  suspend: 'Suspend',
+  ban: 'Ban',
+  reinstate: 'Reinstate',
+  pass: 'Pass',
+  fail: 'Fail',
+  escalate: 'Escalate',
 };
 
-const TAKES_DOWN = 'and takes the text down if it is a bottle or a bio';
+export const BAN_EFFECT =
+  'Locks their mailbox out for good, and settles their open cases, except a minor’s.';
 
-const CHOICES_BY_KIND: Partial<Record<CaseKind, Partial<Record<CaseAction, Choice>>>> = {
-  report: {
-    confirm: ['Confirm', `Costs ${costs(TRUST.confirmedReport)}. A reported bottle is removed.`],
-  },
-  flag: { confirm: ['Confirm', `Costs ${costs(TRUST.rejection)}, ${TAKES_DOWN}.`] },
-  rejection: { dismiss: ['Overturn', `Gives the ${costs(TRUST.rejection)} back.`] },
-  photo: {
-    pass: ['Pass', 'It becomes the profile photo.'],
-    fail: ['Fail', 'It is deleted, and the member may send another.'],
-  },
-  low_trust: { confirm: ['Confirm', 'The suspension stays until an appeal succeeds.'] },
-};
+type Sentences = (string | false | null | undefined)[];
 
-export function choiceFor({ kind, suspends }: Case, action: CaseAction): Choice {
-  if (suspends === 'age_check' && (action === 'dismiss' || action === 'pass')) {
-    return ['Restore: this is an adult', RESTORES];
+export function labelOf({ found }: CaseDetails, action: CaseAction): string {
+  if (action !== 'dismiss' && action !== 'pass') return LABELS[action];
+  if (found.suspends === 'age_check' || found.state === 'actioned')
+    return 'Restore: this is an adult';
+  return found.kind === 'rejection' ? 'Overturn' : LABELS[action];
+}
+
+/** What a choice would do in this very case, with the scores that it would leave. */
+export function effectOf(details: CaseDetails, action: CaseAction): string {
+  if (action === 'escalate') return 'The member is locked out, and the evidence stays in place.';
+  if (startsAgeCheck(details.found, action)) {
+    return 'Suspends the member for an age check. You then escalate or restore.';
   }
-  return CHOICES_BY_KIND[kind]?.[action] ?? CHOICES[action];
+  const sentences = CLEARING.includes(action)
+    ? clearing(details, action)
+    : upholding(details, action);
+  return (
+    sentences.filter(Boolean).join(' ') || 'Nothing was wrong, and nothing happens to the member.'
+  );
+}
+
+export function reinstatingEffect(
+  { sanction, trustScore }: MemberRecord,
+  forLowTrust = sanction?.reason === 'low_trust',
+): string {
+  const after = forLowTrust ? Math.max(trustScore, TRUST.hiddenBelow) : trustScore;
+  return `Ends the sanction, unless another case justifies one. Trust ${move(trustScore, after)}.`;
+}
+
+function clearing(details: CaseDetails, action: CaseAction): Sentences {
+  const { found, subject, reports, reporters, refund } = details;
+  if (found.kind === 'low_trust') return [reinstatingEffect(subject, true)];
+  const decided = reportsDecidedBy(found, action, reports);
+  const charged = action === 'bad_faith' ? reportersOf(decided) : [];
+  return [
+    action === 'pass' &&
+      (found.kind === 'photo'
+        ? 'It becomes the profile photo.'
+        : 'The face check is passed, and its frames are deleted.'),
+    (found.suspends || subject.sanction?.caseId === found.id) &&
+      'Ends this case’s sanction, and reopens a conversation with a third person that the age check closed.',
+    refund && `Trust ${trustChange(subject, refund.delta)}.`,
+    ...charged.map((id) => {
+      const reporter = reporters.get(id);
+      return (
+        reporter &&
+        `The trust of reporter ${shortId(reporter.id)} ${trustChange(reporter, TRUST.badFaithReport)}.`
+      );
+    }),
+    decided.length < reports.length && 'Reports with other reasons go back to the queue.',
+  ];
+}
+
+function upholding({ found, subject, charge }: CaseDetails, action: CaseAction): Sentences {
+  const { kind, evidence } = found;
+  const locksOut = action === 'suspend' || action === 'ban';
+  const effects: Partial<Record<CaseAction, string | false>> = {
+    confirm: kind === 'low_trust' && 'The suspension stays until an appeal succeeds.',
+    warn: 'The member reads your reason as a warning.',
+    suspend: 'Locks the member out until they are reinstated.',
+    ban: BAN_EFFECT,
+    fail:
+      kind === 'photo'
+        ? 'It is deleted, and the member may send another.'
+        : 'The member can’t join. The frames are deleted.',
+  };
+  return [
+    effects[action],
+    kind === 'rejection' && 'The rejection stands, at no further cost.',
+    charge &&
+      `Trust ${trustChange(locksOut ? { ...subject, status: 'suspended' } : subject, charge.delta)}.`,
+    !charge && (kind === 'report' || kind === 'flag') && 'It has cost trust already.',
+    evidence.bottleId && 'The bottle is removed.',
+    kind === 'flag' && evidence.source === 'bio' && 'The bio is emptied.',
+  ];
+}
+
+function trustChange({ trustScore, status }: MemberRecord, delta: number): string {
+  const after = Math.min(Math.max(trustScore + delta, 0), TRUST.max);
+  const moved = move(trustScore, after);
+  if (delta > 0 || status !== 'active') return moved;
+  if (after < TRUST.suspendedBelow) return `${moved}, which suspends them`;
+  return after < TRUST.hiddenBelow ? `${moved}, which hides their bottles` : moved;
+}
+
+function move(before: number, after: number): string {
+  return before === after ? `stays at ${before}` : `goes from ${before} to ${after}`;
 }

@@ -3,8 +3,10 @@ import { SIGN_IN_CODE, type LengthLimit } from '@bottle/protocol/limits';
 import { checkText } from '@bottle/protocol/text';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
+import type { Context } from '../context/context';
 import type { Decision } from '../moderation/decisions';
-import { CASE_ACTIONS } from '../moderation/tables';
+import type { MemberDecision } from '../moderation/member-decisions';
+import { CASE_ACTIONS, MEMBER_ACTIONS } from '../moderation/tables';
 import { Refusal } from '../platform/errors';
 
 export type FormValues = Record<string, string>;
@@ -13,6 +15,11 @@ const NOTE_LENGTH: LengthLimit = { min: 0, max: 500 };
 const RECIPIENT_LENGTH: LengthLimit = { min: 0, max: 200 };
 
 const formValues = z.record(z.string(), z.string()).catch({});
+
+const asSeen = z.object({
+  seen: z.enum(['open', 'escalated', 'actioned', 'dismissed']).catch('open'),
+  revision: z.coerce.number().optional().catch(undefined),
+});
 
 export function formOf(request: FastifyRequest): FormValues {
   return formValues.parse(request.body);
@@ -31,16 +38,38 @@ export function codeIn(form: FormValues): string {
   throw new Refusal('invalid', `The code has ${SIGN_IN_CODE.digits} digits.`, { field: 'code' });
 }
 
-export function decisionIn(form: FormValues, moderator: string): Decision {
-  const action = CASE_ACTIONS.find((known) => known === form.action);
-  if (!action) throw new Refusal('invalid', 'Choose one of the decisions.', { field: 'action' });
+export function caseDecisionIn(request: FastifyRequest, context: Context): Decision {
+  const form = formOf(request);
   return {
-    moderator,
-    action,
-    seen: form.seen === 'escalated' ? 'escalated' : 'open',
-    note: textIn(form, 'note', NOTE_LENGTH),
+    ...decisionIn(request, context, CASE_ACTIONS),
+    ...asSeen.parse(form),
+    removeBottle: Boolean(form.removeBottle),
     sentTo: textIn(form, 'sentTo', RECIPIENT_LENGTH),
     sentOn: z.iso.date().safeParse(form.sentOn).data,
+  };
+}
+
+export function memberDecisionIn(request: FastifyRequest, context: Context): MemberDecision {
+  return {
+    ...decisionIn(request, context, MEMBER_ACTIONS),
+    until: z.iso.date().safeParse(formOf(request).until).data,
+  };
+}
+
+function decisionIn<Action extends string>(
+  request: FastifyRequest,
+  { secrets }: Context,
+  actions: readonly Action[],
+): { moderator: string; action: Action; note: string; formKey: string } {
+  const form = formOf(request);
+  const action = actions.find((known) => known === form.action);
+  if (!action) throw new Refusal('invalid', 'Choose one of the decisions.', { field: 'action' });
+  return {
+    moderator: request.viewer.email,
+    action,
+    note: textIn(form, 'note', NOTE_LENGTH),
+    // The form holds its session's token, so no two moderators send the same one.
+    formKey: secrets.fingerprint('decision', JSON.stringify(form)),
   };
 }
 

@@ -1,6 +1,8 @@
+import type { SelectQueryBuilder } from 'kysely';
 import type { Case } from '../cases/tables';
 import type { Scope } from '../context/transaction';
-import type { Row } from '../database/tables';
+import type { Row, Tables } from '../database/tables';
+import { accountsOf } from '../members/mailboxes';
 import { readPage, type Paged } from './paging';
 
 const PAGE_SIZE = 50;
@@ -11,19 +13,29 @@ export interface Queue extends Paged<Case> {
   total: number;
 }
 
-/** Suspected minors first. Within one urgency, the surest finding, then the longest wait. */
-export async function readQueue({ db }: Scope, state: QueueState, page: number): Promise<Queue> {
-  const waiting = db.selectFrom('cases').where('state', '=', state);
-  const { total } = await waiting
+export async function readQueue(scope: Scope, state: QueueState, page: number): Promise<Queue> {
+  const { total } = await scope.db
+    .selectFrom('cases')
+    .where('state', '=', state)
     .select(({ fn }) => fn.countAll<number>().as('total'))
     .executeTakeFirstOrThrow();
-  const ordered = waiting
+  return { ...(await readPage(byHarm(scope, state), page, PAGE_SIZE)), total };
+}
+
+export async function nextCaseId(scope: Scope): Promise<string | undefined> {
+  return (await byHarm(scope, 'open').limit(1).executeTakeFirst())?.id;
+}
+
+/** By `urgency`, a generated column. Within one, the surest finding, then the longest wait. */
+function byHarm({ db }: Scope, state: QueueState): SelectQueryBuilder<Tables, 'cases', Case> {
+  return db
+    .selectFrom('cases')
+    .where('state', '=', state)
     .selectAll()
     .orderBy('urgency')
     .orderBy('score', 'desc')
     .orderBy('created_at')
     .orderBy('id');
-  return { ...(await readPage(ordered, page, PAGE_SIZE)), total };
 }
 
 export type LogLine = Row<'moderation_log'>;
@@ -32,10 +44,10 @@ export type LogLine = Row<'moderation_log'>;
 export function readLog(
   { db }: Scope,
   page: number,
-  about: { caseId?: string; memberIds?: string[] } = {},
+  about: { caseId?: string; memberId?: string } = {},
 ): Promise<Paged<LogLine>> {
   let lines = db.selectFrom('moderation_log').selectAll().orderBy('id', 'desc');
   if (about.caseId) lines = lines.where('case_id', '=', about.caseId);
-  if (about.memberIds) lines = lines.where('member_id', 'in', about.memberIds);
+  if (about.memberId) lines = lines.where('member_id', 'in', accountsOf(about.memberId));
   return readPage(lines, page, PAGE_SIZE);
 }

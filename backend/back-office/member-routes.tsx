@@ -4,10 +4,11 @@ import { idParams } from '@bottle/protocol/fields';
 import type { Context } from '../context/context';
 import { transact } from '../context/transaction';
 import type { Api } from '../http/topic';
-import { decideMember } from '../moderation/decisions';
+import { accountsAt } from '../members/former-accounts';
+import { decideMember } from '../moderation/member-decisions';
 import { Refusal } from '../platform/errors';
-import { addressIn, decisionIn, formOf } from './forms';
-import { findMember, viewMember } from './members';
+import { addressIn, formOf, memberDecisionIn } from './forms';
+import { viewMember } from './members';
 import type { Draft } from './pages/fields';
 import { MemberPage, SearchPage } from './pages/member-pages';
 import { PATHS } from './paths';
@@ -22,7 +23,7 @@ export function memberRoutes(app: Api, context: Context): void {
   app.post(PATHS.members, async (request, reply) => {
     try {
       const email = addressIn(formOf(request));
-      const memberId = await transact(context, (tx) => findMember(tx, email));
+      const [memberId] = await transact(context, (tx) => accountsAt(tx, email));
       if (!memberId) throw new Refusal('invalid', 'No member has that address.');
       return reply.redirect(PATHS.member(memberId), 303);
     } catch (error) {
@@ -44,9 +45,9 @@ export function memberRoutes(app: Api, context: Context): void {
     const { viewer, params } = request;
     let draft: Draft = { values: formOf(request), field: 'action', message: TOO_LATE };
     try {
-      const decision = decisionIn(draft.values, viewer.email);
+      const decision = memberDecisionIn(request, context);
       if (await transact(context, (tx) => decideMember(tx, params.id, decision))) {
-        return reply.redirect(PATHS.decided(params.id), 303);
+        return reply.redirect(PATHS.decided(PATHS.queue, params.id), 303);
       }
       reply.code(409);
     } catch (error) {

@@ -1,14 +1,16 @@
 import type { Country } from '@bottle/protocol/countries';
+import type { Subscription } from '@bottle/protocol/premium';
 import type { TrustEntry } from '@bottle/protocol/trust';
 import { sql } from 'kysely';
-import { suspendingCases } from '../cases/cases';
+import { unsettledCases } from '../cases/cases';
 import type { Case } from '../cases/tables';
 import type { Scope, Tx } from '../context/transaction';
-import { accountsOf, currentAccountOf, formerMemberAt } from '../members/former-accounts';
-import { readStanding, type Standing } from '../members/standing';
+import { accountsOf, currentAccountOf } from '../members/mailboxes';
+import { mailboxStanding, readStanding, type Standing } from '../members/standing';
 import { logAction } from '../moderation/log';
 import { ageAt } from '../platform/calendar';
 import { notFound } from '../platform/errors';
+import { readSubscription } from '../premium/subscriptions';
 import { readTrust } from '../trust/score';
 import { readLog, type LogLine } from './lists';
 
@@ -25,6 +27,7 @@ export interface Tally {
 export interface MemberRecord extends Standing {
   id: string;
   deleted: boolean;
+  faceDeclined: boolean;
   trustScore: number;
   country: Country | null;
   declaredAge: number | null;
@@ -39,6 +42,7 @@ export interface MemberFile {
   email: string | null;
   /** The unsettled age checks, which keep the member suspended. */
   ageCheckIds: string[];
+  subscription: Subscription | null;
   cases: Case[];
   trustChanges: TrustEntry[];
   log: LogLine[];
@@ -49,26 +53,30 @@ export async function readMemberRecord(scope: Scope, anyAccountId: string): Prom
   const user = await scope.db
     .selectFrom('users')
     .select(['status', 'trust_score', 'country', 'birth_date', 'created_at'])
-    .select(sql<number>`(select count(*) from warnings where user_id = users.id)`.as('warnings'))
+    .select(
+      sql<number>`(select count(*) from warnings where user_id = users.id and kind = 'warning')`.as(
+        'warnings',
+      ),
+    )
     .where('id', '=', id)
     .executeTakeFirstOrThrow(notFound);
-  const accounts = await accountsOf(scope, id);
 
   return {
     ...(await readStanding(scope, id)),
     id,
     deleted: user.status === 'deleted',
+    faceDeclined: (await mailboxStanding(scope, id)).face_declined,
     trustScore: user.trust_score,
     country: user.country,
     declaredAge: user.birth_date === null ? null : ageAt(user.birth_date, scope.now),
     joinedAt: user.created_at,
     warnings: user.warnings,
-    reportsMade: await tally(scope, 'reporter_id', accounts),
-    reportsReceived: await tally(scope, 'target_id', accounts),
+    reportsMade: await tally(scope, 'reporter_id', id),
+    reportsReceived: await tally(scope, 'target_id', id),
   };
 }
 
-function tally({ db }: Scope, role: 'reporter_id' | 'target_id', ids: string[]): Promise<Tally> {
+function tally({ db }: Scope, role: 'reporter_id' | 'target_id', id: string): Promise<Tally> {
   return db
     .selectFrom('reports')
     .select(({ fn }) => [
@@ -77,31 +85,31 @@ function tally({ db }: Scope, role: 'reporter_id' | 'target_id', ids: string[]):
       fn.countAll<number>().filterWhere('state', '=', 'dismissed').as('dismissed'),
       fn.countAll<number>().filterWhere('bad_faith', '=', true).as('badFaith'),
     ])
-    .where(role, 'in', ids)
+    .where(role, 'in', accountsOf(id))
     .executeTakeFirstOrThrow();
 }
 
 /** It shows the member's address, so opening it is logged. */
 export async function viewMember(tx: Tx, moderator: string, id: string): Promise<MemberFile> {
   const record = await readMemberRecord(tx, id);
-  const memberIds = await accountsOf(tx, record.id);
   await logAction(tx, { moderator, action: 'view_member', memberId: record.id });
 
   return {
     record,
     email: await emailOf(tx, record.id),
-    ageCheckIds: (await suspendingCases(tx, record.id))
+    ageCheckIds: (await unsettledCases(tx, record.id))
       .filter(({ suspends }) => suspends === 'age_check')
       .map((holding) => holding.id),
+    subscription: await readSubscription(tx, record.id),
     cases: await tx.db
       .selectFrom('cases')
       .selectAll()
-      .where('subject_id', 'in', memberIds)
+      .where('subject_id', 'in', accountsOf(id))
       .orderBy('created_at', 'desc')
       .limit(RECENT_CASES)
       .execute(),
     trustChanges: (await readTrust(tx, record.id)).changes,
-    log: (await readLog(tx, 1, { memberIds })).items,
+    log: (await readLog(tx, 1, { memberId: id })).items,
   };
 }
 
@@ -112,14 +120,4 @@ export async function emailOf({ db }: Scope, memberId: string): Promise<string |
     .where('id', '=', memberId)
     .executeTakeFirst();
   return user?.email ?? null;
-}
-
-/** Also finds someone who deleted their account, for as long as their standing is kept. */
-export async function findMember(tx: Tx, email: string): Promise<string | null> {
-  const live = await tx.db
-    .selectFrom('users')
-    .select('id')
-    .where('email', '=', email)
-    .executeTakeFirst();
-  return live?.id ?? formerMemberAt(tx, email);
 }

@@ -9,7 +9,8 @@ export const PATHS = {
   code: `${ROOT}/sign-in/code`,
   signOut: `${ROOT}/sign-out`,
   style: `${ROOT}/style.css`,
-  decided: (memberId: string): string => `${ROOT}?decided=${memberId}`,
+  /** A page, headed by what a decision has just made of a member. */
+  decided: (page: string, memberId: string): string => `${page}?decided=${memberId}`,
   case: (id: string): string => `${ROOT}/cases/${id}`,
   caseFile: (id: string): string => `${ROOT}/cases/${id}/file`,
   member: (id: string): string => `${ROOT}/members/${id}`,

@@ -68,6 +68,10 @@ onBothDatabases('cases with pictures', (app) => {
     await (await moderator(app)).decideFirst('fail');
 
     expect([await photoOf(member), await storedPictures(app)]).toEqual([before, []]);
+    await app.server.idle();
+    expect(app.server.mailbox.read(member.email)).toMatchObject([
+      { subject: 'Your photo was declined', text: expect.stringContaining('Not here.') },
+    ]);
     expect(await member.me()).toMatchObject({ trustScore: 70, verification: 'passed' });
     expect([await send(), await send(), await send()]).toEqual(['no_face', 'no_face', 'in_review']);
   });

@@ -9,8 +9,14 @@ import { formOf } from './forms';
 import type { Draft } from './pages/fields';
 import { ProblemPage } from './pages/problem-page';
 
+export const HTML = 'text/html; charset=utf-8';
+
+export function renderPage(page: VNode): string {
+  return `<!doctype html>${renderToString(page)}`;
+}
+
 export function sendPage(reply: FastifyReply, page: VNode): FastifyReply {
-  return reply.type('text/html; charset=utf-8').send(`<!doctype html>${renderToString(page)}`);
+  return reply.type(HTML).send(renderPage(page));
 }
 
 /** Turns a refusal into the form as it was typed, with the cause beside a field. Faults pass on. */

@@ -156,7 +156,7 @@ main.narrow {
     grid-template-columns: minmax(0, 1fr) 380px;
   }
   .pair {
-    grid-template-columns: repeat(auto-fit, minmax(0, 1fr));
+    grid-template-columns: repeat(auto-fit, minmax(240px, 1fr));
     align-items: stretch;
   }
 }

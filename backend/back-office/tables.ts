@@ -1,7 +1,8 @@
-export {};
+import type { Generated } from 'kysely';
 
 declare module '../database/tables' {
   interface Tables {
+    moderator_digest: { only_row: Generated<boolean>; morning: Date };
     moderator_sessions: { token_hash: Buffer; email: string; expires_at: Date };
   }
 }

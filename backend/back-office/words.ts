@@ -9,7 +9,7 @@ import { ZONE } from '../platform/calendar';
 import type { PictureLabel } from '../verification/tables';
 import type { Tally } from './members';
 
-const REPORT_REASONS: Record<ReportReason, string> = {
+export const REPORT_REASONS: Record<ReportReason, string> = {
   minor: 'minor',
   harassment: 'harassment',
   sexual: 'sexual content',
@@ -17,7 +17,7 @@ const REPORT_REASONS: Record<ReportReason, string> = {
   other: 'other',
 };
 
-const RULES: Record<ContentRule, string> = {
+export const RULES: Record<ContentRule, string> = {
   hate: 'hate',
   harassment: 'harassment',
   threat: 'threat',
@@ -62,6 +62,8 @@ export const STATES: Record<CaseState, string> = {
 export const TRUST_REASONS: Record<TrustReason, string> = {
   rejection: 'A text broke the rules',
   rejection_overturned: 'Rejection overturned',
+  confirmed_flag: 'Flag confirmed',
+  decision_reversed: 'Decision reversed',
   confirmed_report: 'Report confirmed',
   bad_faith_report: 'Reported in bad faith',
   clean_week: 'Clean week',
@@ -79,13 +81,18 @@ export const LOGGED: Record<LogAction, string> = {
   pass: 'Passed',
   fail: 'Failed',
   escalate: 'Escalated',
+  new_tries: 'Granted new face checks',
+  grant_premium: 'Granted Premium',
+  settled_by_ban: 'Settled by a ban',
   view_conversation: 'Viewed the conversation',
   view_face: 'Viewed a face',
   view_member: 'Viewed the member',
   download: 'Downloaded the case file',
 };
 
-export function caseTitle({ kind, evidence: { reason, rule, source } }: Case): string {
+export function caseTitle({ kind, suspends, evidence: { reason, rule, source } }: Case): string {
+  if (kind === 'rejection' && rule === 'minor' && suspends)
+    return `Age under 18 stated in a ${source}`;
   const titles: Record<CaseKind, string> = {
     report: `Reported ${source ?? 'conversation'}`,
     flag: `Flagged ${source}`,
@@ -129,4 +136,9 @@ export function zurichTime(instant: Date): string {
 /** Enough of an id to tell members apart on a page. */
 export function shortId(id: string): string {
   return id.slice(0, 8);
+}
+
+/** Such as `1 case` or `2 cases`. */
+export function counted(count: number, noun: string): string {
+  return `${count} ${noun}${count === 1 ? '' : 's'}`;
 }

@@ -9,6 +9,8 @@ export type CaseMessage = Omit<Row<'case_messages'>, 'case_id'>;
 /** Nobody asked a moderator to read a flagged conversation, so they get only its latest lines. */
 const CONTEXT_MESSAGES = 20;
 
+const IDENTITY = sql`email, birth_date, country, first_name, bio, social_links, photo`;
+
 /**
  * Copies the bottle and the latest lines of the conversation that a case is about, if any. A report
  * needs every line, and has closed the conversation, so it reads them in place instead.
@@ -25,14 +27,27 @@ export async function keepConversation(tx: Tx, opened: Case): Promise<void> {
         conversation_id = case when ${inPlace} then talk.id end
       from talk where cases.id = ${caseId}
     )
-    insert into case_messages (case_id, seq, by_subject, text, created_at)
-    select ${caseId}::uuid, 0, b.author_id = ${subjectId}, b.text, b.created_at
+    insert into case_messages (case_id, seq, by_subject, flagged, text, created_at)
+    select ${caseId}::uuid, 0, b.author_id = ${subjectId}, false, b.text, b.created_at
     from talk join bottles b on b.id = talk.bottle_id
     union all (
-      select ${caseId}::uuid, seq, sender_id = ${subjectId}, text, created_at
+      select ${caseId}::uuid, seq, sender_id = ${subjectId},
+        ${opened.kind === 'flag'} and seq = (select message_count from talk), text, created_at
       from messages where conversation_id = ${evidence.conversationId}
       order by seq desc limit ${inPlace ? 0 : CONTEXT_MESSAGES}
-    )`.execute(tx.db);
+    )
+    on conflict do nothing`.execute(tx.db);
+}
+
+export async function copyEvidence({ db }: Tx, fromId: string, toId: string): Promise<void> {
+  await sql`
+    with lines as (
+      insert into case_messages (case_id, seq, by_subject, flagged, text, created_at)
+      select ${toId}::uuid, seq, by_subject, flagged, text, created_at
+      from case_messages where case_id = ${fromId}
+    )
+    insert into case_identities (case_id, ${IDENTITY})
+    select ${toId}::uuid, ${IDENTITY} from case_identities where case_id = ${fromId}`.execute(db);
 }
 
 /** Gives these cases their own copy of what they read in place, before some of it is erased. */
@@ -51,24 +66,32 @@ export async function copyReportedMessages(
     from copying join messages using (conversation_id)`.execute(db);
 }
 
-/** A case's conversation, latest line first. It is one statement, so a copy can't double a line. */
+/**
+ * A case's conversation: latest line first, or with `after` the lines past that one, oldest first.
+ * It is one statement, so a copy can't double a line.
+ */
 export function caseMessages(
   { db }: Scope,
   { id, subject_id }: Case,
+  after?: number,
 ): SelectQueryBuilder<Tables, 'case_messages', CaseMessage> {
+  const order = after === undefined ? 'desc' : 'asc';
   const conversationId = db.selectFrom('cases').select('conversation_id').where('id', '=', id);
   const inPlace = db
     .selectFrom('messages')
-    .select(['seq', sql<boolean>`sender_id = ${subject_id}`.as('by_subject'), 'text', 'created_at'])
+    .select(['seq', sql<boolean>`sender_id = ${subject_id}`.as('by_subject')])
+    .select([sql<boolean>`false`.as('flagged'), 'text', 'created_at'])
     .where('conversation_id', '=', conversationId)
+    .where('seq', '>', after ?? -1)
     // Without its own order, the planner sorts every message to show one page.
-    .orderBy('seq', 'desc');
+    .orderBy('seq', order);
   return db
     .selectFrom('case_messages')
-    .select(['seq', 'by_subject', 'text', 'created_at'])
+    .select(['seq', 'by_subject', 'flagged', 'text', 'created_at'])
     .where('case_id', '=', id)
+    .where('seq', '>', after ?? -1)
     .unionAll(db.selectFrom(inPlace.as('in_place')).selectAll())
-    .orderBy('seq', 'desc');
+    .orderBy('seq', order);
 }
 
 /** Copies who the subject is. After a reveal that is the card their partner saw, not today's profile. */
@@ -77,8 +100,7 @@ export async function keepIdentity(
   { id, subject_id, evidence }: Pick<Case, 'id' | 'subject_id' | 'evidence'>,
 ): Promise<void> {
   await sql`
-    insert into case_identities
-      (case_id, email, birth_date, country, first_name, bio, social_links, photo)
+    insert into case_identities (case_id, ${IDENTITY})
     select ${id}::uuid, u.email, u.birth_date, u.country,
       coalesce(c.first_name, p.first_name), coalesce(c.bio, p.bio),
       coalesce(c.social_links, p.social_links), coalesce(c.photo, p.photo)

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { PersonalData } from '../context/personal-data';
 import type { Tx } from '../context/transaction';
 import { CREATED_AT } from '../database/instants';
@@ -14,6 +15,12 @@ export async function eraseSettledCases(tx: Tx, memberId: string): Promise<void>
     .deleteFrom('cases')
     .where('id', 'in', settled.where('subject_id', '=', memberId))
     .execute();
+  await sql`
+    delete from rejected_messages rejected
+    where sender_id = ${memberId} and not exists (
+      select from cases
+      where subject_id = sender_id and evidence ->> 'conversationId' = rejected.conversation_id::text
+    )`.execute(db);
   await copyReportedMessages(tx, aboutOthers);
   await db
     .deleteFrom('case_messages')
@@ -23,7 +30,12 @@ export async function eraseSettledCases(tx: Tx, memberId: string): Promise<void>
 }
 
 export const personalData: PersonalData = {
-  tables: { cases: 'kept', case_messages: 'kept', case_identities: 'kept' },
+  tables: {
+    cases: 'kept',
+    case_messages: 'kept',
+    case_identities: 'kept',
+    rejected_messages: 'kept',
+  },
 
   async export({ db }, { id }) {
     const rejections = await db

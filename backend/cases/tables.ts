@@ -1,6 +1,7 @@
 import type { ContentRule } from '@bottle/protocol/content';
 import type { Country } from '@bottle/protocol/countries';
 import type { ReportReason } from '@bottle/protocol/reports';
+import type { ChargedText } from '@bottle/protocol/trust';
 import type { Generated, GeneratedAlways } from 'kysely';
 import type { Row } from '../database/tables';
 
@@ -12,10 +13,11 @@ export type CaseState = 'open' | 'escalated' | 'actioned' | 'dismissed';
 /** The states in which a case keeps its evidence, and any suspension that it brought. */
 export const UNSETTLED = ['open', 'escalated'] as const;
 
-export type TextSource = 'bottle' | 'message' | 'bio' | 'name';
+export type TextSource = ChargedText['source'];
 
 /** Each kind of case fills the fields that it has. */
 export interface Evidence {
+  /** The first report's, or `minor` if any gives that. */
   reason?: ReportReason;
   source?: TextSource;
   text?: string;
@@ -52,13 +54,25 @@ declare module '../database/tables' {
       state: Generated<CaseState>;
       note: string | null;
       escalation: Escalation | null;
+      revision: Generated<number>;
+      alert_at: Date | null;
       created_at: Date;
     };
     case_messages: {
       case_id: string;
       seq: number;
       by_subject: boolean;
+      flagged: Generated<boolean>;
       text: string;
+      created_at: Date;
+    };
+    rejected_messages: {
+      id: Generated<number>;
+      sender_id: string;
+      conversation_id: string;
+      after_seq: number;
+      text: string;
+      rule: ContentRule;
       created_at: Date;
     };
     case_identities: {

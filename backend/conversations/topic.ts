@@ -12,7 +12,7 @@ import { openAnswer } from '@bottle/protocol/ocean';
 import { reading, transact } from '../context/transaction';
 import type { Topic } from '../http/topic';
 import type { Caller } from '../members/sessions';
-import { previewCard, readCardPhoto } from './cards';
+import { previewCard, readCardPhoto, takeCardsFrom } from './cards';
 import { checkDueConversations } from './check-due';
 import { closeForShutOut } from './closing';
 import { hideConversation, leaveConversation } from './leaving';
@@ -139,6 +139,10 @@ export const conversations: Topic = {
     );
   },
   frequentJobs: { checkDueConversations },
-  hooks: { memberShutOut: closeForShutOut },
+  hooks: {
+    memberShutOut: closeForShutOut,
+    memberBlocked: (tx, { blockerId, blockedId }) => takeCardsFrom(tx, blockedId, blockerId),
+    memberBanned: takeCardsFrom,
+  },
   personalData,
 };

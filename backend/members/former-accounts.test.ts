@@ -4,8 +4,7 @@ import { reading, transact } from '../context/transaction';
 import { DAY_MS } from '../platform/calendar';
 import { tracesOf } from '../privacy/testing/traces';
 import { onBothDatabases } from '../testing/harness';
-import { amendStanding, currentAccountOf } from './former-accounts';
-import { lockWithPartners } from './locks';
+import { currentAccountOf } from './mailboxes';
 import { sanction } from './sanctions';
 
 const WHY = { reason: 'rules', note: 'Threats', automatic: false };
@@ -20,12 +19,7 @@ onBothDatabases('rejoining after a deletion', (app) => {
     const member = await app.member({ trustScore: 40 });
     await member.throw();
     await member.find();
-    if (status) {
-      await transact(app.server.context, async (tx) => {
-        await lockWithPartners(tx, [member.id]);
-        await sanction(tx, member.id, status, WHY);
-      });
-    }
+    if (status) await transact(app.server.context, (tx) => sanction(tx, member.id, status, WHY));
     await member.ok('DELETE', '/me');
     return member;
   }
@@ -73,8 +67,8 @@ onBothDatabases('rejoining after a deletion', (app) => {
     const member = await leaver();
     const { context } = app.server;
     expect(await currentAccountOf(reading(context), member.id)).toBe(member.id);
-    await transact(context, (tx) => amendStanding(tx, member.id, 'banned', WHY));
-    await transact(context, (tx) => amendStanding(tx, member.id, 'suspended', WHY));
+    await transact(context, (tx) => sanction(tx, member.id, 'banned', WHY));
+    await transact(context, (tx) => sanction(tx, member.id, 'suspended', WHY));
 
     const { account } = await (await rejoin(member)).ok('GET', '/me/export');
     expect(account.status).toBe('banned');

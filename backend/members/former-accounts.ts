@@ -1,148 +1,108 @@
 import { STANDING_KEPT_DAYS } from '@bottle/protocol/retention';
-import { sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
 import { runHook } from '../context/hooks';
-import type { Scope, Tx } from '../context/transaction';
+import type { Tx } from '../context/transaction';
 import { daysAfter, zurichDay } from '../platform/calendar';
-import type { StandingStatus, StoredSanction } from './tables';
+import { spreadBlocks } from './blocks';
+import { accountsOf, lockMailboxes } from './mailboxes';
+import { isRecent, mailboxStanding } from './standing';
 
-export interface DeletedAccount {
-  id: string;
-  email: string;
-  status: StandingStatus;
-  sanction: StoredSanction | null;
-}
-
-/** Remembers, under a keyed hash of the address, what a member must not shed by rejoining. */
-export async function keepStanding(
-  tx: Tx,
-  { id, email, status, sanction }: DeletedAccount,
-): Promise<void> {
-  const quota = await tx.db
+/** Remembers, under a keyed hash of the mailbox, what a member must not shed by rejoining. */
+export async function keepStanding(tx: Tx, memberId: string, email: string): Promise<void> {
+  const { db, now } = tx;
+  const { month, nextMonth } = zurichDay(now);
+  await joinMailbox(tx, memberId, email);
+  const standing = await mailboxStanding(tx, memberId);
+  const quota = await db
     .selectFrom('quotas')
     .select(['month', 'bottles_used', 'pickups_day', 'pickups_used', 'finds_used'])
-    .where('user_id', '=', id)
-    .where('month', '=', zurichDay(tx.now).month)
+    .where('user_id', '=', memberId)
+    .where('month', '=', month)
     .executeTakeFirst();
-  const kept = { status, sanction, quota: quota ?? null, successor_id: null, deleted_at: tx.now };
 
-  await tx.db
+  await db.deleteFrom('standings').where('user_id', 'in', accountsOf(memberId)).execute();
+  await db
     .insertInto('standings')
-    .values({ ...kept, address_hash: hashAddress(tx, email), former_ids: [id] })
-    .onConflict((conflict) =>
-      conflict
-        .column('address_hash')
-        .doUpdateSet({ ...kept, former_ids: sql`standings.former_ids || excluded.former_ids` }),
-    )
+    .values({
+      ...standing,
+      address_hash: hashAddress(tx, await mailboxOf(tx, email)),
+      user_id: memberId,
+      quota: quota ?? null,
+      deleted_at: now,
+      check_at: quota ? nextMonth : daysAfter(now, STANDING_KEPT_DAYS),
+    })
     .execute();
 }
 
 /**
- * Gives a new account the trust score, quota and sanction that its address left behind. The record
- * stays, or dropping the new account at the age gate would wipe the slate.
+ * Gives a new account the sanction, blocks and declined face check of its mailbox, and the trust
+ * score and quota that a deleted account left there. The record stays, or dropping the new account
+ * at the age gate would wipe the slate.
  */
 export async function restoreStanding(tx: Tx, memberId: string, email: string): Promise<void> {
-  const standing = await tx.db
-    .updateTable('standings')
-    .set({ successor_id: memberId })
-    .where('address_hash', '=', hashAddress(tx, email))
-    .where(sql<boolean>`not ${hasLapsed(tx.now)}`)
-    .returningAll()
-    .executeTakeFirst();
-  if (!standing) return;
+  const { db } = tx;
+  // Two spellings that join at once have no row in common yet, and would miss each other.
+  await sql`select pg_advisory_xact_lock(hashtextextended(mailbox_of(${email}), 0))`.execute(db);
+  if (!(await joinMailbox(tx, memberId, email))) return;
 
-  const { status, sanction, quota, former_ids: formerIds } = standing;
-  const trustScore = sql<number>`(select trust_score from users where id = ${formerIds.at(-1)})`;
-  await tx.db
+  const standing = await mailboxStanding(tx, memberId);
+  const left = await db
+    .selectFrom('standings')
+    .innerJoin('users', 'users.id', 'user_id')
+    .select(['trust_score', 'quota'])
+    .where('user_id', 'in', accountsOf(memberId))
+    .where(isRecent(tx.now))
+    .orderBy('standings.deleted_at', 'desc')
+    .executeTakeFirst();
+  await db
     .updateTable('users')
-    .set({ status, sanction, trust_score: trustScore })
+    .set({
+      ...standing,
+      trust_score: left?.trust_score,
+      verification: standing.face_declined ? 'failed' : undefined,
+    })
     .where('id', '=', memberId)
     .execute();
-  await runHook(tx, 'memberRejoined', { memberId, quota });
+  await runHook(tx, 'memberRejoined', { memberId, quota: left?.quota ?? null });
 }
 
-/** The account that answers for a member today: their own, or the latest with the same address. */
-export async function currentAccountOf({ db }: Scope, memberId: string): Promise<string> {
-  const standing = await db
-    .selectFrom('standings')
-    .select(['successor_id', 'former_ids'])
-    .where(belongsTo(memberId))
-    .executeTakeFirst();
-  return standing?.successor_id ?? standing?.former_ids.at(-1) ?? memberId;
+/** Accounts of this address's mailbox: the one that is spelled so, other live ones, then deleted ones. */
+export async function accountsAt(tx: Tx, email: string): Promise<string[]> {
+  const mailbox = await mailboxOf(tx, email);
+  // Version 0.1 hashed an address as it was spelled, and a hash can't be respelled.
+  const spellings = [mailbox, email, email.replace(/(?<=.)\+.*@/, '@')];
+  const { rows } = await sql<{ id: string }>`
+    select id, case when email = ${email} then 0 else 1 end as place
+    from users where mailbox_of(email) = ${mailbox}
+    union all
+    select user_id, 2 from standings
+    where address_hash = any(${spellings.map((spelling) => hashAddress(tx, spelling))}::text[])
+    order by place`.execute(tx.db);
+  return rows.map(({ id }) => id);
 }
 
-/** Every account that one person has had under one address, given any of them. */
-export async function accountsOf({ db }: Scope, memberId: string): Promise<string[]> {
-  const standing = await db
-    .selectFrom('standings')
-    .select(['successor_id', 'former_ids'])
-    .where((where) => where.or([belongsTo(memberId), where('successor_id', '=', memberId)]))
-    .executeTakeFirst();
-  if (!standing) return [memberId];
-  return [...standing.former_ids, standing.successor_id].filter((id) => id !== null);
+/** Locks an account with the others of its mailbox, and links them. False if it is the only one. */
+async function joinMailbox(tx: Tx, memberId: string, email: string): Promise<boolean> {
+  const found = await accountsAt(tx, email);
+  const otherId = found.find((id) => id !== memberId);
+  if (!otherId) return false;
+
+  await lockMailboxes(tx, found);
+  await sql`
+    update users set mailbox_id = (select mailbox_id from users where id = ${otherId})
+    where mailbox_id = any(array(select mailbox_id from users where id = any(${found}::uuid[])))
+  `.execute(tx.db);
+  await spreadBlocks(tx, memberId);
+  return true;
 }
 
-/** The latest deleted account that had this address, while its standing is kept. */
-export async function formerMemberAt(tx: Tx, email: string): Promise<string | null> {
-  const standing = await tx.db
-    .selectFrom('standings')
-    .select('former_ids')
-    .where('address_hash', '=', hashAddress(tx, email))
-    .executeTakeFirst();
-  return standing?.former_ids.at(-1) ?? null;
+async function mailboxOf({ db }: Tx, email: string): Promise<string> {
+  const { mailbox } = await db
+    .selectNoFrom(sql<string>`mailbox_of(${email})`.as('mailbox'))
+    .executeTakeFirstOrThrow();
+  return mailbox;
 }
 
-/** What would await a deleted member who rejoined. */
-export async function formerStanding(
-  { db }: Scope,
-  memberId: string,
-): Promise<Pick<DeletedAccount, 'status' | 'sanction'> | null> {
-  const standing = await db
-    .selectFrom('standings')
-    .select(['status', 'sanction'])
-    .where(belongsTo(memberId))
-    .executeTakeFirst();
-  return standing ?? null;
-}
-
-/** Applies a decision about a deleted account to whoever rejoins with its address. */
-export async function amendStanding(
-  { db }: Tx,
-  memberId: string,
-  status: StandingStatus,
-  sanction: StoredSanction | null,
-): Promise<void> {
-  await db
-    .updateTable('standings')
-    .set({ status, sanction })
-    .where(belongsTo(memberId))
-    .$if(status === 'suspended', (update) => update.where('status', '<>', 'banned'))
-    .execute();
-}
-
-export async function dropLapsedStandings({ db, now }: Scope): Promise<void> {
-  await db.deleteFrom('standings').where(hasLapsed(now)).execute();
-  await db
-    .updateTable('standings')
-    .set({ quota: null })
-    .where(sql<boolean>`quota ->> 'month' < ${zurichDay(now).month}`)
-    .execute();
-}
-
-/** A ban never lapses, nor does the link to a new account that is still under sanction. */
-function hasLapsed(now: Date): RawBuilder<boolean> {
-  return sql`(
-    standings.deleted_at <= ${daysAfter(now, -STANDING_KEPT_DAYS)}
-    and coalesce(
-      (select users.status = 'active' from users where id = standings.successor_id),
-      standings.status <> 'banned'
-    )
-  )`;
-}
-
-function belongsTo(memberId: string): RawBuilder<boolean> {
-  return sql`former_ids @> array[${memberId}::uuid]`;
-}
-
-function hashAddress({ context }: Tx, email: string): string {
-  return context.secrets.fingerprint('standing', email.trim().toLowerCase());
+function hashAddress({ context }: Tx, address: string): string {
+  return context.secrets.fingerprint('standing', address);
 }

@@ -13,9 +13,13 @@ declare module '../context/hooks' {
     standingChanged: string[];
     /** A member can no longer talk. They and their partner are locked. */
     memberShutOut: ShutOut;
+    /** Both accounts are locked, with their partners. */
+    memberBlocked: { blockerId: string; blockedId: string };
+    /** This locked account was banned, and has been shut out. */
+    memberBanned: string;
     /** A member who was awaited has made a signed-in call. They are locked. */
     memberReturned: string;
-    /** A new account has the address of a deleted one. */
+    /** A new account has the mailbox of an earlier one. */
     memberRejoined: { memberId: string; quota: KeptQuota | null };
   }
 }

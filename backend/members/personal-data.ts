@@ -1,8 +1,9 @@
 import { deleteRowsOf, type PersonalData } from '../context/personal-data';
 import { CREATED_AT, iso } from '../database/instants';
+import { dropBlocksBy } from './blocks';
 
 export const personalData: PersonalData = {
-  tables: { users: 'kept', standings: 'kept', sessions: 'erased', blocks: 'erased' },
+  tables: { users: 'kept', standings: 'kept', sessions: 'erased', blocks: 'kept' },
 
   export: async ({ db }, { id }) => ({
     account: await db
@@ -16,14 +17,17 @@ export const personalData: PersonalData = {
       .select([CREATED_AT, iso('last_used_at').as('lastUsedAt')])
       .where('user_id', '=', id)
       .execute(),
-    blocks: await db.selectFrom('blocks').select(CREATED_AT).where('blocker_id', '=', id).execute(),
+    // Each once, or the count would tell that someone blocked has rejoined.
+    blocks: await db
+      .selectFrom('blocks')
+      .select(CREATED_AT)
+      .distinct()
+      .where('blocker_id', '=', id)
+      .execute(),
   }),
 
   async erase(tx, memberId) {
     await deleteRowsOf(tx, memberId, 'sessions');
-    await tx.db
-      .deleteFrom('blocks')
-      .where((where) => where('blocker_id', '=', memberId).or('blocked_id', '=', memberId))
-      .execute();
+    await dropBlocksBy(tx, memberId);
   },
 };

@@ -1,5 +1,6 @@
 import type { SanctionReason } from '@bottle/protocol/errors';
 import type { Language } from '@bottle/protocol/languages';
+import type { AccountMail } from './account-mail';
 import type { Standing } from './standing';
 
 interface Wording {
@@ -94,7 +95,7 @@ export function describeStanding(
   { status, sanction }: Standing,
   language: Language,
   appealTo: string | null,
-): { subject: string; paragraphs: string[] } {
+): AccountMail {
   const words = WORDING[language];
   const subject = words.subject[status];
   if (!sanction) return { subject, paragraphs: [words.welcome] };
@@ -102,9 +103,21 @@ export function describeStanding(
   const paragraphs = [
     `${subject}. ${words.reason[sanction.reason]}`,
     sanction.automatic ? words.automatic : words.decided,
-    ...(sanction.note ? [`${words.note}\n${sanction.note}`] : []),
-    ...(appealTo ? [words.appeal(appealTo)] : []),
+    ...noteAndAppeal(language, sanction.note, appealTo),
     words.data,
   ];
   return { subject, paragraphs };
+}
+
+/** The paragraphs that quote a moderator and say where to appeal, where there is either. */
+export function noteAndAppeal(
+  language: Language,
+  note: string | null,
+  appealTo: string | null,
+): string[] {
+  const words = WORDING[language];
+  return [
+    ...(note ? [`${words.note}\n${note}`] : []),
+    ...(appealTo ? [words.appeal(appealTo)] : []),
+  ];
 }

@@ -1,12 +1,21 @@
+import { runHook } from '../context/hooks';
 import type { Tx } from '../context/transaction';
+import { mailMember } from './account-mail';
 import { shutOut } from './hooks';
-import { mailSanction } from './sanction-mail';
-import { readStanding, writeStanding } from './standing';
-import type { StoredSanction } from './tables';
+import { accountsOf, lockMailboxes } from './mailboxes';
+import { describeStanding } from './sanction-words';
+import type { Standing } from './standing';
+import type { StandingStatus, StoredSanction } from './tables';
+
+/** A live account, as it was before a change. */
+export interface ChangedAccount extends Standing {
+  id: string;
+  ageCheckSince: Date | null;
+}
 
 /**
- * Suspends or bans a member. Call `lockWithPartners` first. Nothing replaces a ban, and an automatic
- * suspension replaces nothing, or dismissing its case would undo an earlier decision.
+ * Suspends or bans a member's whole mailbox. Nothing replaces a ban, and an automatic suspension
+ * replaces nothing, or dismissing its case would undo an earlier decision.
  */
 export async function sanction(
   tx: Tx,
@@ -14,9 +23,65 @@ export async function sanction(
   status: 'suspended' | 'banned',
   why: StoredSanction,
 ): Promise<void> {
-  const before = await readStanding(tx, memberId);
-  if (before.status === 'banned' || (before.status === 'suspended' && why.automatic)) return;
-  await writeStanding(tx, memberId, { status, sanction: why });
-  await shutOut(tx, { memberId, cause: 'sanction' });
-  await mailSanction(tx, memberId, { status, sanction: why });
+  await changeStanding(
+    tx,
+    memberId,
+    { status, sanction: why },
+    (before) => before.status === 'active' || (before.status === 'suspended' && !why.automatic),
+  );
+}
+
+export function suspendForAgeCheck(tx: Tx, memberId: string): Promise<void> {
+  return sanction(tx, memberId, 'suspended', { reason: 'age_check', note: null, automatic: true });
+}
+
+/** Gives a standing to each account of a mailbox whose present one it `replaces`, and tells them. */
+export async function changeStanding(
+  tx: Tx,
+  memberId: string,
+  after: Standing,
+  replaces: (before: Standing) => boolean,
+): Promise<ChangedAccount[]> {
+  await lockMailboxes(tx, [memberId]);
+  const deleted = await tx.db
+    .selectFrom('standings')
+    .select(['user_id', 'status', 'sanction'])
+    .where('user_id', 'in', accountsOf(memberId))
+    .execute();
+  for (const { user_id } of deleted.filter(replaces)) {
+    await tx.db
+      .updateTable('standings')
+      .set({ ...after, check_at: tx.now })
+      .where('user_id', '=', user_id)
+      .execute();
+  }
+
+  const live = await tx.db
+    .selectFrom('users')
+    .select(['id', 'status', 'sanction', 'age_check_since as ageCheckSince'])
+    .where('id', 'in', accountsOf(memberId))
+    .where('status', '<>', 'deleted')
+    .$narrowType<{ status: StandingStatus }>()
+    .execute();
+  const changed = live.filter(replaces);
+  for (const account of changed) await changeAccount(tx, account, after);
+  return changed;
+}
+
+async function changeAccount(tx: Tx, before: ChangedAccount, after: Standing): Promise<void> {
+  const { id: memberId } = before;
+  const startsAgeCheck = before.status === 'active' && after.sanction?.reason === 'age_check';
+  const since = startsAgeCheck ? tx.now : before.ageCheckSince;
+  await tx.db
+    .updateTable('users')
+    .set({ ...after, age_check_since: after.status === 'suspended' ? since : null })
+    .where('id', '=', memberId)
+    .execute();
+
+  if (after.status === 'active') await runHook(tx, 'standingChanged', [memberId]);
+  else await shutOut(tx, { memberId, cause: 'sanction' });
+  if (after.status === 'banned') await runHook(tx, 'memberBanned', memberId);
+  await mailMember(tx, memberId, (language, appealTo) =>
+    describeStanding(after, language, appealTo),
+  );
 }

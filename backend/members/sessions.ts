@@ -5,6 +5,7 @@ import type { Scope, Tx } from '../context/transaction';
 import { daysAfter, HOUR_MS } from '../platform/calendar';
 import { hashToken, newToken } from '../platform/secrets';
 import type { MemberStatus, StoredSanction } from './tables';
+import { dropAbandonedDrafts } from './users';
 
 /** Who is calling. */
 export interface Caller {
@@ -28,6 +29,7 @@ export async function startSession({ db, now }: Scope, memberId: string): Promis
 export async function endSession(tx: Tx, { id, sessionId }: Caller): Promise<void> {
   await tx.db.deleteFrom('sessions').where('id', '=', sessionId).execute();
   tx.disconnect(id, sessionId);
+  await dropAbandonedDrafts(tx, [id]);
 }
 
 export async function findCaller({ db, now }: Scope, token: string): Promise<Caller | null> {
@@ -73,6 +75,10 @@ export async function dropIdleSessions(tx: Tx): Promise<void> {
     .returning(['id', 'user_id'])
     .execute();
   for (const { id, user_id } of ended) tx.disconnect(user_id, id);
+  await dropAbandonedDrafts(
+    tx,
+    ended.map(({ user_id }) => user_id),
+  );
 }
 
 function idleCutoff(now: Date): Date {

@@ -1,6 +1,9 @@
+import { STANDING_KEPT_DAYS } from '@bottle/protocol/retention';
+import { sql, type RawBuilder } from 'kysely';
 import type { Scope, Tx } from '../context/transaction';
+import { daysAfter } from '../platform/calendar';
 import { notFound } from '../platform/errors';
-import { amendStanding, formerStanding } from './former-accounts';
+import { accountsOf } from './mailboxes';
 import type { StandingStatus, StoredSanction } from './tables';
 
 export interface Standing {
@@ -10,24 +13,66 @@ export interface Standing {
 
 export const GOOD_STANDING: Standing = { status: 'active', sanction: null };
 
-/** For a deleted account, the standing that awaits whoever rejoins with its address. */
+/** In SQL: whether all of a row of `standings` still counts. After that, only a ban does. */
+export function isRecent(now: Date): RawBuilder<boolean> {
+  return sql`standings.deleted_at > ${daysAfter(now, -STANDING_KEPT_DAYS)}`;
+}
+
+/** For a deleted account, the standing that awaits whoever rejoins with its mailbox. */
 export async function readStanding(scope: Scope, memberId: string): Promise<Standing> {
-  const { status, sanction } = await scope.db
+  const own = await scope.db
     .selectFrom('users')
     .select(['status', 'sanction'])
     .where('id', '=', memberId)
     .executeTakeFirstOrThrow(notFound);
-  if (status !== 'deleted') return { status, sanction };
-  return (await formerStanding(scope, memberId)) ?? GOOD_STANDING;
+  if (own.status !== 'deleted') return { status: own.status, sanction: own.sanction };
+  const { status, sanction } = await mailboxStanding(scope, memberId);
+  return { status, sanction };
 }
 
-export async function writeStanding(tx: Tx, memberId: string, standing: Standing): Promise<void> {
-  const live = await tx.db
+type MailboxStanding = Standing & { face_declined: boolean };
+
+/** The worst that holds against any account of a member's mailbox. */
+export async function mailboxStanding(
+  { db, now }: Scope,
+  memberId: string,
+): Promise<MailboxStanding> {
+  const { rows } = await sql<MailboxStanding>`
+    select status, sanction, bool_or(face_declined) over () as face_declined
+    from (
+      select status, sanction, face_declined from users
+      where id in ${accountsOf(memberId)} and status <> 'deleted'
+      union all
+      select status, sanction, face_declined from standings
+      where user_id in ${accountsOf(memberId)} and (status = 'banned' or ${isRecent(now)})
+    ) as held
+    order by status = 'banned' desc, status = 'suspended' desc
+    limit 1`.execute(db);
+  return rows[0] ?? { ...GOOD_STANDING, face_declined: false };
+}
+
+/**
+ * Records for a locked mailbox that its face check is declined, or no longer is, and gives the
+ * accounts that this changed. One that has passed a check of its own keeps it.
+ */
+export async function setFaceDeclined(
+  { db }: Tx,
+  memberId: string,
+  declined: boolean,
+): Promise<string[]> {
+  await db
+    .updateTable('standings')
+    .set({ face_declined: declined })
+    .where('user_id', 'in', accountsOf(memberId))
+    .execute();
+  const changed = await db
     .updateTable('users')
-    .set(standing)
-    .where('id', '=', memberId)
+    .set({ face_declined: declined })
+    .where('id', 'in', accountsOf(memberId))
     .where('status', '<>', 'deleted')
+    .where('verification', '<>', 'passed')
+    .where('face_declined', '<>', declined)
     .returning('id')
-    .executeTakeFirst();
-  if (!live) await amendStanding(tx, memberId, standing.status, standing.sanction);
+    .execute();
+  return changed.map(({ id }) => id);
 }

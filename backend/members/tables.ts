@@ -5,7 +5,11 @@ import type { VerificationState } from '@bottle/protocol/me';
 import type { Generated } from 'kysely';
 
 export type MemberStatus = 'active' | 'suspended' | 'banned' | 'deleted';
-export type StoredSanction = Omit<Sanction, 'appealTo'>;
+
+export interface StoredSanction extends Omit<Sanction, 'appealTo'> {
+  /** The case whose decision brought it, so that reversing that decision ends it. */
+  caseId?: string;
+}
 
 export type StandingStatus = Exclude<MemberStatus, 'deleted'>;
 
@@ -22,14 +26,17 @@ declare module '../database/tables' {
     users: {
       id: Generated<string>;
       email: string | null;
+      mailbox_id: Generated<string>;
       birth_date: string | null;
       country: Country | null;
       language: Generated<Language>;
       verification: Generated<VerificationState>;
       retake: string | null;
+      face_declined: Generated<boolean>;
       trust_score: number;
       status: Generated<MemberStatus>;
       sanction: StoredSanction | null;
+      age_check_since: Date | null;
       mail_notifications: Generated<boolean>;
       absent: Generated<boolean>;
       awaited: Generated<boolean>;
@@ -46,12 +53,13 @@ declare module '../database/tables' {
     };
     standings: {
       address_hash: string;
-      former_ids: string[];
-      successor_id: string | null;
+      user_id: string;
       status: StandingStatus;
       sanction: StoredSanction | null;
       quota: KeptQuota | null;
+      face_declined: boolean;
       deleted_at: Date;
+      check_at: Date | null;
     };
     blocks: { blocker_id: string; blocked_id: string; created_at: Date };
   }

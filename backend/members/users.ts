@@ -5,6 +5,7 @@ import type { RetakeReason } from '@bottle/protocol/verification';
 import { sql, type Insertable } from 'kysely';
 import type { Scope, Tx } from '../context/transaction';
 import type { Tables } from '../database/tables';
+import { dropBlocksBy } from './blocks';
 
 // The writers of `users` that other topics call.
 
@@ -71,20 +72,19 @@ export async function setTrustScores(
 
 /** Removes an account that never passed the age gate, and so has nothing that others point to. */
 export async function dropDraftAccount(tx: Tx, memberId: string): Promise<void> {
+  await dropBlocksBy(tx, memberId);
   await tx.db.deleteFrom('users').where('id', '=', memberId).execute();
   tx.disconnect(memberId);
 }
 
-/** Someone who stopped before the age gate, and whose last session has ended. */
-export async function dropAbandonedDrafts({ db }: Scope): Promise<void> {
-  await db
-    .deleteFrom('users')
-    .where('birth_date', 'is', null)
-    .where('status', '=', 'active')
-    .where(({ not, exists, selectFrom }) =>
-      not(exists(selectFrom('sessions').select('id').whereRef('user_id', '=', 'users.id'))),
-    )
-    .execute();
+/** Removes those of these accounts that stopped before the age gate, and have no session left. */
+export async function dropAbandonedDrafts(tx: Tx, memberIds: string[]): Promise<void> {
+  const { rows } = await sql<{ id: string }>`
+    select id from users
+    where id = any(${memberIds}::uuid[]) and birth_date is null and status = 'active'
+      and not exists (select from sessions where user_id = users.id)
+    order by id for update`.execute(tx.db);
+  for (const { id } of rows) await dropDraftAccount(tx, id);
 }
 
 /** Leaves an emptied row, which partners' conversations still point to. */
@@ -99,7 +99,9 @@ export async function emptyAccount({ db, now }: Tx, memberId: string): Promise<v
       language: 'en',
       verification: 'none',
       retake: null,
+      face_declined: false,
       sanction: null,
+      age_check_since: null,
       mail_notifications: false,
       absent: false,
       awaited: false,

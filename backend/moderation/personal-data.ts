@@ -1,30 +1,39 @@
-import { UNSETTLED } from '../cases/tables';
+import { sql } from 'kysely';
+import { eraseSettledCases } from '../cases/personal-data';
 import { deleteRowsOf, type PersonalData } from '../context/personal-data';
 import type { Tx } from '../context/transaction';
 import { CREATED_AT } from '../database/instants';
+import { accountsOf } from '../members/mailboxes';
+import { eraseTrustChanges } from '../trust/personal-data';
 import { listWarnings } from './warnings';
 
-/** Erases all but what an unsettled case needs. The member's settled cases must have gone first. */
-export async function eraseReportsAndWarnings(tx: Tx, memberId: string): Promise<void> {
-  const { db } = tx;
-  const settledAboutOthers = db
-    .selectFrom('cases')
-    .select('id')
-    .where('state', 'not in', UNSETTLED)
-    .where('other_id', '=', memberId);
+/** What was kept of deleted members for the sake of this person's cases goes as those are settled. */
+export async function eraseDeletedParties(tx: Tx, subjectId: string): Promise<void> {
+  const accounts = accountsOf(subjectId);
+  const { rows: deleted } = await sql<{ id: string }>`
+    select id from users where status = 'deleted' and id = any(array(
+      ${accounts}
+      union select other_id from cases where subject_id in ${accounts}
+      union select reporter_id from reports where target_id in ${accounts}
+    ))`.execute(tx.db);
+  for (const { id } of deleted) {
+    await eraseSettledCases(tx, id);
+    await eraseTrustChanges(tx, id);
+    await eraseReportsAndWarnings(tx, id);
+  }
+}
 
+/**
+ * Erases the words of the decided reports by or about a member. Their reasons and outcomes stay, or
+ * rejoining would clear a record of bad faith, and let one bottle be charged twice.
+ */
+async function eraseReportsAndWarnings(tx: Tx, memberId: string): Promise<void> {
   await deleteRowsOf(tx, memberId, 'warnings');
-  await db
-    .deleteFrom('reports')
-    .where('reporter_id', '=', memberId)
-    .where((report) => report('case_id', 'is', null).or('case_id', 'in', settledAboutOthers))
-    .execute();
-  await db
-    .updateTable('reports')
-    .set({ text: '' })
-    .where('target_id', '=', memberId)
-    .where('case_id', 'is', null)
-    .execute();
+  await sql`
+    update reports set text = ''
+    where ${memberId} in (reporter_id, target_id) and text <> '' and not exists (
+      select from cases where id = case_id and state in ('open', 'escalated')
+    )`.execute(tx.db);
 }
 
 export const personalData: PersonalData = {

@@ -1,6 +1,7 @@
 import type { ContentRule } from '@bottle/protocol/content';
 import type { ReportReason } from '@bottle/protocol/reports';
 import type { Generated } from 'kysely';
+import type { Row } from '../database/tables';
 
 export const CASE_ACTIONS = [
   'dismiss',
@@ -16,7 +17,17 @@ export const CASE_ACTIONS = [
 ] as const;
 export type CaseAction = (typeof CASE_ACTIONS)[number];
 
-export type LogAction = CaseAction | 'view_conversation' | 'view_face' | 'view_member' | 'download';
+export const MEMBER_ACTIONS = ['ban', 'reinstate', 'pass', 'new_tries', 'grant_premium'] as const;
+export type MemberAction = (typeof MEMBER_ACTIONS)[number];
+
+export type LogAction =
+  | CaseAction
+  | MemberAction
+  | 'settled_by_ban'
+  | 'view_conversation'
+  | 'view_face'
+  | 'view_member'
+  | 'download';
 
 declare module '../database/tables' {
   interface Tables {
@@ -31,11 +42,13 @@ declare module '../database/tables' {
       text: string;
       state: Generated<'open' | 'actioned' | 'dismissed'>;
       bad_faith: Generated<boolean>;
+      suspended: Generated<boolean>;
       created_at: Date;
     };
     warnings: {
       id: Generated<string>;
       user_id: string;
+      kind: Generated<'warning' | 'note'>;
       rule: ContentRule | null;
       note: string;
       created_at: Date;
@@ -47,7 +60,11 @@ declare module '../database/tables' {
       action: LogAction;
       case_id: string | null;
       member_id: string;
+      until: string | null;
+      form_key: string | null;
       created_at: Date;
     };
   }
 }
+
+export type Report = Row<'reports'>;

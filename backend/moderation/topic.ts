@@ -12,7 +12,7 @@ export const moderation: Topic = {
       '/reports',
       {
         schema: {
-          summary: 'Report a conversation or the held bottle',
+          summary: 'Report a conversation or a bottle that the caller found',
           body: reportRequest,
           response: { 200: reportAnswer },
         },

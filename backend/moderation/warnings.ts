@@ -6,11 +6,11 @@ import { notFound } from '../platform/errors';
 export async function warn(
   tx: Tx,
   memberId: string,
-  { rule, note }: Pick<Warning, 'rule' | 'note'>,
+  warning: Pick<Warning, 'kind' | 'rule' | 'note'>,
 ): Promise<void> {
   await tx.db
     .insertInto('warnings')
-    .values({ user_id: memberId, rule, note, created_at: tx.now })
+    .values({ ...warning, user_id: memberId, created_at: tx.now })
     .execute();
   tx.tell(memberId, { type: 'me.changed' });
 }
@@ -23,7 +23,7 @@ export async function listWarnings(
 ): Promise<Warning[]> {
   const rows = await db
     .selectFrom('warnings')
-    .select(['id', 'rule', 'note', 'created_at'])
+    .select(['id', 'kind', 'rule', 'note', 'created_at'])
     .where('user_id', '=', memberId)
     .$if(which === 'unread', (all) => all.where('read_at', 'is', null))
     .orderBy('created_at')

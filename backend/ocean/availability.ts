@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Tx } from '../context/transaction';
+import type { Row } from '../database/tables';
 import { ADRIFT, isAnchored, isFree, keptApartFrom } from './eligibility';
 import { endHold, UNHELD, type Hold } from './holds';
 
@@ -25,7 +26,7 @@ export async function settleBottles(tx: Tx, memberIds: string[]): Promise<void> 
   const { rows: changed } = await sql<{ author_id: string }>`
     update bottles b set anchored = not anchored
     where id = any(${bottleIds}::uuid[]) and author_id = any(${memberIds}::uuid[])
-      and anchored <> ${isAnchored(sql.ref('b.author_id'))}
+      and anchored <> (hidden or ${isAnchored(sql.ref('b.author_id'))})
     returning author_id`.execute(tx.db);
   for (const authorId of new Set(changed.map((bottle) => bottle.author_id))) {
     tx.tell(authorId, { type: 'bottles.changed' });
@@ -55,23 +56,52 @@ export async function refloatBottle(tx: Tx, bottleId: string): Promise<void> {
   if (bottle) tx.tell(bottle.author_id, { type: 'bottles.changed' });
 }
 
-/** Takes a bottle out of the ocean for good. Whoever holds it gets their pickup back. */
+/** Undoes `refloatBottle`, for a conversation that opens again. */
+export async function recallBottle(tx: Tx, bottleId: string): Promise<void> {
+  const bottle = await lockBottle(tx, bottleId);
+  if (bottle?.state === 'drifting' || bottle?.state === 'held') await takeOut(tx, bottle, 'opened');
+  else if (bottle?.state === 'opened') {
+    // Another conversation has spent it since, so this one must not send it out again.
+    await tx.db.updateTable('bottles').set({ kept_out: true }).where('id', '=', bottleId).execute();
+  }
+}
+
+/** Takes a bottle out of the ocean for good. */
 export async function removeBottle(tx: Tx, bottleId: string): Promise<void> {
+  const bottle = await lockBottle(tx, bottleId);
+  if (bottle) await takeOut(tx, bottle, 'removed');
+}
+
+/** Keeps a bottle from being found, or lets it be again. Its author must be locked. */
+export async function setBottleHidden(tx: Tx, bottleId: string, hidden: boolean): Promise<void> {
   const bottle = await tx.db
+    .updateTable('bottles')
+    .set({ hidden })
+    .where('id', '=', bottleId)
+    .where('hidden', '<>', hidden)
+    .returning('author_id')
+    .executeTakeFirst();
+  if (bottle) await settleBottles(tx, [bottle.author_id]);
+}
+
+function lockBottle({ db }: Tx, bottleId: string): Promise<Row<'bottles'> | undefined> {
+  return db
     .selectFrom('bottles')
-    .select(['author_id', 'held_by', 'held_until'])
+    .selectAll()
     .where('id', '=', bottleId)
     .forNoKeyUpdate()
     .executeTakeFirst();
-  if (!bottle) return;
+}
 
+/** Whoever holds it gets their pickup back. */
+async function takeOut(tx: Tx, bottle: Row<'bottles'>, state: 'opened' | 'removed'): Promise<void> {
   if (bottle.held_by && bottle.held_until && bottle.held_until > tx.now) {
-    await endHold(tx, { bottleId, finderId: bottle.held_by }, 'lost');
+    await endHold(tx, { bottleId: bottle.id, finderId: bottle.held_by }, 'lost');
   }
   await tx.db
     .updateTable('bottles')
-    .set({ state: 'removed', ...UNHELD })
-    .where('id', '=', bottleId)
+    .set({ state, ...UNHELD })
+    .where('id', '=', bottle.id)
     .execute();
   tx.tell(bottle.author_id, { type: 'bottles.changed' });
 }

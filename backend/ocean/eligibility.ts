@@ -19,7 +19,7 @@ export function isFree(member: Member): RawBuilder<boolean> {
   )`;
 }
 
-/** Whether an author's bottles are out of reach. `bottles.anchored` stores this. */
+/** Whether an author's bottles are out of reach. `bottles.anchored` stores this, or `hidden`. */
 export function isAnchored(author: Member): RawBuilder<boolean> {
   return sql`(
     not ${isFree(author)}
@@ -44,8 +44,7 @@ export function findableBy(finder: Member, now: Date): RawBuilder<boolean> {
     and b.expires_at > ${now}
     and b.author_id <> ${finder}
     and b.author_id not in ${keptApartFrom(finder)}
-    and (select outcome from finds where finder_id = ${finder} and bottle_id = b.id)
-      is distinct from 'reported'`;
+    and (select reported from finds where finder_id = ${finder} and bottle_id = b.id) is not true`;
 }
 
 export function thrownBackBy(finder: Member): RawBuilder<boolean> {

@@ -64,11 +64,11 @@ function endingOf(find: Row<'finds'>, now: Date): EndedHold['outcome'] | null {
 export async function readFind(
   { db }: Scope,
   { bottleId, finderId }: Hold,
-): Promise<{ outcome: FindOutcome; authorId: string; text: string }> {
+): Promise<{ outcome: FindOutcome; foundAt: Date; authorId: string; text: string }> {
   return db
     .selectFrom('finds as f')
     .innerJoin('bottles as b', 'b.id', 'f.bottle_id')
-    .select(['f.outcome', 'b.author_id as authorId', 'b.text'])
+    .select(['f.outcome', 'f.found_at as foundAt', 'b.author_id as authorId', 'b.text'])
     .where('f.finder_id', '=', finderId)
     .where('f.bottle_id', '=', bottleId)
     .executeTakeFirstOrThrow(notFound);
@@ -96,6 +96,22 @@ export async function endHold(
   if (outcome === 'returned' || outcome === 'lost')
     await refundPickup(tx, finderId, rows[0].found_at);
   if (outcome === 'lost') tx.tell(finderId, { type: 'hold.lost', bottleId });
+}
+
+/** The finder never gets this bottle again. If they still hold it, the pickup stays counted. */
+export async function markReported(tx: Tx, hold: Hold): Promise<void> {
+  const { bottleId, finderId } = hold;
+  if ((await currentHold(tx, finderId))?.id === bottleId) {
+    await endHold(tx, hold, 'reported');
+    // The finder's other devices are still showing it.
+    tx.tell(finderId, { type: 'me.changed' });
+  }
+  await tx.db
+    .updateTable('finds')
+    .set({ reported: true })
+    .where('finder_id', '=', finderId)
+    .where('bottle_id', '=', bottleId)
+    .execute();
 }
 
 function whyNotHeld(outcome: FindOutcome): Refusal {

@@ -15,6 +15,7 @@ declare module '../database/tables' {
       text: string;
       state: Generated<BottleState>;
       anchored: Generated<boolean>;
+      hidden: Generated<boolean>;
       held_by: string | null;
       held_until: Date | null;
       kept_out: Generated<boolean>;
@@ -28,6 +29,7 @@ declare module '../database/tables' {
       bottle_id: string;
       outcome: FindOutcome;
       thrown_back: Generated<boolean>;
+      reported: Generated<boolean>;
       found_at: Date;
       expires_at: Date | null;
     };

@@ -7,6 +7,9 @@ import { daysAfter } from '../platform/calendar';
 /** Out of reach of any jump of the local clock. */
 const FOR_GOOD = new Date('9999-01-01T00:00:00Z');
 
+/** A gift has no payment to wait for, and so no days of grace. */
+const GIVEN = 'premium.given';
+
 /** SQL for whether a member has Premium at `now`, whether or not a job has run. */
 export function hasPremium(memberId: string, now: Date): RawBuilder<boolean> {
   return sql`exists (
@@ -30,16 +33,28 @@ export async function readSubscription(
 }
 
 /** Premium for a member made by the local controls. */
-export async function grantLocalPremium({ db }: Scope, memberId: string): Promise<void> {
-  await db
+export async function grantLocalPremium(tx: Tx, memberId: string): Promise<void> {
+  await grantPremium(tx, memberId, FOR_GOOD);
+}
+
+/** Gives Premium, or moves the end of a gift. False if that would cut short what was paid for. */
+export async function grantPremium(tx: Tx, memberId: string, until: Date): Promise<boolean> {
+  const gift = { product_id: GIVEN, state: 'active', expires_at: until, receipt: null } as const;
+  const granted = await tx.db
     .insertInto('subscriptions')
-    .values({
-      user_id: memberId,
-      product_id: 'premium.given',
-      state: 'active',
-      expires_at: FOR_GOOD,
-    })
-    .execute();
+    .values({ ...gift, user_id: memberId })
+    .onConflict((conflict) =>
+      conflict
+        .column('user_id')
+        .doUpdateSet(gift)
+        .where((where) =>
+          where('subscriptions.receipt', 'is', null).or('subscriptions.expires_at', '<=', until),
+        ),
+    )
+    .returning('user_id')
+    .executeTakeFirst();
+  if (granted) tx.tell(memberId, { type: 'me.changed' });
+  return granted !== undefined;
 }
 
 /** Records the state that the clock has reached, and tells open apps. */
@@ -59,7 +74,7 @@ export async function ageSubscriptions(tx: Tx): Promise<void> {
 function stateAt(now: Date): RawBuilder<SubscriptionState> {
   return sql`case
     when expires_at > ${now} then 'active'
-    when expires_at > ${daysAfter(now, -GRACE_DAYS)} then 'grace'
+    when expires_at > ${daysAfter(now, -GRACE_DAYS)} and product_id <> ${sql.lit(GIVEN)} then 'grace'
     else 'expired'
   end`;
 }

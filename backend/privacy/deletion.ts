@@ -3,7 +3,7 @@ import type { PersonalData } from '../context/personal-data';
 import type { Tx } from '../context/transaction';
 import { keepStanding } from '../members/former-accounts';
 import { shutOut } from '../members/hooks';
-import { lockWithPartners } from '../members/locks';
+import { lockMailboxes } from '../members/mailboxes';
 import { emptyAccount } from '../members/users';
 import { daysAfter } from '../platform/calendar';
 
@@ -12,16 +12,16 @@ export async function deleteMember(
   owners: PersonalData[],
   memberId: string,
 ): Promise<void> {
-  await lockWithPartners(tx, [memberId]);
-  const { email, status, sanction } = await tx.db
+  await lockMailboxes(tx, [memberId]);
+  const { email, status } = await tx.db
     .selectFrom('users')
-    .select(['email', 'status', 'sanction'])
+    .select(['email', 'status'])
     .where('id', '=', memberId)
     .executeTakeFirstOrThrow();
   if (status === 'deleted' || email === null) return;
 
   // Before the member's hold ends, whose refund would hand a pickup to their next account.
-  await keepStanding(tx, { id: memberId, email, status, sanction });
+  await keepStanding(tx, memberId, email);
   await emptyAccount(tx, memberId);
   await shutOut(tx, { memberId, cause: 'deletion' });
 

@@ -6,8 +6,8 @@ import type { PhotoMeasurement } from '../verification/models/measurements';
 export type Mismatch = Exclude<MismatchCause, 'in_review'>;
 
 /**
- * Only members made by the local controls have no template, and so no face to match. Production
- * has no such members, and would match nothing against one.
+ * Members made by the local controls have no template, and so no face to match. In production, one
+ * whom a moderator passed without a template matches nothing.
  */
 export function decidePhoto(
   { faces, nudity }: PhotoMeasurement,

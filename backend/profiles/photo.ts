@@ -36,32 +36,42 @@ export async function changePhoto(context: Context, caller: Caller, jpeg: Buffer
   // A refusal is thrown after the commit, since it would otherwise undo the count of mismatches.
   const cause = await transact(context, async (tx) => {
     await lockVerification(tx, caller.id);
-    const verdict = decidePhoto(measured, await readTemplate(tx, caller.id), context.settings.mode);
+    const template = await readTemplate(tx, caller.id);
+    const verdict = decidePhoto(measured, template, context.settings.mode);
     if (verdict === 'nudity') {
       const details = { rule: 'sexual', field: 'photo' } as const;
       throw new Refusal('content_rejected', 'That photo seems to show nudity.', details);
     }
-    if (verdict !== 'accepted') return countMismatch(tx, caller.id, jpeg, verdict);
+    // Without a template no photo can match, so more tries would be pointless.
+    const tries = template ? MISMATCHES_BEFORE_REVIEW : 1;
+    if (verdict !== 'accepted')
+      return countMismatch(tx, caller.id, { jpeg, finding: verdict, tries });
     await storePhoto(tx, caller.id, jpeg);
     return null;
   });
   if (cause) throw new Refusal('photo_mismatch', MESSAGES[cause], { field: 'photo', cause });
 }
 
-/** An approval comes too late, and changes nothing, once the member has a newer photo. */
+/** False, with nothing changed, if the member has a newer photo by now. */
 export async function settlePhotoReview(
   tx: Tx,
   caseId: string,
   approved: Buffer | null,
-): Promise<void> {
+): Promise<boolean> {
   const review = await tx.db
     .deleteFrom('photo_reviews')
     .where('case_id', '=', caseId)
     .returning('user_id')
     .executeTakeFirst();
-  if (!review) return;
+  if (!review) return false;
   if (approved) await storePhoto(tx, review.user_id, approved);
   else tx.tell(review.user_id, { type: 'me.changed' });
+  return true;
+}
+
+/** For when the photos that wait for a moderator can no longer be decrypted. */
+export async function dropPhotoReviews({ db }: Tx): Promise<void> {
+  await db.deleteFrom('photo_reviews').execute();
 }
 
 async function readTemplate(tx: Tx, memberId: string): Promise<number[] | null> {
@@ -88,8 +98,7 @@ export async function storePhoto(tx: Tx, memberId: string, photo: Buffer): Promi
 async function countMismatch(
   tx: Tx,
   memberId: string,
-  jpeg: Buffer,
-  finding: Mismatch,
+  { jpeg, finding, tries }: { jpeg: Buffer; finding: Mismatch; tries: number },
 ): Promise<MismatchCause> {
   const review = await tx.db
     .insertInto('photo_reviews')
@@ -101,7 +110,7 @@ async function countMismatch(
     )
     .returning(['mismatches', 'case_id'])
     .executeTakeFirstOrThrow();
-  if (review.case_id || review.mismatches < MISMATCHES_BEFORE_REVIEW) return finding;
+  if (review.case_id || review.mismatches < tries) return finding;
 
   const pictures: CasePicture[] = [{ label: 'new_photo', jpeg }];
   const current = await readPhoto(tx, memberId);

@@ -75,7 +75,7 @@ onBothDatabases('the profile', (app) => {
 
   test('a flagged bio is saved, and goes to the moderators once', async () => {
     const member = await app.member();
-    const flagged = { ...LEA, bio: 'I am 16 years old' };
+    const flagged = { ...LEA, bio: "I'm in 9th grade" };
     await member.ok('PUT', '/me/profile', flagged);
     await member.ok('PUT', '/me/profile', { ...flagged, socialLinks: ['lea.ch'] });
     expect(await casesOf(app)).toMatchObject([{ kind: 'flag', suspected_minor: true }]);

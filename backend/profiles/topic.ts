@@ -5,14 +5,14 @@ import type { Topic } from '../http/topic';
 import { notFound } from '../platform/errors';
 import { pictureReader } from '../verification/uploads';
 import { personalData } from './personal-data';
-import { changePhoto, readPhoto } from './photo';
+import { changePhoto, dropPhotoReviews, readPhoto } from './photo';
 import { readProfile, saveProfile } from './profile';
 
 const config = { access: 'joining' } as const;
 
 export const profiles: Topic = {
   async routes(api, context) {
-    const form = { field: 'photo', count: 1, side: PHOTO_SIDE };
+    const form = { field: 'photo', count: 1, side: PHOTO_SIDE, waitsForModels: true };
     const readUpload = await pictureReader(api, context, form);
 
     api.get(
@@ -56,5 +56,6 @@ export const profiles: Topic = {
       },
     );
   },
+  hooks: { keyReplaced: dropPhotoReviews },
   personalData,
 };

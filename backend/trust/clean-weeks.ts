@@ -4,9 +4,18 @@ import type { Context } from '../context/context';
 import { transact, type Tx } from '../context/transaction';
 import { minutesAfter, ZONE } from '../platform/calendar';
 import { overturnKeyOf, weekKeyOf } from './event-keys';
-import { changeTrustOfAll } from './score';
+import { changeTrust, changeTrustOfAll } from './score';
 
 const BATCH = 500;
+const REWARD = { delta: TRUST.cleanWeek, reason: 'clean_week' } as const;
+
+/** In SQL, over `trust_changes fault`. */
+const SPOILS_WEEK = sql<boolean>`
+  fault.reason in ('rejection', 'confirmed_flag', 'confirmed_report', 'bad_faith_report')
+  and not exists (
+    select from trust_changes
+    where user_id = fault.user_id and event_key = ${overturnKeyOf(sql.ref('fault.event_key'))}
+  )`;
 
 /**
  * Pays for every clean week that has ended, Monday to Sunday in Zurich. Activity is read once a
@@ -15,6 +24,36 @@ const BATCH = 500;
 export async function rewardCleanWeeks(context: Context): Promise<void> {
   await transact(context, queueEndedWeeks);
   while (await transact(context, payBatch));
+}
+
+/** Pays a locked member for the ended weeks that only an overturned charge had spoilt. */
+export async function rewardClearedWeeks(
+  tx: Tx,
+  memberId: string,
+  overturnKey: string,
+): Promise<void> {
+  const weekOfRow = weekOf(sql.ref('created_at'));
+  const { rows } = await sql<{ eventKey: string }>`
+    select ${weekKeyOf(sql.ref('week'))} as "eventKey"
+    from (
+      select distinct ${weekOfRow} as week from trust_changes
+      where user_id = ${memberId} and ${overturnKeyOf(sql.ref('event_key'))} = ${overturnKey}
+    ) as cleared
+    where week < ${weekOf(tx.now)}
+      and not exists (
+        select from trust_changes fault
+        where user_id = ${memberId} and ${weekOfRow} = week and ${SPOILS_WEEK}
+      )
+      and exists (
+        select from bottles where author_id = ${memberId} and ${weekOfRow} = week
+        union all
+        select from messages
+        where sender_id = ${memberId} and ${weekOfRow} = week and conversation_id = any(array(
+          select id from conversations where user_a = ${memberId} or user_b = ${memberId}
+        ))
+      )
+    order by week`.execute(tx.db);
+  for (const { eventKey } of rows) await changeTrust(tx, { ...REWARD, memberId, eventKey });
 }
 
 function weekOf(instant: Date | Expression<unknown>): RawBuilder<Date> {
@@ -48,12 +87,7 @@ async function queueWeeks(tx: Tx, from: Date, to: Date): Promise<void> {
     with clean as (
       select sender_id as user_id, ${week} as week from messages where ${inRange}
       union select author_id, ${week} from bottles where ${inRange}
-      except select user_id, ${week} from trust_changes fault
-      where ${inRange} and reason in ('rejection', 'confirmed_report') and not exists (
-        select from trust_changes
-        where user_id = fault.user_id
-          and event_key = ${overturnKeyOf(sql.ref('fault.event_key'))}
-      )
+      except select user_id, ${week} from trust_changes fault where ${inRange} and ${SPOILS_WEEK}
     )
     insert into clean_weeks_due (event_key, user_id)
     select ${weekKeyOf(sql.ref('week'))}, user_id from clean
@@ -80,7 +114,7 @@ async function payBatch(tx: Tx): Promise<boolean> {
   await changeTrustOfAll(
     tx,
     members.map(({ id }) => id),
-    { delta: TRUST.cleanWeek, reason: 'clean_week', eventKey: due[0].event_key },
+    { ...REWARD, eventKey: due[0].event_key },
   );
   return true;
 }

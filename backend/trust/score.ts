@@ -1,11 +1,12 @@
 import { TRUST } from '@bottle/protocol/limits';
-import type { TrustEntry, TrustReason, TrustRecord } from '@bottle/protocol/trust';
+import type { ChargedText, TrustEntry, TrustReason, TrustRecord } from '@bottle/protocol/trust';
 import { sql } from 'kysely';
-import { openCase, suspendingCases } from '../cases/cases';
+import { openCase, unsettledCases } from '../cases/cases';
 import { runHook } from '../context/hooks';
 import type { Scope, Tx } from '../context/transaction';
 import { sanction } from '../members/sanctions';
 import { readStanding } from '../members/standing';
+import type { StoredSanction } from '../members/tables';
 import { setTrustScores } from '../members/users';
 
 const RECENT_CHANGES = 20;
@@ -16,6 +17,9 @@ export interface TrustChange {
   reason: TrustReason;
   /** Names the event behind the change. A key counts once for each member. */
   eventKey: string;
+  text?: ChargedText;
+  /** Set when a moderator's decision causes it, with their words to this member. */
+  decided?: Pick<StoredSanction, 'note' | 'caseId'>;
 }
 
 /** Records a change and applies its consequences. Call `lockWithPartners` first. False on a repeat. */
@@ -27,11 +31,11 @@ export async function changeTrust(tx: Tx, change: TrustChange): Promise<boolean>
 export async function changeTrustOfAll(
   tx: Tx,
   memberIds: string[],
-  { delta, reason, eventKey }: Omit<TrustChange, 'memberId'>,
+  { delta, reason, eventKey, text, decided }: Omit<TrustChange, 'memberId'>,
 ): Promise<number> {
   const { rows: recorded } = await sql<{ memberId: string; score: number; moved: boolean }>`
-    insert into trust_changes (user_id, delta, score_after, reason, event_key, created_at)
-    select id, score - trust_score, score, ${reason}, ${eventKey}, ${tx.now}
+    insert into trust_changes (user_id, delta, score_after, reason, text, event_key, created_at)
+    select id, score - trust_score, score, ${reason}, ${text ?? null}::jsonb, ${eventKey}, ${tx.now}
     from users, least(greatest(trust_score + ${delta}, 0), ${sql.lit(TRUST.max)}) as score
     where id = any(${memberIds}::uuid[])
     on conflict do nothing
@@ -42,20 +46,30 @@ export async function changeTrustOfAll(
   await setTrustScores(tx, moved);
   for (const memberId of movedIds) tx.tell(memberId, { type: 'me.changed' });
   for (const { memberId, score } of recorded) {
-    if (delta < 0 && score < TRUST.suspendedBelow) await suspendForLowTrust(tx, memberId);
+    if (delta < 0 && score < TRUST.suspendedBelow) await suspendForLowTrust(tx, memberId, decided);
   }
   await runHook(tx, 'standingChanged', movedIds);
   return recorded.length;
 }
 
-/** The case lets a moderator decide an appeal, and keeps a passed age check from lifting this. */
-async function suspendForLowTrust(tx: Tx, memberId: string): Promise<void> {
+async function suspendForLowTrust(
+  tx: Tx,
+  memberId: string,
+  decided: TrustChange['decided'],
+): Promise<void> {
   const current = await readStanding(tx, memberId);
   if (current.sanction && current.sanction.reason !== 'age_check') return;
+  if (decided) {
+    return sanction(tx, memberId, 'suspended', {
+      reason: 'low_trust',
+      ...decided,
+      automatic: false,
+    });
+  }
 
-  const holding = await suspendingCases(tx, memberId);
-  if (holding.some(({ kind }) => kind === 'low_trust')) return;
-  await openCase(tx, { kind: 'low_trust', subjectId: memberId });
+  // The case has a moderator look at it, and keeps a passed age check from lifting it.
+  if ((await unsettledCases(tx, memberId)).some(({ kind }) => kind === 'low_trust')) return;
+  await openCase(tx, { kind: 'low_trust', subjectId: memberId, suspends: 'low_trust' });
   await sanction(tx, memberId, 'suspended', { reason: 'low_trust', note: null, automatic: true });
 }
 
@@ -76,7 +90,7 @@ export async function listTrustChanges(
 ): Promise<TrustEntry[]> {
   const rows = await db
     .selectFrom('trust_changes')
-    .select(['delta', 'score_after as scoreAfter', 'reason', 'created_at'])
+    .select(['delta', 'score_after as scoreAfter', 'reason', 'text', 'created_at'])
     .where('user_id', '=', memberId)
     .where('delta', '<>', 0)
     .orderBy('id', 'desc')

@@ -1,13 +1,16 @@
 import { findContactDetails } from '@bottle/protocol/contact-details';
 import type { ContentRule } from '@bottle/protocol/content';
 import { TRUST } from '@bottle/protocol/limits';
-import { openCase } from '../cases/cases';
-import type { Evidence, TextSource } from '../cases/tables';
+import { openCase, unsettledCases, type NewCase } from '../cases/cases';
+import { keepRejectedMessage } from '../cases/rejected-messages';
+import type { TextSource } from '../cases/tables';
 import type { Judgement } from '../content/check';
 import type { Context } from '../context/context';
 import { transact, type Tx } from '../context/transaction';
 import { lockWithPartners } from '../members/locks';
+import { suspendForAgeCheck } from '../members/sanctions';
 import { Refusal } from '../platform/errors';
+import { chargedText } from './charged-text';
 import { rejectionKey, repeatKey } from './event-keys';
 import { changeTrust } from './score';
 
@@ -37,7 +40,7 @@ export function statesUnderage({ verdict, rule }: Judgement): boolean {
 
 /** Queues a text that was let through for a moderator. */
 export async function recordFlag(tx: Tx, finding: Finding): Promise<void> {
-  await queue(tx, 'flag', finding);
+  await openCase(tx, caseOf('flag', finding));
 }
 
 /**
@@ -45,13 +48,26 @@ export async function recordFlag(tx: Tx, finding: Finding): Promise<void> {
  * Call `lockWithPartners` first.
  */
 export async function chargeRejection(tx: Tx, finding: Finding): Promise<number> {
+  const { authorId, conversationId, text, rule } = finding;
+  if (conversationId) {
+    await keepRejectedMessage(tx, {
+      sender_id: authorId,
+      conversation_id: conversationId,
+      text,
+      rule,
+    });
+  }
+  if (rule === 'minor') {
+    await suspendStatedMinor(tx, finding);
+    return 0;
+  }
   // A name is not a message to anyone, and a real one can look like an insult.
   if (finding.source === 'name') return 0;
 
-  const eventKey = rejectionKey(tx.context.secrets, finding.text);
-  const change = { memberId: finding.authorId, reason: 'rejection' } as const;
+  const eventKey = rejectionKey(tx.context.secrets, text);
+  const change = { memberId: authorId, reason: 'rejection', text: chargedText(finding) } as const;
   if (await changeTrust(tx, { ...change, delta: TRUST.rejection, eventKey })) {
-    await queue(tx, 'rejection', finding, { eventKey });
+    await openCase(tx, caseOf('rejection', finding, eventKey));
     return -TRUST.rejection;
   }
   // A repeat costs nothing, but its week is no longer a clean one.
@@ -75,18 +91,22 @@ export async function recordRejection(context: Context, finding: Finding): Promi
   });
 }
 
-async function queue(
-  tx: Tx,
-  kind: 'flag' | 'rejection',
-  finding: Finding,
-  more: Evidence = {},
-): Promise<void> {
+/** Being young is no offence, so it costs no trust. */
+async function suspendStatedMinor(tx: Tx, finding: Finding): Promise<void> {
+  const isRepeat = (await unsettledCases(tx, finding.authorId)).some(
+    ({ suspends, evidence }) => suspends === 'age_check' && evidence.text === finding.text,
+  );
+  if (!isRepeat) await openCase(tx, { ...caseOf('rejection', finding), suspends: 'age_check' });
+  await suspendForAgeCheck(tx, finding.authorId);
+}
+
+function caseOf(kind: 'flag' | 'rejection', finding: Finding, eventKey?: string): NewCase {
   const { authorId, score, ...evidence } = finding;
-  await openCase(tx, {
+  return {
     kind,
     subjectId: authorId,
     suspectedMinor: finding.rule === 'minor',
     score,
-    evidence: { ...evidence, ...more },
-  });
+    evidence: { ...evidence, eventKey },
+  };
 }

@@ -1,4 +1,4 @@
-import type { TrustReason } from '@bottle/protocol/trust';
+import type { ChargedText, TrustReason } from '@bottle/protocol/trust';
 import type { Generated } from 'kysely';
 
 declare module '../database/tables' {
@@ -9,6 +9,7 @@ declare module '../database/tables' {
       delta: number;
       score_after: number;
       reason: TrustReason;
+      text: ChargedText | null;
       event_key: string;
       created_at: Date;
     };

@@ -17,11 +17,12 @@ export const MAX_WAITING_ATTEMPTS = 100;
 
 export async function attemptsLeft({ db }: Scope, memberId: string): Promise<number> {
   const check = await db
-    .selectFrom('face_checks')
-    .select('failed_attempts')
-    .where('user_id', '=', memberId)
+    .selectFrom('users')
+    .leftJoin('face_checks', 'user_id', 'id')
+    .select(['face_declined', 'failed_attempts'])
+    .where('id', '=', memberId)
     .executeTakeFirst();
-  return VERIFICATION_ATTEMPTS - (check?.failed_attempts ?? 0);
+  return check?.face_declined ? 0 : VERIFICATION_ATTEMPTS - (check?.failed_attempts ?? 0);
 }
 
 /** Records the consent and picks the steps, which replace any that were asked for earlier. */

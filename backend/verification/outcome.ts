@@ -2,7 +2,7 @@ import { VERIFICATION_ATTEMPTS } from '@bottle/protocol/limits';
 import type { VerificationStep } from '@bottle/protocol/verification';
 import type { Tx } from '../context/transaction';
 import { lockWithPartners } from '../members/locks';
-import { sanction } from '../members/sanctions';
+import { suspendForAgeCheck } from '../members/sanctions';
 import { setVerification } from '../members/users';
 import { frameHash } from './attempts';
 import { openPictureCase } from './case-pictures';
@@ -66,12 +66,10 @@ export async function recordDecision(tx: Tx, attempt: Attempt, decision: Decisio
     {
       kind: underage ? 'age' : 'verification',
       subjectId: memberId,
-      suspectedMinor: underage,
+      suspends: underage ? 'age_check' : null,
       evidence: { finding, estimatedAge: Math.floor(estimatedAge * 10) / 10 },
     },
     frames.map((jpeg, at) => ({ jpeg, label: steps[at] ?? 'front' })),
   );
-  if (underage) {
-    await sanction(tx, memberId, 'suspended', { reason: 'age_check', note: null, automatic: true });
-  }
+  if (underage) await suspendForAgeCheck(tx, memberId);
 }

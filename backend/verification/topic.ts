@@ -8,6 +8,7 @@ import {
 import { reading, transact } from '../context/transaction';
 import type { Topic } from '../http/topic';
 import { attemptsLeft, beginAttempt, submitFrames } from './attempts';
+import { dropUnreadableFaces } from './lost-key';
 import { modelsOf } from './models/model-thread';
 import { decideSoon, resumeFaceChecks } from './pending';
 import { personalData } from './personal-data';
@@ -65,5 +66,6 @@ export const verification: Topic = {
     );
   },
   jobs: { resumeFaceChecks },
+  hooks: { keyReplaced: dropUnreadableFaces },
   personalData,
 };

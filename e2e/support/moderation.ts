@@ -5,15 +5,16 @@ const MODERATOR = 'moderator@bottle.example';
 
 /** Signs this browser in to the back office, and leaves it on the queue. */
 export async function enterBackOffice(app, page: Page) {
-  const earlier = (await app.mail(MODERATOR)).length;
+  const codes = async () =>
+    (await app.mail(MODERATOR)).flatMap(({ subject }) => subject.match(/\d{6}/) ?? []);
+  const earlier = (await codes()).length;
   await page.goto('/moderation');
   await expectAccessible(page);
   await page.getByLabel('E-mail address').fill(MODERATOR.toUpperCase());
   await page.getByRole('button', { name: 'Send a code' }).click();
 
-  await expect.poll(() => app.mail(MODERATOR)).toHaveLength(earlier + 1);
-  const [code] = (await app.mail(MODERATOR)).at(-1).subject.split(' ');
-  await page.getByLabel('Code').fill(code);
+  await expect.poll(codes).toHaveLength(earlier + 1);
+  await page.getByLabel('Code').fill((await codes()).at(-1));
   await page.getByRole('button', { name: 'Sign in' }).click();
   await expect(page.getByRole('heading', { name: 'Queue' })).toBeVisible();
 }

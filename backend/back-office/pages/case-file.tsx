@@ -11,6 +11,7 @@ import { LogList } from './records';
 
 interface CaseFileProps {
   contents: CaseFileContents;
+  lines: VNode;
   moderator: string;
   service: string;
   contactEmail: string | null;
@@ -20,7 +21,13 @@ interface CaseFileProps {
 const POLICY = "default-src 'none'; img-src data:; style-src 'unsafe-inline'";
 
 /** One file that an authority can open in any browser, and print. */
-export function CaseFile({ contents, moderator, service, contactEmail }: CaseFileProps): VNode {
+export function CaseFile({
+  contents,
+  lines,
+  moderator,
+  service,
+  contactEmail,
+}: CaseFileProps): VNode {
   const { found, identity, otherEmail, log, now } = contents;
   return (
     <html lang="en">
@@ -70,7 +77,7 @@ export function CaseFile({ contents, moderator, service, contactEmail }: CaseFil
               />
             </Card>
           )}
-          <Evidence details={contents} />
+          <Evidence details={contents} lines={lines} />
           <Card title="Latest lines of the log">
             <LogList lines={log} />
           </Card>

@@ -1,11 +1,12 @@
 /** @jsxRuntime automatic */
 /** @jsxImportSource preact */
 import type { VNode } from 'preact';
-import { actionsOn, NEEDING_NOTE } from '../../moderation/actions';
+import type { Case } from '../../cases/tables';
+import { actionsOn, CLEARING, NEEDING_NOTE } from '../../moderation/actions';
 import { zurichDay } from '../../platform/calendar';
 import type { CaseDetails } from '../case-details';
 import { CHANNELS } from '../channels';
-import { choiceFor } from '../choices';
+import { effectOf, labelOf } from '../choices';
 import { PATHS } from '../paths';
 import { Field, Form, Problem, type Draft, type Viewer } from './fields';
 import { Card } from './parts';
@@ -18,13 +19,17 @@ export interface CaseProps {
   draft?: Draft;
 }
 
-export function DecisionForm({ viewer, details: { found }, draft }: CaseProps): VNode {
+export function DecisionForm({ viewer, details, draft }: CaseProps): VNode {
+  const { found, canRemoveBottle } = details;
   const actions = actionsOn(found).filter((action) => action !== 'escalate');
   const needingNote = actions.filter((action) => NEEDING_NOTE.includes(action));
+  const readByMember = actions
+    .filter((action) => action === 'pass' || !CLEARING.includes(action))
+    .map((action) => labelOf(details, action));
   return (
     <Card title="Decision">
       <Form action={PATHS.case(found.id)} viewer={viewer}>
-        <input type="hidden" name="seen" value={found.state} />
+        <AsSeen found={found} />
         {found.state === 'escalated' && (
           <p class="notice">
             Any decision deletes the face and the identity that this case keeps. Wait until the
@@ -33,26 +38,37 @@ export function DecisionForm({ viewer, details: { found }, draft }: CaseProps): 
         )}
         <div role="radiogroup" aria-label="Decision">
           {actions.map((action) => {
-            const [label, effect] = choiceFor(found, action);
             const checked = draft?.values.action === action;
             return (
               <label class="choice">
                 <input type="radio" name="action" value={action} checked={checked} required />
-                <strong>{label}</strong> <span class="hint">{effect}</span>
+                <strong>{labelOf(details, action)}</strong>{' '}
+                <span class="hint">{effectOf(details, action)}</span>
               </label>
             );
           })}
         </div>
         <Problem draft={draft} field="action" />
-        {needingNote.length > 0 && (
-          <div>
-            <Field name="note" label="Reason" type="multiline" draft={draft} />
-            <p class="hint">
-              Needed to {ANY_OF.format(needingNote)}. The member reads it, so don’t point to a
-              reporter.
-            </p>
-          </div>
+        {canRemoveBottle && needingNote.length > 0 && (
+          <label class="choice">
+            <input
+              type="checkbox"
+              name="removeBottle"
+              checked={Boolean(draft?.values.removeBottle)}
+            />
+            <strong>Also remove their bottle</strong>{' '}
+            <span class="hint">If you uphold the report. Otherwise it may drift again.</span>
+          </label>
         )}
+        <div>
+          <Field name="note" label="Reason" type="multiline" draft={draft} />
+          <p class="hint">
+            {needingNote.length > 0 && `Needed to ${ANY_OF.format(needingNote)}. `}
+            It is kept on the case.
+            {readByMember.length > 0 &&
+              ` With ${ANY_OF.format(readByMember)} the member reads it, so don’t point to a reporter.`}
+          </p>
+        </div>
         <button class="button">Decide</button>
       </Form>
     </Card>
@@ -64,13 +80,12 @@ export function EscalationForm({ viewer, details, draft }: CaseProps): VNode {
   const country = identity?.country ?? subject.country;
   const channels = country ? [CHANNELS[country]] : Object.values(CHANNELS);
   const recipient = country ? CHANNELS[country].recipient : undefined;
-  const [, effect] = choiceFor(found, 'escalate');
 
   return (
     <details class="card" open={found.suspected_minor || draft?.values.action === 'escalate'}>
       <summary>Escalate a suspected minor</summary>
       <Form action={PATHS.case(found.id)} viewer={viewer}>
-        <input type="hidden" name="seen" value={found.state} />
+        <AsSeen found={found} />
         <input type="hidden" name="action" value="escalate" />
         {channels.map(({ country: name, advice, link }) => (
           <p>
@@ -90,9 +105,18 @@ export function EscalationForm({ viewer, details, draft }: CaseProps): VNode {
           draft={draft}
         />
         <button class="button danger">Record the escalation</button>
-        <p class="hint">Bottle sends nothing itself. {effect}</p>
+        <p class="hint">Bottle sends nothing itself. {effectOf(details, 'escalate')}</p>
       </Form>
     </details>
+  );
+}
+
+function AsSeen({ found }: { found: Case }): VNode {
+  return (
+    <>
+      <input type="hidden" name="seen" value={found.state} />
+      <input type="hidden" name="revision" value={found.revision} />
+    </>
   );
 }
 

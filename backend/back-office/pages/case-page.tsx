@@ -6,20 +6,22 @@ import type { MemberRecord } from '../members';
 import { PATHS } from '../paths';
 import { caseTitle, shortId } from '../words';
 import { DecisionForm, Download, EscalationForm, type CaseProps } from './case-forms';
+import { LinesOfPage } from './conversation';
 import { Evidence } from './evidence';
 import { Problem } from './fields';
 import { Layout } from './layout';
 import { Card, Facts, Time } from './parts';
-import { Badges, LogList, RecordFacts } from './records';
+import { Badges, Decided, LogList, RecordFacts } from './records';
 
-export function CasePage(props: CaseProps): VNode {
-  const { viewer, details, draft } = props;
-  const { found, subject, reporter, log } = details;
+export function CasePage(props: CaseProps & { decided?: MemberRecord }): VNode {
+  const { viewer, details, draft, decided } = props;
+  const { found, subject, reporters, log } = details;
   const actions = actionsOn(found);
   const section = found.state === 'escalated' ? PATHS.escalated : PATHS.queue;
 
   return (
     <Layout title={caseTitle(found)} viewer={viewer} section={section}>
+      {decided && <Decided about={decided}> This is the next case.</Decided>}
       <p class="summary">
         <Badges of={found} />
         <span class="hint">
@@ -29,16 +31,18 @@ export function CasePage(props: CaseProps): VNode {
       <Problem draft={draft} field="seen" />
       <div class="columns">
         <div>
-          <Evidence details={details} />
+          <Evidence details={details} lines={<LinesOfPage details={details} />} />
           <div class="pair">
             <Party title="The member" record={subject} />
-            {reporter && <Party title="The reporter" record={reporter} />}
+            {[...reporters.values()].map((reporter) => (
+              <Party title={`Reporter ${shortId(reporter.id)}`} record={reporter} />
+            ))}
           </div>
         </div>
         <div>
-          {actions.length > 0 && <DecisionForm {...props} />}
+          {actions.some((action) => action !== 'escalate') && <DecisionForm {...props} />}
           {found.note && (
-            <Card title="Reason given to the member">
+            <Card title="The moderator’s reason">
               <p class="words">{found.note}</p>
             </Card>
           )}

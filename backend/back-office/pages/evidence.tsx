@@ -2,21 +2,29 @@
 /** @jsxImportSource preact */
 import type { VNode } from 'preact';
 import type { CaseDetails } from '../case-details';
-import { FINDINGS, PICTURES } from '../words';
+import { FINDINGS, PICTURES, REPORT_REASONS, shortId } from '../words';
 import { Card, Facts, Pager, Time } from './parts';
 import { TrustChanges } from './records';
 
 /** What a case holds, the same on its page and in its case file. */
-export function Evidence({ details }: { details: CaseDetails }): VNode {
-  const { found, report, identity, pictures, messages, trustChanges } = details;
+export function Evidence({ details, lines }: { details: CaseDetails; lines: VNode }): VNode {
+  const { found, reports, reporters, identity, pictures, messages, rejected, trustChanges } =
+    details;
   const { text, source, finding, estimatedAge } = found.evidence;
 
   return (
     <>
-      {report && (
-        <Card title="What the reporter wrote">
-          {report.text ? <p class="words">{report.text}</p> : <p class="hint">Nothing.</p>}
+      {reports.map((report) => (
+        <Card title={`Report: ${REPORT_REASONS[report.reason]}`}>
+          <p class="hint">
+            Reporter {shortId(reporters.get(report.reporter_id)?.id ?? report.reporter_id)} ·{' '}
+            <Time at={report.created_at} />
+          </p>
+          {report.text && <p class="words">{report.text}</p>}
         </Card>
+      ))}
+      {text === '' && (
+        <p class="notice">The {source} went with its author’s account, before the report.</p>
       )}
       {text && (
         <Card title={`The ${source}`}>
@@ -57,7 +65,12 @@ export function Evidence({ details }: { details: CaseDetails }): VNode {
           />
         </Card>
       )}
-      {messages.items.length > 0 && <Conversation details={details} />}
+      {messages.items.length + rejected.length > 0 && (
+        <Card title={found.kind === 'report' ? 'The conversation' : 'The conversation up to then'}>
+          <ol class="messages">{lines}</ol>
+          <Pager of={messages} labels={['Later messages', 'Earlier messages']} />
+        </Card>
+      )}
     </>
   );
 }
@@ -69,26 +82,5 @@ function Picture({ jpeg, caption }: { jpeg: Buffer; caption: string }): VNode {
       <img src={`data:image/jpeg;base64,${jpeg.toString('base64')}`} alt={caption} />
       <figcaption aria-hidden>{caption}</figcaption>
     </figure>
-  );
-}
-
-function Conversation({ details: { found, messages } }: { details: CaseDetails }): VNode {
-  const isReport = found.kind === 'report';
-  const other = isReport ? 'Reporter' : 'Partner';
-  return (
-    <Card title={isReport ? 'The conversation' : 'The conversation up to then'}>
-      <ol class="messages">
-        {messages.items.map(({ seq, by_subject, text, created_at }) => (
-          <li class={by_subject ? 'subject' : 'other'}>
-            <span class="hint">
-              {by_subject ? 'Member' : other}
-              {seq === 0 && '’s bottle'} · <Time at={created_at} />
-            </span>
-            <p class={seq === 0 ? 'words paper' : 'words bubble'}>{text}</p>
-          </li>
-        ))}
-      </ol>
-      <Pager of={messages} labels={['Later messages', 'Earlier messages']} />
-    </Card>
   );
 }

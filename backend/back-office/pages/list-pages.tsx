@@ -1,21 +1,21 @@
 /** @jsxRuntime automatic */
 /** @jsxImportSource preact */
 import type { VNode } from 'preact';
+import type { StatusLine } from '../../status/lines';
 import type { LogLine, Queue, QueueState } from '../lists';
 import type { MemberRecord } from '../members';
 import type { Paged } from '../paging';
 import { PATHS } from '../paths';
-import { shortId, standingOf } from '../words';
 import type { Viewer } from './fields';
 import { Layout } from './layout';
-import { Pager } from './parts';
-import { CaseList, LogList } from './records';
+import { Card, Facts, Pager } from './parts';
+import { CaseList, Decided, LogList } from './records';
 
 const QUEUES = {
   open: {
     title: 'Queue',
     section: PATHS.queue,
-    about: 'waiting, with suspected minors first.',
+    about: 'waiting, with the most harmful first.',
     empty: 'Nothing is waiting. Reports, flags, rejections and failed face checks arrive here.',
   },
   escalated: {
@@ -30,20 +30,28 @@ interface QueuePageProps {
   viewer: Viewer;
   state: QueueState;
   queue: Queue;
+  status?: StatusLine[];
   /** The member whom the moderator has just decided about. */
   decided?: MemberRecord;
 }
 
-export function QueuePage({ viewer, state, queue, decided }: QueuePageProps): VNode {
+export function QueuePage({ viewer, state, queue, status, decided }: QueuePageProps): VNode {
   const { title, section, about, empty } = QUEUES[state];
   const { total, items } = queue;
   return (
     <Layout title={title} viewer={viewer} section={section}>
-      {decided && (
-        <p class="notice" role="status">
-          Decision recorded. <a href={PATHS.member(decided.id)}>Member {shortId(decided.id)}</a> is{' '}
-          {standingOf(decided)}, with trust {decided.trustScore}.
-        </p>
+      {decided && <Decided about={decided} />}
+      {status && (
+        <Card title="Status">
+          <Facts
+            rows={Object.fromEntries(
+              status.map(({ label, value, needsOperator }) => [
+                label,
+                needsOperator ? <strong class="problem">{value}</strong> : value,
+              ]),
+            )}
+          />
+        </Card>
       )}
       <p class="hint">
         {total === 0 ? empty : `${total} ${total === 1 ? 'case is' : 'cases are'} ${about}`}

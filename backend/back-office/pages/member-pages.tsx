@@ -1,12 +1,11 @@
 /** @jsxRuntime automatic */
 /** @jsxImportSource preact */
-import { TRUST } from '@bottle/protocol/limits';
 import type { VNode } from 'preact';
-import type { MemberFile } from '../members';
 import { PATHS } from '../paths';
 import { shortId } from '../words';
 import { Field, Form, Problem, type Draft, type Viewer } from './fields';
 import { Layout } from './layout';
+import { AppealForm, BanForm, FaceCheckForm, PremiumForm, type MemberProps } from './member-forms';
 import { Card } from './parts';
 import { CaseList, LogList, RecordFacts, TrustChanges } from './records';
 
@@ -22,13 +21,7 @@ export function SearchPage({ viewer, draft }: { viewer: Viewer; draft?: Draft })
   );
 }
 
-interface MemberPageProps {
-  viewer: Viewer;
-  file: MemberFile;
-  draft?: Draft;
-}
-
-export function MemberPage(props: MemberPageProps): VNode {
+export function MemberPage(props: MemberProps): VNode {
   const { viewer, file, draft } = props;
   const { record, email, cases, trustChanges, log } = file;
 
@@ -47,42 +40,15 @@ export function MemberPage(props: MemberPageProps): VNode {
           <TrustChanges changes={trustChanges} />
         </div>
         <div>
-          {record.status !== 'active' && <Appeal {...props} />}
-          {record.status !== 'banned' && (
-            <Card title="Ban">
-              <Form action={PATHS.member(record.id)} viewer={viewer}>
-                <input type="hidden" name="action" value="ban" />
-                <Field name="note" label="Reason, for the member" type="multiline" draft={draft} />
-                <button class="button danger">Ban</button>
-              </Form>
-            </Card>
-          )}
+          {record.status !== 'active' && <AppealForm {...props} />}
+          {record.faceDeclined && <FaceCheckForm {...props} />}
+          {record.status !== 'banned' && <BanForm {...props} />}
+          {record.status !== 'banned' && !record.deleted && <PremiumForm {...props} />}
           <Card title="Log">
             <LogList lines={log} />
           </Card>
         </div>
       </div>
     </Layout>
-  );
-}
-
-function Appeal({ viewer, file: { record, ageCheckIds } }: MemberPageProps): VNode {
-  const onlyAgeCheck = ageCheckIds.length > 0 && record.sanction?.reason === 'age_check';
-  return (
-    <Card title="Appeal">
-      {ageCheckIds.map((id) => (
-        <p class="notice">
-          The member stays suspended until <a href={PATHS.case(id)}>case {shortId(id)}</a> is
-          settled.
-        </p>
-      ))}
-      {!onlyAgeCheck && (
-        <Form action={PATHS.member(record.id)} viewer={viewer}>
-          <input type="hidden" name="action" value="reinstate" />
-          <p>Ends the sanction, and lifts trust to at least {TRUST.hiddenBelow}.</p>
-          <button class="button">Reinstate</button>
-        </Form>
-      )}
-    </Card>
   );
 }

@@ -1,7 +1,7 @@
 /** @jsxRuntime automatic */
 /** @jsxImportSource preact */
 import type { TrustEntry } from '@bottle/protocol/trust';
-import type { VNode } from 'preact';
+import type { ComponentChildren, VNode } from 'preact';
 import type { Case } from '../../cases/tables';
 import type { LogLine } from '../lists';
 import type { MemberRecord } from '../members';
@@ -15,6 +15,21 @@ export function Badges({ of }: { of: Case }): VNode {
       {of.suspected_minor && <span class="badge urgent">Suspected minor</span>}
       {of.state !== 'open' && <span class="badge">{STATES[of.state]}</span>}
     </>
+  );
+}
+
+export function Decided({
+  about,
+  children,
+}: {
+  about: MemberRecord;
+  children?: ComponentChildren;
+}): VNode {
+  return (
+    <p class="notice" role="status">
+      Decision recorded. <a href={PATHS.member(about.id)}>Member {shortId(about.id)}</a> is{' '}
+      {standingOf(about)}, with trust {about.trustScore}.{children}
+    </p>
   );
 }
 
@@ -43,6 +58,7 @@ export function RecordFacts({ of }: { of: MemberRecord }): VNode {
       rows={{
         Account: of.deleted ? `deleted, and ${standingOf(of)} on rejoining` : standingOf(of),
         'Reason given': of.sanction?.note,
+        'Face check': of.faceDeclined && 'declined',
         Trust: of.trustScore,
         'Declared age': of.declaredAge,
         Country: of.country,
@@ -59,9 +75,12 @@ export function LogList({ lines, linked }: { lines: LogLine[]; linked?: boolean 
   if (lines.length === 0) return <p class="hint">Nothing has been logged yet.</p>;
   return (
     <ul class="lines">
-      {lines.map(({ action, moderator, member_id, case_id, created_at }) => (
+      {lines.map(({ action, moderator, member_id, case_id, until, created_at }) => (
         <li>
-          <strong>{LOGGED[action]}</strong>
+          <strong>
+            {LOGGED[action]}
+            {until && ` until ${until}`}
+          </strong>
           {linked && <a href={PATHS.member(member_id)}>Member {shortId(member_id)}</a>}
           {linked && case_id && <a href={PATHS.case(case_id)}>Case {shortId(case_id)}</a>}
           <span class="hint">

@@ -1,6 +1,7 @@
 import type { LocalServer } from '../../local/start';
 
 export const MODERATOR = 'moderator@bottle.example';
+export const SENT = { sentTo: 'Cantonal police', sentOn: '2027-03-09' };
 
 /** A browser without script: it keeps cookies, and sends the last page's form token back. */
 export function browser(url: string) {
@@ -44,6 +45,15 @@ export async function moderator(app: { url: string; server: LocalServer }, email
     visit,
     queue,
     decide,
+    /** Opens a case and decides it as a browser would, with the page's own hidden fields. */
+    async submit(path: string, action: string, more = {}) {
+      const { html } = await visit(path);
+      const hidden = [...html.matchAll(/name="(seen|revision)" value="([^"]+)"/g)];
+      return decide(path, action, {
+        ...Object.fromEntries(hidden.map((field) => field.slice(1))),
+        ...more,
+      });
+    },
     decideFirst: async (action: string, more = {}) =>
       decide((await queue())[0] ?? '', action, more),
   };

@@ -33,11 +33,16 @@ export class ModelThread {
   #queued = 0;
 
   constructor({
-    capacity = 8,
+    capacity = 24,
     timeoutMs = 90_000,
     entry = new URL('./worker-entry.js', import.meta.url),
   }: ModelThreadOptions = {}) {
     this.#options = { capacity, timeoutMs, entry };
+  }
+
+  /** How many more tasks it would take now. */
+  get room(): number {
+    return this.#options.capacity - this.#queued;
   }
 
   get closed(): boolean {

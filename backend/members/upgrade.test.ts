@@ -1,0 +1,172 @@
+import { sql } from 'kysely';
+import { randomUUID } from 'node:crypto';
+import { expect, test } from 'vitest';
+import { signIn } from '../accounts/testing/sign-in';
+import { moderator } from '../back-office/testing/moderator';
+import { migrate, migrator } from '../database/migrate';
+import { onBothDatabases, START } from '../testing/harness';
+import { joinAs } from './testing/joining';
+
+const BAN = { status: 'banned', sanction: { reason: 'rules', note: 'Threats', automatic: false } };
+const AGE_CHECK = {
+  status: 'suspended',
+  sanction: { reason: 'age_check', note: null, automatic: true },
+};
+const LOOKS = { first_name: 'Léa', bio: '', social_links: [], photo: Buffer.from('a photo') };
+
+onBothDatabases('safety data of schema 12', (app) => {
+  const insert = (table, row) => app.db.insertInto(table).values(row).execute();
+
+  async function dated(table, row) {
+    const id = randomUUID();
+    await insert(table, { id, created_at: START, ...row });
+    return id;
+  }
+
+  async function live(email, more = {}) {
+    const id = await dated('users', {
+      email,
+      trust_score: 70,
+      birth_date: '1990-01-01',
+      verification: 'passed',
+      ...more,
+    });
+    await insert('profiles', { user_id: id, ...LOOKS });
+    return id;
+  }
+
+  async function deleted(email, standing) {
+    const gone = { status: 'deleted', deleted_at: START };
+    const former_ids = [
+      await dated('users', { ...gone, trust_score: 70 }),
+      await dated('users', { ...gone, trust_score: 40 }),
+    ];
+    const address_hash = app.server.context.secrets.fingerprint('standing', email);
+    await insert('standings', {
+      address_hash,
+      former_ids,
+      status: 'active',
+      deleted_at: START,
+      ...standing,
+    });
+    return former_ids[0];
+  }
+
+  const closed = (user_a, user_b, more) =>
+    dated('conversations', {
+      user_a,
+      user_b,
+      alias_a: 'A',
+      alias_b: 'B',
+      state: 'closed',
+      closed_by: user_a,
+      closed_at: START,
+      ...more,
+    });
+
+  async function report(subject_id, reporter_id, bottleId, reason, more = {}) {
+    const evidence = { source: 'bottle', text: 'A reported bottle', bottleId, reason };
+    const case_id = await dated('cases', {
+      kind: 'report',
+      subject_id,
+      other_id: reporter_id,
+      evidence,
+      ...more,
+    });
+    await dated('reports', {
+      case_id,
+      reporter_id,
+      target_id: subject_id,
+      bottle_id: bottleId,
+      reason,
+      text: 'An old report',
+    });
+    return `/moderation/cases/${case_id}`;
+  }
+
+  const as = (email) => signIn(app.url, email);
+  const meAt = async (email) => (await as(email)).get('/me');
+
+  test('keeps its former accounts, blocks and cases, under today’s rules', async () => {
+    await sql`drop schema public cascade`.execute(app.db);
+    await sql`create schema public`.execute(app.db);
+    expect((await migrator(app.db).migrateTo('012-reported-conversations')).error).toBeUndefined();
+
+    await deleted('first.last+x@gmail.com', BAN);
+    await deleted('gone@example.ch', BAN);
+    await deleted('low@example.ch', {});
+    await live('banned+1@example.ch', BAN);
+    const pardoned = await deleted('back@example.ch', {
+      ...BAN,
+      successor_id: await live('back@example.ch'),
+    });
+    const declined = await live('declined@example.ch', { verification: 'failed' });
+    await insert('face_checks', { user_id: declined, consented_at: START, failed_attempts: 3 });
+
+    const [lea, max] = [await live('lea@example.ch'), await live('max@example.ch')];
+    await live('max+2@example.ch');
+    await insert('blocks', { blocker_id: lea, blocked_id: max, created_at: START });
+    const revealed = await closed(lea, max, { revealed_at: START });
+    for (const owner_id of [lea, max])
+      await insert('cards', { conversation_id: revealed, owner_id, age: 30, ...LOOKS });
+    const evidence = {
+      source: 'message',
+      text: 'An old threat',
+      rule: 'threat',
+      conversationId: revealed,
+    };
+    await dated('cases', { kind: 'rejection', subject_id: max, evidence });
+
+    const [adult, partner] = [
+      await live('adult@example.ch', AGE_CHECK),
+      await live('partner@example.ch'),
+    ];
+    const interrupted = await closed(adult, partner, { close_reason: 'moderation' });
+    const ageCheck = await report(adult, lea, randomUUID(), 'minor', {
+      suspected_minor: true,
+      suspends: 'age_check',
+    });
+    const bottleId = randomUUID();
+    const twins = [
+      await report(pardoned, lea, bottleId, 'scam'),
+      await report(pardoned, max, bottleId, 'scam'),
+    ];
+
+    await migrate(app.db);
+    await app.wait(0);
+
+    for (const email of [
+      'first.last+x@gmail.com',
+      'firstlast@gmail.com',
+      'gone+2@example.ch',
+      'banned@example.ch',
+    ]) {
+      expect((await meAt(email)).code, email).toBe('banned');
+    }
+    expect((await meAt('low@example.ch')).body.trustScore).toBe(40);
+    expect((await meAt('back+2@example.ch')).status).toBe(200);
+    expect((await meAt('declined+2@example.ch')).body.verification).toBe('failed');
+
+    const [blocker, blocked] = [await as('lea@example.ch'), await as('max@example.ch')];
+    await blocker.ok('POST', '/bottles', {
+      text: 'A bottle after the upgrade.',
+      clientId: randomUUID(),
+    });
+    expect((await (await as('max+2@example.ch')).ok('POST', '/bottles/pickup')).bottle).toBeNull();
+    expect(await (await joinAs(app, 'max+3@example.ch')).find()).toBeNull();
+    expect((await blocked.ok('GET', `/conversations/${revealed}`)).card).toBeNull();
+    expect((await blocker.ok('GET', `/conversations/${revealed}`)).card).not.toBeNull();
+
+    const office = await moderator(app);
+    expect(await office.queue()).toHaveLength(4);
+    expect((await office.visit(twins[0])).html).toContain('An old report');
+    for (const path of twins) await office.submit(path, 'confirm');
+    expect((await meAt('back@example.ch')).body.trustScore).toBe(50);
+    await office.submit(ageCheck, 'dismiss');
+    expect((await meAt('adult@example.ch')).body.activeConversationId).toBe(interrupted);
+    await blocker.ok('POST', '/reports', { conversationId: revealed, reason: 'harassment' });
+    expect((await office.visit((await office.queue())[0])).html).toMatch(
+      /An old threat.*Not delivered/,
+    );
+  });
+});
