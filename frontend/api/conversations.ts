@@ -3,7 +3,9 @@ import type {
   ConversationPage,
   MessagePage,
   MessagesQuery,
+  RevealCard,
 } from '@bottle/protocol/conversations';
+import type { ReportAnswer, ReportRequest } from '@bottle/protocol/reports';
 import type { Http } from './http';
 
 export const getConversations = (http: Http, cursor?: string): Promise<ConversationPage> =>
@@ -20,3 +22,11 @@ export const postLeave = (http: Http, id: string): Promise<void> =>
 
 export const deleteConversation = (http: Http, id: string): Promise<void> =>
   http.delete(`/conversations/${id}`);
+
+export const postRead = (http: Http, id: string, seq: number): Promise<void> =>
+  http.post(`/conversations/${id}/read`, { seq });
+
+export const getOwnCard = (http: Http): Promise<RevealCard> => http.get('/me/card');
+
+export const postReport = (http: Http, report: ReportRequest): Promise<ReportAnswer> =>
+  http.post('/reports', report);

@@ -20,7 +20,7 @@ test('a message whose acknowledgement is lost is resent, and counts once', async
   expect(second).toEqual(first);
   expect(chat.stored()).toEqual(['hello']);
   expect(app.shown()).toEqual(['hello (sent)']);
-  expect(app.thread().summary?.messageCount).toBe(1);
+  expect(app.summary()?.messageCount).toBe(1);
 });
 
 test('messages queued offline survive a restart, and go before one sent as the link returns', async () => {
@@ -79,7 +79,7 @@ test('a rejected message keeps its place and its text, holds nothing up and is n
   const after = await startChat(chat);
   await pass(60_000);
   expect(after.shown()).toEqual(['1', '2 (refused)', '3 (sent)']);
-  expect(after.thread().summary?.messageCount).toBe(2);
+  expect(after.summary()?.messageCount).toBe(2);
   expect(chat.heard('message.send')).toHaveLength(3);
 
   after.store.dispatch(messageDiscarded(after.store.getState().conversation.outbox[0]!.clientId));

@@ -2,19 +2,19 @@ import { REQUEST_TIMEOUT_MS } from '@bottle/protocol/limits';
 import { RequestError, type Failure } from '../api/failure';
 import type { ChatSocket } from './socket';
 
-export interface RevealWish {
+export interface RevealRequest {
   conversationId: string;
   requested: boolean;
 }
 
 /** Sent once and never queued: a wish to be seen must not go out later, when it may have passed. */
-export function requestReveal(socket: ChatSocket, wish: RevealWish): Promise<void> {
+export function requestReveal(socket: ChatSocket, request: RevealRequest): Promise<void> {
   return new Promise((resolve, reject) => {
     const timer = setTimeout(() => finish({ code: 'timeout' }), REQUEST_TIMEOUT_MS);
     const subscriptions = [
       socket.onStatus(() => finish({ code: 'offline' })),
       socket.onEvent((event) => {
-        if (!('conversationId' in event) || event.conversationId !== wish.conversationId) return;
+        if (!('conversationId' in event) || event.conversationId !== request.conversationId) return;
         if (event.type === 'reveal.state') finish();
         if (event.type === 'error') finish({ code: event.code });
       }),
@@ -27,6 +27,6 @@ export function requestReveal(socket: ChatSocket, wish: RevealWish): Promise<voi
       else resolve();
     }
 
-    if (!socket.send({ type: 'reveal.set', ...wish })) finish({ code: 'offline' });
+    if (!socket.send({ type: 'reveal.set', ...request })) finish({ code: 'offline' });
   });
 }

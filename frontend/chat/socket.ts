@@ -14,6 +14,8 @@ export interface ChatSocket {
   onStatus(listener: (status: SocketStatus) => void): () => void;
   /** Connects without waiting out the backoff, or checks that the present link is alive. */
   wake(): void;
+  /** Hangs up, and stays so until it is woken. */
+  sleep(): void;
   /** For good: a socket belongs to one session. */
   stop(): void;
 }
@@ -94,6 +96,11 @@ export function createSocket(transport: Transport, token: string | null): ChatSo
     become('waiting');
   }
 
+  function sleep(): void {
+    hangUp();
+    become('idle');
+  }
+
   function send(frame: ClientFrame): boolean {
     if (status !== 'ready' || !link) return false;
     link.send(JSON.stringify(frame));
@@ -117,10 +124,10 @@ export function createSocket(transport: Transport, token: string | null): ChatSo
       hangUp();
       connect();
     },
+    sleep,
     stop() {
       stopped = true;
-      hangUp();
-      become('idle');
+      sleep();
     },
   };
 }

@@ -1,5 +1,6 @@
 import type { Message } from '@bottle/protocol/conversations';
 import { isSameDay } from 'date-fns/isSameDay';
+import { isSameMinute } from 'date-fns/isSameMinute';
 import type { Failure } from '../api/failure';
 import type { Outgoing } from './outbox';
 
@@ -9,7 +10,11 @@ export type Delivery =
 export interface MessageRow {
   kind: 'message';
   key: string;
+  /** Null until the server has stored it. */
+  seq: number | null;
   at: string;
+  /** One side's messages of the same minute are a run, whose last one shows the time. */
+  endsRun: boolean;
   mine: boolean;
   text: string;
   /** Null where there is nothing to say: only the last word of the conversation shows "sent". */
@@ -38,7 +43,10 @@ export function buildTimeline(messages: Message[], outbox: Outgoing[]): Timeline
     .sort((a, b) => a.place - b.place);
 
   let day: string | undefined;
-  return placed.flatMap(({ row }): TimelineRow[] => {
+  return placed.flatMap(({ row: bare }, index): TimelineRow[] => {
+    const next = placed[index + 1]?.row;
+    const goesOn = next?.seq && next.mine === bare.mine && isSameMinute(next.at, bare.at);
+    const row = { ...bare, endsRun: !goesOn };
     // A message queued yesterday can follow one of today's, and must not turn the calendar back.
     if (day && (row.at < day || isSameDay(row.at, day))) return [row];
     day = row.at;
@@ -46,12 +54,28 @@ export function buildTimeline(messages: Message[], outbox: Outgoing[]): Timeline
   });
 }
 
-function storedRow({ id, clientId, createdAt, mine, text }: Message, last: boolean): MessageRow {
-  const delivery = mine && last ? ({ state: 'sent' } as const) : null;
-  return { kind: 'message', key: clientId ?? id, at: createdAt, mine, text, delivery };
+/** That of the last stored message up to this row, or 0. */
+export function seqAtRow(rows: TimelineRow[], index: number): number {
+  const row = rows.findLast((each, place) => place <= index && each.kind === 'message' && each.seq);
+  return (row?.kind === 'message' && row.seq) || 0;
 }
 
-function outgoingRow(entry: Outgoing): MessageRow {
+type BareRow = Omit<MessageRow, 'endsRun'>;
+
+function storedRow({ id, seq, clientId, createdAt, mine, text }: Message, last: boolean): BareRow {
+  const delivery = mine && last ? ({ state: 'sent' } as const) : null;
+  return { kind: 'message', key: clientId ?? id, seq, at: createdAt, mine, text, delivery };
+}
+
+function outgoingRow(entry: Outgoing): BareRow {
   const { clientId, writtenAt, text } = entry;
-  return { kind: 'message', key: clientId, at: writtenAt, mine: true, text, delivery: entry };
+  return {
+    kind: 'message',
+    key: clientId,
+    seq: null,
+    at: writtenAt,
+    mine: true,
+    text,
+    delivery: entry,
+  };
 }

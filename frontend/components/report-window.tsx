@@ -4,13 +4,16 @@ import { checkText } from '@bottle/protocol/text';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useAppDispatch, useRequest } from '../store/hooks';
-import { sendReport } from '../store/moderation';
+import { useReportMutation } from '../store/conversation-actions';
+import { selectSummary } from '../store/conversation-api';
+import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { failureOf } from '../store/server';
 import { toastShown } from '../store/toast';
 import { Button } from './button';
 import { Choice } from './choice';
 import { ErrorText } from './error-text';
 import { Field } from './field';
+import { KeepOutChoice } from './keep-out-choice';
 import { Text } from './text';
 import { Window } from './window';
 
@@ -25,10 +28,14 @@ const REASONS: ReportReason[] = ['minor', 'harassment', 'sexual', 'scam', 'other
 export function ReportWindow({ target, onClose, onReported }: ReportWindowProps): ReactElement {
   const { t } = useTranslation(['report', 'common']);
   const dispatch = useAppDispatch();
-  const { run, busy, failure } = useRequest(sendReport);
+  const [report, { isLoading: busy, error }] = useReportMutation();
+  const conversation = useAppSelector((state) =>
+    'conversationId' in target ? selectSummary(state, target.conversationId) : null,
+  );
   const [reason, setReason] = useState<ReportReason>();
   const [typed, setTyped] = useState('');
   const [block, setBlock] = useState(false);
+  const [keepOut, setKeepOut] = useState<string | null>(null);
   const [tried, setTried] = useState(false);
   const [discarding, setDiscarding] = useState(false);
 
@@ -36,20 +43,21 @@ export function ReportWindow({ target, onClose, onReported }: ReportWindowProps)
   const textError =
     problem &&
     t(`problems.${problem === 'unreadable' ? problem : 'too_long'}`, { max: REPORT_LENGTH.max });
+  const failure = failureOf(error);
+  const effect = conversation?.state === 'closed' && !busy ? 'closed' : 'conversation';
   const sendError =
     failure?.cause === 'too_late' ? t('tooLate', { days: REPORT_WINDOW_DAYS }) : failure;
 
   async function send(): Promise<void> {
     setTried(true);
     if (!reason) return;
-    if (!(await run({ ...target, reason, text, block })).ok) return;
+    if ((await report({ ...target, reason, text, block, keepOut })).error) return;
     dispatch(toastShown(t('sent')));
     onReported();
   }
 
   const leave = length > 0 ? () => setDiscarding(true) : onClose;
 
-  // The same window with other contents, because iOS can't swap one dialog for another at once.
   if (discarding) {
     return (
       <Window
@@ -90,7 +98,7 @@ export function ReportWindow({ target, onClose, onReported }: ReportWindowProps)
       }
     >
       <Text variant="small" colour="hint" centred>
-        {t('bottleId' in target ? 'effect.bottle' : 'effect.conversation')}
+        {t(`effect.${'bottleId' in target ? 'bottle' : effect}`)}
       </Text>
       <View role="radiogroup" aria-label={t('question')}>
         {REASONS.map((choice, position) => (
@@ -105,7 +113,16 @@ export function ReportWindow({ target, onClose, onReported }: ReportWindowProps)
           />
         ))}
       </View>
-      <Choice role="checkbox" label={t('block')} checked={block} onPress={() => setBlock(!block)} />
+      <Choice
+        role="checkbox"
+        label={t('block')}
+        detail={conversation?.reveal === 'revealed' ? t('blockTakesCard') : undefined}
+        checked={block}
+        onPress={() => setBlock(!block)}
+      />
+      {conversation && (
+        <KeepOutChoice conversationId={conversation.id} value={keepOut} onChange={setKeepOut} />
+      )}
       <Field
         multiline
         label={t('details')}

@@ -1,8 +1,10 @@
 import { conversationSlice } from './conversation';
 import { conversationListeners } from './conversation-listeners';
-import { historySlice } from './history';
+import { outboxListeners } from './outbox-listeners';
+import { readingListeners } from './reading';
+import { backgroundListeners } from './resume';
 
 export const chatParts = {
-  reducers: { conversation: conversationSlice.reducer, history: historySlice.reducer },
-  listeners: [conversationListeners],
+  reducers: { conversation: conversationSlice.reducer },
+  listeners: [conversationListeners, outboxListeners, readingListeners, backgroundListeners],
 };

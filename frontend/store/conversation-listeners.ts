@@ -1,35 +1,57 @@
-import { MESSAGE_PAGE } from '@bottle/protocol/limits';
-import { isAnyOf } from '@reduxjs/toolkit';
+import { createSelector, isAnyOf } from '@reduxjs/toolkit';
+import { isAnswerLost } from '../api/failure';
 import { retryDelay } from '../chat/backoff';
-import { createOutbox, type Outbox } from '../chat/outbox';
-import { newestSeq, type Thread } from '../chat/thread';
+import { readSavedThread, saveThread, type SavedThread } from '../chat/saved-thread';
+import { afterEvent } from '../chat/summary';
+import { lastUnbrokenSeq } from '../chat/thread';
 import {
   conversationDeleted,
   conversationEnded,
+  conversationFollowed,
   conversationRestored,
-  messageDiscarded,
-  messageWritten,
-  outboxChanged,
-  pageReceived,
-  refreshFailed,
   type Draft,
-  type SavedThread,
 } from './conversation';
-import { selectCurrentId, selectCurrentThread, selectThread } from './conversation-selectors';
-import { refreshConversation } from './conversation-thunks';
-import { appResumed, isServerEvent, sessionStarted } from './events';
-import { mePatched, selectMe } from './me';
+import { changeSummary, conversationApi, refreshSummary, selectSummary } from './conversation-api';
+import { selectCurrentId, selectThread } from './conversation-selectors';
+import { isServerEvent, sessionStarted } from './events';
+import { historyApi, refreshHistory, removeListed, selectListed, updateListed } from './history';
+import { selectMe } from './me';
 import { selectIsConnected } from './session';
-import type { Listen } from './store';
+import type { Listen, RootState } from './store';
+import { threadApi } from './thread';
 
-const SAVED_THREAD = 'conversation';
 const SAVED_DRAFT = 'conversation-draft';
+
+const { conversation } = conversationApi.endpoints;
+const { history } = historyApi.endpoints;
+const { catchUp } = threadApi.endpoints;
+
+const opens = isServerEvent('conversation.opened');
+const changesSummary = isServerEvent(
+  'message.accepted',
+  'message.received',
+  'conversation.read',
+  'reveal.state',
+  'partner.left',
+  'conversation.closed',
+);
+const fails = isAnyOf(conversation.matchRejected, catchUp.matchRejected, history.matchRejected);
 
 export function conversationListeners(listen: Listen): void {
   keepOnDevice(listen);
+  followCurrent(listen);
   keepUpToDate(listen);
-  runOutbox(listen);
+  retryFailures(listen);
 }
+
+const selectSaved: (state: RootState) => SavedThread | null = createSelector(
+  [
+    selectCurrentId,
+    (state: RootState) => selectSummary(state, selectCurrentId(state) ?? ''),
+    (state: RootState) => selectThread(state, selectCurrentId(state) ?? ''),
+  ],
+  (id, summary, thread) => (id ? { id, summary, thread } : null),
+);
 
 /** The current conversation and the draft are there after a restart, with or without a connection. */
 function keepOnDevice(listen: Listen): void {
@@ -37,21 +59,24 @@ function keepOnDevice(listen: Listen): void {
     actionCreator: sessionStarted,
     async effect(_, { dispatch, extra: { storage } }) {
       const [saved, draft] = await Promise.all([
-        storage.get<SavedThread>(SAVED_THREAD).catch(() => null),
+        readSavedThread(storage).catch(() => null),
         storage.get<Draft>(SAVED_DRAFT).catch(() => null),
       ]);
+      if (saved?.summary) {
+        dispatch(
+          conversationApi.util.upsertQueryEntries([
+            { endpointName: 'conversation', arg: saved.id, value: saved.summary },
+          ]),
+        );
+      }
       dispatch(conversationRestored({ saved, draft }));
     },
   });
 
   listen({
     predicate: (_, state, before) =>
-      state.conversation.restored && selectCurrentThread(state) !== selectCurrentThread(before),
-    effect(_, { getState, extra: { storage } }) {
-      const id = selectCurrentId(getState());
-      if (!id) return storage.remove(SAVED_THREAD);
-      return storage.set(SAVED_THREAD, { id, thread: lastPageOf(selectThread(getState(), id)) });
-    },
+      before.conversation.restored && selectSaved(before) !== selectSaved(state),
+    effect: (_, { getState, extra }) => saveThread(extra.storage, selectSaved(getState())),
   });
 
   listen({
@@ -61,85 +86,106 @@ function keepOnDevice(listen: Listen): void {
   });
 }
 
-function lastPageOf(thread: Thread): Thread {
-  return {
-    ...thread,
-    messages: thread.messages.slice(-MESSAGE_PAGE),
-    hasOlder: thread.hasOlder || thread.messages.length > MESSAGE_PAGE,
-    failure: null,
-  };
+/** The active conversation, or else one that opened and closed while this device was away. */
+function selectNewsworthyId(state: RootState): string | null {
+  const latest = selectListed(state)?.[0];
+  const unseen = latest?.closingUnseen && latest.id !== state.conversation.endedId;
+  return selectMe(state)?.activeConversationId ?? (unseen ? latest.id : null);
 }
 
-const mayHaveMissedEvents = isAnyOf(conversationRestored, appResumed, isServerEvent('ready'));
-const changesState = isServerEvent('reveal.state', 'conversation.closed', 'partner.left');
+const isMember = (state: RootState): boolean => selectMe(state)?.onboarding === 'complete';
+
+const selectFollowedId = (state: RootState): string | null =>
+  state.conversation.restored ? selectCurrentId(state) : null;
+
+/** Subscribes on behalf of every screen, so that what waits is known everywhere. */
+function followCurrent(listen: Listen): void {
+  let subscription: { unsubscribe(): void } | null = null;
+
+  listen({
+    predicate: (_, state, before) => isMember(state) && !isMember(before),
+    effect: (_, { dispatch }) => void dispatch(history.initiate()),
+  });
+
+  listen({
+    predicate: (_, state, before) => selectNewsworthyId(before) !== selectNewsworthyId(state),
+    effect(_, { dispatch, getState }) {
+      const id = selectNewsworthyId(getState());
+      if (id) dispatch(conversationFollowed(id));
+    },
+  });
+
+  listen({
+    matcher: opens,
+    effect: ({ payload }, { dispatch }) =>
+      void dispatch(conversationFollowed(payload.conversationId)),
+  });
+
+  listen({
+    predicate: (_, state, before) => selectFollowedId(state) !== selectFollowedId(before),
+    effect(_, { dispatch, getState }) {
+      const id = selectFollowedId(getState());
+      if (subscription) void dispatch(refreshHistory());
+      subscription?.unsubscribe();
+      subscription = id ? dispatch(conversation.initiate(id, { forceRefetch: true })) : null;
+    },
+  });
+}
 
 function keepUpToDate(listen: Listen): void {
   listen({
-    predicate: (action, state, before) =>
-      state.conversation.restored &&
-      (mayHaveMissedEvents(action) || selectCurrentId(state) !== selectCurrentId(before)),
-    effect(_, { dispatch, getState }) {
-      const id = selectCurrentId(getState());
-      if (id) void dispatch(refreshConversation(id));
+    matcher: changesSummary,
+    effect({ payload: event }, { dispatch, getState }) {
+      const id = event.conversationId;
+      dispatch(changeSummary(id, (summary) => afterEvent(summary, event)));
+      // Only the server knows whether it has taken now, and when silence would close it.
+      const movesStakes = 'message' in event || ('reveal' in event && event.reveal === 'revealed');
+      if (movesStakes && !selectSummary(getState(), id)?.taken) dispatch(refreshSummary(id));
     },
   });
 
   listen({
-    matcher: changesState,
-    effect: ({ payload }, { dispatch }) =>
-      void dispatch(refreshConversation(payload.conversationId)),
-  });
-
-  // While the socket is down, its next `ready` is the retry.
-  let failures = 0;
-  listen({ actionCreator: pageReceived, effect: () => void (failures = 0) });
-  listen({
-    actionCreator: refreshFailed,
-    async effect({ payload: { id } }, { dispatch, getState, delay, extra }) {
-      if (id !== selectCurrentId(getState()) || !selectIsConnected(getState())) return;
-      await delay(retryDelay(failures++));
-      if (extra.lifetime.aborted || !selectThread(getState(), id).failure) return;
-      void dispatch(refreshConversation(id));
-    },
-  });
-
-  listen({
-    actionCreator: conversationEnded,
-    effect({ payload: id }, { dispatch, getState }) {
-      if (selectMe(getState())?.activeConversationId === id) {
-        dispatch(mePatched({ activeConversationId: null }));
+    matcher: conversation.matchFulfilled,
+    effect({ payload: { id } }, { dispatch, getState }) {
+      const summary = selectSummary(getState(), id);
+      const thread = selectThread(getState(), id);
+      if (!summary) return;
+      dispatch(updateListed(summary));
+      const closedByMember = summary.closedAt && !summary.partnerLeft && !summary.closedForSilence;
+      if (closedByMember && id === selectCurrentId(getState())) dispatch(conversationEnded(id));
+      if (thread.checkedSeq === null || lastUnbrokenSeq(thread) !== summary.messageCount) {
+        dispatch(threadApi.util.prefetch('catchUp', id, { force: true }));
       }
-      void dispatch(refreshConversation(id));
     },
+  });
+
+  listen({
+    matcher: conversation.matchRejected,
+    effect({ payload, meta }, { dispatch }) {
+      if (payload?.code === 'not_found') dispatch(conversationDeleted(meta.arg.originalArgs));
+    },
+  });
+
+  listen({
+    actionCreator: conversationDeleted,
+    effect: ({ payload: id }, { dispatch }) => dispatch(removeListed(id)),
   });
 }
 
-function runOutbox(listen: Listen): void {
-  let outbox: Outbox;
+function retryFailures(listen: Listen): void {
+  let failures = 0;
 
+  listen({ matcher: isServerEvent('ready'), effect: () => void (failures = 0) });
   listen({
-    actionCreator: sessionStarted,
-    effect(_, { dispatch, getState, extra }) {
-      outbox = createOutbox({
-        ...extra,
-        newestSeq: (id) => newestSeq(selectThread(getState(), id)),
-        onChange: (entries) => dispatch(outboxChanged(entries)),
-      });
+    matcher: fails,
+    async effect({ payload: failure }, { cancelActiveListeners, delay, dispatch, getState }) {
+      if (!failure || !isAnswerLost(failure)) return;
+      cancelActiveListeners();
+      await delay(retryDelay(failures));
+      failures += 1;
+      // While the socket is down, its next `ready` is the retry.
+      if (!selectIsConnected(getState())) return;
+      dispatch(historyApi.util.invalidateTags(['Conversation', 'History']));
     },
-  });
-  listen({ actionCreator: messageWritten, effect: ({ payload }) => outbox.add(payload) });
-  listen({
-    actionCreator: messageDiscarded,
-    effect: ({ payload }) => outbox.remove(({ clientId }) => clientId === payload),
-  });
-  listen({
-    actionCreator: conversationDeleted,
-    effect: ({ payload }) => outbox.remove(({ conversationId }) => conversationId === payload),
-  });
-  // A message that the server lists has arrived, even if its acknowledgement never did.
-  listen({
-    actionCreator: pageReceived,
-    effect: ({ payload: { messages } }) =>
-      outbox.remove((entry) => messages.some(({ clientId }) => clientId === entry.clientId)),
   });
 }

@@ -1,5 +1,8 @@
+import type { Conversation } from '@bottle/protocol/conversations';
 import { createSelector } from '@reduxjs/toolkit';
-import { countUnread, EMPTY_THREAD, partnerName, type Thread } from '../chat/thread';
+import { afterReading } from '../chat/summary';
+import { EMPTY_THREAD, type Thread } from '../chat/thread';
+import { selectSummary } from './conversation-api';
 import type { RootState } from './store';
 
 export const selectThread = (state: RootState, id: string): Thread =>
@@ -7,30 +10,30 @@ export const selectThread = (state: RootState, id: string): Thread =>
 
 export const selectCurrentId = (state: RootState): string | null => state.conversation.currentId;
 
-export const selectCurrentThread = (state: RootState): Thread =>
-  selectThread(state, selectCurrentId(state) ?? '');
-
 export const selectDraft = ({ conversation: { draft } }: RootState, id: string): string =>
   draft?.conversationId === id ? draft.text : '';
 
+/** The server's summary, less what the member has read since. */
+export const selectConversation: (state: RootState, id: string) => Conversation | null =
+  createSelector(
+    [selectSummary, (state: RootState, id: string) => selectThread(state, id).unsentRead],
+    (summary, read) => (summary && read ? afterReading(summary, read) : summary),
+  );
+
 export interface CurrentConversation {
   conversationId: string;
-  /** The alias, or the first name after a reveal. Null until the conversation has been fetched. */
   name: string | null;
   unread: number;
-  /** The conversation is over and the member is free, but hasn't closed its view yet. */
   partnerLeft: boolean;
 }
 
-/** What the Ocean's banner leads to, if anything. */
 export const selectCurrentConversation: (state: RootState) => CurrentConversation | null =
-  createSelector([selectCurrentId, selectCurrentThread], (conversationId, thread) => {
-    const { summary } = thread;
-    if (!conversationId || (summary?.state === 'closed' && !summary.partnerLeft)) return null;
-    return {
-      conversationId,
-      name: summary && partnerName(summary),
-      unread: countUnread(thread),
-      partnerLeft: summary?.partnerLeft ?? false,
-    };
-  });
+  createSelector(
+    [(state: RootState) => selectConversation(state, selectCurrentId(state) ?? '')],
+    (summary) =>
+      summary && {
+        ...summary,
+        conversationId: summary.id,
+        name: summary.card?.firstName ?? summary.alias,
+      },
+  );

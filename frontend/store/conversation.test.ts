@@ -2,12 +2,15 @@ import { CARD, CONVERSATION_ID, createChatEmitter } from '../chat/testing/chat-e
 import { pass, startChat } from '../chat/testing/start-chat';
 import { refusal } from '../testing/fake-server';
 import { settle } from '../testing/test-app';
-import { conversationEnded, draftChanged, messagesSeen } from './conversation';
+import { conversationEnded, draftChanged } from './conversation';
+import { actionsApi } from './conversation-actions';
 import { selectDraft } from './conversation-selectors';
-import { loadOlderMessages, setReveal } from './conversation-thunks';
+import { selectLatestConversationId } from './conversation-waiting';
+import { threadApi } from './thread';
 
 const SUMMARY = `GET /conversations/${CONVERSATION_ID}`;
-const ask = () => setReveal({ conversationId: CONVERSATION_ID, requested: true });
+const ask = () =>
+  actionsApi.endpoints.setReveal.initiate({ conversationId: CONVERSATION_ID, requested: true });
 const numbers = (count: number) => Array.from({ length: count }, (_, index) => `${index + 1}`);
 
 beforeEach(() => jest.useFakeTimers());
@@ -24,7 +27,7 @@ describe('catching up', () => {
     await pass(1_000);
 
     expect(app.shown()).toEqual(['still there?']);
-    expect(app.thread().summary).toMatchObject({ messageCount: 1, reveal: 'asked' });
+    expect(app.summary()).toMatchObject({ messageCount: 1, reveal: 'asked' });
   });
 
   test.each([99, 100, 101, 350])('a gap of %i messages is filled', async (gap) => {
@@ -90,7 +93,50 @@ describe('catching up', () => {
     app.server.routes[SUMMARY] = chat.conversation;
     chat.partner.setReveal(true);
     await pass(4_000);
-    expect(app.thread().summary?.reveal).toBe('asked');
+    expect(app.summary()?.reveal).toBe('asked');
+  });
+
+  test.each([
+    ['fewer', ['new 2'], []],
+    ['as many', ['new 2', 'new 3'], []],
+    ['more', ['new 2', 'new 3'], ['new 4']],
+    ['no new', [], []],
+  ])(
+    'after a backup is restored, with %s messages since, it shows the server’s',
+    async (_, missed, live) => {
+      const chat = createChatEmitter();
+      numbers(3).forEach(chat.partner.write);
+      const app = await startChat(chat);
+      await app.read(3);
+      // As the conversation's screen does.
+      await app.store.dispatch(threadApi.endpoints.catchUp.initiate(CONVERSATION_ID));
+
+      chat.network.cut();
+      chat.forgetAfter(1);
+      missed.forEach(chat.partner.write);
+      chat.network.restore();
+      app.services.socket.wake();
+      live.forEach(chat.partner.write);
+      await pass(1_000);
+
+      expect(app.shown()).toEqual(['1', ...missed, ...live]);
+      expect(app.badge()).toBe(missed.length + live.length);
+    },
+  );
+
+  test('reconnecting with nothing missed takes one call', async () => {
+    const chat = createChatEmitter();
+    chat.partner.write('hello');
+    const { server } = await startChat(chat);
+    await pass(5_000);
+    const calls = () =>
+      [SUMMARY, `${SUMMARY}/messages`, 'GET /conversations'].flatMap(server.callsTo).length;
+    const before = calls();
+    chat.network.cut();
+    chat.network.restore();
+    await pass(9_000);
+
+    expect(calls() - before).toBe(1);
   });
 
   test('older pages load back to the first message', async () => {
@@ -100,7 +146,7 @@ describe('catching up', () => {
     expect(app.shown()).toEqual(numbers(200).slice(100));
     expect(app.thread().hasOlder).toBe(true);
 
-    await app.store.dispatch(loadOlderMessages(CONVERSATION_ID));
+    await app.store.dispatch(threadApi.endpoints.loadOlder.initiate(CONVERSATION_ID));
     expect(app.shown()).toEqual(numbers(200));
     expect(app.thread().hasOlder).toBe(false);
   });
@@ -136,9 +182,8 @@ describe('the Ocean’s banner', () => {
     const before = await startChat(chat);
     chat.partner.write('read');
     await settle();
-    before.store.dispatch(messagesSeen(CONVERSATION_ID));
-    chat.partner.write('unread');
     await before.send('mine');
+    chat.partner.write('unread');
     chat.partner.write('unread too');
     before.store.dispatch(draftChanged({ conversationId: CONVERSATION_ID, text: 'I was about' }));
     await settle();
@@ -146,8 +191,13 @@ describe('the Ocean’s banner', () => {
 
     chat.network.cut();
     const after = await startChat(chat);
-    expect(after.banner()).toMatchObject({ name: 'Wave #4821', unread: 2, partnerLeft: false });
-    expect(after.shown()).toEqual(['read', 'unread', 'mine', 'unread too']);
+    expect(after.banner()).toMatchObject({
+      name: 'Wave #4821',
+      unread: 2,
+      myTurn: true,
+      closed: null,
+    });
+    expect(after.shown()).toEqual(['read', 'mine', 'unread', 'unread too']);
     expect(selectDraft(after.store.getState(), CONVERSATION_ID)).toBe('I was about');
   });
 
@@ -166,13 +216,40 @@ describe('the Ocean’s banner', () => {
     chat.partner.leave();
 
     const told = await startChat(chat);
-    expect(told.banner()).toMatchObject({ conversationId: CONVERSATION_ID, partnerLeft: true });
+    expect(told.banner()).toMatchObject({
+      conversationId: CONVERSATION_ID,
+      closed: 'partner_left',
+    });
+    await told.read(0);
     told.store.dispatch(conversationEnded(CONVERSATION_ID));
     await settle();
     expect(told.banner()).toBeNull();
 
     told.sessions.stop();
     expect((await startChat(chat)).banner()).toBeNull();
+  });
+
+  test('a new device learns of an unread goodbye', async () => {
+    const chat = createChatEmitter();
+    chat.partner.write('Take care');
+    chat.partner.leave();
+    const app = await startChat(chat);
+
+    expect(app.banner()).toMatchObject({ closed: 'partner_left', unread: 1, closingUnseen: true });
+    expect(selectLatestConversationId(app.store.getState())).toBe(CONVERSATION_ID);
+  });
+
+  test('comes back with a conversation that is reopened', async () => {
+    const chat = createChatEmitter();
+    const app = await startChat(chat);
+    chat.partner.leave();
+    await settle();
+    app.store.dispatch(conversationEnded(CONVERSATION_ID));
+    chat.reopen();
+    await app.send('Back again');
+
+    expect(app.banner()).toMatchObject({ conversationId: CONVERSATION_ID, closed: null });
+    expect(app.shown()).toEqual(['Back again (sent)']);
   });
 
   test('goes when the member leaves from another device', async () => {

@@ -17,16 +17,31 @@ export const CARD: RevealCard = {
   bio: 'Swims in the lake all year.',
 };
 
+const OWN_CARD: RevealCard = {
+  firstName: 'Noah',
+  age: 31,
+  photoUrl: '/me/photo',
+  socialLinks: ['https://social.example/noah'],
+  bio: 'Bakes on Sundays.',
+};
+
 export const aConversation = (changes: Partial<Conversation> = {}): Conversation => ({
   id: CONVERSATION_ID,
   alias: 'Wave #4821',
   state: 'active',
   bottleText: 'What did you last get by accident?',
   bottleIsMine: false,
+  bottle: null,
   messageCount: 0,
+  unread: 0,
+  myTurn: true,
+  taken: false,
+  closesAt: null,
   reveal: 'none',
   card: null,
   partnerLeft: false,
+  closedForSilence: false,
+  closingUnseen: false,
   reportable: true,
   createdAt: new Date().toISOString(),
   closedAt: null,
@@ -48,6 +63,7 @@ export function createChatEmitter() {
   const conversationId = conversation.id;
   const messages: Message[] = [];
   const heard: ClientFrame[] = [];
+  const reads: number[] = [];
   const refusals: Refusal[] = [];
   const network = { online: true, acknowledgementsToLose: 0 };
 
@@ -58,6 +74,8 @@ export function createChatEmitter() {
     const createdAt = new Date().toISOString();
     const message = { id: randomUUID(), seq, mine: Boolean(clientId), clientId, text, createdAt };
     messages.push(message);
+    conversation.unread = clientId ? 0 : conversation.unread + 1;
+    conversation.myTurn = !clientId;
     return message;
   }
 
@@ -84,10 +102,28 @@ export function createChatEmitter() {
     emit({ type: 'reveal.state', conversationId, reveal, card });
   }
 
-  function close(partnerLeft: boolean): void {
+  function read(upTo: number): void {
+    const seq = Math.min(upTo, conversation.messageCount);
+    conversation.unread = Math.min(conversation.unread, conversation.messageCount - seq);
+    conversation.closingUnseen &&= seq < conversation.messageCount;
+    reads.push(upTo);
+    emit({ type: 'conversation.read', conversationId, seq });
+  }
+
+  function close(by: 'member' | 'partner' | 'silence'): void {
+    const partnerLeft = by === 'partner';
     const reveal = conversation.reveal === 'revealed' ? 'revealed' : 'none';
     const closedAt = new Date().toISOString();
-    Object.assign(conversation, { state: 'closed', reveal, partnerLeft, closedAt });
+    Object.assign(conversation, {
+      state: 'closed',
+      reveal,
+      partnerLeft,
+      closedAt,
+      closedForSilence: by === 'silence',
+      closingUnseen: by !== 'member',
+      myTurn: false,
+      closesAt: null,
+    });
     if (partnerLeft) emit({ type: 'partner.left', conversationId });
     emit({ type: 'conversation.closed', conversationId });
   }
@@ -130,7 +166,10 @@ export function createChatEmitter() {
     ),
     [`GET ${path}`]: served(() => conversation),
     [`GET ${path}/messages`]: served((call) => ({ messages: page(call) })),
-    [`POST ${path}/leave`]: served(() => close(false)),
+    [`POST ${path}/leave`]: served(() => close('member')),
+    [`POST ${path}/read`]: served(({ body }) => read(body.seq)),
+    'GET /conversations': served(() => ({ conversations: [conversation], nextCursor: null })),
+    'GET /me/card': served(() => OWN_CARD),
   };
 
   return {
@@ -138,6 +177,8 @@ export function createChatEmitter() {
     options: { transport, routes, params: { conversationId } },
     conversation,
     emit,
+    reads,
+    readElsewhere: read,
     stored: () => messages.map(({ text }) => text),
     heard: (type: ClientFrame['type']) => heard.filter((frame) => frame.type === type),
     refuseNext: (...next: Refusal[]) => void refusals.push(...next),
@@ -147,7 +188,22 @@ export function createChatEmitter() {
         emit({ type: 'message.received', conversationId, message, messageCount: message.seq });
       },
       setReveal: (requested: boolean) => setReveal('asked', requested),
-      leave: () => close(true),
+      leave: () => close('partner'),
+    },
+    closeForSilence: () => close('silence'),
+    reopen() {
+      Object.assign(conversation, {
+        state: 'active',
+        partnerLeft: false,
+        closingUnseen: false,
+        closedAt: null,
+      });
+      emit({ type: 'conversation.opened', conversationId });
+    },
+    /** As when a backup is restored. */
+    forgetAfter(seq: number) {
+      messages.length = conversation.messageCount = seq;
+      conversation.unread = 0;
     },
     network: {
       cut() {

@@ -1,6 +1,8 @@
-import { selectCurrentConversation, selectThread } from '../../store/conversation-selectors';
-import { sendMessage } from '../../store/conversation-thunks';
+import { messageWritten } from '../../store/conversation';
+import { selectConversation, selectThread } from '../../store/conversation-selectors';
+import { selectWaiting, selectWaitingCount } from '../../store/conversation-waiting';
 import { appResumed } from '../../store/events';
+import { markRead } from '../../store/reading';
 import { settle, startApp } from '../../testing/test-app';
 import { buildTimeline } from '../timeline';
 import { CONVERSATION_ID, type createChatEmitter } from './chat-emitter';
@@ -14,14 +16,20 @@ export async function startChat(chat: ReturnType<typeof createChatEmitter>) {
   return {
     ...app,
     thread,
-    banner: () => selectCurrentConversation(getState()),
+    summary: () => selectConversation(getState(), CONVERSATION_ID),
+    banner: () => selectWaiting(getState()),
+    badge: () => selectWaitingCount(getState()),
+    async read(seq: number) {
+      dispatch(markRead(CONVERSATION_ID, seq));
+      await settle();
+    },
     /** Each message as `text`, or as `text (delivery)`. */
     shown: () =>
       buildTimeline(thread().messages, getState().conversation.outbox).flatMap((row) =>
         row.kind === 'day' ? [] : row.delivery ? `${row.text} (${row.delivery.state})` : row.text,
       ),
     async send(...texts: string[]) {
-      texts.forEach((text) => dispatch(sendMessage({ conversationId: CONVERSATION_ID, text })));
+      texts.forEach((text) => dispatch(messageWritten({ conversationId: CONVERSATION_ID, text })));
       await settle();
     },
     async resume() {

@@ -20,13 +20,16 @@ export const report: Catalogue<typeof en.report> = {
     unreadable: 'Eines dieser Zeichen lässt sich nicht senden.',
   },
   block: 'Person auch blockieren',
+  blockTakesCard: 'Sie verliert damit deine Karte.',
   effect: {
     conversation:
       'Das Gespräch endet für euch beide, und die Moderation liest es. Dein Gegenüber erfährt nicht, dass du es gemeldet hast.',
+    closed:
+      'Die Moderation liest das Gespräch. Dein Gegenüber erfährt nicht, dass du es gemeldet hast.',
     bottle:
-      'Du siehst diese Flasche nie wieder, und sie zählt als Fund. Wer sie geschrieben hat, erfährt nicht, von wem die Meldung kommt.',
+      'Du siehst diese Flasche nie wieder, und die Meldung gibt dir keinen Fund zurück. Wer sie geschrieben hat, erfährt nicht, von wem die Meldung kommt.',
   },
-  tooLate: 'Ein Gespräch lässt sich nur bis {{days}} Tage nach seinem Ende melden.',
+  tooLate: 'Eine Meldung ist nur {{days}} Tage lang möglich.',
   send: 'Meldung senden',
   sent: 'Danke. Die Moderation sieht es sich an.',
   discard: {
@@ -34,12 +37,5 @@ export const report: Catalogue<typeof en.report> = {
     message: 'Dein Text geht verloren.',
     confirm: 'Verwerfen',
     cancel: 'Weiterschreiben',
-  },
-  warning: {
-    title: 'Verwarnung der Moderation',
-    unnamedRule: 'Du hast gegen die Regeln verstossen.',
-    consequence: 'Kommt das wieder vor, kann dein Konto gesperrt werden.',
-    appeal: 'Für eine Einsprache schreib an {{address}}.',
-    acknowledge: 'Verstanden',
   },
 };

@@ -17,13 +17,16 @@ export const report = {
     unreadable: 'One of these characters can’t be sent.',
   },
   block: 'Also block this person',
+  blockTakesCard: 'It takes your card from them.',
   effect: {
     conversation:
       'The conversation closes for both of you, and a moderator reads it. They won’t be told that you reported them.',
+    closed:
+      'A moderator reads the conversation. Your partner won’t be told that you reported them.',
     bottle:
-      'You won’t see this bottle again, and it counts as a pickup. Its author won’t know who reported it.',
+      'You won’t see this bottle again, and reporting it gives no pickup back. Its author won’t know who reported it.',
   },
-  tooLate: 'A conversation can only be reported for {{days}} days after it closes.',
+  tooLate: 'This can only be reported for {{days}} days afterwards.',
   send: 'Send report',
   sent: 'Thank you. A moderator will look at it.',
   discard: {
@@ -31,12 +34,5 @@ export const report = {
     message: 'What you wrote will be lost.',
     confirm: 'Discard',
     cancel: 'Keep writing',
-  },
-  warning: {
-    title: 'A warning from a moderator',
-    unnamedRule: 'Something you did broke the rules.',
-    consequence: 'If it happens again, your account may be suspended.',
-    appeal: 'To appeal, write to {{address}}.',
-    acknowledge: 'I understand',
   },
 } as const;

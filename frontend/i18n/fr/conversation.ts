@@ -4,16 +4,29 @@ import type * as en from '../en';
 export const conversation: Catalogue<typeof en.conversation> = {
   count_one: '{{count}} message',
   count_other: '{{count}} messages',
+  unread_one: '{{count}} nouveau message',
+  unread_other: '{{count}} nouveaux messages',
   messages: 'Messages',
   you: 'Toi',
   said: '{{name}} : {{text}}',
   today: 'Aujourd’hui',
   yesterday: 'Hier',
   noConnection: 'Pas de connexion. L’envoi se fera plus tard.',
+  deadline: {
+    mine: 'Sans ta réponse, fin {{when}}',
+    theirs: 'Sans sa réponse, fin {{when}}',
+    today: 'aujourd’hui à {{time}}',
+    tomorrow: 'demain à {{time}}',
+    later: '{{day}} à {{time}}',
+  },
   start: {
     mine: 'Ta bouteille',
     theirs: 'Sa bouteille',
     gone: 'Cette bouteille a disparu avec le compte qui l’a lancée.',
+    mineDrifts:
+      'Si ça s’arrête avant {{messages}} messages de chaque côté, ta bouteille repart à la dérive. Ses {{days}} jours continuent de courir.',
+    theirsDrifts:
+      'Si ça s’arrête avant {{messages}} messages de chaque côté, la bouteille peut repartir à la dérive.',
     wait: 'Quelqu’un a ouvert ta bouteille. Dis bonjour, ou attends son premier mot.',
     reply: 'Vous êtes anonymes. Dis-lui bonjour.',
   },
@@ -30,6 +43,7 @@ export const conversation: Catalogue<typeof en.conversation> = {
     sent: 'envoyé',
     breaksRules: 'Non distribué – enfreint les règles',
     refused: 'Non distribué',
+    chargedOnce: 'Ce texte t’a déjà coûté des points de confiance, et ne t’en coûtera plus.',
     edit: 'Modifier',
     remove: 'Supprimer',
   },
@@ -41,8 +55,7 @@ export const conversation: Catalogue<typeof en.conversation> = {
     withdraw: 'Retirer ma demande',
     seeCard: 'Voir sa carte',
     title: 'Se dévoiler ?',
-    shares:
-      'Tu verras sa photo, son prénom, son âge, ses liens et sa bio, et l’autre verra les tiens.',
+    kept: 'Vous échangez vos cartes. L’autre garde la tienne, même après la conversation.',
     beforeAsking: 'Rien n’est montré sans son accord. D’ici là, tu peux retirer ta demande.',
     beforeAccepting: 'L’autre a déjà dit oui : c’est immédiat et définitif.',
     ask: 'Proposer',
@@ -52,6 +65,8 @@ export const conversation: Catalogue<typeof en.conversation> = {
   card: {
     title: '{{firstName}}, {{age}} ans',
     photo: 'Photo de {{firstName}}',
+    own: 'Ta carte',
+    photoFailed: 'Photo non chargée. Nouvel essai…',
     linkFailed: 'Ce lien n’a pas pu être ouvert.',
   },
   menu: { title: 'Menu', leave: 'Quitter', report: 'Signaler' },
@@ -60,10 +75,25 @@ export const conversation: Catalogue<typeof en.conversation> = {
     warning:
       'Elle prendra fin pour vous deux, définitivement. Tu pourras la relire dans l’historique.',
   },
+  keepOut: {
+    label: 'Garder ma bouteille à terre',
+    off: 'Sinon, elle repart à la dérive.',
+    on: 'Elle ne repartira pas.',
+  },
   closed: {
     partnerLeft: 'L’autre personne est partie',
+    silence: 'Terminée faute de réponse',
     byYou: 'Cette conversation est terminée',
     free: 'Tu peux repêcher une autre bouteille.',
+  },
+  bottle: {
+    drifting: 'Ta bouteille dérive à nouveau.',
+    waiting: 'Ta bouteille repartira dès que tu seras libre.',
+    opened: 'Depuis, quelqu’un d’autre a ouvert ta bouteille.',
+    expired: 'Ta bouteille a fait son temps en mer.',
+    removed: 'Ta bouteille n’est plus en mer.',
+    keptOut: 'Tu as gardé ta bouteille à terre.',
+    spent: 'Le voyage de ta bouteille s’est achevé ici.',
   },
   history: {
     emptyTitle: 'Rien pour l’instant',

@@ -20,13 +20,15 @@ export const report: Catalogue<typeof en.report> = {
     unreadable: 'Un de ces caractères ne peut pas être envoyé.',
   },
   block: 'Bloquer aussi cette personne',
+  blockTakesCard: 'Elle n’aura plus ta carte.',
   effect: {
     conversation:
       'La conversation se termine pour vous deux, et la modération la lit. Cette personne ne saura pas que tu l’as signalée.',
+    closed: 'La modération lit la conversation. Cette personne ne saura pas que tu l’as signalée.',
     bottle:
-      'Tu ne reverras pas cette bouteille, et elle compte comme repêchée. La personne qui l’a écrite ne saura pas qui l’a signalée.',
+      'Tu ne reverras pas cette bouteille, et la signaler ne te rend pas de repêchage. La personne qui l’a écrite ne saura pas qui l’a signalée.',
   },
-  tooLate: 'Une conversation ne peut être signalée que pendant {{days}} jours après sa fin.',
+  tooLate: 'Un signalement n’est possible que pendant {{days}} jours.',
   send: 'Envoyer le signalement',
   sent: 'Merci. La modération va s’en occuper.',
   discard: {
@@ -34,12 +36,5 @@ export const report: Catalogue<typeof en.report> = {
     message: 'Ce que tu as écrit sera perdu.',
     confirm: 'Abandonner',
     cancel: 'Continuer à écrire',
-  },
-  warning: {
-    title: 'Avertissement',
-    unnamedRule: 'Tu as enfreint les règles.',
-    consequence: 'Si cela se reproduit, ton compte pourra être suspendu.',
-    appeal: 'Pour contester, écris à {{address}}.',
-    acknowledge: 'J’ai compris',
   },
 };

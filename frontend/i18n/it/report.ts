@@ -20,13 +20,16 @@ export const report: Catalogue<typeof en.report> = {
     unreadable: 'Uno di questi caratteri non si può inviare.',
   },
   block: 'Blocca anche questa persona',
+  blockTakesCard: 'Non avrà più la tua scheda.',
   effect: {
     conversation:
       'La conversazione si chiude per voi due, e la moderazione la legge. L’altra persona non saprà della tua segnalazione.',
+    closed:
+      'La moderazione legge la conversazione. L’altra persona non saprà della tua segnalazione.',
     bottle:
-      'Non rivedrai questa bottiglia, e conta come raccolta. Chi l’ha scritta non saprà chi l’ha segnalata.',
+      'Non rivedrai questa bottiglia, e segnalarla non ti restituisce la raccolta. Chi l’ha scritta non saprà chi l’ha segnalata.',
   },
-  tooLate: 'Una conversazione si può segnalare solo entro {{days}} giorni dalla chiusura.',
+  tooLate: 'Si può segnalare solo entro {{days}} giorni.',
   send: 'Invia segnalazione',
   sent: 'Grazie. Se ne occuperà la moderazione.',
   discard: {
@@ -34,12 +37,5 @@ export const report: Catalogue<typeof en.report> = {
     message: 'Perderai ciò che hai scritto.',
     confirm: 'Scarta',
     cancel: 'Continua a scrivere',
-  },
-  warning: {
-    title: 'Un avviso dalla moderazione',
-    unnamedRule: 'Hai violato le regole.',
-    consequence: 'Se succede di nuovo, il tuo account potrà essere sospeso.',
-    appeal: 'Per fare ricorso, scrivi a {{address}}.',
-    acknowledge: 'Ho capito',
   },
 };

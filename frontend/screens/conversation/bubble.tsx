@@ -2,23 +2,28 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 import type { Failure } from '../../api/failure';
+import { describeTime } from '../../chat/describe-day';
 import type { MessageRow } from '../../chat/timeline';
 import { LinkButton } from '../../components/link-button';
 import { Text } from '../../components/text';
+import { useAnnouncement } from '../../components/use-announcement';
 import { describeFailure } from '../../i18n/describe-failure';
-import { RADIUS, SPACE } from '../../theme/measures';
+import { COLUMN_WIDTH, RADIUS, SPACE } from '../../theme/measures';
 import { themedStyles } from '../../theme/theme';
 
-interface BubbleProps extends Pick<MessageRow, 'mine' | 'text' | 'delivery'> {
+interface BubbleProps extends Pick<MessageRow, 'mine' | 'text' | 'at' | 'endsRun' | 'delivery'> {
   partner: string;
   /** Left out in a closed conversation, which has no input to edit in. */
   onEdit?: (clientId: string, text: string) => void;
   onRemove: (clientId: string) => void;
 }
 
+/** A new message redraws none of the rows above it. */
 export const Bubble = memo(function Bubble({
   mine,
   text,
+  at,
+  endsRun,
   delivery,
   partner,
   onEdit,
@@ -30,7 +35,7 @@ export const Bubble = memo(function Bubble({
   const name = mine ? t('you') : partner;
 
   return (
-    <View style={mine ? styles.right : styles.left}>
+    <View style={[styles.row, mine ? styles.right : styles.left]}>
       <View
         accessible
         role="group"
@@ -56,10 +61,19 @@ export const Bubble = memo(function Bubble({
           </View>
         </>
       ) : (
-        delivery && (
-          <Text variant="caption" colour="hint">
-            {t(`delivery.${delivery.state}`)}
-          </Text>
+        (endsRun || delivery) && (
+          <View style={styles.foot}>
+            {look !== 'sending' && (
+              <Text variant="caption" colour="hint">
+                {describeTime(at)}
+              </Text>
+            )}
+            {delivery && (
+              <Text variant="caption" colour="hint">
+                {t(`delivery.${delivery.state}`)}
+              </Text>
+            )}
+          </View>
         )
       )}
     </View>
@@ -70,24 +84,36 @@ function Refusal({ refusal }: { refusal: Failure }): ReactElement {
   const { t } = useTranslation('conversation');
   const styles = useStyles();
   const breaksRules = refusal.code === 'content_rejected';
+  const verdict = t(breaksRules ? 'delivery.breaksRules' : 'delivery.refused');
+  // The first refusal, which named the cost, may have been lost on its way.
+  const repeat = refusal.trustCost === 0 ? ` ${t('delivery.chargedOnce')}` : '';
+  const why = describeFailure(refusal) + repeat;
+  useAnnouncement(`${verdict}. ${why}`);
 
   return (
     <View aria-live="polite" style={styles.refusal}>
       <Text variant="caption" bold colour="danger" style={styles.note}>
-        {t(breaksRules ? 'delivery.breaksRules' : 'delivery.refused')}
+        {verdict}
       </Text>
-      {(!breaksRules || refusal.rule) && (
-        <Text variant="caption" colour="hint" style={styles.note}>
-          {describeFailure(refusal)}
-        </Text>
-      )}
+      <Text variant="caption" colour="hint" style={styles.note}>
+        {why}
+      </Text>
     </View>
   );
 }
 
 const useStyles = themedStyles(({ colours }) => ({
+  row: {
+    width: '100%',
+    maxWidth: COLUMN_WIDTH,
+    marginHorizontal: 'auto',
+    paddingHorizontal: SPACE.m,
+    paddingBottom: SPACE.xs,
+    gap: 2,
+  },
+  foot: { flexDirection: 'row', gap: SPACE.s, paddingHorizontal: 2, paddingBottom: SPACE.xs },
   left: { alignItems: 'flex-start' },
-  right: { alignItems: 'flex-end', gap: SPACE.xs },
+  right: { alignItems: 'flex-end' },
   bubble: {
     maxWidth: '80%',
     paddingHorizontal: SPACE.m - 1,

@@ -4,8 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/button';
 import { Text } from '../../components/text';
-import { selectCurrentId } from '../../store/conversation-selectors';
+import { useAnnouncement } from '../../components/use-announcement';
+import { selectWaiting } from '../../store/conversation-waiting';
 import { useAppSelector } from '../../store/hooks';
+import { selectMe } from '../../store/me';
 import { PINNED_TEXT_SCALE } from '../../theme/large-text';
 import { RADIUS, SPACE } from '../../theme/measures';
 import { themedStyles } from '../../theme/theme';
@@ -19,23 +21,38 @@ interface ClosedNoticeProps {
 export function ClosedNotice({ conversation, onClose }: ClosedNoticeProps): ReactElement {
   const { t } = useTranslation(['conversation', 'common']);
   const styles = useStyles();
-  const isNews = useAppSelector(selectCurrentId) === conversation.id;
+  const isNews = useAppSelector(selectWaiting)?.conversationId === conversation.id;
+  const talking = useAppSelector(
+    (state) => ![null, conversation.id].includes(selectMe(state)?.activeConversationId ?? null),
+  );
+  const place = bottlePlace(conversation, talking);
+  const cause = conversation.closedForSilence ? 'silence' : 'byYou';
+  const title = t(`closed.${conversation.partnerLeft ? 'partnerLeft' : cause}`);
+  useAnnouncement(isNews ? title : null);
 
   return (
     <>
       <View role={isNews ? 'alert' : undefined} style={styles.notice}>
         <Text variant="small" bold centred maxFontSizeMultiplier={PINNED_TEXT_SCALE}>
-          {t(conversation.partnerLeft ? 'closed.partnerLeft' : 'closed.byYou')}
+          {title}
         </Text>
-        {isNews && (
+        {(isNews || place) && (
           <Text variant="small" centred maxFontSizeMultiplier={PINNED_TEXT_SCALE}>
-            {t('closed.free')}
+            {place ? t(`bottle.${place}`) : t('closed.free')}
           </Text>
         )}
       </View>
       {isNews && <Button label={t('common:close')} onPress={onClose} />}
     </>
   );
+}
+
+/** Where the member's own bottle is now. Null for its finder. */
+function bottlePlace({ bottle, taken }: Conversation, talking: boolean) {
+  if (!bottle) return null;
+  if (taken) return 'spent';
+  if (bottle.keptOut) return 'keptOut';
+  return bottle.state === 'drifting' && talking ? 'waiting' : bottle.state;
 }
 
 const useStyles = themedStyles(({ colours }) => ({

@@ -4,13 +4,13 @@ import { checkText } from '@bottle/protocol/text';
 import { useMemo, useState, type ReactElement, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type TextInput } from 'react-native';
+import { ContactWords } from '../../components/contact-words';
 import { ErrorText } from '../../components/error-text';
 import { IconButton } from '../../components/icon-button';
 import { Text } from '../../components/text';
 import { useContactDetails } from '../../components/use-contact-details';
-import { draftChanged } from '../../store/conversation';
+import { draftChanged, messageWritten } from '../../store/conversation';
 import { selectDraft } from '../../store/conversation-selectors';
-import { sendMessage } from '../../store/conversation-thunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { PINNED_TEXT_SCALE } from '../../theme/large-text';
 import { CONTROL_HEIGHT, RADIUS, SPACE } from '../../theme/measures';
@@ -45,7 +45,7 @@ export function Composer({ conversation, input }: ComposerProps): ReactElement {
 
   function send(): void {
     if (!sendable) return;
-    void dispatch(sendMessage({ conversationId, text }));
+    dispatch(messageWritten({ conversationId, text }));
     input.current?.focus();
   }
 
@@ -89,6 +89,9 @@ export function Composer({ conversation, input }: ComposerProps): ReactElement {
             </Text>
           )}
         </View>
+      )}
+      {contact && (
+        <ContactWords variant="caption" maxFontSizeMultiplier={PINNED_TEXT_SCALE} text={text} />
       )}
     </View>
   );

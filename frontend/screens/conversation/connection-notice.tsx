@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from '../../components/text';
 import { useAppSelector } from '../../store/hooks';
@@ -10,11 +10,12 @@ import { themedStyles } from '../../theme/theme';
 /** Most drops mend themselves sooner than this, and aren't worth a word. */
 const PATIENCE_MS = 2_000;
 
-export function ConnectionNotice(): ReactElement | null {
-  return useAppSelector(selectIsConnected) ? null : <Outage />;
+/** During an outage it takes its children's place: there is room for one notice above the list. */
+export function ConnectionNotice({ children }: { children: ReactNode }): ReactNode {
+  return useAppSelector(selectIsConnected) ? children : <Outage>{children}</Outage>;
 }
 
-function Outage(): ReactElement | null {
+function Outage({ children }: { children: ReactNode }): ReactNode {
   const { t } = useTranslation('conversation');
   const styles = useStyles();
   const [lasting, setLasting] = useState(false);
@@ -24,10 +25,11 @@ function Outage(): ReactElement | null {
     return () => clearTimeout(timer);
   }, []);
 
-  if (!lasting) return null;
+  if (!lasting) return children;
   return (
     <Text
       role="alert"
+      aria-live="polite"
       variant="caption"
       centred
       maxFontSizeMultiplier={PINNED_TEXT_SCALE}

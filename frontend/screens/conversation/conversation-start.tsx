@@ -1,9 +1,12 @@
 import type { Conversation } from '@bottle/protocol/conversations';
+import { DRIFT_DAYS, MESSAGES_TO_TAKE } from '@bottle/protocol/limits';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { bottleThatWouldDrift } from '../../chat/summary';
 import { Paper } from '../../components/paper';
 import { Text } from '../../components/text';
+import { useServerClock } from '../../store/hooks';
 import { SPACE } from '../../theme/measures';
 
 interface ConversationStartProps {
@@ -14,7 +17,11 @@ interface ConversationStartProps {
 
 export function ConversationStart({ conversation, silent }: ConversationStartProps): ReactElement {
   const { t } = useTranslation('conversation');
-  const { bottleText, bottleIsMine, state, reveal } = conversation;
+  const { bottleText, bottleIsMine, state, reveal, taken } = conversation;
+  const clock = useServerClock();
+  const mayDrift = bottleIsMine
+    ? bottleThatWouldDrift(conversation, clock.now()) !== null
+    : state === 'active' && !taken;
 
   return (
     <View style={styles.start}>
@@ -26,8 +33,16 @@ export function ConversationStart({ conversation, silent }: ConversationStartPro
           {bottleText || t('start.gone')}
         </Text>
       </Paper>
+      {mayDrift && (
+        <Text variant="caption" colour="hint" centred>
+          {t(bottleIsMine ? 'start.mineDrifts' : 'start.theirsDrifts', {
+            messages: MESSAGES_TO_TAKE,
+            days: DRIFT_DAYS,
+          })}
+        </Text>
+      )}
       {silent && state === 'active' && reveal !== 'revealed' && (
-        <Text variant="small" colour="hint" centred>
+        <Text variant="small" centred style={styles.prompt}>
           {t(bottleIsMine ? 'start.wait' : 'start.reply')}
         </Text>
       )}
@@ -36,6 +51,7 @@ export function ConversationStart({ conversation, silent }: ConversationStartPro
 }
 
 const styles = StyleSheet.create({
-  start: { gap: SPACE.l, paddingHorizontal: SPACE.m, paddingVertical: SPACE.s },
+  prompt: { marginTop: SPACE.s },
+  start: { gap: SPACE.s, paddingHorizontal: SPACE.m, paddingVertical: SPACE.s },
   paper: { gap: SPACE.xs },
 });

@@ -1,14 +1,14 @@
 import type { Conversation } from '@bottle/protocol/conversations';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { partnerName } from '../../chat/thread';
-import { ConfirmWindow } from '../../components/confirm-window';
+import { partnerName } from '../../chat/summary';
 import { MenuWindow, type MenuItem } from '../../components/menu-window';
 import { ReportWindow } from '../../components/report-window';
-import { cardSeen, revealExplained } from '../../store/conversation';
-import { leaveConversation } from '../../store/conversation-thunks';
-import { useAppDispatch, useRequest } from '../../store/hooks';
+import { cardSeen } from '../../store/conversation';
+import { useAppDispatch } from '../../store/hooks';
+import { LeaveWindow } from './leave-window';
 import { RevealCardWindow } from './reveal-card-window';
+import { RevealWindow } from './reveal-window';
 
 export type WindowName = 'menu' | 'leave' | 'report' | 'reveal' | 'card';
 
@@ -17,28 +17,26 @@ interface ConversationWindowsProps {
   open: WindowName | null;
   onOpen: (name: WindowName | null) => void;
   onReveal: () => void;
-  onLeft: () => void;
-  onReported: () => void;
+  onDone: () => void;
 }
 
-/** At most one at a time, which is all that iOS presents. */
 export function ConversationWindows({
   conversation,
   open,
   onOpen,
   onReveal,
-  onLeft,
-  onReported,
+  onDone,
 }: ConversationWindowsProps): ReactElement | null {
   const { t } = useTranslation('conversation');
   const dispatch = useAppDispatch();
-  const leave = useRequest(leaveConversation);
   const { id, card, reveal } = conversation;
   const active = conversation.state === 'active';
 
-  function close(): void {
-    leave.clearFailure();
-    onOpen(null);
+  const close = () => onOpen(null);
+
+  function finish(): void {
+    close();
+    onDone();
   }
 
   if (open === 'menu') {
@@ -53,46 +51,19 @@ export function ConversationWindows({
     return <MenuWindow title={partnerName(conversation)} items={items} onClose={close} />;
   }
 
-  if (open === 'leave' && (active || leave.busy)) {
-    return (
-      <ConfirmWindow
-        danger
-        title={t('leave.title')}
-        message={t('leave.warning')}
-        confirmLabel={t('menu.leave')}
-        busy={leave.busy}
-        error={leave.failure}
-        onConfirm={async () => (await leave.run(id)).ok && onLeft()}
-        onClose={close}
-      />
-    );
-  }
+  if (open === 'leave')
+    return <LeaveWindow id={id} active={active} onLeft={finish} onClose={close} />;
 
   if (open === 'report') {
-    return (
-      <ReportWindow
-        target={{ conversationId: id }}
-        onClose={close}
-        onReported={() => {
-          close();
-          onReported();
-        }}
-      />
-    );
+    return <ReportWindow target={{ conversationId: id }} onClose={close} onReported={finish} />;
   }
 
-  if (open === 'reveal' && active) {
-    const accepting = reveal === 'asked';
-    const outcome = t(accepting ? 'reveal.beforeAccepting' : 'reveal.beforeAsking');
+  if (open === 'reveal' && active && reveal !== 'revealed') {
     return (
-      <ConfirmWindow
-        title={t('reveal.title')}
-        message={`${t('reveal.shares')}\n\n${outcome}`}
-        confirmLabel={t(accepting ? 'reveal.accept' : 'reveal.ask')}
-        cancelLabel={t('reveal.notNow')}
+      <RevealWindow
+        accepting={reveal === 'asked'}
         onConfirm={() => {
           close();
-          dispatch(revealExplained(id));
           onReveal();
         }}
         onClose={close}

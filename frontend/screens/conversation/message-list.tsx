@@ -1,17 +1,17 @@
-import type { Conversation, Message } from '@bottle/protocol/conversations';
 import {
-  memo,
   useCallback,
+  useEffect,
   useMemo,
-  type ComponentProps,
+  useRef,
+  useState,
   type ReactElement,
   type RefObject,
 } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View, type TextInput } from 'react-native';
 import { describeDay } from '../../chat/describe-day';
-import { partnerName } from '../../chat/thread';
-import { buildTimeline, type TimelineRow } from '../../chat/timeline';
+import { partnerName } from '../../chat/summary';
+import { buildTimeline, seqAtRow, type TimelineRow } from '../../chat/timeline';
 import { Column } from '../../components/column';
 import { ErrorText } from '../../components/error-text';
 import { LinkButton } from '../../components/link-button';
@@ -22,28 +22,23 @@ import { SPACE, TOUCH_TARGET } from '../../theme/measures';
 import { useTheme } from '../../theme/theme';
 import { Bubble } from './bubble';
 import { ConversationStart } from './conversation-start';
-import { MessageScroller } from './message-scroller';
+import { MessageScroller, type Scroller } from './message-scroller';
+import { NewMessagesPill } from './new-messages-pill';
 import { usePaging } from './use-paging';
+import { useReading, type Reader } from './use-reading';
 
-interface MessageListProps {
-  conversation: Conversation;
-  messages: Message[];
-  hasOlder: boolean;
+interface MessageListProps extends Reader {
   input: RefObject<TextInput | null>;
 }
 
-export function MessageList({
-  conversation,
-  messages,
-  hasOlder,
-  input,
-}: MessageListProps): ReactElement {
+export function MessageList({ input, ...reader }: MessageListProps): ReactElement {
+  const { conversation, thread } = reader;
   const { id } = conversation;
   const { t } = useTranslation(['conversation', 'common']);
   const { colours } = useTheme();
   const dispatch = useAppDispatch();
   const clock = useServerClock();
-  const { shown, older } = usePaging(id, messages, hasOlder);
+  const { shown, older } = usePaging(id, thread);
   const outbox = useAppSelector((state) => state.conversation.outbox);
   const rows = useMemo(
     () =>
@@ -53,6 +48,16 @@ export function MessageList({
       ),
     [id, shown, outbox],
   );
+
+  const scroller = useRef<Scroller>(null);
+  const [scrolledUp, setScrolledUp] = useState(false);
+  const [lowestRow, setLowestRow] = useState(-1);
+  useReading(reader, seqAtRow(rows, lowestRow));
+
+  const justWritten = outbox.findLast(({ state }) => state === 'sending')?.clientId;
+  useEffect(() => {
+    if (justWritten) scroller.current?.scrollToEnd();
+  }, [justWritten]);
 
   const remove = useCallback(
     (clientId: string) => dispatch(messageDiscarded(clientId)),
@@ -75,9 +80,11 @@ export function MessageList({
         </Text>
       </Column>
     ) : (
-      <BubbleRow
+      <Bubble
         mine={row.mine}
         text={row.text}
+        at={row.at}
+        endsRun={row.endsRun}
         delivery={row.delivery}
         partner={partnerName(conversation)}
         onEdit={conversation.state === 'active' ? edit : undefined}
@@ -97,33 +104,35 @@ export function MessageList({
   );
 
   return (
-    <MessageScroller
-      label={t('messages')}
-      rows={rows}
-      renderRow={renderRow}
-      header={
-        <Column style={styles.row}>
-          {olderPages ?? (
-            <ConversationStart conversation={conversation} silent={rows.length === 0} />
-          )}
-        </Column>
-      }
-      justWritten={outbox.findLast(({ state }) => state === 'sending')?.clientId}
-      onNearTop={() => older && !older.busy && !older.failure && older.show()}
-    />
+    <View style={styles.list}>
+      <MessageScroller
+        ref={scroller}
+        label={t('messages')}
+        rows={rows}
+        renderRow={renderRow}
+        header={
+          <Column style={styles.row}>
+            {olderPages ?? (
+              <ConversationStart conversation={conversation} silent={rows.length === 0} />
+            )}
+          </Column>
+        }
+        onNearTop={() => older && !older.busy && !older.failure && older.show()}
+        onLowestRow={setLowestRow}
+        onScrolledUp={setScrolledUp}
+      />
+      {scrolledUp && conversation.unread > 0 && (
+        <NewMessagesPill
+          count={conversation.unread}
+          onPress={() => scroller.current?.scrollToEnd()}
+        />
+      )}
+    </View>
   );
 }
 
-/** A new message redraws none of the rows above it. */
-const BubbleRow = memo(function BubbleRow(props: ComponentProps<typeof Bubble>): ReactElement {
-  return (
-    <Column style={styles.row}>
-      <Bubble {...props} />
-    </Column>
-  );
-});
-
 const styles = StyleSheet.create({
+  list: { flex: 1 },
   row: { marginHorizontal: 'auto', paddingHorizontal: SPACE.m, paddingBottom: SPACE.s },
   day: { paddingTop: SPACE.s, textTransform: 'uppercase', letterSpacing: 0.5 },
   older: { minHeight: TOUCH_TARGET, justifyContent: 'center' },

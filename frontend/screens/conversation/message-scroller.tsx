@@ -1,42 +1,71 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import {
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+  type Ref,
+} from 'react';
+import { AccessibilityInfo, type NativeScrollEvent } from 'react-native';
 import type { TimelineRow } from '../../chat/timeline';
 
+export interface Scroller {
+  scrollToEnd: () => void;
+}
+
 export interface MessageScrollerProps {
+  ref: Ref<Scroller>;
   label: string;
   /** Oldest first. The list rests at its end, and follows it unless the member has scrolled up. */
   rows: TimelineRow[];
   renderRow: (row: TimelineRow) => ReactElement;
   header: ReactElement;
-  /** The key of the member's newest unsent message. A new one brings the end into view. */
-  justWritten: string | undefined;
   onNearTop: () => void;
+  /** Gets the index of the lowest row on screen. */
+  onLowestRow: (index: number) => void;
+  onScrolledUp: (scrolledUp: boolean) => void;
 }
 
 const FOLLOW_THE_END = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 };
 
+/** A row counts when all of it shows, or enough of it to fill this share of the list. */
+const ON_SCREEN = { viewAreaCoveragePercentThreshold: 5 };
+
 export function MessageScroller({
+  ref,
   label,
   rows,
   renderRow,
   header,
-  justWritten,
   onNearTop,
+  onLowestRow,
+  onScrolledUp,
 }: MessageScrollerProps): ReactElement {
   const list = useRef<FlashListRef<TimelineRow>>(null);
   const theirs = rows.findLast((row) => row.kind === 'message' && !row.mine);
   const announced = useRef(theirs?.key);
 
-  useEffect(() => {
-    if (justWritten) list.current?.scrollToEnd();
-  }, [justWritten]);
+  const [scrolledUp, setScrolledUp] = useState(false);
+  const [lowestViewable, setLowestViewable] = useState(-1);
+
+  // FlashList guesses its offset until it is first scrolled, which a short list never is.
+  const lowestRow = scrolledUp ? lowestViewable : rows.length - 1;
+  useEffect(() => onLowestRow(lowestRow), [lowestRow, onLowestRow]);
+  useEffect(() => onScrolledUp(scrolledUp), [onScrolledUp, scrolledUp]);
+
+  useImperativeHandle(ref, () => ({ scrollToEnd: () => list.current?.scrollToEnd() }));
 
   useEffect(() => {
     if (theirs?.kind !== 'message' || theirs.key === announced.current) return;
     announced.current = theirs.key;
     AccessibilityInfo.announceForAccessibility(theirs.text);
   }, [theirs]);
+
+  function onScroll({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): void {
+    const fromEnd = contentSize.height - layoutMeasurement.height - contentOffset.y;
+    setScrolledUp(fromEnd > layoutMeasurement.height * FOLLOW_THE_END.autoscrollToBottomThreshold);
+  }
 
   return (
     <FlashList
@@ -50,6 +79,11 @@ export function MessageScroller({
       maintainVisibleContentPosition={FOLLOW_THE_END}
       onStartReached={onNearTop}
       onStartReachedThreshold={1}
+      onScroll={({ nativeEvent }) => onScroll(nativeEvent)}
+      viewabilityConfig={ON_SCREEN}
+      onViewableItemsChanged={({ viewableItems }) =>
+        setLowestViewable(Math.max(-1, ...viewableItems.map(({ index }) => index ?? -1)))
+      }
       keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
     />

@@ -5,6 +5,7 @@ import { ActivityIndicator, View } from 'react-native';
 import { Icon, type IconName } from '../../components/icon';
 import { Text } from '../../components/text';
 import { Touchable } from '../../components/touchable';
+import { useAnnouncement } from '../../components/use-announcement';
 import { PINNED_TEXT_SCALE } from '../../theme/large-text';
 import { CARD_EDGE, SPACE, TOUCH_TARGET } from '../../theme/measures';
 import { themedStyles, useTheme } from '../../theme/theme';
@@ -30,12 +31,14 @@ export function RevealButton({ state, busy, onPress }: RevealButtonProps): React
   const { icon, action } = LOOKS[state];
   const asked = state === 'asked';
   const colour = asked ? 'accent' : 'text';
+  useAnnouncement(asked ? t('reveal.asked') : null);
 
   return (
     <View aria-live="polite">
       <Touchable
         aria-busy={busy}
-        onPress={() => !busy && onPress()}
+        disabled={busy}
+        onPress={onPress}
         style={[styles.pill, asked && styles.asked]}
       >
         {busy ? (

@@ -1,10 +1,10 @@
 import type { Conversation } from '@bottle/protocol/conversations';
-import { useRef, type ReactElement } from 'react';
+import { memo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { describeDay } from '../../chat/describe-day';
-import { partnerName } from '../../chat/thread';
+import { partnerName } from '../../chat/summary';
 import { Column } from '../../components/column';
 import { Icon } from '../../components/icon';
 import { IconButton } from '../../components/icon-button';
@@ -12,25 +12,24 @@ import { MemberImage } from '../../components/member-image';
 import { Text } from '../../components/text';
 import { Touchable } from '../../components/touchable';
 import { BottleArt } from '../../sea/bottle-art';
-import { useServerClock } from '../../store/hooks';
+import { selectConversation } from '../../store/conversation-selectors';
+import { useAppSelector, useServerClock } from '../../store/hooks';
 import { SPACE } from '../../theme/measures';
 import { themedStyles } from '../../theme/theme';
+import type { OpenWindow } from './history-windows';
 
 interface HistoryRowProps {
   conversation: Conversation;
-  onOpen: () => void;
-  /** The way to Delete for a keyboard, a screen reader, or anyone who doesn't swipe. */
-  onMenu: () => void;
-  onSwiped: () => void;
+  onEnter: (conversationId: string) => void;
+  onWindow: (window: OpenWindow) => void;
 }
 
 const AVATAR = 56;
 
-export function HistoryRow({
+export const HistoryRow = memo(function HistoryRow({
   conversation,
-  onOpen,
-  onMenu,
-  onSwiped,
+  onEnter,
+  onWindow,
 }: HistoryRowProps): ReactElement {
   const { t } = useTranslation('conversation');
   const styles = useStyles();
@@ -38,7 +37,12 @@ export function HistoryRow({
   const swipeable = useRef<SwipeableMethods>(null);
   // With a mouse, the end of a swipe is also a click on whatever lies under the pointer.
   const swiping = useRef(false);
-  const { card, bottleText, messageCount, closedAt, createdAt } = conversation;
+  const [photoFailed, setPhotoFailed] = useState(false);
+  const { id, card, bottleText, messageCount, closedAt, createdAt } = conversation;
+  const unread = useAppSelector(
+    (state) => conversation.unread && (selectConversation(state, id)?.unread ?? 0),
+  );
+  const line = photoFailed ? t('card.photoFailed') : bottleText;
   const name = partnerName(conversation);
   const day = describeDay(closedAt ?? createdAt, clock.now());
 
@@ -50,7 +54,7 @@ export function HistoryRow({
         onSwipeableOpenStartDrag={() => (swiping.current = true)}
         onSwipeableOpen={() => {
           swipeable.current?.close();
-          onSwiped();
+          onWindow({ name: 'delete', conversation });
         }}
         // With reduced motion the row is back before that click arrives.
         onSwipeableClose={() => setTimeout(() => (swiping.current = false))}
@@ -61,9 +65,14 @@ export function HistoryRow({
         )}
       >
         <View style={styles.row}>
-          <Touchable onPress={() => !swiping.current && onOpen()} style={styles.summary}>
+          <Touchable onPress={() => !swiping.current && onEnter(id)} style={styles.summary}>
             {card ? (
-              <MemberImage path={card.photoUrl} label="" style={styles.avatar} />
+              <MemberImage
+                path={card.photoUrl}
+                label=""
+                onFailedChange={setPhotoFailed}
+                style={styles.avatar}
+              />
             ) : (
               <View aria-hidden style={[styles.avatar, styles.anonymous]}>
                 <BottleArt height={38} />
@@ -73,27 +82,34 @@ export function HistoryRow({
               <Text bold numberOfLines={1}>
                 {name}
               </Text>
-              {bottleText !== '' && (
-                <Text variant="small" colour="hint" numberOfLines={1}>
-                  {bottleText}
+              {unread > 0 ? (
+                <Text variant="small" bold colour="accent" numberOfLines={1}>
+                  {t('unread', { count: unread })}
                 </Text>
+              ) : (
+                line !== '' && (
+                  <Text variant="small" colour="hint" numberOfLines={1}>
+                    {line}
+                  </Text>
+                )
               )}
               <Text variant="caption" colour="hint">
                 {t('history.details', { day, messages: t('count', { count: messageCount }) })}
               </Text>
             </View>
+            {unread > 0 && <View style={styles.dot} />}
           </Touchable>
           <IconButton
             icon="more-vertical"
             colour="hint"
             label={t('history.options', { name })}
-            onPress={() => !swiping.current && onMenu()}
+            onPress={() => !swiping.current && onWindow({ name: 'menu', conversation })}
           />
         </View>
       </Swipeable>
     </Column>
   );
-}
+});
 
 const useStyles = themedStyles(({ colours }) => ({
   column: { paddingHorizontal: 0 },
@@ -115,6 +131,7 @@ const useStyles = themedStyles(({ colours }) => ({
   },
   avatar: { width: AVATAR, height: AVATAR, borderRadius: AVATAR / 2 },
   anonymous: { alignItems: 'center', justifyContent: 'center', backgroundColor: colours.tint },
+  dot: { width: 10, height: 10, borderRadius: 5, backgroundColor: colours.accent },
   words: { flex: 1 },
   underneath: {
     width: 96,

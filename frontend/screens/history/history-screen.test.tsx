@@ -58,7 +58,7 @@ test('a deletion that fails keeps the row and says why', async () => {
   expect(screen.getByText('No connection')).toBeOnTheScreen();
   expect(screen.getByText('Wave #1', { includeHiddenElements: true })).toBeOnTheScreen();
 
-  server.routes['DELETE /conversations/1'] = undefined;
+  Object.assign(server.routes, listing(), { 'DELETE /conversations/1': undefined });
   await press('Delete');
   expect(screen.getByText('Nothing here yet')).toBeOnTheScreen();
 });
@@ -71,4 +71,11 @@ test('offers another try when it can’t load', async () => {
   await press('Try again');
 
   expect(screen.getByText('Wave #1')).toBeOnTheScreen();
+});
+
+test('an unread goodbye is marked', async () => {
+  await renderScreen(HistoryScreen, { routes: listing(closed('1'), closed('2', { unread: 2 })) });
+
+  expect(screen.getByRole('button', { name: /^Wave #2/ })).toHaveTextContent(/2 new messages/);
+  expect(screen.getAllByText(/new message/)).toHaveLength(1);
 });

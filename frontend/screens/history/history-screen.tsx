@@ -1,7 +1,7 @@
 import type { Conversation } from '@bottle/protocol/conversations';
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/button';
 import { Column } from '../../components/column';
@@ -10,10 +10,10 @@ import { LinkButton } from '../../components/link-button';
 import { Screen } from '../../components/screen';
 import { EmptyState, ErrorState, LoadingState } from '../../components/states';
 import { TopBar } from '../../components/top-bar';
-import { loadHistory, reloadHistory } from '../../store/history';
+import { selectListed, useHistoryInfiniteQuery } from '../../store/history';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectMe } from '../../store/me';
-import { selectIsConnected } from '../../store/session';
+import { failureOf } from '../../store/server';
+import { threadApi } from '../../store/thread';
 import { HistoryRow } from './history-row';
 import { HistoryWindows, type OpenWindow } from './history-windows';
 
@@ -21,32 +21,36 @@ export function HistoryScreen(): ReactElement {
   const { t } = useTranslation(['conversation', 'common']);
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const { conversations, nextCursor, requestId, failure } = useAppSelector(
-    (state) => state.history,
-  );
-  const activeId = useAppSelector((state) => selectMe(state)?.activeConversationId);
-  const connected = useAppSelector(selectIsConnected);
-  const focused = useIsFocused();
+  const { error, hasNextPage, isFetching, fetchNextPage, refetch } = useHistoryInfiniteQuery();
+  const listed = useAppSelector(selectListed);
+  const conversations = useMemo(() => listed?.filter(({ state }) => state === 'closed'), [listed]);
+  const failure = isFetching ? null : failureOf(error);
   const [open, setOpen] = useState<OpenWindow | null>(null);
+  /** How many rows there were when the end last came into view. */
+  const [endReachedAt, setEndReachedAt] = useState<number>();
 
-  // Also when the active conversation closes, or may have while the connection was down.
+  // No event tells of a card that was taken away, or of a row deleted on another device.
+  useFocusEffect(useCallback(() => void refetch(), [refetch]));
+
+  const wantsMore =
+    hasNextPage && endReachedAt === conversations?.length && !isFetching && !failure;
   useEffect(() => {
-    if (focused) void dispatch(reloadHistory());
-  }, [dispatch, focused, activeId, connected]);
+    if (wantsMore) void fetchNextPage();
+  }, [fetchNextPage, wantsMore]);
 
-  const reload = () => dispatch(reloadHistory());
-
-  function loadOlder(): void {
-    if (nextCursor && !requestId && !failure) void dispatch(loadHistory({ cursor: nextCursor }));
-  }
-
-  const renderRow = (conversation: Conversation) => (
-    <HistoryRow
-      conversation={conversation}
-      onOpen={() => navigation.navigate('Conversation', { conversationId: conversation.id })}
-      onMenu={() => setOpen({ name: 'menu', conversation })}
-      onSwiped={() => setOpen({ name: 'delete', conversation })}
-    />
+  const enter = useCallback(
+    (conversationId: string) => {
+      // The messages are on their way while the screen is drawn.
+      dispatch(threadApi.util.prefetch('catchUp', conversationId, { force: true }));
+      navigation.navigate('Conversation', { conversationId });
+    },
+    [dispatch, navigation],
+  );
+  const renderRow = useCallback(
+    ({ item }: { item: Conversation }) => (
+      <HistoryRow conversation={item} onEnter={enter} onWindow={setOpen} />
+    ),
+    [enter],
   );
 
   return (
@@ -55,15 +59,15 @@ export function HistoryScreen(): ReactElement {
         <FlashList
           data={conversations}
           keyExtractor={({ id }) => id}
-          renderItem={({ item }) => renderRow(item)}
+          renderItem={renderRow}
           // A conversation that has just closed should push the others down, not hide above them.
           maintainVisibleContentPosition={{ disabled: true }}
-          onEndReached={loadOlder}
+          onEndReached={() => setEndReachedAt(conversations.length)}
           ListFooterComponent={
             failure && (
               <Column>
                 <ErrorText centred error={failure} />
-                <LinkButton label={t('common:retry')} onPress={reload} />
+                <LinkButton label={t('common:retry')} onPress={refetch} />
               </Column>
             )
           }
@@ -76,7 +80,7 @@ export function HistoryScreen(): ReactElement {
           />
         </EmptyState>
       ) : failure ? (
-        <ErrorState failure={failure} onRetry={reload} />
+        <ErrorState failure={failure} onRetry={refetch} />
       ) : (
         <LoadingState />
       )}

@@ -1,13 +1,13 @@
 import type { Conversation } from '@bottle/protocol/conversations';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { partnerName } from '../../chat/thread';
+import { partnerName } from '../../chat/summary';
 import { ConfirmWindow } from '../../components/confirm-window';
 import { MenuWindow, type MenuItem } from '../../components/menu-window';
 import { ReportWindow } from '../../components/report-window';
-import { conversationEnded } from '../../store/conversation';
-import { deleteFromHistory } from '../../store/history';
-import { useAppDispatch, useRequest } from '../../store/hooks';
+import { useDeleteConversationMutation } from '../../store/conversation-actions';
+import { useAppDispatch } from '../../store/hooks';
+import { failureOf } from '../../store/server';
 import { toastShown } from '../../store/toast';
 
 export interface OpenWindow {
@@ -22,12 +22,12 @@ interface HistoryWindowsProps extends OpenWindow {
 export function HistoryWindows({ name, conversation, onOpen }: HistoryWindowsProps): ReactElement {
   const { t } = useTranslation('conversation');
   const dispatch = useAppDispatch();
-  const deletion = useRequest(deleteFromHistory);
+  const [deleteConversation, deletion] = useDeleteConversationMutation();
   const partner = partnerName(conversation);
   const close = () => onOpen(null);
 
   async function confirmDeletion(): Promise<void> {
-    if (!(await deletion.run(conversation.id)).ok) return;
+    if ((await deleteConversation(conversation.id)).error) return;
     close();
     dispatch(toastShown(t('history.deleted')));
   }
@@ -48,10 +48,7 @@ export function HistoryWindows({ name, conversation, onOpen }: HistoryWindowsPro
       <ReportWindow
         target={{ conversationId: conversation.id }}
         onClose={close}
-        onReported={() => {
-          close();
-          dispatch(conversationEnded(conversation.id));
-        }}
+        onReported={close}
       />
     );
   }
@@ -62,8 +59,8 @@ export function HistoryWindows({ name, conversation, onOpen }: HistoryWindowsPro
       title={t('history.deleteTitle', { name: partner })}
       message={t('history.deleteWarning')}
       confirmLabel={t('history.delete')}
-      busy={deletion.busy}
-      error={deletion.failure}
+      busy={deletion.isLoading}
+      error={failureOf(deletion.error)}
       onConfirm={confirmDeletion}
       onClose={close}
     />

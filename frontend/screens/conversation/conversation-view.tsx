@@ -1,0 +1,133 @@
+import type { Conversation } from '@bottle/protocol/conversations';
+import { memo, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, type TextInput } from 'react-native';
+import type { Failure } from '../../api/failure';
+import { partnerName } from '../../chat/summary';
+import { Column } from '../../components/column';
+import { IconButton } from '../../components/icon-button';
+import { Screen } from '../../components/screen';
+import { ErrorState, LoadingState } from '../../components/states';
+import { TopBar } from '../../components/top-bar';
+import { conversationEnded } from '../../store/conversation';
+import { selectThread } from '../../store/conversation-selectors';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { SPACE } from '../../theme/measures';
+import { ClosedNotice } from './closed-notice';
+import { Composer } from './composer';
+import { ConnectionNotice } from './connection-notice';
+import { ConversationWindows, type WindowName } from './conversation-windows';
+import { DeadlineNotice } from './deadline-notice';
+import { MessageList } from './message-list';
+import { RevealButton } from './reveal-button';
+import { useReveal } from './use-reveal';
+
+interface ConversationViewProps {
+  conversation: Conversation;
+  /** The thread has every message that the server has. */
+  caughtUp: boolean;
+  /** Why it hasn't. */
+  failure: Failure | null;
+  onRetry: () => void;
+  onBack: () => void;
+  /** The member has left, reported, or closed the view of a conversation that had closed. */
+  onDone: () => void;
+}
+
+export const ConversationView = memo(function ConversationView({
+  conversation,
+  caughtUp,
+  failure,
+  onRetry,
+  onBack,
+  onDone,
+}: ConversationViewProps): ReactElement {
+  const { id, card, closesAt, messageCount } = conversation;
+  const { t } = useTranslation('conversation');
+  const dispatch = useAppDispatch();
+  const thread = useAppSelector((state) => selectThread(state, id));
+  const [open, setOpen] = useState<WindowName | null>(null);
+  const reveal = useReveal(id);
+  const input = useRef<TextInput>(null);
+  const active = conversation.state === 'active';
+
+  function pressReveal(): void {
+    if (conversation.reveal === 'revealed') setOpen('card');
+    else if (conversation.reveal === 'waiting') reveal.set(false);
+    else setOpen('reveal');
+  }
+
+  function closeView(): void {
+    dispatch(conversationEnded(id));
+    onDone();
+  }
+
+  return (
+    <Screen
+      scrolls={false}
+      header={
+        <TopBar
+          title={partnerName(conversation)}
+          subtitle={t('count', { count: messageCount })}
+          onBack={onBack}
+          right={
+            (active || conversation.reportable) && (
+              <IconButton
+                icon="more-vertical"
+                label={t('menu.title')}
+                onPress={() => setOpen('menu')}
+              />
+            )
+          }
+        />
+      }
+    >
+      {active && (
+        <ConnectionNotice>
+          {closesAt && <DeadlineNotice closesAt={closesAt} myTurn={conversation.myTurn} />}
+        </ConnectionNotice>
+      )}
+      {thread.checkedSeq !== null || messageCount === 0 ? (
+        <MessageList
+          conversation={conversation}
+          thread={thread}
+          caughtUp={caughtUp}
+          covered={open !== null && active}
+          input={input}
+        />
+      ) : failure ? (
+        <ErrorState failure={failure} onRetry={onRetry} />
+      ) : (
+        <LoadingState />
+      )}
+      <Column style={styles.foot}>
+        {(conversation.reveal === 'revealed' ? card !== null : active) && (
+          <RevealButton state={conversation.reveal} busy={reveal.busy} onPress={pressReveal} />
+        )}
+        {active ? (
+          <Composer conversation={conversation} input={input} />
+        ) : (
+          <ClosedNotice conversation={conversation} onClose={closeView} />
+        )}
+      </Column>
+      <ConversationWindows
+        conversation={conversation}
+        open={open ?? (active && card && !thread.cardSeen ? 'card' : null)}
+        onOpen={setOpen}
+        onReveal={() => reveal.set(true)}
+        onDone={onDone}
+      />
+    </Screen>
+  );
+});
+
+const styles = StyleSheet.create({
+  // On a small phone with large text and the keyboard open, the input gives up its extra lines.
+  foot: {
+    flexShrink: 1,
+    gap: SPACE.s,
+    paddingHorizontal: SPACE.m,
+    paddingTop: SPACE.xs,
+    paddingBottom: SPACE.s,
+  },
+});

@@ -1,0 +1,23 @@
+import { catchUp, olderPage } from '../chat/catch-up';
+import { inSteps } from './chat-query';
+import { pageReceived } from './conversation';
+import { selectThread } from './conversation-selectors';
+import { server } from './server';
+
+const intoThread = (fetchPage: typeof catchUp) =>
+  inSteps(async (id: string, { http, state, dispatch }) => {
+    dispatch(pageReceived({ id, ...(await fetchPage(http, id, selectThread(state, id))) }));
+  });
+
+/** The cache decides when to ask, and knows how it went. The messages themselves join the thread. */
+export const threadApi = server.injectEndpoints({
+  endpoints: (build) => ({
+    catchUp: build.query<null, string>({
+      queryFn: intoThread(catchUp),
+      providesTags: ['Conversation'],
+    }),
+    loadOlder: build.mutation<null, string>({ queryFn: intoThread(olderPage) }),
+  }),
+});
+
+export const { useCatchUpQuery, useLoadOlderMutation } = threadApi;
