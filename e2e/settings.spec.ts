@@ -118,7 +118,9 @@ test('Settings, the trust score and the pages read well to axe', async ({ app, o
 
   await button(page, /^Trust score/).click();
   await expect(page.getByText('65 / 100')).toBeVisible();
-  await expect(heading(page, 'Recent changes').locator('..')).toContainText('A rejected text');
+  await expect(heading(page, 'Recent changes').locator('..')).toContainText(
+    /A rejected text.*Bottle: “I know where/,
+  );
   await expectAccessible(page);
   await button(page, 'Back').click();
 
