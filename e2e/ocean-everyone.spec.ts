@@ -3,10 +3,10 @@ import { expect, expectAccessible, test } from './support/fixtures';
 import {
   button,
   expectLeft,
-  foundLetter,
-  LETTER,
-  letterField,
-  LONGEST_LETTER,
+  foundText,
+  TEXT,
+  textField,
+  LONGEST_TEXT,
   write,
 } from './support/ocean';
 
@@ -39,7 +39,7 @@ test('the sea moves in view, rests out of it, and is still under reduced motion'
 });
 
 test('a tap skips each of the three scenes', async ({ app, openApp }) => {
-  await (await app.member()).throw(LETTER);
+  await (await app.member()).throw(TEXT);
   const page = await openApp(await app.member(), {
     reducedMotion: 'no-preference',
     // With a scene's own timer held back, only the tap can end it.
@@ -51,7 +51,7 @@ test('a tap skips each of the three scenes', async ({ app, openApp }) => {
       }),
   });
 
-  await write(page, LETTER);
+  await write(page, TEXT);
   for (const action of ['Throw', 'Find a bottle', 'Throw back']) {
     await button(page, action).click();
     await button(page, 'Skip the animation').click();
@@ -62,7 +62,7 @@ test('a tap skips each of the three scenes', async ({ app, openApp }) => {
 });
 
 test('a bottle is written, thrown and found by keyboard alone', async ({ app, openApp }) => {
-  await (await app.member()).throw(LETTER);
+  await (await app.member()).throw(TEXT);
   const page = await openApp(await app.member(), { viewport: { width: 1280, height: 800 } });
   const { keyboard } = page;
 
@@ -75,13 +75,13 @@ test('a bottle is written, thrown and found by keyboard alone', async ({ app, op
   }
 
   await tabTo('Throw a bottle');
-  await expect(letterField(page)).toBeFocused();
-  await keyboard.type(LETTER);
+  await expect(textField(page)).toBeFocused();
+  await keyboard.type(TEXT);
   await keyboard.press('Escape');
   await expect(button(page, 'Throw a bottle')).toBeFocused();
 
   await keyboard.press('Enter');
-  await expect(letterField(page)).toBeFocused();
+  await expect(textField(page)).toBeFocused();
   await tabTo('Throw');
   await expectLeft(page, 'Bottles', 0);
 
@@ -96,7 +96,7 @@ for (const colorScheme of ['light', 'dark'] as const) {
     openApp,
   }) => {
     const author = await app.member();
-    await author.throw(LONGEST_LETTER);
+    await author.throw(LONGEST_TEXT);
     const viewport = { width: 320, height: 568 };
     const page = await openApp(await app.member(), { colorScheme, viewport });
 
@@ -106,10 +106,10 @@ for (const colorScheme of ['light', 'dark'] as const) {
     }
 
     await check('Got it', 'Find a bottle', 'Throw a bottle');
-    await write(page, `${LETTER} lea@example.ch`);
+    await write(page, `${TEXT} lea@example.ch`);
     await expect(page.getByRole('alert')).toBeVisible();
     await check('Throw', /Another idea/);
-    await letterField(page).fill(LETTER);
+    await textField(page).fill(TEXT);
     await button(page, 'Throw').click();
 
     await button(page, 'Throw a bottle').click();
@@ -121,7 +121,7 @@ for (const colorScheme of ['light', 'dark'] as const) {
     await button(page, 'Back').click();
 
     await button(page, 'Find a bottle').click();
-    await expect(foundLetter(page)).toBeInViewport({ ratio: 1 });
+    await expect(foundText(page)).toBeInViewport({ ratio: 1 });
     await check('Open and reply', 'Throw back', 'Report this bottle');
     await button(page, 'Open and reply').click();
 

@@ -1,5 +1,6 @@
+import { dialogButton } from './support/chat';
 import { expect, test as base } from './support/fixtures';
-import { button, expectLeft, foundLetter, LETTER, letterField } from './support/ocean';
+import { button, expectLeft, foundText, lookAgain, TEXT, textField } from './support/ocean';
 
 const ALIAS = /\w+ #\d{4}/;
 
@@ -7,7 +8,7 @@ const ALIAS = /\w+ #\d{4}/;
 const test = base.extend({
   async adrift({ app }, use) {
     const [author, finder] = [await app.member(), await app.member()];
-    await use({ author, finder, bottleId: (await author.throw(LETTER)).id });
+    await use({ author, finder, bottleId: (await author.throw(TEXT)).id });
   },
 });
 
@@ -19,11 +20,11 @@ test('acceptance 4: opening a found bottle gives both an anonymous conversation'
   await expect(button(a, /Your bottle is drifting/)).toBeVisible();
 
   await button(b, 'Find a bottle').click();
-  await expect(foundLetter(b)).toHaveText(LETTER);
+  await expect(foundText(b)).toHaveText(TEXT);
   await button(b, 'Open and reply').click();
 
   await expect(b.getByRole('heading', { name: ALIAS })).toBeVisible();
-  await expect(a.getByText('Someone answered your bottle!')).toBeVisible();
+  await expect(a.getByText('Someone opened your bottle!')).toBeVisible();
   await button(a, /You’re talking with/).click();
   await expect(a.getByRole('heading', { name: ALIAS })).toBeVisible();
 });
@@ -37,7 +38,7 @@ test('acceptance 5: a conversation disables finding, and the banner leads to it'
   await expect(button(page, 'Throw a bottle')).toBeDisabled();
 
   await button(page, 'Write a bottle for later').click();
-  await letterField(page).fill(LETTER);
+  await textField(page).fill(TEXT);
   await button(page, 'Throw').click();
   await expect(button(page, /Your bottle is waiting/)).toBeVisible();
 
@@ -54,7 +55,7 @@ test('markup in a bottle is shown as typed, and throwing back returns the pickup
   const page = await openApp(await app.member());
 
   await button(page, 'Find a bottle').click();
-  await expect(foundLetter(page)).toHaveText(text);
+  await expect(foundText(page)).toHaveText(text);
   await button(page, 'Back').click();
   await expectLeft(page, 'Pickups', 2);
 
@@ -77,7 +78,7 @@ test('the hold comes back after a restart, keeps the server’s time and lapses'
 
   await app.setClock(new Date(Date.now() + 5 * 60_000));
   await page.reload();
-  await expect(foundLetter(page)).toHaveText(LETTER);
+  await expect(foundText(page)).toHaveText(TEXT);
   await expect(page.getByRole('timer')).toHaveText(/ [34]:\d\d/);
 
   await app.setClock(new Date(Date.now() + 11 * 60_000));
@@ -90,7 +91,7 @@ test('the hold comes back after a restart, keeps the server’s time and lapses'
 test('a bottle taken back while it is read slips away, at no cost', async ({ adrift, openApp }) => {
   const page = await openApp(adrift.finder);
   await button(page, 'Find a bottle').click();
-  await expect(foundLetter(page)).toBeVisible();
+  await expect(foundText(page)).toBeVisible();
 
   await adrift.author.delete(`/bottles/${adrift.bottleId}`);
   await expect(page.getByRole('alert')).toContainText('This bottle slipped away');
@@ -106,7 +107,7 @@ test('a reader whose own bottle is answered is led to that conversation', async 
   await finder.throw();
   const page = await openApp(finder);
   await button(page, 'Find a bottle').click();
-  await expect(foundLetter(page)).toBeVisible();
+  await expect(foundText(page)).toBeVisible();
 
   await author.open((await author.find()).id);
   await button(page, 'Go to the conversation').click();
@@ -125,8 +126,7 @@ test('the sea shows what can be found, and an empty one suggests throwing', asyn
   await expectLeft(page, 'Pickups', 3);
 
   await (await app.member()).throw();
-  await page.getByRole('tab', { name: 'History' }).click();
-  await page.getByRole('tab', { name: 'Ocean' }).click();
+  await lookAgain(page);
   await expect(page.getByTestId('floating-bottle')).toHaveCount(2);
   await expect(page.getByRole('alert')).toBeHidden();
 });
@@ -151,19 +151,124 @@ test('finding says "No connection" offline, and after 15 seconds of silence', as
   await expect(page.getByRole('alert')).toContainText('the server took too long');
 });
 
-test('the find limit opens Premium, and says when to try again', async ({
+test('the find limit is announced, empties the counter and opens Premium', async ({
+  app,
+  openApp,
+}) => {
+  // At noon the day can't turn in the middle of the test.
+  await app.setClock(new Date(new Date().setUTCHours(36, 0, 0, 0)));
+  for (let authors = 0; authors < 4; authors++) {
+    const author = await app.member({ premium: true });
+    for (let bottles = 0; bottles < 8; bottles++) await author.throw();
+  }
+  const finder = await app.member();
+  for (let find = 0; find < 29; find++) await finder.throwBack((await finder.find()).id);
+  const page = await openApp(finder);
+  await expect(page.getByText('You can read 1 more bottle today')).toBeVisible();
+  await expectLeft(page, 'Pickups', 1);
+
+  await button(page, 'Find a bottle').click();
+  await expect(page.getByText('This is your last bottle today')).toBeVisible();
+  await button(page, 'Throw back').click();
+  await expectLeft(page, 'Pickups', 0);
+  await expect(page.getByRole('alert')).toContainText(
+    /enough searching for today\.\s*Try again in/,
+  );
+
+  await button(page, 'Find a bottle').click();
+  await expect(page.getByRole('heading', { name: /Premium/ }).first()).toBeVisible();
+});
+
+test('a hold that ends on the Ocean tab says what became of the pickup', async ({
+  app,
+  adrift,
+  openApp,
+}) => {
+  const page = await openApp(adrift.finder);
+  async function holdOnTheOcean() {
+    await button(page, 'Find a bottle').click();
+    await button(page, 'Back').click();
+    await expect(button(page, /You’re holding a bottle/)).toBeVisible();
+  }
+
+  await holdOnTheOcean();
+  await app.setClock(new Date(Date.now() + 11 * 60_000));
+  await lookAgain(page);
+  await expect(page.getByRole('alert')).toContainText('It counted as a pickup');
+
+  await holdOnTheOcean();
+  await adrift.author.delete(`/bottles/${adrift.bottleId}`);
+  await expect(page.getByRole('alert')).toContainText('your pickup is back');
+  await expectLeft(page, 'Pickups', (await adrift.finder.me()).quota.pickupsLeft);
+});
+
+test('a throw back whose answer is lost, tapped again, is back in the sea and can be reported', async ({
+  adrift,
+  openApp,
+}) => {
+  const page = await openApp(adrift.finder);
+  await button(page, 'Find a bottle').click();
+  await expect(foundText(page)).toBeVisible();
+
+  await page.route('**/me', (route) => route.abort());
+  await page.route('**/return', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await button(page, 'Throw back').click();
+  await expect(page.getByRole('alert')).toHaveText('No connection');
+  await button(page, 'Throw back').click();
+  await page.unroute('**/me');
+  await expect(page.getByText('Back in the sea')).toBeVisible();
+
+  await button(page, 'Report this bottle').click();
+  await page.getByRole('radio', { name: /scam/i }).click();
+  const report = page.waitForResponse('**/reports');
+  await dialogButton(page, 'Send report').click();
+  expect((await report).status()).toBe(200);
+  expect(await adrift.finder.find()).toBeNull();
+});
+
+test('with nothing new, a bottle is marked as seen before and the watch is offered', async ({
   app,
   adrift,
   openApp,
 }) => {
   const { finder } = adrift;
-  // At noon the day can't turn in the middle of the test.
-  await app.setClock(new Date(new Date().setUTCHours(36, 0, 0, 0)));
-  for (let find = 0; find < 30; find++) await finder.throwBack((await finder.find()).id);
   const page = await openApp(finder);
-
   await button(page, 'Find a bottle').click();
-  await expect(page.getByRole('heading', { name: /Premium/ }).first()).toBeVisible();
-  await page.goBack();
-  await expect(page.getByRole('alert')).toContainText(/enough searching for today\. Try again in/);
+  await button(page, 'Throw back').click();
+  await expect(page.getByText('Nothing new in the sea')).toBeVisible();
+  await button(page, 'Find a bottle').click();
+  await expect(page.getByRole('heading', { name: 'Seen before' })).toBeVisible();
+  await button(page, 'Throw back').click();
+
+  await button(page, 'Tell me when a bottle drifts by').click();
+  await expect(page.getByText('We’ll tell you when a bottle drifts by.')).toBeVisible();
+  await (await app.member()).throw();
+  await page.reload();
+  await expect(page.getByText('A bottle is drifting by')).toBeVisible();
+  await button(page, 'Stop telling me').click();
+  await expect(page.getByText('A bottle is drifting by')).toBeHidden();
+  expect((await finder.me()).watching).toBe(false);
+});
+
+test('a returning member’s start asks for each answer once', async ({ adrift, openApp }) => {
+  const page = await openApp(adrift.author);
+  await expect(page.getByText('Nothing new in the sea')).toBeVisible();
+  await expect(page.getByText(/Not found yet/)).toBeVisible();
+  await page.goto('about:blank');
+  await adrift.finder.find();
+
+  const asked: string[] = [];
+  let heardReady = false;
+  page.on('websocket', (socket) => socket.once('framereceived', () => (heardReady = true)));
+  page.on('request', (request) => asked.push(new URL(request.url()).pathname));
+  // Otherwise a slow machine would outlast the app's wait for the socket.
+  await page.addInitScript(() => {
+    const wait = window.setTimeout;
+    window.setTimeout = (run, ms, ...rest) => wait(run, ms === 1000 ? 1e6 : ms, ...rest);
+  });
+  await page.goto('/');
+  await expect(page.getByText(/Found once/)).toBeVisible();
+  expect(heardReady).toBe(true);
+  const kept = ['/bottles/mine', '/me', '/ocean'];
+  expect(asked.filter((path) => kept.includes(path)).sort()).toEqual(kept);
 });

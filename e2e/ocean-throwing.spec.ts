@@ -1,5 +1,13 @@
 import { expect, test } from './support/fixtures';
-import { button, expectLeft, LETTER, letterField, LONGEST_LETTER, write } from './support/ocean';
+import {
+  button,
+  expectLeft,
+  TEXT,
+  textField,
+  LONGEST_TEXT,
+  lookAgain,
+  write,
+} from './support/ocean';
 
 test('acceptance 2: a throw leaves 0 bottles, and a second try opens the Premium offer', async ({
   app,
@@ -9,11 +17,11 @@ test('acceptance 2: a throw leaves 0 bottles, and a second try opens the Premium
   const page = await openApp(author);
   await expectLeft(page, 'Bottles', 1);
 
-  await write(page, LETTER);
+  await write(page, TEXT);
   await button(page, 'Throw').click();
   await expectLeft(page, 'Bottles', 0);
   await expect(button(page, /Your bottle is drifting/)).toContainText('30 days left');
-  expect(await author.bottles()).toMatchObject([{ text: LETTER }]);
+  expect(await author.bottles()).toMatchObject([{ text: TEXT }]);
 
   await button(page, 'Throw a bottle').click();
   await expect(page.getByRole('dialog')).toContainText('With Premium you can throw 10 a month');
@@ -32,7 +40,7 @@ test('acceptance 3: 19 characters disable Throw', async ({ app, openApp }) => {
     ['a'.repeat(501), '1 character too many', false],
     ['a'.repeat(499) + '😀', '500 / 500', true],
   ] as const) {
-    await letterField(page).fill(text);
+    await textField(page).fill(text);
     await expect(page.getByText(counter)).toBeVisible();
     await expect(button(page, 'Throw')).toBeEnabled({ enabled });
   }
@@ -43,7 +51,7 @@ test('acceptance 3: 19 characters disable Throw', async ({ app, openApp }) => {
 test('a draft survives dismissal, no connection and a restart', async ({ app, openApp }) => {
   const page = await openApp(await app.member());
   await write(page, '');
-  await page.keyboard.type(LETTER);
+  await page.keyboard.type(TEXT);
 
   await page.context().setOffline(true);
   await button(page, 'Throw').click();
@@ -54,13 +62,13 @@ test('a draft survives dismissal, no connection and a restart', async ({ app, op
   await expect(page.getByRole('dialog')).toBeHidden();
   await page.reload();
   await button(page, 'Throw a bottle').click();
-  await expect(letterField(page)).toHaveValue(LETTER);
+  await expect(textField(page)).toHaveValue(TEXT);
 });
 
 test('a retry after a lost answer makes one bottle and costs one', async ({ app, openApp }) => {
   const author = await app.member({ premium: true });
   const page = await openApp(author);
-  await write(page, LETTER);
+  await write(page, TEXT);
 
   await page.route('**/bottles/mine', (route) => route.abort());
   await page.route('**/bottles', (route) => route.fetch().then(() => route.abort()), { times: 1 });
@@ -72,9 +80,44 @@ test('a retry after a lost answer makes one bottle and costs one', async ({ app,
   expect(await author.bottles()).toHaveLength(1);
 });
 
+for (const premium of [false, true]) {
+  test(`a typo fixed after a lost answer makes one bottle, and says which (Premium: ${premium})`, async ({
+    app,
+    openApp,
+  }) => {
+    const author = await app.member({ premium });
+    const typo = TEXT.replace('benches', 'benchse');
+    const page = await openApp(author);
+    await write(page, typo);
+
+    let throws = 0;
+    await page.route('**/bottles/mine', (route) => (throws < 2 ? route.abort() : route.fallback()));
+    await page.route('**/bottles', (route) =>
+      ++throws < 2 ? route.fetch().then(() => route.abort()) : route.fallback(),
+    );
+    await button(page, 'Throw').click();
+    await expect(page.getByRole('dialog').getByRole('alert')).toHaveText('No connection');
+    await textField(page).fill(TEXT);
+    await button(page, 'Throw').click();
+
+    await expect(
+      page.getByRole('dialog', { name: 'Your earlier text had already left' }),
+    ).toContainText(typo);
+    expect(await author.bottles()).toMatchObject([{ text: typo }]);
+
+    await button(page, 'See your bottles').click();
+    await button(page, 'Take it back').click();
+    await page.getByRole('dialog').getByRole('button', { name: 'Take it back' }).click();
+    await button(page, 'Back').click();
+    await expectLeft(page, 'Bottles', premium ? 10 : 1);
+    await button(page, 'Throw a bottle').click();
+    await expect(textField(page)).toHaveValue(TEXT);
+  });
+}
+
 test('a throw whose answer is lost finishes by itself', async ({ app, openApp }) => {
   const page = await openApp(await app.member());
-  await write(page, LETTER);
+  await write(page, TEXT);
 
   await page.route('**/bottles', (route) => route.fetch().then(() => route.abort()));
   await button(page, 'Throw').click();
@@ -84,11 +127,12 @@ test('a throw whose answer is lost finishes by itself', async ({ app, openApp })
 
 test('contact details are pointed out before sending', async ({ app, openApp }) => {
   const page = await openApp(await app.member());
-  await write(page, `${LETTER} 079 123 45 67`);
+  await write(page, `${TEXT} 079 123 45 67`);
   await expect(page.getByRole('alert')).toContainText('Phone numbers stay hidden');
+  await expect(page.getByText('079 123 45 67', { exact: true })).toBeVisible();
   await expect(button(page, 'Throw')).toBeDisabled();
 
-  await letterField(page).fill(`${LETTER} I am there on 12.03.2027 at 17:30.`);
+  await textField(page).fill(`${TEXT} I am there on 12.03.2027 at 17:30.`);
   await expect(button(page, 'Throw')).toBeEnabled();
 });
 
@@ -102,9 +146,10 @@ test('a rejected bottle names the rule, keeps the draft and costs no quota', asy
   await button(page, 'Throw').click();
 
   await expect(page.getByRole('alert')).toContainText('Threats aren’t allowed.');
-  await expect(letterField(page)).toHaveValue(threat);
+  await expect(page.getByRole('alert')).toContainText('5 trust points');
+  await expect(textField(page)).toHaveValue(threat);
 
-  await letterField(page).fill(LETTER);
+  await textField(page).fill(TEXT);
   await button(page, 'Throw').click();
   await expect(button(page, /Your bottle is drifting/)).toBeVisible();
 });
@@ -114,33 +159,26 @@ test('500 characters on a small phone keep the caret and Throw above the keyboar
   openApp,
 }) => {
   const page = await openApp(await app.member(), { viewport: { width: 320, height: 568 } });
-  await write(page, LONGEST_LETTER.slice(0, -1));
+  await write(page, LONGEST_TEXT.slice(0, -1));
 
   // A phone's browser takes the keyboard's height off the window.
   await page.setViewportSize({ width: 320, height: 308 });
   const title = page.getByRole('heading', { name: 'Write your bottle' });
-  for (const part of [
-    title,
-    letterField(page),
-    page.getByText('499 / 500'),
-    button(page, 'Throw'),
-  ]) {
+  for (const part of [title, textField(page), page.getByText('499 / 500'), button(page, 'Throw')]) {
     await expect(part).toBeInViewport({ ratio: 1 });
   }
   await page.keyboard.type('!');
   const hiddenBelowCaret = () =>
-    letterField(page).evaluate(
-      (field) => field.scrollHeight - field.scrollTop - field.clientHeight,
-    );
+    textField(page).evaluate((field) => field.scrollHeight - field.scrollTop - field.clientHeight);
   await expect.poll(hiddenBelowCaret).toBeLessThan(16);
 });
 
 test('a bottle’s fate is live, and it can be taken back', async ({ app, openApp }) => {
   const [author, finder] = [await app.member(), await app.member()];
-  await author.throw(LETTER);
+  await author.throw(TEXT);
   const page = await openApp(author);
   await button(page, /Your bottle is drifting/).click();
-  const bottle = page.getByRole('article').filter({ hasText: LETTER });
+  const bottle = page.getByRole('article').filter({ hasText: TEXT });
   await expect(bottle).toContainText('Not found yet · 30 days left');
 
   await finder.throwBack((await finder.find()).id);
@@ -159,8 +197,7 @@ test('an unanswered bottle expires, and the month refills', async ({ app, openAp
   await expectLeft(page, 'Bottles', 0);
 
   await app.setClock(new Date(Date.now() + 32 * 86_400_000));
-  await page.getByRole('tab', { name: 'History' }).click();
-  await page.getByRole('tab', { name: 'Ocean' }).click();
+  await lookAgain(page);
   await expect(button(page, /Your bottle has expired/)).toBeVisible();
   await expectLeft(page, 'Bottles', 1);
 });

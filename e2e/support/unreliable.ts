@@ -27,7 +27,7 @@ export function unreliableNetwork(seed = SEED) {
   let trap: Trap | undefined;
 
   const draw = <Value>(values: fc.Arbitrary<Value>) =>
-    fc.sample(fc.noBias(values), { seed: seed * 100_000 + draws++, numRuns: 1 })[0]!;
+    fc.sample(fc.noBias(values), { seed: seed * 100_000 + draws++, numRuns: 1 })[0];
   const jitter = () => sleep(draw(fc.nat(JITTER_MS)));
 
   function takeTrap(name: string) {

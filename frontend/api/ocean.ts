@@ -25,3 +25,9 @@ export const postReturn = (http: Http, id: string): Promise<void> =>
 
 export const postOpen = (http: Http, id: string): Promise<OpenAnswer> =>
   http.post(`/bottles/${id}/open`);
+
+export const postOwnBottlesRead = (http: Http): Promise<void> => http.post('/bottles/mine/read');
+
+export const putWatch = (http: Http): Promise<void> => http.put('/me/watch');
+
+export const deleteWatch = (http: Http): Promise<void> => http.delete('/me/watch');

@@ -7,7 +7,7 @@ import { crestAt, type Seascape, type Swell } from './seascape';
 import { sample } from './track';
 import { Transition } from './transition';
 
-export interface Mooring {
+export interface Placement {
   /** From -1 at the left of the picture to 1 at the right. */
   across: number;
   height: number;
@@ -19,7 +19,7 @@ export interface Mooring {
 /** The share of a bottle that stays out of the water. */
 const FREEBOARD = 0.76;
 
-interface FloatingBottleProps extends Mooring {
+interface FloatingBottleProps extends Placement {
   scape: Seascape;
   /** The swell in front of the bottle, which it rides. */
   swell: Swell;

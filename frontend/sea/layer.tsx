@@ -1,7 +1,7 @@
 import { use, useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, type ViewStyle } from 'react-native';
 import Animated, { cubicBezier, type CSSAnimationKeyframes } from 'react-native-reanimated';
-import { Stillness } from './stillness';
+import { Paused } from './paused';
 import { durationOf, keyframesOf, type Track } from './track';
 
 export interface LayerProps {
@@ -13,7 +13,7 @@ export interface LayerProps {
 
 /** A picture that follows a track, on the UI thread: no JavaScript runs between frames. */
 export function Layer({ track, loop = false, style, children }: LayerProps): ReactElement {
-  const still = use(Stillness);
+  const still = use(Paused);
   const keyframes = useMemo(() => nativeKeyframes(track), [track]);
 
   return (

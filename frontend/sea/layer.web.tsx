@@ -1,7 +1,7 @@
 import { use, useLayoutEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { LayerProps } from './layer';
-import { Stillness } from './stillness';
+import { Paused } from './paused';
 import { durationOf, keyframesOf, type Track } from './track';
 
 /**
@@ -9,7 +9,7 @@ import { durationOf, keyframesOf, type Track } from './track';
  * screen, and restyle the whole page for each set of keyframes that it adds.
  */
 export function Layer({ track, loop = false, style, children }: LayerProps): ReactElement {
-  const still = use(Stillness);
+  const still = use(Paused);
   const element = useRef<View & Element>(null);
   const animation = useRef<Animation>(null);
 

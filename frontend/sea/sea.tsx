@@ -4,15 +4,15 @@ import { Fragment, memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from '../theme/reduced-motion';
 import { NIGHT_SEA, WELCOME_SEA } from '../theme/sea-colours';
-import { FloatingBottle, type Mooring } from './floating-bottle';
+import { FloatingBottle, type Placement } from './floating-bottle';
 import { OWN_BOTTLE_ACROSS, type SeaVariant } from './seascape';
 import { Glints, Sky } from './sky';
-import { Stillness } from './stillness';
+import { Paused } from './paused';
 import { useSeaColours, useSeascape } from './use-seascape';
 import { Wave } from './wave';
 
 /** In order of appearance as the ocean fills. `behind` is the swell that each bottle rides. */
-const MOORINGS: readonly (Mooring & { behind: number })[] = [
+const PLACEMENTS: readonly (Placement & { behind: number })[] = [
   { behind: 2, across: 0.04, height: 138, lean: 24 },
   { behind: 1, across: -0.3, height: 46, lean: -38 },
   { behind: 1, across: 0.8, height: 50, lean: 34 },
@@ -21,7 +21,7 @@ const MOORINGS: readonly (Mooring & { behind: number })[] = [
 ];
 
 /** It comes up where a thrown bottle goes under. */
-const OWN_MOORING: (typeof MOORINGS)[number] = {
+const OWN_PLACEMENT: (typeof PLACEMENTS)[number] = {
   behind: 2,
   across: OWN_BOTTLE_ACROSS,
   height: 64,
@@ -29,7 +29,7 @@ const OWN_MOORING: (typeof MOORINGS)[number] = {
   own: true,
 };
 
-const AFLOAT: Record<OceanView['bottles'], number> = { none: 0, few: 2, many: MOORINGS.length };
+const AFLOAT: Record<OceanView['bottles'], number> = { none: 0, few: 2, many: PLACEMENTS.length };
 
 interface SeaProps {
   variant?: SeaVariant;
@@ -52,9 +52,9 @@ export const Sea = memo(function Sea({
   const natural = useSeaColours();
   const welcome = variant === 'welcome';
   const colours = welcome ? WELCOME_SEA : natural;
-  const moorings = {
-    ocean: [...MOORINGS, OWN_MOORING],
-    welcome: MOORINGS.slice(0, 1),
+  const placements = {
+    ocean: [...PLACEMENTS, OWN_PLACEMENT],
+    welcome: PLACEMENTS.slice(0, 1),
     reading: [],
   }[variant];
   const afloat = welcome ? 1 : AFLOAT[bottles];
@@ -62,22 +62,22 @@ export const Sea = memo(function Sea({
   return (
     <View aria-hidden testID="sea" style={styles.sea}>
       {/* A new size restarts waves and bottles together, which keeps them in step. */}
-      <Stillness key={`${scape.width}x${scape.height}`} value={resting || reducedMotion}>
+      <Paused key={`${scape.width}x${scape.height}`} value={resting || reducedMotion}>
         <LinearGradient colors={colours.sky} style={{ height: scape.horizon + 20 }} />
         {!welcome && <Sky scape={scape} colours={colours} night={colours === NIGHT_SEA} />}
         {colours.waves.map((colour, depth) => {
           const swell = scape.swells[depth as 0 | 1 | 2 | 3];
           return (
             <Fragment key={depth}>
-              {moorings.map(
-                ({ behind, ...mooring }, rank) =>
+              {placements.map(
+                ({ behind, ...placement }, rank) =>
                   behind === depth && (
                     <FloatingBottle
                       key={rank}
-                      {...mooring}
+                      {...placement}
                       scape={scape}
                       swell={swell}
-                      afloat={mooring.own ? ownAdrift : rank < afloat}
+                      afloat={placement.own ? ownAdrift : rank < afloat}
                     />
                   ),
               )}
@@ -86,7 +86,7 @@ export const Sea = memo(function Sea({
             </Fragment>
           );
         })}
-      </Stillness>
+      </Paused>
     </View>
   );
 });

@@ -24,6 +24,8 @@ export interface Swell {
 
 export interface Seascape extends Size {
   horizon: number;
+  /** The top bar ends here, and neither the sun nor the moon rises behind its title. */
+  barBottom: number;
   /** 1 on a common phone. The picture shrinks and grows with the window's height. */
   scale: number;
   /** Half the width across which the sun, the island and the bottles are spread. */
@@ -44,11 +46,17 @@ const VIEWS = {
   reading: { sky: 0.2, raised: 0, below: [0, 48, 170, 360] },
 } as const;
 
+/** Room under the top bar for the sun or the moon. */
+const LEAST_SKY = 46;
+
+/** Where the sun and the moon stand, as a share of the picture's half width. */
+const LIGHT_ACROSS = 0.5;
+
 /** Where everything in the picture goes, for a window of this size. */
-export function seascapeOf(variant: SeaVariant, { width, height }: Size): Seascape {
+export function seascapeOf(variant: SeaVariant, { width, height }: Size, barBottom = 0): Seascape {
   const scale = Math.min(1.2, Math.max(0.62, height / 844));
   const { sky, raised, below } = VIEWS[variant];
-  const horizon = Math.round(height * sky - raised);
+  const horizon = Math.round(Math.max(height * sky - raised, barBottom + LEAST_SKY * scale));
 
   // Nearer swells are taller, longer and faster, which is what reads as depth.
   const swell = (depth: 0 | 1 | 2 | 3, period: number): Swell => ({
@@ -64,10 +72,20 @@ export function seascapeOf(variant: SeaVariant, { width, height }: Size): Seasca
     width,
     height,
     horizon,
+    barBottom,
     scale,
     spread: Math.min(width / 2, 520),
     swells: [swell(0, 19_000), swell(1, 15_000), swell(2, 12_000), swell(3, 11_000)],
   };
+}
+
+/** The disc of the sun or the moon. */
+export function lightOf(scape: Seascape, night: boolean): Point & { radius: number } {
+  const { width, horizon, barBottom, scale, spread } = scape;
+  const radius = (night ? 23 : 44) * scale;
+  // In a short window the moon hangs lower, clear of the counters.
+  const y = horizon - (night ? 56 * scale : 10) * scale;
+  return { x: width / 2 + LIGHT_ACROSS * spread, y: Math.max(y, barBottom + radius), radius };
 }
 
 /** How far the crest is below its mean level at `x`, before it has travelled. */

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 import { BOTTLE_COLOURS, type SeaColours } from '../theme/sea-colours';
 import { Layer } from './layer';
-import type { Seascape } from './seascape';
+import { lightOf, type Seascape } from './seascape';
 import { sway } from './track';
 
 interface SkyProps {
@@ -11,9 +11,6 @@ interface SkyProps {
   colours: SeaColours;
   night: boolean;
 }
-
-/** Where the sun and the moon stand, as a share of the picture's half width. */
-const LIGHT_ACROSS = 0.5;
 
 const TWINKLES = [
   sway(5200, { opacity: 1 }, { opacity: 0.3 }),
@@ -28,13 +25,8 @@ const CLOUDS = [
 
 export const Sky = memo(function Sky({ scape, colours, night }: SkyProps): ReactElement {
   const { width, horizon, scale, spread } = scape;
-  const radius = (night ? 23 : 44) * scale;
-  const light = {
-    cx: width / 2 + LIGHT_ACROSS * spread,
-    // In a short window the moon hangs lower, clear of the counters.
-    cy: horizon - (night ? 56 * scale : 10) * scale,
-    fill: colours.light,
-  };
+  const { x, y, radius } = lightOf(scape, night);
+  const light = { cx: x, cy: y, fill: colours.light };
 
   return (
     <>
@@ -128,7 +120,7 @@ const GLINTS = [
 /** The trail of the sun or the moon on the farthest water. */
 export const Glints = memo(function Glints({ scape }: { scape: Seascape }): ReactElement {
   const width = 80 * scape.scale;
-  const left = scape.width / 2 + LIGHT_ACROSS * scape.spread - width / 2;
+  const left = lightOf(scape, false).x - width / 2;
 
   return (
     <>

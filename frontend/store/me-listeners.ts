@@ -1,26 +1,17 @@
+import { FREE_PLAN } from '@bottle/protocol/limits';
 import type { Me } from '@bottle/protocol/me';
-import { sessionStarted } from './events';
-import { meApi, mePatched, refreshMe, selectMe } from './me';
+import { meApi, mePatched, refreshMe } from './me';
+import { refetchWhenDue } from './refetch-timers';
+import { keepOnDevice } from './saved-query';
 import type { Listen } from './store';
 
-const SAVED_ME = 'me';
-
 export function meListeners(listen: Listen): void {
-  // The last known member lets the app open without a connection.
-  listen({
-    actionCreator: sessionStarted,
-    async effect(_, { dispatch, getState, extra }) {
-      const value = await extra.storage.get<Me>(SAVED_ME);
-      if (value && !selectMe(getState())) {
-        dispatch(meApi.util.upsertQueryEntries([{ endpointName: 'me', arg: undefined, value }]));
-      }
-      void dispatch(meApi.endpoints.me.initiate(undefined, { forceRefetch: true }));
-    },
-  });
-  listen({
-    matcher: meApi.endpoints.me.matchFulfilled,
-    effect: ({ payload }, { extra }) => extra.storage.set(SAVED_ME, payload),
-  });
+  keepOnDevice(listen, meApi.endpoints.me, { key: 'me', upgrade });
+  refetchWhenDue(listen, meApi.endpoints.me, ({ quota, heldBottle }) => [
+    quota.pickupsRefillAt,
+    quota.bottlesRefillAt,
+    heldBottle?.heldUntil,
+  ]);
   listen({
     actionCreator: mePatched,
     effect({ payload }, { dispatch }) {
@@ -28,4 +19,15 @@ export function meListeners(listen: Listen): void {
       void dispatch(refreshMe());
     },
   });
+}
+
+function upgrade(saved: Me): Me {
+  const { quota, heldBottle, endedHold = null, watching = false } = saved;
+  return {
+    ...saved,
+    quota: { ...quota, findsLeft: quota.findsLeft ?? FREE_PLAN.findsPerDay },
+    heldBottle: heldBottle && { ...heldBottle, seenBefore: heldBottle.seenBefore ?? false },
+    endedHold,
+    watching,
+  };
 }

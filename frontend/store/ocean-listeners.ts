@@ -1,66 +1,33 @@
-import { isAnyOf } from '@reduxjs/toolkit';
 import { i18n } from '../i18n/i18n';
-import { appResumed, isServerEvent, sessionStarted } from './events';
-import { refreshMe, selectMe } from './me';
-import { oceanRestored, ownBottlesReceived, type Draft } from './ocean';
-import {
-  findBottle,
-  loadOwnBottles,
-  lookAtOcean,
-  openBottle,
-  returnBottle,
-  throwDraft,
-} from './ocean-requests';
-import type { Listen } from './store';
+import { sessionStarted } from './events';
+import { selectMe } from './me';
+import { oceanRestored, type SavedOcean } from './ocean';
+import { oceanApi, selectOwnBottles } from './ocean-queries';
+import { refetchWhenDue } from './refetch-timers';
+import { keepOnDevice } from './saved-query';
+import type { Listen, RootState } from './store';
 import { toastShown } from './toast';
 
-const SAVED_DRAFT = 'ocean.draft';
-const SAVED_INTRODUCED = 'ocean.introduced';
-
 export function oceanListeners(listen: Listen): void {
+  const { ocean, ownBottles } = oceanApi.endpoints;
+  const allowed = (state: RootState) => selectMe(state)?.onboarding === 'complete';
+
   rememberOcean(listen);
-
-  const reconnected = isAnyOf(appResumed, isServerEvent('ready'));
-
-  listen({
-    predicate: (action, state) => reconnected(action) && selectMe(state)?.onboarding === 'complete',
-    effect(_, { dispatch }) {
-      void dispatch(lookAtOcean());
-      void dispatch(loadOwnBottles());
-    },
-  });
+  keepOnDevice(listen, ocean, { key: 'ocean.view', allowed });
+  keepOnDevice(listen, ownBottles, { key: 'ocean.own', allowed });
+  refetchWhenDue(listen, ocean);
+  refetchWhenDue(listen, ownBottles, ({ bottles }) =>
+    bottles.filter(({ state }) => state === 'drifting').map(({ expiresAt }) => expiresAt),
+  );
 
   listen({
-    matcher: isAnyOf(
-      throwDraft.settled,
-      isServerEvent('bottles.changed', 'conversation.opened', 'conversation.closed'),
-    ),
-    effect: (_, { dispatch }) => void dispatch(loadOwnBottles()),
-  });
-
-  // A refusal means that the app's picture was stale, and a lost answer that it may be.
-  listen({
-    matcher: isAnyOf(
-      throwDraft.settled,
-      findBottle.rejected,
-      openBottle.rejected,
-      returnBottle.rejected,
-    ),
-    effect: (_, { dispatch }) => void dispatch(refreshMe()),
-  });
-
-  listen({
-    actionCreator: ownBottlesReceived,
-    effect(_, { dispatch, getState, getOriginalState }) {
-      const before = getOriginalState().ocean.own;
-      const bottles = getState().ocean.own;
-      if (!before || !bottles) return;
-      const stateOf = (id: string) => before.find((bottle) => bottle.id === id)?.state;
-
-      if (bottles.some(({ id }) => !stateOf(id))) void dispatch(refreshMe());
-      if (bottles.some(({ id, state }) => state === 'opened' && stateOf(id) === 'drifting')) {
-        dispatch(toastShown(i18n.t('ocean:answered')));
-      }
+    matcher: ownBottles.matchFulfilled,
+    effect({ payload: { bottles } }, { dispatch, getOriginalState }) {
+      const before = selectOwnBottles(getOriginalState());
+      const wasDrifting = (id: string) =>
+        before?.find((bottle) => bottle.id === id)?.state === 'drifting';
+      if (!bottles.some(({ id, state }) => state === 'opened' && wasDrifting(id))) return;
+      dispatch(toastShown(i18n.t('ocean:opened')));
     },
   });
 }
@@ -68,22 +35,29 @@ export function oceanListeners(listen: Listen): void {
 function rememberOcean(listen: Listen): void {
   listen({
     actionCreator: sessionStarted,
-    async effect(_, { dispatch, extra: { storage } }) {
-      const [draft, introduced] = await Promise.all([
-        storage.get<Draft>(SAVED_DRAFT),
-        storage.get<boolean>(SAVED_INTRODUCED),
+    async effect(_, { dispatch, extra }) {
+      const read = <Key extends keyof SavedOcean>(key: Key) =>
+        extra.storage.get<SavedOcean[Key]>(`ocean.${key}`).catch(() => null);
+      const [draft, introduced, endingSeen] = await Promise.all([
+        read('draft'),
+        read('introduced'),
+        read('endingSeen'),
       ]);
-      dispatch(oceanRestored({ draft, firstVisit: !introduced }));
+      dispatch(
+        oceanRestored({
+          draft: draft ?? { text: '', attempt: null },
+          introduced: introduced ?? false,
+          endingSeen,
+        }),
+      );
     },
   });
 
-  listen({
-    predicate: (_, state, before) => state.ocean.draft !== before.ocean.draft,
-    effect: (_, { getState, extra }) => extra.storage.set(SAVED_DRAFT, getState().ocean.draft),
-  });
-
-  listen({
-    predicate: (_, state, before) => before.ocean.firstVisit && !state.ocean.firstVisit,
-    effect: (_, { extra }) => extra.storage.set(SAVED_INTRODUCED, true),
-  });
+  for (const key of ['draft', 'introduced', 'endingSeen'] as const) {
+    listen({
+      predicate: (action, state, before) =>
+        state.ocean[key] !== before.ocean[key] && !oceanRestored.match(action),
+      effect: (_, { getState, extra }) => extra.storage.set(`ocean.${key}`, getState().ocean[key]),
+    });
+  }
 }

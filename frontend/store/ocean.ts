@@ -1,118 +1,123 @@
-import type { OceanView, OwnBottle, ThrowRequest } from '@bottle/protocol/ocean';
+import type { ThrowRequest } from '@bottle/protocol/ocean';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { isUnreachable, type Failure } from '../api/failure';
+import type { Failure } from '../api/failure';
+import { meApi } from './me';
+import { oceanApi } from './ocean-queries';
+
+/** A throw that isn't confirmed. Every later try repeats its `clientId`, so only one can land. */
+export interface ThrowAttempt extends ThrowRequest {
+  /** The draft that `text` was tidied from. */
+  typed?: string;
+  /** Another text was tried before, and may be the one that landed. */
+  reworded?: boolean;
+}
 
 export interface Draft {
   text: string;
-  /** The last throw that was tried. Trying the same text again repeats its `clientId`. */
-  attempt: ThrowRequest | null;
+  attempt: ThrowAttempt | null;
 }
 
-/** What the Ocean has to say about the last search, or about the connection. */
-export type OceanNotice = { code: 'empty' } | Failure;
-
-export interface OceanState {
-  /** Null until the server has said. */
-  view: OceanView['bottles'] | null;
-  own: OwnBottle[] | null;
-  /** The turn of the request that gave `own`, so that a slow answer can't undo a newer one. */
-  ownTurn: number;
+/** What stays on the device. */
+export interface SavedOcean {
   draft: Draft;
-  /** The text of a throw that the server has confirmed and the Ocean has yet to show. */
-  launched: string | null;
+  introduced: boolean;
+  /** The `foundAt` of the latest hold whose ending the member has been told. */
+  endingSeen: string | null;
+}
+
+/** Only what the server doesn't know. */
+interface OceanState extends SavedOcean {
+  /** A confirmed throw that is yet to be shown. `edited`: the draft has changed since it left. */
+  thrown: { text: string; edited: boolean } | null;
   /** The bottle that has just been found, until it has been seen to arrive. */
   arriving: string | null;
-  notice: OceanNotice | null;
-  firstVisit: boolean;
+  /** Why the last search gave no bottle, until a newer answer outdates it. */
+  search: 'empty' | Failure | null;
+  /** False while the member is only the one that was saved on the device. */
+  answered: boolean;
 }
 
-const NO_DRAFT: Draft = { text: '', attempt: null };
-
 const initialState: OceanState = {
-  view: null,
-  own: null,
-  ownTurn: 0,
-  draft: NO_DRAFT,
-  launched: null,
+  draft: { text: '', attempt: null },
+  introduced: true,
+  endingSeen: null,
+  thrown: null,
   arriving: null,
-  notice: null,
-  firstVisit: false,
+  search: null,
+  answered: false,
 };
 
 /** Whichever word of a throw comes first counts: its own answer, or the list of bottles. */
-function confirmThrow(state: OceanState, clientId: string): void {
-  const { text, attempt } = state.draft;
-  if (!attempt || attempt.clientId !== clientId) return;
-  // Words written since the attempt are a new draft.
-  const rewritten = attempt.text !== text.trim();
-  state.draft = rewritten ? { text, attempt: null } : NO_DRAFT;
-  state.launched = attempt.text;
-  state.notice = null;
-  state.firstVisit = false;
+function confirmThrow(state: OceanState, { clientId, text }: ThrowRequest): void {
+  const { text: typed, attempt } = state.draft;
+  if (attempt?.clientId !== clientId) return;
+  const edited = text !== typed.trim() && !(text === attempt.text && typed === attempt.typed);
+  state.draft = { text: edited ? typed : '', attempt: null };
+  state.thrown = { text, edited };
+  state.search = null;
+  state.introduced = true;
 }
 
 export const oceanSlice = createSlice({
   name: 'ocean',
   initialState,
   reducers: {
-    oceanRestored(state, { payload }: PayloadAction<{ draft: Draft | null; firstVisit: boolean }>) {
-      if (payload.draft && state.draft.text === '') state.draft = payload.draft;
-      state.firstVisit = payload.firstVisit;
-    },
-    viewReceived(state, { payload }: PayloadAction<OceanView['bottles']>) {
-      state.view = payload;
-      const { notice } = state;
-      const outdated =
-        notice?.code === 'empty' ? payload !== 'none' : notice && isUnreachable(notice);
-      if (outdated) state.notice = null;
-    },
-    ownBottlesReceived(state, { payload }: PayloadAction<{ bottles: OwnBottle[]; turn: number }>) {
-      if (payload.turn < state.ownTurn) return;
-      state.own = payload.bottles;
-      state.ownTurn = payload.turn;
-      payload.bottles.forEach(({ clientId }) => confirmThrow(state, clientId));
-    },
+    oceanRestored: (state, { payload }: PayloadAction<SavedOcean>) => ({
+      ...state,
+      ...payload,
+      draft: state.draft.text === '' ? payload.draft : state.draft,
+    }),
     draftEdited(state, { payload }: PayloadAction<string>) {
       state.draft.text = payload;
     },
-    throwAttempted(state, { payload }: PayloadAction<ThrowRequest>) {
+    throwAttempted(state, { payload }: PayloadAction<ThrowAttempt>) {
       state.draft.attempt = payload;
     },
-    throwConfirmed(state, { payload }: PayloadAction<string>) {
+    throwConfirmed(state, { payload }: PayloadAction<ThrowRequest>) {
       confirmThrow(state, payload);
     },
-    launchShown(state) {
-      state.launched = null;
+    throwShown(state) {
+      state.thrown = null;
     },
-    searchEnded(state, { payload: foundId }: PayloadAction<string | null>) {
-      state.arriving = foundId;
-      state.firstVisit = false;
-      if (foundId) return;
-      state.view = 'none';
-      state.notice = { code: 'empty' };
+    searchChanged(state, { payload }: PayloadAction<OceanState['search']>) {
+      state.search = payload;
+      state.introduced = true;
+    },
+    bottleFound(state, { payload: id }: PayloadAction<string>) {
+      state.arriving = id;
     },
     arrivalShown(state) {
       state.arriving = null;
     },
-    noticeChanged(state, { payload }: PayloadAction<OceanNotice | null>) {
-      state.notice = payload;
+    endingShown(state, { payload: foundAt }: PayloadAction<string>) {
+      state.endingSeen = foundAt;
     },
     introDismissed(state) {
-      state.firstVisit = false;
+      state.introduced = true;
     },
   },
+  extraReducers: (builder) =>
+    builder
+      .addMatcher(meApi.endpoints.me.matchFulfilled, (state) => {
+        state.answered = true;
+      })
+      .addMatcher(oceanApi.endpoints.ocean.matchFulfilled, (state, { payload }) => {
+        if (state.search !== 'empty' || payload.bottles !== 'none') state.search = null;
+      })
+      .addMatcher(oceanApi.endpoints.ownBottles.matchFulfilled, (state, { payload }) => {
+        payload.bottles.forEach((bottle) => confirmThrow(state, bottle));
+      }),
 });
 
 export const {
   oceanRestored,
-  viewReceived,
-  ownBottlesReceived,
   draftEdited,
   throwAttempted,
   throwConfirmed,
-  launchShown,
-  searchEnded,
+  throwShown,
+  searchChanged,
+  bottleFound,
   arrivalShown,
-  noticeChanged,
+  endingShown,
   introDismissed,
 } = oceanSlice.actions;

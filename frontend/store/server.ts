@@ -31,7 +31,6 @@ export const TAGS = [
   'Conversation',
   'History',
   'Preferences',
-  'Passkeys',
 ] as const;
 export type Tag = (typeof TAGS)[number];
 

@@ -6,7 +6,9 @@ export const ocean: Catalogue<typeof en.ocean> = {
   throw: 'Flasche werfen',
   skip: 'Animation überspringen',
   thrown: 'Deine Flasche ist unterwegs',
-  answered: 'Jemand hat dir geantwortet!',
+  thrownForLater: 'Startet nach deinem Gespräch',
+  thrownHidden: 'Deine Flasche wartet: Noch kann sie niemand finden',
+  opened: 'Jemand hat deine Flasche geöffnet!',
   counters: {
     bottles: 'Flaschenpost diesen Monat',
     pickups: 'Funde übrig für heute',
@@ -32,6 +34,21 @@ export const ocean: Catalogue<typeof en.ocean> = {
   empty: {
     title: 'Gerade treibt keine Flasche, versuch es später',
     suggestion: 'Wirf doch selbst eine!',
+    nothingNew: 'Nichts Neues im Meer',
+  },
+  watch: {
+    start: 'Melden, wenn eine kommt',
+    on: 'Wir melden uns, wenn eine Flasche vorbeitreibt.',
+    arrived: 'Eine Flasche treibt vorbei',
+    stillOn: 'Wir melden dir auch die nächste.',
+    stop: 'Nicht mehr melden',
+  },
+  limit: {
+    findsLeft_one: 'Heute noch {{count}} Flasche zum Lesen',
+    findsLeft_other: 'Heute noch {{count}} Flaschen zum Lesen',
+    lastFind: 'Deine letzte Flasche für heute',
+    why: 'Auch was du zurückwirfst, zählt mit.',
+    wait: 'In {{wait}} geht es weiter.',
   },
   banner: {
     title: 'Du schreibst mit {{name}}',
@@ -39,7 +56,13 @@ export const ocean: Catalogue<typeof en.ocean> = {
     open: 'Zum Gespräch',
     unread_one: '{{count}} neue Nachricht',
     unread_other: '{{count}} neue Nachrichten',
-    left: 'Dein Gegenüber ist gegangen',
+    myTurn: 'Du bist dran',
+    asked: 'Dein Gegenüber will sich zeigen',
+    closed: {
+      partner_left: 'Dein Gegenüber ist gegangen',
+      silence: 'Gespräch nach Funkstille beendet',
+    },
+    bottleStays: 'Deine Flasche hat ihr Gespräch gefunden',
     reread: 'Gespräch mit {{name}} nachlesen',
     writeForLater: 'Für später schreiben',
   },
@@ -54,13 +77,21 @@ export const ocean: Catalogue<typeof en.ocean> = {
     over_one: '{{count}} Zeichen zu viel',
     over_other: '{{count}} Zeichen zu viel',
     drifts: 'Treibt {{days}} Tage',
-    waits: 'Startet nach deinem Gespräch',
+    waits: 'Startet nach deinem Gespräch. Ihre {{days}} Tage laufen ab jetzt.',
+    hidden: 'Noch findet sie niemand',
+    lowTrust:
+      'Deine Flaschen bleiben verborgen, bis dein Vertrauen wieder bei {{score}} ist. Ihre {{days}} Tage laufen trotzdem.',
     nextBottle: 'Nächste Flasche in {{wait}}',
     unreadable: 'Ein Teil des Texts ist nicht lesbar. Tippe ihn, statt ihn einzufügen.',
     contact: '{{reason}} Entferne die Angabe, um deine Flasche zu werfen.',
     rejected: '{{reason}} Formuliere es anders: Deine Flasche ist nicht verbraucht.',
-    kept: 'Dein Entwurf ist gesichert.',
+    kept: 'Dein Entwurf ist gesichert und wird nie doppelt geworfen.',
     submit: 'Werfen',
+  },
+  earlier: {
+    title: 'Dein früherer Text war schon unterwegs',
+    message:
+      'Deine Änderungen bleiben als Entwurf. Hol diese Flasche zurück, um sie stattdessen zu senden.',
   },
   spent: {
     title: 'Keine Flasche übrig',
@@ -71,18 +102,34 @@ export const ocean: Catalogue<typeof en.ocean> = {
   },
   found: {
     title: 'Post für dich',
-    letter: 'Die Nachricht in der Flasche',
+    text: 'Die Nachricht in der Flasche',
     report: 'Diese Flasche melden',
+    reportLast: 'Zuletzt gefundene Flasche melden',
+    seenBefore: 'Schon gesehen',
+    nothingElse: 'Gerade treibt keine neue',
     countdown: 'Zeit zum Lesen',
     open: 'Öffnen und antworten',
     throwBack: 'Zurückwerfen',
-    thrownBack: 'Zurück im Meer. Das zählt nicht als Fund.',
     leave: 'Zurück zum Meer',
+  },
+  ended: {
+    returned: {
+      title: 'Zurück im Meer',
+      message: 'Das zählt nicht als Fund.',
+    },
     lapsed: {
       title: 'Die Flut hat sie geholt',
-      message: 'Deine {{minutes}} Minuten sind um. Die Flasche treibt zu jemand anderem weiter.',
+      message: 'Deine {{minutes}} Minuten mit der Flasche sind um. Sie hat als Fund gezählt.',
     },
-    gone: {
+    expired: {
+      title: 'Diese Flasche ist abgelaufen',
+      message: 'Ihre Reise endete in deiner Hand. Das zählt nicht als Fund.',
+    },
+    timeUp: {
+      title: 'Die Zeit ist um',
+      message: 'Ob sie als Fund zählt, siehst du, sobald du wieder verbunden bist.',
+    },
+    unavailable: {
       title: 'Diese Flasche ist entwischt',
       message: 'Du kannst nicht mehr antworten. Es liegt nicht an dir und zählt nicht als Fund.',
     },
@@ -98,6 +145,8 @@ export const ocean: Catalogue<typeof en.ocean> = {
       drifting_other: '{{count}} deiner Flaschen treiben',
       anchored_one: 'Deine Flasche wartet',
       anchored_other: '{{count}} deiner Flaschen warten',
+      again: 'Deine Flasche treibt wieder',
+      talking: 'Deine Flasche ist geöffnet',
       opened: 'Deine Flasche wurde beantwortet',
       expired: 'Deine Flasche ist abgelaufen',
       removed: 'Deine Flasche ist an Land',
@@ -106,6 +155,8 @@ export const ocean: Catalogue<typeof en.ocean> = {
     fate: {
       drifting: 'Treibt',
       anchored: 'Wartet',
+      again: 'Treibt wieder',
+      talking: 'Im Gespräch',
       opened: 'Beantwortet',
       expired: 'Abgelaufen',
       removed: 'An Land',
@@ -118,14 +169,38 @@ export const ocean: Catalogue<typeof en.ocean> = {
     daysLeft_one: 'Letzter Tag',
     daysLeft_other: 'Noch {{count}} Tage',
     thrownOn: 'Geworfen am {{date, datetime(day: numeric; month: long)}}',
-    anchoredByTalk: 'Sie treibt weiter, sobald dein Gespräch endet.',
-    anchoredByTrust: 'Sie treibt weiter, sobald dein Vertrauenswert wieder bei {{score}} ist.',
+    journey: {
+      title: 'Ihre Reise',
+      opened: 'Geöffnet am {{date, datetime(day: numeric; month: long)}}',
+      silence: 'Nach Funkstille beendet am {{date, datetime(day: numeric; month: long)}}',
+      closed: 'Gespräch beendet am {{date, datetime(day: numeric; month: long)}}',
+      drifting: 'Läuft am {{date, datetime(day: numeric; month: long)}} ab',
+      expired: 'Abgelaufen am {{date, datetime(day: numeric; month: long)}}',
+      removed: 'Für immer aus dem Meer',
+    },
+    outlook: {
+      secondChance:
+        'Endet ein Gespräch, bevor beide {{messages}} Nachrichten gesendet haben, treibt sie weiter.',
+      talk: 'Sie treibt weiter, sobald dein Gespräch endet. Ihre {{days}} Tage laufen derweil.',
+      trust:
+        'Sie treibt weiter, sobald dein Vertrauenswert wieder bei {{score}} ist. Ihre {{days}} Tage laufen derweil.',
+      taken: 'Euer Gespräch läuft, also treibt sie nicht mehr weiter.',
+      keptOut: 'Du behältst sie an Land: Sie treibt nicht mehr weiter.',
+    },
+    keepOut: {
+      action: 'An Land behalten',
+      title: 'Flasche an Land behalten?',
+      message: 'Dein Gespräch geht weiter. Wie es auch endet, diese Flasche treibt nicht mehr.',
+    },
     takeBack: 'Zurückholen',
     confirm: {
       title: 'Flasche zurückholen?',
-      message: 'Niemand wird sie mehr finden. Sie zählt trotzdem als geworfen.',
+      refunded: 'Noch hat sie niemand gefunden, also kannst du dafür eine andere werfen.',
+      found:
+        'Niemand wird sie mehr finden. Weil sie schon gefunden wurde, zählt sie trotzdem als geworfen.',
+      lastMonth:
+        'Niemand wird sie mehr finden. Sie ist vom letzten Monat, dein Zähler bleibt also gleich.',
       cancel: 'Treiben lassen',
-      tooLate: 'Zu spät: Diese Flasche treibt nicht mehr.',
     },
     none: {
       title: 'Noch keine Flaschen',

@@ -3,7 +3,9 @@ export const ocean = {
   throw: 'Throw a bottle',
   skip: 'Skip the animation',
   thrown: 'Your bottle is on its way',
-  answered: 'Someone answered your bottle!',
+  thrownForLater: 'Sets off after your conversation',
+  thrownHidden: 'Your bottle is waiting: nobody can find it yet',
+  opened: 'Someone opened your bottle!',
   counters: {
     bottles: 'Bottles left this month',
     pickups: 'Pickups left today',
@@ -29,6 +31,21 @@ export const ocean = {
   empty: {
     title: 'No bottles drifting right now, try later',
     suggestion: 'Why not throw yours?',
+    nothingNew: 'Nothing new in the sea',
+  },
+  watch: {
+    start: 'Tell me when a bottle drifts by',
+    on: 'We’ll tell you when a bottle drifts by.',
+    arrived: 'A bottle is drifting by',
+    stillOn: 'We’ll tell you of the next one too.',
+    stop: 'Stop telling me',
+  },
+  limit: {
+    findsLeft_one: 'You can read {{count}} more bottle today',
+    findsLeft_other: 'You can read {{count}} more bottles today',
+    lastFind: 'This is your last bottle today',
+    why: 'Those that you throw back count too.',
+    wait: 'Try again in {{wait}}.',
   },
   banner: {
     title: 'You’re talking with {{name}}',
@@ -36,7 +53,13 @@ export const ocean = {
     open: 'Go to the conversation',
     unread_one: '{{count}} new message',
     unread_other: '{{count}} new messages',
-    left: 'Your partner left',
+    myTurn: 'Your turn',
+    asked: 'They asked to reveal',
+    closed: {
+      partner_left: 'Your partner left',
+      silence: 'Your conversation closed after a silence',
+    },
+    bottleStays: 'Your bottle found its conversation',
     reread: 'Read your conversation with {{name}}',
     writeForLater: 'Write a bottle for later',
   },
@@ -51,13 +74,20 @@ export const ocean = {
     over_one: '{{count}} character too many',
     over_other: '{{count}} characters too many',
     drifts: 'Drifts for {{days}} days',
-    waits: 'Sets off after your conversation',
+    waits: 'Sets off after your conversation. Its {{days}} days start now.',
+    hidden: 'Nobody can find it yet',
+    lowTrust:
+      'Your bottles stay hidden until your trust score is back at {{score}}. Their {{days}} days still run.',
     nextBottle: 'Next bottle in {{wait}}',
     unreadable: 'Part of this text can’t be read. Try typing it instead of pasting it.',
     contact: '{{reason}} Take this one out to throw your bottle.',
     rejected: '{{reason}} Reword it and try again: your bottle isn’t used up.',
-    kept: 'Your draft is safe.',
+    kept: 'Your draft is safe, and it can’t be thrown twice.',
     submit: 'Throw',
+  },
+  earlier: {
+    title: 'Your earlier text had already left',
+    message: 'Your changes are kept as a draft. To send them instead, take this bottle back.',
   },
   spent: {
     title: 'No bottles left this month',
@@ -68,18 +98,34 @@ export const ocean = {
   },
   found: {
     title: 'You found a bottle',
-    letter: 'The bottle’s message',
+    text: 'The bottle’s message',
     report: 'Report this bottle',
+    reportLast: 'Report the last bottle you found',
+    seenBefore: 'Seen before',
+    nothingElse: 'There’s no new bottle right now',
     countdown: 'Yours to read for',
     open: 'Open and reply',
     throwBack: 'Throw back',
-    thrownBack: 'Back in the sea. You keep your pickup.',
     leave: 'Back to the ocean',
+  },
+  ended: {
+    returned: {
+      title: 'Back in the sea',
+      message: 'You keep your pickup.',
+    },
     lapsed: {
       title: 'The tide took it back',
-      message: 'Your {{minutes}} minutes are up, so this bottle is drifting on to someone else.',
+      message: 'Your {{minutes}} minutes with the bottle ran out. It counted as a pickup.',
     },
-    gone: {
+    expired: {
+      title: 'This bottle expired',
+      message: 'Its time at sea ended while you held it. Your pickup is back.',
+    },
+    timeUp: {
+      title: 'Time is up',
+      message: 'You’ll see what became of your pickup once you’re connected again.',
+    },
+    unavailable: {
       title: 'This bottle slipped away',
       message: 'It can’t be answered any more. It’s nothing you did, and your pickup is back.',
     },
@@ -95,6 +141,8 @@ export const ocean = {
       drifting_other: '{{count}} of your bottles are drifting',
       anchored_one: 'Your bottle is waiting',
       anchored_other: '{{count}} of your bottles are waiting',
+      again: 'Your bottle is drifting again',
+      talking: 'Your bottle was opened',
       opened: 'Your bottle was answered',
       expired: 'Your bottle has expired',
       removed: 'Your bottle is out of the sea',
@@ -103,6 +151,8 @@ export const ocean = {
     fate: {
       drifting: 'Drifting',
       anchored: 'Waiting',
+      again: 'Drifting again',
+      talking: 'In a conversation',
       opened: 'Answered',
       expired: 'Expired',
       removed: 'Out of the sea',
@@ -115,14 +165,38 @@ export const ocean = {
     daysLeft_one: 'Last day',
     daysLeft_other: '{{count}} days left',
     thrownOn: 'Thrown on {{date, datetime(day: numeric; month: long)}}',
-    anchoredByTalk: 'It drifts on as soon as your conversation ends.',
-    anchoredByTrust: 'It drifts on once your trust score is back at {{score}}.',
+    journey: {
+      title: 'Its journey',
+      opened: 'Opened on {{date, datetime(day: numeric; month: long)}}',
+      silence: 'Closed after a silence on {{date, datetime(day: numeric; month: long)}}',
+      closed: 'Conversation ended on {{date, datetime(day: numeric; month: long)}}',
+      drifting: 'Expires on {{date, datetime(day: numeric; month: long)}}',
+      expired: 'Expired on {{date, datetime(day: numeric; month: long)}}',
+      removed: 'Left the sea for good',
+    },
+    outlook: {
+      secondChance:
+        'If a conversation ends before you’ve each sent {{messages}} messages, it drifts again.',
+      talk: 'It drifts on as soon as your conversation ends. Its {{days}} days run meanwhile.',
+      trust:
+        'It drifts on once your trust score is back at {{score}}. Its {{days}} days run meanwhile.',
+      taken: 'Your conversation is under way, so it won’t drift again.',
+      keptOut: 'You’ve kept it out of the sea: it won’t drift again.',
+    },
+    keepOut: {
+      action: 'Keep it out of the sea',
+      title: 'Keep this bottle out of the sea?',
+      message: 'Your conversation goes on. However it ends, this bottle won’t drift again.',
+    },
     takeBack: 'Take it back',
     confirm: {
       title: 'Take this bottle back?',
-      message: 'Nobody will find it any more. It still counts as a bottle thrown.',
+      refunded: 'Nobody has found it yet, so you can throw another in its place.',
+      found:
+        'Nobody will find it any more. Someone already has, so it still counts as a bottle thrown.',
+      lastMonth:
+        'Nobody will find it any more. It was last month’s bottle, so this month’s count stays the same.',
       cancel: 'Let it drift',
-      tooLate: 'Too late: this bottle is no longer drifting.',
     },
     none: {
       title: 'No bottles yet',

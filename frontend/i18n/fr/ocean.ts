@@ -6,7 +6,9 @@ export const ocean: Catalogue<typeof en.ocean> = {
   throw: 'Lancer une bouteille',
   skip: 'Passer l’animation',
   thrown: 'Ta bouteille prend le large',
-  answered: 'Quelqu’un a répondu à ta bouteille !',
+  thrownForLater: 'Partira après ta conversation',
+  thrownHidden: 'Ta bouteille patiente : personne ne peut encore la trouver',
+  opened: 'Quelqu’un a ouvert ta bouteille !',
   counters: {
     // The word joiner keeps "ci" from wrapping alone.
     bottles: 'À lancer ce mois-\u2060ci',
@@ -33,6 +35,21 @@ export const ocean: Catalogue<typeof en.ocean> = {
   empty: {
     title: 'Aucune bouteille en vue, réessaie plus tard',
     suggestion: 'Et si tu lançais la tienne ?',
+    nothingNew: 'Rien de nouveau en mer',
+  },
+  watch: {
+    start: 'Me prévenir s’il en passe une',
+    on: 'Nous te préviendrons au passage d’une bouteille.',
+    arrived: 'Une bouteille passe au large',
+    stillOn: 'Nous te signalerons aussi la prochaine.',
+    stop: 'Ne plus me prévenir',
+  },
+  limit: {
+    findsLeft_one: 'Encore {{count}} bouteille à lire aujourd’hui',
+    findsLeft_other: 'Encore {{count}} bouteilles à lire aujourd’hui',
+    lastFind: 'C’est ta dernière bouteille du jour',
+    why: 'Celles que tu remets à l’eau comptent aussi.',
+    wait: 'Réessaie dans {{wait}}.',
   },
   banner: {
     title: 'Tu discutes avec {{name}}',
@@ -40,7 +57,13 @@ export const ocean: Catalogue<typeof en.ocean> = {
     open: 'Aller à la conversation',
     unread_one: '{{count}} nouveau message',
     unread_other: '{{count}} nouveaux messages',
-    left: 'La conversation est terminée',
+    myTurn: 'À toi d’écrire',
+    asked: 'On te propose de vous dévoiler',
+    closed: {
+      partner_left: 'La conversation est terminée',
+      silence: 'Conversation close après un silence',
+    },
+    bottleStays: 'Ta bouteille a trouvé sa conversation',
     reread: 'Relire tes échanges avec {{name}}',
     writeForLater: 'Écrire pour plus tard',
   },
@@ -55,13 +78,21 @@ export const ocean: Catalogue<typeof en.ocean> = {
     over_one: '{{count}} caractère de trop',
     over_other: '{{count}} caractères de trop',
     drifts: 'Dérive pendant {{days}} jours',
-    waits: 'Partira après ta conversation',
+    waits: 'Partira après ta conversation. Ses {{days}} jours courent dès maintenant.',
+    hidden: 'Introuvable pour l’instant',
+    lowTrust:
+      'Tes bouteilles restent cachées tant que ta confiance est sous {{score}}. Leurs {{days}} jours courent quand même.',
     nextBottle: 'Prochaine bouteille dans {{wait}}',
     unreadable: 'Une partie de ce texte est illisible. Essaie de le taper au lieu de le coller.',
     contact: '{{reason}} Modifie ton texte pour le lancer.',
     rejected: '{{reason}} Reformule et réessaie : ta bouteille n’est pas perdue.',
-    kept: 'Ton brouillon est conservé.',
+    kept: 'Ton brouillon est conservé, et ne partira pas deux fois.',
     submit: 'Lancer',
+  },
+  earlier: {
+    title: 'Ton texte précédent était déjà parti',
+    message:
+      'Tes modifications restent en brouillon. Pour les envoyer à sa place, reprends cette bouteille.',
   },
   spent: {
     title: 'Bouteilles épuisées',
@@ -72,19 +103,34 @@ export const ocean: Catalogue<typeof en.ocean> = {
   },
   found: {
     title: 'Une bouteille pour toi',
-    letter: 'Le message de la bouteille',
+    text: 'Le message de la bouteille',
     report: 'Signaler cette bouteille',
+    reportLast: 'Signaler la dernière bouteille trouvée',
+    seenBefore: 'Déjà vue',
+    nothingElse: 'Aucune nouvelle bouteille en vue',
     countdown: 'À toi pendant encore',
     open: 'Ouvrir et répondre',
     throwBack: 'Remettre à l’eau',
-    thrownBack: 'Remise à l’eau, non décomptée',
     leave: 'Retour à l’océan',
+  },
+  ended: {
+    returned: {
+      title: 'Remise à l’eau',
+      message: 'Elle ne t’est pas décomptée.',
+    },
     lapsed: {
       title: 'La marée l’a reprise',
-      message:
-        'Tes {{minutes}} minutes sont écoulées : cette bouteille dérive vers quelqu’un d’autre.',
+      message: 'Tes {{minutes}} minutes sont écoulées. Cette bouteille t’a été décomptée.',
     },
-    gone: {
+    expired: {
+      title: 'Cette bouteille a expiré',
+      message: 'Son voyage s’est achevé entre tes mains. Elle ne t’est pas décomptée.',
+    },
+    timeUp: {
+      title: 'Le temps est écoulé',
+      message: 'Tu sauras si elle t’est décomptée dès le retour de la connexion.',
+    },
+    unavailable: {
       title: 'Cette bouteille t’a échappé',
       message:
         'Il n’est plus possible d’y répondre. Tu n’y es pour rien, et elle ne t’est pas décomptée.',
@@ -102,6 +148,8 @@ export const ocean: Catalogue<typeof en.ocean> = {
       drifting_other: '{{count}} de tes bouteilles dérivent',
       anchored_one: 'Ta bouteille patiente',
       anchored_other: '{{count}} de tes bouteilles patientent',
+      again: 'Ta bouteille dérive à nouveau',
+      talking: 'Ta bouteille a été ouverte',
       opened: 'Ta bouteille a eu une réponse',
       expired: 'Ta bouteille a expiré',
       removed: 'Ta bouteille n’est plus à l’eau',
@@ -110,6 +158,8 @@ export const ocean: Catalogue<typeof en.ocean> = {
     fate: {
       drifting: 'À la dérive',
       anchored: 'En attente',
+      again: 'De nouveau à la dérive',
+      talking: 'En conversation',
       opened: 'Réponse reçue',
       expired: 'Expirée',
       removed: 'Sortie de l’eau',
@@ -122,14 +172,39 @@ export const ocean: Catalogue<typeof en.ocean> = {
     daysLeft_one: 'Dernier jour',
     daysLeft_other: 'Encore {{count}} jours',
     thrownOn: 'Lancée le {{date, datetime(day: numeric; month: long)}}',
-    anchoredByTalk: 'Elle repartira dès la fin de ta conversation.',
-    anchoredByTrust: 'Elle repartira quand ton score de confiance sera remonté à {{score}}.',
+    journey: {
+      title: 'Son voyage',
+      opened: 'Ouverte le {{date, datetime(day: numeric; month: long)}}',
+      silence: 'Close après un silence le {{date, datetime(day: numeric; month: long)}}',
+      closed: 'Conversation terminée le {{date, datetime(day: numeric; month: long)}}',
+      drifting: 'Expire le {{date, datetime(day: numeric; month: long)}}',
+      expired: 'Expirée le {{date, datetime(day: numeric; month: long)}}',
+      removed: 'A quitté la mer pour de bon',
+    },
+    outlook: {
+      secondChance:
+        'Si une conversation s’arrête avant {{messages}} messages de chaque côté, elle repart à la dérive.',
+      talk: 'Elle repartira dès la fin de ta conversation. Ses {{days}} jours courent en attendant.',
+      trust:
+        'Elle repartira quand ton score de confiance sera remonté à {{score}}. Ses {{days}} jours courent en attendant.',
+      taken: 'Votre conversation est lancée : elle ne repartira plus.',
+      keptOut: 'Tu la gardes hors de l’eau : elle ne repartira plus.',
+    },
+    keepOut: {
+      action: 'La garder hors de l’eau',
+      title: 'Garder cette bouteille hors de l’eau ?',
+      message:
+        'Ta conversation continue. Quelle qu’en soit l’issue, cette bouteille ne repartira pas.',
+    },
     takeBack: 'La reprendre',
     confirm: {
       title: 'Reprendre cette bouteille ?',
-      message: 'Plus personne ne pourra la trouver. Elle compte quand même comme lancée.',
+      refunded: 'Personne ne l’a encore trouvée : tu pourras en lancer une autre à sa place.',
+      found:
+        'Plus personne ne la trouvera. Comme elle a déjà été trouvée, elle compte quand même comme lancée.',
+      lastMonth:
+        'Plus personne ne la trouvera. Elle date du mois dernier : ton compteur ne change pas.',
       cancel: 'La laisser dériver',
-      tooLate: 'Trop tard : cette bouteille n’est plus à la dérive.',
     },
     none: {
       title: 'Pas encore de bouteille',

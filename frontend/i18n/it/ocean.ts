@@ -6,7 +6,9 @@ export const ocean: Catalogue<typeof en.ocean> = {
   throw: 'Lancia una bottiglia',
   skip: 'Salta l’animazione',
   thrown: 'La tua bottiglia prende il largo',
-  answered: 'Qualcuno ha risposto alla tua bottiglia!',
+  thrownForLater: 'Parte dopo la conversazione',
+  thrownHidden: 'La tua bottiglia aspetta: nessuno può ancora trovarla',
+  opened: 'Qualcuno ha aperto la tua bottiglia!',
   counters: {
     bottles: 'Bottiglie rimaste questo mese',
     pickups: 'Da raccogliere oggi',
@@ -32,6 +34,21 @@ export const ocean: Catalogue<typeof en.ocean> = {
   empty: {
     title: 'Nessuna bottiglia in mare, riprova più tardi',
     suggestion: 'Perché non lanci la tua?',
+    nothingNew: 'Niente di nuovo in mare',
+  },
+  watch: {
+    start: 'Avvisami quando ne passa una',
+    on: 'Ti avviseremo quando passa una bottiglia.',
+    arrived: 'Sta passando una bottiglia',
+    stillOn: 'Ti avviseremo anche della prossima.',
+    stop: 'Non avvisarmi più',
+  },
+  limit: {
+    findsLeft_one: 'Ancora {{count}} bottiglia da leggere oggi',
+    findsLeft_other: 'Ancora {{count}} bottiglie da leggere oggi',
+    lastFind: 'È la tua ultima bottiglia di oggi',
+    why: 'Contano anche quelle che rimetti in mare.',
+    wait: 'Riprova tra {{wait}}.',
   },
   banner: {
     title: 'Stai parlando con {{name}}',
@@ -39,7 +56,13 @@ export const ocean: Catalogue<typeof en.ocean> = {
     open: 'Vai alla conversazione',
     unread_one: '{{count}} nuovo messaggio',
     unread_other: '{{count}} nuovi messaggi',
-    left: 'L’altra persona è andata via',
+    myTurn: 'Tocca a te',
+    asked: 'Ti ha chiesto di svelarvi',
+    closed: {
+      partner_left: 'L’altra persona è andata via',
+      silence: 'Conversazione chiusa dopo un silenzio',
+    },
+    bottleStays: 'La tua bottiglia ha trovato la sua conversazione',
     reread: 'Rileggi i messaggi con {{name}}',
     writeForLater: 'Scrivi una bottiglia per dopo',
   },
@@ -54,13 +77,20 @@ export const ocean: Catalogue<typeof en.ocean> = {
     over_one: '{{count}} carattere di troppo',
     over_other: '{{count}} caratteri di troppo',
     drifts: 'In mare per {{days}} giorni',
-    waits: 'Parte dopo la conversazione',
+    waits: 'Parte dopo la conversazione. I suoi {{days}} giorni iniziano ora.',
+    hidden: 'Nessuno può ancora trovarla',
+    lowTrust:
+      'Le tue bottiglie restano nascoste finché la fiducia non torna a {{score}}. I loro {{days}} giorni scorrono comunque.',
     nextBottle: 'Prossima bottiglia tra {{wait}}',
     unreadable: 'Parte del testo è illeggibile. Prova a scriverlo invece di incollarlo.',
     contact: '{{reason}} Modifica il testo per lanciarlo.',
     rejected: '{{reason}} Riformula e riprova: la bottiglia non è persa.',
-    kept: 'La tua bozza è al sicuro.',
+    kept: 'La tua bozza è al sicuro e non partirà due volte.',
     submit: 'Lancia',
+  },
+  earlier: {
+    title: 'Il testo precedente era già partito',
+    message: 'Le modifiche restano in bozza. Per inviarle al suo posto, riprendi questa bottiglia.',
   },
   spent: {
     title: 'Bottiglie del mese finite',
@@ -71,18 +101,34 @@ export const ocean: Catalogue<typeof en.ocean> = {
   },
   found: {
     title: 'Una bottiglia per te',
-    letter: 'Il messaggio nella bottiglia',
+    text: 'Il messaggio nella bottiglia',
     report: 'Segnala questa bottiglia',
+    reportLast: 'Segnala l’ultima bottiglia trovata',
+    seenBefore: 'Già vista',
+    nothingElse: 'Nessuna bottiglia nuova per ora',
     countdown: 'Tua ancora per',
     open: 'Apri e rispondi',
     throwBack: 'Rimetti in mare',
-    thrownBack: 'Di nuovo in mare. Non conta come raccolta.',
     leave: 'Torna all’oceano',
+  },
+  ended: {
+    returned: {
+      title: 'Di nuovo in mare',
+      message: 'Non conta come raccolta.',
+    },
     lapsed: {
       title: 'La marea l’ha ripresa',
-      message: 'I tuoi {{minutes}} minuti sono finiti: la bottiglia va verso qualcun altro.',
+      message: 'I tuoi {{minutes}} minuti con la bottiglia sono finiti. Conta come raccolta.',
     },
-    gone: {
+    expired: {
+      title: 'La bottiglia è scaduta',
+      message: 'Il suo viaggio è finito tra le tue mani. Non conta come raccolta.',
+    },
+    timeUp: {
+      title: 'Il tempo è scaduto',
+      message: 'Saprai se conta come raccolta appena torna la connessione.',
+    },
+    unavailable: {
       title: 'La bottiglia è scivolata via',
       message: 'Non si può più rispondere. Non dipende da te, e non conta come raccolta.',
     },
@@ -98,6 +144,8 @@ export const ocean: Catalogue<typeof en.ocean> = {
       drifting_other: 'Hai {{count}} bottiglie in mare',
       anchored_one: 'La tua bottiglia aspetta',
       anchored_other: 'Hai {{count}} bottiglie in attesa',
+      again: 'La tua bottiglia è di nuovo in mare',
+      talking: 'La tua bottiglia è stata aperta',
       opened: 'La tua bottiglia ha una risposta',
       expired: 'La tua bottiglia è scaduta',
       removed: 'La tua bottiglia non è più in mare',
@@ -106,6 +154,8 @@ export const ocean: Catalogue<typeof en.ocean> = {
     fate: {
       drifting: 'In mare',
       anchored: 'In attesa',
+      again: 'Di nuovo in mare',
+      talking: 'In conversazione',
       opened: 'Con risposta',
       expired: 'Scaduta',
       removed: 'Tolta dal mare',
@@ -118,14 +168,37 @@ export const ocean: Catalogue<typeof en.ocean> = {
     daysLeft_one: 'Ultimo giorno',
     daysLeft_other: 'Ancora {{count}} giorni',
     thrownOn: 'Lancio: {{date, datetime(day: numeric; month: long)}}',
-    anchoredByTalk: 'Riparte appena finisce la tua conversazione.',
-    anchoredByTrust: 'Riparte quando il tuo punteggio di fiducia torna a {{score}}.',
+    journey: {
+      title: 'Il suo viaggio',
+      opened: 'Apertura: {{date, datetime(day: numeric; month: long)}}',
+      silence: 'Chiusa dopo un silenzio: {{date, datetime(day: numeric; month: long)}}',
+      closed: 'Fine della conversazione: {{date, datetime(day: numeric; month: long)}}',
+      drifting: 'Scadenza: {{date, datetime(day: numeric; month: long)}}',
+      expired: 'Scaduta: {{date, datetime(day: numeric; month: long)}}',
+      removed: 'Ha lasciato il mare per sempre',
+    },
+    outlook: {
+      secondChance:
+        'Se una conversazione finisce prima di {{messages}} messaggi a testa, torna in mare.',
+      talk: 'Riparte appena finisce la tua conversazione. Intanto i suoi {{days}} giorni scorrono.',
+      trust:
+        'Riparte quando il tuo punteggio di fiducia torna a {{score}}. Intanto i suoi {{days}} giorni scorrono.',
+      taken: 'La conversazione è avviata: non tornerà in mare.',
+      keptOut: 'La tieni fuori dal mare: non ripartirà.',
+    },
+    keepOut: {
+      action: 'Tienila fuori dal mare',
+      title: 'Tenere la bottiglia fuori dal mare?',
+      message: 'La conversazione continua. Comunque finisca, la bottiglia non tornerà in mare.',
+    },
     takeBack: 'Riprendila',
     confirm: {
       title: 'Riprendere la bottiglia?',
-      message: 'Nessuno potrà più trovarla. Conta comunque come lanciata.',
+      refunded: 'Nessuno l’ha ancora trovata, quindi potrai lanciarne un’altra al suo posto.',
+      found:
+        'Nessuno potrà più trovarla. È già stata trovata, quindi conta comunque come lanciata.',
+      lastMonth: 'Nessuno potrà più trovarla. È del mese scorso, quindi il contatore non cambia.',
       cancel: 'Lasciala in mare',
-      tooLate: 'Troppo tardi: la bottiglia non è più in mare.',
     },
     none: {
       title: 'Ancora nessuna bottiglia',

@@ -8,7 +8,7 @@ import { RADIUS, SPACE } from '../../theme/measures';
 import { useTheme } from '../../theme/theme';
 import { TYPE } from '../../theme/typography';
 
-/** A letter is set large already, so with large text it grows only as far as doubled body text. */
+/** The text is set large already, so with large text it grows only as far as doubled body text. */
 const LARGEST_SIZE = 2 * TYPE.body.fontSize;
 
 /** A few words are set large, like a note; a full page is set to be read at length. */
@@ -29,7 +29,7 @@ export function BottleText({ text }: { text: string }): ReactElement {
     <Paper style={styles.paper}>
       <ScrollView
         role="article"
-        aria-label={t('found.letter')}
+        aria-label={t('found.text')}
         tabIndex={0}
         contentContainerStyle={styles.page}
       >

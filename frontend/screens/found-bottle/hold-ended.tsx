@@ -1,23 +1,25 @@
-import { HOLD_MINUTES } from '@bottle/protocol/limits';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/button';
 import { Card } from '../../components/card';
+import { LinkButton } from '../../components/link-button';
 import { Screen } from '../../components/screen';
 import { EmptyState } from '../../components/states';
-import type { HoldEnding } from './use-hold-ending';
-
-const ICONS = { lapsed: 'clock', gone: 'wind', busy: 'message-circle' } as const;
+import { useAnnouncement } from '../../components/use-announcement';
+import { useEndingWords, type HoldEnding } from './hold-ending';
 
 interface HoldEndedProps {
   ending: HoldEnding;
   backdrop: ReactElement;
+  onReport: () => void;
   onLeave: () => void;
 }
 
-export function HoldEnded({ ending, backdrop, onLeave }: HoldEndedProps): ReactElement {
+export function HoldEnded({ ending, backdrop, onReport, onLeave }: HoldEndedProps): ReactElement {
   const { t } = useTranslation('ocean');
+  const words = useEndingWords(ending);
+  useAnnouncement(`${words.title}\n${words.message}`);
   const label = t(ending === 'busy' ? 'banner.open' : 'found.leave');
 
   return (
@@ -27,11 +29,8 @@ export function HoldEnded({ ending, backdrop, onLeave }: HoldEndedProps): ReactE
       footer={<Button label={label} variant="white" onPress={onLeave} />}
     >
       <Card role="alert" aria-live="polite" style={styles.card}>
-        <EmptyState
-          icon={ICONS[ending]}
-          title={t(`found.${ending}.title`)}
-          message={t(`found.${ending}.message`, { minutes: HOLD_MINUTES })}
-        />
+        <EmptyState {...words} />
+        <LinkButton label={t('found.report')} onPress={onReport} />
       </Card>
     </Screen>
   );

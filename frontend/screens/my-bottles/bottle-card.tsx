@@ -1,4 +1,3 @@
-import { TRUST } from '@bottle/protocol/limits';
 import type { OwnBottle } from '@bottle/protocol/ocean';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,17 +7,22 @@ import { Icon } from '../../components/icon';
 import { LinkButton } from '../../components/link-button';
 import { Paper } from '../../components/paper';
 import { Text } from '../../components/text';
+import { selectWaiting } from '../../store/conversation-waiting';
 import { useAppSelector } from '../../store/hooks';
-import { selectMe } from '../../store/me';
 import { useLargeText } from '../../theme/large-text';
 import { SPACE, TOUCH_TARGET } from '../../theme/measures';
 import { themedStyles } from '../../theme/theme';
+import { BottleSummary } from './bottle-summary';
+import { fateOf } from './fate';
 import { Journey } from './journey';
+import { Outlook } from './outlook';
 
 const FATES = {
   drifting: { icon: 'compass', colour: 'accent' },
+  again: { icon: 'refresh-cw', colour: 'accent' },
   anchored: { icon: 'anchor', colour: 'accent' },
-  opened: { icon: 'message-circle', colour: 'success' },
+  talking: { icon: 'message-circle', colour: 'success' },
+  opened: { icon: 'check', colour: 'success' },
   expired: { icon: 'sunset', colour: 'hint' },
   removed: { icon: 'corner-up-left', colour: 'hint' },
 } as const;
@@ -31,10 +35,11 @@ interface BottleCardProps {
 export function BottleCard({ bottle, onTakeBack }: BottleCardProps): ReactElement {
   const { t } = useTranslation('ocean');
   const styles = useStyles();
-  const talking = useAppSelector((state) => Boolean(selectMe(state)?.activeConversationId));
+  const taken = useAppSelector((state) => selectWaiting(state)?.taken ?? false);
   const large = useLargeText();
-  const fate = bottle.anchored ? 'anchored' : bottle.state;
+  const fate = fateOf(bottle);
   const adrift = bottle.state === 'drifting';
+  const mayDriftAgain = fate === 'talking' && !taken && !bottle.keptOut;
 
   return (
     <Card role="article" style={styles.card}>
@@ -48,18 +53,19 @@ export function BottleCard({ bottle, onTakeBack }: BottleCardProps): ReactElemen
           <Text role="heading" aria-level={2} bold>
             {t(`own.fate.${fate}`)}
           </Text>
-          <Journey bottle={bottle} />
+          <BottleSummary bottle={bottle} />
         </View>
       </View>
-      {bottle.anchored && (
-        <Text variant="small">
-          {talking
-            ? t('own.anchoredByTalk')
-            : t('own.anchoredByTrust', { score: TRUST.hiddenBelow })}
-        </Text>
-      )}
       <Paper text={bottle.text} />
-      {adrift && <LinkButton label={t('own.takeBack')} onPress={onTakeBack} style={styles.link} />}
+      <Journey bottle={bottle} />
+      <Outlook bottle={bottle} taken={taken} />
+      {(adrift || mayDriftAgain) && (
+        <LinkButton
+          label={t(adrift ? 'own.takeBack' : 'own.keepOut.action')}
+          onPress={onTakeBack}
+          style={styles.link}
+        />
+      )}
     </Card>
   );
 }

@@ -4,13 +4,20 @@ import { Card } from '../../components/card';
 import { LinkButton } from '../../components/link-button';
 import { Text } from '../../components/text';
 import { Touchable } from '../../components/touchable';
-import type { CurrentConversation } from '../../store/conversation-selectors';
+import type { Waiting } from '../../store/conversation-waiting';
 import { SPACE } from '../../theme/measures';
 import { themedStyles } from '../../theme/theme';
-import { Lead } from './lead';
+import { CardLink } from './card-link';
+
+const WHERE_NOW = {
+  drifting: 'own.summary.again',
+  expired: 'own.summary.expired',
+  removed: 'own.summary.removed',
+  opened: 'banner.bottleStays',
+} as const;
 
 interface ConversationBannerProps {
-  conversation: CurrentConversation;
+  conversation: Waiting;
   onOpen: () => void;
   onWrite: () => void;
 }
@@ -18,38 +25,47 @@ interface ConversationBannerProps {
 export function ConversationBanner(props: ConversationBannerProps): ReactElement {
   const { t } = useTranslation('ocean');
   const styles = useStyles();
-  const { unread, partnerLeft } = props.conversation;
+  const { closed, unread, myTurn, askedToReveal, bottle } = props.conversation;
   // An alias stays on one line with its number.
   const name = props.conversation.name?.replace(' #', '\u00a0#');
+  const messages = unread > 0 && t('banner.unread', { count: unread });
 
-  if (partnerLeft) {
+  if (closed) {
     return (
       <Card onPress={props.onOpen}>
-        <Lead title={t('banner.left')}>
-          <Text variant="small" colour="hint">
-            {name ? t('banner.reread', { name }) : t('banner.open')}
-          </Text>
-        </Lead>
+        <CardLink title={t(`banner.closed.${closed}`)}>
+          {messages && <Line waits text={messages} />}
+          {bottle ? (
+            <Line text={t(WHERE_NOW[bottle.state])} />
+          ) : (
+            <Line text={name ? t('banner.reread', { name }) : t('banner.open')} />
+          )}
+        </CardLink>
       </Card>
     );
   }
 
+  const waiting = [askedToReveal && t('banner.asked'), messages].filter(Boolean).join('\n');
   return (
     <Card rows>
       <Touchable onPress={props.onOpen} style={styles.conversation}>
-        <Lead title={name ? t('banner.title', { name }) : t('banner.untitled')}>
-          <Text
-            aria-live="polite"
-            variant="small"
-            bold={unread > 0}
-            colour={unread > 0 ? 'accent' : 'hint'}
-          >
-            {unread > 0 ? t('banner.unread', { count: unread }) : t('banner.open')}
-          </Text>
-        </Lead>
+        <CardLink title={name ? t('banner.title', { name }) : t('banner.untitled')}>
+          <Line
+            waits={waiting !== '' || myTurn}
+            text={waiting || t(myTurn ? 'banner.myTurn' : 'banner.open')}
+          />
+        </CardLink>
       </Touchable>
       <LinkButton label={t('banner.writeForLater')} centred={false} onPress={props.onWrite} />
     </Card>
+  );
+}
+
+function Line({ text, waits = false }: { text: string; waits?: boolean }): ReactElement {
+  return (
+    <Text aria-live="polite" variant="small" bold={waits} colour={waits ? 'accent' : 'hint'}>
+      {text}
+    </Text>
   );
 }
 

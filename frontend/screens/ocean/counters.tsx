@@ -8,10 +8,12 @@ import { useWait } from '../../store/ocean-time';
 import { SPACE } from '../../theme/measures';
 
 export function Counters({ quota }: { quota: Quota }): ReactElement {
+  // A pickup is of no use once the day's finds are spent.
+  const pickups = Math.min(quota.pickupsLeft, quota.findsLeft);
   return (
     <View style={styles.row}>
       <Counter name="bottles" left={quota.bottlesLeft} refillAt={quota.bottlesRefillAt} />
-      <Counter name="pickups" left={quota.pickupsLeft} refillAt={quota.pickupsRefillAt} />
+      <Counter name="pickups" left={pickups} refillAt={quota.pickupsRefillAt} />
     </View>
   );
 }

@@ -1,63 +1,64 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { isUnreachable } from '../../api/failure';
 import { Card } from '../../components/card';
 import { Icon, type IconName } from '../../components/icon';
 import { IconButton } from '../../components/icon-button';
 import { Text } from '../../components/text';
-import { describeFailure } from '../../i18n/describe-failure';
-import type { OceanNotice } from '../../store/ocean';
+import { useAnnouncement } from '../../components/use-announcement';
 import { useLargeText } from '../../theme/large-text';
 import { SPACE } from '../../theme/measures';
 
 interface NoticeCardProps {
-  notice: OceanNotice;
-  canThrow: boolean;
-  onClose: () => void;
+  icon: IconName;
+  title: string;
+  message?: string;
+  /** It answers something that the member has just done, so a screen reader says it at once. */
+  urgent?: boolean;
+  /** A `LinkButton`. */
+  action?: ReactNode;
+  onClose?: () => void;
 }
 
-export function NoticeCard({ notice, canThrow, onClose }: NoticeCardProps): ReactElement {
-  const { t } = useTranslation(['ocean', 'common']);
+export function NoticeCard(props: NoticeCardProps): ReactElement {
+  const { icon, title, message, urgent = true, action, onClose } = props;
+  const { t } = useTranslation();
   const large = useLargeText();
-
-  function explain(): { icon: IconName; title: string; advice?: string | false } {
-    if (notice.code === 'empty') {
-      return { icon: 'wind', title: t('empty.title'), advice: canThrow && t('empty.suggestion') };
-    }
-    const title = describeFailure(notice);
-    if (isUnreachable(notice)) {
-      return { icon: 'wifi-off', title, advice: t('common:checkConnection') };
-    }
-    return { icon: notice.retryAfterSeconds ? 'clock' : 'alert-circle', title };
-  }
-  const { icon, title, advice } = explain();
+  useAnnouncement(urgent ? [title, message].join('\n') : null);
 
   return (
     <Card style={styles.card}>
-      {!large && <Icon name={icon} colour="accent" />}
-      <View
-        accessible
-        role="alert"
-        aria-live="polite"
-        style={[styles.words, !large && styles.besideIcon]}
-      >
-        <Text variant="small" bold>
-          {title}
-        </Text>
-        {advice && (
-          <Text variant="small" colour="hint">
-            {advice}
+      {!large && <Icon name={icon} size={20} colour="accent" />}
+      <View style={styles.words}>
+        <View accessible role={urgent ? 'alert' : undefined} aria-live="polite">
+          <Text variant="small" bold style={onClose && styles.besideClose}>
+            {title}
           </Text>
-        )}
+          {message !== undefined && (
+            <Text variant="small" colour="hint">
+              {message}
+            </Text>
+          )}
+        </View>
+        {Boolean(action) && <View style={styles.action}>{action}</View>}
       </View>
-      <IconButton icon="x" label={t('common:close')} colour="hint" onPress={onClose} />
+      {onClose && (
+        <IconButton
+          icon="x"
+          label={t('close')}
+          colour="hint"
+          style={styles.close}
+          onPress={onClose}
+        />
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACE.xs },
+  card: { flexDirection: 'row', gap: SPACE.m },
   words: { flex: 1 },
-  besideIcon: { marginLeft: SPACE.m },
+  besideClose: { marginRight: SPACE.xl },
+  action: { marginTop: -SPACE.s, marginBottom: -SPACE.m },
+  close: { position: 'absolute', top: 0, right: 0 },
 });

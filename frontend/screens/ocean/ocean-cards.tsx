@@ -1,50 +1,57 @@
 import type { Me } from '@bottle/protocol/me';
-import type { HeldBottle } from '@bottle/protocol/ocean';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { Card } from '../../components/card';
-import { selectCurrentConversation } from '../../store/conversation-selectors';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { introDismissed, noticeChanged } from '../../store/ocean';
+import { ReportWindow } from '../../components/report-window';
+import { selectWaiting } from '../../store/conversation-waiting';
+import { useAppDispatch, useAppSelector, useServerClock } from '../../store/hooks';
+import { endingShown, introDismissed } from '../../store/ocean';
+import { selectOcean, selectOwnBottles } from '../../store/ocean-queries';
 import { useHasPassed } from '../../store/ocean-time';
 import { Countdown } from '../found-bottle/countdown';
+import { CardLink } from './card-link';
 import { ConversationBanner } from './conversation-banner';
 import { IntroCard } from './intro-card';
-import { Lead } from './lead';
-import { NoticeCard } from './notice-card';
+import { selectNotice } from './notice';
+import { OceanNoticeCard } from './ocean-notice-card';
 import { OwnBottlesCard } from './own-bottles-card';
 import { useSteadySelector } from './use-steady-selector';
+import { WatchCard } from './watch-card';
 
 /** In a shorter window, two whole cards would slide under the buttons. */
-const ROOM_FOR_TWO_CARDS = 640;
+const ROOM_FOR_TWO_CARDS = 700;
 
 /** What floats above the two buttons. The sea stays in view, so only what matters now is shown. */
 export function OceanCards({ me, onWrite }: { me: Me; onWrite: () => void }): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const notice = useAppSelector(({ ocean }) => ocean.notice);
-  const firstVisit = useAppSelector(({ ocean }) => ocean.firstVisit);
-  const own = useSteadySelector(({ ocean }) => ocean.own) ?? [];
-  const conversation = useAppSelector(selectCurrentConversation);
-  const { height } = useWindowDimensions();
+  const clock = useServerClock();
+  const notice = useSteadySelector((state) => selectNotice(state, clock.now()));
+  const introduced = useSteadySelector(({ ocean }) => ocean.introduced);
+  const hasNew = useSteadySelector((state) => selectOcean(state)?.hasNew);
+  const own = useSteadySelector(selectOwnBottles) ?? [];
+  const conversation = useAppSelector(selectWaiting);
+  const room = useWindowDimensions().height < ROOM_FOR_TWO_CARDS ? 1 : 2;
+  const [reportedId, setReportedId] = useState<string | null>(null);
   const { heldBottle } = me;
+
+  const news = [notice, heldBottle, conversation].filter(Boolean).length;
+  const intro = !introduced && news === 0 && own.length === 0 && !me.watching;
+  const maySearch = !heldBottle && !me.activeConversationId && notice?.kind !== 'failure';
+  const offerWatch = hasNew === false && notice?.kind !== 'limit' && !(intro && room === 1);
+  const watch = maySearch && (me.watching || offerWatch);
+  const shown = news + Number(intro) + Number(watch);
+  // A closed conversation's banner says where its bottle is.
+  const told = conversation?.closed ? conversation.bottle : null;
 
   return (
     <>
-      {notice && (
-        <NoticeCard
-          notice={notice}
-          canThrow={me.quota.bottlesLeft > 0}
-          onClose={() => dispatch(noticeChanged(null))}
-        />
-      )}
-      {firstVisit && !notice && !conversation && !heldBottle && (
-        <IntroCard onDismiss={() => dispatch(introDismissed())} />
-      )}
+      {notice && <OceanNoticeCard notice={notice} quota={me.quota} onReport={setReportedId} />}
+      {intro && <IntroCard onDismiss={() => dispatch(introDismissed())} />}
       {heldBottle && (
-        <HoldCard bottle={heldBottle} onPress={() => navigation.navigate('FoundBottle')} />
+        <HoldCard until={heldBottle.heldUntil} onPress={() => navigation.navigate('FoundBottle')} />
       )}
       {conversation && (
         <ConversationBanner
@@ -55,24 +62,39 @@ export function OceanCards({ me, onWrite }: { me: Me; onWrite: () => void }): Re
           onWrite={onWrite}
         />
       )}
-      <OwnBottlesCard
-        bottles={conversation ? own.filter(({ state }) => state === 'drifting') : own}
-        brief={height < ROOM_FOR_TWO_CARDS && Boolean(conversation ?? heldBottle ?? notice)}
-        onPress={() => navigation.navigate('MyBottles')}
-      />
+      {watch && <WatchCard me={me} hasNew={hasNew ?? false} />}
+      {shown <= room && (
+        <OwnBottlesCard
+          bottles={
+            told ? own.filter(({ id, state }) => id !== told.id && state === 'drifting') : own
+          }
+          brief={shown === room}
+          onPress={() => navigation.navigate('MyBottles')}
+        />
+      )}
+      {reportedId && (
+        <ReportWindow
+          target={{ bottleId: reportedId }}
+          onClose={() => setReportedId(null)}
+          onReported={() => {
+            setReportedId(null);
+            if (me.endedHold) dispatch(endingShown(me.endedHold.foundAt));
+          }}
+        />
+      )}
     </>
   );
 }
 
-function HoldCard(props: { bottle: HeldBottle; onPress: () => void }): ReactElement | null {
+function HoldCard({ until, onPress }: { until: string; onPress: () => void }): ReactElement | null {
   const { t } = useTranslation('ocean');
-  if (useHasPassed(props.bottle.heldUntil)) return null;
+  if (useHasPassed(until)) return null;
 
   return (
-    <Card onPress={props.onPress}>
-      <Lead title={t('holding')}>
-        <Countdown until={props.bottle.heldUntil} colour="hint" />
-      </Lead>
+    <Card onPress={onPress}>
+      <CardLink title={t('holding')}>
+        <Countdown until={until} colour="hint" />
+      </CardLink>
     </Card>
   );
 }

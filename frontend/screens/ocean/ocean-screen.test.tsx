@@ -2,9 +2,9 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
 import { refusal } from '../../testing/fake-server';
 import { renderScreen } from '../../testing/render';
-import { settle } from '../../testing/test-app';
+import { aMember, settle } from '../../testing/test-app';
 import { OceanScreen } from './ocean-screen';
-import { anOwnBottle, CALM_SEA, TEXT } from './testing/bottles';
+import { anEndedHold, anOwnBottle, aQuota, CALM_SEA, inMinutes, TEXT } from './testing/bottles';
 
 // Metro bundles the sheet's source. Its CommonJS build has worklets that capture all of React Native.
 jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/src'));
@@ -64,16 +64,94 @@ test('a throw past the quota opens Premium', async () => {
   expect(app.currentRoute()).toMatchObject({ name: 'Premium', params: { reason: 'bottle_quota' } });
 });
 
-test('a limit that Premium cannot lift says when to try again', async () => {
-  const limit = refusal('find_limit', {}, { 'retry-after': '10800' });
-  const app = await renderScreen(OceanScreen, {
-    me: { isPremium: true },
-    routes: { ...CALM_SEA, 'POST /bottles/pickup': limit },
-  });
-  await press('Find a bottle');
+const atSea = (me = {}, routes = {}) =>
+  renderScreen(OceanScreen, { me, routes: { ...CALM_SEA, ...routes } });
 
-  expect(screen.getByText(/enough searching for today\. Try again in 3 hours/)).toBeOnTheScreen();
+async function pass(minutes: number) {
+  await act(() => jest.advanceTimersByTimeAsync(minutes * 60_000));
+  await act(settle);
+}
+
+test('a limit that Premium cannot lift gives one figure, which ticks, and goes at the refill', async () => {
+  jest.useFakeTimers();
+  const quota = aQuota({ pickupsLeft: 0, pickupsRefillAt: inMinutes(1.5) });
+  const app = await atSea(
+    { isPremium: true, quota },
+    { 'POST /bottles/pickup': refusal('pickup_quota', {}, { 'retry-after': '90' }) },
+  );
+  await press('Find a bottle');
   expect(app.currentRoute()?.name).not.toBe('Premium');
+  expect(screen.getAllByText(/(Refills|Try again) in 2 min/)).toHaveLength(2);
+
+  await pass(1);
+  expect(screen.getAllByText(/(Refills|Try again) in 1 min/)).toHaveLength(2);
+
+  app.server.routes['GET /me'] = aMember();
+  await pass(1);
+  expect(screen.getByLabelText(/^Pickups left today: 3/)).toBeOnTheScreen();
+  expect(screen.queryByText(/no pickups left/)).toBeNull();
+});
+
+test('buying Premium takes the notice of spent pickups away', async () => {
+  const app = await atSea({ quota: aQuota({ pickupsLeft: 0 }) });
+  expect(screen.getByText('You have no pickups left today.')).toBeOnTheScreen();
+
+  app.server.routes['GET /me'] = aMember({ isPremium: true, quota: aQuota({ pickupsLeft: 7 }) });
+  await act(async () => app.links.latest().emit({ type: 'me.changed' }));
+  expect(await screen.findByLabelText(/^Pickups left today: 7/)).toBeOnTheScreen();
+  expect(screen.queryByText(/no pickups left/)).toBeNull();
+});
+
+test.each([
+  [2, 'You can read 2 more bottles today'],
+  [0, 'That’s enough searching for today.'],
+])('with %i finds left, the counter agrees with the warning', async (findsLeft, warning) => {
+  await atSea({ quota: aQuota({ findsLeft }), endedHold: anEndedHold('returned') });
+  expect(screen.getByText(warning)).toBeOnTheScreen();
+  expect(screen.getByLabelText(new RegExp(`^Pickups left today: ${findsLeft}`))).toBeOnTheScreen();
+});
+
+test('the quota sheet becomes the form when the month turns', async () => {
+  jest.useFakeTimers();
+  const app = await atSea({ quota: aQuota({ bottlesLeft: 0, bottlesRefillAt: inMinutes(0.1) }) });
+  await press('Throw a bottle');
+  expect(screen.getByText('Your next bottle arrives in 1 min.')).toBeOnTheScreen();
+
+  app.server.routes['GET /me'] = aMember();
+  await pass(0.2);
+  expect(screen.getByLabelText('Your message')).toBeOnTheScreen();
+});
+
+test('where Premium is not on sale, the quota sheet only says when the next bottle comes', async () => {
+  await atSea({ quota: aQuota({ bottlesLeft: 0 }) }, { 'GET /config': { mode: 'production' } });
+  await press('Throw a bottle');
+  expect(screen.getByText(/Your next bottle arrives/)).toBeOnTheScreen();
+  expect(screen.queryByText(/Premium/)).toBeNull();
+});
+
+test('a member at trust 25 learns before throwing that nobody can find the bottle', async () => {
+  await atSea({ trustScore: 25 });
+  await press('Throw a bottle');
+  expect(screen.getByText(/stay hidden until your trust score is back at 30/)).toBeOnTheScreen();
+  fireEvent.changeText(screen.getByLabelText('Your message'), TEXT);
+  expect(screen.getByText('Nobody can find it yet')).toBeOnTheScreen();
+});
+
+test.each([
+  ['lapsed', /It counted as a pickup/],
+  ['expired', /time at sea ended.*pickup is back/],
+  ['unavailable', /can’t be answered any more.*pickup is back/],
+] as const)('a hold that ended as %s is told until it is closed', async (outcome, words) => {
+  const me = { endedHold: anEndedHold(outcome) };
+  const app = await atSea(me);
+  expect(screen.getByText(words)).toBeOnTheScreen();
+  await press('Close');
+  screen.unmount();
+  app.sessions.stop();
+
+  await atSea(me);
+  expect(screen.getByText('Pickups left today')).toBeOnTheScreen();
+  expect(screen.queryByText(words)).toBeNull();
 });
 
 test.each([

@@ -3,8 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/card';
 import { Text } from '../../components/text';
-import { Journey } from '../my-bottles/journey';
-import { Lead } from './lead';
+import { BottleSummary } from '../my-bottles/bottle-summary';
+import { fateOf } from '../my-bottles/fate';
+import { CardLink } from './card-link';
 
 interface OwnBottlesCardProps {
   /** Newest first. */
@@ -25,23 +26,24 @@ export function OwnBottlesCard({
   const latest = adrift[0] ?? bottles[0];
   if (!latest) return null;
 
+  const fate = fateOf(latest);
   const title =
-    latest.state === 'drifting'
+    adrift.length > 1 || fate === 'drifting' || fate === 'anchored'
       ? t(`own.summary.${latest.anchored ? 'anchored' : 'drifting'}`, { count: adrift.length })
-      : t(`own.summary.${latest.state}`);
+      : t(`own.summary.${fate}`);
 
   return (
     <Card onPress={onPress}>
-      <Lead title={title}>
+      <CardLink title={title}>
         {!brief &&
           (adrift.length === 1 ? (
-            <Journey bottle={latest} />
+            <BottleSummary bottle={latest} />
           ) : (
             <Text variant="small" colour="hint">
               {t('own.summary.more')}
             </Text>
           ))}
-      </Lead>
+      </CardLink>
     </Card>
   );
 }

@@ -11,7 +11,7 @@ import { COLUMN_WIDTH, SPACE } from '../../theme/measures';
 
 interface ThrowSceneProps {
   text: string;
-  /** Where the letter was written. Null when the throw was confirmed after the sheet had closed. */
+  /** Where the paper lay in the sheet. Null when the throw was confirmed after the sheet had closed. */
   from: Frame | null;
   onDone: () => void;
 }
@@ -19,11 +19,11 @@ interface ThrowSceneProps {
 export function ThrowScene({ text, from, onDone }: ThrowSceneProps): ReactElement {
   const scape = useSeascape('ocean');
   const script = useMemo(() => throwScript(scape, from ?? centredIn(scape)), [scape, from]);
-  const letter = useMemo(() => <Paper text={text} style={styles.letter} />, [text]);
+  const paper = useMemo(() => <Paper text={text} style={styles.paper} />, [text]);
 
   return (
     <Portal>
-      <Scene script={script} letter={letter} onDone={onDone} />
+      <Scene script={script} paper={paper} onDone={onDone} />
     </Portal>
   );
 }
@@ -33,4 +33,4 @@ function centredIn(window: Size): Frame {
   return { x: (window.width - width) / 2, y: window.height / 2, width, height: window.height / 4 };
 }
 
-const styles = StyleSheet.create({ letter: { flex: 1, overflow: 'hidden' } });
+const styles = StyleSheet.create({ paper: { flex: 1, overflow: 'hidden' } });

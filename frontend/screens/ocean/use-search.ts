@@ -2,20 +2,19 @@ import type { HeldBottle } from '@bottle/protocol/ocean';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useRef } from 'react';
 import { openPremium } from '../../routes/navigation-ref';
-import { useAppDispatch, useAppSelector, useRequest } from '../../store/hooks';
+import { useAppSelector } from '../../store/hooks';
 import { selectMe } from '../../store/me';
-import { noticeChanged } from '../../store/ocean';
-import { findBottle, premiumReasonFor } from '../../store/ocean-requests';
-import { selectIsConnected } from '../../store/session';
+import { useFindBottleMutation } from '../../store/ocean-mutations';
+import { failureOf } from '../../store/server';
+import { usePremiumHelps } from './use-premium-helps';
 
 /** Finds a bottle. A hold that it didn't see begin, as after a restart, is shown once too. */
 export function useSearch(mayInterrupt: boolean): { start: () => void; busy: boolean } {
-  const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const { run, busy } = useRequest(findBottle);
-  const isPremium = useAppSelector((state) => selectMe(state)?.isPremium ?? false);
-  // The member that was saved for offline starts has turn 0, and its hold may be long over.
-  const held = useAppSelector((state) => selectIsConnected(state) && selectMe(state)?.heldBottle);
+  const [findBottle, { isLoading: busy }] = useFindBottleMutation();
+  const premiumHelps = usePremiumHelps();
+  // The hold of a member who was saved on the device may be long over.
+  const held = useAppSelector((state) => state.ocean.answered && selectMe(state)?.heldBottle);
   const lastShown = useRef<string>(undefined);
 
   const show = useCallback(
@@ -31,14 +30,10 @@ export function useSearch(mayInterrupt: boolean): { start: () => void; busy: boo
   }, [mayInterrupt, busy, held, show]);
 
   async function start(): Promise<void> {
-    const outcome = await run();
-    if (outcome.ok) {
-      if (outcome.value) show(outcome.value);
-      return;
-    }
-    dispatch(noticeChanged(outcome.failure));
-    const reason = premiumReasonFor(outcome.failure, isPremium);
-    if (reason) openPremium(reason);
+    const { data: bottle, error } = await findBottle();
+    const code = failureOf(error)?.code;
+    if (bottle) show(bottle);
+    else if (premiumHelps && (code === 'pickup_quota' || code === 'find_limit')) openPremium(code);
   }
 
   return { start: () => void start(), busy };

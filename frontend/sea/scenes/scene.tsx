@@ -8,13 +8,13 @@ import { Stage } from './stage';
 
 interface SceneProps {
   script: Script;
-  letter: ReactNode;
+  paper: ReactNode;
   /** Called at the end, at a tap, and at once under reduced motion. */
   onDone: () => void;
 }
 
 /** Plays a script over the whole window, with a haptic at its splash or its pop. */
-export function Scene({ script, letter, onDone }: SceneProps): ReactElement | null {
+export function Scene({ script, paper, onDone }: SceneProps): ReactElement | null {
   const { t } = useTranslation('ocean');
   const reducedMotion = useReducedMotion();
   const finish = useEffectEvent(onDone);
@@ -37,7 +37,7 @@ export function Scene({ script, letter, onDone }: SceneProps): ReactElement | nu
       onPress={onDone}
       style={StyleSheet.absoluteFill}
     >
-      <Stage script={script} letter={letter} />
+      <Stage script={script} paper={paper} />
     </Pressable>
   );
 }

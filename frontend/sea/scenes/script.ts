@@ -10,11 +10,11 @@ export type Frame = Point & Size;
  */
 export interface Script {
   duration: number;
-  /** Where the open letter lies. */
+  /** Where the open paper lies. */
   frame: Frame;
-  /** `y` is how much of the letter's height is rolled up, as a negative number. */
+  /** `y` is how much of the paper's height is rolled up, as a negative number. */
   paper: Track;
-  /** The letter as a tube, outside the bottle. */
+  /** The paper as a tube, outside the bottle. */
   roll: Track;
   bottle: Track;
   scroll: Track;

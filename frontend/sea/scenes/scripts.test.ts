@@ -1,6 +1,6 @@
 import { seascapeOf } from '../seascape';
 import { posesOf } from '../track';
-import { findScript, throwScript, tossScript } from './scripts';
+import { findScript, throwScript, throwBackScript } from './scripts';
 
 const WINDOWS = [
   { width: 320, height: 568 },
@@ -13,7 +13,7 @@ describe.each(WINDOWS)('in a window of $width by $height', (window) => {
   const scripts = {
     throw: throwScript(seascapeOf('ocean', window), frame),
     find: findScript(seascapeOf('reading', window), frame),
-    toss: tossScript(seascapeOf('reading', window), frame),
+    throwBack: throwBackScript(seascapeOf('reading', window), frame),
   };
 
   test.each(Object.entries(scripts))('%s plays in order and ends within 2 s', (_, script) => {
@@ -25,20 +25,23 @@ describe.each(WINDOWS)('in a window of $width by $height', (window) => {
     }
   });
 
-  test.each(['throw', 'toss'] as const)('%s keeps the bottle in sight until it sinks', (name) => {
-    const poses = posesOf(scripts[name].bottle);
-    for (const { x, y } of poses) {
-      expect(x).toBeGreaterThan(0);
-      expect(x).toBeLessThan(window.width);
-      expect(y).toBeGreaterThan(0);
-      expect(y).toBeLessThan(window.height);
-    }
-    expect(poses.at(-1)?.opacity).toBe(0);
-  });
+  test.each(['throw', 'throwBack'] as const)(
+    '%s keeps the bottle in sight until it sinks',
+    (name) => {
+      const poses = posesOf(scripts[name].bottle);
+      for (const { x, y } of poses) {
+        expect(x).toBeGreaterThan(0);
+        expect(x).toBeLessThan(window.width);
+        expect(y).toBeGreaterThan(0);
+        expect(y).toBeLessThan(window.height);
+      }
+      expect(poses.at(-1)?.opacity).toBe(0);
+    },
+  );
 
-  test('a find ends on the open letter, with the bottle where the toss picks it up', () => {
+  test('a find ends on the open paper, with the bottle where throwing back picks it up', () => {
     expect(posesOf(scripts.find.paper).at(-1)?.y).toBe(0);
-    const { x, y, scale, turn } = posesOf(scripts.toss.bottle)[0]!;
+    const { x, y, scale, turn } = posesOf(scripts.throwBack.bottle)[0]!;
     expect(posesOf(scripts.find.bottle).at(-1)).toMatchObject({ x, y, scale, turn });
   });
 });

@@ -13,8 +13,8 @@ import {
   type Script,
 } from './script';
 
-/** Where an emptied bottle lies while its letter is read: under the letter's right corner. */
-export function berthOf({ scale }: Seascape, frame: Frame): Point & { scale: number } {
+/** Where an emptied bottle lies while its paper is read: under the paper's right corner. */
+export function restingPlace({ scale }: Seascape, frame: Frame): Point & { scale: number } {
   return {
     x: frame.x + frame.width - 66 * scale,
     y: frame.y + frame.height + 48 * scale,
@@ -22,9 +22,9 @@ export function berthOf({ scale }: Seascape, frame: Frame): Point & { scale: num
   };
 }
 
-export const BERTH_TURN = 74;
+export const RESTING_TURN = 74;
 
-/** The letter rolls up, slips into the bottle, is corked, arcs out and splashes. */
+/** The paper rolls up, slips into the bottle, is corked, arcs out and splashes. */
 export function throwScript(scape: Seascape, frame: Frame): Script {
   const scale = scape.scale * 1.05;
   const hand = { x: scape.width / 2, y: scape.height * 0.7 };
@@ -69,9 +69,9 @@ export function throwScript(scape: Seascape, frame: Frame): Script {
   };
 }
 
-/** A bottle drifts in, its cork pops, and the letter comes out and unrolls. */
+/** A bottle drifts in, its cork pops, and the paper comes out and unrolls. */
 export function findScript(scape: Seascape, frame: Frame): Script {
-  const berth = berthOf(scape, frame);
+  const rest = restingPlace(scape, frame);
   const scale = scape.scale * 1.05;
   const hand = { x: scape.width / 2, y: scape.height * 0.54 };
   const mouth = { x: hand.x, y: hand.y + (BOTTLE.mouth - BOTTLE.height / 2) * scale };
@@ -87,7 +87,7 @@ export function findScript(scape: Seascape, frame: Frame): Script {
       { at: 690, y: hand.y + 6, turn: 0, scaleY: 0.95, ease: 'ease-in-out' },
       { at: 840, y: hand.y, scaleY: 1, ease: SPRING },
       { at: 1050 },
-      { at: 1560, ...berth, turn: BERTH_TURN, ease: GLIDE },
+      { at: 1560, ...rest, turn: RESTING_TURN, ease: GLIDE },
     ],
     cork: [
       { at: 560 },
@@ -122,9 +122,9 @@ export function findScript(scape: Seascape, frame: Frame): Script {
   };
 }
 
-/** The letter goes back into its bottle, which is flicked out to sea. */
-export function tossScript(scape: Seascape, frame: Frame): Script {
-  const berth = berthOf(scape, frame);
+/** The paper goes back into its bottle, which is flicked out to sea. */
+export function throwBackScript(scape: Seascape, frame: Frame): Script {
+  const rest = restingPlace(scape, frame);
   const scale = scape.scale * 0.72;
   const hand = { x: scape.width / 2 + 40, y: scape.height * 0.6 };
   const water = { x: scape.width / 2 - 70, y: scape.swells[1].level + 40 * scape.scale };
@@ -151,7 +151,7 @@ export function tossScript(scape: Seascape, frame: Frame): Script {
       { at: 570, y: 0, opacity: 1, ease: 'ease-in' },
     ],
     bottle: [
-      { at: 0, ...berth, turn: BERTH_TURN },
+      { at: 0, ...rest, turn: RESTING_TURN },
       { at: 400, ...hand, turn: 0, scale, ease: GLIDE },
       ...arc(580, 920, { ...hand, turn: 0, scale }, landing, 170 * scape.scale),
       { at: 990, x: water.x - 4, y: water.y - 6 * scale, scaleY: 0.3, opacity: 0 },

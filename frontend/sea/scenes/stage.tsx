@@ -8,22 +8,22 @@ import { ROLL_THICKNESS, type Script } from './script';
 
 interface StageProps {
   script: Script;
-  /** The open letter, which fills the script's frame. */
-  letter: ReactNode;
+  /** The open paper, which fills the script's frame. */
+  paper: ReactNode;
 }
 
 /** Draws a script's props and sets them moving. */
-export const Stage = memo(function Stage({ script, letter }: StageProps): ReactElement {
+export const Stage = memo(function Stage({ script, paper }: StageProps): ReactElement {
   const { frame, splash, pop } = script;
   const sheet = { width: frame.width, height: frame.height };
 
   return (
     <View aria-hidden style={styles.stage}>
-      {/* A window slides up while the letter slides down in it, so the text stays put as it is hidden. */}
+      {/* A window slides up while the paper slides down in it, so the text stays put as it is hidden. */}
       <View style={{ position: 'absolute', left: frame.x, top: frame.y }}>
         <Layer track={script.paper} style={{ ...sheet, overflow: 'hidden' }}>
           <Layer track={script.paper.map((step) => ({ ...step, y: -(step.y ?? 0) }))} style={sheet}>
-            {letter}
+            {paper}
           </Layer>
         </Layer>
       </View>

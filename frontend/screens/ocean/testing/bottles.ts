@@ -1,4 +1,5 @@
-import type { OwnBottle } from '@bottle/protocol/ocean';
+import type { EndedHold, HeldBottle, OwnBottle, Quota } from '@bottle/protocol/ocean';
+import { aMember } from '../../../testing/test-app';
 
 export const TEXT = 'I missed my train and watched the lake for an hour instead.';
 
@@ -11,9 +12,31 @@ export const anOwnBottle = (changes: Partial<OwnBottle> = {}): OwnBottle => ({
   state: 'drifting',
   anchored: false,
   timesFound: 0,
+  keptOut: false,
+  openings: [],
   createdAt: '2027-01-06T12:00:00.000Z',
   expiresAt: inMinutes(23 * 24 * 60),
   ...changes,
 });
 
-export const CALM_SEA = { 'GET /ocean': { bottles: 'few' }, 'GET /bottles/mine': { bottles: [] } };
+export const aHeldBottle = (changes: Partial<HeldBottle> = {}): HeldBottle => ({
+  id: 'found',
+  text: TEXT,
+  heldUntil: inMinutes(10),
+  seenBefore: false,
+  ...changes,
+});
+
+export const anEndedHold = (outcome: EndedHold['outcome']): EndedHold => ({
+  bottleId: 'found',
+  outcome,
+  pickupBack: ['returned', 'expired', 'unavailable'].includes(outcome),
+  foundAt: inMinutes(-1),
+});
+
+export const aQuota = (changes: Partial<Quota>): Quota => ({ ...aMember().quota, ...changes });
+
+export const CALM_SEA = {
+  'GET /ocean': { bottles: 'few', hasNew: true },
+  'GET /bottles/mine': { bottles: [] },
+};

@@ -36,7 +36,7 @@ const useStyles = themedStyles(({ colours }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.m,
-    // Room for two lines, so that the letter stays put from one prompt to the next.
+    // Room for two lines, so that the paper stays put from one prompt to the next.
     minHeight: TOUCH_TARGET + SPACE.s,
     paddingHorizontal: SPACE.l,
     paddingVertical: SPACE.xs,

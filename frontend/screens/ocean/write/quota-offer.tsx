@@ -12,7 +12,8 @@ import { themedStyles } from '../../../theme/theme';
 
 interface QuotaOfferProps {
   me: Me;
-  onPremium: () => void;
+  /** Null where Premium can't help. */
+  onPremium: (() => void) | null;
   onDraft: () => void;
 }
 
@@ -31,13 +32,13 @@ export function QuotaOffer({ me, onPremium, onDraft }: QuotaOfferProps): ReactEl
         <Text bold centred>
           {t('spent.next', { wait })}
         </Text>
-        {!me.isPremium && (
+        {onPremium && (
           <Text centred colour="hint">
             {t('spent.offer', { bottles: PREMIUM_PLAN.bottlesPerMonth })}
           </Text>
         )}
       </View>
-      {!me.isPremium && <Button label={t('spent.premium')} onPress={onPremium} />}
+      {onPremium && <Button label={t('spent.premium')} onPress={onPremium} />}
       <Button label={t('spent.draft')} variant="outline" onPress={onDraft} />
     </ScrollView>
   );

@@ -9,7 +9,8 @@ import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../../../components/icon-button';
 import { Text } from '../../../components/text';
-import { Veil } from '../../../sea/veil';
+import { useBackHandler } from '../../../components/use-back-handler';
+import { Fade } from '../../../sea/fade';
 import { COLUMN_WIDTH, SPACE } from '../../../theme/measures';
 import { SEA_SHADE } from '../../../theme/sea-colours';
 import { themedStyles } from '../../../theme/theme';
@@ -46,9 +47,10 @@ export function Sheet(props: SheetProps): ReactElement {
     sheet.current?.close();
   }, []);
   useModal(root, dismiss);
+  useBackHandler(true, dismiss);
 
   return (
-    <Veil
+    <Fade
       ref={root}
       hidden={hidden}
       role="dialog"
@@ -64,7 +66,7 @@ export function Sheet(props: SheetProps): ReactElement {
         animationConfigs={SLIDE}
         enableDynamicSizing={false}
         enablePanDownToClose
-        // Dragging in the letter selects and scrolls text.
+        // Dragging in the paper selects and scrolls text.
         enableContentPanningGesture={false}
         keyboardBlurBehavior="restore"
         // The library's default makes the whole sheet one slider, with an English label.
@@ -88,7 +90,7 @@ export function Sheet(props: SheetProps): ReactElement {
           {children}
         </View>
       </BottomSheet>
-    </Veil>
+    </Fade>
   );
 }
 

@@ -1,13 +1,5 @@
-import { useEffect, type RefObject } from 'react';
-import { BackHandler, type View } from 'react-native';
+import type { RefObject } from 'react';
+import type { View } from 'react-native';
 
-/** Makes Android's back button dismiss the sheet instead of leaving the app. */
-export function useModal(_root: RefObject<View | null>, dismiss: () => void): void {
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      dismiss();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [dismiss]);
-}
+/** Only a browser needs help to keep the focus in a sheet. */
+export function useModal(_root: RefObject<View | null>, _dismiss: () => void): void {}

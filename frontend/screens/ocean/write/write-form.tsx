@@ -1,21 +1,23 @@
-import { BOTTLE_LENGTH } from '@bottle/protocol/limits';
+import { BOTTLE_LENGTH, DRIFT_DAYS, TRUST } from '@bottle/protocol/limits';
 import type { Me } from '@bottle/protocol/me';
 import { checkText } from '@bottle/protocol/text';
 import { useEffect, useRef, useState, type ComponentRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, useWindowDimensions, View } from 'react-native';
-import { isUnreachable } from '../../../api/failure';
+import { isAnswerLost } from '../../../api/failure';
 import { Button } from '../../../components/button';
+import { ContactWords } from '../../../components/contact-words';
 import { ErrorText } from '../../../components/error-text';
+import { Notice } from '../../../components/notice';
 import { Paper } from '../../../components/paper';
 import { Text } from '../../../components/text';
 import { useContactDetails } from '../../../components/use-contact-details';
 import { describeFailure } from '../../../i18n/describe-failure';
-import type { PremiumReason } from '../../../routes/routes';
 import type { Frame } from '../../../sea/scenes/script';
-import { useAppDispatch, useAppSelector, useRequest } from '../../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { draftEdited } from '../../../store/ocean';
-import { premiumReasonFor, throwDraft } from '../../../store/ocean-requests';
+import { useThrowDraftMutation } from '../../../store/ocean-mutations';
+import { failureOf } from '../../../store/server';
 import { toastShown } from '../../../store/toast';
 import { SPACE } from '../../../theme/measures';
 import { themedStyles, useTheme } from '../../../theme/theme';
@@ -24,7 +26,7 @@ import { BottleInput } from './bottle-input';
 import { LengthLine } from './length-line';
 import { PromptChip } from './prompt-chip';
 
-/** With less height than this, as above a small phone's keyboard, the letter needs it all. */
+/** With less height than this, as above a small phone's keyboard, the paper needs it all. */
 const ROOM_FOR_PROMPT = 290;
 
 interface WriteFormProps {
@@ -33,7 +35,8 @@ interface WriteFormProps {
   focused: boolean;
   thrown: boolean;
   onThrow: (paper: Frame) => void;
-  onPremium: (reason: PremiumReason) => void;
+  /** Null where Premium can't help. */
+  onPremium: (() => void) | null;
 }
 
 export function WriteForm({
@@ -48,13 +51,16 @@ export function WriteForm({
   const { fontScale } = useWindowDimensions();
   const styles = useStyles();
   const dispatch = useAppDispatch();
-  const typed = useAppSelector(({ ocean }) => ocean.launched ?? ocean.draft.text);
-  const { run, busy, failure, clearFailure } = useRequest(throwDraft);
+  const typed = useAppSelector(({ ocean }) => ocean.thrown?.text ?? ocean.draft.text);
+  const [throwDraft, throwing] = useThrowDraftMutation();
   const [cramped, setCramped] = useState(false);
   const paper = useRef<View>(null);
   const input = useRef<ComponentRef<typeof BottleInput>>(null);
 
-  const { length, problem } = checkText(typed, BOTTLE_LENGTH);
+  const busy = throwing.isLoading || thrown;
+  const failure = busy ? null : failureOf(throwing.error);
+  const checked = checkText(typed, BOTTLE_LENGTH);
+  const { problem } = checked;
   const contact = useContactDetails(problem === 'too_long' ? '' : typed);
 
   useEffect(() => {
@@ -65,7 +71,8 @@ export function WriteForm({
   function objection(): string | null {
     if (problem === 'unreadable') return t('write.unreadable');
     if (contact) return t('write.contact', { reason: t(`common:contact.${contact}`) });
-    if (!failure) return null;
+    // The length line says when the next bottle comes, and goes on counting.
+    if (!failure || failure.code === 'bottle_quota') return null;
     const reason = describeFailure(failure);
     return failure.code === 'content_rejected' ? t('write.rejected', { reason }) : reason;
   }
@@ -73,14 +80,10 @@ export function WriteForm({
 
   async function submit(): Promise<void> {
     paper.current?.measureInWindow((x, y, width, height) => onThrow({ x, y, width, height }));
-    const outcome = await run();
-    if (outcome.ok) return;
-    const reason = premiumReasonFor(outcome.failure, me.isPremium);
-    if (reason) onPremium(reason);
+    const refusal = failureOf((await throwDraft(checked.text)).error);
+    if (refusal?.code === 'bottle_quota' && onPremium) onPremium();
     // The sheet was dismissed meanwhile, yet a refusal must not pass for a throw.
-    else if (!paper.current && !isUnreachable(outcome.failure)) {
-      dispatch(toastShown(describeFailure(outcome.failure)));
-    }
+    else if (refusal && !paper.current) dispatch(toastShown(describeFailure(refusal)));
   }
 
   return (
@@ -91,14 +94,21 @@ export function WriteForm({
       }
     >
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.fields}>
-        <PromptChip hidden={cramped} />
-        <View ref={paper} collapsable={false} style={styles.letter}>
+        {me.trustScore < TRUST.hiddenBelow && !cramped ? (
+          <Notice
+            icon="eye-off"
+            message={t('write.lowTrust', { score: TRUST.hiddenBelow, days: DRIFT_DAYS })}
+          />
+        ) : (
+          <PromptChip hidden={cramped} />
+        )}
+        <View ref={paper} collapsable={false} style={styles.frame}>
           <Paper style={styles.paper}>
             <BottleInput
               ref={input}
               multiline
               value={typed}
-              readOnly={busy || thrown}
+              readOnly={busy}
               aria-label={t('write.label')}
               aria-invalid={Boolean(contact) || problem === 'too_long'}
               placeholder={t('write.placeholder')}
@@ -106,7 +116,7 @@ export function WriteForm({
               keyboardAppearance={scheme}
               style={styles.input}
               onChangeText={(text) => {
-                clearFailure();
+                if (failure) throwing.reset();
                 dispatch(draftEdited(text));
               }}
             />
@@ -115,19 +125,20 @@ export function WriteForm({
         {error ? (
           <View>
             <ErrorText error={error} />
-            {failure && isUnreachable(failure) && (
+            {contact && <ContactWords text={typed} />}
+            {failure && isAnswerLost(failure) && (
               <Text variant="small" colour="hint">
                 {t('write.kept')}
               </Text>
             )}
           </View>
         ) : (
-          <LengthLine length={length} me={me} />
+          <LengthLine checked={checked} me={me} />
         )}
       </ScrollView>
       <Button
         label={t('write.submit')}
-        busy={busy || thrown}
+        busy={busy}
         disabled={Boolean(problem ?? contact)}
         onPress={() => void submit()}
       />
@@ -138,7 +149,7 @@ export function WriteForm({
 const useStyles = themedStyles(({ colours }) => ({
   form: { flex: 1, gap: SPACE.m },
   fields: { flexGrow: 1, gap: SPACE.s },
-  letter: { flexGrow: 1, minHeight: 72 },
+  frame: { flexGrow: 1, minHeight: 72 },
   paper: { flex: 1, padding: 0 },
   input: {
     ...TYPE.body,

@@ -2,9 +2,9 @@ import { Portal } from '@gorhom/portal';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { openPremium } from '../../../routes/navigation-ref';
-import type { PremiumReason } from '../../../routes/routes';
 import type { Frame } from '../../../sea/scenes/script';
 import { selectMe } from '../../../store/me';
+import { usePremiumHelps } from '../use-premium-helps';
 import { useSteadySelector } from '../use-steady-selector';
 import { QuotaOffer } from './quota-offer';
 import { Sheet } from './sheet';
@@ -14,9 +14,9 @@ const FORM_HEIGHT = 440;
 const OFFER_HEIGHT = 410;
 
 interface WriteSheetProps {
-  /** The bottle is thrown: the sheet fades and leaves its letter to the scene. */
+  /** The bottle is thrown: the sheet fades and leaves its paper to the scene. */
   leaving: boolean;
-  /** Says where the letter lies as it is sent. */
+  /** Says where the paper lies as it is sent. */
   onThrow: (paper: Frame) => void;
   onClose: () => void;
 }
@@ -33,13 +33,17 @@ export function WriteSheet(props: WriteSheetProps): ReactElement {
 function PortalledSheet({ leaving, onThrow, onClose }: WriteSheetProps): ReactElement | null {
   const { t } = useTranslation('ocean');
   const me = useSteadySelector(selectMe);
-  const [offering, setOffering] = useState(me?.quota.bottlesLeft === 0);
+  const premiumHelps = usePremiumHelps();
+  const spent = me?.quota.bottlesLeft === 0;
+  // Once the form is up it stays, whatever becomes of the quota.
+  const [offering, setOffering] = useState(spent);
   const [opened, setOpened] = useState(false);
+  if (offering && !spent) setOffering(false);
   if (!me) return null;
 
-  function showPremium(reason: PremiumReason): void {
+  function showPremium(): void {
     onClose();
-    openPremium(reason);
+    openPremium('bottle_quota');
   }
 
   return (
@@ -53,7 +57,7 @@ function PortalledSheet({ leaving, onThrow, onClose }: WriteSheetProps): ReactEl
       {offering ? (
         <QuotaOffer
           me={me}
-          onPremium={() => showPremium('bottle_quota')}
+          onPremium={premiumHelps ? showPremium : null}
           onDraft={() => setOffering(false)}
         />
       ) : (
@@ -62,7 +66,7 @@ function PortalledSheet({ leaving, onThrow, onClose }: WriteSheetProps): ReactEl
           focused={opened}
           thrown={leaving}
           onThrow={onThrow}
-          onPremium={showPremium}
+          onPremium={premiumHelps ? showPremium : null}
         />
       )}
     </Sheet>

@@ -5,7 +5,13 @@ import { Text } from '../../components/text';
 import { SPACE } from '../../theme/measures';
 
 /** The face of a card that leads somewhere: a title, a line under it and a chevron. */
-export function Lead({ title, children }: { title: string; children: ReactNode }): ReactElement {
+export function CardLink({
+  title,
+  children,
+}: {
+  title: string;
+  children: ReactNode;
+}): ReactElement {
   return (
     <View style={styles.row}>
       <View style={styles.words}>

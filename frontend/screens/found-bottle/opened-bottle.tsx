@@ -4,9 +4,9 @@ import { Column } from '../../components/column';
 import { BOTTLE, BottleArt } from '../../sea/bottle-art';
 import { Layer } from '../../sea/layer';
 import type { Frame } from '../../sea/scenes/script';
-import { BERTH_TURN, berthOf } from '../../sea/scenes/scripts';
+import { RESTING_TURN, restingPlace } from '../../sea/scenes/scripts';
 import type { Seascape } from '../../sea/seascape';
-import { Stillness } from '../../sea/stillness';
+import { Paused } from '../../sea/paused';
 import { sway } from '../../sea/track';
 import { Transition } from '../../sea/transition';
 import { useInView } from '../../sea/use-in-view';
@@ -16,30 +16,25 @@ import { useReducedMotion } from '../../theme/reduced-motion';
 const ROCKING = sway(4600, { x: 0, turn: 0 }, { x: -9, turn: -7 });
 const NOWHERE: Frame = { x: 0, y: 0, width: 0, height: 0 };
 
-interface ReadingTableProps {
+interface OpenedBottleProps {
   scape: Seascape;
-  letter: ReactNode;
-  /** A scene is drawing the letter and the bottle. */
+  paper: ReactNode;
+  /** A scene is drawing the paper and the bottle. */
   inScene: boolean;
   onPlaced: (frame: Frame) => void;
 }
 
-/** The open letter, with its emptied bottle lying under its corner. */
-export function ReadingTable({
-  scape,
-  letter,
-  inScene,
-  onPlaced,
-}: ReadingTableProps): ReactElement {
+/** The open paper, with its emptied bottle lying under its corner. */
+export function OpenedBottle({ scape, paper, inScene, onPlaced }: OpenedBottleProps): ReactElement {
   const place = useRef<View>(null);
   const reducedMotion = useReducedMotion();
   const inView = useInView();
-  const berth = berthOf(scape, NOWHERE);
+  const rest = restingPlace(scape, NOWHERE);
   const measure = () =>
     place.current?.measureInWindow((x, y, width, height) => onPlaced({ x, y, width, height }));
 
   return (
-    <Column onLayout={measure} style={[styles.table, { paddingBottom: berth.y * 1.7 }]}>
+    <Column onLayout={measure} style={[styles.column, { paddingBottom: rest.y * 1.7 }]}>
       <View
         ref={place}
         collapsable={false}
@@ -50,7 +45,7 @@ export function ReadingTable({
           duration={500}
           style={[styles.shrinks, { transform: [{ rotate: inScene ? '0deg' : '-1deg' }] }]}
         >
-          {letter}
+          {paper}
         </Transition>
         <View
           aria-hidden
@@ -58,19 +53,19 @@ export function ReadingTable({
             styles.bottle,
             {
               transform: [
-                { translateX: berth.x },
-                { translateY: berth.y },
-                { rotate: `${BERTH_TURN}deg` },
-                { scale: berth.scale },
+                { translateX: rest.x },
+                { translateY: rest.y },
+                { rotate: `${RESTING_TURN}deg` },
+                { scale: rest.scale },
               ],
             },
           ]}
         >
-          <Stillness value={inScene || reducedMotion || !inView}>
+          <Paused value={inScene || reducedMotion || !inView}>
             <Layer loop track={ROCKING}>
               <BottleArt parts={['glass', 'shine']} />
             </Layer>
-          </Stillness>
+          </Paused>
         </View>
       </View>
     </Column>
@@ -78,7 +73,7 @@ export function ReadingTable({
 }
 
 const styles = StyleSheet.create({
-  table: { flex: 1, justifyContent: 'center', paddingTop: SPACE.s },
+  column: { flex: 1, justifyContent: 'center', paddingTop: SPACE.s },
   shrinks: { flexShrink: 1 },
   unseen: { opacity: 0 },
   bottle: {

@@ -1,4 +1,4 @@
 import { createContext } from 'react';
 
 /** True freezes every layer below it where it is. */
-export const Stillness = createContext(false);
+export const Paused = createContext(false);

@@ -1,0 +1,21 @@
+import type { HeldBottle } from '@bottle/protocol/ocean';
+import { useAppSelector } from '../../store/hooks';
+import { selectMe, selectMeFailure } from '../../store/me';
+import { useHasPassed } from '../../store/ocean-time';
+import { endingOf, type HoldEnding } from './hold-ending';
+
+/** `over` leaves nothing to tell: the bottle was reported, or another device has moved on. */
+type HoldOutcome = HoldEnding | 'held' | 'opened' | 'over';
+
+export function useHoldOutcome(bottle: HeldBottle): HoldOutcome {
+  const timeIsUp = useHasPassed(bottle.heldUntil);
+
+  return useAppSelector((state) => {
+    const me = selectMe(state);
+    // With neither, the answer was read in the very instant of the change, and another follows.
+    const latestId = me?.heldBottle?.id ?? me?.endedHold?.bottleId ?? bottle.id;
+    if (!me || latestId !== bottle.id) return 'over';
+    if (!me.endedHold) return timeIsUp && selectMeFailure(state) ? 'timeUp' : 'held';
+    return me.endedHold.outcome === 'opened' ? 'opened' : (endingOf(me) ?? 'over');
+  });
+}

@@ -1,0 +1,8 @@
+import { useAppSelector } from '../../store/hooks';
+import { selectMe } from '../../store/me';
+import { selectPremiumOnSale } from '../../store/premium';
+
+/** Whether buying Premium would lift this member's limits. */
+export function usePremiumHelps(): boolean {
+  return useAppSelector((state) => selectPremiumOnSale(state) && !selectMe(state)?.isPremium);
+}

@@ -1,0 +1,61 @@
+import { isFulfilled } from '@reduxjs/toolkit';
+import { isAnswerLost } from '../api/failure';
+import { retryDelay } from '../chat/backoff';
+import { refetch } from './refetch';
+import type { Query } from './server';
+import type { Listen } from './store';
+
+/** `setTimeout` overflows after 24 days. */
+const LONGEST_WAIT_MS = 86_400_000;
+
+/** So that a server whose clock is behind isn't asked in a tight loop. */
+const OVERDUE_WAIT_MS = 1000;
+
+/** Asks again at the instants that an answer names, and after an answer that was lost. */
+export function refetchWhenDue<Answer>(
+  listen: Listen,
+  query: Query<Answer>,
+  instantsOf: (answer: Answer) => (string | undefined)[] = () => [],
+): void {
+  // Any answer may have moved the server's clock.
+  listen({
+    predicate: (action) => isFulfilled(action),
+    async effect(_, { cancelActiveListeners, dispatch, getState, signal, extra }) {
+      cancelActiveListeners();
+      const { data } = query.select()(getState());
+      const instants = (data ? instantsOf(data) : []).flatMap((at) => (at ? Date.parse(at) : []));
+      if (instants.length === 0) return;
+
+      const left = Math.ceil(Math.min(...instants) - extra.clock.now());
+      const wait = left > 0 ? Math.min(left, LONGEST_WAIT_MS) : OVERDUE_WAIT_MS;
+      if (await elapses(wait, signal)) void dispatch(refetch(query));
+    },
+  });
+
+  let failures = 0;
+  listen({
+    predicate: (action) => query.matchFulfilled(action) || query.matchRejected(action),
+    async effect(action, { cancelActiveListeners, dispatch, signal, extra }) {
+      if (!query.matchRejected(action)) {
+        failures = 0;
+        return cancelActiveListeners();
+      }
+      // While the socket is down, its next `ready` is the retry.
+      const failure = action.payload;
+      if (!failure || !isAnswerLost(failure) || extra.socket.status() !== 'ready') return;
+      cancelActiveListeners();
+      if (await elapses(retryDelay(failures++), signal)) void dispatch(refetch(query));
+    },
+  });
+}
+
+/** False if it is cancelled first. A listener's own `delay` would leave its timer running. */
+function elapses(milliseconds: number, signal: AbortSignal): Promise<boolean> {
+  return new Promise((resolve) => {
+    const timer = setTimeout(() => resolve(true), milliseconds);
+    signal.addEventListener('abort', () => {
+      clearTimeout(timer);
+      resolve(false);
+    });
+  });
+}
