@@ -1,4 +1,6 @@
 import { format, subYears } from 'date-fns';
+import { PATHS } from '../backend/back-office/paths';
+import { browser, MODERATOR } from '../backend/back-office/testing/moderator';
 import { button, dialogButton, enterConversation, faultyLink, say } from './support/chat';
 import { expect, expectAccessible, test } from './support/fixtures';
 import { installAuthenticator } from './support/passkeys';
@@ -130,6 +132,27 @@ test('signing out offline ends the session once the link returns', async ({ app,
   await page.context().setOffline(false);
   await expect.poll(async () => (await member.get('/me')).status).toBe(401);
   await expect.poll(() => storedValues(page)).not.toContain(member.token);
+});
+
+test('a reinstated member is back in when the app comes to the front', async ({ app, openApp }) => {
+  const { author, finder, conversationId } = await app.pair();
+  await finder.ok('POST', '/reports', { conversationId, reason: 'minor', text: '', block: false });
+  const page = await openApp(author);
+  await expect(page.getByRole('heading', { name: /suspended/ })).toBeVisible();
+  await expect(page.getByText('contact@bottle.example')).toBeVisible();
+
+  const { visit } = browser(app.url);
+  await visit(PATHS.signIn);
+  await visit(PATHS.signIn, { email: MODERATOR });
+  await visit(PATHS.code, { code: await latestCode(app, MODERATOR) });
+  const [path] = (await visit(PATHS.queue)).html.match(/\/moderation\/cases\/[\w-]+/);
+  await visit(path, { action: 'restore', seen: 'open', note: 'An adult.' });
+  expect((await author.get('/me')).status).toBe(200);
+
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await expect(oceanTab(page)).toBeVisible();
+  await page.reload();
+  await expect(oceanTab(page)).toBeVisible();
 });
 
 test('the browser’s Back button returns to the address, as typed', async ({ openApp }) => {

@@ -16,7 +16,11 @@ export async function readToken(): Promise<string | null> {
   if (token === null) return null;
 
   const storage = createMemberStorage(token);
-  if ((await storage.get(SAVED_HERE)) ?? (await storage.get(SAVED_ME))) return token;
+  if (await storage.get(SAVED_HERE)) return token;
+  if (await storage.get(SAVED_ME)) {
+    await storage.set(SAVED_HERE, true).catch(console.error);
+    return token;
+  }
   await retireToken(token);
   await forgetToken(token);
   return null;

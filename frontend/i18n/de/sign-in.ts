@@ -30,7 +30,7 @@ export const signIn: Catalogue<typeof en.signIn> = {
       'Der lokale Modus sendet keine E-Mail. Der Code steht im Terminal, in dem Bottle läuft.',
     resend: 'Neuen Code senden',
     resent: 'Ein neuer Code ist unterwegs.',
-    delayed: 'E-Mails sind gerade langsam. Dein Code kann eine Minute brauchen.',
+    delayed: 'Die E-Mail verspätet sich. Gib ihr eine Minute.',
     spent: 'Dieser Code gilt nicht mehr. Fordere einen neuen an.',
   },
   passkey: {

@@ -28,7 +28,7 @@ export const signIn = {
     localHint: 'Local mode sends no e-mail. The code is in the terminal where Bottle is running.',
     resend: 'Send a new code',
     resent: 'A new code is on its way.',
-    delayed: 'Mail is slow right now. Your code may take a minute.',
+    delayed: 'Mail is slow. Your code may take a minute.',
     spent: 'This code no longer works. Ask for a new one.',
   },
   passkey: {

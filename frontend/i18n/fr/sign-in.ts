@@ -34,7 +34,7 @@ export const signIn: Catalogue<typeof en.signIn> = {
       'En mode local, aucun e-mail ne part. Le code s’affiche dans le terminal où tourne Bottle.',
     resend: 'Envoyer un nouveau code',
     resent: 'Un nouveau code est en route.',
-    delayed: 'Les e-mails sont lents en ce moment. Ton code peut mettre une minute.',
+    delayed: 'L’e-mail tarde un peu. Patiente une minute.',
     spent: 'Ce code n’est plus valable. Demandes-en un nouveau.',
   },
   passkey: {

@@ -29,7 +29,7 @@ export const signIn: Catalogue<typeof en.signIn> = {
       'In modalità locale non partono e-mail. Il codice è nel terminale in cui gira Bottle.',
     resend: 'Invia un nuovo codice',
     resent: 'Un nuovo codice è in arrivo.',
-    delayed: 'Le e-mail sono lente in questo momento. Il codice può metterci un minuto.',
+    delayed: 'L’e-mail tarda un po’. Aspetta un minuto.',
     spent: 'Questo codice non vale più. Chiedine uno nuovo.',
   },
   passkey: {
