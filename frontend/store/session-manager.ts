@@ -5,12 +5,13 @@ import { createSocket } from '../chat/socket';
 import type { Transport } from '../chat/transport';
 import { describeFailure } from '../i18n/describe-failure';
 import { i18n } from '../i18n/i18n';
+import { clearCache } from '../pictures/clear-cache';
 import { createMemberStorage } from '../storage/storage';
 import { forgetToken, readToken, saveToken } from '../storage/token';
 import { serverEvent, sessionStarted, socketChanged } from './events';
 import { meApi, selectConfig } from './me';
 import type { SignInOptions, SignOutNotice, Services, Suspension } from './services';
-import { sanctionChanged, signedOutSession, STATED_UNDERAGE } from './session';
+import { EXPECTED_END, sanctionChanged, signedOutSession } from './session';
 import { createSignOuts } from './sign-outs';
 import { createStore, type AppStore } from './store';
 
@@ -54,6 +55,7 @@ export async function startSessions({ fetch, transport }: Network): Promise<Sess
     underage = false,
     offerPasskey = false,
   }: Opening): Runtime {
+    clearCache();
     lifetime = new AbortController();
     const { signal } = lifetime;
     const sessionToken = sanction ? null : token;
@@ -77,12 +79,10 @@ export async function startSessions({ fetch, transport }: Network): Promise<Sess
       // In place, so that an export or a deletion under way on the sanction screen goes on.
       if (latest && sanction) return void store.dispatch(sanctionChanged(latest));
       if (latest) return replace({ token, sanction: latest });
+      if (failure.code === 'underage') return replace({ token: null, underage: true });
 
-      const isUnderage =
-        failure.code === 'underage' || (await storage.get(STATED_UNDERAGE).catch(() => false));
-      return services.account.end(
-        isUnderage ? { underage: true } : { toast: describeFailure(failure) },
-      );
+      const expected = await storage.get<SignOutNotice>(EXPECTED_END).catch(() => null);
+      return services.account.end(expected ?? { toast: describeFailure(failure) });
     }
 
     async function signOut(): Promise<void> {

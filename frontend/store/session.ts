@@ -21,8 +21,11 @@ export const signedOutSession: SessionState = {
   offerPasskey: false,
 };
 
-/** Saved before a birth date is sent: if the answer is lost, it tells why the session is gone. */
-export const STATED_UNDERAGE = 'statedUnderage';
+/**
+ * Where a call that may end the session saves its `SignOutNotice` beforehand. If its answer is
+ * lost, that is what explains the refusal of the next call, even after a restart.
+ */
+export const EXPECTED_END = 'expectedEnd';
 
 export const signOut: AppThunk = createThunk('session/signOut', (_, { extra }) =>
   extra.account.signOut(),

@@ -9,8 +9,8 @@ import { i18n } from '../i18n/i18n';
 import { passkeysAvailable } from '../passkeys/available';
 import { mePatched, refreshMe } from './me';
 import { server } from './server';
-import type { Services } from './services';
-import { STATED_UNDERAGE } from './session';
+import type { Services, SignOutNotice } from './services';
+import { EXPECTED_END } from './session';
 import { saveAwaitedCode } from './sign-in-code';
 import type { AppDispatch } from './store';
 
@@ -64,9 +64,10 @@ export const {
     saveBirthDate: build.mutation<null, { birthDate: string; underage: boolean }>({
       async queryFn({ birthDate, underage }, { dispatch }, _, call) {
         const { error } = await call(async (http, { storage }) => {
-          await storage.set(STATED_UNDERAGE, underage).catch(console.error);
+          const notice: SignOutNotice | null = underage ? { underage } : null;
+          await storage.set(EXPECTED_END, notice).catch(console.error);
           await putBirthDate(http, birthDate);
-          await storage.remove(STATED_UNDERAGE);
+          await storage.remove(EXPECTED_END);
         });
         if (!error) {
           dispatch(mePatched({ onboarding: 'verification' }));
