@@ -39,6 +39,19 @@ test('the export goes to the share sheet, and its copy goes with the session', a
   expect(file.exists).toBe(false);
 });
 
+test('an export that arrives after a sign-out is handed to nobody', async () => {
+  let answer = (_: object) => {};
+  const { services } = await open({
+    'GET /me/export': () => new Promise((resolve) => (answer = resolve)),
+  });
+  await press('button', 'Export my data');
+  await act(() => services.account.end());
+  answer({ account: {} });
+  await act(settle);
+
+  expect(new File(Paths.cache, 'bottle-data.json').exists).toBe(false);
+});
+
 test('a deletion that fails says so, and keeps the session', async () => {
   const { sessions, id } = await open({ 'DELETE /me': offline });
   await press('button', 'Delete account');
