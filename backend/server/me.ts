@@ -1,11 +1,19 @@
 import { me as meAnswer, type Me } from '@bottle/protocol/me';
+import { sql } from 'kysely';
 import { reading, type Scope } from '../context/transaction';
 import type { Topic } from '../http/topic';
-import { activeConversationId } from '../members/active-conversation';
 import type { Caller } from '../members/sessions';
 import { currentHold, latestEndedHold } from '../ocean/holds';
 import { readQuota } from '../ocean/quotas';
-import { isWatching } from '../ocean/watches';
+
+const LOOK_UPS = [
+  sql<string | null>`(select conversation_id from active_members where user_id = u.id)`.as(
+    'activeConversationId',
+  ),
+  sql<boolean>`exists (select from watches where user_id = u.id and active)`.as('watching'),
+  sql<boolean>`exists (select from bottles where held_by = u.id)`.as('mayHold'),
+  sql<boolean>`exists (select from finds where finder_id = u.id)`.as('hasFound'),
+];
 
 /** `GET /me`, which gathers from every topic. */
 export const me: Topic = {
@@ -22,18 +30,18 @@ export const me: Topic = {
 };
 
 async function describeMe(scope: Scope, caller: Caller): Promise<Me> {
-  const [user, left, conversationId, heldBottle, endedHold, watching] = await Promise.all([
+  // Every app asks this when it opens or reconnects, so the plain look-ups share one query.
+  const [{ mayHold, hasFound, ...user }, left] = await Promise.all([
     scope.db
-      .selectFrom('users')
+      .selectFrom('users as u')
       .select(['verification', 'retake', 'trust_score as trustScore', 'is_sample as isSample'])
+      .select(LOOK_UPS)
       .where('id', '=', caller.id)
       .executeTakeFirstOrThrow(),
     readQuota(scope, caller.id),
-    activeConversationId(scope, caller.id),
-    currentHold(scope, caller.id),
-    latestEndedHold(scope, caller.id),
-    isWatching(scope, caller.id),
   ]);
+  const heldBottle = mayHold ? await currentHold(scope, caller.id) : null;
+  const endedHold = hasFound && !heldBottle ? await latestEndedHold(scope, caller.id) : null;
 
   return {
     ...user,
@@ -46,9 +54,7 @@ async function describeMe(scope: Scope, caller: Caller): Promise<Me> {
       bottlesRefillAt: left.bottlesRefillAt.toISOString(),
       pickupsRefillAt: left.pickupsRefillAt.toISOString(),
     },
-    activeConversationId: conversationId,
     heldBottle,
-    endedHold: heldBottle ? null : endedHold,
-    watching,
+    endedHold,
   };
 }

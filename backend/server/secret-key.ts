@@ -57,6 +57,15 @@ async function fitsStoredData({ db, context: { secrets } }: Tx): Promise<boolean
     .select(['case_id as owner', 'picture as sealed'])
     .limit(SAMPLES)
     .execute();
+  const rejoined = await db
+    .selectFrom('standings')
+    .innerJoin('users as former', 'former.id', 'user_id')
+    .innerJoin('users as current', 'current.mailbox_id', 'former.mailbox_id')
+    .select(['address_hash', 'current.email'])
+    .where('current.email', 'is not', null)
+    .$narrowType<{ email: string }>()
+    .limit(SAMPLES)
+    .execute();
 
   function opens({ owner, sealed }: { owner: string; sealed: Buffer }): boolean {
     try {
@@ -67,6 +76,9 @@ async function fitsStoredData({ db, context: { secrets } }: Tx): Promise<boolean
     }
   }
 
-  const fits = [...templates, ...pictures].map(opens);
+  const fits = [
+    ...[...templates, ...pictures].map(opens),
+    ...rejoined.map((row) => row.address_hash === secrets.fingerprint('standing', row.email)),
+  ];
   return fits.length === 0 || fits.includes(true);
 }

@@ -12,6 +12,9 @@ import { createJobs } from './jobs';
 import { checkSecretKey } from './secret-key';
 import { TOPICS } from './topics';
 
+/** Connections that may wait to be accepted. Past Node's 511, each retries after ever longer pauses. */
+const BACKLOG = 8192;
+
 /** What differs between production, local mode and tests. */
 export interface Parts extends Pick<Context, 'settings' | 'clock' | 'mailer' | 'push' | 'log'> {
   extraTopics: Topic[];
@@ -87,7 +90,7 @@ export async function startServer({
 }
 
 async function listen(app: Api, { host, port }: Settings): Promise<void> {
-  await app.listen({ host, port }).catch((error: NodeJS.ErrnoException) => {
+  await app.listen({ host, port, backlog: BACKLOG }).catch((error: NodeJS.ErrnoException) => {
     if (error.code === 'EADDRINUSE') {
       throw new StartupError(`Port ${port} is in use. Stop what is using it, or set PORT.`);
     }

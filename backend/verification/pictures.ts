@@ -10,7 +10,7 @@ const HEIC = /^.{4}ftyp(?:hei[cxms]|hev[cxms]|m[is]f1)/s;
 
 const MB = 1024 * 1024;
 /** The memory that decoding one picture may take. */
-const MOST_TO_DECODE = 128 * MB;
+const MOST_TO_DECODE = 100 * MB;
 /** Measured: libvips keeps up to this many rows of a picture that it reads from top to bottom. */
 const ROWS_IN_MEMORY = 2000;
 

@@ -3,21 +3,21 @@ import { MAX_PICTURE_BYTES, MAX_PICTURE_PIXELS } from '@bottle/protocol/limits';
 import type { PictureCause } from '@bottle/protocol/verification';
 import multipart from '@fastify/multipart';
 import type { FastifyRequest } from 'fastify';
+import pLimit from 'p-limit';
 import { RateLimiterMemory, type RateLimiterRes } from 'rate-limiter-flexible';
 import type { Context } from '../context/context';
 import type { Api } from '../http/topic';
 import { Refusal, TryLater } from '../platform/errors';
-import { ModelsBusy } from './models/model-thread';
+import { ModelsBusy, modelsOf } from './models/model-thread';
 import { cleanPicture } from './pictures';
 
 const UPLOADS = { points: 60, duration: 10 * 60 };
 /** Room for a form's boundaries and headers. */
 const FORM_OVERHEAD = 64 * 1024;
 
-/** Large uploads share this many bytes. What the app has shrunk is never refused for them. */
-const MOST_IN_MEMORY = 17 * MAX_PICTURE_BYTES;
-const ALWAYS_FITS = 1024 * 1024;
-let bytesInMemory = 0;
+/** Larger uploads wait their turn unread. What the app has shrunk never waits behind them. */
+const SMALL_UPLOAD = 1024 * 1024;
+const largeUploads = pLimit(2);
 
 const REFUSALS: Record<PictureCause, [ErrorCode, string]> = {
   not_a_picture: ['invalid', 'That file is not a picture. Send a JPEG, PNG or WebP.'],
@@ -59,7 +59,8 @@ export async function pictureReader(
   let cleaning = 0;
 
   async function cleanAll(files: Buffer[]): Promise<Buffer[]> {
-    if (form.waitsForModels && cleaning >= 23) throw new ModelsBusy();
+    // One place is left for the face check that may be next.
+    if (form.waitsForModels && cleaning >= modelsOf(context).room - 1) throw new ModelsBusy();
     cleaning += 1;
     try {
       const pictures: Buffer[] = [];
@@ -80,9 +81,9 @@ export async function pictureReader(
         throw new TryLater('rate_limited', 'Too many pictures. Wait a while.', msBeforeNext / 1000);
       });
     }
-    const [first, ...others] = await withRoomFor(sizeOf(request, form), async () =>
-      cleanAll(await readFiles(request, form)),
-    );
+    const read = (): Promise<Buffer[]> => readFiles(request, form).then(cleanAll);
+    const isLarge = sizeOf(request, form) > SMALL_UPLOAD;
+    const [first, ...others] = await (isLarge ? largeUploads(read) : read());
     if (!first || others.length + 1 !== form.count) throw malformed(form);
     return [first, ...others];
   };
@@ -96,14 +97,9 @@ function sizeOf({ headers }: FastifyRequest, form: Form): number {
   return size;
 }
 
-async function withRoomFor<Result>(bytes: number, read: () => Promise<Result>): Promise<Result> {
-  if (bytes <= ALWAYS_FITS) return read();
-  if (bytesInMemory + bytes > MOST_IN_MEMORY) throw new ModelsBusy();
-  bytesInMemory += bytes;
-  return read().finally(() => (bytesInMemory -= bytes));
-}
-
 async function readFiles(request: FastifyRequest, form: Form): Promise<Buffer[]> {
+  // Its sender left while it waited, and reading it would never end.
+  if (request.raw.destroyed) throw malformed(form);
   const files: Buffer[] = [];
   try {
     for await (const part of request.files()) {

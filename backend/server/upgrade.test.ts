@@ -1,0 +1,122 @@
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
+import { signIn } from '../accounts/testing/sign-in';
+import { browser } from '../back-office/testing/moderator';
+import { startStandIn } from '../local/start';
+import { hoursAfter } from '../platform/calendar';
+import { connect } from '../realtime/testing/socket';
+import { httpClient } from '../testing/client';
+import { scratchFolder } from '../testing/folder';
+import { TEST_DATABASE_URL } from '../testing/postgres';
+import { newDatabase } from '../testing/process-in-test';
+import { loadAndUpgrade, readReleasedData, RELEASED_KEY } from './testing/released-data';
+
+const released = readReleasedData();
+const rowsOf = (table) => released.dump.tables.find(({ name }) => name === table).rows;
+
+const DATABASES = {
+  PGlite: async () => ({ DATA_DIR: scratchFolder() }),
+  ...(TEST_DATABASE_URL && { PostgreSQL: async () => ({ DATABASE_URL: await newDatabase() }) }),
+};
+
+/** Gives a function that runs `work` on a server of the upgraded database, started with a key. */
+async function upgraded(engine) {
+  const database = await DATABASES[engine]();
+  await loadAndUpgrade(database, released);
+  vi.useFakeTimers({ toFake: ['Date'], now: new Date(released.now) });
+  onTestFinished(() => void vi.useRealTimers());
+
+  return async (settings, work = async () => {}) => {
+    const errors = [];
+    const server = await startStandIn(
+      { ...database, ...settings, PORT: '0', LOG_LEVEL: 'error' },
+      { print() {}, scheduled: false, logTo: { write: (line) => errors.push(line) } },
+    );
+    await server.idle();
+    await work(server).finally(server.close);
+    expect(errors).toEqual([]);
+  };
+}
+
+async function casePages({ url }) {
+  const office = browser(url);
+  for (const [name, value] of released.moderatorCookies) office.cookies.set(name, value);
+  const pages = [];
+  for (const { id } of rowsOf('cases')) pages.push(await office.visit(`/moderation/cases/${id}`));
+  expect(new Set(pages.map(({ status }) => status))).toEqual(new Set([200]));
+  return pages.map(({ html }) => html).join();
+}
+
+describe.each(Object.keys(DATABASES))(
+  'data written by 0.1.0, on %s',
+  { timeout: 240_000 },
+  (engine) => {
+    test('opens whole, and the upgrade sends nothing and closes nothing', async () => {
+      const run = await upgraded(engine);
+      await run({ SECRET_KEY: RELEASED_KEY }, async (server) => {
+        const {
+          url,
+          context: { db },
+        } = server;
+        const as = (name) => httpClient(url, released.tokens[name]);
+
+        for (const { name, path, answer } of released.answers) {
+          expect.soft(await as(name).get(path), `${name}: ${path}`).toMatchObject(answer);
+        }
+        const { token, code } = released.pendingCode;
+        await httpClient(url, token).ok('POST', '/auth/email-code/confirm', { code });
+
+        const pages = await casePages(server);
+        for (const words of ['Evidence that stays', 'Homework calls', 'Fedpol', 'Western Union']) {
+          expect(pages.includes(words), words).toBe(true);
+        }
+
+        server.clock.set(hoursAfter(server.clock.now(), 23));
+        await server.runJobs();
+        await server.idle();
+        expect(rowsOf('users').flatMap(({ email }) => server.mailbox.read(email ?? '-'))).toEqual(
+          [],
+        );
+        expect(server.push.sent).toEqual([]);
+        for (const table of ['conversations', 'cases', 'reports']) {
+          expect(new Set(await db.selectFrom(table).select(['id', 'state']).execute())).toEqual(
+            new Set(rowsOf(table).map(({ id, state }) => ({ id, state }))),
+          );
+        }
+
+        const name = 'unanswered for a month: author';
+        const { activeConversationId } = await as(name).ok('GET', '/me');
+        const socket = await connect({ url, token: released.tokens[name] });
+        expect(await socket.say(activeConversationId, 'Hello')).toMatchObject({ messageCount: 2 });
+
+        const { banned, confirmed } = released.formerAddresses;
+        expect((await (await signIn(url, banned)).get('/me')).code).toBe('banned');
+        expect((await (await signIn(url, confirmed)).ok('GET', '/me')).trustScore).toBe(50);
+      });
+    });
+
+    test('is refused with another key, until the first is declared lost', async () => {
+      const run = await upgraded(engine);
+      const SECRET_KEY = 'another key, which is long enough too';
+
+      // Before a check of the key has been stored, and after.
+      await expect(run({ SECRET_KEY })).rejects.toThrow("SECRET_KEY isn't the key");
+      await run({ SECRET_KEY: RELEASED_KEY });
+      const refusal = await run({ SECRET_KEY }).catch(String);
+      const [, REPLACE_LOST_KEY] = /REPLACE_LOST_KEY=(\w+)/.exec(refusal);
+
+      await run({ SECRET_KEY, REPLACE_LOST_KEY }, async (server) => {
+        const as = (name) => httpClient(server.url, released.tokens[name]);
+        await casePages(server);
+        expect(await as('lea').ok('GET', '/me/export')).toMatchObject({
+          account: { verification: 'passed' },
+          faceCheck: { hasTemplate: false },
+        });
+        await as('in-review').ok('POST', '/me/verification', { consent: true });
+      });
+      await run({ SECRET_KEY });
+      await expect(run({ SECRET_KEY: RELEASED_KEY, REPLACE_LOST_KEY })).rejects.toThrow(
+        'SECRET_KEY',
+      );
+    });
+  },
+);
