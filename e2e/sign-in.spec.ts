@@ -146,7 +146,7 @@ test('a reinstated member is back in when the app comes to the front', async ({ 
   await visit(PATHS.signIn, { email: MODERATOR });
   await visit(PATHS.code, { code: await latestCode(app, MODERATOR) });
   const [path] = (await visit(PATHS.queue)).html.match(/\/moderation\/cases\/[\w-]+/);
-  await visit(path, { action: 'restore', seen: 'open', note: 'An adult.' });
+  await visit(path, { action: 'dismiss', seen: 'open', note: 'An adult.' });
   expect((await author.get('/me')).status).toBe(200);
 
   await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));

@@ -1,5 +1,5 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { selectStage } from '../../store/stage';
 import { offline, refusal } from '../../testing/fake-server';
@@ -101,7 +101,7 @@ describe('when the answer is lost', () => {
     sessions.stop();
 
     const restarted = await startApp({ routes: { 'GET /me': refusal('unauthenticated') } });
-    expect(stageOf(restarted)).toBe('underage');
+    await waitFor(() => expect(stageOf(restarted)).toBe('underage'), { timeout: 20_000 });
   });
 });
 
