@@ -10,7 +10,7 @@ import { CaseFile } from './pages/case-file';
 import { Lines } from './pages/conversation';
 import { renderPage } from './replies';
 
-const MESSAGES_A_PART = 50;
+const MESSAGES_A_PART = 20;
 
 /** Members' text is escaped, so it can't hold this. */
 const LINES_GO_HERE = <template id="lines" />;

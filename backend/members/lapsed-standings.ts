@@ -41,14 +41,23 @@ async function dropLapsedParts(tx: Tx, memberId: string): Promise<void> {
   } else await forget(tx, memberId);
 }
 
-/** Whatever ends a sanction or a block sets `check_at` again. */
+/** Whatever ends a block, a case or a sanction sets `check_at` again. */
 async function isStillNeeded(tx: Tx, memberId: string): Promise<boolean> {
-  const blocked = await tx.db
-    .selectFrom('blocks')
-    .select('blocker_id')
-    .where('blocked_id', 'in', accountsOf(memberId))
-    .executeTakeFirst();
-  return blocked !== undefined || (await mailboxStanding(tx, memberId)).status !== 'active';
+  const { rows } = await sql`
+    select true from blocks where blocked_id in ${accountsOf(memberId)}
+    union all
+    select true from cases where subject_id in ${accountsOf(memberId)} and state in ('open', 'escalated')
+    limit 1`.execute(tx.db);
+  return rows.length > 0 || (await mailboxStanding(tx, memberId)).status !== 'active';
+}
+
+/** Has the next run look again at what a deleted account left behind. */
+export async function recheckStanding({ db, now }: Tx, memberId: string): Promise<void> {
+  await db
+    .updateTable('standings')
+    .set({ check_at: now })
+    .where('user_id', '=', memberId)
+    .execute();
 }
 
 /** Drops the hash, and with a mailbox's last one the link to its deleted accounts. */

@@ -91,6 +91,16 @@ onBothDatabases('a mailbox', (app) => {
     },
   );
 
+  test('a ban reaches it even when the case is decided long after the deletion', async () => {
+    const { author, finder, conversationId } = await app.pair();
+    await finder.ok('POST', '/reports', { conversationId, reason: 'scam' });
+    await author.ok('DELETE', '/me');
+    await app.wait(120 * DAY_MS);
+    await (await moderator(app)).decideFirst('ban');
+    await app.wait(DAY_MS);
+    expect(await refusalAt(author.email)).toBe('banned');
+  });
+
   test('a block also shields the blocker’s other spelling', async () => {
     const { offender } = await blocked();
     await (await joinAs(app, 'lea+2@example.ch')).throw();

@@ -3,6 +3,7 @@ import { eraseSettledCases } from '../cases/personal-data';
 import { deleteRowsOf, type PersonalData } from '../context/personal-data';
 import type { Tx } from '../context/transaction';
 import { CREATED_AT } from '../database/instants';
+import { recheckStanding } from '../members/lapsed-standings';
 import { accountsOf } from '../members/mailboxes';
 import { eraseTrustChanges } from '../trust/personal-data';
 import { listWarnings } from './warnings';
@@ -20,6 +21,7 @@ export async function eraseDeletedParties(tx: Tx, subjectId: string): Promise<vo
     await eraseSettledCases(tx, id);
     await eraseTrustChanges(tx, id);
     await eraseReportsAndWarnings(tx, id);
+    await recheckStanding(tx, id);
   }
 }
 

@@ -51,7 +51,7 @@ export function FaceCheckForm({ viewer, file: { record }, draft }: MemberProps):
         </button>
         {!record.deleted && (
           <button class="button outline" name="action" value="pass">
-            Pass without a new check
+            Pass
           </button>
         )}
       </Form>
