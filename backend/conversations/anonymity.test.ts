@@ -1,6 +1,7 @@
 import { LANGUAGES } from '@bottle/protocol/languages';
 import { randomBytes, randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
+import { moderator } from '../back-office/testing/moderator';
 import { NOTICE_KINDS } from '../notices/tables';
 import { WORDS } from '../notices/words';
 import { HOUR_MS } from '../platform/calendar';
@@ -124,6 +125,9 @@ onBothDatabases('anonymity', (app) => {
       const [{ id: bottleId }] = await me.bottles();
       await me.ok('DELETE', `/bottles/${bottleId}`);
       const { other, id, theirs } = await meet();
+      await silent.other.ok('POST', '/reports', { conversationId: silent.id, reason: 'minor' });
+      await (await moderator(app)).decideFirst('dismiss');
+      await app.wait(2 * HOUR_MS);
       const mine = await connect(me);
       for (const socket of [mine, mine, theirs, mine, theirs, theirs])
         await socket.say(id, 'A window');
