@@ -1,9 +1,10 @@
 import type { Context } from '../context/context';
 import { reading, transact } from '../context/transaction';
+import { inBatches } from '../platform/batches';
 import { Refusal } from '../platform/errors';
 import { markReturned } from './absence';
 import { describeStanding } from './sanction-words';
-import { findCaller, type Caller } from './sessions';
+import { findCallers, type Caller } from './sessions';
 
 /**
  * Who may call a route: `public` is anyone, `signed_in` includes the suspended and the banned,
@@ -21,7 +22,7 @@ export async function admit(
   token: string | null,
   access: Exclude<Access, 'public'>,
 ): Promise<Caller> {
-  const caller = token === null ? null : await findCaller(reading(context), token);
+  const caller = token === null ? null : await findCaller(context, token);
   if (!caller || caller.status === 'deleted') {
     throw new Refusal('unauthenticated', 'Sign in to continue.');
   }
@@ -33,6 +34,16 @@ export async function admit(
     throw new Refusal('onboarding_incomplete', `Finish getting in first: ${caller.onboarding}.`);
   }
   return caller;
+}
+
+const lookUps = new WeakMap<Context, (tokens: string[]) => ReturnType<typeof findCallers>>();
+
+/** Calls that arrive together share one query, which halves the work when all apps reconnect. */
+async function findCaller(context: Context, token: string): Promise<Caller | undefined> {
+  const lookUp =
+    lookUps.get(context) ?? inBatches((tokens: string[]) => findCallers(reading(context), tokens));
+  lookUps.set(context, lookUp);
+  return (await lookUp([token])).get(token);
 }
 
 function sanctioned(context: Context, status: 'suspended' | 'banned', caller: Caller): Refusal {

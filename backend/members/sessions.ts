@@ -32,32 +32,38 @@ export async function endSession(tx: Tx, { id, sessionId }: Caller): Promise<voi
   await dropAbandonedDrafts(tx, [id]);
 }
 
-export async function findCaller({ db, now }: Scope, token: string): Promise<Caller | null> {
-  const { rows } = await sql<Caller & { lastUsedAt: Date }>`
+/** The callers behind those of these tokens that are still good. */
+export async function findCallers(
+  { db, now }: Scope,
+  tokens: string[],
+): Promise<Map<string | undefined, Caller>> {
+  const { rows } = await sql<Caller & { lastUsedAt: Date; place: number }>`
     select u.id, s.id as "sessionId", u.status, u.sanction, u.awaited,
-      s.last_used_at as "lastUsedAt",
+      s.last_used_at as "lastUsedAt", place,
       case
         when u.birth_date is null then 'birth_date'
         when u.verification <> 'passed' then 'verification'
         when p.first_name is null or p.photo is null then 'profile'
         else 'complete'
       end as onboarding
-    from sessions s
+    from unnest(${tokens.map(hashToken)}::bytea[]) with ordinality as asked (token_hash, place)
+    join sessions s using (token_hash)
     join users u on u.id = s.user_id
     left join profiles p on p.user_id = u.id
-    where s.token_hash = ${hashToken(token)} and s.last_used_at > ${idleCutoff(now)}`.execute(db);
-  if (!rows[0]) return null;
+    where s.last_used_at > ${idleCutoff(now)}`.execute(db);
 
-  const { lastUsedAt, ...caller } = rows[0];
-  // Hourly is precise enough for a limit in days, and spares a write on every call.
-  if (now.getTime() - lastUsedAt.getTime() > HOUR_MS) {
-    await db
-      .updateTable('sessions')
-      .set({ last_used_at: now })
-      .where('id', '=', caller.sessionId)
-      .execute();
+  // Hourly is precise enough for a limit in days, and needn't wait for the disk or for a lock.
+  const stale = rows.filter(({ lastUsedAt }) => now.getTime() - lastUsedAt.getTime() > HOUR_MS);
+  if (stale.length > 0) {
+    await sql`
+      update sessions set last_used_at = ${now}
+      where id = any(array(
+        select id from sessions where id = any(${stale.map((row) => row.sessionId)}::uuid[])
+        for no key update skip locked
+      ))
+      returning set_config('synchronous_commit', 'off', true)`.execute(db);
   }
-  return caller;
+  return new Map(rows.map((row) => [tokens[row.place - 1], row]));
 }
 
 /** Those of these sessions that haven't ended, and whose member hasn't been shut out. */
