@@ -3,6 +3,7 @@ import type { TrustEntry } from '@bottle/protocol/trust';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { LinkButton } from '../../components/link-button';
 import { Row } from '../../components/row';
 import { Screen } from '../../components/screen';
 import { ErrorState, LoadingState } from '../../components/states';
@@ -89,6 +90,10 @@ export function TrustScreen({ navigation }: ScreenProps<'Trust'>): ReactElement 
           />
         ))}
       </Section>
+      <LinkButton
+        label={t('sanction.rules')}
+        onPress={() => navigation.navigate('Page', { page: 'rules' })}
+      />
     </Screen>
   );
 }

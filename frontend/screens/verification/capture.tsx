@@ -44,6 +44,7 @@ export function Capture({ steps, onBack }: CaptureProps): ReactElement {
     if (frames.length + 1 === steps.length) await send([...frames, frame]);
   }
 
+  const hasError = failure !== null || camera.state === 'failed' || camera.state === 'sideways';
   const isComplete = frames.length === steps.length;
   const footer = failure ? (
     // Frames that the server refused are no use; those that never reached it can be sent again.
@@ -92,9 +93,11 @@ export function Capture({ steps, onBack }: CaptureProps): ReactElement {
         onCameraReady={camera.onReady}
         onMountError={camera.onError}
       />
-      <Text centred colour="hint">
-        {t(`steps.${step}.hint`)}
-      </Text>
+      {!hasError && (
+        <Text centred colour="hint">
+          {t(`steps.${step}.hint`)}
+        </Text>
+      )}
     </Screen>
   );
 }
