@@ -9,6 +9,11 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
+  projects: [
+    { name: 'chromium', testIgnore: 'webkit.spec.ts' },
+    // Playwright only runs these. They drive the system's WebKit through WebDriver.
+    { name: 'webkit', testMatch: 'webkit.spec.ts' },
+  ],
   use: {
     launchOptions: { executablePath: findBrowser() },
     viewport: { width: 390, height: 844 },
@@ -16,6 +21,8 @@ export default defineConfig({
     timezoneId: 'Europe/Zurich',
     // A still sea leaves the processor to the test. Tests of motion ask for `no-preference`.
     contextOptions: { reducedMotion: 'reduce' },
+    // Routes don't see what a service worker answers. Its own tests allow it.
+    serviceWorkers: 'block',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
   },

@@ -9,6 +9,11 @@ export function findBrowser(): string | undefined {
   );
 }
 
+/** Safari's engine, and a screen for it. */
+export function hasWebKit(): boolean {
+  return ['WebKitWebDriver', 'xvfb-run'].every(findOnPath);
+}
+
 export function ensureBrowser(): boolean {
   if (findBrowser()) return true;
 

@@ -1,4 +1,4 @@
-import { ensureBrowser } from './browser';
+import { ensureBrowser, hasWebKit } from './browser';
 import { findPostgres, startPostgres } from './postgres';
 import { run } from './shell';
 
@@ -16,6 +16,13 @@ async function serverTests(): Promise<boolean> {
   return passed;
 }
 
+function webKitTests(): boolean {
+  if (hasWebKit())
+    return run('npm run --silent build') && run('xvfb-run -a playwright test --project webkit');
+  console.log("WebKit's tests need Debian's webkit2gtk-driver and xvfb, so they didn't run.");
+  return !process.env.CI;
+}
+
 const STEPS: Record<string, () => boolean | Promise<boolean>> = {
   lint: () => run('eslint . --max-warnings 0') && run('prettier --check . --log-level warn'),
   types: () => run('tsc') && run('tsc -p frontend'),
@@ -23,7 +30,9 @@ const STEPS: Record<string, () => boolean | Promise<boolean>> = {
   package: () => run('tsx scripts/check-package.ts'),
   server: serverTests,
   app: () => run('npm exec --workspace frontend -- jest'),
-  browser: () => ensureBrowser() && run('npm run --silent build') && run('playwright test'),
+  browser: () =>
+    ensureBrowser() && run('npm run --silent build') && run('playwright test --project chromium'),
+  webkit: webKitTests,
 };
 
 const wanted = process.argv.slice(2);
