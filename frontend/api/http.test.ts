@@ -130,3 +130,14 @@ test('follows the server’s time, whatever the phone’s clock is set to', asyn
 
   expect(new Date(clock.now()).toISOString()).toBe('2030-05-01T10:00:05.000Z');
 });
+
+test.each([
+  [200, ''],
+  [200, '{"trustSco'],
+  [409, ''],
+])('a %i cut short at %j is a lost answer, never a success', async (status, body) => {
+  const headers = { 'content-type': 'application/json; charset=utf-8' };
+  const { http } = answering(() => new Response(body, { status, headers }));
+
+  await expect(http.get('/me')).rejects.toHaveProperty('failure', { code: 'offline' });
+});

@@ -38,13 +38,15 @@ export function bearer(token: string): Record<string, string> {
 
 export function createHttp({ fetch, clock, token, language, onRefused }: HttpSettings): Http {
   /** The time-out covers the body too: a link can stall after the headers. */
-  async function exchange(url: string, init: RequestInit): Promise<[Response, string]> {
+  async function exchange(url: string, init: RequestInit): Promise<[Response, unknown]> {
     const abort = new AbortController();
     const timer = setTimeout(() => abort.abort(), REQUEST_TIMEOUT_MS);
     try {
       const response = await fetch(url, { ...init, signal: abort.signal });
       clock.sync(response.headers.get(SERVER_TIME_HEADER) ?? '');
-      return [response, await response.text()];
+      const answer = parseJson(await response.text());
+      if (isCut(response, answer)) throw new Error('The connection broke during the answer.');
+      return [response, answer];
     } catch {
       throw new RequestError({ code: abort.signal.aborted ? 'timeout' : 'offline' });
     } finally {
@@ -60,7 +62,7 @@ export function createHttp({ fetch, clock, token, language, onRefused }: HttpSet
   ): Promise<Answer> {
     const sentToken = options.token ?? token;
     const isJson = body !== undefined && !(body instanceof FormData);
-    const [response, text] = await exchange(serverUrl(path) + queryString(options.query), {
+    const [response, answer] = await exchange(serverUrl(path) + queryString(options.query), {
       method,
       body: isJson ? JSON.stringify(body) : body,
       headers: {
@@ -70,7 +72,6 @@ export function createHttp({ fetch, clock, token, language, onRefused }: HttpSet
       },
     });
 
-    const answer = parseJson(text);
     if (response.ok && answer !== NOT_JSON) return answer as Answer;
 
     const failure = readFailure(response, answer);
@@ -93,6 +94,7 @@ function queryString(query: RequestOptions['query'] = {}): string {
   return pairs.length > 0 ? `?${pairs.join('&')}` : '';
 }
 
+const NO_CONTENT = 204;
 const NOT_JSON = Symbol('not JSON');
 
 function parseJson(text: string): unknown {
@@ -101,6 +103,13 @@ function parseJson(text: string): unknown {
   } catch {
     return NOT_JSON;
   }
+}
+
+/** On Android, Expo's `fetch` gives what it has read of a body when the connection breaks. */
+function isCut(response: Response, answer: unknown): boolean {
+  if (response.status === NO_CONTENT) return false;
+  const isJson = response.headers.get('content-type')?.includes('json') ?? false;
+  return answer === undefined ? response.ok || isJson : isJson && answer === NOT_JSON;
 }
 
 function readFailure(response: Response, answer: unknown): Failure {
