@@ -1,24 +1,36 @@
-import { loadAsync } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState, useSyncExternalStore, type ReactElement } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { Platform } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { webSocketTransport } from './chat/web-socket-transport';
 import { ICON_FONT } from './components/icon';
 import { Providers } from './components/providers';
 import { restoreLanguage } from './i18n/language';
+import { forgetAddress } from './navigation/browser-history';
+import { prefetchMemberScreens } from './navigation/lazy-screen';
 import { Navigator } from './navigation/navigator';
+import { CrashScreen } from './screens/crash/crash-screen';
+import { readToken } from './storage/token';
 import { appResumed } from './store/events';
 import { watchResume } from './store/resume';
 import { startSessions, type SessionManager } from './store/session-manager';
 import { FONT_FILES } from './theme/fonts';
+import { loadFonts } from './theme/load-fonts';
 
 void SplashScreen.preventAutoHideAsync();
 
+const PATIENCE_MS = 5000;
+
 async function start(): Promise<SessionManager> {
+  if (Platform.OS === 'web' && (await readToken().catch(() => null))) prefetchMemberScreens();
   const [sessions] = await Promise.all([
     startSessions({ fetch: (url, init) => fetch(url, init), transport: webSocketTransport }),
     // The app is usable in a fallback font or language, so neither may stop it.
-    Promise.allSettled([loadAsync({ ...FONT_FILES, ...ICON_FONT }), restoreLanguage()]),
+    Promise.race([
+      Promise.allSettled([loadFonts({ ...FONT_FILES, ...ICON_FONT }), restoreLanguage()]),
+      new Promise((resolve) => setTimeout(resolve, PATIENCE_MS)),
+    ]),
   ]);
   return sessions;
 }
@@ -41,8 +53,14 @@ function Session({ sessions }: { sessions: SessionManager }): ReactElement {
   useEffect(() => watchResume(() => runtime.store.dispatch(appResumed())), [runtime]);
 
   return (
-    <Providers key={runtime.id} runtime={runtime}>
-      <Navigator />
-    </Providers>
+    <ErrorBoundary
+      key={runtime.id}
+      onReset={forgetAddress}
+      fallbackRender={({ resetErrorBoundary }) => <CrashScreen onRestart={resetErrorBoundary} />}
+    >
+      <Providers runtime={runtime}>
+        <Navigator />
+      </Providers>
+    </ErrorBoundary>
   );
 }

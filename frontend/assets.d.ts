@@ -4,3 +4,7 @@ declare module '*.woff2' {
   const asset: number;
   export default asset;
 }
+
+declare module '*.ttf' {
+  export { default } from '*.woff2';
+}

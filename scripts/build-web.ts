@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { readFile, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
+import { join, sep } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
 import { ROOT, run } from './shell';
@@ -9,6 +9,7 @@ import { ROOT, run } from './shell';
 const BUILD = join(ROOT, 'frontend/dist');
 const STAMP = join(BUILD, '.sources');
 const NOT_SOURCE = /^(node_modules|dist|ios|android|testing|\..*|.*\.test\.tsx?)$/;
+const TOOLS = ['package-lock.json', 'scripts/build-web.ts', 'scripts/service-worker.ts'];
 const COMPRESSIBLE = /\.(js|css|html|ttf|ico|svg)$/;
 
 function filesIn(folder: string, skipped?: RegExp): string[] {
@@ -23,10 +24,20 @@ function filesIn(folder: string, skipped?: RegExp): string[] {
 function hashSources(): string {
   const sources = ['frontend', 'protocol'].flatMap((name) => filesIn(join(ROOT, name), NOT_SOURCE));
   const hash = createHash('sha256');
-  for (const path of [...sources.sort(), join(ROOT, 'package-lock.json')]) {
+  for (const path of [...sources.sort(), ...TOOLS.map((name) => join(ROOT, name))]) {
     hash.update(path.slice(ROOT.length)).update(readFileSync(path));
   }
   return hash.digest('hex');
+}
+
+/** Else the browser would learn of the fonts only once the app's script has run. */
+function preloadFonts(): void {
+  const links = filesIn(BUILD)
+    .filter((path) => /\.(woff2|ttf)$/.test(path))
+    .map((path) => path.slice(BUILD.length).replaceAll(sep, '/'))
+    .map((href) => `<link rel="preload" as="font" href="${href}" crossorigin />`);
+  const page = join(BUILD, 'index.html');
+  writeFileSync(page, readFileSync(page, 'utf8').replace('</head>', `${links.join('')}</head>`));
 }
 
 /** Once here, so that the server spends nothing on it. */
@@ -47,6 +58,10 @@ if (!existsSync(STAMP) || readFileSync(STAMP, 'utf8') !== sources) {
     npm_config_global: 'false',
   });
   if (!built) process.exit(1);
+
+  preloadFonts();
+  // Workbox takes seconds to import, which a start with nothing to build shouldn't wait for.
+  await (await import('./service-worker')).writeServiceWorker(BUILD);
 
   const compressible = filesIn(BUILD).filter((path) => COMPRESSIBLE.test(path));
   await Promise.all(compressible.map(compress));

@@ -1,11 +1,12 @@
+import { APP_PATHS } from '@bottle/protocol/wire';
 import files from '@fastify/static';
 import { fileURLToPath } from 'node:url';
 import type { Topic } from '../http/topic';
 
 const BUILD = fileURLToPath(new URL('../../frontend/dist/', import.meta.url));
-const NAMED_BY_CONTENT = /[.-][0-9a-f]{32}[.@]/;
+export const NAMED_BY_CONTENT = /[.-][0-9a-f]{32}[.@]/;
 
-/** The web build of the app, at `/`. */
+/** The web build of the app, at `/` and at its screens' addresses. */
 export const webApp: Topic = {
   async unguarded(app) {
     await app.register(files, {
@@ -22,5 +23,8 @@ export const webApp: Topic = {
         );
       },
     });
+    for (const path of APP_PATHS.filter((path) => path !== '/')) {
+      app.get(path, { schema: { hide: true } }, (_, reply) => reply.sendFile('index.html'));
+    }
   },
 };

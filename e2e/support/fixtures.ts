@@ -25,6 +25,8 @@ function controls(url: string) {
 }
 
 interface WindowOptions extends BrowserContextOptions {
+  /** The address to open, by default `/`. */
+  path?: string;
   /** Runs before the app loads: for routes, init scripts and the like. */
   prepare?(page: Page): Promise<unknown>;
 }
@@ -61,7 +63,7 @@ export const test = base.extend<Fixtures, { server: ServerProcess }>({
     const faults: string[] = [];
     const contexts = [];
 
-    await use(async (member, { prepare, ...options } = {}) => {
+    await use(async (member, { path = '/', prepare, ...options } = {}) => {
       const localStorage = member ? [{ name: 'bottle.token', value: member.token }] : [];
       const context = await browser.newContext({
         baseURL: app.url,
@@ -78,7 +80,7 @@ export const test = base.extend<Fixtures, { server: ServerProcess }>({
 
       const page = await context.newPage();
       await prepare?.(page);
-      await page.goto('/');
+      await page.goto(path);
       return page;
     });
 

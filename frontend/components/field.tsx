@@ -99,7 +99,7 @@ const useStyles = themedStyles(({ colours }) => ({
     outlineWidth: 0,
   },
   multiline: {
-    minHeight: 120,
+    minHeight: 100,
     paddingVertical: SPACE.m,
     lineHeight: TYPE.body.lineHeight,
     textAlignVertical: 'top',

@@ -1,11 +1,14 @@
-import Feather from '@expo/vector-icons/Feather';
+// The set's font and names only. Its component brings buttons and touchables that nothing here uses.
+import feather from '@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Feather.ttf';
+import GLYPHS from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Feather.json';
 import type { ReactElement } from 'react';
+import { Text } from 'react-native';
 import type { ColourName } from '../theme/colours';
 import { useTheme } from '../theme/theme';
 
-export type IconName = keyof typeof Feather.glyphMap;
+export type IconName = keyof typeof GLYPHS;
 
-export const ICON_FONT = Feather.font;
+export const ICON_FONT = { feather };
 
 interface IconProps {
   name: IconName;
@@ -16,5 +19,13 @@ interface IconProps {
 /** Always decorative: the control around it carries the label. */
 export function Icon({ name, size = 22, colour = 'text' }: IconProps): ReactElement {
   const { colours } = useTheme();
-  return <Feather aria-hidden name={name} size={size} color={colours[colour]} />;
+  return (
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      style={{ fontFamily: 'feather', fontSize: size, color: colours[colour], userSelect: 'none' }}
+    >
+      {String.fromCodePoint(GLYPHS[name])}
+    </Text>
+  );
 }

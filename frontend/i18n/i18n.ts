@@ -2,6 +2,7 @@ import './plural-rules';
 import type { Language } from '@bottle/protocol/languages';
 import { createInstance, type BackendModule } from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import { reloadIfUpgraded } from '../browser/upgrade';
 import { TRANSLATIONS } from './catalogues';
 import * as en from './en';
 import { formatDate } from './typeset';
@@ -10,7 +11,9 @@ const translations: BackendModule = {
   type: 'backend',
   init: () => undefined,
   async read(language, topic) {
-    const catalogue = await TRANSLATIONS.get(language as Language)?.load();
+    const catalogue = await TRANSLATIONS.get(language as Language)
+      ?.load()
+      .catch(reloadIfUpgraded);
     return catalogue?.[topic as keyof typeof en];
   },
 };

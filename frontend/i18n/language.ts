@@ -13,9 +13,16 @@ export const LANGUAGE_NAMES = [...TRANSLATIONS].map(([language, { name }]) => ({
 
 let choice: Language | null = null;
 
+/** On the web `getLocales` would first work out each locale's number format, which is slow. */
+function systemLanguages(): string[] {
+  return Platform.OS === 'web'
+    ? [...navigator.languages]
+    : getLocales().map((locale) => locale.languageTag);
+}
+
 async function apply(chosen: Language | null): Promise<void> {
   choice = chosen;
-  const language = chosen ?? pickLanguage(getLocales().map((locale) => locale.languageTag));
+  const language = chosen ?? pickLanguage(systemLanguages());
   await i18n.changeLanguage(language);
   if (Platform.OS === 'web') document.documentElement.lang = i18n.resolvedLanguage ?? language;
 }
@@ -26,8 +33,8 @@ export async function restoreLanguage(): Promise<void> {
 
 /** Null follows the phone's language again. */
 export async function chooseLanguage(chosen: Language | null): Promise<void> {
-  await apply(chosen);
-  await deviceStorage.set(SAVED_CHOICE, chosen);
+  // Saved first, since fetching the language may reload the page.
+  await Promise.all([deviceStorage.set(SAVED_CHOICE, chosen), apply(chosen)]);
 }
 
 /** The language that overrides the phone's, if any. */

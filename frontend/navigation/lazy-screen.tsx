@@ -1,29 +1,42 @@
 import { useEffect, useState, type ComponentType, type ReactElement } from 'react';
+import { reloadIfUpgraded } from '../browser/upgrade';
 import { Screen } from '../components/screen';
 import { ErrorState, LoadingState } from '../components/states';
 
-type LazyScreen<Props> = ComponentType<Props> & { preload: () => void };
+type MemberScreens = typeof import('./member-screens');
+
+let fetched: MemberScreens | undefined;
+let warmedUp: Promise<void> | undefined;
+
+async function fetchScreens(): Promise<MemberScreens> {
+  return (fetched ??= await import('./member-screens'));
+}
+
+/** If this fails, the first screen to open tries again. */
+export function prefetchMemberScreens(): void {
+  fetchScreens().catch(() => undefined);
+}
 
 /**
  * A screen whose code the web fetches on demand. Unlike `React.lazy`, it can try again after a
  * failed download.
  */
 export function lazyScreen<Props extends object>(
-  load: () => Promise<ComponentType<Props>>,
-): LazyScreen<Props> {
-  let cached: ComponentType<Props> | undefined;
-  const fetchScreen = async () => (cached ??= await load());
-
-  function Lazy(props: Props): ReactElement {
-    const [Loaded, setLoaded] = useState(() => cached);
+  pick: (screens: MemberScreens) => ComponentType<Props>,
+): ComponentType<Props> {
+  return function Lazy(props: Props): ReactElement {
+    const [Loaded, setLoaded] = useState(() => fetched && pick(fetched));
     const [failed, setFailed] = useState(false);
 
     useEffect(() => {
+      if (Loaded) warmedUp ??= fetched?.warmUp(fetched);
       if (Loaded || failed) return;
-      fetchScreen().then(
-        (screen) => setLoaded(() => screen),
-        () => setFailed(true),
-      );
+      fetchScreens()
+        .catch(reloadIfUpgraded)
+        .then(
+          (screens) => setLoaded(() => pick(screens)),
+          () => setFailed(true),
+        );
     }, [Loaded, failed]);
 
     if (Loaded) return <Loaded {...props} />;
@@ -36,8 +49,5 @@ export function lazyScreen<Props extends object>(
         )}
       </Screen>
     );
-  }
-
-  // A failed preload is tried again when the screen opens.
-  return Object.assign(Lazy, { preload: () => void fetchScreen().catch(() => undefined) });
+  };
 }

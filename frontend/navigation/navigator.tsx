@@ -1,43 +1,49 @@
-import {
-  DarkTheme,
-  DefaultTheme,
-  NavigationContainer,
-  type LinkingOptions,
-} from '@react-navigation/native';
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useMemo, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { WarningWindow } from '../components/warning-window';
+import { memberScreensAt, pagesAt } from '../routes/addresses';
 import { navigationRef } from '../routes/navigation-ref';
 import type { Routes } from '../routes/routes';
+import { UnderageScreen } from '../screens/age-gate/underage-screen';
+import { PageScreen } from '../screens/settings/page-screen';
+import { CodeScreen } from '../screens/sign-in/code-screen';
+import { SignInScreen } from '../screens/sign-in/sign-in-screen';
 import { StartingScreen } from '../screens/starting/starting-screen';
 import { WelcomeScreen } from '../screens/welcome/welcome-screen';
 import { useAppSelector } from '../store/hooks';
 import { selectStage, type Stage } from '../store/stage';
 import { useTheme } from '../theme/theme';
+import { currentAddress, useBrowserHistory } from './browser-history';
+import { PageTitle } from './page-title';
 import * as screens from './screens';
 import { Tabs } from './tabs';
 
 const Stack = createNativeStackNavigator<Routes>();
 
-const STAGES: Record<Stage, ReactElement> = {
-  signed_out: (
-    <>
-      <Stack.Screen name="Welcome" component={WelcomeScreen} />
-      <Stack.Screen name="SignIn" component={screens.SignIn} />
-      <Stack.Screen name="SignInCode" component={screens.SignInCode} />
-    </>
-  ),
+const FIRST_SCREENS: Record<Stage, ReactElement<{ name: keyof Routes }>> = {
+  signed_out: <Stack.Screen name="Welcome" getComponent={() => WelcomeScreen} />,
   sanction: <Stack.Screen name="Sanction" component={screens.Sanction} />,
-  underage: <Stack.Screen name="Underage" component={screens.Underage} />,
+  underage: <Stack.Screen name="Underage" getComponent={() => UnderageScreen} />,
   starting: <Stack.Screen name="Starting" component={StartingScreen} />,
   birth_date: <Stack.Screen name="AgeGate" component={screens.AgeGate} />,
   passkey_offer: <Stack.Screen name="PasskeyOffer" component={screens.PasskeyOffer} />,
   verification: <Stack.Screen name="Verification" component={screens.Verification} />,
   profile: <Stack.Screen name="ProfileSetup" component={screens.ProfileSetup} />,
+  complete: <Stack.Screen name="Tabs" component={Tabs} />,
+};
+
+const FURTHER_SCREENS: Partial<Record<Stage, ReactElement>> = {
+  signed_out: (
+    <>
+      <Stack.Screen name="SignIn" getComponent={() => SignInScreen} />
+      <Stack.Screen name="SignInCode" getComponent={() => CodeScreen} />
+    </>
+  ),
   complete: (
     <>
-      <Stack.Screen name="Tabs" component={Tabs} />
       <Stack.Screen
         name="FoundBottle"
         component={screens.FoundBottle}
@@ -56,38 +62,39 @@ const STAGES: Record<Stage, ReactElement> = {
   ),
 };
 
-/** Screens have no addresses, yet each gets a history entry, so the browser's Back button works. */
-const LINKING: LinkingOptions<Routes> = {
-  prefixes: [],
-  getPathFromState: () => '/',
-  getStateFromPath: () => undefined,
-};
-
+/** Each stage starts afresh, from the address. */
 export function Navigator(): ReactElement {
   const stage = useAppSelector(selectStage);
-  const { scheme, colours } = useTheme();
+  return <StageNavigator key={stage} stage={stage} />;
+}
 
+function StageNavigator({ stage }: { stage: Stage }): ReactElement {
+  const { scheme, colours } = useTheme();
   const theme = useMemo(() => {
     const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
     return { ...base, colors: { ...base.colors, background: colours.ground } };
   }, [scheme, colours]);
 
-  useEffect(() => {
-    // Most starts end on the Ocean, so its download doesn't wait for the server's word.
-    if (stage === 'starting' || stage === 'complete') screens.preloadMemberScreens();
-  }, [stage]);
+  const [initialState] = useState(() => {
+    const address = currentAddress();
+    const linked = stage === 'complete' ? memberScreensAt(address) : undefined;
+    return { routes: linked ?? [{ name: FIRST_SCREENS[stage].props.name }, ...pagesAt(address)] };
+  });
+  useBrowserHistory(stage);
 
   return (
     <NavigationContainer
       ref={navigationRef}
       theme={theme}
-      linking={LINKING}
+      initialState={initialState}
       documentTitle={{ enabled: false }}
     >
       <StatusBar style="auto" />
+      {Platform.OS === 'web' && <PageTitle />}
       <Stack.Navigator screenOptions={{ headerShown: false }}>
-        {STAGES[stage]}
-        <Stack.Screen name="Page" component={screens.Page} navigationKey={stage} />
+        {FIRST_SCREENS[stage]}
+        {FURTHER_SCREENS[stage]}
+        <Stack.Screen name="Page" getComponent={() => PageScreen} />
       </Stack.Navigator>
       {stage === 'complete' && <WarningWindow />}
     </NavigationContainer>

@@ -6,14 +6,18 @@ import { Column } from '../components/column';
 import { Text } from '../components/text';
 import { Touchable } from '../components/touchable';
 import type { TabRoutes } from '../routes/routes';
+import { selectWaitingCount } from '../store/conversation-waiting';
+import { useAppSelector } from '../store/hooks';
 import { TAB_TEXT_SCALE } from '../theme/large-text';
 import { CONTROL_HEIGHT, SPACE } from '../theme/measures';
 import { themedStyles } from '../theme/theme';
+import { TabBadge } from './tab-badge';
 import { TabIcon } from './tab-icon';
 
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const waiting = useAppSelector(selectWaitingCount);
 
   return (
     <SafeAreaView edges={['bottom', 'left', 'right']} style={styles.bar}>
@@ -41,6 +45,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
               >
                 {t(`tabs.${tab}`)}
               </Text>
+              {tab === 'Ocean' && waiting > 0 && <TabBadge count={waiting} />}
             </Touchable>
           );
         })}

@@ -9,6 +9,8 @@
     <meta name="color-scheme" content="light dark" />
     <meta name="theme-color" content="#0057ff" />
     <title>Bottle</title>
+    <link rel="manifest" href="/manifest.webmanifest" />
+    <link rel="apple-touch-icon" href="/icons/apple.png" />
     <style>
       html,
       body,
@@ -16,6 +18,8 @@
         height: 100%;
       }
       body {
+        position: fixed;
+        inset: 0;
         overflow: hidden;
         background: #0057ff;
       }

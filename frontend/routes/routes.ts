@@ -25,7 +25,8 @@ export type Routes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   FoundBottle: undefined;
   MyBottles: undefined;
-  Conversation: { conversationId: string };
+  /** With no id: the active one, else the latest. */
+  Conversation: { conversationId?: string } | undefined;
   Premium: { reason?: PremiumReason } | undefined;
   EditProfile: undefined;
   Trust: undefined;

@@ -29,15 +29,21 @@ const scene = sky + farWave + bottle(780) + nearWave;
 // Android crops its icon to the middle two thirds, in a shape of the phone's choosing.
 const cropSafe = 560;
 
+const tile = `<clipPath id="tile"><rect width="${SIDE}" height="${SIDE}" rx="220"/></clipPath><g clip-path="url(#tile)">${scene}</g>`;
+
 const PICTURES = {
-  icon: { content: scene, opaque: true },
-  favicon: {
-    content: `<clipPath id="tile"><rect width="${SIDE}" height="${SIDE}" rx="220"/></clipPath><g clip-path="url(#tile)">${scene}</g>`,
-    size: 96,
+  'assets/icon': { content: scene, opaque: true },
+  'assets/favicon': { content: tile, size: 96 },
+  'assets/android-background': {
+    content: sky + wave(570, 60, far) + wave(700, 330, near),
+    opaque: true,
   },
-  'android-background': { content: sky + wave(570, 60, far) + wave(700, 330, near), opaque: true },
-  'android-foreground': { content: bottle(cropSafe) },
-  splash: { content: bottle(900), size: 512 },
+  'assets/android-foreground': { content: bottle(cropSafe) },
+  'assets/splash': { content: bottle(900), size: 512 },
+  'public/icons/192': { content: tile, size: 192 },
+  'public/icons/512': { content: tile, size: 512 },
+  'public/icons/maskable': { content: scene, size: 512, opaque: true },
+  'public/icons/apple': { content: scene, size: 180, opaque: true },
 };
 
 for (const [name, { content, size = SIDE, opaque }] of Object.entries(PICTURES)) {
@@ -45,6 +51,6 @@ for (const [name, { content, size = SIDE, opaque }] of Object.entries(PICTURES))
   const picture = sharp(Buffer.from(svg)).resize(size);
   // The App Store refuses an icon with an alpha channel.
   if (opaque) picture.removeAlpha();
-  const file = new URL(`../../frontend/assets/${name}.png`, import.meta.url);
+  const file = new URL(`../../frontend/${name}.png`, import.meta.url);
   await picture.png({ compressionLevel: 9 }).toFile(fileURLToPath(file));
 }
