@@ -1,6 +1,6 @@
 import type { OceanView } from '@bottle/protocol/ocean';
 import { LinearGradient } from 'expo-linear-gradient';
-import { Fragment, memo, type ReactElement } from 'react';
+import { Fragment, memo, useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from '../theme/reduced-motion';
 import { NIGHT_SEA, WELCOME_SEA } from '../theme/sea-colours';
@@ -58,6 +58,8 @@ export const Sea = memo(function Sea({
     reading: [],
   }[variant];
   const afloat = welcome ? 1 : AFLOAT[bottles];
+  // The first frame doesn't wait for the small things.
+  const detailed = useDeferredValue(true, false);
 
   return (
     <View aria-hidden testID="sea" style={styles.sea}>
@@ -71,6 +73,7 @@ export const Sea = memo(function Sea({
             <Fragment key={depth}>
               {placements.map(
                 ({ behind, ...placement }, rank) =>
+                  detailed &&
                   behind === depth && (
                     <FloatingBottle
                       key={rank}
@@ -82,7 +85,7 @@ export const Sea = memo(function Sea({
                   ),
               )}
               <Wave scape={scape} swell={swell} colour={colour} foam={colours.foam} />
-              {depth === 0 && !welcome && <Glints scape={scape} />}
+              {detailed && depth === 0 && !welcome && <Glints scape={scape} />}
             </Fragment>
           );
         })}

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 import { BOTTLE_COLOURS, type SeaColours } from '../theme/sea-colours';
@@ -26,11 +26,12 @@ const CLOUDS = [
 export const Sky = memo(function Sky({ scape, colours, night }: SkyProps): ReactElement {
   const { width, horizon, scale, spread } = scape;
   const { x, y, radius } = lightOf(scape, night);
+  const starry = useDeferredValue(night, false);
   const light = { cx: x, cy: y, fill: colours.light };
 
   return (
     <>
-      {night &&
+      {starry &&
         TWINKLES.map((track, set) => (
           <Layer key={set} loop track={track}>
             <Stars scape={scape} set={set} colour={colours.light} />

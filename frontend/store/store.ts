@@ -43,6 +43,9 @@ export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 export type Listen = TypedStartListening<RootState, AppDispatch, Services>;
 
+/** The checks of a development build, without their warning that the machine is slow. */
+const CHECKS = { warnAfter: Infinity };
+
 /** A store serves one session, so nothing of one member's can reach the next. */
 export function createStore(services: Services, preloadedState: Partial<RootState>): AppStore {
   const listeners = createListenerMiddleware<RootState, AppDispatch, Services>({ extra: services });
@@ -53,7 +56,11 @@ export function createStore(services: Services, preloadedState: Partial<RootStat
     reducer,
     preloadedState,
     middleware: (defaults) =>
-      defaults({ thunk: { extraArgument: services } })
+      defaults({
+        thunk: { extraArgument: services },
+        immutableCheck: CHECKS,
+        serializableCheck: CHECKS,
+      })
         .prepend(listeners.middleware)
         .concat(server.middleware),
   });

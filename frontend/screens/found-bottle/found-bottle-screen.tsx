@@ -104,6 +104,7 @@ function Reading({ bottle, navigation }: ReadingProps): ReactElement {
               <TopBar
                 title={t(bottle.seenBefore ? 'found.seenBefore' : 'found.title')}
                 subtitle={bottle.seenBefore ? t('found.nothingElse') : undefined}
+                colour="text"
                 onBack={backToOcean}
                 right={<IconButton icon="flag" label={t('found.report')} onPress={report} />}
               />

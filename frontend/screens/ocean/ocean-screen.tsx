@@ -1,6 +1,6 @@
 import { TRUST } from '@bottle/protocol/limits';
 import { useNavigation } from '@react-navigation/native';
-import { memo, useCallback, useState, type ReactElement } from 'react';
+import { memo, startTransition, useCallback, useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/button';
@@ -18,18 +18,17 @@ import { throwShown } from '../../store/ocean';
 import { selectOcean, selectOwnBottles } from '../../store/ocean-queries';
 import type { RootState } from '../../store/store';
 import { toastShown } from '../../store/toast';
-import { useLargeText } from '../../theme/large-text';
 import { SPACE } from '../../theme/measures';
 import { useTheme } from '../../theme/theme';
-import { Counters } from './counters';
 import { EarlierTextWindow } from './earlier-text-window';
-import { OceanCards } from './ocean-cards';
+import { Panels } from './panels';
 import { ThrowScene } from './throw-scene';
 import { useOceanPolling } from './use-ocean-polling';
 import { useSearch } from './use-search';
-import { useSteadySelector } from './use-steady-selector';
-import { useWarmUp } from './write/use-warm-up';
+import { WarmUp } from './write/warm-up';
 import { WriteSheet } from './write/write-sheet';
+
+const SHEET_GONE_MS = 900;
 
 const selectTalking = (state: RootState): boolean => Boolean(selectMe(state)?.activeConversationId);
 
@@ -49,13 +48,19 @@ export function OceanScreen(): ReactElement {
   const throwing = thrown?.edited === false;
 
   useOceanPolling(inView);
-  useWarmUp();
 
   const openSheet = useCallback(() => setWriting(true), []);
   const closeSheet = useCallback(() => {
     setWriting(false);
     setPaperFrame(null);
   }, []);
+
+  // Taking the sheet down is dear, so it doesn't share a frame with the end of the scene.
+  useEffect(() => {
+    if (!throwing) return;
+    const timer = setTimeout(() => startTransition(() => setWriting(false)), SHEET_GONE_MS);
+    return () => clearTimeout(timer);
+  }, [throwing]);
 
   function finishThrow(): void {
     closeSheet();
@@ -72,7 +77,7 @@ export function OceanScreen(): ReactElement {
         header={<Header />}
         footer={
           <Fade hidden={throwing} style={styles.buttons}>
-            <Buttons mayInterrupt={inView && !writing} onWrite={openSheet} />
+            <Buttons mayInterrupt={inView && !writing && !thrown} onWrite={openSheet} />
           </Fade>
         }
       >
@@ -80,6 +85,7 @@ export function OceanScreen(): ReactElement {
           <Panels onWrite={openSheet} />
         </Fade>
       </Screen>
+      <WarmUp />
       {sheetUp && (
         <WriteSheet
           leaving={throwing}
@@ -98,8 +104,8 @@ export function OceanScreen(): ReactElement {
 }
 
 function OceanSea({ throwing, resting }: { throwing: boolean; resting: boolean }): ReactElement {
-  const bottles = useSteadySelector((state) => selectOcean(state)?.bottles);
-  const ownAdrift = useSteadySelector((state) =>
+  const bottles = useAppSelector((state) => selectOcean(state)?.bottles);
+  const ownAdrift = useAppSelector((state) =>
     selectOwnBottles(state)?.some((bottle) => bottle.state === 'drifting'),
   );
   return (
@@ -133,23 +139,6 @@ const Header = memo(function Header(): ReactElement {
   );
 });
 
-const Panels = memo(function Panels({ onWrite }: { onWrite: () => void }): ReactElement | null {
-  const large = useLargeText();
-  const me = useSteadySelector(selectMe);
-  if (!me) return null;
-
-  return (
-    <>
-      {!large && <Counters quota={me.quota} />}
-      <View style={styles.cards}>
-        <OceanCards me={me} onWrite={onWrite} />
-      </View>
-      {/* With large text the counters would push the news out of sight. */}
-      {large && <Counters quota={me.quota} />}
-    </>
-  );
-});
-
 function Buttons(props: { mayInterrupt: boolean; onWrite: () => void }): ReactElement {
   const { t } = useTranslation('ocean');
   const talking = useAppSelector(selectTalking);
@@ -173,6 +162,5 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   content: { paddingTop: SPACE.xs, paddingBottom: SPACE.xs },
   panels: { flexGrow: 1, justifyContent: 'space-between', gap: SPACE.s },
-  cards: { gap: SPACE.s },
   buttons: { gap: SPACE.m },
 });

@@ -21,9 +21,10 @@ export function ThrowScene({ text, from, onDone }: ThrowSceneProps): ReactElemen
   const script = useMemo(() => throwScript(scape, from ?? centredIn(scape)), [scape, from]);
   const paper = useMemo(() => <Paper text={text} style={styles.paper} />, [text]);
 
+  // The portal's host draws a list, so without a key the scene would restart as the sheet goes.
   return (
     <Portal>
-      <Scene script={script} paper={paper} onDone={onDone} />
+      <Scene key="scene" script={script} paper={paper} onDone={onDone} />
     </Portal>
   );
 }

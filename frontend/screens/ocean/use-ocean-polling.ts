@@ -1,17 +1,21 @@
 import { useEffect, useRef } from 'react';
-import { oceanApi } from '../../store/ocean-queries';
+import { useAppDispatch } from '../../store/hooks';
+import { server } from '../../store/server';
 
 const POLL_EVERY_MS = 20_000;
 
 /** No event tells of other people's bottles, so the sea is asked about for as long as it is in view. */
 export function useOceanPolling(inView: boolean): void {
-  const { refetch } = oceanApi.endpoints.ocean.useQuerySubscription(undefined, {
-    pollingInterval: inView ? POLL_EVERY_MS : 0,
-  });
+  const dispatch = useAppDispatch();
   const wasAway = useRef(false);
 
   useEffect(() => {
-    if (inView && wasAway.current) void refetch();
+    const poll = () => dispatch(server.util.invalidateTags(['Ocean']));
+    if (inView && wasAway.current) poll();
     wasAway.current = !inView;
-  }, [inView, refetch]);
+    if (!inView) return;
+
+    const timer = setInterval(poll, POLL_EVERY_MS);
+    return () => clearInterval(timer);
+  }, [inView, dispatch]);
 }

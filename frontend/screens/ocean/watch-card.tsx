@@ -9,8 +9,15 @@ import { failureOf } from '../../store/server';
 import { toastShown } from '../../store/toast';
 import { NoticeCard } from './notice-card';
 
+interface WatchCardProps {
+  me: Me;
+  hasNew: boolean;
+  /** Leaves out the middle line. */
+  brief: boolean;
+}
+
 /** Says that the sea has nothing new, offers the watch, and shows it for as long as it is on. */
-export function WatchCard({ me, hasNew }: { me: Me; hasNew: boolean }): ReactElement {
+export function WatchCard({ me, hasNew, brief }: WatchCardProps): ReactElement {
   const { t } = useTranslation('ocean');
   const dispatch = useAppDispatch();
   const searched = useAppSelector(({ ocean }) => ocean.search === 'empty');
@@ -32,7 +39,7 @@ export function WatchCard({ me, hasNew }: { me: Me; hasNew: boolean }): ReactEle
     <NoticeCard
       icon={watching ? 'bell' : 'wind'}
       title={t(hasNew ? 'watch.arrived' : searched ? 'empty.title' : 'empty.nothingNew')}
-      message={advice()}
+      message={brief ? undefined : advice()}
       urgent={searched}
       action={
         <LinkButton

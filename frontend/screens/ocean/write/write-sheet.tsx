@@ -3,9 +3,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { openPremium } from '../../../routes/navigation-ref';
 import type { Frame } from '../../../sea/scenes/script';
+import { useAppSelector } from '../../../store/hooks';
 import { selectMe } from '../../../store/me';
 import { usePremiumHelps } from '../use-premium-helps';
-import { useSteadySelector } from '../use-steady-selector';
 import { QuotaOffer } from './quota-offer';
 import { Sheet } from './sheet';
 import { WriteForm } from './write-form';
@@ -25,14 +25,15 @@ export function WriteSheet(props: WriteSheetProps): ReactElement {
   // All state is kept below the portal, which passes on new props a render late and drops keystrokes.
   return (
     <Portal>
-      <PortalledSheet {...props} />
+      <PortalledSheet key="sheet" {...props} />
     </Portal>
   );
 }
 
 function PortalledSheet({ leaving, onThrow, onClose }: WriteSheetProps): ReactElement | null {
   const { t } = useTranslation('ocean');
-  const me = useSteadySelector(selectMe);
+  // A fading sheet isn't redrawn for the answers that follow its throw.
+  const me = useAppSelector(selectMe, (before, after) => leaving || before === after);
   const premiumHelps = usePremiumHelps();
   const spent = me?.quota.bottlesLeft === 0;
   // Once the form is up it stays, whatever becomes of the quota.
