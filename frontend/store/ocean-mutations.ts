@@ -83,9 +83,12 @@ async function endHold(
   call: () => Promise<Partial<Me>>,
 ): Promise<null> {
   try {
+    const changes = await call();
+    // A late answer must not undo what the server has said since.
+    if (selectMe(store.getState())?.heldBottle?.heldUntil !== heldUntil) return null;
     const foundAt = new Date(Date.parse(heldUntil) - HOLD_MINUTES * 60_000).toISOString();
     const endedHold = { bottleId: id, outcome, pickupBack: outcome === 'returned', foundAt };
-    store.dispatch(mePatched({ ...(await call()), heldBottle: null, endedHold }));
+    store.dispatch(mePatched({ ...changes, heldBottle: null, endedHold }));
   } catch (error) {
     const me = await ask(store, ME);
     if (me && me.heldBottle?.id !== id) return null;

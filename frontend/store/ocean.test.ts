@@ -1,13 +1,20 @@
 import type { ThrowRequest } from '@bottle/protocol/ocean';
-import { anOwnBottle, CALM_SEA, TEXT } from '../screens/ocean/testing/bottles';
+import {
+  aHeldBottle,
+  anOwnBottle,
+  CALM_SEA,
+  inMinutes,
+  TEXT,
+} from '../screens/ocean/testing/bottles';
 import { createMemberStorage } from '../storage/storage';
 import { offline, refusal, type Answer } from '../testing/fake-server';
-import { settle, startApp, TOKEN } from '../testing/test-app';
+import { aMember, settle, startApp, TOKEN } from '../testing/test-app';
+import { selectMe } from './me';
 import { draftEdited, introDismissed, throwShown } from './ocean';
 import { oceanMutations } from './ocean-mutations';
 import { selectOcean } from './ocean-queries';
 
-const { findBottle, throwDraft } = oceanMutations.endpoints;
+const { findBottle, returnBottle, throwDraft } = oceanMutations.endpoints;
 
 async function atSea(routes: Record<string, Answer> = {}) {
   const app = await startApp({ routes: { ...CALM_SEA, ...routes } });
@@ -106,6 +113,24 @@ test('an empty search empties the sea, until bottles are seen again', async () =
 
   await app.reconnect();
   expect([selectOcean(app.store.getState())?.bottles, app.ocean().search]).toEqual(['few', null]);
+});
+
+test('a throw back’s late answer leaves the next bottle in hand', async () => {
+  const first = aHeldBottle({ heldUntil: inMinutes(9) });
+  const next = aHeldBottle({ id: 'next' });
+  let answer = (_: unknown) => {};
+  const app = await atSea({
+    'GET /me': aMember({ heldBottle: first }),
+    'POST /bottles/found/return': () => new Promise((resolve) => (answer = resolve)),
+  });
+  const returning = app.store.dispatch(returnBottle.initiate(first));
+  app.server.routes['GET /me'] = aMember({ heldBottle: next });
+  await app.reconnect();
+
+  app.server.routes['GET /me'] = offline;
+  answer(undefined);
+  await returning;
+  expect(selectMe(app.store.getState())?.heldBottle).toEqual(next);
 });
 
 test('the introduction is for the first visit only', async () => {
