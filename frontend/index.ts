@@ -1,6 +1,5 @@
 import { registerRootComponent } from 'expo';
 import { App } from './App';
-import { setUpPage } from './browser/set-up-page';
+import { launch } from './browser/launch';
 
-setUpPage();
-registerRootComponent(App);
+launch(() => registerRootComponent(App));

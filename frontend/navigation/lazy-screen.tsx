@@ -14,7 +14,10 @@ async function fetchScreens(): Promise<MemberScreens> {
 
 /** If this fails, the first screen to open tries again. */
 export function prefetchMemberScreens(): void {
-  fetchScreens().catch(() => undefined);
+  // Naming the Ocean runs its modules, while the server is still being asked who this is.
+  fetchScreens()
+    .then((screens) => screens.OceanScreen)
+    .catch(() => undefined);
 }
 
 /**

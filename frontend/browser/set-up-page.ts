@@ -1,2 +1,0 @@
-/** Only a browser has a page to set up. */
-export function setUpPage(): void {}
