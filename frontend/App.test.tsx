@@ -3,8 +3,9 @@ import { App } from './App';
 import { createFakeServer } from './testing/fake-server';
 
 let mockBroken = true;
-jest.mock('./sea/sea', () => ({
-  Sea() {
+jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove() {} }) }));
+jest.mock('./components/wordmark', () => ({
+  Wordmark() {
     if (mockBroken) throw new Error('A fault in a screen');
     return null;
   },

@@ -12,6 +12,8 @@ export function fitAboveKeyboard(): void {
     document.body.style.height = `${Math.round(viewport.height * viewport.scale)}px`;
     // Unlike `top`, a transform takes the windows along, which have a fixed position.
     document.body.style.transform = `translateY(${top}px)`;
+    // The keyboard is translucent, and the page behind the app is the splash screen's blue.
+    document.body.style.background = 'Canvas';
   };
   viewport.addEventListener('scroll', fit);
   viewport.addEventListener('resize', () => {

@@ -5,7 +5,6 @@ const LIBRARIES = [
   () => require('react-native-reanimated').default.View,
   () => require('react-native-gesture-handler').GestureDetector,
   () => require('@gorhom/bottom-sheet').default,
-  () => require('@shopify/flash-list').FlashList,
 ];
 
 const afterNextFrame = () =>
