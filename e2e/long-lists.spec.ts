@@ -1,3 +1,5 @@
+import type { Route } from '@playwright/test';
+import { connect } from '../backend/realtime/testing/socket';
 import { introduce } from '../backend/testing/client';
 import { bubbles, button, enterConversation, exactly, longConversation } from './support/chat';
 import { expect, test } from './support/fixtures';
@@ -40,4 +42,49 @@ test('a conversation opens on its last page, however many have been read', async
     await expect(bubbles(page)).toHaveText(lines);
     await button(page, 'Back').click();
   }
+});
+
+test('a row of History never shows another partner’s photo, and a photo that fails is retried', async ({
+  app,
+  openApp,
+}) => {
+  const member = await app.member({ premium: true });
+  const socket = await connect(member);
+  for (let talk = 0; talk < 40; talk++) {
+    if (talk % 10 === 0) await app.setClock(new Date(Date.now() + (talk / 10) * DAY_MS));
+    const { author, conversationId } = await introduce(
+      await app.member({ firstName: talk === 0 ? 'Oldest' : 'Léa' }),
+      member,
+    );
+    const partner = await connect(author);
+    [partner, socket].forEach((side) => side.reveal(conversationId));
+    await partner.next((frame) => frame.reveal === 'revealed');
+    await partner.close();
+    await member.leave(conversationId);
+  }
+  await socket.close();
+
+  const page = await openApp(member, { viewport: { width: 320, height: 568 } });
+  await page.getByRole('tab', { name: 'History' }).click();
+  await expect(button(page, /^Léa/).first().locator('img')).toBeVisible();
+
+  const held: Route[] = [];
+  let slow = true;
+  await page.route('**/photo*', (route) => (slow ? held.push(route) : route.continue()));
+  const oldest = button(page, /Oldest.*messages/);
+  await page.mouse.move(160, 300);
+  await expect(async () => {
+    await page.mouse.wheel(0, 1500);
+    await expect(oldest).toBeInViewport({ timeout: 300 });
+  }).toPass();
+  await expect(oldest.locator('img')).toHaveCount(0);
+
+  await expect(async () => {
+    await Promise.all(held.splice(0).map((route) => route.abort()));
+    await expect(oldest).toContainText('Photo didn’t load', { timeout: 300 });
+  }).toPass();
+  slow = false;
+  await Promise.all(held.map((route) => route.continue()));
+  await expect(oldest.locator('img')).toBeVisible();
+  await expect(oldest).not.toContainText('Photo didn’t load');
 });
