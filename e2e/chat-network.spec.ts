@@ -56,7 +56,6 @@ test('queued messages keep their order across a restart', async ({ chat }) => {
   await link.cut();
   for (const text of ['1', '2', '3']) await say(flaky, text);
   await flaky.reload();
-  await enterConversation(flaky);
   await expect(exactly(flaky, 'sending')).toHaveCount(3);
 
   link.restore();

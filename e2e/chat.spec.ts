@@ -87,7 +87,7 @@ test('acceptance 8: leaving over a pending request closes it for both and reveal
   await expect(a.getByText(/Noah|Waiting for them/)).toHaveCount(0);
   await expectAccessible(a);
 
-  await a.reload();
+  await a.goto('/');
   await button(a, /Your partner left/).click();
   await button(a, 'Close').click();
   await expect(a.getByText('Your partner left')).toHaveCount(0);
@@ -163,7 +163,6 @@ test('Enter sends, unless it comes with Shift, an input method or contact detail
   await expect(page.getByText('Phone numbers stay hidden until you both reveal.')).toBeVisible();
   await page.keyboard.press('Enter');
   await page.reload();
-  await enterConversation(page);
   await expect(input(page)).toHaveValue('Call me on 079 123 45 67');
   await expect(bubbles(page)).toHaveCount(1);
 });

@@ -19,21 +19,3 @@ export const selectConversation: (state: RootState, id: string) => Conversation 
     [selectSummary, (state: RootState, id: string) => selectThread(state, id).unsentRead],
     (summary, read) => (summary && read ? afterReading(summary, read) : summary),
   );
-
-export interface CurrentConversation {
-  conversationId: string;
-  name: string | null;
-  unread: number;
-  partnerLeft: boolean;
-}
-
-export const selectCurrentConversation: (state: RootState) => CurrentConversation | null =
-  createSelector(
-    [(state: RootState) => selectConversation(state, selectCurrentId(state) ?? '')],
-    (summary) =>
-      summary && {
-        ...summary,
-        conversationId: summary.id,
-        name: summary.card?.firstName ?? summary.alias,
-      },
-  );

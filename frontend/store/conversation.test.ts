@@ -124,6 +124,21 @@ describe('catching up', () => {
     },
   );
 
+  test('so it does when a live message takes the place of the last one that it knew', async () => {
+    const chat = createChatEmitter();
+    numbers(3).forEach(chat.partner.write);
+    const app = await startChat(chat);
+    chat.network.cut();
+    chat.forgetAfter(1);
+    chat.partner.write('missed');
+    chat.network.restore();
+    app.services.socket.wake();
+    chat.partner.write('live');
+    await pass(1_000);
+
+    expect(app.shown()).toEqual(['1', 'missed', 'live']);
+  });
+
   test('reconnecting with nothing missed takes one call', async () => {
     const chat = createChatEmitter();
     chat.partner.write('hello');

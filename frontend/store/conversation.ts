@@ -112,6 +112,10 @@ export const conversationSlice = createSlice({
       })
       .addMatcher(isServerEvent('message.accepted', 'message.received'), (state, { payload }) => {
         const thread = threadOf(state, payload.conversationId);
+        const { id, seq } = payload.message;
+        // Another message in a known one's place: the server has gone back to a backup.
+        if (thread.messages.some((known) => known.seq === seq && known.id !== id))
+          thread.checkedSeq = null;
         thread.messages = mergeMessages(thread.messages, [payload.message]);
       }),
 });

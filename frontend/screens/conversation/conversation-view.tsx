@@ -51,6 +51,10 @@ export const ConversationView = memo(function ConversationView({
   const input = useRef<TextInput>(null);
   const active = conversation.state === 'active';
 
+  // Meanwhile it has closed, been revealed on another device, or lost its card.
+  const canReveal = active && conversation.reveal !== 'revealed';
+  if ((open === 'reveal' && !canReveal) || (open === 'card' && !card)) setOpen(null);
+
   function pressReveal(): void {
     if (conversation.reveal === 'revealed') setOpen('card');
     else if (conversation.reveal === 'waiting') reveal.set(false);

@@ -58,7 +58,7 @@ export function ConversationWindows({
     return <ReportWindow target={{ conversationId: id }} onClose={close} onReported={finish} />;
   }
 
-  if (open === 'reveal' && active && reveal !== 'revealed') {
+  if (open === 'reveal') {
     return (
       <RevealWindow
         accepting={reveal === 'asked'}

@@ -1,16 +1,10 @@
 import type { Conversation } from '@bottle/protocol/conversations';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { aConversation, CARD } from '../../chat/testing/chat-emitter';
-import '../../chat/testing/list-layout';
 import { offline, type Call } from '../../testing/fake-server';
 import { renderScreen } from '../../testing/render';
 import { settle } from '../../testing/test-app';
 import { HistoryScreen } from './history-screen';
-
-// As Metro does: the compiled copy that jest would pick can't be turned into worklets.
-jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
-  jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
-);
 
 const closed = (id: string, changes: Partial<Conversation> = {}) =>
   aConversation({ id, alias: `Wave #${id}`, state: 'closed', ...changes });
@@ -42,6 +36,7 @@ test('loads the next page when the end is in view', async () => {
       ? { conversations: [closed('2')], nextCursor: null }
       : { conversations: [closed('1')], nextCursor: '1' };
   await renderScreen(HistoryScreen, { routes: { 'GET /conversations': pages } });
+  fireEvent(screen.getByText('Wave #1'), 'endReached');
 
   expect(await screen.findByText('Wave #2')).toBeOnTheScreen();
   expect(screen.getByText('Wave #1')).toBeOnTheScreen();

@@ -1,8 +1,8 @@
 import type { Conversation } from '@bottle/protocol/conversations';
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
-import { useCallback, useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FlatList, Platform, useWindowDimensions } from 'react-native';
 import { Button } from '../../components/button';
 import { Column } from '../../components/column';
 import { ErrorText } from '../../components/error-text';
@@ -14,12 +14,19 @@ import { selectListed, useHistoryInfiniteQuery } from '../../store/history';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { failureOf } from '../../store/server';
 import { threadApi } from '../../store/thread';
-import { HistoryRow } from './history-row';
+import { HistoryRow, ROW_HEIGHT } from './history-row';
 import { HistoryWindows, type OpenWindow } from './history-windows';
+
+const evenRows = (_: unknown, index: number) => ({
+  index,
+  length: ROW_HEIGHT,
+  offset: index * ROW_HEIGHT,
+});
 
 export function HistoryScreen(): ReactElement {
   const { t } = useTranslation(['conversation', 'common']);
   const navigation = useNavigation();
+  const { height, fontScale } = useWindowDimensions();
   const dispatch = useAppDispatch();
   const { error, hasNextPage, isFetching, fetchNextPage, refetch } = useHistoryInfiniteQuery();
   const listed = useAppSelector(selectListed);
@@ -31,6 +38,15 @@ export function HistoryScreen(): ReactElement {
 
   // No event tells of a card that was taken away, or of a row deleted on another device.
   useFocusEffect(useCallback(() => void refetch(), [refetch]));
+
+  // On the web a scroll ends in a late event, which reads as the top if a row was opened meanwhile.
+  const list = useRef<FlatList<Conversation>>(null);
+  useFocusEffect(
+    useCallback(() => {
+      if (Platform.OS === 'web')
+        list.current?.getScrollableNode().dispatchEvent(new Event('scroll'));
+    }, []),
+  );
 
   const wantsMore =
     hasNextPage && endReachedAt === conversations?.length && !isFetching && !failure;
@@ -56,12 +72,15 @@ export function HistoryScreen(): ReactElement {
   return (
     <Screen scrolls={!conversations?.length} header={<TopBar title={t('common:tabs.History')} />}>
       {conversations?.length ? (
-        <FlashList
+        // Not a FlashList, which lays its rows out several times before it shows the first.
+        <FlatList
+          ref={list}
           data={conversations}
           keyExtractor={({ id }) => id}
           renderItem={renderRow}
-          // A conversation that has just closed should push the others down, not hide above them.
-          maintainVisibleContentPosition={{ disabled: true }}
+          initialNumToRender={Math.ceil(height / ROW_HEIGHT) - 1}
+          windowSize={3}
+          getItemLayout={fontScale <= 1 ? evenRows : undefined}
           onEndReached={() => setEndReachedAt(conversations.length)}
           ListFooterComponent={
             failure && (
