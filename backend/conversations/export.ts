@@ -8,8 +8,10 @@ import { revealSeenBy, sidesOf } from './sides';
 type Message = ExportedConversation['messages'][number];
 type Card = NonNullable<ExportedConversation['card']> & { mine: boolean };
 
-/** Bottles and messages that one query reads. Each may weigh 32 KB. */
+/** Bottles and messages that one query reads. */
 export const TEXTS_AT_ONCE = 200;
+/** A message may weigh 32 KB, so a page of them also ends here. */
+const PAGE_BYTES = 512 * 1024;
 
 /** Oldest first. How one ended is left out, since that would tell a member who reported them. */
 export async function* exportConversations(
@@ -42,9 +44,12 @@ function messagesAfter(seq: number, memberId: string): RawBuilder<Message[]> {
   return sql`(
     select coalesce(json_agg(message), '[]') from (
       select seq, sender_id = ${memberId} as mine, text, ${iso('created_at')} as "createdAt"
-      from messages
-      where conversation_id = c.id and c.message_count > 0
-        and seq > ${seq} and seq <= ${seq + TEXTS_AT_ONCE}
+      from (
+        select *, sum(octet_length(text)) over (order by seq) as bytes from messages
+        where conversation_id = c.id and c.message_count > 0
+          and seq > ${seq} and seq <= ${seq + TEXTS_AT_ONCE}
+      ) as next
+      where bytes <= ${sql.lit(PAGE_BYTES)}
       order by seq
     ) as message
   )`;
@@ -83,14 +88,18 @@ async function readBatch(
     const shownCards = cardIsGone ? [] : row.cards?.filter(isShown);
 
     async function* messagePages(): AsyncGenerator<Message[]> {
-      yield row.messages.filter(isShown);
-      for (let seq = TEXTS_AT_ONCE; seq < row.message_count; seq += TEXTS_AT_ONCE) {
-        const page = await db
+      let page = row.messages;
+      yield page.filter(isShown);
+      // A page is empty where a deleted partner's messages have been erased.
+      let seq = 0;
+      while ((seq = page.at(-1)?.seq ?? seq + TEXTS_AT_ONCE) < row.message_count) {
+        const next = await db
           .selectFrom('conversations as c')
           .select(messagesAfter(seq, memberId).as('messages'))
           .where('id', '=', row.id)
           .executeTakeFirst();
-        yield page?.messages.filter(isShown) ?? [];
+        page = next?.messages ?? [];
+        yield page.filter(isShown);
       }
     }
 

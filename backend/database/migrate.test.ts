@@ -32,14 +32,18 @@ async function databaseAt(migration, engineName) {
   return db;
 }
 
+async function twoMembers(db) {
+  const member = { birth_date: '1990-01-01', trust_score: 70, created_at: new Date() };
+  const rows = await db.insertInto('users').values([member, member]).returning('id').execute();
+  return rows.map(({ id }) => id);
+}
+
 test.each(Object.keys(ENGINES))('a report of 0.1.0 keeps each line once, on %s', async (name) => {
   const db = await databaseAt(LAST_OF_0_1_0, name);
-  const [subject, reporter, conversationId, caseId] = Array.from({ length: 4 }, () => randomUUID());
+  const [subject, reporter] = await twoMembers(db);
+  const [conversationId, caseId] = [randomUUID(), randomUUID()];
   await sql`
-    with members as (
-      insert into users (id, trust_score, created_at)
-      values (${subject}, 70, now()), (${reporter}, 70, now())
-    ), talk as (
+    with talk as (
       insert into conversations (id, user_a, user_b, alias_a, alias_b, state, created_at)
       values (${conversationId}, ${subject}, ${reporter}, 'A', 'B', 'closed', now())
     ), said as (
@@ -66,12 +70,10 @@ test.each(Object.keys(ENGINES))(
   'an old conversation is read, and silent only from the upgrade, on %s',
   async (name) => {
     const db = await databaseAt('012-reported-conversations', name);
-    const [author, finder, id] = [randomUUID(), randomUUID(), randomUUID()];
+    const [author, finder] = await twoMembers(db);
+    const id = randomUUID();
     await sql`
-    with members as (
-      insert into users (id, trust_score, created_at)
-      values (${author}, 70, now()), (${finder}, 70, now())
-    ), talk as (
+    with talk as (
       insert into conversations (id, user_a, user_b, alias_a, alias_b, message_count, created_at)
       values (${id}, ${author}, ${finder}, 'A', 'B', 3, '2020-01-01')
     )

@@ -9,7 +9,7 @@ import { browser } from '../back-office/testing/moderator';
 import { startSmtp } from '../mail/testing/smtp';
 import { BOTTLE_TEXT, newMember } from '../testing/client';
 import { scratchFolder } from '../testing/folder';
-import { TEST_DATABASE_URL } from '../testing/postgres';
+import { query, TEST_DATABASE_URL } from '../testing/postgres';
 import { PRODUCTION } from '../testing/process';
 import { newDatabase, running } from '../testing/process-in-test';
 

@@ -130,6 +130,9 @@ onBothDatabases('exporting', (app) => {
 
     await author.ok('DELETE', `/conversations/${exported.conversations.at(-1).id}`);
     expect((await exportOf(author)).conversations.at(-1).messages).toHaveLength(TEXTS_AT_ONCE + 1);
+
+    await app.db.deleteFrom('messages').where('sender_id', '<>', author.id).execute();
+    expect((await exportOf(author)).conversations.at(-1).messages).toHaveLength(TEXTS_AT_ONCE + 1);
   });
 
   test('reads no further than its client has, and holds nobody up meanwhile', async () => {
