@@ -1,23 +1,5 @@
-/** Leaves the network to the first screen, before the worker fetches the rest of the app. */
-const HEAD_START_MS = 1500;
+// A phone has the app's files already.
 
-/** Browsers have none on plain http, except on localhost. */
-const serviceWorkers = (): ServiceWorkerContainer | undefined => navigator.serviceWorker;
+export function useServiceWorker(_firstScreenShown: boolean): void {}
 
-/** The worker, which `scripts/service-worker.ts` builds, keeps the app's files for a start offline. */
-export function installServiceWorker(): void {
-  async function install(): Promise<void> {
-    const registration = await serviceWorkers()?.register('/service-worker.js');
-    if (registration?.active) await registration.update();
-  }
-  // The app works without it, and the next return tries again.
-  const tryInstall = () => void install().catch(() => undefined);
-
-  setTimeout(tryInstall, HEAD_START_MS);
-  // An app on a home screen may live for weeks without the load that looks for a new version.
-  document.addEventListener('visibilitychange', () => document.hidden || tryInstall());
-}
-
-export async function removeServiceWorker(): Promise<void> {
-  await (await serviceWorkers()?.getRegistration())?.unregister();
-}
+export async function removeServiceWorker(): Promise<void> {}

@@ -22,17 +22,17 @@ export function prefetchMemberScreens(): void {
 
 /**
  * A screen whose code the web fetches on demand. Unlike `React.lazy`, it can try again after a
- * failed download.
+ * failed download. With `warmsUp`, it readies the other screens once it is drawn.
  */
 export function lazyScreen<Props extends object>(
   pick: (screens: MemberScreens) => ComponentType<Props>,
+  { warmsUp = false } = {},
 ): ComponentType<Props> {
   return function Lazy(props: Props): ReactElement {
     const [Loaded, setLoaded] = useState(() => fetched && pick(fetched));
     const [failed, setFailed] = useState(false);
 
     useEffect(() => {
-      if (Loaded) warmedUp ??= fetched?.warmUp(fetched);
       if (Loaded || failed) return;
       fetchScreens()
         .catch(reloadIfUpgraded)
@@ -41,6 +41,10 @@ export function lazyScreen<Props extends object>(
           () => setFailed(true),
         );
     }, [Loaded, failed]);
+
+    useEffect(() => {
+      if (Loaded && warmsUp) warmedUp ??= fetched?.warmUp(fetched);
+    }, [Loaded]);
 
     if (Loaded) return <Loaded {...props} />;
     return (

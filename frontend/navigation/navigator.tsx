@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StatusBar } from 'expo-status-bar';
 import { useMemo, useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
+import { useServiceWorker } from '../browser/service-worker';
 import { WarningWindow } from '../components/warning-window';
 import { memberScreensAt, pagesAt } from '../routes/addresses';
 import { navigationRef } from '../routes/navigation-ref';
@@ -17,6 +18,7 @@ import { useAppSelector } from '../store/hooks';
 import { selectStage, type Stage } from '../store/stage';
 import { useTheme } from '../theme/theme';
 import { currentAddress, useBrowserHistory } from './browser-history';
+import { prefetchMemberScreens } from './lazy-screen';
 import { PageTitle } from './page-title';
 import * as screens from './screens';
 import { Tabs } from './tabs';
@@ -39,7 +41,11 @@ const FURTHER_SCREENS: Partial<Record<Stage, ReactElement>> = {
   signed_out: (
     <>
       <Stack.Screen name="SignIn" getComponent={() => SignInScreen} />
-      <Stack.Screen name="SignInCode" getComponent={() => CodeScreen} />
+      <Stack.Screen
+        name="SignInCode"
+        getComponent={() => CodeScreen}
+        listeners={{ focus: prefetchMemberScreens }}
+      />
     </>
   ),
   complete: (
@@ -65,6 +71,7 @@ const FURTHER_SCREENS: Partial<Record<Stage, ReactElement>> = {
 /** Each stage starts afresh, from the address. */
 export function Navigator(): ReactElement {
   const stage = useAppSelector(selectStage);
+  useServiceWorker(stage !== 'starting');
   return <StageNavigator key={stage} stage={stage} />;
 }
 
