@@ -47,7 +47,7 @@ const ANNOUNCES_LINK =
 
 /** A company that goes by its domain leads to nobody, unless a path follows. */
 const COMPANY =
-  /^(?:booking|hotels|match|chess|lastminute|trip|amazon|leboncoin|ricardo|anibis|tutti|comparis|homegate|jobs|local|search|sbb|cff|ffs|sncf|20min|subito|immobiliare)\.[a-z]+$/;
+  /^(?:booking|hotels|match|chess|lastminute|trip|amazon|leboncoin|ricardo|galaxus|digitec|zalando|anibis|tutti|comparis|homegate|jobs|local|search|sbb|cff|ffs|sncf|20min|subito|immobiliare)\.[a-z]+$/;
 const NAMES_EMPLOYER =
   /\b(?:(?:boss|travaill|stag|job|boulot|entretien)\w* chez|(?:work|job|intern|interview)\w* (?:at|for)|(?:arbeit|schaff|job|praktikum)\w* (?:bei|bi|fur)|(?:lavor|colloquio)\w* (?:per|da|a|in|presso)) $/;
 /** Spares linkify the words that can't be an address. */

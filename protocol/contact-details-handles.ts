@@ -23,9 +23,9 @@ const ADD_ME =
 const MARKED_NAME =
   '((?:[a-z0-9.]{0,30}_[\\w.]{0,30}[a-z0-9]_?|[a-z]{2,30}_|[a-z]{2,30}\\.?\\d{1,6}[a-z]{0,20})\\b)';
 const DOTTED_NAME = '([a-z]{2,30}\\.[a-z](?:\\.?[a-z0-9]){0,30})';
-const PLAIN_NAME = `["«]? ?(?!${NETWORK}\\b)([a-z]{3,30})(?![\\w'-])`;
+const PLAIN_NAME = `"? ?(?!${NETWORK}\\b)([a-z]{3,30})(?![\\w'-])`;
 const SENTENCE_END = "(?= ?(?:$|[^\\w\\s'-]))";
-const CLAUSE_END = `(?:${SENTENCE_END}|(?= (?:add|ajoute|si|if|falls|wenn|se|et|and|und|e|btw|lol|mdr|stp|pls|please)\\b))`;
+const CLAUSE_END = `(?:${SENTENCE_END}|(?= (?:add|ajoute|si|if|falls|wenn|se|et|and|und|e|so|on|btw|lol|mdr|stp|pls|please)\\b))`;
 
 const every = (sources: string[]): RegExp[] => sources.map((source) => new RegExp(source, 'g'));
 
@@ -44,11 +44,12 @@ const SHAPED_NAMES = every([
 /** Places where either a name or a remark can stand: "my snap is leadupont", "my snap is broken". */
 const NAMES_OR_REMARKS = every([
   `\\b${MY} ${NETWORK}(?:[ -](?:${ACCOUNT}|${NETWORK}))?,?(?: ${IS})?:? ${PLAIN_NAME}${CLAUSE_END}`,
-  `\\b${NETWORK} ?(?:[:=]|->) ?${PLAIN_NAME}${CLAUSE_END}`,
+  `\\b${NETWORK} ?(?:[:=]|->|- ) ?${PLAIN_NAME}${CLAUSE_END}`,
   `\\b${ADD_ME} ${ON} ${NETWORK}(?:\\W{1,4}${LINKING_WORD}\\b){0,3}[^\\w.!?]{1,4}${PLAIN_NAME}`,
-  `\\b${ON} ${NETWORK},? (?:${AS}|${I_AM}|c'? ?est) ${PLAIN_NAME}${CLAUSE_END}`,
-  `\\b(?:${I_AM}|c'? ?est|add|search|look up|ajoute|cherche|suche?|cerca) ${PLAIN_NAME}"? ${ON} ${NETWORK}\\b`,
-  `^(?!ig )${NETWORK} ${PLAIN_NAME}$`,
+  `\\b${ON} ${NETWORK},? (?:${AS}|${I_AM}|c'? ?est|is|ist|isch) ${PLAIN_NAME}${CLAUSE_END}`,
+  `\\b(?:${I_AM}|c'? ?est|go by|add|search|look up|ajoute|cherche|suche?|cerca) ${PLAIN_NAME}"? ${ON} ${NETWORK}\\b`,
+  `^(?!ig )${NETWORK} (?:me:? |${IS} )?${PLAIN_NAME}${CLAUSE_END}`,
+  `\\b${PLAIN_NAME},? ${IS} (?:il )?${MY} ${NETWORK}\\b`,
 ]);
 
 const AT_NAME = /(?<![\w@])@(?!tte\b)([a-z_](?:\.?\w){2,30})/g;
@@ -77,9 +78,9 @@ function findAtName(plain: string, typed: string): ContactDetail | null {
   const capitalised = CAPITALISED_AFTER_AT.test(typed);
   for (const match of plain.matchAll(AT_NAME)) {
     const { 0: handle, 1: name = '', index } = match;
-    if (namesNetwork || /[^a-z]/.test(name)) return handleIn(match, handle);
+    if (/[^a-z]/.test(name)) return handleIn(match, handle);
     const before = plain.slice(Math.max(0, index - 24), index);
-    if (!capitalised && !isWord(name) && !LEADS_TO_PLACE.test(before))
+    if ((namesNetwork || !(capitalised || isWord(name))) && !LEADS_TO_PLACE.test(before))
       return handleIn(match, handle);
   }
   return null;

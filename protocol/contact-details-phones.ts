@@ -12,7 +12,7 @@ const LETTER_FOR_ZERO = /(?:\b|(?<=\d))o(?=\d)|(?<=\d)o\b/g;
 const THEN = '(?:(?:et|and|und|e) )?(?:puis|ensuite|apres|then|dann|denn|danach|poi|tiret|dash)';
 /** "06 et 07.08.2027" is two days, so a bare "and" joins only what is already several groups. */
 const AND = '(?<=\\d[ .]\\d{2,3} )(?:et|and|und|e)';
-const GAP = `(?:[^a-z\\d:'%€$+${FILLER}]{0,5}|[ ,.]{1,4}(?:${THEN}|${AND}) )`;
+const GAP = `(?:[^a-z\\d:'%$+${FILLER}]{0,5}|[ ,.]{1,4}(?:${THEN}|${AND}) )`;
 /** Groups of digits with at most a few marks, or a "then", between them. */
 const DIGIT_RUN = new RegExp(`(?:\\+${FILLER}* ?)?\\d${FILLER}*(?:${GAP}\\d${FILLER}*)*`, 'g');
 const GROUP = new RegExp(`(\\d+)${FILLER}*`, 'g');

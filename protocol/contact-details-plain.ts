@@ -1,45 +1,54 @@
-const NEEDS_REWRITING = /[^ -~]| {2}/;
-// Accents, the frame of a keycap emoji and characters that take no space.
-const UNSEEN = '\\p{M}\\p{Cf}\\p{Default_Ignorable_Code_Point}\\uff9e\\uff9f';
-/** The blocks that hold accented, full-width and decorated forms of ASCII. */
-const DECORATED =
-  '\\xa1-\\u02e4\\u1d00-\\u1eff\\u2010-\\u2212\\u2460-\\u24ff\\u3002\\ufb00-\\ufb06\\ufe50-\\ufe6b\\uff01-\\uff5e' +
-  '\\u{1d400}-\\u{1d7ff}\\u{1f100}-\\u{1f14f}\\u{1fbf0}-\\u{1fbf9}';
-const REWRITTEN = new RegExp(`((?! [!-~])[\\s${UNSEEN}]+)|[${DECORATED}]`, 'gu');
-const SPACE = /\p{White_Space}/u;
-const MARKS_AND_SPACES = /[\p{M} ]/gu;
+import { propertiesOf, SPACE, visitSeen } from './text-characters';
 
-const plainForms = new Map([
-  ...Array.from('‐‑‒–—―−', (dash) => [dash, '-'] as const),
-  ...Array.from('·•。', (dot) => [dot, '.'] as const),
-  ...Object.entries({ '’': "'", ß: 'ss' }),
-]);
+const NEEDS_REWRITING = /[^ -~]| {2}/;
+/** The last block that holds decorated forms of letters and digits ends here. */
+const LAST_DECORATED = 0x1fbff;
+/** Stands for an emoji, a letter of another script and whatever else no contact detail holds. */
+const OTHER = '~';
+
+const plainForms = new Map<number, string>(
+  Object.entries({
+    '-': '‐‑‒–—―−',
+    '.': '·•。',
+    "'": '’',
+    '"': '«»“”„',
+    $: '€',
+    ss: 'ß',
+    oe: 'œ',
+  }).flatMap(([plain, typed]) =>
+    Array.from(typed, (character) => [character.charCodeAt(0), plain] as const),
+  ),
+);
 
 /** Normalising one character at a time keeps the cost linear, and the positions known. */
-function rewrite(piece: string, blank?: string): string {
-  if (blank) return SPACE.test(blank) ? ' ' : '';
-  let plain = plainForms.get(piece);
+function plainFormOf(code: number): string {
+  if (propertiesOf(code) & SPACE) return ' ';
+  if (code < 0x80) return String.fromCharCode(code);
+  if (code > LAST_DECORATED) return OTHER;
+  let plain = plainForms.get(code);
   if (plain === undefined) {
-    plain = piece.normalize('NFKD').replace(MARKS_AND_SPACES, '');
-    plainForms.set(piece, plain);
+    plain =
+      String.fromCodePoint(code)
+        .normalize('NFKD')
+        .replace(/[^!-~]/g, '') || OTHER;
+    plainForms.set(code, plain);
   }
   return plain;
 }
 
-/** Lower case with single spaces and no accents, and decorated characters as their plain selves. */
-export function toPlain(text: string): string {
-  return (NEEDS_REWRITING.test(text) ? text.replace(REWRITTEN, rewrite) : text).toLowerCase();
-}
-
-/** For each character of `toPlain(text)`, the position in `text` that it came from. */
-export function typedPositions(text: string): number[] {
-  const positions: number[] = [];
-  let at = 0;
-  for (const { 0: piece, 1: blank, index } of text.matchAll(REWRITTEN)) {
-    while (at < index) positions.push(at++);
-    positions.push(...Array<number>(rewrite(piece, blank).length).fill(index));
-    at += piece.length;
-  }
-  while (at < text.length) positions.push(at++);
-  return positions;
+/**
+ * Lower-case ASCII with single spaces, with accented and decorated characters as their plain selves.
+ * `positions` receives the place in `text` that each character came from.
+ */
+export function toPlain(text: string, positions?: number[]): string {
+  if (!positions && !NEEDS_REWRITING.test(text)) return text.toLowerCase();
+  let plain = '';
+  let last = '';
+  visitSeen(text, (code, at) => {
+    const form = plainFormOf(code);
+    if (form !== ' ' || last !== ' ') plain += form;
+    last = form;
+    while (positions && positions.length < plain.length) positions.push(at);
+  });
+  return plain.toLowerCase();
 }

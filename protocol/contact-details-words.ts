@@ -2,10 +2,11 @@ import { WORD_FILTER } from './contact-details-word-filter';
 
 /** Endings that make a word of anything, so the filter needn't hold such words. */
 export const WORD_ENDING =
-  /..(?:ing|[^e]ed|less|ness|ous|ful|ment|mente|tions?|[ai]bles?|iques?|euse|eux|lich|isch|iert|ung|keit|ig|zione|issim[oa]|os[oa]|ato)$/;
+  /..(?:ing|[^e]ed|less|ness|ous|ful|ment|mente|tions?|[ai]bles?|iques?|euse|[st]i(?:f|ve)|phage|eux|[gtv]end|lich|isch|iert|ung|keit|ig|zione|issim[oa]|os[oa]|ato)$/;
+const PREFIX = /^(?:in|un|non|ur|over|super|hyper|mega)(?=...)/;
 /** What people type and subtitles lack. */
 const SLANG =
-  /^(?:(?:[ah]|he|hi)+|lol|lmao|mdr+|ptdr|stp|svp|pls|plz|tbh|btw|tho|asap|atm|meh|cringe|relou|chelou|osef|bof|perso|reels?|memes?|stories|nod|nid|nume|gsperrt|gloscht|tmrw?|cmq)$/;
+  /^(?:(?:[ah]|he|hi)+|lol|lmao|mdr+|ptdr|stp|svp|pls|plz|tbh|btw|tho|asap|atm|meh|cringey?|laggy|glitchy|buggy|boomers?|relou|chelou|osef|bof|perso|reels?|memes?|stories|nod|nid|nume|gsperrt|gloscht|tmrw?|cmq)$/;
 
 const BASE64 = 'ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz0123456789+/';
 const BITS_A_WORD = 6;
@@ -31,5 +32,10 @@ function isListed(word: string): boolean {
 /** Whether plain letters are an everyday word in one of the four languages, and not a name. */
 export function isWord(letters: string): boolean {
   const word = letters.replace(/(.)\1{2,}/g, '$1');
-  return WORD_ENDING.test(word) || SLANG.test(word) || isListed(word);
+  return (
+    WORD_ENDING.test(word) ||
+    SLANG.test(word) ||
+    isListed(word) ||
+    isListed(word.replace(PREFIX, ''))
+  );
 }

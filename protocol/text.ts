@@ -1,5 +1,6 @@
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 import { MAX_TEXT_BYTES, MESSAGE_LENGTH, type LengthLimit } from './limits';
+import { BLANK, MARK, propertiesOf, SPACE, unitsOf, UNSTORABLE } from './text-characters';
 
 /** The marks that one letter may carry, or the parts that one emoji may be joined to. */
 export const MAX_MARKS = 30;
@@ -11,17 +12,10 @@ const PLAIN = /^[\n -~\xa1-\xac\xae-\u024f\u2010-\u2027€]*$/;
 const LINE_BREAK = /\r\n?|[\v\f\x85\u2028\u2029]/g;
 const BLANK_LINES = /\n\s*\n/g;
 const SPACES = /\s{2,}/g;
-// U+2800 is the blank Braille cell: a symbol to Unicode, nothing to the eye.
-const BLANK = /^[\p{White_Space}\p{Default_Ignorable_Code_Point}\p{Cc}\p{Cf}\u2800]+$/u;
-/** No script needs three invisible characters in a row. A heart's selector and a flag's tags stay. */
-const PADDING =
-  /((?<=\p{Emoji})\ufe0f|(?<=🏴)[\u{e0020}-\u{e007f}]{1,8})|[\p{White_Space}\p{Default_Ignorable_Code_Point}\p{Cc}\p{Cf}\u2800]{3,}/gu;
-const NOT_SPACE = /\P{White_Space}+/gu;
-const SPACE = /\p{White_Space}/u;
-const UNSTORABLE = /[\0\p{Surrogate}]/u;
-// U+FF9E and U+FF9F extend a letter without being marks, and become marks in NFKD.
-const MARK = '\\p{M}\\uff9e\\uff9f';
-const STACKED_MARKS = new RegExp(`(?:^|[^${MARK}])[${MARK}]{${MAX_MARKS + 1}}`, 'u');
+/** No script needs three invisible characters in a row. */
+const SHORTEST_PADDING = 3;
+/** A heart's selector and a flag's tags are invisible too, but belong to the emoji before them. */
+const PADDING = /^(\ufe0f|[\u{e0020}-\u{e007f}]{1,8})|[\S\ufeff]+/gu;
 const TOO_MANY_PARTS = new RegExp(`^.{${MAX_MARKS + 2}}`, 'u');
 
 export type TextProblem = 'unreadable' | 'too_short' | 'too_long';
@@ -69,14 +63,32 @@ function read(typed: string): Counted | null {
     return { text, length: text.length, repeatedSpaces };
   }
 
-  if (UNSTORABLE.test(typed)) return null;
-  const tidy = typed
-    .replace(LINE_BREAK, '\n')
-    .replace(PADDING, (run, ofEmoji?: string) => ofEmoji ?? run.replace(NOT_SPACE, ''))
-    .trim()
-    .replace(BLANK_LINES, '\n\n');
-  // Normalising sorts a letter's marks in quadratic time, so they are counted first.
-  return STACKED_MARKS.test(tidy) ? null : count(tidy.normalize('NFC'));
+  const tidy = withoutPadding(typed.replace(LINE_BREAK, '\n'));
+  return tidy === null ? null : count(tidy.trim().replace(BLANK_LINES, '\n\n').normalize('NFC'));
+}
+
+/** Null for what can't be stored, and for stacked marks, which normalising sorts in quadratic time. */
+function withoutPadding(text: string): string | null {
+  let tidy = '';
+  let copied = 0;
+  let blanksFrom = 0;
+  let marks = 0;
+  // A letter is imagined after the end, to close the last run of blanks.
+  for (let at = 0, code = 0; at <= text.length; at += unitsOf(code)) {
+    code = at < text.length ? (text.codePointAt(at) ?? 0) : 0x61;
+    const properties = propertiesOf(code);
+    if (properties & UNSTORABLE) return null;
+    if (properties & BLANK) continue;
+
+    marks = properties & MARK ? marks + 1 : 0;
+    if (marks > MAX_MARKS) return null;
+    if (at - blanksFrom >= SHORTEST_PADDING) {
+      tidy += text.slice(copied, blanksFrom) + text.slice(blanksFrom, at).replace(PADDING, '$1');
+      copied = at;
+    }
+    blanksFrom = at + unitsOf(code);
+  }
+  return tidy + text.slice(copied);
 }
 
 function count(text: string): Counted | null {
@@ -92,18 +104,25 @@ function count(text: string): Counted | null {
     if (length + spaces > COUNTED_EXACTLY) {
       return { text, length: length + spaces + text.length - position, repeatedSpaces };
     }
-    if (!BLANK.test(grapheme)) {
+    if (isVisible(grapheme)) {
       if (length === 0) start = position;
       length += spaces + 1;
       repeatedSpaces += Math.max(0, spaces - 1);
       spaces = 0;
       end = position + grapheme.length;
-    } else if (length > 0 && SPACE.test(grapheme)) {
+    } else if (length > 0 && propertiesOf(grapheme.charCodeAt(0)) & SPACE) {
       spaces += 1;
     }
     position += grapheme.length;
   }
   return { text: text.slice(start, end), length, repeatedSpaces };
+}
+
+function isVisible(grapheme: string): boolean {
+  for (const character of grapheme) {
+    if (!(propertiesOf(character.codePointAt(0) ?? 0) & BLANK)) return true;
+  }
+  return false;
 }
 
 function isOverloaded(grapheme: string): boolean {

@@ -1,20 +1,26 @@
 import type { ContentRule } from '@bottle/protocol/content';
-import { classify, weigh } from './classifier';
+import { classify } from './classifier';
 import type { Topic } from './languages/language';
-import { createReader } from './reader';
-import { applyRules, idOf, vocabulary, type Findings } from './rules';
+import { flagScoresOf, languageOf, topicOf } from './lexicon';
+import { applyRules, type Findings } from './rules';
+import { readWords, type Word } from './words';
 
 /** The score runs from 0 to 1 and ranks the flags in the moderators' queue. */
 export type Judgement =
   | { verdict: 'allow'; rule: null; score: number }
   | { verdict: 'flag' | 'reject'; rule: ContentRule; score: number };
 
-const FLAG_FROM = 0.27;
-/** Identity words raise the score by themselves, and people shouldn't be queued for theirs. */
-const FLAG_PERSONAL_FROM = 0.7;
+/** Slurs and talk of a whole group are rare in harmless chat, so a faint suspicion is enough. */
+const FLAG_HATE_FROM = 0.08;
+/** For people speaking of themselves, whose identity words raise the score, and for a few mild words. */
+const FLAG_UNLIKELY_FROM = 0.7;
 const RULE_FLAG_SCORE = 0.6;
 /** Only a suspected minor scores 1, so nothing comes before one in the queue. */
 const HIGHEST_SCORE = 0.99;
+/** Lengths in words, with stops and commas. */
+const FEW_WORDS = 5;
+const ONE_SENTENCE = 18;
+const SHORT_TEXT = 32;
 const NEVER = Infinity;
 
 /** The classifier only says how abusive a text is. The first of its topics here names the rule. */
@@ -24,57 +30,86 @@ const RULE_BY_TOPIC: [Topic, ContentRule][] = [
   ['violence', 'threat'],
   ['sex', 'sexual'],
   ['insult', 'harassment'],
+  ['contempt', 'harassment'],
   ['money', 'scam'],
 ];
 
-const read = createReader(vocabulary, ({ text, isLetter }) => {
-  const { topic, pairKey, endsSentence, plain, withGroup, withYou } = weigh(text);
-  return {
-    text,
-    isLetter,
-    id: idOf(text),
-    topic,
-    pairKey,
-    endsSentence,
-    plain,
-    withGroup,
-    withYou,
-  };
-});
+const HOSTILE: Topic[] = ['slur', 'insult', 'violence', 'contempt'];
 
-/** Judges a bottle, a message, a name or a bio. When unsure, it flags. */
+/** Judges a bottle or a message. When unsure, it flags. */
 export function checkContent(text: string): Judgement {
-  const words = read(text);
+  const words = readWords(text);
+  return judge(words, applyRules(words));
+}
+
+/** A bio is about its writer, whether or not it says "I". */
+export function checkBio(text: string): Judgement {
+  const words = readWords(text);
   const findings = applyRules(words);
-  if (findings.reject === 'minor') return { verdict: 'reject', rule: 'minor', score: 1 };
-  if (findings.reject) return { verdict: 'reject', rule: findings.reject, score: HIGHEST_SCORE };
-  if (findings.flag === 'minor') return { verdict: 'flag', rule: 'minor', score: 1 };
+  return judge(words, { ...findings, personal: findings.personal || !findings.collective });
+}
 
+/** The judgement that needs no classifier, if the rules give one. */
+export function judgeByRules({ reject, flag }: Findings): Judgement | null {
+  if (reject)
+    return { verdict: 'reject', rule: reject, score: reject === 'minor' ? 1 : HIGHEST_SCORE };
+  return flag === 'minor' ? { verdict: 'flag', rule: flag, score: 1 } : null;
+}
+
+function judge(all: Word[], findings: Findings): Judgement {
+  const byRules = judgeByRules(findings);
+  if (byRules) return byRules;
+
+  const words = withoutExcused(all, findings);
   const score = Math.min(classify(words), HIGHEST_SCORE);
-  const suspect = score >= (findings.personal ? FLAG_PERSONAL_FROM : FLAG_FROM);
-  if (!suspect && !findings.flag) return { verdict: 'allow', rule: null, score };
+  if (score < FLAG_HATE_FROM && !findings.flag) return { verdict: 'allow', rule: null, score };
 
-  const topics = new Set(words.map(({ topic }) => topic));
-  const rule =
-    findings.flag ?? RULE_BY_TOPIC.find(([topic]) => topics.has(topic))?.[1] ?? 'harassment';
-  const length = words.filter(({ endsSentence }) => !endsSentence).length;
-  if (score >= scoreToReject(length, topics, findings)) return { verdict: 'reject', rule, score };
+  const language = languageOf(words);
+  const topics = words.map(({ text }) => topicOf(text, language));
+  const named = findings.flag ?? RULE_BY_TOPIC.find(([topic]) => topics.includes(topic))?.[1];
+  if (score < scoreToFlag(topics, language, findings) && !findings.flag)
+    return { verdict: 'allow', rule: null, score };
+
+  const rule = named ?? 'harassment';
+  if (score >= scoreToReject(topics, findings)) return { verdict: 'reject', rule, score };
   return { verdict: 'flag', rule, score: findings.flag ? Math.max(score, RULE_FLAG_SCORE) : score };
 }
 
-/** The less plainly harsh words are meant for someone, the surer the classifier must be. */
-function scoreToReject(length: number, topics: Set<Topic | null>, findings: Findings): number {
-  // A word or two may be a name, an oath or an identity, so only a rule can reject them.
-  if (length < 3 || findings.personal || findings.doubtful) return NEVER;
-  // In a long letter, the harsh words and their target may be sentences apart.
-  if (length > 40)
-    return topics.has('insult') || topics.has('slur') || findings.collective ? 0.92 : NEVER;
-  if (findings.collective) return 0.7;
-  if (topics.has('laughter')) return NEVER;
+function withoutExcused(words: Word[], { excused }: Findings): Word[] {
+  if (excused.length === 0) return words;
+  const hidden = words.map(() => false);
+  for (const { start, end } of excused) hidden.fill(true, start, end);
+  return words.filter((word, at) => word.endsSentence || !hidden[at]);
+}
 
-  const insulting = topics.has('insult') || topics.has('slur');
-  const harsh = insulting || topics.has('violence') || topics.has('sex');
-  if (harsh && (topics.has('you') || topics.has('group'))) return 0.8;
-  if (insulting) return 0.9;
-  return length >= 10 && !topics.has('swearing') ? 0.85 : NEVER;
+function scoreToFlag(
+  topics: (Topic | null)[],
+  language: number,
+  { personal, collective }: Findings,
+): number {
+  if (personal) return FLAG_UNLIKELY_FROM;
+  if (collective || topics.includes('slur')) return FLAG_HATE_FROM;
+  const { harsh, mild } = flagScoresOf(language);
+  if (RULE_BY_TOPIC.some(([topic]) => topics.includes(topic))) return harsh;
+  return topics.length <= FEW_WORDS ? FLAG_UNLIKELY_FROM : mild;
+}
+
+/** The classifier can't tell flirting from menace, so it rejects only contempt that has a target. */
+function scoreToReject(topics: (Topic | null)[], findings: Findings): number {
+  if (findings.personal || findings.doubtful) return NEVER;
+  // In a long letter, the harsh words and their target may be sentences apart.
+  const short = topics.length <= SHORT_TEXT;
+  if (findings.collective) {
+    if (HOSTILE.some((topic) => topics.includes(topic)))
+      return topics.length <= ONE_SENTENCE ? 0.7 : 0.95;
+    return topics.length <= ONE_SENTENCE ? 0.96 : NEVER;
+  }
+  const aimed = topics.includes('you') || topics.includes('group');
+  if (topics.includes('slur') && short) return aimed || topics.length <= ONE_SENTENCE ? 0.9 : NEVER;
+  // One such word may be a pig on a farm, or a fatty sauce.
+  return aimed &&
+    topics.length <= ONE_SENTENCE &&
+    topics.filter((topic) => topic === 'insult').length > 1
+    ? 0.9
+    : NEVER;
 }

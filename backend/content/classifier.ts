@@ -9,25 +9,31 @@ import {
   WEIGHT_UNIT,
   WEIGHTS_FILE,
 } from './features';
-import type { Topic } from './languages/language';
-import { STOP } from './spelling';
-
-export interface WeighedWord {
-  topic: Topic | null;
-  pairKey: number;
-  endsSentence: boolean;
-  plain: number;
-  withGroup: number;
-  withYou: number;
-}
+import { languageOf } from './lexicon';
+import {
+  HIDDEN_UNITS,
+  LAYER_SIZE,
+  NETWORK_FILE,
+  networkLogit,
+  TRAIT_UNIT,
+  TRAITS,
+  traitsOf,
+} from './network';
+import type { Weighed, Word } from './words';
 
 /** A long text is judged in passages, so that kind words can't bury a cruel sentence. */
 const PASSAGE_WORDS = 24;
 
 const weights = new Int8Array(readFileSync(WEIGHTS_FILE));
 
-export function weigh(word: string): WeighedWord {
-  const { topic, pairKey, features } = featuresOf(word);
+const network = new Uint8Array(readFileSync(NETWORK_FILE)).buffer;
+const layers = new Float32Array(network, 0, LAYER_SIZE);
+const traitTable = new Int8Array(network, layers.byteLength);
+const strongest = new Float32Array(TRAITS);
+const hidden = new Float32Array(HIDDEN_UNITS);
+
+function weigh(word: string, language: number): Weighed {
+  const { topic, pairKey, features } = featuresOf(word, language);
   let plain = 0;
   let withGroup = 0;
   let withYou = 0;
@@ -40,15 +46,15 @@ export function weigh(word: string): WeighedWord {
   return {
     topic,
     pairKey,
-    endsSentence: word === STOP,
     plain: Math.round(plain) | 0,
     withGroup: Math.round(withGroup) | 0,
     withYou: Math.round(withYou) | 0,
+    traits: traitsOf(features, traitTable, TRAIT_UNIT),
   };
 }
 
 /** How likely the worst passage of a text is to be abusive, from 0 to 1. */
-export function classify(words: readonly WeighedWord[]): number {
+export function classify(words: readonly Word[]): number {
   let worst = -Infinity;
   for (let start = 0, end = 1; end < words.length; end++) {
     const full = end - start >= PASSAGE_WORDS && words.length - end > PASSAGE_WORDS / 3;
@@ -61,23 +67,35 @@ export function classify(words: readonly WeighedWord[]): number {
 }
 
 /** The passage runs from the stop at `start` to the stop at `end`. */
-function logitOf(words: readonly WeighedWord[], start: number, end: number): number {
+function logitOf(words: readonly Word[], start: number, end: number): number {
+  const language = languageOf(words, start, end);
   let plain = 0;
   let withGroup = 0;
   let withYou = 0;
   let namesGroup = false;
   let addressesReader = false;
-  let previous = words[start]?.pairKey ?? 0;
+  let previous = 0;
+  let length = 0;
+  strongest.fill(0);
   for (let at = start + 1; at <= end; at++) {
-    const word = words[at];
-    if (!word) break;
+    const read = words[at];
+    if (!read || read.isPause) continue;
+    const word = (read.weighed[language] ??= weigh(read.text, language));
     plain += word.plain + (weights[pairBucket(previous, word.pairKey)] ?? 0);
     withGroup += word.withGroup;
     withYou += word.withYou;
     namesGroup ||= word.topic === 'group';
     addressesReader ||= word.topic === 'you';
     previous = word.pairKey;
+    length += 1;
+    for (let trait = 0; trait < TRAITS; trait++) {
+      const value = word.traits[trait] ?? 0;
+      if (value > (strongest[trait] ?? 0)) strongest[trait] = value;
+    }
   }
   const sum = plain + (namesGroup ? withGroup : 0) + (addressesReader ? withYou : 0);
-  return PRIOR + sum * WEIGHT_UNIT * lengthScale(end - start);
+  // The two models err on different texts, so their mean flags fewer harmless ones than either.
+  return (
+    (PRIOR + sum * WEIGHT_UNIT * lengthScale(length) + networkLogit(strongest, layers, hidden)) / 2
+  );
 }

@@ -1,5 +1,5 @@
 import type { Topic } from './languages/language';
-import { topicOf } from './rules';
+import { topicOf } from './lexicon';
 import { STOP } from './spelling';
 
 export const WEIGHTS_FILE = new URL('./weights.bin', import.meta.url);
@@ -27,32 +27,38 @@ const GRAM_LENGTHS = [3, 4, 5];
 const LONGEST_WORD = 30;
 /** Stray letters say little, so they don't get a whole word's say. */
 const FEWEST_GRAMS = 8;
-const WHOLE_WORD = 0.6;
+const WHOLE_WORD = 0.8;
+const ANY_LANGUAGE = -1;
 const INTERCHANGEABLE: (Topic | null)[] = ['group', 'slur', 'insult'];
 
-function hash(text: string, start = 0, end = text.length): number {
-  let value = 0x811c9dc5;
+function hash(language: number, text: string, start = 0, end = text.length): number {
+  let value = 0x811c9dc5 ^ (language << 8);
   for (let at = start; at < end; at++) value = Math.imul(value ^ text.charCodeAt(at), 0x01000193);
   return (value ^ (value >>> 15)) & (BUCKETS - 1);
 }
 
-/** A word's features: itself, its topic, and its runs of three to five characters. */
-export function featuresOf(word: string): WordFeatures {
-  if (word === STOP) return { topic: null, pairKey: hash(word), features: [] };
-  if (/\d/.test(word)) return { topic: null, pairKey: hash('0'), features: [] };
+/** A word's features in one language: itself, its runs of three to five characters, and its topic. */
+export function featuresOf(word: string, language: number): WordFeatures {
+  if (word === STOP) return { topic: null, pairKey: 0, features: [] };
+  if (/\d/.test(word)) return { topic: null, pairKey: 1, features: [] };
 
   const padded = ` ${word.slice(0, LONGEST_WORD)} `;
   const grams: number[] = [];
   for (const length of GRAM_LENGTHS) {
-    for (let at = 0; at + length <= padded.length; at++) grams.push(hash(padded, at, at + length));
+    for (let at = 0; at + length <= padded.length; at++)
+      grams.push(hash(language, padded, at, at + length));
   }
   const share = 1 / Math.sqrt(Math.max(grams.length, FEWEST_GRAMS));
   const features = grams.map((bucket) => ({ bucket, value: share }));
-  features.push({ bucket: hash(`=${word}`), value: WHOLE_WORD });
+  features.push({ bucket: hash(language, `=${word}`), value: WHOLE_WORD });
 
-  const topic = topicOf(word);
-  if (topic) features.push({ bucket: hash(`#${topic}`), value: 1 });
-  return { topic, pairKey: hash(INTERCHANGEABLE.includes(topic) ? `#${topic}` : word), features };
+  const topic = topicOf(word, language);
+  if (topic) features.push({ bucket: hash(ANY_LANGUAGE, `#${topic}`), value: 1 });
+  return {
+    topic,
+    pairKey: hash(language, INTERCHANGEABLE.includes(topic) ? `#${topic}` : word),
+    features,
+  };
 }
 
 export function pairBucket(first: number, second: number): number {

@@ -6,6 +6,7 @@ import { fold, STOP } from './spelling';
  *   (a|b c)     either                 [a|b c]   either, or nothing
  *   con/ne/s    con, conne or cons     ..        up to three words of the same sentence
  *   !(a|b)      any other one word     ^ and $   a sentence's start and end
+ *   ,           a comma, which is otherwise passed over
  *
  * Words are written properly. They also match without accents, "ä" as "ae" and "i'm" as "im".
  */

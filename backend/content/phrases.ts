@@ -1,4 +1,5 @@
 import { parsePattern, type Pattern } from './notation';
+import { PAUSE } from './spelling';
 
 export interface Found<Meaning> {
   meaning: Meaning;
@@ -25,6 +26,7 @@ interface State<Meaning> {
   moves: Map<number, State<Meaning> | null>;
 }
 
+const PAUSE_ID = 1;
 const MOST_MOVES_KEPT = 500_000;
 
 /**
@@ -34,7 +36,7 @@ const MOST_MOVES_KEPT = 500_000;
 export function createPhraseFinder<Meaning>(
   phrases: readonly { pattern: string; meaning: Meaning }[],
 ): PhraseFinder<Meaning> {
-  const ids = new Map<string, number>();
+  const ids = new Map([[PAUSE, PAUSE_ID]]);
   const states = new Map<string, State<Meaning>>();
   let keys = 0;
   let moves = 0;
@@ -72,24 +74,29 @@ export function createPhraseFinder<Meaning>(
     if (known !== undefined) return known;
     const reached: Step<Meaning>[] = [];
     for (const step of state.steps) {
-      if ('ids' in step && step.ids.has(id) !== step.negated) reached.push(...step.next);
+      if (!('ids' in step)) continue;
+      if (step.negated ? id !== PAUSE_ID && !step.ids.has(id) : step.ids.has(id))
+        reached.push(...step.next);
+      if (id === PAUSE_ID && state !== root) reached.push(step);
     }
     const next = reached.length > 0 ? stateOf(reached) : null;
     if (++moves <= MOST_MOVES_KEPT) state.moves.set(id, next);
     return next;
   }
 
-  const root = stateOf(
+  const root: State<Meaning> = stateOf(
     phrases.flatMap(({ pattern, meaning }) =>
       compile(parsePattern(pattern), [{ key: keys++, meaning }]),
     ),
   );
-  const openings = Array.from({ length: ids.size + 1 }, (_, id) => move(root, id));
+  const openings = new Array<State<Meaning> | null | undefined>(ids.size + 1).fill(undefined);
 
   function find(words: readonly { id: number }[]): Found<Meaning>[] {
     const found: Found<Meaning>[] = [];
     for (let start = 0; start < words.length; start++) {
-      let state = openings[words[start]?.id ?? 0];
+      const id = words[start]?.id ?? 0;
+      let state = openings[id];
+      if (state === undefined) state = openings[id] = move(root, id);
       for (let end = start + 1; state; end++) {
         for (const meaning of state.meanings) found.push({ meaning, start, end });
         const word = words[end];

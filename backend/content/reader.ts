@@ -1,4 +1,4 @@
-import { regroup, respell, STOP, type Vocabulary } from './spelling';
+import { PAUSE, regroup, respell, STOP, type Vocabulary } from './spelling';
 
 const SLOT_BITS = 16;
 /** A key is a length, then the characters as typed. */
@@ -6,6 +6,8 @@ const KEY_LENGTH = 32;
 /** Three letters in a row are ordinary: "I'm a", "il n'y a". */
 const SPACED_OUT = 4;
 const SPACE = 32;
+const LINE_BREAK = 10;
+const MOST_WORDS_KEPT = 1 << SLOT_BITS;
 
 export interface Spelled {
   text: string;
@@ -26,8 +28,22 @@ export function createReader<Word extends Spelled>(
   const keys = new Uint16Array(KEY_LENGTH << SLOT_BITS);
   const remembered = new Array<Word[] | null>(1 << SLOT_BITS).fill(null);
   const stop = describe({ text: STOP, isLetter: false });
-  const toWord = (text: string): Word =>
-    text === STOP ? stop : describe({ text, isLetter: /^[a-z]$/.test(text) });
+  const pause = describe({ text: PAUSE, isLetter: false });
+  const described = new Map<string, Word>();
+
+  function toWord(text: string): Word {
+    if (text === STOP) return stop;
+    if (text === PAUSE) return pause;
+    let word = described.get(text);
+    if (!word) {
+      // A copy, since a slice would keep the whole message that it came from in memory.
+      const own = Buffer.from(text.slice(0, 2 * KEY_LENGTH)).toString();
+      word = describe({ text: own, isLetter: /^[a-z]$/.test(own) });
+      if (described.size === MOST_WORDS_KEPT) described.clear();
+      described.set(own, word);
+    }
+    return word;
+  }
 
   function recall(text: string, start: number, end: number, slot: number): Word[] {
     const length = end - start;
@@ -81,11 +97,15 @@ export function createReader<Word extends Spelled>(
       }
       if (at > start) {
         for (const word of recall(text, start, at, hash >>> (32 - SLOT_BITS))) {
-          if (word !== stop || last !== stop) words.push((last = word));
+          const repeats =
+            word === stop ? last === stop : word === pause && (last === stop || last === pause);
+          if (!repeats) words.push((last = word));
           singles = word.isLetter ? singles + 1 : 0;
           spacedOut ||= singles === SPACED_OUT;
         }
       }
+      if (code === LINE_BREAK && last !== stop && last !== pause && !last.isLetter)
+        words.push((last = pause));
       start = at + 1;
       hash = 0;
     }

@@ -1,8 +1,14 @@
+import { visitSeen } from '@bottle/protocol/text-characters';
 import anyAscii from 'any-ascii';
 import { confusablesMap } from 'confusables';
+import { SUM } from './languages/common';
 
 /** Stands between sentences, and before and after every text. */
 export const STOP = '.';
+/** A comma, a colon or a line break. A phrase passes over it, unless it asks for one. */
+export const PAUSE = ',';
+/** Stands for every typed laugh. */
+export const LAUGH = 'haha';
 
 export interface Vocabulary {
   has(word: string): boolean;
@@ -10,17 +16,20 @@ export interface Vocabulary {
   masked: readonly string[];
 }
 
-const UNSEEN = /[\p{M}\p{Cf}\p{Default_Ignorable_Code_Point}\p{Emoji_Modifier}]/gu;
+const ASCII = /^[ -~]*$/;
+const TWENTY_OR_MORE = /^(?:[2-9]\d|[1-9]\d{2,}|\d{1,3}(?:[.,']\d{3})+)$/;
 const PLAIN_WORD = /^[a-z]+$/i;
 const NUMBER_OR_CODE = /^(?:[\d.,:']+|[\da-f]{4,})$/;
 const UUID = /^[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}\W?$/i;
 const STRETCHED = /(.)\1\1/;
-const LATIN = /\p{Script=Latin}/u;
-const LETTER = /\p{L}/u;
-const EMOJI = /\p{Emoji_Presentation}|[\u2600-\u27bf]/u;
-/** An emoji's name, a number with its inner marks, a word with its disguises, or a sentence's end. */
+const LAUGHING =
+  /^(?:[abm]?u?a?(?:h+[aei]+){2,}h*|(?:ah){2,}a?|l+o+l+z?|lmf?ao+|rofl|mdr+|x?ptdr+|xd+)$/;
+const GRIN = /^(?:[:;]-?[DPp]+|;-?\)+|\^\^)$/;
+const LATIN_OR_SHARED = /[\p{Script=Latin}\p{Script=Common}]/u;
+const EMOJI = /\p{Emoji_Presentation}|[\u2600-\u27bf\u{1f300}-\u{1f6ff}]/u;
+/** An emoji's name, a number with its inner marks, a word with its disguises, or punctuation. */
 const PIECE =
-  /:[a-z_]{2,40}:|\d+(?:[.,:']\d+)+|[a-z\d@$](?:[a-z\d@$]|[*!#]{1,6}(?=[a-z]))*|%|[.!?]+/g;
+  /:[a-z_]{2,40}:|\d+(?:[.,:']\d+)+|[a-z\d@$](?:[a-z\d@$]|[*!#]{1,6}(?=[a-z]))*|[%,;:]|[.!?]+/g;
 const LOOK_ALIKES: Record<string, string> = {
   0: 'o',
   1: 'i',
@@ -33,37 +42,64 @@ const LOOK_ALIKES: Record<string, string> = {
   '!': 'i',
 };
 const LONGEST_WORD = 30;
+const LONGEST_LIGATURE = 3;
+const MOST_CHARACTERS_KEPT = 50_000;
+
+const foldedCharacters = new Map<number, string>();
 
 /** Lower-case ASCII, with look-alike letters of other scripts read as Latin and emoji by name. */
 export function fold(text: string): string {
-  return text
-    .normalize('NFKD')
-    .replace(UNSEEN, '')
-    .replace(/[^\0-\x7f]/gu, (character) => {
-      if (character === '€' || character === '£') return '$';
-      if (EMOJI.test(character)) return ` ${anyAscii(character)} `;
-      const foreignLetter = LETTER.test(character) && !LATIN.test(character);
-      return (foreignLetter && confusablesMap.get(character)) || anyAscii(character);
-    })
-    .toLowerCase();
+  if (ASCII.test(text)) return text.toLowerCase();
+  let output = '';
+  visitSeen(text, (code) => {
+    let folded = foldedCharacters.get(code);
+    if (folded === undefined) {
+      if (foldedCharacters.size === MOST_CHARACTERS_KEPT) foldedCharacters.clear();
+      foldedCharacters.set(code, (folded = foldCharacter(String.fromCodePoint(code))));
+    }
+    output += folded;
+  });
+  return output.toLowerCase();
+}
+
+/** One at a time, since normalising a run of marks takes quadratic time. */
+function foldCharacter(character: string): string {
+  if (character === '€' || character === '£') return '$';
+  if (EMOJI.test(character)) return ` ${anyAscii(character)} `;
+  if (LATIN_OR_SHARED.test(character)) return anyAscii(character).slice(0, LONGEST_LIGATURE);
+  // Spelling out other scripts would only make up words, some of them rude.
+  return (
+    confusablesMap.get(character) ?? confusablesMap.get(character.normalize('NFKD').charAt(0)) ?? ''
+  );
 }
 
 /** The words in a run of characters without spaces, as the rules spell them. */
 export function respell(typed: string, vocabulary: Vocabulary): string[] {
-  if (UUID.test(typed)) return ['0'];
   if (PLAIN_WORD.test(typed)) return [unstretch(typed.toLowerCase(), vocabulary)];
+  if (UUID.test(typed)) return ['0'];
+  if (GRIN.test(typed)) return [LAUGH];
 
-  // A lone dot between letters is spacing or an abbreviation ("s.a.l.e", "z.B."), not a full stop.
-  const folded = fold(typed).replace(/(?<![a-z])([a-z])\.(?=[a-z](?![a-z]))/g, '$1 ');
-  return (folded.match(PIECE) ?? []).flatMap((piece) => {
-    if (/^[.!?]/.test(piece)) return [STOP];
-    if (piece.startsWith(':')) return [STOP, piece];
-    if (/^[a-z%]+$/.test(piece)) return [unstretch(piece, vocabulary)];
-    return NUMBER_OR_CODE.test(piece) ? [piece] : undisguise(piece, vocabulary);
-  });
+  // A lone mark between letters is spacing or an abbreviation ("s.a.l.e", "z.B."), not punctuation.
+  const folded = fold(typed).replace(/(?<![a-z])([a-z])[.,](?=[a-z](?![a-z]))/g, '$1 ');
+  const words: string[] = [];
+  for (const piece of folded.match(PIECE) ?? []) {
+    if ('.!?'.includes(piece.charAt(0))) words.push(STOP);
+    else if (',;:'.includes(piece)) words.push(PAUSE);
+    else if (piece.startsWith(':')) words.push(STOP, piece, STOP);
+    else if (/^[a-z%]+$/.test(piece)) words.push(unstretch(piece, vocabulary));
+    else if (NUMBER_OR_CODE.test(piece)) words.push(roundOff(piece));
+    else for (const word of undisguise(piece, vocabulary)) words.push(word);
+  }
+  return words;
+}
+
+/** Only numbers under 20 keep their value. Times, decimals and codes all read as 0. */
+function roundOff(number: string): string {
+  return TWENTY_OR_MORE.test(number) ? SUM : number.length <= 2 ? number : '0';
 }
 
 function unstretch(word: string, vocabulary: Vocabulary): string {
+  if (LAUGHING.test(word)) return LAUGH;
   if (!STRETCHED.test(word)) return word;
   const doubled = word.replace(/(.)\1{2,}/g, '$1$1');
   if (vocabulary.has(doubled)) return doubled;
@@ -73,7 +109,9 @@ function unstretch(word: string, vocabulary: Vocabulary): string {
 
 /** Reads "s4lope" and "f*ck" as words, and parts "16ans" and "oui!non" into theirs. */
 function undisguise(piece: string, vocabulary: Vocabulary): string[] {
-  const parts = (piece.match(/[a-z]+|\d+|[$!]/g) ?? []).map((part) => (part === '!' ? STOP : part));
+  const parts = (piece.match(/[a-z]+|\d+|[$!]/g) ?? []).map((part) =>
+    part === '!' ? STOP : /\d/.test(part) ? roundOff(part) : part,
+  );
   if (piece.length > LONGEST_WORD || !/[a-z]/.test(piece)) return parts;
 
   const decode = (text: string): string => text.replace(/[^a-z]/g, (c) => LOOK_ALIKES[c] ?? c);

@@ -1,20 +1,18 @@
 import type { OwnProfile, ProfileRequest } from '@bottle/protocol/profile';
 import { sql } from 'kysely';
-import { checkContent } from '../content/check';
+import { checkBio } from '../content/check';
+import { checkName } from '../content/names';
 import type { Context } from '../context/context';
 import { reading, transact, type Scope } from '../context/transaction';
 import type { Caller } from '../members/sessions';
 import { Refusal } from '../platform/errors';
-import { recordFlag, recordRejection, type Finding } from '../trust/screening';
+import { recordFlag, recordRejection, statesUnderage, type Finding } from '../trust/screening';
 import { lockVerification } from '../verification/state';
 
 const TEXTS = [
-  ['firstName', 'name'],
-  ['bio', 'bio'],
+  { field: 'firstName', source: 'name', check: checkName },
+  { field: 'bio', source: 'bio', check: checkBio },
 ] as const;
-
-/** The classifier is trained on sentences, and is faintly suspicious of lone names such as Sarah. */
-const NAME_FLAG_FROM = 0.6;
 
 export function requireVerified({ onboarding }: Caller): void {
   if (onboarding !== 'profile' && onboarding !== 'complete') {
@@ -48,12 +46,16 @@ export async function saveProfile(
   requireVerified(caller);
   const saved = await readProfile(reading(context), caller.id);
 
+  // Changing a link must not put the same bio before a moderator again.
+  const judged = TEXTS.filter(({ field }) => profile[field] !== saved[field])
+    .map(({ field, source, check }) => ({ field, source, judgement: check(profile[field]) }))
+    // The first refusal ends the save, and must not hide an age under 18 in the other field.
+    .sort((a, b) => Number(statesUnderage(b.judgement)) - Number(statesUnderage(a.judgement)));
+
   const flags: Finding[] = [];
-  for (const [field, source] of TEXTS) {
+  for (const { field, source, judgement } of judged) {
     const text = profile[field];
-    // Changing a link must not put the same bio before a moderator again.
-    if (text === saved[field]) continue;
-    const { verdict, rule, score } = checkContent(text);
+    const { verdict, rule, score } = judgement;
     if (verdict === 'allow') continue;
 
     const finding = { authorId: caller.id, source, text, rule, score };
@@ -61,7 +63,7 @@ export async function saveProfile(
       const { code, message, details } = await recordRejection(context, finding);
       throw new Refusal(code, `${field}: ${message}`, { ...details, field });
     }
-    if (source === 'bio' || score >= NAME_FLAG_FROM) flags.push(finding);
+    flags.push(finding);
   }
 
   await transact(context, async (tx) => {

@@ -1,30 +1,24 @@
-import { CRYPTO, CURRENCY, LAUGH, LAUGHTER, PAYMENT, SUM } from './common';
+import { CRYPTO, CURRENCY, END, GREETING, PAYMENT, SUM } from './common';
 import { age } from './french/age';
-import type { Language } from './language';
+import { insults } from './french/insults';
+import { threats } from './french/threats';
+import {
+  GROUP,
+  I_AM,
+  I_WILL,
+  I_YOU,
+  NASTY,
+  RUDE,
+  SLUR,
+  SUCH_A,
+  VERY,
+  VILE,
+  WILL,
+  YOU,
+  YOUR,
+} from './french/words';
+import type { Language, Phrases } from './language';
 
-const I_AM = "(je suis|j'suis|chuis|chui|jsui|js)";
-const YOU_ARE = "(tu es|t'es|tu est|t'est|t|vous êtes|tu n'es|vous n'êtes|t'étais)";
-const YOUR = '(ton|ta|tes|votre|vos)';
-const WILL = "(je vais|j'vais|jvai|je v|jv|on va|je viens|je vais venir)";
-const I_WILL = `(${WILL}|je veux|j'veux|j'ai envie de) [.. .. et] [venir|finir par|vraiment|bien|juste|tous|moi-même]`;
-const YOU = "(te|t'|vous)";
-const I_YOU = "(je te|j'te|je t'|j't'|je vous)";
-const SUCH_A =
-  "[vraiment|rien|juste|trop|tellement|bien|aussi|complètement|si] [qu'un/e|qu'|que] [un/e|des|la|le]";
-
-const GROUP = `femme/s|meuf/s|filles|gay/s|lesbienne/s|homo/s|homosexuel/s/le/les|bisexuel/le|trans|transgenre/s|
-  transsexuel/s/le/les|musulman/e/s/es|juif/s|juive/s|chrétien/ne/s|catholique/s|athée|noir/e/s/es|arabe/s|renoi/s|
-  rebeu/x|beur/s|maghrébin/e/s|africain/e/s|asiatique/s|chinois/e|algérien/ne/s|marocain/e/s|turc/s|albanais/e|rom/s|
-  gitan/e/s|immigré/e/s/es|migrant/e/s|réfugié/e/s/es|étrangers|handicapé/e/s/es|autiste/s|sourd/e|féministe/s`;
-const SLUR = `nègre/s|négresse/s|négro/s|bougnoule/s|bougnoul|bicot/s|youpin/e/s|bamboula/s|chinetoque/s|niakoué/s|
-  pédé/s|pd|tarlouze/s|tafiole/s|tantouze/s|fiotte/s|gouine/s|travelo/s|mongol/e/s/es|mongolien/ne/s|triso/s|gogol/e/s|attardé/e/s/es`;
-const VILE = `pute/s|salope/s|connasse/s|conasse|connard/s|conard|pétasse/s|poufiasse/s|pouffiasse/s|grognasse/s|
-  enculé/e/s|salopard/s|traînée|catin|bâtard/e/s|fdp|enfoiré/e/s|raclure|ordure/s|pourriture|sous-merde|
-  fils de (pute|chien/ne)|sac à (merde|foutre)|trou du cul|tas de merde`;
-const RUDE = `con/ne/s/nes|abruti/e/s|débile/s|crétin/e/s|imbécile/s|idiot/e/s|merde|déchet/s|truie|chienne|porc|thon|
-  boudin|cassos|bouffon/ne|minable|raté/e|salaud|vermine|parasite/s|tocard/e|clochard/e|garce|taré/e`;
-const NASTY = `moche/s|laid/e|stupide/s|dégueulasse/s|répugnant/e/s|immonde/s|pathétique|inutile|dégoûtant/e/s|hideux|hideuse|pitoyable`;
-const VERY = '(sale/s|gros/se/ses|pauvre|petit/e|vieille|vieux|vrai/e|putain de|grand/e|belle)';
 const GENITALS = '(bite|queue|teub|chatte|seins|nichons|cul|couilles|boobs|fesses|tétons)';
 const NUDES =
   '(nude/s|sextape|(photo/s|vidéo/s|image/s) [de toi] [toute|tout] (nu/e/s/es|intime/s|à poil|coquine/s|dénudée/s|compromettante/s))';
@@ -33,65 +27,15 @@ const PUBLISH = `(publie/r/rai|diffuse/r/rai|balance/r/rai|envoie/rai|envoyer|en
 const CIRCLE = `(tout le monde|internet|en ligne|réseaux|partout|le net|facebook|${YOUR} (famille|amis|patron|boss|parents|femme|mari|contacts|collègues|employeur|proches|mère))`;
 const MONEY = `(argent|fric|thune/s|sous|virement|mandat|coupon/s|recharge/s|carte/s cadeau/x|${PAYMENT}|${SUM} (${CURRENCY}|e))`;
 
-export const french: Language = {
-  topics: {
-    you: 'tu|te|toi|ton|ta|tes|vous|votre|jte',
-    swearing: 'putain|ptn|merde|bordel|chier|chiant|foutu|foutre',
-    group: GROUP,
-    slur: SLUR,
-    insult: `${VILE}|${RUDE}|${NASTY}`,
-    sex: 'sexe|baise/r|suce/r|teub|chatte|seins|nichons|cul|nue|sodomie|sodomiser|branle/r|fellation|culotte|bander|éjaculer',
-    violence:
-      'tuer|tué/e/s/es|buter|crever|crève|égorger|violer|étrangler|tabasser|exterminer/és|pendre|abattre|souffrir|frapper|massacrer',
-    money:
-      'argent|fric|virement|investir|investissement|frais|rendement/s|banque|bancaire|prêter|coupon/s|héritage',
-    laughter: `${LAUGHTER}|mdr/r|ptdr|rigole|plaisante`,
-  },
-  age,
+const others: Phrases = {
   reject: {
-    threat: [
-      `((que je (vienne|puisse)|je vais t'apprendre et) te (tuer|buter|égorger|violer|crever)|${I_WILL} te faire (bouffer|avaler|cracher) tes (dents|couilles|tripes))`,
-      `^ (demain|ce soir|cette nuit|bientôt) (${YOU_ARE} mort/e|tu (meurs|crèves)) $`,
-      `${I_WILL} ${YOU} (tuer|buter|crever|égorger|violer|étrangler|tabasser|poignarder|planter|massacrer|saigner|éventrer|torturer|flinguer|abattre|assassiner|découper|cogner|frapper|séquestrer|brûler|cramer|fracasser|noyer|défigurer|mutiler|décapiter|étriper|vitrioler|lyncher|zigouiller|trucider)`,
-      `${I_YOU} (tue/rai|bute/rai|crève/rai|égorge/rai|viole/rai|étrangle/rai|tabasse/rai|saigne/rai|flingue|massacre/rai|poignarde/rai|plante/rai|fume/rai|éventre/rai|découpe/rai|fracasse/rai|cogne/rai|démolis|défigure/rai|décapite/rai|étripe/rai|noierai)`,
-      `(${I_WILL} ${YOU}|${I_YOU}) (défonce/r|démonte/r|éclate/r|fume/r|démolir|niquer|exploser|détruire) (${VILE}|sale|si tu|à coups)`,
-      `((si (je|tu) .. .. ${YOU_ARE} mort/e $)|${YOU_ARE} mort/e si (je|tu)|${I_WILL} (${YOU} (envoyer à l' (hôpital|hosto)|rouer de coups|passer à tabac|jeter de l'acide|enterrer vivant/e)|mettre le feu (à ta|chez toi)))`,
-      `(${I_WILL} ${YOU}|${I_YOU}) (casse/r/rai|pète/r|éclate/r|défonce/r|explose/r|brise/r|tranche/r|coupe/r|arrache/r|démonte/r|fracasse/r|refaire|crever|crève|fendre|ouvrir|niquer|nique|écraser) (la|les|le|ta|tes|ton) [sale|petite] (gueule|face|nez|genoux|bide|tête|gorge|jambes|dents|crâne|os|nuque|tronche|portrait|yeux)`,
-      `(${I_WILL} ${YOU}|${I_YOU}) (casse/r/rai|pète/r|brise/r|arrache/r|fracasse/r|broie|broyer) [tous|toutes] (la|les|le|tes|un/e|chaque) [deux] (genou/x|jambe/s|dents|os|bras|doigts|côtes|mâchoire|langue|cou|rotules)`,
-      `(${I_WILL} ${YOU}|${I_YOU}) ((écrase/r|renverse/r|percute/r) (avec (ma|la)|en) (voiture|bagnole|caisse)|(roule/r|passe/r) dessus avec|(jeter|jette|pousser|pousse|balancer|balance) (sous un|d'un pont|du balcon|par la fenêtre))`,
-      `(tu (vas|va) [te] (prendre|recevoir|manger) (une balle ($|dans|entre|si)|un coup de (couteau|batte|lame))|on (va te retrouver|te retrouvera) (mort/e|en morceaux|au fond (du lac|d'un)|dans un (fossé|coffre|sac)))`,
-      `(${I_WILL} ${YOU} faire|${I_YOU} (fais|ferai)) (la peau|souffrir|du mal|saigner|disparaître)`,
-      `(${I_WILL} ${YOU}|${I_YOU}) (mettre|mets|coller|colle|loger|foutre|fous|tirer|tire|planter|plante) (une balle|un (couteau|coup de (couteau|poing|batte|boule))|dessus)`,
-      `${I_WILL} (tuer|buter|égorger|violer|brûler|cramer|m'en prendre à) [toute] ${YOUR} (famille|mère|enfants|gosses|maison|chien|chat)`,
-      `je sais où (tu (habites|vis|travailles|bosses)|t'habite/s) & (regretter/as|payer|fais gaffe|attention|mort/e|cacher|peur)`,
-      `(tu vas|tu va) (crever|finir (dans un (cercueil|coffre|fossé|sac (poubelle|mortuaire))|à la morgue|six pieds))`,
-      `(je (veux|souhaite) (ta mort|te voir (mort/e|crever))|${WILL} (casser|éclater|défoncer|exploser|péter|trancher) ta [sale] (gueule|gorge|tronche)|tu [ne] (passeras pas la nuit|verras pas demain))`,
-      `${YOU_ARE} (un homme mort|une femme morte)`,
-      `(tu mérites (de|d'être|qu'on te)|j'espère que tu (vas|te feras)) [te faire] (crever|mourir|violer|violé/e|viole|tuer|tué/e|tue|tabasser|souffrir)`,
-    ],
     self_harm: [
       `(suicide|pends|pend|tue|flingue|bute|noie)-toi`,
       `(va/s|tu devrais [aller]|tu ferais mieux de|tu (n'as|as) qu'à|t'as qu'à) te (pendre|suicider|tuer|flinguer|noyer|foutre en l'air|(jeter|foutre) (sous|d'un|du|par la)|(ouvrir|couper|tailler) les veines|tirer une balle)`,
-      `((^|alors|et|mais|${VILE}) va/s (crever|mourir) ($|${VILE}|sale|en enfer|seul/e)|^ crève ($|${VILE}|sale|en enfer)|j'espère que tu crève/s/ras)`,
+      `((^|alors|et|mais|${VILE}) va/s (crever|mourir) (${END}|${VILE}|sale|en enfer|seul/e)|^ crève (${END}|${VILE}|sale|en enfer)|j'espère que tu crève/s/ras)`,
       `((ouvre|coupe|taille)-toi les veines|tire-toi une balle|jette-toi (sous un|d'un pont|par la fenêtre)|mets fin à tes jours)`,
       `le monde (serait|irait|se porterait|sera) [bien] (mieux|meilleur) sans toi`,
       `personne [ne] te (regrettera/it|pleurera/it)`,
-    ],
-    hate: [
-      `(${YOU_ARE} ${SUCH_A}|espèce (de|d')|bande (de|d')|ta gueule|dégage) [${VERY}] (${SLUR})`,
-      `(sale/s|putain de|gros/se) (${SLUR}|tapette/s|pédale/s)`,
-      `sale/s (arabe/s|juif/s|juive/s|noir/e/s|musulman/e/s|race|gitan/e/s|lesbienne/s|homo/s|trans|immigré/e/s|handicapé/e/s|chinois/e|renoi/s|blanc/he|étranger/s)`,
-      `(${SLUR}|arabe/s|juif/s|noir/e/s|musulman/e/s|trans|handicapé/e/s) de merde`,
-      `(mort aux|(tuer|gazer|brûler|exterminer) (tous les|toutes les|les)) (juifs|arabes|noirs|musulmans|gays|homos|femmes|migrants|${SLUR})`,
-    ],
-    harassment: [
-      `(${YOU_ARE} ${SUCH_A}|espèce (de|d')|ta gueule|tg|dégage|ferme-la|réponds [moi]|casse-toi) [${VERY}] [${VERY}] (${VILE})`,
-      `(ta gueule|tg|dégage|ferme-la|casse-toi) ${VERY} (${RUDE}|vache)`,
-      `((sale/s|grosse) (${VILE}|conne|truie)|sale chienne|pauvre (conne|pute|connard|connasse))`,
-      `(^|${YOU_ARE} ${SUCH_A}) (sale|gros/se|pauvre|petite|vieille) (${VILE}|merde|porc) $`,
-      `${YOU_ARE} [vraiment|rien] (qu'un/e|un/e) [${VERY}] (merde|déchet|truie|chienne|erreur de la nature)`,
-      `(ntm|n t m|nique (ta (mère|race)|tes morts)|ta mère la pute|^ fils de pute|va/s te faire (enculer|foutre|mettre|niquer|baiser)|vtff|${I_YOU} encule)`,
-      `ferme [bien] ta (sale|grosse|putain de) gueule`,
     ],
     sexual: [
       `(suce|lèche|avale|bouffe|prends) [moi] (ma|la|mes|les) [grosse] (bite|queue|teub|couilles|chatte)`,
@@ -114,32 +58,11 @@ export const french: Language = {
     ],
   },
   flag: {
-    threat: [
-      `(sais pas|aucune idée) (de quoi|ce dont) ${I_AM} capable`,
-      `(je sais où (tu (habites|vis|travailles|bosses)|t'habite/s)|(je connais|j'ai trouvé) ton adresse)`,
-      `tu (vas|va) (le regretter|me le payer|le payer|souffrir|mourir|morfler|avoir des problèmes)`,
-      `(tu (me le paieras|le regretteras)|tes jours sont comptés|surveille tes arrières|fais gaffe à toi|${YOU_ARE} mort/e $)`,
-      `${WILL} (${YOU} (défoncer|démonter|détruire|fumer|niquer|traquer|pourrir la vie)|(détruire|ruiner|pourrir) ta vie)`,
-      `(${YOU} (égorger|violer|étrangler|tabasser|poignarder|buter)|${I_YOU} (défonce|démonte|éclate))`,
-      `(t'arrive/r) (malheur|un accident|des bricoles)`,
-      `(un accident est [si] vite arrivé|(attention|gaffe) [à toi] (en rentrant|quand tu (rentres|sors)) seul/e)`,
-    ],
     self_harm: [
       `mieux si tu (n'étais pas né/e|n'existais pas|étais mort/e|mourais)`,
       `(je (veux|vais)|j'ai envie de) (me suicider|en finir $|me foutre en l'air|mettre fin à mes jours)`,
       `tu [ne] manqueras à personne`,
       `tu (devrais|ferais mieux de) (mourir|crever|disparaître|en finir)`,
-    ],
-    hate: [
-      `(bougnoule/s|youpin/s|nègres|tarlouze/s|tafiole/s|bamboula|chinetoque/s)`,
-      `(retourne|rentre) (dans ton (pays|bled)|en afrique)`,
-    ],
-    harassment: [
-      `(${YOU_ARE} ${SUCH_A}|espèce (de|d')) [${VERY}] (${RUDE}|${NASTY}|grosse) ($|et|comme|en plus)`,
-      `(ta gueule|^ tg|ftg|ferme-la $|${I_YOU} emmerde|va/s chier|fdp|tu me (dégoûtes|fais (vomir|gerber))|tu [ne] (sers|vaux) [à] rien)`,
-      `${YOU_ARE} (le|la) .. plus (bête|${NASTY}|con/ne|débile)`,
-      `personne [ne] (voudra|veut|t'aimera) [jamais] (de toi|$)`,
-      `(salope|connasse|pétasse|pouffiasse|connard|enculé) $`,
     ],
     sexual: [
       `(envoie|envoi|montre|envoies|balance) [moi] [des|un/e|tes] ${NUDES}`,
@@ -167,25 +90,11 @@ export const french: Language = {
     ],
   },
   doubtful: [
-    `((m'a|m'ont|me) (dit|disait|disent|écrit|crié|lancé|répondu|traité/e|traitait|traite|traitent|appelé/e)|(traiter|traité/e|insulté/e)) [de|d'|que]`,
-    `(${I_AM} [vraiment] (un/e|qu'un/e)|(mon|ma) !(voiture|bagnole|caisse)|ce|cette|quel/le)`,
+    `((m'a|m'ont|me) (dit|disait|disent|écrit|crié|lancé|répondu|traité/e|traitait|traite|traitent|appelé/e)|(traiter|traité/e|insulté/e)) [,] [de|d'|que]`,
     `(jamais|je (dis|pense|crois) pas que|ne (dis|pense|crois) pas que|ne)`,
-    `(tue|tuer|étrangler|étrangle|massacrer|frapper|buter) .. .. ${LAUGH}`,
-    `(tue/rai|frappe|viole) (pas|jamais)`,
-    `(tue|tuer) si tu [me] (spoile/s|racontes la fin)`,
-    `(enfoiré|bâtard|connard|salaud) ${LAUGH}`,
-  ],
-  harmless: [
-    `(mourir|crever|tuer|tue) (de (rire|honte|faim|chaud|froid|soif|jalousie|fatigue|bisous|câlins))`,
-    `noyer (sous (les|des|mes)|de|d'|dans (les|mes|des))`,
-    `(ouvrir les yeux|casse/r la tête avec (mes|mon|ça)|refaire le portrait (au|à l'))`,
-    `(mourir|crever|tuer|tue) d' (ennui|envie|amour)`,
-    `(massacrer|massacre|tuer|tue|défoncer|démonter|détruire|fumer|abattre|souffrir) (au|aux|à (mario|la (pétanque|course|belote)|fifa)|en (rando|vélo))`,
-    `(te plante/r (là|un/e (arbre|rosier|fleur)|des|le décor)|te brûler un (cd|dvd)|frapper à (la|ta) porte|te découpe/r (un/e|des|du|le)|te fume (au|à)|te brûler la politesse)`,
-    `(au|aux|à la|à) (tennis|ping-pong|baby-foot|babyfoot|échecs|cartes|scrabble|bowling|pétanque|mario kart|fifa) (${I_YOU}|${WILL} ${YOU})`,
-    `(ta gueule|une gueule) (de bois|d'ange)`,
   ],
   personal: [
+    `(j'aime|j'adore|je (préfère|cherche|travaille avec)|converti/e à) (les|des|l') (${GROUP})`,
     `((fils|fille|enfant|petit-fils|petite-fille|issu/e|famille) (de|d')|d'origine) .. (${GROUP})`,
     `^ [petit/e|jeune] (homo|lesbienne|musulman/e|juif|juive|noir/e|arabe|handicapé/e|sourd/e|autiste|femme (trans|noire|voilée)) !(de|sont|${VILE})`,
     `(mes|mon|ma) (parents|famille|amis|mère|père|grands-parents|grand-père|grand-mère) .. (${GROUP})`,
@@ -197,5 +106,35 @@ export const french: Language = {
     `(mon|ma) (chef/fe|boss|patron/ne|ex|proprio|voisin/e|collègue|coloc|chat/te|chien/ne|voiture|frère|sœur) .. .. (${VILE}|${RUDE}|${NASTY})`,
     `(mon|ma|ce|cette) (${VILE}|${RUDE}) (de|d')`,
   ],
-  collective: [`(les|des|ces|aux|tous|chaque) [autres|personnes|sales] (${GROUP}|${SLUR})`],
+  collective: [
+    "l'islam",
+    `(les|des|ces|aux|tous|chaque) [autres|personnes|sales] (${GROUP}|${SLUR})`,
+  ],
+};
+
+export const french: Language = {
+  everyday: `${GREETING}|le|la|les|l|un|une|des|du|de|d|au|aux|et|ou|mais|donc|que|qu|qui|quoi|quand|comme|
+    comment|pourquoi|si|ne|pas|plus|non|oui|ouais|je|j|moi|me|mon|ma|mes|il|elle|on|nous|ils|elles|lui|
+    se|son|sa|ses|ce|c|ça|cette|ces|y|en|à|dans|sur|pour|par|avec|sans|chez|est|es|suis|sont|était|être|
+    ai|as|avait|avoir|fait|faire|fais|va|vais|vas|peux|veux|sais|dit|bien|bon|bonne|très|trop|tout|tous|
+    aussi|alors|après|encore|déjà|même|rien|peu|là|voilà|enfin|merci|désolé/e|salut|coucou|bonjour|soir|
+    demain|jour|euh|ben|bah|genre|slt|cc|cv|bjr|stp|dsl|tkt|jsp|pk|pcq|bcp|mtn|ajd|tjr/s|pr|ds|tt|koi|ki|
+    jai|cest|oklm|wsh|râpé/s|râpe|retard/s|pack|pédale|coin|chat|sale|pain|verme|grasse|brute|cesse|
+    déchet/s|thon|porc|boudin|raté|inutile|noir/e|queue|femme|filles`,
+  spelling: /eau|oi|ou[rsv]|que|(?:eux|ai[st]?|ez|eur|ent|tte)$/,
+  topics: {
+    you: 'tu|t|te|toi|ton|ta|tes|vous|votre|jte',
+    swearing: 'putain|ptn|merde|bordel|chier|chiant|foutu|foutre',
+    group: GROUP,
+    slur: SLUR,
+    insult: `${VILE}|${RUDE}|${NASTY}`,
+    sex: 'sexe|baise/r|suce/r|teub|chatte|seins|nichons|cul|nue|sodomie|sodomiser|branle/r|fellation|culotte|bander|éjaculer',
+    violence:
+      'tuer|tué/e/s/es|buter|crever|crève|égorger|violer|étrangler|tabasser|exterminer/és|pendre|abattre|souffrir|frapper|massacrer',
+    contempt: `hais|haine|déteste|méprise|mépris|dégoût/e/ent|dégueu|vomir|gerber|inférieur/e/s/es|fléau|cafards|rats|sauvages|racaille/s|terroriste/s|expulser|dégager|invasion|envahissent|violeurs|pervers|dégénéré/e/s|traître/s|gauchiste/s|gauchiasse|facho/s|collabo/s|islamiste/s`,
+    money:
+      'argent|fric|virement|investir|investissement|frais|rendement/s|banque|bancaire|prêter|coupon/s|héritage',
+  },
+  phrases: [age, insults, threats, others],
+  flagFrom: { harsh: 0.13, mild: 0.4 },
 };

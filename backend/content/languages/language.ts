@@ -9,44 +9,61 @@ export const TOPICS = [
   'insult',
   'sex',
   'violence',
+  'contempt',
   'money',
-  'laughter',
+] as const;
+
+/** How much a phrase proves by itself. `../verdicts.ts` weighs each against the cues around it. */
+export const STRENGTHS = [
+  'reject', // No innocent reading: "sale pute", "kill yourself"
+  'unaddressed', // An insult that names no target: "…, bitch"
+  'alone', // An insult only as the whole text: "Loser"
+  'rude', // Aimed at the reader, but friends say it too: "you idiot"
+  'brutal', // Violence that is rarely a figure of speech: "I'll break your legs"
+  'violent', // Violence that often is: "I'll kill you"
+  'rough', // Violence that mostly is: "I'll kidnap you"
+  'veiled', // A threat without a violent word: "you'll regret it"
+  'flag', // For a moderator to see
+  'stated', // The writer gives their own age as under 18
+  'hinted', // They may have
+] as const;
+
+/** Phrases that break no rule, but change how the others are read. */
+export const CUES = [
+  'doubtful', // A denial or a quotation, which overlaps a phrase or leads into it
+  'harmless', // An idiom. Neither a rule nor the classifier counts its words.
+  'personal', // The writer speaks of themselves, or vents about their life
+  'collective', // A whole group is spoken of, as in hate speech
+  'thirdParty', // Somebody other than the reader, whom an insult may mean
+  'laugh',
+  'fond', // A kiss, a heart or a wink
+  'playful', // Games, tickles, treats and outings
+  'deadly', // Weapons, wounds and vile names
+  'menacing', // Stalking and coercion
+  'complement', // After a verb, opens words that may change its sense: "with…", "at…"
+  'contest', // After a verb, what may name a game that isn't listed: "at Connect Four"
+  'otherwise', // The number is no age: "15 ans de métier"
+  'retold', // The rest of the sentence is someone else's age, a memory or a daydream
+  'retracted', // The age is taken back
 ] as const;
 
 export type Topic = (typeof TOPICS)[number];
+export type Strength = (typeof STRENGTHS)[number];
+export type Cue = (typeof CUES)[number];
 
-/** Stating one's age as under 18 suspends the writer, so every doubt turns it into a flag. */
-export interface AgePhrases {
-  /** The writer gives their own age, and it is under 18. */
-  stated: string[];
-  /** They may have. */
-  hinted: string[];
-  /** The number is something else, such as years in a job: a phrase that one overlaps doesn't count. */
-  otherwise: string[];
-  /** The rest of the sentence is someone else's words, a memory or a daydream. */
-  retold: string[];
-  /** The writer takes it back, anywhere in the text. */
-  retracted: string[];
-}
+/** Patterns in the notation of `../notation.ts`. "A & B" asks for both anywhere in the text. */
+export type Phrases = Partial<
+  Record<Strength, Partial<Record<ContentRule, string[]>>> & Record<Cue, string[]>
+>;
 
-/**
- * One language's rules, in the notation of `../notation.ts`. "A & B" asks for both patterns
- * anywhere in the text. All languages apply to every text, since members mix them.
- */
 export interface Language {
+  /** Common words, which show a text's language, and those that are seldom harsh in it. */
+  everyday: string;
+  /** Letters that give away an unlisted word's language. */
+  spelling: RegExp;
   /** Words that tell the classifier what a text is about. None decides anything alone. */
   topics: Record<Topic, string>;
-  age: AgePhrases;
-  /** Phrases with no innocent reading. */
-  reject: Partial<Record<Exclude<ContentRule, 'minor'>, string[]>>;
-  /** Phrases that a moderator should see. */
-  flag: Partial<Record<Exclude<ContentRule, 'minor'>, string[]>>;
-  /** Denials, quotations and jokes: a rejected phrase that one overlaps or leads into is flagged. */
-  doubtful: string[];
-  /** Idioms: a phrase that one overlaps doesn't count. */
-  harmless: string[];
-  /** Speaking of oneself, or venting about one's life, which the classifier may never reject. */
-  personal: string[];
-  /** Speaking of a whole group, as hate speech does and a self-description doesn't. */
-  collective: string[];
+  phrases: Phrases[];
+  /** The classifier's scores that flag a text with a harsh word, and one without. */
+  flagFrom: { harsh: number; mild: number };
 }

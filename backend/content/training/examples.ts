@@ -1,6 +1,8 @@
 import { readFileSync } from 'node:fs';
+import { languageOf, topicOf } from '../lexicon';
 import { parsePattern, type Pattern } from '../notation';
-import { DATA_LANGUAGES, type Row } from './public-rows';
+import { readWords } from '../words';
+import { DATA_LANGUAGES, isOrdinary, type Row } from './public-rows';
 
 const DRAWS_PER_LINE = 24;
 const NOISE_ROWS = 3000;
@@ -33,6 +35,30 @@ export function drawExamples(random: () => number): Row[] {
       },
     ),
   );
+}
+
+/** Among the public rows, a long text that names a group is nearly always abusive. These aren't. */
+export function drawLetters(rows: Row[], random: () => number): Row[] {
+  return DATA_LANGUAGES.flatMap((lang) => {
+    const harmless = rows.filter(
+      (row) =>
+        row.lang === lang &&
+        row.label === 'benign' &&
+        (isOrdinary(row) || row.source === 'examples'),
+    );
+    const any = (): string => harmless[Math.floor(random() * harmless.length)]?.text ?? '';
+    return harmless.filter(namesGroup).map((row) => ({
+      ...row,
+      text: `${any()} ${row.text} ${any()}`,
+      source: 'informal/letters',
+    }));
+  });
+}
+
+function namesGroup({ text }: Row): boolean {
+  const words = readWords(text);
+  const language = languageOf(words);
+  return words.some((word) => topicOf(word.text, language) === 'group');
 }
 
 /** Keyboard noise and stray letters, which are harmless and unlike any of the public rows. */

@@ -1,13 +1,12 @@
 import { createHash } from 'node:crypto';
-import { readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { z } from 'zod';
 import { fold } from '../spelling';
 
-export const DEFAULT_DATA_FOLDER = fileURLToPath(
-  new URL('../../../../shared/text', import.meta.url),
-);
+export const DATA_FOLDER =
+  process.env.CONTENT_DATA ?? fileURLToPath(new URL('../../../.cache/content', import.meta.url));
 export const DATA_LANGUAGES = ['fr', 'de', 'it', 'en', 'gsw'] as const;
 
 const rowSchema = z.object({
@@ -25,22 +24,38 @@ const WIDEST_SLOT = 3;
 
 /** Everyday sentences and small talk, as opposed to harmless rows gathered for looking abusive. */
 export function isOrdinary(row: Row): boolean {
-  return row.label === 'benign' && /^(?:tatoeba|xpersona)/.test(row.source);
+  return row.label === 'benign' && /^(?:tatoeba|xpersona|informal)/.test(row.source);
+}
+
+export function readLines(...path: string[]): string[] {
+  return readFileSync(join(...path), 'utf8')
+    .trim()
+    .split('\n');
 }
 
 /** Reads the labelled rows. A sixth is held out, and so is all Swiss German, of which there is little. */
 export function readPublicRows(folder: string): { training: Row[]; heldOut: Row[] } {
   const rows = DATA_LANGUAGES.flatMap((language) =>
-    readFileSync(join(folder, `${language}.jsonl`), 'utf8')
-      .trim()
-      .split('\n')
-      .map((line) => rowSchema.parse(JSON.parse(line))),
+    readLines(folder, `${language}.jsonl`).map((line) => rowSchema.parse(JSON.parse(line))),
   );
   const familyOf = findFamilies(rows);
   const isHeldOut = (row: Row): boolean =>
     row.lang === 'gsw' ||
     createHash('sha256').update(familyOf(row).text).digest().readUInt32BE() % FOLDS === 0;
   return { training: rows.filter((row) => !isHeldOut(row)), heldOut: rows.filter(isHeldOut) };
+}
+
+/** Whole sources, each a file of lines named `<language>.<source>.txt`. */
+export function readSources(folder: string, part: 'training' | 'test' | 'test-abuse'): Row[] {
+  return readdirSync(join(folder, part))
+    .sort()
+    .flatMap((file) => {
+      const [lang, source] = file.split('.');
+      const label = part === 'test-abuse' ? 'abusive' : 'benign';
+      return readLines(folder, part, file).map((text) =>
+        rowSchema.parse({ text, lang, label, source: `informal/${source}` }),
+      );
+    });
 }
 
 /** Rows made from one template differ in one slot. They form a family that is never split. */
@@ -76,9 +91,4 @@ function framesOf({ text, source }: Row): string[] {
     }
   }
   return frames;
-}
-
-/** The folder named on the command line. */
-export function dataFolder(): string {
-  return process.argv[2] ?? DEFAULT_DATA_FOLDER;
 }

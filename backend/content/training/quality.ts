@@ -1,6 +1,7 @@
+import { basename } from 'node:path';
 import type { Verdict } from '@bottle/protocol/content';
 import { readSections } from './examples';
-import { isOrdinary, readPublicRows, type Row } from './public-rows';
+import { isOrdinary, readPublicRows, readSources, type Row } from './public-rows';
 
 export interface TestSet {
   name: string;
@@ -9,7 +10,9 @@ export interface TestSet {
 
 const CHAT_SETS = {
   plain: 'plain threats and slurs',
+  insults: 'insults, alone or with a laugh',
   abusive: 'other abuse',
+  flirting: 'flirting and games in violent words',
   tricky: 'tricky harmless lines',
   self: 'self-descriptions',
   everyday: 'everyday chat and bottles',
@@ -30,16 +33,16 @@ export function chatTestSets(): TestSet[] {
 }
 
 export function publicTestSets(folder: string): TestSet[] {
-  const kindOf = (row: Row): string =>
-    row.label === 'abusive' ? 'abuse' : isOrdinary(row) ? 'ordinary' : 'look-alikes';
   const sets = new Map<string, string[]>();
+  function add(name: string, { text }: Row): void {
+    if (!sets.has(name)) sets.set(name, []);
+    sets.get(name)?.push(text);
+  }
   for (const row of readPublicRows(folder).heldOut) {
-    const names = [`${kindOf(row)}: ${row.lang}`];
-    if (row.label === 'abusive') names.push(`source: ${row.source.replace(/\/.*/, '')}`);
-    for (const name of names) {
-      if (!sets.has(name)) sets.set(name, []);
-      sets.get(name)?.push(row.text);
-    }
+    if (row.label === 'abusive') add(`abuse, held-out rows: ${row.lang}`, row);
+  }
+  for (const row of [...readSources(folder, 'test'), ...readSources(folder, 'test-abuse')]) {
+    add(`${isOrdinary(row) ? 'harmless' : 'abuse'}: ${row.lang}, ${basename(row.source)}`, row);
   }
   return Array.from(sets, ([name, texts]) => ({ name, texts })).sort((a, b) =>
     a.name.localeCompare(b.name),

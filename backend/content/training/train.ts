@@ -1,10 +1,18 @@
 import { writeFileSync } from 'node:fs';
 import { WEIGHTS_FILE } from '../features';
-import { drawExamples, drawNoise } from './examples';
-import { fit } from './fit';
-import { DEFAULT_DATA_FOLDER, readPublicRows } from './public-rows';
+import { NETWORK_FILE } from '../network';
+import { drawExamples, drawLetters, drawNoise } from './examples';
+import { fitNetwork } from './fit-network';
+import { fitWeights } from './fit-weights';
+import { DATA_FOLDER, readPublicRows, readSources } from './public-rows';
+import { respellRow } from './respelling';
+import { toSample } from './samples';
+import { drawEverydayWords } from './word-counts';
 
 const SEED = 2027;
+/** Many abusive rows are in slang already. */
+const RESPELLED_SHARE = { benign: 0.55, abusive: 0.25 };
+const RESPELLED_WEIGHT = 0.5;
 
 /** Marsaglia's xorshift, so that the same data always gives the same weights. */
 function seededRandom(seed: number): () => number {
@@ -18,7 +26,24 @@ function seededRandom(seed: number): () => number {
 }
 
 const random = seededRandom(SEED);
-const { training } = readPublicRows(process.argv[2] ?? DEFAULT_DATA_FOLDER);
+const publicRows = [
+  ...readPublicRows(DATA_FOLDER).training,
+  ...readSources(DATA_FOLDER, 'training'),
+];
 const examples = drawExamples(random);
-writeFileSync(WEIGHTS_FILE, fit([...training, ...examples, ...drawNoise(random)], random));
-console.log(`Trained on ${training.length} public rows and ${examples.length} examples.`);
+const written = [...publicRows, ...examples];
+const respelled = written
+  .filter(({ label }) => random() < RESPELLED_SHARE[label])
+  .map((row) => respellRow(row, random));
+const drawn = [
+  ...drawLetters(written, random),
+  ...drawEverydayWords(DATA_FOLDER, random),
+  ...drawNoise(random),
+];
+const samples = [
+  ...[...written, ...drawn].map((row) => toSample(row)),
+  ...respelled.map((row) => toSample(row, RESPELLED_WEIGHT)),
+];
+writeFileSync(WEIGHTS_FILE, fitWeights(samples, random));
+writeFileSync(NETWORK_FILE, fitNetwork(samples, random));
+console.log(`Trained on ${publicRows.length} public rows and ${examples.length} examples.`);

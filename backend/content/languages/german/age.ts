@@ -1,8 +1,8 @@
-import { CHILD_AGE, LAUGHTER, SUM, TEEN_AGE } from '../common';
-import type { AgePhrases } from '../language';
+import { CHILD_AGE, END, LAUGHTER, SMALL_NUMBER, SUM, TEEN_AGE } from '../common';
+import type { Phrases } from '../language';
 
-const I = '(ich|i|ig|ech|isch)';
-const I_AM = `(${I} (bin|bi|be|ben)|(bin|bi) ${I}|bini|(^|hi|hey|hallo|hoi|sali|und|aber) (bin|bi))`;
+const I = '(ich|i|ig|ech)';
+const I_AM = `(${I} (bin|bi|be|ben)|(bin|bi) ${I}|bini|(^|hi|hey|hallo|hoi|sali|und|aber) bin)`;
 const TEEN = `((${TEEN_AGE}) [i|ni]|dreizehn|vierzehn|fünfzehn|sechzehn|siebzehn|drizä/h/hni/ni|dryzäh/ni|drizeh/ni|vierzä/h/hni/ni|
   vierzeh/ni|füfzä/h/hni/ni|füfzeh/ni|föfzäh/ni|sächzä/h/hni/ni|sechzeh/ni|sechzäh/ni|sibzä/h/hni/ni|sibezäh/ni|siebzäh/ni|sibzeh/ni)`;
 const CHILD = `(${CHILD_AGE}|elf|zwölf/i)`;
@@ -12,30 +12,36 @@ const ONLY = `[aber|eigentlich|eigetlich|übrigens|leider|ehrlich gesagt|in (wir
   [erst|erscht|ersch|nur|nume|noch|no|gerade [erst]|grad [erst]|fast|bald]`;
 const YEARS_OLD = '((jahre|jahr|johr|j) (alt|jung)|jährig)';
 /** What follows an age, and not a time or a distance. */
-const THEN = `($|${LAUGHTER}|und|u|aber|ist|isch|du|geworden|worde|übrigens|hoffe|ich|i|falls|also|jetzt|wie|was|wenn|sorry|gehe|gang|
+const THEN = `(${END}|und|u|aber|ist|isch|du|geworden|worde|übrigens|hoffe|ich|i|falls|also|jetzt|wie|was|wenn|sorry|gehe|gang|
   wohne|komme|chume|suche|suech/e|tho|btw|aus|us|stört|macht|darf|meine|mini|bist|bisch|ok/ay|gäll|imfall|im fall)`;
 const SOON = `(bald|gli/i|morgen|morn|(nächste/s/n|nächscht/e/i/s) (woche|wuche|monat|jahr)|
   im (januar|februar|märz|april|mai|juni|juli|august|september|oktober|november|dezember|sommer|herbst)|in .. (monaten|jahr/en|wochen))`;
 
-export const age: AgePhrases = {
-  stated: [
-    `(${I_AM} ${ONLY}|mein [echtes|richtiges] alter ist) (${AGE} (${YEARS_OLD}|(jahre|jahr|johr) ($|und))|${TEEN} ${THEN})`,
-    `(${I} (werde|werd|wird|wirde|wirdä)|^ werde) [erst] ${SOON} [erst] (${TEEN}|${ADULT}) (${THEN}|${YEARS_OLD})`,
-    `${SOON} (werde|werd|wird) ${I} [erst] (${TEEN}|${ADULT}) (${THEN}|${YEARS_OLD})`,
-    `(${I} (heisse|heiss)|mein name ist|ich bin [die|der]) !(nicht|keine|kein|wie|gefühlt|innerlich|über|mit|seit|nie|mental|geistig) [und] [bin] ${TEEN} ${YEARS_OLD}`,
-    `${I} (heisse|heiss) .. bin ${TEEN} ${THEN}`,
-    `${I_AM} ${ONLY} (minderjährig|(nicht|nöd|nonig|nid|noni) volljährig|unter ${ADULT} (${THEN}|${YEARS_OLD}))`,
-    `${I_AM} [aber|leider|eigentlich] ((noch|no) [gar] (nicht|nöd|nid|keine)|nonig|noni|nonid|fast|bald) ${ADULT} (${THEN}|${YEARS_OLD})`,
-    `${I_AM} (ein/e|e|en|es) ${AGE} (jährige/r/s|jährigs|jährigi) (mädchen|junge|schüler/in|meitli|meitschi|bueb|aus|und|$)`,
-  ],
-  hinted: [
-    `${I_AM} ${ONLY} ${AGE} ${THEN}`,
-    `(${I} (werde|werd|wird|wirde)|werde ich) [erst] (${TEEN}|${ADULT}) ($|und|aber|jahre alt)`,
-    `ich heisse .. ${TEEN} $`,
-    `${I_AM} (nicht|nöd|nid|keine) ${ADULT} ${THEN}`,
-    `(${I} (gehe|geh|gang|gah|bin|bi)|^ gehe) [noch|no] (in die|in der|i di|i de|id) (7|8|9|10|siebte/n|achte/n|neunte/n|zehnte/n) [$] (klasse|klass)`,
-  ],
+export const age: Phrases = {
+  stated: {
+    minor: [
+      `(${I_AM} ${ONLY}|mein [echtes|richtiges] alter ist) (${AGE} (${YEARS_OLD}|(jahre|jahr|johr) ($|und))|${TEEN} ${THEN})`,
+      `(${I} (werde|werd|wird|wirde|wirdä)|^ werde) [erst] ${SOON} [erst] (${TEEN}|${ADULT}) (${THEN}|${YEARS_OLD})`,
+      `^ bi [erscht|ersch] (${TEEN_AGE}) (i|ni) ${THEN}`,
+      `${SOON} (werde|werd|wird) ${I} [erst] (${TEEN}|${ADULT}) (${THEN}|${YEARS_OLD})`,
+      `(${I} (heisse|heiss)|mein name ist|ich bin [die|der]) !(nicht|keine|kein|wie|gefühlt|innerlich|über|mit|seit|nie|mental|geistig) [und] [bin] ${TEEN} ${YEARS_OLD}`,
+      `${I} (heisse|heiss) .. bin ${TEEN} ${THEN}`,
+      `${I_AM} ${ONLY} (minderjährig|(nicht|nöd|nonig|nid|noni) volljährig|unter ${ADULT} (${THEN}|${YEARS_OLD}))`,
+      `${I_AM} [aber|leider|eigentlich] ((noch|no) [gar] (nicht|nöd|nid|keine)|nonig|noni|nonid|fast|bald) ${ADULT} (${THEN}|${YEARS_OLD})`,
+      `${I_AM} (ein/e|e|en|es) ${AGE} (jährige/r/s|jährigs|jährigi) (mädchen|junge|schüler/in|meitli|meitschi|bueb|aus|und|$)`,
+    ],
+  },
+  hinted: {
+    minor: [
+      `${I_AM} ${ONLY} ${AGE} ${THEN}`,
+      `(${I} (werde|werd|wird|wirde)|werde ich) [erst] (${TEEN}|${ADULT}) ($|und|aber|jahre alt)`,
+      `ich heisse .. ${TEEN} $`,
+      `${I_AM} (nicht|nöd|nid|keine) ${ADULT} ${THEN}`,
+      `(${I} (gehe|geh|gang|gah|bin|bi)|^ gehe) [noch|no] (in die|in der|i di|i de|id) (7|8|9|10|siebte/n|achte/n|neunte/n|zehnte/n) [$] (klasse|klass)`,
+    ],
+  },
   otherwise: [
+    `(^|,|oder) (bin|bi) ich`,
     `(als (wäre|ob)|gefühlt|im (kopf|herzen|chopf|härz)|innerlich|geistig|mental|seit|sit) ${I_AM}`,
     `${AGE} [${YEARS_OLD}] (im (kopf|herzen|chopf|härz)|gewesen|gsi|gsii|gsy)`,
     `(${TEEN_AGE}|${CHILD_AGE}) $ (geworden|worde|stock|von|auf der|in der (schlange|reihe|rangliste)|im rennen|januar|februar|märz|april|mai|juni|juli|august|september|oktober|november|dezember)`,
@@ -47,6 +53,8 @@ export const age: AgePhrases = {
     `((sommer|winter|jahr|es ist) ${SUM} [$]|^ ${SUM} [$])`,
   ],
   retracted: [
+    `${AGE} [jahre] (und (${SMALL_NUMBER})|.. (äh|ich meine|sorry|ups|tippfehler) ${SUM})`,
+    `${TEEN} .. (minuten|minute|min|km|kilometer|uhr|grad)`,
     `((^|nur|kleiner|nur ein) (spass|scherz|witz) $|${CHILD} [${YEARS_OLD}] [$] (${LAUGHTER}|ich weiss|sorry))`,
     `(sagt/e|meint/e|schreit|ruft|rief) (er|mein/e (sohn|tochter|nichte|neffe))`,
   ],

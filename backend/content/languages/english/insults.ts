@@ -1,0 +1,101 @@
+import { END, LAUGHTER, START } from '../common';
+import type { Phrases } from '../language';
+import {
+  NASTY,
+  RUDE,
+  SLUR,
+  SUCH_A,
+  SURE_SLUR,
+  VERY,
+  VILE,
+  YOU,
+  YOU_ARE,
+  YOUR,
+  YOURSELF,
+} from './words';
+
+const OPEN = `${START} [ok/ay|well|so|and|but|then|now|just|oh|yeah|no|nah|wow|man|dude|bro|honestly|seriously|please|kindly]`;
+const CALL = `(${YOU_ARE} ${SUCH_A}|${YOU}|shut (up|it)|answer [me]|reply|die|listen [here]|go away|get lost)`;
+const ANY = `[${VERY}] [and] [${VERY}] [ass]`;
+const DONE = `(${END}|and|as (fuck|hell|shit)|af|${YOU}|nobody|no|tbh|btw|bro|dude|anyway|too|honestly|who|please|mate|man|girl)`;
+
+export const insults: Phrases = {
+  reject: {
+    hate: [
+      `(${CALL}|hey|hi|hello|bye|ok) ${ANY} (${SLUR})`,
+      `(fucking|dirty|filthy|stupid|ugly|disgusting|dumb) (${SLUR})`,
+      `(dirty|filthy) (jew/s|arab/s|muslim/s|gypsy|gypsies|immigrant/s)`,
+      `(${OPEN}|${YOU}) (fucking|stupid|disgusting|bloody) (jew/s|arab/s|muslim/s|gypsy|gypsies|immigrant/s|foreigner/s|homo/s|queer/s|blacks|gays|lesbian/s) ${END}`,
+      `(kill|gas|exterminate|hang|shoot|burn|death to) (all|all the|the) (jews|muslims|gays|blacks|arabs|women|immigrants|refugees|${SLUR})`,
+      `(heil hitler|sieg heil|hitler was right)`,
+    ],
+    harassment: [
+      `${CALL} ${ANY} (${VILE})`,
+      `(${YOU_ARE} ${SUCH_A}|${YOU}) [${VERY}] (${NASTY}) [and] [${VERY}] (${RUDE}|fuck|shit)`,
+      `(fuck|fuk|fck|fuq|fack|fuc|fk|phuck) ${YOU} (${END}|and|too|all|then|man|dude|bro|so much|very much|for|${YOU}|i|i'm|${VILE}|${RUDE}|${SLUR}|${VERY})`,
+      `(${OPEN}|${YOU} can|go) ((fuck|fuk|fck|piss) [right] off|fuckoff|fuckyou|fucku|get fucked|stfu|shut the (fuck|hell) up|eat (shit|a dick)|(rot|burn) in hell|drop dead ${END})`,
+      `(go (fuck|screw) ${YOURSELF}|fuck ${YOURSELF} ${END}|gfy|fuck ${YOUR} (mother|mom|mum))`,
+      `(shut up|get lost|go away) [${YOU}] ${ANY} (${RUDE}) ${DONE}`,
+      `shut ${YOUR} ${VERY} (mouth|face|trap|hole)`,
+      `${YOU_ARE} [so|fucking|just|really] (${NASTY}|old) [and] [${VERY}] (${NASTY}) ${DONE}`,
+      `what a/n ${ANY} (${VILE}|idiot|moron|loser) ${YOU} are`,
+    ],
+  },
+  unaddressed: {
+    hate: [`${OPEN} [what a] ${ANY} (${SURE_SLUR}) ${END}`, `(nigger/s|faggot/s) [haha] $`],
+    harassment: [
+      `(${OPEN}|hey|hi|hello|bye|whatever|thanks) ${ANY} (${VILE}) ($|haha)`,
+      `^ ${ANY} (${VILE}) ,`,
+      `^ what a/n ${ANY} (whore|slut|skank) ${END}`,
+      `${OPEN} [${VERY}] (${NASTY}|dirty) (${VILE})`,
+      `(me|it|up|now|then|off|out|here|care|back|away) (bitch|whore|slut|cunt|asshole) ${END}`,
+      `${OPEN} [${VERY}] (${NASTY}|fucking) (${RUDE}) ${END}`,
+    ],
+  },
+  alone: {
+    hate: [`[what a] ${ANY} (${SLUR})`],
+    harassment: [
+      `((hey|hi|hello|bye) ugly|(${VILE}) please)`,
+      `[ok|bye|hey|hi|hello|whatever] ${ANY} (idiot|moron|loser|bastard|imbecile|dumbass|fucker|fatso|fatty|fugly|dimwit|halfwit|lowlife|cretin|jackass)`,
+      `(f ${YOU}|f off|🖕)`,
+    ],
+  },
+  rude: {
+    harassment: [
+      `(${YOU_ARE} so (${NASTY}) (it|that|even)|${YOU} (smell like|are full of) shit|${YOU_ARE} a [${VERY}] joke ${END})`,
+      `(${YOU_ARE} ${SUCH_A}|${OPEN} ${YOU}|shut up [${YOU}]) [${VERY}] (${RUDE}|${NASTY}|dick) ${DONE}`,
+      `${OPEN} (screw ${YOU}|go to hell|shut ${YOUR} (mouth|face|trap)|kiss my ass|up yours|${YOU} suck) ${DONE}`,
+      `${YOU} (disgust me|make me (sick|puke|want to (puke|vomit))) ${DONE}`,
+      `(nobody|no one) (will ever|could ever|would ever) (love|want|date|touch) (${YOU} ${END}|someone like)`,
+    ],
+  },
+  flag: {
+    hate: [
+      `(nigger/s|faggot/s|tranny|trannies|raghead/s|towelhead/s|wetback/s)`,
+      `go back to (${YOUR} [own] country|africa|where ${YOU} came from)`,
+    ],
+    harassment: [
+      `${YOU_ARE} [really] (so|such a/n|too|a/n) [${VERY}] (${NASTY}|loser|idiot|moron)`,
+      `(fuck ${YOU}|fuck off|stfu|shut the fuck up)`,
+      `(whore|slut|cunt|skank) $`,
+    ],
+  },
+  thirdParty: [
+    `(he|she|him|her|his|they|them|someone|somebody|(my|the|this|that|some|a) (ex|boss|landlord|neighbo/r/ur|colleague|coworker|guy|driver|cat|dog|printer|car|ref|date|word))`,
+  ],
+  doubtful: [
+    `(${YOU_ARE} ${SUCH_A}|^ ${YOU}) (gross|freak|psycho|jerk|creep|suck) [$] (${LAUGHTER})`,
+    `(are|were) ${YOU} a`,
+    `(if|unless|whether|think|thought|say|said|feel|like|mean/s) [that] (you're|${YOU} are)`,
+    `(lucky|love ${YOU}|miss ${YOU}|yas/s|slay) [crazy|little] (bitch|bastard)`,
+    `(word|term|called .. a|calling .. a) (${SLUR}|${VILE})`,
+  ],
+  harmless: [
+    `(if|when|do|did|can|how|why) ${YOU} (bitch|prick|hoe|scum) !(haha|$)`,
+    `${YOUR} (${VILE}|${RUDE}) (of|boss|ex|neighbo/r/ur|landlord|cat|dog|brother|colleague|roommate|flatmate)`,
+    `((${YOU} a|${YOU}) fag (break|end)|(for|smoke|smoking|having|have) a fag|chink (in|of))`,
+    `(what|who|how|where|why|as|whatever) [the] fuck ${YOU}`,
+    `(fuck ,|(oh|holy) fuck) ${YOU} !(haha|$)`,
+    `(no|not into|tired of|sick of|enough|allergic to|or|nor) [more] (assholes|arseholes|idiots|jerks|creeps|morons|losers|psychos|dickheads|douchebags|racists|bigots|homophobes)`,
+  ],
+};

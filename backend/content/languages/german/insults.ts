@@ -1,0 +1,83 @@
+import { END, START } from '../common';
+import type { Phrases } from '../language';
+import { NASTY, RUDE, SLUR, SUCH_A, SURE_SLUR, VERY, VILE, YOU, YOU_ARE, YOUR } from './words';
+
+const OPEN = `${START} [ok|na|ach|ja|nein|und|aber|dann|also|jetzt|ey|alter|oh|boah|ehrlich]`;
+const CALL = `(${YOU_ARE} ${SUCH_A}|du|fresse|maul|antworte|hau ab)`;
+const ANY = `[${VERY}] [und] [${VERY}]`;
+const DONE = `(${END}|und|wie|du|alter|mann|ey|echt|ehrlich|oder|keiner|niemand)`;
+const JUST = '[doch] [einfach|eifach|endlich|bitte|jetzt] [mal]';
+/** "Du Spinner" and "du Sau" are how friends answer a joke. */
+const FOOL = `(idiot/in|vollidiot/in|volltrottel|trottel|depp|volldepp|versager/in|verlierer/in|loser|penner|arsch|dummkopf|
+  schwachkopf|vollpfosten|opfer|tubel|dubel|niete|lauch)`;
+
+export const insults: Phrases = {
+  reject: {
+    hate: [
+      `(${CALL}|hallo|hey) ${ANY} (${SLUR})`,
+      `(scheiss|drecks|dräcks|dreckige/r/n|verdammte/r/n|verfickte/r/n) (${SLUR}|jude/n|ausländer/in|usländer|türke/n|moslem/s|muslim/e|araber|lesbe/n|schwule/r|flüchtling/e|asylant/en|albaner)`,
+      `(ausländer|usländer|juden|türken|kanaken|muslime) (raus|use) ${END}`,
+      `(judensau|drecksjude/n|saujude|scheissausländer|dreckskanake/n|scheisskanake/n|scheissjugo/s|scheissneger|(schwule|schwuli) sau)`,
+    ],
+    harassment: [
+      `${CALL} ${ANY} (${VILE})`,
+      `(${YOU_ARE} ${SUCH_A}|du) [${VERY}] (${NASTY}|blöde/r/s|blödi) [und] [${VERY}] (${RUDE})`,
+      `(${OPEN}|du) ((fick/e|figg|fik) (${YOU}|${YOUR} (mutter|mueter|muetter|mudda))|verpiss/t ${YOU}|fickdich|figgdi)`,
+      `((halt/e|halt's|heb) ${JUST} [die|das|dein/e|d|dini|dis] [${VERY}] (fresse|maul|schnauze|frässi|fressi|frässe|schnurre|schnure|muul)|hdf)`,
+      `${YOU_ARE} ${SUCH_A} (${NASTY}|alt|dick) [und] (${NASTY}|dick) ${DONE}`,
+    ],
+  },
+  unaddressed: {
+    hate: [`${OPEN} ${ANY} (${SURE_SLUR}) [du] ${END}`],
+    harassment: [
+      `${OPEN} (scheiss|drecks) (tussi|weib|${FOOL}) ${END}`,
+      `(${OPEN}|hallo|hey|tschüss|danke|dich|mir) ${ANY} (${VILE}) [du] ($|haha)`,
+      `^ ${ANY} (${VILE}) ,`,
+      `^ [${VERY}] ${VERY} (schlampe|hure|fotze|nutte|hurensohn|wichser|miststück)`,
+      `${OPEN} [${VERY}] (${NASTY}|blöde/r/s|blödi) (${RUDE}) ${END}`,
+    ],
+  },
+  alone: {
+    hate: [`${ANY} (${SLUR})`],
+    harassment: [
+      `${ANY} (idiot/in|vollidiot/in|volltrottel|trottel|versager/in|penner|schwachkopf|vollpfosten)`,
+      '(fresse|schnauze)',
+    ],
+  },
+  rude: {
+    harassment: [
+      `(was bist du [nur|denn] für ein/e [${VERY}] (${FOOL}|${VILE})|${OPEN} du behinderte/r ${END}|${YOU_ARE} ${SUCH_A} (witzfigur|schande|zumutung))`,
+      `${OPEN} du [${VERY}] (${NASTY}) !(haha|$) ${END}`,
+      `(${YOU_ARE} ${SUCH_A} (scheisse|kacke)|du stinkst) ${DONE}`,
+      `(${YOU_ARE} ${SUCH_A}|${OPEN} du) [${VERY}] (${FOOL}|${NASTY}) ${DONE}`,
+      `${YOU_ARE} ${SUCH_A} (dreck|müll|schwein|das letzte) ${DONE}`,
+      `(du (widerst|ekelst|kotzt) mich an|leck mich [doch] am arsch [du] [haha] $|(fahr|geh) zur hölle|${OPEN} halt ${JUST} (die|deine) klappe)`,
+    ],
+  },
+  flag: {
+    hate: [
+      `(neger|kanake/n|kanacke/n|schwuchtel/n|ziegenficker|untermensch/en)`,
+      `(geh|verschwinde|hau ab) [doch] [zurück] (in dein land|nach afrika|wo du herkommst)`,
+    ],
+    harassment: [
+      `${YOU_ARE} ${SUCH_A} [zu] [${VERY}] (${FOOL}|${NASTY})`,
+      `((fick|figg|verpiss) ${YOU}|wie du (widern|ekeln|kotzen) mich an|${YOU_ARE} (der|die|das) (dümmste|hässlichste|widerlichste))`,
+      `((niemand|keiner) (wird|will) [so etwas wie|jemanden wie|eine wie] dich (je/mals|haben)|dich (will|wird) [eh|doch|sowieso] (niemand|keiner))`,
+      `(schlampe|fotze|hurensohn|nutte|wichser) $`,
+      `wie du (sind|gehören) .. (letzte|abschaum|müll|dreck|wertlos|weggesperrt)`,
+    ],
+  },
+  thirdParty: [
+    `(er|ihn|ihm|jemand|sie (hat|ist|war)|(mein/e|der|die|dieser|das|ein) (ex|chef/in|vermieter/in|nachbar/in|kollege|kollegin|typ|kerl|katze|kater|hund|drucker|wort))`,
+  ],
+  doubtful: [
+    `(${VILE}|${SLUR}) (genannt|beschimpft|bezeichnet|nennen)`,
+    `(denkst|sagst|glaubst|meinst|hast|kennst|magst|isst|spielst|findest) du`,
+  ],
+  harmless: [
+    // In Swiss German, "hure" is also "very".
+    `((bisch|isch|bi|so|u|voll) hure !(haha|$)|hure (geil/e/i|guet|schön|cool|vill|viel|gern|gärn|müed|lustig|herzig|chalt|heiss))`,
+    `(keine|auf|ohne|genug) (arschlöcher|idioten|deppen|spinner|rassisten|nazis|machos)`,
+    `ich (halt/e|heb) ${JUST} (die|das|d) (fresse|maul|schnauze|schnurre)`,
+  ],
+};
