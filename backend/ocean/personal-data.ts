@@ -9,7 +9,7 @@ export const personalData: PersonalData = {
 
   export: async (scope, { id }) => ({
     bottles: await listOwnBottles(scope, id),
-    watching: await isWatching(scope, id),
+    ...(await scope.db.selectNoFrom(isWatching(id).as('watching')).executeTakeFirst()),
     quotas: await scope.db
       .selectFrom('quotas')
       .select(['month', 'bottles_used as bottlesUsed'])

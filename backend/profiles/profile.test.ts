@@ -81,15 +81,19 @@ onBothDatabases('the profile', (app) => {
     expect(await casesOf(app)).toMatchObject([{ kind: 'flag', suspected_minor: true }]);
   });
 
-  test('ordinary first names never reach the moderators, while an insult does', async () => {
+  test('ordinary first names never reach the moderators, and an insult is refused', async () => {
     const member = await app.member();
     for (const firstName of ['Léa', 'Sarah', 'Fanny', 'Mohamed', 'Jean-Pierre']) {
       await member.ok('PUT', '/me/profile', { firstName });
     }
     expect(await casesOf(app)).toEqual([]);
 
-    await member.ok('PUT', '/me/profile', { firstName: 'Salope' });
-    expect(await casesOf(app)).toMatchObject([{ kind: 'flag', evidence: { source: 'name' } }]);
+    const { body } = await member.put('/me/profile', { firstName: 'Salope' });
+    expect(body.error).toMatchObject({
+      code: 'content_rejected',
+      field: 'firstName',
+      trustCost: 0,
+    });
   });
 
   test('a sample member, who has no face to match, may change their photo', async () => {

@@ -5,12 +5,12 @@ import type { Topic } from '../http/topic';
 import type { Caller } from '../members/sessions';
 import { currentHold, latestEndedHold } from '../ocean/holds';
 import { readQuota } from '../ocean/quotas';
+import { isWatching } from '../ocean/watches';
 
 const LOOK_UPS = [
   sql<string | null>`(select conversation_id from active_members where user_id = u.id)`.as(
     'activeConversationId',
   ),
-  sql<boolean>`exists (select from watches where user_id = u.id and active)`.as('watching'),
   sql<boolean>`exists (select from bottles where held_by = u.id)`.as('mayHold'),
   sql<boolean>`exists (select from finds where finder_id = u.id)`.as('hasFound'),
 ];
@@ -36,6 +36,7 @@ async function describeMe(scope: Scope, caller: Caller): Promise<Me> {
       .selectFrom('users as u')
       .select(['verification', 'retake', 'trust_score as trustScore', 'is_sample as isSample'])
       .select(LOOK_UPS)
+      .select(isWatching(caller.id).as('watching'))
       .where('id', '=', caller.id)
       .executeTakeFirstOrThrow(),
     readQuota(scope, caller.id),

@@ -115,7 +115,6 @@ alter table cases
   -- Only the content check is ever less than sure.
   alter column score set default 1;
 update cases set score = 1 where kind not in ('flag', 'rejection');
-update cases set alert_at = created_at where suspected_minor and state = 'open';
 create index cases_queue on cases (state, urgency, score desc, created_at, id)
 where state in ('open', 'escalated');
 create index on cases (alert_at) where alert_at is not null;
@@ -166,3 +165,5 @@ create table moderator_digest (
   only_row boolean primary key default true check (only_row),
   morning timestamptz not null
 );
+-- Upgrading sends no mail: the cases that are waiting go into the next morning's digest.
+insert into moderator_digest (morning) select now() where exists (select from cases);
