@@ -43,7 +43,8 @@ export function OceanScreen(): ReactElement {
   const inView = useInView();
   const thrown = useAppSelector(({ ocean }) => (inView ? ocean.thrown : null));
   const throwNews = useAppSelector(selectThrowNews);
-  const [writing, setWriting] = useState(false);
+  // Undefined until the sheet is first opened.
+  const [writing, setWriting] = useState<boolean>();
   const [paperFrame, setPaperFrame] = useState<Frame | null>(null);
   const throwing = thrown?.edited === false;
 
@@ -85,7 +86,7 @@ export function OceanScreen(): ReactElement {
           <Panels onWrite={openSheet} />
         </Fade>
       </Screen>
-      <WarmUp />
+      {writing === undefined && <WarmUp />}
       {sheetUp && (
         <WriteSheet
           leaving={throwing}
