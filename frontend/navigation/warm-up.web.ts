@@ -5,6 +5,7 @@ const LIBRARIES = [
   () => require('react-native-reanimated').default.View,
   () => require('react-native-gesture-handler').GestureDetector,
   () => require('@gorhom/bottom-sheet').default,
+  () => new Intl.DateTimeFormat(),
 ];
 
 const afterNextFrame = () =>
