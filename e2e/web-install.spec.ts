@@ -79,15 +79,27 @@ test('a tab whose script went with an upgrade opens its screen, with the draft',
   app,
   openApp,
 }) => {
-  const page = await openApp(await app.member());
+  const page = await openApp(await app.member(), { serviceWorkers: 'allow' });
   await write(page, 'Written before the upgrade');
-  await page.route(MEMBER_SCRIPT, (route) => route.fulfill({ status: 404 }));
-  await page.goto('/settings', { waitUntil: 'commit' });
-  // The old version lasts until the page itself is asked for again.
-  await page.route('**/settings', async (route) => {
-    await page.unroute(MEMBER_SCRIPT);
-    await route.continue();
+  await installed(page);
+
+  // The script is gone from the worker and the server, until the server is asked for the page itself.
+  let upToDate = false;
+  await page.evaluate(async () => {
+    const store = await caches.open((await caches.keys())[0]);
+    await store.delete((await store.keys()).find(({ url }) => url.includes('member-screens')));
   });
+  await page
+    .context()
+    .route(MEMBER_SCRIPT, (route) =>
+      upToDate ? route.continue() : route.fulfill({ status: 404 }),
+    );
+  await page.context().route('**/settings', (route) => {
+    upToDate = true;
+    return route.continue();
+  });
+  expect((await page.goto('/settings', { waitUntil: 'commit' })).fromServiceWorker()).toBe(true);
+  await expect.poll(() => upToDate).toBe(true);
 
   await expect(button(page, /^Edit profile/)).toBeVisible();
   await page.getByRole('tab', { name: 'Ocean' }).click();

@@ -6,5 +6,6 @@ declare module '*.woff2' {
 }
 
 declare module '*.ttf' {
-  export { default } from '*.woff2';
+  const font: number;
+  export default font;
 }

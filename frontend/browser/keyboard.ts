@@ -22,8 +22,14 @@ export function fitAboveKeyboard(): void {
   });
 
   // A field may shrink some frames later than the page, as the Write sheet's does.
-  const shrinking = new ResizeObserver(showCaret);
+  let height = 0;
+  const shrinking = new ResizeObserver(([field]) => {
+    const before = height;
+    height = field?.contentRect.height ?? 0;
+    if (height < before) showCaret();
+  });
   document.addEventListener('focusin', ({ target }) => {
+    height = 0;
     shrinking.disconnect();
     if (target instanceof HTMLTextAreaElement) shrinking.observe(target);
   });
