@@ -2,17 +2,18 @@ import type { Conversation } from '@bottle/protocol/conversations';
 import { memo, useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
 import { describeDay } from '../../chat/describe-day';
 import { partnerName } from '../../chat/summary';
 import { IconButton } from '../../components/icon-button';
 import { MemberImage } from '../../components/member-image';
 import { Text } from '../../components/text';
 import { Touchable } from '../../components/touchable';
-import { BottleArt } from '../../sea/bottle-art';
 import { selectConversation } from '../../store/conversation-selectors';
 import { useAppSelector, useServerClock } from '../../store/hooks';
 import { useLargeText } from '../../theme/large-text';
 import { SPACE } from '../../theme/measures';
+import { BOTTLE_COLOURS } from '../../theme/sea-colours';
 import { themedStyles } from '../../theme/theme';
 import type { OpenWindow } from './history-windows';
 import { SwipeToDelete } from './swipe-to-delete';
@@ -63,7 +64,7 @@ export const HistoryRow = memo(function HistoryRow({
           />
         ) : (
           <View aria-hidden style={[styles.avatar, styles.anonymous]}>
-            <BottleArt height={38} />
+            {SMALL_BOTTLE}
           </View>
         )}
         <View style={styles.words}>
@@ -96,6 +97,18 @@ export const HistoryRow = memo(function HistoryRow({
     </SwipeToDelete>
   );
 });
+
+/** The sea's own bottle has more parts than the rest of the row, and none shows at this size. */
+const SMALL_BOTTLE = (
+  <Svg width={16} height={38}>
+    <Path d="M5.5 1h5v6h-5Z" fill={BOTTLE_COLOURS.cork} />
+    <Path
+      d="M5 6v5c0 4-4 4-4 10v13a3 3 0 0 0 3 3h8a3 3 0 0 0 3-3V21c0-6-4-6-4-10V6Z"
+      fill={BOTTLE_COLOURS.glassShade}
+    />
+    <Path d="M6.5 19l4 .4-1 14.6-4-.4Z" fill={BOTTLE_COLOURS.paper} />
+  </Svg>
+);
 
 const useStyles = themedStyles(({ colours }) => ({
   summary: {

@@ -6,6 +6,9 @@ import { renderScreen } from '../../testing/render';
 import { settle } from '../../testing/test-app';
 import { HistoryScreen } from './history-screen';
 
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 const closed = (id: string, changes: Partial<Conversation> = {}) =>
   aConversation({ id, alias: `Wave #${id}`, state: 'closed', ...changes });
 
@@ -14,8 +17,9 @@ const listing = (...conversations: Conversation[]) => ({
 });
 
 async function press(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
+  fireEvent.press(await screen.findByRole('button', { name }));
   await act(settle);
+  await act(() => jest.advanceTimersByTimeAsync(20));
 }
 
 test('lists closed conversations only, by name once revealed, and opens one', async () => {

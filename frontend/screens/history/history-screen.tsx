@@ -37,7 +37,12 @@ export function HistoryScreen(): ReactElement {
   const [endReachedAt, setEndReachedAt] = useState<number>();
 
   // No event tells of a card that was taken away, or of a row deleted on another device.
-  useFocusEffect(useCallback(() => void refetch(), [refetch]));
+  useFocusEffect(
+    useCallback(() => {
+      const onceDrawn = setTimeout(refetch, 100);
+      return () => clearTimeout(onceDrawn);
+    }, [refetch]),
+  );
 
   // On the web a scroll ends in a late event, which reads as the top if a row was opened meanwhile.
   const list = useRef<FlatList<Conversation>>(null);
@@ -80,6 +85,9 @@ export function HistoryScreen(): ReactElement {
           renderItem={renderRow}
           initialNumToRender={Math.ceil(height / ROW_HEIGHT) - 1}
           windowSize={3}
+          // Rows out of view come a few at a time, so that a tap never waits for them.
+          maxToRenderPerBatch={2}
+          updateCellsBatchingPeriod={200}
           getItemLayout={fontScale <= 1 ? evenRows : undefined}
           onEndReached={() => setEndReachedAt(conversations.length)}
           ListFooterComponent={
