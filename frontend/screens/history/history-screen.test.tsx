@@ -78,3 +78,21 @@ test('an unread goodbye is marked', async () => {
   expect(screen.getByRole('button', { name: /^Wave #2/ })).toHaveTextContent(/2 new messages/);
   expect(screen.getAllByText(/new message/)).toHaveLength(1);
 });
+
+test('a conversation can be reported again, for another reason', async () => {
+  const { server } = await renderScreen(HistoryScreen, {
+    routes: { ...listing(closed('1')), 'POST /reports': { id: 'report' } },
+  });
+  for (const name of ['Harassment', 'Seems under 18']) {
+    await press('Options for Wave #1');
+    await press('Report');
+    expect(screen.queryByText(/closes for both/)).toBeNull();
+    fireEvent.press(screen.getByRole('radio', { name }));
+    await press('Send report');
+  }
+
+  expect(server.callsTo('POST /reports').map(({ body }) => body.reason)).toEqual([
+    'harassment',
+    'minor',
+  ]);
+});
