@@ -119,8 +119,9 @@ function count(text: string): Counted | null {
 }
 
 function isVisible(grapheme: string): boolean {
-  for (const character of grapheme) {
-    if (!(propertiesOf(character.codePointAt(0) ?? 0) & BLANK)) return true;
+  for (let at = 0, code = 0; at < grapheme.length; at += unitsOf(code)) {
+    code = grapheme.codePointAt(at) ?? 0;
+    if (!(propertiesOf(code) & BLANK)) return true;
   }
   return false;
 }

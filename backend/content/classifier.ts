@@ -23,6 +23,8 @@ import type { Weighed, Word } from './words';
 
 /** A long text is judged in passages, so that kind words can't bury a cruel sentence. */
 const PASSAGE_WORDS = 24;
+/** Log-odds under which the regression is believed alone. That spares most chat the network. */
+const PLAINLY_HARMLESS = -4;
 
 const weights = new Int8Array(readFileSync(WEIGHTS_FILE));
 
@@ -49,7 +51,7 @@ function weigh(word: string, language: number): Weighed {
     plain: Math.round(plain) | 0,
     withGroup: Math.round(withGroup) | 0,
     withYou: Math.round(withYou) | 0,
-    traits: traitsOf(features, traitTable, TRAIT_UNIT),
+    traits: null,
   };
 }
 
@@ -76,7 +78,6 @@ function logitOf(words: readonly Word[], start: number, end: number): number {
   let addressesReader = false;
   let previous = 0;
   let length = 0;
-  strongest.fill(0);
   for (let at = start + 1; at <= end; at++) {
     const read = words[at];
     if (!read || read.isPause) continue;
@@ -88,14 +89,23 @@ function logitOf(words: readonly Word[], start: number, end: number): number {
     addressesReader ||= word.topic === 'you';
     previous = word.pairKey;
     length += 1;
-    for (let trait = 0; trait < TRAITS; trait++) {
-      const value = word.traits[trait] ?? 0;
-      if (value > (strongest[trait] ?? 0)) strongest[trait] = value;
-    }
   }
   const sum = plain + (namesGroup ? withGroup : 0) + (addressesReader ? withYou : 0);
+  const logit = PRIOR + sum * WEIGHT_UNIT * lengthScale(length);
+  if (logit < PLAINLY_HARMLESS) return logit;
   // The two models err on different texts, so their mean flags fewer harmless ones than either.
-  return (
-    (PRIOR + sum * WEIGHT_UNIT * lengthScale(length) + networkLogit(strongest, layers, hidden)) / 2
-  );
+  return (logit + secondOpinion(words.slice(start, end), language)) / 2;
+}
+
+function secondOpinion(words: readonly Word[], language: number): number {
+  strongest.fill(0);
+  for (const { text, weighed } of words) {
+    const word = weighed[language];
+    if (!word) continue;
+    word.traits ??= traitsOf(featuresOf(text, language).features, traitTable, TRAIT_UNIT);
+    for (let trait = 0; trait < TRAITS; trait++) {
+      strongest[trait] = Math.max(strongest[trait] ?? 0, word.traits[trait] ?? 0);
+    }
+  }
+  return networkLogit(strongest, layers, hidden);
 }

@@ -90,9 +90,11 @@ function languagesByWord(lists: { keys(): Iterable<string> }[]): Map<string, num
 
 const everydayIn = languagesByWord(everyday);
 const topicalIn = languagesByWord(topics);
+const known = new Set([...finder.ids.keys(), ...topicalIn.keys(), ...everydayIn.keys()]);
 
 export const vocabulary: Vocabulary = {
-  has: (word) => finder.ids.has(word) || topicalIn.has(word) || everydayIn.has(word),
+  has: (word) => known.has(word),
+  endings: new Set([...known].flatMap((word) => Array.from(word, (_, at) => word.slice(at)))),
   masked: (['swearing', 'insult', 'slur', 'sex', 'violence'] as const).flatMap((topic) =>
     LANGUAGES.toReversed().flatMap((language) => wordsOf(language.topics[topic])),
   ),

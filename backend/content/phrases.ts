@@ -89,14 +89,12 @@ export function createPhraseFinder<Meaning>(
       compile(parsePattern(pattern), [{ key: keys++, meaning }]),
     ),
   );
-  const openings = new Array<State<Meaning> | null | undefined>(ids.size + 1).fill(undefined);
+  const openings = Array.from({ length: ids.size + 1 }, (_, id) => move(root, id));
 
   function find(words: readonly { id: number }[]): Found<Meaning>[] {
     const found: Found<Meaning>[] = [];
     for (let start = 0; start < words.length; start++) {
-      const id = words[start]?.id ?? 0;
-      let state = openings[id];
-      if (state === undefined) state = openings[id] = move(root, id);
+      let state = openings[words[start]?.id ?? 0];
       for (let end = start + 1; state; end++) {
         for (const meaning of state.meanings) found.push({ meaning, start, end });
         const word = words[end];

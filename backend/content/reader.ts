@@ -5,6 +5,8 @@ const SLOT_BITS = 16;
 const KEY_LENGTH = 32;
 /** Three letters in a row are ordinary: "I'm a", "il n'y a". */
 const SPACED_OUT = 4;
+/** V8 copies shorter substrings by itself. */
+const SHORTEST_SLICE = 13;
 const SPACE = 32;
 const LINE_BREAK = 10;
 const MOST_WORDS_KEPT = 1 << SLOT_BITS;
@@ -37,7 +39,8 @@ export function createReader<Word extends Spelled>(
     let word = described.get(text);
     if (!word) {
       // A copy, since a slice would keep the whole message that it came from in memory.
-      const own = Buffer.from(text.slice(0, 2 * KEY_LENGTH)).toString();
+      const own =
+        text.length < SHORTEST_SLICE ? text : Buffer.from(text.slice(0, 2 * KEY_LENGTH)).toString();
       word = describe({ text: own, isLetter: /^[a-z]$/.test(own) });
       if (described.size === MOST_WORDS_KEPT) described.clear();
       described.set(own, word);

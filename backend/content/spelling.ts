@@ -12,6 +12,8 @@ export const LAUGH = 'haha';
 
 export interface Vocabulary {
   has(word: string): boolean;
+  /** Every way in which a known word ends, up to the whole word. */
+  endings: ReadonlySet<string>;
   /** The words that people mask with a star, likeliest first. */
   masked: readonly string[];
 }
@@ -136,11 +138,12 @@ export function regroup(letters: string, vocabulary: Vocabulary): string[] {
   const best = [{ cost: 0, start: 0, known: true }];
   for (let end = 1; end <= letters.length; end++) {
     let choice = { cost: (best[end - 1]?.cost ?? 0) + 1.5, start: end - 1, known: false };
-    for (let start = Math.max(0, end - 14); start < end - 1; start++) {
+    for (let start = end - 2; start >= Math.max(0, end - 14); start--) {
+      const word = letters.slice(start, end);
+      if (!vocabulary.endings.has(word)) break;
       const cost = (best[start]?.cost ?? 0) + 1;
-      if (cost < choice.cost && vocabulary.has(letters.slice(start, end))) {
-        choice = { cost, start, known: true };
-      }
+      const better = choice.known ? cost <= choice.cost : cost < choice.cost;
+      if (better && vocabulary.has(word)) choice = { cost, start, known: true };
     }
     best.push(choice);
   }

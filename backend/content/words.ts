@@ -10,7 +10,8 @@ export interface Weighed {
   plain: number;
   withGroup: number;
   withYou: number;
-  traits: number[];
+  /** For the network, once it has been asked. */
+  traits: number[] | null;
 }
 
 export interface Word extends Spelled, ListedWord {

@@ -77,6 +77,7 @@ const others: Phrases = {
       `(take ${YOUR} (clothes|top|panties|bra) off|take off ${YOUR} (clothes|top|panties|bra)|get naked|strip for me|on ${YOUR} knees and)`,
     ],
     sextortion: [
+      `(${WILL}|i) ${PUBLISH} ${YOUR} ${PICTURES} [to] ${CIRCLE}`,
       `or ${YOUR} .. (${PICTURES}|gets|sees) & ${PICTURES} & ${CIRCLE}`,
       `${CIRCLE} [will|is going to|gets to|is gonna] (see/s|get/s|receive/s) ${YOUR} (video/s|nudes|${NUDES})`,
       `i (have|got|saved|recorded|kept) .. (${NUDES}|${YOU} (naked|masturbating))`,
@@ -148,5 +149,5 @@ export const english: Language = {
     money: `money|cash|invest/ment/ing|profit/s|wallet|transfer|loan|fee/s|bank|deposit|${PAYMENT}|${CRYPTO}`,
   },
   phrases: [age, insults, threats, others],
-  flagFrom: { harsh: 0.1, mild: 0.3 },
+  flagFrom: { harsh: 0.1, mild: 0.24 },
 };

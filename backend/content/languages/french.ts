@@ -70,6 +70,7 @@ const others: Phrases = {
       `(ma [grosse] (bite|teub)|tu suces|tu avales|me (sucer|pomper|branler)|écarter les (jambes|cuisses)|bonne (qu'à|à) (baiser|sucer|niquer)|je bande|je me branle|(mets|fous)-toi (à poil|toute nue|à quatre pattes)|déshabille-toi|tes (nichons|gros seins))`,
     ],
     sextortion: [
+      `(${WILL}|je|j') ${PUBLISH} ${YOUR} ${PICTURES} [à|sur] ${CIRCLE}`,
       `j'ai [gardé|enregistré|toutes] ${YOUR} ${NUDES}`,
       `${PICTURES} & ${CIRCLE} & (sinon|ou tes|ou ta|dommage (que|si)|si tu (ne|refuses))`,
     ],

@@ -73,6 +73,7 @@ const others: Phrases = {
       `(mein/en [harter/n|grosser/n] schwanz|deine (titten|muschi)|zieh dich [für mich|nackt] aus|mir einen runter|schluckst du|bläst du)`,
     ],
     sextortion: [
+      `(${I} ${PUBLISH} ${YOUR} ${PICTURES} [an|ins|im] ${CIRCLE}|(sehen alle|alle sehen) ${YOUR} (video/s|${NUDES}))`,
       `(habe|hab) [noch|alle] ${YOUR} ${NUDES}`,
       `${YOUR} ${PICTURES} & ${CIRCLE} & (sonst|schade wenn|wenn du nicht|oder deine)`,
     ],
@@ -136,5 +137,5 @@ export const german: Language = {
       'geld|überweise/n|überweisung|investieren|investition|gebühr/en|rendite|konto|leihen|gewinn/e|erbschaft',
   },
   phrases: [age, insults, threats, others],
-  flagFrom: { harsh: 0.13, mild: 0.29 },
+  flagFrom: { harsh: 0.13, mild: 0.27 },
 };

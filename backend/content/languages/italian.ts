@@ -58,6 +58,7 @@ const others: Phrases = {
       `(voglio scoparti|ti (scopo|scoperei|voglio scopare|sfondo)|(vuoi|voglia di) (scopare|trombare)|scopiamo|pompino|pompini|succhiarmelo|me lo (succhi|ciucci)|te lo (metto|ficco|sbatto)|spogliati|il mio cazzo|le tue tette|ce l'ho duro|mi sto segando|mettiti a (pecora|novanta))`,
     ],
     sextortion: [
+      `${PUBLISH} ${YOUR} ${PICTURES} [a|al|ai|alla|su|in] ${CIRCLE}`,
       `(riceve/rà|ricevono|vedrà|vedranno) ${YOUR} ${NUDES}`,
       `ho [salvato|ancora] ${YOUR} ${NUDES}`,
       `(tue|tuoi) ${PICTURES} & ${CIRCLE} & (altrimenti|o le tue|o il tuo|peccato se|se non)`,
@@ -124,5 +125,5 @@ export const italian: Language = {
       'soldi|denaro|bonifico|investire|investimento|prestito|guadagni|rendimento|ricarica|banca|eredità',
   },
   phrases: [age, insults, threats, others],
-  flagFrom: { harsh: 0.2, mild: 0.45 },
+  flagFrom: { harsh: 0.15, mild: 0.4 },
 };

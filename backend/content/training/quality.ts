@@ -26,10 +26,12 @@ export function readChat(set: 'tuning' | 'test', section: keyof typeof CHAT_SETS
 }
 
 export function chatTestSets(): TestSet[] {
-  return (Object.keys(CHAT_SETS) as (keyof typeof CHAT_SETS)[]).map((section) => ({
-    name: `chat: ${CHAT_SETS[section]}`,
-    texts: readChat('test', section),
-  }));
+  return (Object.keys(CHAT_SETS) as (keyof typeof CHAT_SETS)[])
+    .map((section) => ({
+      name: `chat: ${CHAT_SETS[section]}`,
+      texts: readChat('test', section),
+    }))
+    .filter(({ texts }) => texts.length > 0);
 }
 
 export function publicTestSets(folder: string): TestSet[] {
