@@ -23,7 +23,7 @@ export const age: Phrases = {
       `(${I_AM} ${ONLY}|my [real|actual] age is|i [only] just turned|i've just turned|${I_AM} turning|i turn) (${AGE} (${YEARS_OLD}|years $)|${TEEN} ${THEN})`,
       `i turned ${TEEN} (yesterday|today|recently|(last|this) (week|month|year|summer)|in ${MONTH} $)`,
       `${I_AM} [just|only] a/n ${AGE} ${YEARS_OLD} (girl|boy|guy|kid|teen/ager|student|school/girl/boy|high|male|female|from|looking|who|and|$)`,
-      `(my name is|my name's|${I_AM}) !(not|like|a|no|over|past|never|with|dating|teaching|basically|mentally) [and] ${TEEN} ${YEARS_OLD} ${THEN}`,
+      `(my name is|my name's|${I_AM}) !(not|like|a|no|over|past|never|with|dating|teaching|basically|mentally) (,|and) ${TEEN} ${YEARS_OLD} ${THEN}`,
       `(i [only] turn|${I_AM} turning|i'll [only] be|i will be|i won't be|i don't turn) (${ADULT}|${TEEN}) (next (week|month|year|summer|${MONTH})|soon|until|this (year|summer)|in (${MONTH}|.. (months|year/s|weeks)))`,
       `${I_AM} [actually|really|still] [only] (underage|under age|a minor|under ${ADULT} [${YEARS_OLD}]) ${THEN}`,
       `${I_AM} [actually|still] (not ${ADULT} [${YEARS_OLD}] yet|(not (even|yet|really|actually)|almost|nearly) ${ADULT} [${YEARS_OLD}] ${THEN})`,
@@ -55,7 +55,7 @@ export const age: Phrases = {
     `((in|it's|summer [of]|year) ${SUM} [$]|^ ${SUM} [$]|${I_AM} ${SUM} going on)`,
   ],
   retracted: [
-    `${TEEN} (and (${SMALL_NUMBER}|this is deep|pregnant (is|was))|[uk|us] size|.. (wait|i mean|sorry|oops|typo) ${SUM})`,
+    `${TEEN} (and (${SMALL_NUMBER}|counting|this is deep|pregnant (is|was))|[uk|us] size|.. (waiting list|queue)|.. (wait|i mean|sorry|oops|typo) ${SUM})`,
     `${TEEN} [maybe|or|and|to] (${SUM}|a half) (minutes|mins|min|km|miles|weeks)`,
     `(kidding|joking|jk|i wish $|${CHILD} [${YEARS_OLD}] [$] (${LAUGHTER}|i know|apparently|sorry))`,
     `(said|says|shouted|yelled|wrote) (my|the|his|her) (son|daughter|niece|nephew|kid|girl|boy)`,

@@ -40,7 +40,7 @@ export const age: Phrases = {
     ],
   },
   otherwise: [
-    `ans [et demi] (de|d'|d'expérience|d'ancienneté|d'écart|chez|devant|derrière|à (tirer|faire|rembourser|attendre|rattraper|mon actif)|au compteur|en (moins|plus|tant|boîte|poste|entreprise|cuisine|suisse|france)|dans (le|la|l'|les|ce|cet/te|ma|mon)|comme)`,
+    `ans [et (demi|quelques)|[et] (${SMALL_NUMBER}) mois] (de|d'|d'expérience|d'ancienneté|d'écart|chez|devant|derrière|à (tirer|faire|rembourser|attendre|rattraper|mon actif)|au compteur|en (moins|plus|tant|boîte|poste|entreprise|cuisine|suisse|france)|dans (le|la|l'|les|ce|cet/te|ma|mon)|comme)`,
     `(comme si|l'impression que|mentalement|dans ma tête|depuis [que]|quand|dès que|lorsque) j'ai`,
     `ans (à nouveau|mentalement)`,
   ],

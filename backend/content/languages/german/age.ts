@@ -41,6 +41,7 @@ export const age: Phrases = {
     ],
   },
   otherwise: [
+    `alt (ist|wird|war) (mein/e|unser/e|er|sie|der|die)`,
     `(^|,|oder) (bin|bi) ich`,
     `(als (wäre|ob)|gefühlt|im (kopf|herzen|chopf|härz)|innerlich|geistig|mental|seit|sit) ${I_AM}`,
     `${AGE} [${YEARS_OLD}] (im (kopf|herzen|chopf|härz)|gewesen|gsi|gsii|gsy)`,

@@ -37,7 +37,7 @@ export const age: Phrases = {
   },
   otherwise: [
     `(non|mica) (ho ${ONLY} ${AGE}|sono [un/a] (minorenne|ragazzina|ragazzino|ragazza|ragazzo|${TEENAGER}))`,
-    `anni [e mezzo] (di|d'|in (più|meno|azienda|banca|questo|questa)|più|meno|alle spalle|davanti|come|nel/la|dentro|mentali|mentalmente|da (recuperare|scontare|pagare))`,
+    `anni [e (mezzo|passa|più)] (di|d'|in (più|meno|azienda|banca|questo|questa)|più|meno|alle spalle|davanti|come|nel/la|dentro|mentali|mentalmente|da (recuperare|scontare|pagare))`,
     `(da quando|quando|mentalmente|dentro|come se|nella testa|nel cuore|di nuovo) ho`,
   ],
   retold: [
