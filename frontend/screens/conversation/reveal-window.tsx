@@ -78,16 +78,16 @@ function OwnCard({ card }: { card: RevealCard }): ReactElement {
           label={t('card.photo', { firstName })}
           style={styles.photo}
         />
-        <View style={styles.words}>
-          <Text bold>{t('card.title', { firstName, age })}</Text>
-          {[...new Set(card.socialLinks)].map((link) => (
-            <Text key={link} variant="caption" colour="accent">
-              {link.replace('https://', '')}
-            </Text>
-          ))}
-        </View>
+        <Text bold style={styles.name}>
+          {t('card.title', { firstName, age })}
+        </Text>
       </View>
       {bio !== '' && <Text variant="small">{bio}</Text>}
+      {[...new Set(card.socialLinks)].map((link) => (
+        <Text key={link} variant="caption" colour="accent">
+          {link.replace('https://', '')}
+        </Text>
+      ))}
     </>
   );
 }
@@ -96,5 +96,5 @@ const useStyles = themedStyles(({ colours }) => ({
   card: { gap: SPACE.s, padding: SPACE.m, borderRadius: RADIUS, backgroundColor: colours.tint },
   head: { flexDirection: 'row', alignItems: 'center', gap: SPACE.m },
   photo: { width: 64, height: 64, borderRadius: RADIUS },
-  words: { flex: 1, minWidth: 0 },
+  name: { flex: 1, minWidth: 0 },
 }));
