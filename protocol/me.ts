@@ -24,6 +24,8 @@ export const me = z.object({
   /** Null during a hold, and before the first. */
   endedHold: endedHold.nullable(),
   watching: z.boolean(),
+  /** Whether `GET /me/warnings` has any, which spares each reconnection that call. */
+  hasWarnings: z.boolean(),
 });
 export type Me = z.infer<typeof me>;
 

@@ -60,7 +60,7 @@ onPostgres('several nodes', (app) => {
     const before = await connect(author);
     await sql`
       select pg_terminate_backend(pid) from pg_stat_activity
-      where datname = current_database() and query like 'listen %'`.execute(app.db);
+      where datname = current_database() and application_name = 'bottle listener'`.execute(app.db);
     expect(await before.closed).toBe(1013);
 
     const after = await vi.waitFor(() => connect(author), PATIENTLY);

@@ -11,6 +11,9 @@ const LOOK_UPS = [
   sql<string | null>`(select conversation_id from active_members where user_id = u.id)`.as(
     'activeConversationId',
   ),
+  sql<boolean>`exists (select from warnings where user_id = u.id and read_at is null)`.as(
+    'hasWarnings',
+  ),
   sql<boolean>`exists (select from bottles where held_by = u.id)`.as('mayHold'),
   sql<boolean>`exists (select from finds where finder_id = u.id)`.as('hasFound'),
 ];

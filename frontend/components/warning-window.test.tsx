@@ -10,6 +10,7 @@ test('warnings show one at a time, and can be closed without a connection', asyn
     { id: 'second', rule: null, note: 'Be kind.' },
   ];
   const { links, server } = await renderScreen(WarningWindow, {
+    me: { hasWarnings: true },
     routes: {
       'GET /me/warnings': { warnings },
       'POST /me/warnings/first/read': undefined,
@@ -34,7 +35,10 @@ test('warnings show one at a time, and can be closed without a connection', asyn
 
 test('a moderator’s reason for a decision is shown without a threat', async () => {
   const warnings = [{ id: 'first', kind: 'note', rule: 'scam', note: 'No crypto, please.' }];
-  await renderScreen(WarningWindow, { routes: { 'GET /me/warnings': { warnings } } });
+  await renderScreen(WarningWindow, {
+    me: { hasWarnings: true },
+    routes: { 'GET /me/warnings': { warnings } },
+  });
 
   expect(await screen.findByText('A word from a moderator')).toBeTruthy();
   expect(screen.getByText('No crypto, please.')).toBeTruthy();

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../store/hooks';
-import { selectConfig } from '../store/me';
+import { selectConfig, selectMe } from '../store/me';
 import { useReadWarningMutation, useWarningsQuery } from '../store/warnings';
 import { Button } from './button';
 import { Notice } from './notice';
@@ -11,7 +11,8 @@ import { Window } from './window';
 /** Shows a moderator's warning or note, over any screen, until the member acknowledges it. */
 export function WarningWindow(): ReactElement | null {
   const { t } = useTranslation(['settings', 'common']);
-  const { data } = useWarningsQuery();
+  const hasWarnings = useAppSelector((state) => selectMe(state)?.hasWarnings);
+  const { currentData: data } = useWarningsQuery(undefined, { skip: !hasWarnings });
   const [markRead] = useReadWarningMutation();
   // Hidden at once, so that a warning can't trap a member who is offline.
   const [readIds, setReadIds] = useState<string[]>([]);

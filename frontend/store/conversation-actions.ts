@@ -12,18 +12,16 @@ import { checkIfLost } from '../api/lost-answer';
 import { deleteBottle } from '../api/ocean';
 import { requestReveal, type RevealRequest } from '../chat/reveal-request';
 import { afterClosing } from '../chat/summary';
-import { inSteps, type StepTools } from './chat-query';
 import { conversationDeleted, conversationEnded } from './conversation';
 import { changeSummary, refreshSummary } from './conversation-api';
+import { inSteps, type StepTools } from './in-steps';
 import { mePatched, selectMe } from './me';
-import { server, type Tag } from './server';
+import { OPENED_OR_CLOSED, server } from './server';
 
 interface Closing {
   /** The member's own bottle, if it isn't to drift again. */
   keepOut?: string | null;
 }
-
-const CHANGED_BY_CLOSING: Tag[] = ['Me', 'Ocean', 'OwnBottles', 'Conversation', 'History'];
 
 export const actionsApi = server.injectEndpoints({
   endpoints: (build) => ({
@@ -48,7 +46,7 @@ export const actionsApi = server.injectEndpoints({
         await orAsk(postLeave(tools.http, id), id, ({ state }) => state === 'closed', tools);
         closedByMember(id, tools);
       }),
-      invalidatesTags: CHANGED_BY_CLOSING,
+      invalidatesTags: OPENED_OR_CLOSED,
     }),
 
     report: build.mutation<null, Closing & ReportRequest>({
@@ -57,7 +55,7 @@ export const actionsApi = server.injectEndpoints({
         await orRepeat(() => postReport(tools.http, report));
         if (report.conversationId) closedByMember(report.conversationId, tools);
       }),
-      invalidatesTags: CHANGED_BY_CLOSING,
+      invalidatesTags: OPENED_OR_CLOSED,
     }),
 
     deleteConversation: build.mutation<null, string>({
@@ -102,10 +100,10 @@ function unlessGone(error: unknown): void {
   if (toFailure(error).code !== 'not_found') throw error;
 }
 
-function closedByMember(id: string, { dispatch, state }: StepTools): void {
+function closedByMember(id: string, { dispatch, getState }: StepTools): void {
   dispatch(changeSummary(id, afterClosing));
   dispatch(conversationEnded(id));
-  if (selectMe(state)?.activeConversationId === id) {
+  if (selectMe(getState())?.activeConversationId === id) {
     dispatch(mePatched({ activeConversationId: null }));
   }
 }

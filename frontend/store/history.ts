@@ -1,7 +1,8 @@
 import type { Conversation, ConversationPage } from '@bottle/protocol/conversations';
 import { createSelector } from '@reduxjs/toolkit';
 import { getConversations } from '../api/conversations';
-import { server } from './server';
+import { refetch, type Refetch } from './refetch';
+import { server, type Query } from './server';
 import type { AppDispatch, RootState } from './store';
 
 export const historyApi = server.injectEndpoints({
@@ -32,17 +33,8 @@ export const selectListed: (state: RootState) => Conversation[] | undefined = cr
   (list) => list?.pages.flatMap((page) => page.conversations),
 );
 
-/** Drops an answer that is on its way, which may be stale. */
-export const refreshHistory =
-  () =>
-  async (dispatch: AppDispatch): Promise<void> => {
-    const running = dispatch(historyApi.util.getRunningQueryThunk('history', undefined));
-    running?.abort();
-    await running;
-    await dispatch(
-      historyApi.endpoints.history.initiate(undefined, { forceRefetch: true, subscribe: false }),
-    );
-  };
+export const refreshHistory = (): Refetch<unknown> =>
+  refetch(historyApi.endpoints.history as unknown as Query<unknown>);
 
 export const updateListed =
   (conversation: Conversation) =>

@@ -1,9 +1,7 @@
 import type { ServerEvent } from '@bottle/protocol/socket';
 import { appResumed, serverEvent } from './events';
-import { server, TAGS, type Tag } from './server';
+import { OPENED_OR_CLOSED, server, TAGS, type Tag } from './server';
 import type { Listen } from './store';
-
-const OPENED_OR_CLOSED: Tag[] = ['Me', 'Ocean', 'OwnBottles', 'Conversation', 'History'];
 
 /** What each event of the socket makes stale. */
 const STALE_AFTER: Partial<Record<ServerEvent['type'], Tag[]>> = {

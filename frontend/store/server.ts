@@ -34,6 +34,9 @@ export const TAGS = [
 ] as const;
 export type Tag = (typeof TAGS)[number];
 
+/** What a conversation's opening or closing makes stale. */
+export const OPENED_OR_CLOSED: Tag[] = ['Me', 'Ocean', 'OwnBottles', 'Conversation', 'History'];
+
 /** The one cache of what the server knows. Each topic injects its own endpoints. */
 export const server = createApi({
   reducerPath: 'server',

@@ -2,8 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { SocketStatus } from '../chat/socket';
 import { socketChanged } from './events';
 import type { Suspension } from './services';
-import type { RootState } from './store';
-import { createThunk, type AppThunk } from './thunk';
+import type { AppThunk, RootState } from './store';
 
 export interface SessionState {
   token: string | null;
@@ -27,9 +26,10 @@ export const signedOutSession: SessionState = {
  */
 export const EXPECTED_END = 'expectedEnd';
 
-export const signOut: AppThunk = createThunk('session/signOut', (_, { extra }) =>
-  extra.account.signOut(),
-);
+export const signOut =
+  (): AppThunk =>
+  (_dispatch, _getState, { account }) =>
+    account.signOut();
 
 export const sessionSlice = createSlice({
   name: 'session',

@@ -25,10 +25,14 @@ async function sendLanguage({ http, storage }: Services): Promise<void> {
 }
 
 export function settingsListeners(listen: Listen): void {
+  // In turn, so that each finds what the one before has sent.
+  let latest = Promise.resolve();
+  const inTurn = (services: Services) => (latest = latest.then(() => sendLanguage(services)));
+
   listen({
     actionCreator: sessionStarted,
     effect(_, { extra }) {
-      const share = (): void => void sendLanguage(extra);
+      const share = (): void => void inTurn(extra);
       i18n.on('languageChanged', share);
       extra.lifetime.addEventListener('abort', () => i18n.off('languageChanged', share));
       share();
@@ -37,7 +41,7 @@ export function settingsListeners(listen: Listen): void {
 
   listen({
     matcher: isServerEvent('ready'),
-    effect: (_, { extra }) => sendLanguage(extra),
+    effect: (_, { extra }) => inTurn(extra),
   });
 
   listen({

@@ -1,6 +1,6 @@
 import { SIGN_IN_CODE } from '@bottle/protocol/limits';
 import type { KeyValueStorage } from '../storage/storage';
-import { createThunk, type AppThunk } from './thunk';
+import type { AppThunk } from './store';
 
 // A phone may restart the app while its owner reads their mail, so the wait for a code is saved.
 // Its token is no secret: anyone can get one for any address, and it opens nothing without the code.
@@ -17,16 +17,16 @@ export function saveAwaitedCode(storage: KeyValueStorage, code: AwaitedCode): Pr
   return storage.set(SAVED_CODE, { code, until }).catch(console.error);
 }
 
-export const readAwaitedCode: AppThunk<AwaitedCode | null> = createThunk(
-  'signIn/readAwaitedCode',
-  async (_, { extra: { storage } }) => {
+export const readAwaitedCode =
+  (): AppThunk<AwaitedCode | null> =>
+  async (_dispatch, _getState, { storage }) => {
     const saved = await storage.get<{ code: AwaitedCode; until: number }>(SAVED_CODE);
     if (saved && saved.until > Date.now()) return saved.code;
     await storage.remove(SAVED_CODE);
     return null;
-  },
-);
+  };
 
-export const forgetAwaitedCode: AppThunk = createThunk('signIn/forgetAwaitedCode', (_, { extra }) =>
-  extra.storage.remove(SAVED_CODE),
-);
+export const forgetAwaitedCode =
+  (): AppThunk =>
+  (_dispatch, _getState, { storage }) =>
+    storage.remove(SAVED_CODE).catch(console.error);

@@ -3,43 +3,55 @@ import {
   configureStore,
   createListenerMiddleware,
   type Store,
+  type ThunkAction,
   type ThunkDispatch,
   type TypedStartListening,
   type UnknownAction,
 } from '@reduxjs/toolkit';
-import { chatParts } from './chat-parts';
+import { conversationSlice } from './conversation';
+import { conversationListeners } from './conversation-listeners';
 import { meListeners } from './me-listeners';
 import { oceanSlice } from './ocean';
 import { oceanListeners } from './ocean-listeners';
+import { outboxListeners } from './outbox-listeners';
+import { readingListeners } from './reading';
+import { backgroundListeners } from './resume';
 import { server } from './server';
 import { serverListeners } from './server-listeners';
 import type { Services } from './services';
-import { sessionParts } from './session-parts';
-import { settingsParts } from './settings-parts';
+import { sessionSlice } from './session';
+import { sessionListeners } from './session-listeners';
+import { settingsListeners } from './settings-listeners';
 import { toastSlice } from './toast';
 
 const reducer = combineReducers({
-  ...sessionParts.reducers,
+  session: sessionSlice.reducer,
   server: server.reducer,
   toast: toastSlice.reducer,
   ocean: oceanSlice.reducer,
-  ...chatParts.reducers,
-  ...settingsParts.reducers,
+  conversation: conversationSlice.reducer,
 });
 
 const TOPIC_LISTENERS = [
-  ...sessionParts.listeners,
+  sessionListeners,
   serverListeners,
   meListeners,
   oceanListeners,
-  ...chatParts.listeners,
-  ...settingsParts.listeners,
+  conversationListeners,
+  outboxListeners,
+  readingListeners,
+  backgroundListeners,
+  settingsListeners,
 ];
 
-// An alias would be circular: the parts that make up the state also list listeners, which read it.
-// eslint-disable-next-line @typescript-eslint/no-empty-object-type
-export interface RootState extends ReturnType<typeof reducer> {}
+export type RootState = ReturnType<typeof reducer>;
 export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;
+export type AppThunk<Result = void> = ThunkAction<
+  Promise<Result>,
+  RootState,
+  Services,
+  UnknownAction
+>;
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 export type Listen = TypedStartListening<RootState, AppDispatch, Services>;
 

@@ -1,12 +1,12 @@
 import { catchUp, olderPage } from '../chat/catch-up';
-import { inSteps } from './chat-query';
 import { pageReceived } from './conversation';
 import { selectThread } from './conversation-selectors';
+import { inSteps } from './in-steps';
 import { server } from './server';
 
 const intoThread = (fetchPage: typeof catchUp) =>
-  inSteps(async (id: string, { http, state, dispatch }) => {
-    dispatch(pageReceived({ id, ...(await fetchPage(http, id, selectThread(state, id))) }));
+  inSteps(async (id: string, { http, getState, dispatch }) => {
+    dispatch(pageReceived({ id, ...(await fetchPage(http, id, selectThread(getState(), id))) }));
   });
 
 /** The cache decides when to ask, and knows how it went. The messages themselves join the thread. */

@@ -26,6 +26,7 @@ export const aMember = (changes: Partial<Me> = {}): Me => ({
   heldBottle: null,
   endedHold: null,
   watching: false,
+  hasWarnings: false,
   ...changes,
 });
 

@@ -9,7 +9,7 @@ export function useAwaitedCode(navigation: ScreenProps<'Welcome'>['navigation'])
 
   useEffect(() => {
     async function resume(): Promise<void> {
-      const awaited = await dispatch(readAwaitedCode()).unwrap();
+      const awaited = await dispatch(readAwaitedCode());
       if (!awaited || !navigation.isFocused()) return;
       navigation.navigate('SignIn', { intent: 'create' });
       navigation.navigate('SignInCode', awaited);

@@ -1,3 +1,0 @@
-import { settingsListeners } from './settings-listeners';
-
-export const settingsParts = { reducers: {}, listeners: [settingsListeners] };
