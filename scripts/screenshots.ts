@@ -16,7 +16,7 @@ const SETTLE_MS = 1200;
 
 const DRAFT =
   'My grandmother left me her recipe book, with every quantity given as “enough”. I have now ruined her plum tart four times.\n\nWhat are you happily bad at?';
-const LETTER =
+const BOTTLE =
   'I missed the last boat on purpose tonight and walked home along the lake. Two hours, one heron, no regrets. What do you take the long way round for?';
 const TALK = [
   ['finder', 'Bread. I pass three good bakeries to reach the one with the grumpy cat.'],
@@ -57,7 +57,7 @@ async function photograph(browser: Browser, url: string): Promise<void> {
 
   // The ocean holds this one bottle, so it is the one that gets found.
   const writer = await newMember(url);
-  await writer.throw(LETTER);
+  await writer.throw(BOTTLE);
   const finder = await open((await newMember(url)).token);
   await press(finder, 'Find a bottle');
   await finder.getByRole('article').waitFor();

@@ -59,7 +59,7 @@ export function textFaults(page: Page, { wordsMayBreak = false } = {}): Promise<
       // Toasts float over the screen, and one-line previews end in an ellipsis on purpose.
       if (text.closest('[role=status]') || getComputedStyle(text).whiteSpace === 'nowrap') continue;
 
-      const isAddress = /@|\.com\//.test(node.textContent);
+      const isAddress = /@|\.\w+\//.test(node.textContent);
 
       for (const { 0: word, index } of node.textContent.matchAll(/[\p{L}\d’]+/gu)) {
         const range = new Range();

@@ -3,7 +3,7 @@ import { i18n } from './i18n';
 
 test('French has a no-break space before each high mark, and curly apostrophes', () => {
   const texts = (node) => (typeof node === 'string' ? [node] : Object.values(node).flatMap(texts));
-  const plain = texts(fr).map((text) => text.replace(/{{.*?}}/g, 'x'));
+  const plain = texts(fr).map((text) => text.replace(/{{.*?}}|https:/g, 'x'));
 
   expect(plain.filter((text) => /[^\u00a0][?!:;»]|'/.test(text))).toEqual([]);
 });
