@@ -1,16 +1,19 @@
 /** @jsxRuntime automatic */
 /** @jsxImportSource preact */
+import { sql } from 'kysely';
 import { renderToString } from 'preact-render-to-string';
 import { readCase } from '../cases/cases';
-import { caseMessages } from '../cases/evidence';
+import { caseMessages, type CaseMessage } from '../cases/evidence';
+import type { Case } from '../cases/tables';
 import type { Context } from '../context/context';
-import { reading } from '../context/transaction';
+import { reading, type Scope } from '../context/transaction';
 import type { CaseFileContents } from './case-details';
 import { CaseFile } from './pages/case-file';
 import { Lines } from './pages/conversation';
 import { renderPage } from './replies';
 
-const MESSAGES_A_PART = 20;
+/** A part ends at whichever comes first. No single message is as large. */
+const PART = { messages: 250, bytes: 512 * 1024 };
 
 /** Members' text is escaped, so it can't hold this. */
 const LINES_GO_HERE = <template id="lines" />;
@@ -34,14 +37,22 @@ export async function* caseFileParts(
 
   yield head;
   for (let after = -1; after < Infinity;) {
-    const messages = await caseMessages(reading(context), found, after)
-      .limit(MESSAGES_A_PART)
-      .execute();
-    const upTo = messages[MESSAGES_A_PART - 1]?.seq ?? Infinity;
+    const messages = await nextPart(reading(context), found, after);
+    const upTo = messages.at(-1)?.seq ?? Infinity;
     yield renderToString(<Lines {...{ found, messages, rejected, after, upTo }} />);
     after = upTo;
   }
   // If the case was erased meanwhile the download fails, rather than pass for the whole.
   await readCase(reading(context), found.id);
   yield tail;
+}
+
+async function nextPart(scope: Scope, found: Case, after: number): Promise<CaseMessage[]> {
+  const { rows } = await sql<CaseMessage>`
+    select * from (
+      select *, sum(octet_length(text)) over (order by seq) as bytes
+      from ${caseMessages(scope, found, after).limit(PART.messages)} as next
+    ) as weighed
+    where bytes <= ${PART.bytes} order by seq`.execute(scope.db);
+  return rows;
 }

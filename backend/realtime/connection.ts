@@ -1,4 +1,5 @@
 import { SOCKET_LIMITS, type ServerEvent } from '@bottle/protocol/socket';
+import type { Duplex } from 'node:stream';
 import { WebSocket } from 'ws';
 
 /** Unsent bytes beyond which a client counts as no longer reading. */
@@ -29,6 +30,7 @@ export class Connection {
 
   constructor(
     readonly socket: WebSocket,
+    private readonly stream: Duplex,
     readonly memberId: string,
     readonly sessionId: string,
   ) {}
@@ -43,7 +45,16 @@ export class Connection {
   send(event: ServerEvent): void {
     this.dropIfNotReading();
     if (this.early) this.early.push(event);
-    else if (!this.dismissed) this.socket.send(JSON.stringify(event));
+    else if (!this.dismissed) this.write(JSON.stringify(event));
+  }
+
+  /** The frames of one commit leave in one write to the network. */
+  private write(frame: string): void {
+    if (!this.stream.writableCorked) {
+      this.stream.cork();
+      process.nextTick(() => this.stream.uncork());
+    }
+    this.socket.send(frame);
   }
 
   dropIfNotReading(): void {

@@ -54,7 +54,7 @@ export function createGateway(context: Context): Gateway {
         throw new TryLater('rate_limited', 'Too many open sockets. Close one first.', 30);
       }
       server.handleUpgrade(request, stream, head, (socket) =>
-        accept(new Connection(socket, id, sessionId)),
+        accept(new Connection(socket, stream, id, sessionId)),
       );
     } catch (err) {
       if (!(err instanceof Refusal)) log.error({ err }, 'handshake failed');
