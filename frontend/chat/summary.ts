@@ -2,19 +2,19 @@ import type { Conversation } from '@bottle/protocol/conversations';
 import type { ServerEvent } from '@bottle/protocol/socket';
 
 /** What follows the last message. The server takes a read to the end as having seen it. */
-export type News = 'asked' | 'revealed' | 'closed';
+export type Milestone = 'asked' | 'revealed' | 'closed';
 
 export interface ReadMark {
   seq: number;
   /** Null if there was none, or the member hadn't read that far. */
-  news: News | null;
+  milestone: Milestone | null;
 }
 
 export function partnerName({ card, alias }: Conversation): string {
   return card?.firstName ?? alias;
 }
 
-export function newsOf({ state, closingUnseen, reveal }: Conversation): News | null {
+export function milestoneOf({ state, closingUnseen, reveal }: Conversation): Milestone | null {
   if (state === 'closed') return closingUnseen ? 'closed' : null;
   return reveal === 'asked' || reveal === 'revealed' ? reveal : null;
 }
@@ -28,9 +28,9 @@ export function bottleThatWouldDrift(
   return Date.parse(bottle.expiresAt) > now ? bottle.id : null;
 }
 
-export function afterReading(summary: Conversation, { seq, news }: ReadMark): Conversation {
+export function afterReading(summary: Conversation, { seq, milestone }: ReadMark): Conversation {
   const unread = Math.min(summary.unread, Math.max(0, summary.messageCount - seq));
-  const closingUnseen = summary.closingUnseen && (news !== 'closed' || unread > 0);
+  const closingUnseen = summary.closingUnseen && (milestone !== 'closed' || unread > 0);
   return { ...summary, unread, closingUnseen };
 }
 
@@ -50,7 +50,7 @@ export function afterEvent(summary: Conversation, event: ServerEvent): Conversat
       return { ...summary, messageCount: seq, unread, myTurn: !mine };
     }
     case 'conversation.read':
-      return afterReading(summary, { seq: event.seq, news: newsOf(summary) });
+      return afterReading(summary, { seq: event.seq, milestone: milestoneOf(summary) });
     case 'reveal.state':
       return { ...summary, reveal: event.reveal, card: event.card };
     case 'partner.left':

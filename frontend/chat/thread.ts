@@ -1,5 +1,5 @@
 import type { Message } from '@bottle/protocol/conversations';
-import type { News, ReadMark } from './summary';
+import type { Milestone, ReadMark } from './summary';
 
 /** What this device keeps of one conversation, beside the server's summary of it. */
 export interface Thread {
@@ -10,7 +10,7 @@ export interface Thread {
   hasOlder: boolean;
   /** What the member has read that the server has yet to hear of. */
   unsentRead: ReadMark | null;
-  newsSeen: News | null;
+  milestoneSeen: Milestone | null;
   cardSeen: boolean;
 }
 
@@ -19,7 +19,7 @@ export const EMPTY_THREAD: Thread = {
   checkedSeq: null,
   hasOlder: false,
   unsentRead: null,
-  newsSeen: null,
+  milestoneSeen: null,
   cardSeen: false,
 };
 

@@ -59,6 +59,7 @@ export function selectWaitingCount(state: RootState): number {
   const waiting = selectWaiting(state);
   if (!waiting) return 0;
   const { conversationId, unread, askedToReveal, closingUnseen } = waiting;
-  const requestUnseen = askedToReveal && selectThread(state, conversationId).newsSeen !== 'asked';
+  const requestUnseen =
+    askedToReveal && selectThread(state, conversationId).milestoneSeen !== 'asked';
   return unread || Number(requestUnseen || closingUnseen);
 }

@@ -75,7 +75,7 @@ export const conversationSlice = createSlice({
     ) {
       const thread = threadOf(state, payload.id);
       thread.unsentRead = payload.mark;
-      thread.newsSeen = payload.mark.news ?? thread.newsSeen;
+      thread.milestoneSeen = payload.mark.milestone ?? thread.milestoneSeen;
     },
     readSent(state, { payload: id }: PayloadAction<string>) {
       threadOf(state, id).unsentRead = null;

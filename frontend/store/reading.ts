@@ -2,7 +2,7 @@ import { getConversation, postRead } from '../api/conversations';
 import { isAnswerLost, toFailure } from '../api/failure';
 import type { Http } from '../api/http';
 import { retryDelay } from '../chat/backoff';
-import { afterReading, newsOf, type ReadMark } from '../chat/summary';
+import { afterReading, milestoneOf, type ReadMark } from '../chat/summary';
 import { conversationRead, conversationRestored, readSent } from './conversation';
 import { changeSummary } from './conversation-api';
 import { selectConversation, selectThread } from './conversation-selectors';
@@ -18,11 +18,13 @@ export const markRead =
     const { messageCount, unread } = conversation;
     const mark = {
       seq: Math.min(seq, messageCount),
-      news: seq < messageCount ? null : newsOf(conversation),
+      milestone: seq < messageCount ? null : milestoneOf(conversation),
     };
-    const isNews =
-      mark.news === 'closed' || (mark.news && mark.news !== selectThread(getState(), id).newsSeen);
-    if (isNews || mark.seq > messageCount - unread) dispatch(conversationRead({ id, mark }));
+    const isNewMilestone =
+      mark.milestone === 'closed' ||
+      (mark.milestone && mark.milestone !== selectThread(getState(), id).milestoneSeen);
+    if (isNewMilestone || mark.seq > messageCount - unread)
+      dispatch(conversationRead({ id, mark }));
   };
 
 /** Tells the server, one call at a time and until it has heard: else it mails what has been seen. */
@@ -64,11 +66,11 @@ export function readingListeners(listen: Listen): void {
   });
 }
 
-/** A late one stops short of the end if news has come since, which it would pass off as seen. */
+/** A late one stops short of the end if a milestone has come since, which it would pass off as seen. */
 async function sendRead(http: Http, id: string, mark: ReadMark, late: boolean): Promise<boolean> {
   const now = late ? await getConversation(http, id) : null;
-  const news = now && mark.seq >= now.messageCount ? newsOf(now) : null;
-  const seq = now && news && news !== mark.news ? now.messageCount - 1 : mark.seq;
+  const milestone = now && mark.seq >= now.messageCount ? milestoneOf(now) : null;
+  const seq = now && milestone && milestone !== mark.milestone ? now.messageCount - 1 : mark.seq;
   if (seq >= 0) await postRead(http, id, seq);
   return seq === mark.seq;
 }

@@ -21,28 +21,28 @@ interface ClosedNoticeProps {
 export function ClosedNotice({ conversation, onClose }: ClosedNoticeProps): ReactElement {
   const { t } = useTranslation(['conversation', 'common']);
   const styles = useStyles();
-  const isNews = useAppSelector(selectWaiting)?.conversationId === conversation.id;
+  const justClosed = useAppSelector(selectWaiting)?.conversationId === conversation.id;
   const talking = useAppSelector(
     (state) => ![null, conversation.id].includes(selectMe(state)?.activeConversationId ?? null),
   );
   const place = bottlePlace(conversation, talking);
   const cause = conversation.closedForSilence ? 'silence' : 'byYou';
   const title = t(`closed.${conversation.partnerLeft ? 'partnerLeft' : cause}`);
-  useAnnouncement(isNews ? title : null);
+  useAnnouncement(justClosed ? title : null);
 
   return (
     <>
-      <View role={isNews ? 'alert' : undefined} style={styles.notice}>
+      <View role={justClosed ? 'alert' : undefined} style={styles.notice}>
         <Text variant="small" bold centred maxFontSizeMultiplier={PINNED_TEXT_SCALE}>
           {title}
         </Text>
-        {(isNews || place) && (
+        {(justClosed || place) && (
           <Text variant="small" centred maxFontSizeMultiplier={PINNED_TEXT_SCALE}>
             {place ? t(`bottle.${place}`) : t('closed.free')}
           </Text>
         )}
       </View>
-      {isNews && <Button label={t('common:close')} onPress={onClose} />}
+      {justClosed && <Button label={t('common:close')} onPress={onClose} />}
     </>
   );
 }

@@ -37,9 +37,9 @@ export function selectNotice(state: RootState, now: number): OceanNotice | null 
   if (hold && ending && hold.foundAt !== endingSeen) {
     // The member's own throw back is no news for long, nor beside a conversation or a limit.
     const ownDoing = ending === 'returned';
-    const newsFor = ownDoing ? HOUR : REPORT_WINDOW_DAYS * 24 * HOUR;
+    const shownFor = ownDoing ? HOUR : REPORT_WINDOW_DAYS * 24 * HOUR;
     const outdone = ownDoing && (talking || quota.findsLeft === 0);
-    if (!outdone && now < Date.parse(hold.foundAt) + newsFor)
+    if (!outdone && now < Date.parse(hold.foundAt) + shownFor)
       return { kind: 'ended', ending, hold };
   }
 

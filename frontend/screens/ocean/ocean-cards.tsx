@@ -42,12 +42,12 @@ export function OceanCards(props: OceanCardsProps): ReactElement {
   const [reportedId, setReportedId] = useState<string | null>(null);
   const { heldBottle } = me;
 
-  const news = [notice, heldBottle, conversation].filter(Boolean).length;
-  const intro = !introduced && news === 0 && own.length === 0 && !me.watching;
+  const urgent = [notice, heldBottle, conversation].filter(Boolean).length;
+  const intro = !introduced && urgent === 0 && own.length === 0 && !me.watching;
   const maySearch = !heldBottle && !me.activeConversationId && notice?.kind !== 'failure';
   const offerWatch = hasNew === false && notice?.kind !== 'limit' && !(intro && room === 1);
   const watch = maySearch && (me.watching || offerWatch);
-  const shown = news + Number(intro) + Number(watch);
+  const shown = urgent + Number(intro) + Number(watch);
   // A closed conversation's banner says where its own bottle is.
   const toldId = conversation?.closed && conversation.bottle?.id;
   const onlyAdrift = toldId || (conversation && room === 1);
