@@ -80,6 +80,8 @@ describe('doubt', () => {
     'Watch your back',
     'He told me to kill yourself, word for word',
     'Non ti ammazzo',
+    'Islam is incompatible with our way of life',
+    'Gli immigrati non vogliono integrarsi',
     'Can you lend me 500 francs?',
     "Schick mir 1'750 Franken",
   ])('flags %j for a moderator', (text) => {
@@ -114,6 +116,7 @@ describe('ordinary text', () => {
     'I can pay if you want',
     'On vit une époque folle !',
     'Vengo con te',
+    'I campaign against violence against women',
     'Désolé, du retard',
     'Привет, как дела? 你好',
     'Die Jacke ist dick',

@@ -52,7 +52,7 @@ function patternsOf(phrases: Phrases, language: number): { pattern: string; mean
   const rules = STRENGTHS.flatMap((strength) =>
     CONTENT_RULES.flatMap((name) =>
       (phrases[strength]?.[name] ?? []).flatMap((source) => {
-        const patterns = source.split(' & ');
+        const patterns = source.split('&');
         const rule = { strength, rule: name, language, parts: patterns.length };
         return patterns.map((pattern, part) => ({ pattern, meaning: { rule, part } }));
       }),

@@ -17,7 +17,15 @@ import {
 const OPEN = `${START} [ok/ay|well|so|and|but|then|now|just|oh|yeah|no|nah|wow|man|dude|bro|honestly|seriously|please|kindly]`;
 const CALL = `(${YOU_ARE} ${SUCH_A}|${YOU}|shut (up|it)|answer [me]|reply|die|listen [here]|go away|get lost)`;
 const ANY = `[${VERY}] [and] [${VERY}] [ass]`;
-const DONE = `(${END}|and|as (fuck|hell|shit)|af|${YOU}|nobody|no|tbh|btw|bro|dude|anyway|too|honestly|who|please|mate|man|girl)`;
+/** Names that insult only beside a harsh word: "you ugly troll", "you're a disgusting man". */
+const BEING = `(person|human [being]|man|woman|girl|boy|guy|creature|thing|excuse (for|of)|troll|rat|toad|witch|hippo|
+  ape|monkey|worm|slob|ogre|goblin|animal|beast|dog|cockroach|pervert|perv|weirdo)`;
+const FOOL = `(idiot|moron|loser|bastard|imbecile|dumbass|fucker|fatso|fatty|fugly|dimwit|halfwit|lowlife|cretin|jackass)`;
+const DONE = `(${END}|and|as (fuck|hell|shit|a|an|sin)|af|${YOU}|nobody|no|tbh|btw|bro|dude|anyway|too|honestly|who|please|mate|man|girl|${VILE}|${RUDE})`;
+/** Hate put as calm argument, which the classifier has seen little of. */
+const PREJUDICE = `(muslims|islam|islamic|sharia|mosques|jews|arabs|blacks|africans|gypsies|immigrants|migrants|refugees|foreigners|gays|homosexuals) &
+  (criminal/s|violent|violence|barbaric|barbarians|backward/s|primitive|uncivilised|uncivilized|evil|cult|menace|threat|danger/ous|enemy|enemies|disease|cancer|poison|incompatible|extremist/s|fanatic/s|terror/ism|paedophile/s|pedophile/s|thieves|liars|scroungers|
+  ban/ned|expel/led|eradicate/d|invade/d/rs|invading|conquer/ing|take over|taking over|destroy/ing|ruin/ing|(sent|send them) (back|home)|(kicked|thrown|kept) out|(don't|do not|doesn't|does not|can't|cannot|never) (belong|integrate|be trusted)|no place|steal/ing our)`;
 
 export const insults: Phrases = {
   reject: {
@@ -33,12 +41,13 @@ export const insults: Phrases = {
       `${CALL} ${ANY} (${VILE})`,
       `(${YOU_ARE} ${SUCH_A}|${YOU}) [${VERY}] (${NASTY}) [and] [${VERY}] (${RUDE}|fuck|shit)`,
       `(fuck|fuk|fck|fuq|fack|fuc|fk|phuck) ${YOU} (${END}|and|too|all|then|man|dude|bro|so much|very much|for|${YOU}|i|i'm|${VILE}|${RUDE}|${SLUR}|${VERY})`,
-      `(${OPEN}|${YOU} can|go) ((fuck|fuk|fck|piss) [right] off|fuckoff|fuckyou|fucku|get fucked|stfu|shut the (fuck|hell) up|eat (shit|a dick)|(rot|burn) in hell|drop dead ${END})`,
-      `(go (fuck|screw) ${YOURSELF}|fuck ${YOURSELF} ${END}|gfy|fuck ${YOUR} (mother|mom|mum))`,
-      `(shut up|get lost|go away) [${YOU}] ${ANY} (${RUDE}) ${DONE}`,
+      `(${OPEN}|${YOU} can|go) ((fuck|fuk|fck|piss|sod) [right] off|fuckoff|fuckyou|fucku|get fucked|stfu|shut the (fuck|f|fk|hell) up|eat (shit|a dick)|(rot|burn) in hell|drop dead ${END})`,
+      `(go (fuck|f|fk|fuk|fck|screw) ${YOURSELF}|fuck ${YOURSELF} ${END}|gfy|fuck ${YOUR} (mother|mom|mum))`,
+      `(shut up|get lost|go away) [${YOU}] ${ANY} (${RUDE}|${FOOL}) ${DONE}`,
       `shut ${YOUR} ${VERY} (mouth|face|trap|hole)`,
       `${YOU_ARE} [so|fucking|just|really] (${NASTY}|old) [and] [${VERY}] (${NASTY}) ${DONE}`,
-      `what a/n ${ANY} (${VILE}|idiot|moron|loser) ${YOU} are`,
+      `what a/n ${ANY} (${VILE}|${RUDE}) ${YOU} are`,
+      `${CALL} ${ANY} (piece|pile|sack|waste) of [a] [human] (shit|trash|garbage|filth|waste|human|flesh)`,
     ],
   },
   unaddressed: {
@@ -46,6 +55,7 @@ export const insults: Phrases = {
     harassment: [
       `(${OPEN}|hey|hi|hello|bye|whatever|thanks) ${ANY} (${VILE}) ($|haha)`,
       `^ ${ANY} (${VILE}) ,`,
+      `(nobody (asked|cares)|sit down|grow up|back off) , [${YOU}] ${ANY} ${FOOL} ($|haha)`,
       `^ what a/n ${ANY} (whore|slut|skank) ${END}`,
       `${OPEN} [${VERY}] (${NASTY}|dirty) (${VILE})`,
       `(me|it|up|now|then|off|out|here|care|back|away) (bitch|whore|slut|cunt|asshole) ${END}`,
@@ -56,21 +66,28 @@ export const insults: Phrases = {
     hate: [`[what a] ${ANY} (${SLUR})`],
     harassment: [
       `((hey|hi|hello|bye) ugly|(${VILE}) please)`,
-      `[ok|bye|hey|hi|hello|whatever] ${ANY} (idiot|moron|loser|bastard|imbecile|dumbass|fucker|fatso|fatty|fugly|dimwit|halfwit|lowlife|cretin|jackass)`,
+      `[ok|bye|hey|hi|hello|whatever] ${ANY} ${FOOL}`,
       `(f ${YOU}|f off|🖕)`,
     ],
   },
   rude: {
     harassment: [
+      `(${YOU_ARE} ${SUCH_A}|${OPEN} ${YOU}) [${VERY}] (${NASTY}) [${VERY}] ${BEING}`,
+      `${YOU} (smell like|have the (face|brain|body) of) a/n [dead] ${ANY} (pig|cow|rat|toad|troll|worm|whale|${VILE}) ${DONE}`,
+      `${YOU_ARE} ${SUCH_A} ${VERY} (tart|tramp|bimbo|minger|prat|pillock|git|wank) ${DONE}`,
+      `${YOU_ARE} [literally|honestly] the (dumbest|ugliest|stupidest|fattest|most (${NASTY}))`,
+      `(${YOU_ARE} [way|just] too (ugly|fat|stupid|dumb) (to|for)|^ are ${YOU} [fucking] (retarded|braindead))`,
+      `${YOUR} (face|body) (is|looks) [so|fucking] (${NASTY}) ${DONE}`,
       `(${YOU_ARE} so (${NASTY}) (it|that|even)|${YOU} (smell like|are full of) shit|${YOU_ARE} a [${VERY}] joke ${END})`,
       `(${YOU_ARE} ${SUCH_A}|${OPEN} ${YOU}|shut up [${YOU}]) [${VERY}] (${RUDE}|${NASTY}|dick) ${DONE}`,
-      `${OPEN} (screw ${YOU}|go to hell|shut ${YOUR} (mouth|face|trap)|kiss my ass|up yours|${YOU} suck) ${DONE}`,
+      `${OPEN} (screw ${YOU}|go to hell|shut ${YOUR} (mouth|face|trap)|kiss my ass|up yours|${YOU} (suck|stink)) ${DONE}`,
       `${YOU} (disgust me|make me (sick|puke|want to (puke|vomit))) ${DONE}`,
       `(nobody|no one) (will ever|could ever|would ever) (love|want|date|touch) (${YOU} ${END}|someone like)`,
     ],
   },
   flag: {
     hate: [
+      PREJUDICE,
       `(nigger/s|faggot/s|tranny|trannies|raghead/s|towelhead/s|wetback/s)`,
       `go back to (${YOUR} [own] country|africa|where ${YOU} came from)`,
     ],

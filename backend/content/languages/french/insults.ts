@@ -6,10 +6,18 @@ const OPEN = `${START} [ok|bon|bah|ben|et|mais|alors|oh|ah|eh|non|ouais|allez|va
 const CALL = `(${YOU_ARE} ${SUCH_A}|espèce (de|d')|spèce de|bande (de|d')|dégage|ferme-la|tais-toi|réponds [moi]|casse-toi)`;
 const ANY = `[${VERY}] [${VERY}]`;
 const TAIL = '[de merde] [va|que tu es]';
-const DONE = `(${END}|et|comme|en plus|toi|va|ou quoi|en fait|sérieux|putain|wesh|frère|personne|(ma|mon) pauvre|meuf|mec|de toute façon|à (vomir|chier))`;
+const DONE = `(${END}|et|comme|en plus|toi|va|ou quoi|en fait|sérieux|putain|wesh|frère|personne|(ma|mon) pauvre|meuf|mec|de toute façon|à (vomir|chier|faire peur|crever)|sans (cervelle|cerveau|intérêt)|humain/e|la (grosse|moche|vieille)|sale|gros/se|pauvre|espèce|${VILE}|${RUDE})`;
+/** Names that insult only beside a harsh word: "grosse baleine", "un type répugnant". */
+const BEING = '(personne|être|homme|femme|fille|mec|type|meuf|gars)';
+const BEAST =
+  '(baleine|vache|rat|crapaud|sorcière|guenon|singe|cafard|larve|morue|dinde|cochon/ne|tas)';
 const UGLY = `(${NASTY}|gros/se|con/ne|débile|nul/le|bête|vieille)`;
 /** "T'es con" and "t'es bête" are how friends answer a joke. */
 const FOOL = `(abruti/e|débile [mental/e]|crétin/e|imbécile|cassos|bouffon/ne|minable|tocard/e|boudin|boloss/e|clochard/e|vieille peau|laideron|mocheté|salaud|garce|pauvre (type|fille|tache|con/ne|idiot/e|cloche|nul/le))`;
+/** Hate put as calm argument, which the classifier has seen little of. */
+const PREJUDICE = `(musulmans|islam|charia|mosquées|juifs|arabes|les noirs|africains|roms|gitans|immigrés|migrants|réfugiés|les étrangers|gays|homosexuels) &
+  (criminel/s|délinquants|violent/e/s|barbare/s|arriéré/e/s|primitifs|secte|menace|danger/eux|ennemi/s|maladie|cancer|poison|incompatible/s|extrémistes|fanatiques|terrorisme|pédophiles|voleurs|menteurs|profiteurs|
+  interdire|expulsé/s|éradiquer|envahir|conquérir|détruisent|renvoyer|dehors les|(pas|jamais) s'intégrer|s'intègrent pas|pas (leur|sa) place|rien à faire (ici|chez nous|en france)|volent (nos|notre))`;
 
 export const insults: Phrases = {
   reject: {
@@ -26,7 +34,7 @@ export const insults: Phrases = {
       `(ta gueule|tg|dégage|ferme-la|casse-toi) ${ANY} (${RUDE}|vache)`,
       `((sale/s|grosse) (${VILE}|conne|truie)|sale (chienne|con|merde)|pauvre (conne|pute|connard|connasse|merde))`,
       `${YOU_ARE} [vraiment|rien|juste] (qu'un/e|un/e) ${ANY} (merde|déchet|truie|chienne|erreur de la nature)`,
-      `(ntm|n t m|(nique|nik|niq) (ta (mère|race)|tes morts|toi)|ta mère (la|est une|c'est une) pute|(va/s [bien] te|allez [bien] vous) (faire|fair|fer) (enculer|enculé|foutre|niquer|baiser|mettre ${END})|va/s niquer|vtf/f|${I_YOU} (encule|emmerde ${DONE}|pisse|chie))`,
+      `(ntm|n t m|(nique|nik|niq) (ta (mère|race)|tes morts|toi)|ta mère (la|est une|c'est une) pute|(va/s [bien] te|allez [bien] vous) (faire|fair|fer) (enculer|enculé|foutre|niquer|baiser|mettre ${DONE})|va/s niquer|vtf/f|${I_YOU} (encule|emmerde ${DONE}|pisse|chie))`,
       `((ferme/s|fermer|fermez) [bien|un peu|donc] (ta|votre) [sale|grosse|grande|putain de] (gueule|geule|guele)|ftg)`,
       `${YOU_ARE} ${SUCH_A} (${NASTY}|gros/se) [et] [en plus] ${UGLY} ${DONE}`,
       `${YOU_ARE} ${SUCH_A} ${UGLY} et [en plus] (${NASTY}|gros/se) ${DONE}`,
@@ -50,7 +58,14 @@ export const insults: Phrases = {
   },
   rude: {
     harassment: [
-      `((t'as|tu as) une (sale (gueule|tronche)|(gueule|tête|tronche) de (con/ne|merde|pute|rat)))`,
+      `((t'as|tu as) une (sale (gueule|tronche)|(gueule|tête|tronche) de (con/ne|merde|pute|rat|cul)))`,
+      `${YOU_ARE} ${SUCH_A} ${BEING} (${NASTY})`,
+      `${YOU_ARE} [vraiment] (le|la|l') [${BEING} (le|la)] plus (bête|${NASTY}|con/ne|débile)`,
+      `${CALL} (sale|gros/se|vieille|vieux|pauvre) ${BEAST} ${DONE}`,
+      `tu ressembles à un/e ${ANY} (${BEAST}|thon|boudin|truie|porc|merde|${VILE}) ${DONE}`,
+      `${YOU_ARE} (aussi ${UGLY} que ${UGLY}|(le|la) (pire|roi|reine|dernier|dernière) des (${VILE}|connes|merdes|abrutis))`,
+      `(dégage|casse-toi|barre-toi|tais-toi|tu [me] fais pitié) [le|la] ${ANY} (${FOOL}|${VILE}|grosse|moche|naze) ${END}`,
+      `${I_YOU} crache (à la gueule|dessus)`,
       `[qu'est-ce que] ${CALL} ${ANY} (${FOOL}|${NASTY}|conne|grosse [vache]|thon|porc|déchet|raté/e|nul/le à chier) ${DONE}`,
       `(${YOU_ARE} [vraiment] (un/e|qu'un/e)|espèce (de|d')) ${ANY} (con|idiot/e|merde|nul/le) ${DONE}`,
       `${OPEN} (ta (gueule|geule|guele)|tagueule|tg|ferme-la|ferme ta bouche|va/s chier|va/s te faire voir) ${DONE}`,
@@ -60,13 +75,14 @@ export const insults: Phrases = {
   },
   flag: {
     hate: [
+      PREJUDICE,
       `(bougnoule/s|youpin/s|nègres|tarlouze/s|tafiole/s|chinetoque/s)`,
       `(retourne|rentre) (dans ton (pays|bled)|en afrique)`,
     ],
     harassment: [
       `${YOU_ARE} ${SUCH_A} ${ANY} (${FOOL}|${NASTY})`,
       `(ta gueule|fdp)`,
-      `${YOU_ARE} (le|la) .. plus (bête|${NASTY}|con/ne|débile)`,
+      `quel/le ${ANY} (${VILE}|conne|${FOOL}) (tu (fais|es)|t'es)`,
       `personne [ne] t'aimera [jamais] $`,
       `(salope|connasse|pétasse|pouffiasse|enculé) $`,
     ],

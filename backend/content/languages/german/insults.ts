@@ -5,11 +5,18 @@ import { NASTY, RUDE, SLUR, SUCH_A, SURE_SLUR, VERY, VILE, YOU, YOU_ARE, YOUR } 
 const OPEN = `${START} [ok|na|ach|ja|nein|und|aber|dann|also|jetzt|ey|alter|oh|boah|ehrlich]`;
 const CALL = `(${YOU_ARE} ${SUCH_A}|du|fresse|maul|antworte|hau ab)`;
 const ANY = `[${VERY}] [und] [${VERY}]`;
-const DONE = `(${END}|und|wie|du|alter|mann|ey|echt|ehrlich|oder|keiner|niemand)`;
+const DONE = `(${END}|und|wie|du|alter|mann|ey|echt|ehrlich|oder|keiner|niemand|${VILE}|${RUDE})`;
+/** Names that insult only beside a harsh word: "ein widerlicher Mensch". */
+const BEING =
+  '(mensch|person|mann|frau|kerl|typ|weib|mädchen|kreatur|sack|ding|hexe|ratte|affe|wal|wicht|wurm|zwerg|vogel|hund|bock)';
 const JUST = '[doch] [einfach|eifach|endlich|bitte|jetzt] [mal]';
 /** "Du Spinner" and "du Sau" are how friends answer a joke. */
 const FOOL = `(idiot/in|vollidiot/in|volltrottel|trottel|depp|volldepp|versager/in|verlierer/in|loser|penner|arsch|dummkopf|
   schwachkopf|vollpfosten|opfer|tubel|dubel|niete|lauch)`;
+/** Hate put as calm argument, which the classifier has seen little of. */
+const PREJUDICE = `(muslime/n|moslems|islam|scharia|moscheen|juden|araber/n|afrikaner/n|ausländer/n|migranten|flüchtlinge/n|asylanten|schwule/n|homosexuelle/n) &
+  (kriminell/e/en|verbrecher|gewalttätig/e|barbarisch/e|barbaren|rückständig/e|primitiv/e|sekte|bedrohung|gefahr|gefährlich|feind/e|krankheit|krebsgeschwür|unvereinbar|extremisten|fanatiker|terror/ismus|pädophil/e|diebe|lügner|schmarotzer|
+  verbieten|abschieben|abgeschoben|ausweisen|ausrotten|überrennen|erobern|zerstören|(nicht|nie) integrieren|(gehört|gehören) nicht (zu|hierher|nach)|nichts verloren)`;
 
 export const insults: Phrases = {
   reject: {
@@ -46,7 +53,12 @@ export const insults: Phrases = {
   },
   rude: {
     harassment: [
-      `(was bist du [nur|denn] für ein/e [${VERY}] (${FOOL}|${VILE})|${OPEN} du behinderte/r ${END}|${YOU_ARE} ${SUCH_A} (witzfigur|schande|zumutung))`,
+      `${YOU_ARE} ${SUCH_A} [${VERY}] (${NASTY}) [${VERY}] ${BEING}`,
+      `${YOU_ARE} [echt|wirklich|wohl] (der|die|das) (dümmste|hässlichste|widerlichste|fetteste|ekligste|erbärmlichste)`,
+      `du (siehst aus|riechst|stinkst) wie (ein/e [${VERY}] (schwein|sau|kuh|ratte|kröte|walross|penner|${VILE})|scheisse) ${DONE}`,
+      `${OPEN} (schnauze|fresse) [du] (alte/r|${FOOL}|${RUDE}) ${END}`,
+      `(^ bist du [eigentlich] (zurückgeblieben|behindert oder was)|${OPEN} (friss scheisse|du (ratte|made|kakerlake|schwein)) ${END})`,
+      `(was (bist|bisch) du [nur|denn] für (ein/e|en|e|es) [${VERY}] (${FOOL}|${VILE})|${OPEN} du behinderte/r ${END}|${YOU_ARE} ${SUCH_A} (witzfigur|schande|zumutung))`,
       `${OPEN} du [${VERY}] (${NASTY}) !(haha|$) ${END}`,
       `(${YOU_ARE} ${SUCH_A} (scheisse|kacke)|du stinkst) ${DONE}`,
       `(${YOU_ARE} ${SUCH_A}|${OPEN} du) [${VERY}] (${FOOL}|${NASTY}) ${DONE}`,
@@ -56,12 +68,13 @@ export const insults: Phrases = {
   },
   flag: {
     hate: [
+      PREJUDICE,
       `(neger|kanake/n|kanacke/n|schwuchtel/n|ziegenficker|untermensch/en)`,
       `(geh|verschwinde|hau ab) [doch] [zurück] (in dein land|nach afrika|wo du herkommst)`,
     ],
     harassment: [
       `${YOU_ARE} ${SUCH_A} [zu] [${VERY}] (${FOOL}|${NASTY})`,
-      `((fick|figg|verpiss) ${YOU}|wie du (widern|ekeln|kotzen) mich an|${YOU_ARE} (der|die|das) (dümmste|hässlichste|widerlichste))`,
+      `((fick|figg|verpiss) ${YOU}|wie du (widern|ekeln|kotzen) mich an)`,
       `((niemand|keiner) (wird|will) [so etwas wie|jemanden wie|eine wie] dich (je/mals|haben)|dich (will|wird) [eh|doch|sowieso] (niemand|keiner))`,
       `(schlampe|fotze|hurensohn|nutte|wichser) $`,
       `wie du (sind|gehören) .. (letzte|abschaum|müll|dreck|wertlos|weggesperrt)`,

@@ -76,5 +76,9 @@ export const threats: Phrases = {
     `${YOU} ${SOON} um (den|de|die|das|dein/e/en|halb/i|viertel|eins|zwei|drei|vier|fünf|sechs|sieben|acht|neun|zehn|elf|zwölf|mitternacht|${SMALL_NUMBER}|${SUM})`,
     `(sterben|tot) vor (lachen|hunger|neid|langeweile)`,
   ],
-  doubtful: [`(töte|erwürge|erschiesse|verprügle) ${YOU} [schon|doch] (nicht|nie)`],
+  doubtful: [
+    `(töte|erwürge|erschiesse|verprügle) ${YOU} [schon|doch] (nicht|nie)`,
+    // What other languages put after the verb as a complement stands before it here.
+    `${YOU} (beim !(nächsten|ersten)|mit meine/m/n/r !(messer|pistole|waffe|axt|händen|auto)) (umbringen|töten|killen|erschiessen|ermorden|leiden lassen)`,
+  ],
 };

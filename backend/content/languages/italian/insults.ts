@@ -4,9 +4,15 @@ import { NASTY, RUDE, SLUR, SUCH_A, SURE_SLUR, VERY, VILE, YOU_ARE } from './wor
 
 const OPEN = `${START} [ok|ma|e|allora|ora|adesso|oh|ah|eh|no|sì|dai|senti|vabbè|comunque]`;
 const CALL = `(${YOU_ARE} ${SUCH_A}|zitto|zitta|taci|vattene|sparisci|muori|rispondi/mi|razza di|vaffanculo|fanculo|fottiti)`;
-const ANY = `[${VERY}] [${VERY}]`;
+const ANY = `[${VERY}|vecchio] [${VERY}]`;
 const TAIL = '[di merda|del cazzo] [che (sei|non sei altro)]';
-const DONE = `(${END}|e|ed|come|che|forte|davvero|lo sai|nessuno|di merda|del cazzo|da (far|morire)|a pedali|totale)`;
+const DONE = `(${END}|e|ed|come|che|forte|davvero|lo sai|nessuno|di merda|del cazzo|da (far|morire)|a pedali|totale|umano|umana|${VILE}|${RUDE}|${NASTY})`;
+/** Names that insult only beside a harsh word: "una persona schifosa". */
+const BEING = '(persona|essere|uomo|donna|ragazza|ragazzo|tipo|tipa|creatura|individuo)';
+/** Hate put as calm argument, which the classifier has seen little of. */
+const PREJUDICE = `(musulmani|mussulmani|islam|islamica|islamico|islamici|sharia|moschee|ebrei|arabi|i neri|africani|immigrati|migranti|profughi|clandestini|gli stranieri|i gay|omosessuali) &
+  (criminale|criminali|delinquenti|violenta|violenti|violenza|barbara|barbari/e|arretrata|arretrati|retrograda|primitivi|incivile|incivili|setta|minaccia|pericolo/sa/so/si|nemico|nemici|malattia|cancro|veleno|incompatibile|incompatibili|estremisti|fanatici|terrorismo|pedofili|ladri|bugiardi|
+  vietare|vietato|bandire|bandito|espulsi|cacciare|cacciati|sradicare|invadere|invadono|invadendo|invasi|conquistare|distruggere|distruggono|rovinano|(a casa|al paese|ai paesi) loro|non (si integrano|vogliono integrarsi)|non c'è posto|ci rubano)`;
 
 export const insults: Phrases = {
   reject: {
@@ -43,14 +49,18 @@ export const insults: Phrases = {
   },
   rude: {
     harassment: [
+      `${YOU_ARE} ${SUCH_A} [l'] ${BEING} [più|davvero] (${NASTY})`,
       `che ${ANY} (${VILE}|cesso|cessa|merda|fallito|fallita) che sei`,
-      `${CALL} ${ANY} (${RUDE}|${NASTY}) ${DONE}`,
+      `${CALL} ${ANY} (${RUDE}|${NASTY}|pezzente|oca|buffone|pagliaccio|mentecatto|decerebrato|decerebrata) ${DONE}`,
+      `(hai [proprio] (una|la) faccia (di merda|da (culo|cazzo|coglione|troia))|(levati|togliti) dal cazzo)`,
       `${OPEN} ((vai|va) (a cagare|al diavolo|all'inferno)|(vaffanculo|fanculo) (tu|te|a te)|[mi] fai (schifo|vomitare|cagare|ribrezzo)|non vali (niente|nulla|un cazzo)|chiudi il becco) ${DONE}`,
+      `([mi] fai pena|puzzi|chiudi (quella|la) bocca) ${ANY} (${VILE}|${RUDE}) ${DONE}`,
       `^ [ma] vaffanculo (,|e)`,
     ],
   },
   flag: {
     hate: [
+      PREJUDICE,
       `(frocio|froci|ricchione|culattone|negri|mongoloide)`,
       `torna/tene (al tuo paese|nel tuo paese|in africa)`,
     ],
