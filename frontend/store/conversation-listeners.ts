@@ -87,7 +87,7 @@ function keepOnDevice(listen: Listen): void {
 }
 
 /** The active conversation, or else one that opened and closed while this device was away. */
-function selectNewsworthyId(state: RootState): string | null {
+function selectIdToFollow(state: RootState): string | null {
   const latest = selectListed(state)?.[0];
   const unseen = latest?.closingUnseen && latest.id !== state.conversation.endedId;
   return selectMe(state)?.activeConversationId ?? (unseen ? latest.id : null);
@@ -108,9 +108,9 @@ function followCurrent(listen: Listen): void {
   });
 
   listen({
-    predicate: (_, state, before) => selectNewsworthyId(before) !== selectNewsworthyId(state),
+    predicate: (_, state, before) => selectIdToFollow(before) !== selectIdToFollow(state),
     effect(_, { dispatch, getState }) {
-      const id = selectNewsworthyId(getState());
+      const id = selectIdToFollow(getState());
       if (id) dispatch(conversationFollowed(id));
     },
   });

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Text, type TextProps } from '../../components/text';
-import { useCountdown } from '../../store/ocean-time';
+import { useCountdown } from '../../components/time-left';
 
 export function Countdown({ until, ...look }: { until: string } & TextProps): ReactElement {
   const { t } = useTranslation('ocean');

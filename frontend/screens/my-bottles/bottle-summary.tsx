@@ -2,7 +2,7 @@ import type { OwnBottle } from '@bottle/protocol/ocean';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from '../../components/text';
-import { useDaysLeft } from '../../store/ocean-time';
+import { useDaysLeft } from '../../components/time-left';
 
 /** One line on how a bottle has fared, such as "Found twice · 23 days left". */
 export function BottleSummary({ bottle }: { bottle: OwnBottle }): ReactElement {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card } from '../../components/card';
 import { Text } from '../../components/text';
-import { useWait } from '../../store/ocean-time';
+import { useWait } from '../../components/time-left';
 import { SPACE } from '../../theme/measures';
 
 export function Counters({ quota }: { quota: Quota }): ReactElement {

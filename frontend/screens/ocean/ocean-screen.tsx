@@ -32,7 +32,7 @@ const SHEET_GONE_MS = 900;
 
 const selectTalking = (state: RootState): boolean => Boolean(selectMe(state)?.activeConversationId);
 
-function selectThrowNews(state: RootState): 'thrown' | 'thrownForLater' | 'thrownHidden' {
+function selectThrowToast(state: RootState): 'thrown' | 'thrownForLater' | 'thrownHidden' {
   if ((selectMe(state)?.trustScore ?? TRUST.start) < TRUST.hiddenBelow) return 'thrownHidden';
   return selectTalking(state) ? 'thrownForLater' : 'thrown';
 }
@@ -42,7 +42,7 @@ export function OceanScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const inView = useInView();
   const thrown = useAppSelector(({ ocean }) => (inView ? ocean.thrown : null));
-  const throwNews = useAppSelector(selectThrowNews);
+  const throwToast = useAppSelector(selectThrowToast);
   // Undefined until the sheet is first opened.
   const [writing, setWriting] = useState<boolean>();
   const [paperFrame, setPaperFrame] = useState<Frame | null>(null);
@@ -66,7 +66,7 @@ export function OceanScreen(): ReactElement {
   function finishThrow(): void {
     closeSheet();
     dispatch(throwShown());
-    if (throwing) dispatch(toastShown(t(throwNews)));
+    if (throwing) dispatch(toastShown(t(throwToast)));
   }
 
   const sheetUp = writing && !thrown?.edited;

@@ -6,11 +6,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from '../../components/text';
+import { useWait } from '../../components/time-left';
 import type { PremiumReason } from '../../routes/routes';
 import { BottleArt } from '../../sea/bottle-art';
 import { useAppSelector } from '../../store/hooks';
 import { selectQuota } from '../../store/me';
-import { useWait } from '../../store/ocean-time';
 import { selectPremiumOnSale } from '../../store/premium';
 import { SPACE } from '../../theme/measures';
 

@@ -49,7 +49,7 @@ export function rollAtMouth(frame: Frame, bottle: Point, scale: number): Partial
   };
 }
 
-export function rollOnLetter(frame: Frame, edge: 'top' | 'bottom'): Partial<Pose> {
+export function rollOnPaper(frame: Frame, edge: 'top' | 'bottom'): Partial<Pose> {
   return {
     x: frame.x + frame.width / 2,
     y: edge === 'top' ? frame.y : frame.y + frame.height,

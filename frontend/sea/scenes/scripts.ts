@@ -5,7 +5,7 @@ import {
   cut,
   GLIDE,
   rollAtMouth,
-  rollOnLetter,
+  rollOnPaper,
   SCROLL_AT_MOUTH,
   SETTLE,
   SPRING,
@@ -40,8 +40,8 @@ export function throwScript(scape: Seascape, frame: Frame): Script {
     frame,
     paper: [{ at: 0 }, { at: 340, y: -frame.height, ease: GLIDE }],
     roll: [
-      { at: 0, ...rollOnLetter(frame, 'bottom'), scaleY: 0.3 },
-      { at: 340, ...rollOnLetter(frame, 'top'), ease: GLIDE },
+      { at: 0, ...rollOnPaper(frame, 'bottom'), scaleY: 0.3 },
+      { at: 340, ...rollOnPaper(frame, 'top'), ease: GLIDE },
       { at: 590, ...rollAtMouth(frame, hand, scale), ease: GLIDE },
       ...cut(600, 0),
     ],
@@ -110,8 +110,8 @@ export function findScript(scape: Seascape, frame: Frame): Script {
     roll: [
       { at: 0, ...rollAtMouth(frame, hand, scale), opacity: 0 },
       ...cut(1020, 1),
-      { at: 1330, ...rollOnLetter(frame, 'top'), ease: GLIDE },
-      { at: 1760, ...rollOnLetter(frame, 'bottom'), scaleY: 0.3, ease: GLIDE },
+      { at: 1330, ...rollOnPaper(frame, 'top'), ease: GLIDE },
+      { at: 1760, ...rollOnPaper(frame, 'bottom'), scaleY: 0.3, ease: GLIDE },
       { at: 1830, scaleY: 0, opacity: 0 },
     ],
     paper: [
@@ -135,8 +135,8 @@ export function throwBackScript(scape: Seascape, frame: Frame): Script {
     frame,
     paper: [{ at: 0 }, { at: 220, y: -frame.height, ease: GLIDE }],
     roll: [
-      { at: 0, ...rollOnLetter(frame, 'bottom'), scaleY: 0.3 },
-      { at: 220, ...rollOnLetter(frame, 'top'), ease: GLIDE },
+      { at: 0, ...rollOnPaper(frame, 'bottom'), scaleY: 0.3 },
+      { at: 220, ...rollOnPaper(frame, 'top'), ease: GLIDE },
       { at: 420, ...rollAtMouth(frame, hand, scale), ease: GLIDE },
       ...cut(430, 0),
     ],

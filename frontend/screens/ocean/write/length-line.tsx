@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../components/text';
-import { useWait } from '../../../store/ocean-time';
+import { useWait } from '../../../components/time-left';
 import { SPACE } from '../../../theme/measures';
 
 const { max } = BOTTLE_LENGTH;

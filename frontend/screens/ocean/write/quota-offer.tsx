@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Button } from '../../../components/button';
 import { Text } from '../../../components/text';
+import { useWait } from '../../../components/time-left';
 import { BottleArt } from '../../../sea/bottle-art';
-import { useWait } from '../../../store/ocean-time';
 import { SPACE } from '../../../theme/measures';
 import { themedStyles } from '../../../theme/theme';
 

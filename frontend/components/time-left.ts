@@ -1,6 +1,6 @@
 import { useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useServerClock } from './hooks';
+import { useServerClock } from '../store/hooks';
 
 const SECOND = 1000;
 const MINUTE = 60 * SECOND;
