@@ -1,6 +1,7 @@
 import type { Conversation, ConversationPage, RevealCard } from '@bottle/protocol/conversations';
 import { CONVERSATION_PAGE, REPORT_WINDOW_DAYS } from '@bottle/protocol/limits';
-import { sql, type RawBuilder } from 'kysely';
+import { sql, type Expression, type RawBuilder } from 'kysely';
+import { sharedRead } from '../context/shared-read';
 import type { Scope } from '../context/transaction';
 import { stateSeenByAuthor } from '../ocean/own-bottles';
 import type { BottleState } from '../ocean/tables';
@@ -26,16 +27,23 @@ type Row = ConversationRow & {
   } | null;
 };
 
+const readOne = sharedRead<Row>((_now, member, id) => newest(member, sql`id = ${id}`, 1));
+
+const readFirstPage = sharedRead<Row>((_now, member) =>
+  newest(member, sql`true`, CONVERSATION_PAGE + 1),
+);
+
+const readPageAfter = sharedRead<Row>((_now, member, last) => {
+  const older = sql`(created_at, id) < ((select created_at from conversations where id = ${last}), ${last})`;
+  return newest(member, older, CONVERSATION_PAGE + 1);
+});
+
 export async function viewConversation(
   scope: Scope,
-  participant: Participant,
+  { memberId, conversationId }: Participant,
 ): Promise<Conversation> {
-  const [conversation] = await newest(
-    scope,
-    participant.memberId,
-    sql`id = ${participant.conversationId}`,
-    1,
-  );
+  const rows = await readOne(scope, memberId, conversationId);
+  const [conversation] = await presentAll(scope, memberId, rows);
   if (!conversation) throw notFound();
   return conversation;
 }
@@ -47,37 +55,37 @@ export async function listConversations(
   cursor?: string,
 ): Promise<ConversationPage> {
   const last = cursor && (await ownConversation(scope, { conversationId: cursor, memberId }));
-  const older = last
-    ? sql`(created_at, id) < ((select created_at from conversations where id = ${last.id}), ${last.id})`
-    : sql`true`;
-  const found = await newest(scope, memberId, older, CONVERSATION_PAGE + 1);
-  const conversations = found.slice(0, CONVERSATION_PAGE);
+  const found = await (last
+    ? readPageAfter(scope, memberId, last.id)
+    : readFirstPage(scope, memberId));
+  const conversations = await presentAll(scope, memberId, found.slice(0, CONVERSATION_PAGE));
   const hasMore = found.length > conversations.length;
   return { conversations, nextCursor: (hasMore && conversations.at(-1)?.id) || null };
 }
 
-async function newest(
-  scope: Scope,
-  memberId: string,
+function newest(
+  member: Expression<string>,
   condition: RawBuilder<unknown>,
   limit: number,
-): Promise<Conversation[]> {
-  const newestFirst = sql`order by created_at desc, id desc limit ${limit}`;
+): RawBuilder<Row> {
+  const newestFirst = sql`order by created_at desc, id desc limit ${sql.lit(limit)}`;
   // One short index scan for each side, however long the History is.
   const onSide = (side: 'a' | 'b'): RawBuilder<unknown> => sql`(
     select * from conversations
-    where ${sql.ref(`user_${side}`)} = ${memberId} and not ${sql.ref(`hidden_${side}`)}
+    where ${sql.ref(`user_${side}`)} = ${member} and not ${sql.ref(`hidden_${side}`)}
       and ${condition}
     ${newestFirst})`;
-  const { rows } = await sql<Row>`
+  return sql`
     select *, (
       select to_json(bottle) from (
         select id, text, state, kept_out, expires_at from bottles where id = bottle_id
       ) as bottle
     ) as bottle
     from (${onSide('a')} union all ${onSide('b')}) as own
-    ${newestFirst}`.execute(scope.db);
+    ${newestFirst}`;
+}
 
+async function presentAll(scope: Scope, memberId: string, rows: Row[]): Promise<Conversation[]> {
   const revealed = rows.filter((row) => row.revealed_at).map((row) => row.id);
   const cards = await cardsShownTo(scope, memberId, revealed);
   return rows.map((row) => present(row, memberId, cards.get(row.id) ?? null, scope.now));

@@ -1,10 +1,11 @@
-import helmet from '@fastify/helmet';
+import helmet from 'helmet';
 import type { Context } from '../context/context';
 import type { Api } from './topic';
 
 export function addSecurityHeaders(app: Api, { settings }: Context): void {
   const secure = settings.publicUrl?.startsWith('https:') ?? false;
-  app.register(helmet, {
+  // Fastify's own plugin for it would work these out again for every request.
+  const setHeaders = helmet({
     strictTransportSecurity: secure,
     contentSecurityPolicy: {
       directives: {
@@ -14,4 +15,7 @@ export function addSecurityHeaders(app: Api, { settings }: Context): void {
       },
     },
   });
+  app.addHook('onRequest', (request, reply, done) =>
+    setHeaders(request.raw, reply.raw, () => done()),
+  );
 }

@@ -1,6 +1,7 @@
 import { HOLD_MINUTES } from '@bottle/protocol/limits';
 import type { HeldBottle, OceanView } from '@bottle/protocol/ocean';
 import { sql } from 'kysely';
+import { sharedRead } from '../context/shared-read';
 import type { Scope, Tx } from '../context/transaction';
 import { activeConversationId } from '../members/active-conversation';
 import { lockMember } from '../members/locks';
@@ -60,14 +61,16 @@ export async function returnBottle(tx: Tx, hold: Hold): Promise<void> {
   await endHold(tx, hold, 'returned');
 }
 
-export async function viewOcean({ db, now }: Scope, finderId: string): Promise<OceanView> {
-  const findable = sql`select true from bottles b where ${findableBy(finderId, now)}`;
-  const { rows } = await sql<{ count: number; hasNew: boolean | null }>`
+const sampleOcean = sharedRead<{ count: number; hasNew: boolean | null }>((now, finder) => {
+  const findable = sql`select true from bottles b where ${findableBy(finder, now)}`;
+  return sql`
     select
       (select count(*) from (${findable} order by slot desc limit ${sql.lit(MANY)}) as sample),
-      (${findable} and not ${thrownBackBy(finderId)} order by slot desc limit 1) as "hasNew"
-  `.execute(db);
-  const { count = 0, hasNew } = rows[0] ?? {};
+      (${findable} and not ${thrownBackBy(finder)} order by slot desc limit 1) as "hasNew"`;
+});
+
+export async function viewOcean(scope: Scope, finderId: string): Promise<OceanView> {
+  const { count = 0, hasNew } = (await sampleOcean(scope, finderId))[0] ?? {};
   return { bottles: count === 0 ? 'none' : count < MANY ? 'few' : 'many', hasNew: hasNew ?? false };
 }
 

@@ -1,6 +1,7 @@
 import { HOLD_MINUTES } from '@bottle/protocol/limits';
 import type { EndedHold, HeldBottle } from '@bottle/protocol/ocean';
 import { sql } from 'kysely';
+import { sharedRead } from '../context/shared-read';
 import type { Scope, Tx } from '../context/transaction';
 import { iso } from '../database/instants';
 import type { Row } from '../database/tables';
@@ -17,37 +18,25 @@ export interface Hold {
 
 export const UNHELD = { held_by: null, held_until: null } as const;
 
-export async function currentHold(
-  { db, now }: Scope,
-  finderId: string,
-): Promise<HeldBottle | null> {
-  const bottle = await db
-    .selectFrom('bottles as b')
-    .select([
-      'id',
-      'text',
-      iso('held_until').as('heldUntil'),
-      thrownBackBy(finderId).as('seenBefore'),
-    ])
-    .where('held_by', '=', finderId)
-    .where('held_until', '>', now)
-    .executeTakeFirst();
-  return bottle ?? null;
+const readHeld = sharedRead<HeldBottle>(
+  (now, finder) => sql`
+    select id, text, ${iso('held_until')} as "heldUntil", ${thrownBackBy(finder)} as "seenBefore"
+    from bottles b where held_by = ${finder} and held_until > ${now}`,
+);
+
+const readLatestFind = sharedRead<Row<'finds'>>(
+  (_now, finder) => sql`
+    select * from finds where finder_id = ${finder} order by found_at desc limit 1`,
+);
+
+export async function currentHold(scope: Scope, finderId: string): Promise<HeldBottle | null> {
+  return (await readHeld(scope, finderId))[0] ?? null;
 }
 
 /** Lets an app that was closed, or that lost an answer, say what became of the bottle. */
-export async function latestEndedHold(
-  { db, now }: Scope,
-  finderId: string,
-): Promise<EndedHold | null> {
-  const find = await db
-    .selectFrom('finds')
-    .selectAll()
-    .where('finder_id', '=', finderId)
-    .orderBy('found_at', 'desc')
-    .limit(1)
-    .executeTakeFirst();
-  const outcome = find && endingOf(find, now);
+export async function latestEndedHold(scope: Scope, finderId: string): Promise<EndedHold | null> {
+  const [find] = await readLatestFind(scope, finderId);
+  const outcome = find && endingOf(find, scope.now);
   if (!outcome) return null;
   const pickupBack = ['returned', 'expired', 'unavailable'].includes(outcome);
   return { bottleId: find.bottle_id, outcome, pickupBack, foundAt: find.found_at.toISOString() };

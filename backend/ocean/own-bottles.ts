@@ -1,5 +1,6 @@
 import type { OwnBottle } from '@bottle/protocol/ocean';
 import { sql } from 'kysely';
+import { sharedRead } from '../context/shared-read';
 import type { Scope, Tx } from '../context/transaction';
 import { iso } from '../database/instants';
 import type { Row } from '../database/tables';
@@ -8,7 +9,7 @@ import { notFound } from '../platform/errors';
 import { removeBottle } from './availability';
 import { refundBottle } from './quotas';
 
-const OPENINGS = sql<OwnBottle['openings'] | null>`(
+const OPENINGS = sql`(
   select json_agg(opening) from (
     select ${iso('c.created_at')} as "openedAt", ${iso('closed_at')} as "closedAt",
       close_reason is not distinct from 'silence' as "closedForSilence"
@@ -17,18 +18,15 @@ const OPENINGS = sql<OwnBottle['openings'] | null>`(
   ) as opening
 )`;
 
-/** Newest first. The monthly quota keeps the list short. */
-export async function listOwnBottles({ db, now }: Scope, authorId: string): Promise<OwnBottle[]> {
-  const bottles = await db
-    .selectFrom('bottles as b')
-    .selectAll()
-    .select(OPENINGS.as('openings'))
-    .where('author_id', '=', authorId)
-    .orderBy('slot', 'desc')
-    .execute();
+const readBottles = sharedRead<Row<'bottles'> & { openings: OwnBottle['openings'] | null }>(
+  (_now, author) => sql`
+    select *, ${OPENINGS} as openings from bottles b where author_id = ${author} order by slot desc`,
+);
 
-  return bottles.map((bottle) => {
-    const state = stateSeenByAuthor(bottle, now);
+/** Newest first. The monthly quota keeps the list short. */
+export async function listOwnBottles(scope: Scope, authorId: string): Promise<OwnBottle[]> {
+  return (await readBottles(scope, authorId)).map((bottle) => {
+    const state = stateSeenByAuthor(bottle, scope.now);
     return {
       id: bottle.id,
       clientId: bottle.client_id,

@@ -1,6 +1,7 @@
 import { FREE_PLAN, PREMIUM_PLAN } from '@bottle/protocol/limits';
 import { sql } from 'kysely';
 import type { Hooks } from '../context/hooks';
+import { sharedRead } from '../context/shared-read';
 import type { Scope, Tx } from '../context/transaction';
 import { zurichDay } from '../platform/calendar';
 import { hasPremium } from '../premium/subscriptions';
@@ -21,22 +22,25 @@ interface Usage {
   finds: number | null;
 }
 
-export async function readQuota({ db, now }: Scope, memberId: string): Promise<QuotaLeft> {
-  const { day, month, start, nextDay, nextMonth } = zurichDay(now);
+const readUsage = sharedRead<Usage>((now, member) => {
+  const { day, month, start } = zurichDay(now);
   // Their pickups come back by the clock, with no job to wait for.
   const expiredInHand = sql`(
     select count(*) from finds
-    where finder_id = ${memberId} and found_at >= ${start} and outcome = 'held' and expires_at <= ${now}
+    where finder_id = ${member} and found_at >= ${start} and outcome = 'held' and expires_at <= ${now}
   )`;
-  const { rows } = await sql<Usage>`
-    select ${hasPremium(memberId, now)} as premium,
+  return sql`
+    select ${hasPremium(member, now)} as premium,
       max(bottles_used) as bottles,
       max(pickups_used) filter (where pickups_day = ${day}) - ${expiredInHand} as pickups,
       max(finds_used) filter (where pickups_day = ${day}) as finds
     from quotas
-    where user_id = ${memberId} and month = ${month}`.execute(db);
+    where user_id = ${member} and month = ${month}`;
+});
 
-  const [used] = rows;
+export async function readQuota(scope: Scope, memberId: string): Promise<QuotaLeft> {
+  const { nextDay, nextMonth } = zurichDay(scope.now);
+  const [used] = await readUsage(scope, memberId);
   const plan = used?.premium ? PREMIUM_PLAN : FREE_PLAN;
   // Someone whose Premium ended may have used more than the free plan gives.
   const left = (limit: number, spent?: number | null): number => Math.max(0, limit - (spent ?? 0));

@@ -1,5 +1,5 @@
 import { WATCH } from '@bottle/protocol/limits';
-import { sql, type RawBuilder } from 'kysely';
+import { sql, type Expression, type RawBuilder } from 'kysely';
 import type { Scope, Tx } from '../context/transaction';
 import { lockMember } from '../members/locks';
 import { dropNotices } from '../notices/notices';
@@ -30,8 +30,8 @@ export async function endWatches(tx: Tx, memberIds: string[]): Promise<void> {
   if (rows.length > 0) await dropNotices(tx, memberIds, ['bottle_adrift']);
 }
 
-export function isWatching(memberId: string): RawBuilder<boolean> {
-  return sql`exists (select from watches where user_id = ${memberId} and active)`;
+export function isWatching(member: string | Expression<string>): RawBuilder<boolean> {
+  return sql`exists (select from watches where user_id = ${member} and active)`;
 }
 
 /** Coming back within a day of the last call keeps the watch going. */

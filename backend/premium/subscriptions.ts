@@ -1,6 +1,6 @@
 import type { Subscription, SubscriptionState } from '@bottle/protocol/premium';
 import { GRACE_DAYS } from '@bottle/protocol/products';
-import { sql, type RawBuilder } from 'kysely';
+import { sql, type Expression, type RawBuilder } from 'kysely';
 import type { Scope, Tx } from '../context/transaction';
 import { daysAfter } from '../platform/calendar';
 
@@ -11,9 +11,9 @@ const FOR_GOOD = new Date('9999-01-01T00:00:00Z');
 const GIVEN = 'premium.given';
 
 /** SQL for whether a member has Premium at `now`, whether or not a job has run. */
-export function hasPremium(memberId: string, now: Date): RawBuilder<boolean> {
+export function hasPremium(member: Expression<string>, now: Date): RawBuilder<boolean> {
   return sql`exists (
-    select from subscriptions where user_id = ${memberId} and ${stateAt(now)} <> 'expired'
+    select from subscriptions where user_id = ${member} and ${stateAt(now)} <> 'expired'
   )`;
 }
 

@@ -1,22 +1,24 @@
 import { me as meAnswer, type Me } from '@bottle/protocol/me';
 import { sql } from 'kysely';
+import { sharedRead } from '../context/shared-read';
 import { reading, type Scope } from '../context/transaction';
 import type { Topic } from '../http/topic';
 import type { Caller } from '../members/sessions';
 import { currentHold, latestEndedHold } from '../ocean/holds';
 import { readQuota } from '../ocean/quotas';
 import { isWatching } from '../ocean/watches';
+import { Refusal } from '../platform/errors';
 
-const LOOK_UPS = [
-  sql<string | null>`(select conversation_id from active_members where user_id = u.id)`.as(
-    'activeConversationId',
-  ),
-  sql<boolean>`exists (select from warnings where user_id = u.id and read_at is null)`.as(
-    'hasWarnings',
-  ),
-  sql<boolean>`exists (select from bottles where held_by = u.id)`.as('mayHold'),
-  sql<boolean>`exists (select from finds where finder_id = u.id)`.as('hasFound'),
-];
+type Member = Omit<Me, 'onboarding' | 'isPremium' | 'quota' | 'heldBottle' | 'endedHold'>;
+
+const readMember = sharedRead<Member>(
+  (_now, member) => sql`
+    select verification, retake, trust_score as "trustScore", is_sample as "isSample",
+      (select conversation_id from active_members where user_id = u.id) as "activeConversationId",
+      exists (select from warnings where user_id = u.id and read_at is null) as "hasWarnings",
+      ${isWatching(member)} as watching
+    from users u where id = ${member}`,
+);
 
 /** `GET /me`, which gathers from every topic. */
 export const me: Topic = {
@@ -33,22 +35,16 @@ export const me: Topic = {
 };
 
 async function describeMe(scope: Scope, caller: Caller): Promise<Me> {
-  // Every app asks this when it opens or reconnects, so the plain look-ups share one query.
-  const [{ mayHold, hasFound, ...user }, left] = await Promise.all([
-    scope.db
-      .selectFrom('users as u')
-      .select(['verification', 'retake', 'trust_score as trustScore', 'is_sample as isSample'])
-      .select(LOOK_UPS)
-      .select(isWatching(caller.id).as('watching'))
-      .where('id', '=', caller.id)
-      .executeTakeFirstOrThrow(),
+  const [[member], left, heldBottle] = await Promise.all([
+    readMember(scope, caller.id),
     readQuota(scope, caller.id),
+    currentHold(scope, caller.id),
   ]);
-  const heldBottle = mayHold ? await currentHold(scope, caller.id) : null;
-  const endedHold = hasFound && !heldBottle ? await latestEndedHold(scope, caller.id) : null;
+  if (!member) throw new Refusal('unauthenticated', 'Sign in to continue.');
+  const endedHold = heldBottle ? null : await latestEndedHold(scope, caller.id);
 
   return {
-    ...user,
+    ...member,
     onboarding: caller.onboarding,
     isPremium: left.isPremium,
     quota: {
