@@ -111,9 +111,11 @@ onBothDatabases('anonymity', (app) => {
       await me.ok('PUT', '/me/device', { pushToken: 'phone', platform: 'ios' });
       const secrets = [BOTTLE_TEXT, 'window', 'Wave'];
 
-      async function meet() {
+      async function meet({ asFinder = false } = {}) {
         const other = await app.member({ firstName: 'Apolline' });
-        const { conversationId: id } = await introduce(me, other);
+        const { conversationId: id } = await (asFinder
+          ? introduce(other, me)
+          : introduce(me, other));
         const { never, untilRevealed } = await identityOf(other);
         secrets.push(...never, ...untilRevealed);
         return { other, id, theirs: await connect(other) };
@@ -143,6 +145,14 @@ onBothDatabases('anonymity', (app) => {
         await app.wait(2 * HOUR_MS);
       }
       await other.leave(id);
+
+      const wordless = await meet({ asFinder: true });
+      for (const socket of [wordless.theirs, mine]) {
+        socket.reveal(wordless.id);
+        await socket.settle();
+      }
+      await app.wait(12 * HOUR_MS);
+      await me.leave(wordless.id);
       await me.ok('PUT', '/me/watch');
       await (await app.member()).throw();
       await me.throw();

@@ -3,8 +3,9 @@ import { sql } from 'kysely';
 import type { Context } from '../context/context';
 import { transact, type Tx } from '../context/transaction';
 import { addNotices, dropSeenNotices, dueAt, type Notice } from '../notices/notices';
+import type { NoticeKind } from '../notices/tables';
 import { closeForSilence } from './closing';
-import { closesAt, remindsAt } from './deadlines';
+import { closesAt, hasTaken, remindsAt } from './deadlines';
 import { noticeTo, readPositions, unreadNotice } from './notices';
 import type { ConversationRow } from './sides';
 
@@ -34,8 +35,8 @@ async function checkBatch(tx: Tx): Promise<ConversationRow[]> {
   const notices: Notice[] = [];
   const changes = rows.map((before) => {
     const row = takeDueNotices(before, tx.now, notices);
-    const { id, notice_from, noticed_seq, reminded } = row;
-    return { id, notice_from, noticed_seq, reminded, check_at: nextCheck(row) };
+    const { id, notice_from, noticed_seq, turn_since, reminded } = row;
+    return { id, notice_from, noticed_seq, turn_since, reminded, check_at: nextCheck(row) };
   });
 
   await dropSeenNotices(tx, rows.flatMap(readPositions));
@@ -43,7 +44,7 @@ async function checkBatch(tx: Tx): Promise<ConversationRow[]> {
   await sql`
     update conversations c
     set notice_from = next.notice_from, noticed_seq = next.noticed_seq, reminded = next.reminded,
-      check_at = next.check_at
+      turn_since = next.turn_since, check_at = next.check_at
     from json_populate_recordset(null::conversations, ${JSON.stringify(changes)}::text::json) as next
     where c.id = any(${rows.map(({ id }) => id)}::uuid[]) and c.id = next.id`.execute(tx.db);
   return rows;
@@ -51,17 +52,36 @@ async function checkBatch(tx: Tx): Promise<ConversationRow[]> {
 
 /** Adds what is due to `notices`, and gives the row as it is without them. */
 function takeDueNotices(before: ConversationRow, now: Date, notices: Notice[]): ConversationRow {
-  let row = before;
+  // The closing tells of what is unread. Until it commits, another node could mail a reminder.
+  const deadline = closesAt(before);
+  if (deadline && deadline <= now) return before;
+
+  let row = restartAfterLull(before);
   if (row.notice_from && dueAt('push', row.notice_from) <= now) {
     notices.push(unreadNotice(row, row.notice_from));
     row = { ...row, notice_from: null, noticed_seq: row.message_count };
   }
   const reminder = remindsAt(row);
   if (reminder && reminder <= now) {
-    notices.push(noticeTo(row, row.turn, closesAt(row) ? 'closing_soon' : 'reminder', reminder));
+    notices.push(noticeTo(row, row.turn, reminderKind(row), reminder));
     row = { ...row, reminded: true };
   }
   return row;
+}
+
+/**
+ * Once a conversation has taken, a reminder's hour passes unused if everything has been read. The
+ * wait then starts again from the next message, which would otherwise be reminded of at once.
+ */
+function restartAfterLull(row: ConversationRow): ConversationRow {
+  const reminder = remindsAt(row);
+  if (!hasTaken(row) || !reminder || !row.notice_from || row.notice_from < reminder) return row;
+  return { ...row, turn_since: row.notice_from };
+}
+
+function reminderKind(row: ConversationRow): NoticeKind {
+  if (closesAt(row)) return 'closing_soon';
+  return row.message_count === 0 ? 'first_word' : 'reminder';
 }
 
 function nextCheck(row: ConversationRow): Date | null {

@@ -1,7 +1,10 @@
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
+import { sendMails } from '../notices/send-mails';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../platform/calendar';
 import { chatting } from '../realtime/testing/chat';
 import { onBothDatabases } from '../testing/harness';
+import { checkDueConversations } from './check-due';
+import * as closings from './closing';
 
 const ANSWERED = 'Your bottle was answered';
 const MESSAGE = 'You have a new message';
@@ -117,6 +120,18 @@ onBothDatabases('notices of a conversation', (app) => {
     expect([app.subjectsTo(author), pushes().length]).toEqual([[ASKED], 1]);
   });
 
+  test('a request that was withdrawn unseen is told when it is made again', async () => {
+    const { author, id, b, exchange } = await chatting(app);
+    b.reveal(id, true);
+    b.reveal(id, false);
+    await exchange(1);
+    await author.read(id, 2);
+    b.reveal(id, true);
+    await b.settle();
+    await app.wait(3 * MINUTE_MS);
+    expect(app.subjectsTo(author)).toEqual([ASKED]);
+  });
+
   test('whoever asked first hears of the reveal', async () => {
     const { author, finder, id, a, b } = await chatting(app);
     for (const socket of [a, b]) {
@@ -171,6 +186,46 @@ onBothDatabases('notices of a conversation', (app) => {
       expect(app.subjectsTo(finder)).toEqual(subjects);
     },
   );
+
+  test('a message after days of quiet is reminded of 24 hours later, not at once', async () => {
+    const { finder, id, a, exchange } = await chatting(app);
+    await exchange(3);
+    await finder.read(id, 6);
+    await app.wait(2 * DAY_MS);
+    await a.say(id, 'Still there?');
+    await app.wait(5000);
+    expect(app.subjectsTo(finder)).toEqual([]);
+    await app.wait(22 * HOUR_MS);
+    expect(app.subjectsTo(finder)).toEqual([MESSAGE]);
+    await app.wait(2 * HOUR_MS);
+    expect(app.subjectsTo(finder)).toEqual([MESSAGE, 'A message is still waiting']);
+  });
+
+  test('after a reveal without a word, the reminder speaks of no message and no closing', async () => {
+    const { finder, id, revealBoth } = await chatting(app);
+    await revealBoth();
+    await finder.read(id, 0);
+    await app.wait(12 * HOUR_MS);
+    expect(app.server.mailbox.read(finder.email)).toMatchObject([
+      { subject: YOUR_TURN, text: expect.not.stringMatching(/message|close/) },
+    ]);
+  });
+
+  test('nothing is mailed ahead of a closing that is already due', async () => {
+    const { context } = app.server;
+    const { author, id, b } = await chatting(app);
+    await b.say(id, 'Hello');
+    app.skip(4 * DAY_MS);
+    // Stops the job where another node's mail could overtake it.
+    const closing = vi.spyOn(closings, 'closeForSilence').mockResolvedValue();
+    await checkDueConversations(context);
+    closing.mockRestore();
+    await sendMails(context);
+
+    await app.wait(0);
+    expect(app.subjectsTo(author)).toEqual([CLOSED]);
+    expect(app.server.mailbox.read(author.email)[0].text).toContain('wrote to you');
+  });
 
   test('mail and pushes are in the language that the app last sent', async () => {
     const { author, id, b } = await chatting(app);

@@ -9,7 +9,7 @@ const DELAY_MS: Record<NoticeChannel, number> = { push: 10_000, mail: 2 * MINUTE
 const CHANNELS: NoticeChannel[] = ['push', 'mail'];
 
 /** These have waited for hours already. */
-export const REMINDERS: NoticeKind[] = ['reminder', 'closing_soon'];
+export const REMINDERS: NoticeKind[] = ['reminder', 'first_word', 'closing_soon'];
 
 export interface Notice {
   memberId: string;
@@ -60,7 +60,10 @@ export interface ReadPosition {
   seq: number;
 }
 
-/** Drops the notices that these positions have passed, and gives them. */
+/**
+ * Drops the notices that these positions have passed, and gives them. A paused one stays, as its
+ * change isn't there to be seen.
+ */
 export async function dropSeenNotices(
   { db }: Tx,
   positions: ReadPosition[],
@@ -71,6 +74,7 @@ export async function dropSeenNotices(
       as seen ("memberId" uuid, "conversationId" uuid, seq int)
     where user_id = any(${positions.map(({ memberId }) => memberId)}::uuid[])
       and user_id = "memberId" and conversation_id = "conversationId" and after_seq < seq
+      and due_at is not null
     returning notices.*`.execute(db);
   return rows;
 }
@@ -78,13 +82,13 @@ export async function dropSeenNotices(
 /** Holds back what hasn't gone out of a kind of notice, or lets it go as if it had just happened. */
 export async function setNoticesPaused(
   { db, now }: Tx,
-  { memberId, kind }: Notice,
+  { memberId, kind, afterSeq }: Notice,
   paused: boolean,
 ): Promise<void> {
   for (const channel of CHANNELS) {
     await db
       .updateTable('notices')
-      .set({ due_at: paused ? null : dueAt(channel, now) })
+      .set({ due_at: paused ? null : dueAt(channel, now), after_seq: afterSeq })
       .where('user_id', '=', memberId)
       .where('kind', '=', kind)
       .where('channel', '=', channel)

@@ -13,6 +13,7 @@ export const NOTICE_KINDS = [
   'reveal_asked',
   'message',
   'closing_soon',
+  'first_word',
   'reminder',
   'bottle_adrift',
   'bottle_expired',

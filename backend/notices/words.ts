@@ -36,6 +36,10 @@ export const WORDS: Record<Language, Words> = {
       title: 'It’s your turn to write',
       body: 'Your partner is waiting for a word from you. Without one, the conversation will close by itself.',
     },
+    first_word: {
+      title: 'It’s your turn to write',
+      body: 'Nobody has written yet. The first word is yours.',
+    },
     reminder: {
       title: 'A message is still waiting',
       body: 'Your partner’s last message is still waiting for you.',
@@ -79,6 +83,10 @@ export const WORDS: Record<Language, Words> = {
     closing_soon: {
       title: 'À toi d’écrire',
       body: 'L’autre personne attend un mot de toi. Sans cela, la conversation se fermera d’elle-même.',
+    },
+    first_word: {
+      title: 'À toi d’écrire',
+      body: 'Personne n’a encore écrit. À toi le premier mot.',
     },
     reminder: {
       title: 'Un message t’attend toujours',
@@ -124,6 +132,10 @@ export const WORDS: Record<Language, Words> = {
       title: 'Du bist dran',
       body: 'Dein Gegenüber wartet auf ein Wort von dir. Sonst schliesst sich das Gespräch von selbst.',
     },
+    first_word: {
+      title: 'Du bist dran',
+      body: 'Noch hat niemand geschrieben. Das erste Wort gehört dir.',
+    },
     reminder: {
       title: 'Eine Nachricht wartet noch',
       body: 'Die letzte Nachricht deines Gegenübers wartet noch auf dich.',
@@ -167,6 +179,10 @@ export const WORDS: Record<Language, Words> = {
     closing_soon: {
       title: 'Tocca a te scrivere',
       body: 'L’altra persona aspetta una tua parola. Altrimenti la conversazione si chiuderà da sola.',
+    },
+    first_word: {
+      title: 'Tocca a te scrivere',
+      body: 'Nessuno ha ancora scritto. A te la prima parola.',
     },
     reminder: {
       title: 'Un messaggio ti aspetta ancora',
