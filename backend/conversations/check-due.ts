@@ -4,6 +4,8 @@ import type { Context } from '../context/context';
 import { transact, type Tx } from '../context/transaction';
 import { addNotices, dropSeenNotices, dueAt, type Notice } from '../notices/notices';
 import type { NoticeKind } from '../notices/tables';
+import { callWatchers } from '../ocean/call-watchers';
+import { minutesAfter } from '../platform/calendar';
 import { closeForSilence } from './closing';
 import { closesAt, hasTaken, remindsAt } from './deadlines';
 import { noticeTo, readPositions, unreadNotice } from './notices';
@@ -13,6 +15,7 @@ const BATCH = 200;
 
 /** Brings up to date each conversation that has new messages, or has reached a deadline. */
 export async function checkDueConversations(context: Context): Promise<void> {
+  let hasClosedLate = false;
   for (let checked = BATCH; checked === BATCH;) {
     const rows = await transact(context, checkBatch);
     for (const row of rows) {
@@ -20,9 +23,12 @@ export async function checkDueConversations(context: Context): Promise<void> {
       if (!deadline || deadline > context.clock.now()) continue;
       // A transaction of its own, because members are locked before their conversation.
       await transact(context, (tx) => closeForSilence(tx, row));
+      hasClosedLate ||= minutesAfter(deadline, 1) < context.clock.now();
     }
     checked = rows.length;
   }
+  // After a stop, the minute's jobs have already run without these bottles.
+  if (hasClosedLate) await callWatchers(context);
 }
 
 async function checkBatch(tx: Tx): Promise<ConversationRow[]> {

@@ -74,9 +74,19 @@ onBothDatabases("a bottle's second chance", (app) => {
     await author.leave(id);
     expect(await foundByAnother()).toBeUndefined();
 
-    await app.wait(3 * MINUTE_MS);
+    await app.wait(MINUTE_MS);
+    expect(app.subjectsTo(author)).toEqual([]);
+    await app.wait(MINUTE_MS);
     expect(app.server.mailbox.read(author.email)).toMatchObject([
       { text: expect.stringContaining(`${app.url}/my-bottles`) },
+    ]);
+  });
+
+  test('one run of the jobs tells of an overdue closing and of the expiry since', async () => {
+    const { author } = await chatting(app);
+    await app.wait(31 * DAY_MS);
+    expect(app.server.mailbox.read(author.email)).toMatchObject([
+      { text: expect.stringMatching(/\/conversation\n.*\/my-bottles\n/s) },
     ]);
   });
 

@@ -25,7 +25,7 @@ export interface Closing {
  * `lockWithPartners` first. Closing a closed one does nothing.
  */
 export async function closeConversation(tx: Tx, closing: Closing): Promise<void> {
-  const { conversationId, memberId, reason } = closing;
+  const { conversationId, memberId, reason, dueAt } = closing;
   const dropPending = (flag: string) =>
     sql<'none'>`case when revealed_at is null then 'none' else ${sql.ref(flag)} end`;
 
@@ -49,13 +49,13 @@ export async function closeConversation(tx: Tx, closing: Closing): Promise<void>
   if (!row) return;
 
   const members = [row.user_a, row.user_b];
-  if (row.bottle_id && !hasTaken(row)) await refloatBottle(tx, row.bottle_id);
+  if (row.bottle_id && !hasTaken(row)) await refloatBottle(tx, row.bottle_id, dueAt);
   for (const id of members) {
     if (memberId && memberId !== id) tx.tell(id, { type: 'partner.left', conversationId });
     tx.tell(id, { type: 'conversation.closed', conversationId });
   }
-  await settleBottles(tx, members);
-  await noticeClosing(tx, row, closing.dueAt);
+  await settleBottles(tx, members, dueAt);
+  await noticeClosing(tx, row, dueAt);
 }
 
 /** Whoever didn't ask for it hears of the closing, and of messages that they haven't read. */

@@ -1,6 +1,8 @@
+import { max } from 'date-fns';
 import { sql } from 'kysely';
 import type { Tx } from '../context/transaction';
 import type { Row } from '../database/tables';
+import { addNotices } from '../notices/notices';
 import { ADRIFT, isAnchored, isFree, keptApartFrom } from './eligibility';
 import { endHold, UNHELD, type Hold } from './holds';
 
@@ -17,14 +19,15 @@ export async function lockBottlesOf(tx: Tx, memberIds: string[]): Promise<string
 /**
  * Brings the ocean in line with these members' standing: anchors or frees their bottles, and ends,
  * with a refund, every hold that can no longer lead to a conversation. Call it, with the members
- * locked, after any change to their status, trust, blocks or conversation.
+ * locked, after any change to their status, trust, blocks or conversation. `at` is when the change
+ * fell due, if that was before a job came to it.
  */
-export async function settleBottles(tx: Tx, memberIds: string[]): Promise<void> {
+export async function settleBottles(tx: Tx, memberIds: string[], at = tx.now): Promise<void> {
   const bottleIds = await lockBottlesOf(tx, memberIds);
   if (bottleIds.length === 0) return;
 
   const { rows: changed } = await sql<{ author_id: string }>`
-    update bottles b set anchored = not anchored
+    update bottles b set anchored = not anchored, announce_at = greatest(announce_at, ${at})
     where id = any(${bottleIds}::uuid[]) and author_id = any(${memberIds}::uuid[])
       and anchored <> (hidden or ${isAnchored(sql.ref('b.author_id'))})
     returning author_id`.execute(tx.db);
@@ -45,15 +48,26 @@ export async function settleBottles(tx: Tx, memberIds: string[]): Promise<void> 
  * Sends an opened bottle back out with its first expiry date, unless its author has kept it out.
  * Follow it with `settleBottles`.
  */
-export async function refloatBottle(tx: Tx, bottleId: string): Promise<void> {
+export async function refloatBottle(tx: Tx, bottleId: string, at = tx.now): Promise<void> {
   const bottle = await tx.db
     .updateTable('bottles')
-    .set({ state: sql`case when kept_out then 'removed' else 'drifting' end` })
+    .set({
+      state: sql`case
+        when kept_out then 'removed' when expires_at <= ${tx.now} then 'expired' else 'drifting'
+      end`,
+      announce_at: sql`greatest(announce_at, ${at})`,
+    })
     .where('id', '=', bottleId)
     .where('state', '=', 'opened')
-    .returning('author_id')
+    .returning(['author_id as memberId', 'state', 'expires_at'])
     .executeTakeFirst();
-  if (bottle) tx.tell(bottle.author_id, { type: 'bottles.changed' });
+  if (!bottle) return;
+
+  const { memberId, state, expires_at } = bottle;
+  tx.tell(memberId, { type: 'bottles.changed' });
+  if (state === 'expired') {
+    await addNotices(tx, [{ memberId, kind: 'bottle_expired', at: max([at, expires_at]) }]);
+  }
 }
 
 /** Undoes `refloatBottle`, for a conversation that opens again. */

@@ -10,11 +10,11 @@ import { AFLOAT, findableBy, isFree, thrownBackBy } from './eligibility';
 import { readQuota } from './quotas';
 import { NOT_CALLED } from './watches';
 
-/** These two bound a minute's work, whatever the size of the ocean. */
+/** These two bound a run's work, whatever the size of the ocean. */
 const BOTTLES_A_RUN = 100;
 const WATCHERS_A_RUN = 500;
 
-/** For a bottle that had nobody to tell, as while somebody holds it. */
+/** For a bottle that had nobody to tell. */
 const RETRY_MINUTES = 5;
 
 const WATCHER = sql.ref('w.user_id');
@@ -27,7 +27,7 @@ function isCallable(now: Date): RawBuilder<boolean> {
 export async function callWatchers(context: Context): Promise<void> {
   const { db, now } = reading(context);
   const { rows: bottles } = await sql<{ id: string }>`
-    select id from bottles b where ${AFLOAT} and announce_at <= ${now}
+    select id from bottles b where ${AFLOAT} and announce_at <= ${now} and held_by is null
     order by announce_at limit ${sql.lit(BOTTLES_A_RUN)}`.execute(db);
   if (bottles.length === 0) return;
 

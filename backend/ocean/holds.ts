@@ -73,7 +73,8 @@ export async function endHold(
   const { rows } = await sql<{ found_at: Date }>`
     with released as (
       update bottles
-      set state = ${outcome === 'opened' ? 'opened' : 'drifting'}, held_by = null, held_until = null
+      set state = ${outcome === 'opened' ? 'opened' : 'drifting'}, held_by = null, held_until = null,
+        announce_at = greatest(announce_at, ${tx.now})
       where id = ${bottleId} and held_by = ${finderId} and held_until > ${tx.now}
       returning id
     )
@@ -116,7 +117,8 @@ export async function releaseLapsedHolds({ db, now }: Scope, finderId?: string):
     ? sql`held_by = ${finderId} for no key update`
     : sql`held_by is not null for no key update skip locked`;
   await sql`
-    update bottles set state = 'drifting', held_by = null, held_until = null
+    update bottles set state = 'drifting', held_by = null, held_until = null,
+      announce_at = greatest(announce_at, held_until)
     where id = any(array(select id from bottles where held_until <= ${now} and ${among}))
   `.execute(db);
 }

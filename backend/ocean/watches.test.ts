@@ -50,6 +50,49 @@ onBothDatabases('the watch', (app) => {
     expect(watchers.map(calls)).toEqual([0, 0, 1]);
   });
 
+  test.each([
+    ['is thrown back', 3, (finder, id) => finder.throwBack(id)],
+    ['is no longer held', 9, () => app.skip(MINUTE_MS)],
+  ])('the mail follows 2 minutes after a bottle %s', async (_how, minutes, release) => {
+    const [{ id }, finder] = [await throwOne(), await app.member()];
+    await finder.find();
+    const member = await watcher();
+    await app.wait(minutes * MINUTE_MS);
+    await release(finder, id);
+    await app.wait(MINUTE_MS);
+    expect(calls(member)).toBe(0);
+    await app.wait(MINUTE_MS);
+    expect(calls(member)).toBe(1);
+  });
+
+  test.each([
+    ['drifts again', async () => {}],
+    [
+      'waited for its author',
+      async ({ author, finder, bottleId }) => {
+        await author.ok('DELETE', `/bottles/${bottleId}`);
+        await finder.throw();
+      },
+    ],
+  ])('the mail follows 2 minutes after a closing frees a bottle that %s', async (_how, prepare) => {
+    const pair = await app.pair();
+    await prepare(pair);
+    const member = await watcher();
+    await app.wait(HOUR_MS);
+    await pair.finder.leave(pair.conversationId);
+    await app.wait(MINUTE_MS);
+    expect(calls(member)).toBe(0);
+    await app.wait(MINUTE_MS);
+    expect(calls(member)).toBe(1);
+  });
+
+  test('one run of the jobs closes an overdue conversation and announces its bottle', async () => {
+    await app.pair();
+    const member = await watcher();
+    await app.wait(DAY_MS + HOUR_MS);
+    expect(calls(member)).toBe(1);
+  });
+
   test('looking before the mail goes drops it', async () => {
     const member = await watcher();
     await throwOne();
