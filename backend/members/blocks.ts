@@ -13,7 +13,8 @@ export async function block(tx: Tx, blockerId: string, blockedId: string): Promi
     select blocker.id, blocked.id, ${tx.now}
     from users blocker, ${accountsOf(blockedId)} as blocked
     where blocker.id in ${accountsOf(blockerId)} and blocker.status <> 'deleted'
-    on conflict do nothing
+    on conflict (blocker_id, blocked_id)
+    do update set created_at = excluded.created_at where blocks.created_at is null
     returning blocker_id, blocked_id`.execute(tx.db);
 
   for (const row of rows) {

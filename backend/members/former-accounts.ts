@@ -5,7 +5,10 @@ import type { Tx } from '../context/transaction';
 import { daysAfter, zurichDay } from '../platform/calendar';
 import { spreadBlocks } from './blocks';
 import { accountsOf, lockMailboxes } from './mailboxes';
+import { likelySpellings } from './spellings';
 import { isRecent, mailboxStanding } from './standing';
+
+const BATCH = 500;
 
 /** Remembers, under a keyed hash of the mailbox, what a member must not shed by rejoining. */
 export async function keepStanding(tx: Tx, memberId: string, email: string): Promise<void> {
@@ -69,16 +72,35 @@ export async function restoreStanding(tx: Tx, memberId: string, email: string): 
 /** Accounts of this address's mailbox: the one that is spelled so, other live ones, then deleted ones. */
 export async function accountsAt(tx: Tx, email: string): Promise<string[]> {
   const mailbox = await mailboxOf(tx, email);
-  // Version 0.1 hashed an address as it was spelled, and a hash can't be respelled.
-  const spellings = [mailbox, email, email.replace(/(?<=.)\+.*@/, '@')];
   const { rows } = await sql<{ id: string }>`
     select id, case when email = ${email} then 0 else 1 end as place
     from users where mailbox_of(email) = ${mailbox}
     union all
     select user_id, 2 from standings
-    where address_hash = any(${spellings.map((spelling) => hashAddress(tx, spelling))}::text[])
+    where address_hash = any(${hashesOf(tx, email, mailbox)}::text[])
     order by place`.execute(tx.db);
   return rows.map(({ id }) => id);
+}
+
+/** Links each live account to the deleted ones of its mailbox, which version 0.1 kept apart. */
+export async function linkFormerAccounts(tx: Tx): Promise<void> {
+  const standings = await tx.db.selectFrom('standings').select('address_hash').execute();
+  const kept = new Set(standings.map(({ address_hash }) => address_hash));
+  if (kept.size === 0) return;
+
+  let after = '';
+  for (;;) {
+    const { rows } = await sql<{ id: string; email: string; mailbox: string }>`
+      select id, email, mailbox_of(email) as mailbox from users
+      where email > ${after} order by email limit ${BATCH}`.execute(tx.db);
+    for (const { id, email, mailbox } of rows) {
+      if (hashesOf(tx, email, mailbox).some((hash) => kept.has(hash))) {
+        await joinMailbox(tx, id, email);
+      }
+      after = email;
+    }
+    if (rows.length < BATCH) return;
+  }
 }
 
 /** Locks an account with the others of its mailbox, and links them. False if it is the only one. */
@@ -101,6 +123,10 @@ async function mailboxOf({ db }: Tx, email: string): Promise<string> {
     .selectNoFrom(sql<string>`mailbox_of(${email})`.as('mailbox'))
     .executeTakeFirstOrThrow();
   return mailbox;
+}
+
+function hashesOf(tx: Tx, email: string, mailbox: string): string[] {
+  return likelySpellings(email, mailbox).map((spelling) => hashAddress(tx, spelling));
 }
 
 function hashAddress({ context }: Tx, address: string): string {

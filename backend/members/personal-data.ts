@@ -23,6 +23,7 @@ export const personalData: PersonalData = {
       .select(CREATED_AT)
       .distinct()
       .where('blocker_id', '=', id)
+      .where('created_at', 'is not', null)
       .execute(),
   }),
 

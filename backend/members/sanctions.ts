@@ -42,6 +42,20 @@ export async function changeStanding(
   after: Standing,
   replaces: (before: Standing) => boolean,
 ): Promise<ChangedAccount[]> {
+  const changed = await applyStanding(tx, memberId, after, replaces);
+  for (const { id } of changed) {
+    await mailMember(tx, id, (language, appealTo) => describeStanding(after, language, appealTo));
+  }
+  return changed;
+}
+
+/** As `changeStanding`, without the mail. */
+export async function applyStanding(
+  tx: Tx,
+  memberId: string,
+  after: Standing,
+  replaces: (before: Standing) => boolean,
+): Promise<ChangedAccount[]> {
   await lockMailboxes(tx, [memberId]);
   const deleted = await tx.db
     .selectFrom('standings')
@@ -81,7 +95,4 @@ async function changeAccount(tx: Tx, before: ChangedAccount, after: Standing): P
   if (after.status === 'active') await runHook(tx, 'standingChanged', [memberId]);
   else await shutOut(tx, { memberId, cause: 'sanction' });
   if (after.status === 'banned') await runHook(tx, 'memberBanned', memberId);
-  await mailMember(tx, memberId, (language, appealTo) =>
-    describeStanding(after, language, appealTo),
-  );
 }

@@ -61,6 +61,11 @@ declare module '../database/tables' {
       deleted_at: Date;
       check_at: Date | null;
     };
-    blocks: { blocker_id: string; blocked_id: string; created_at: Date };
+    blocks: {
+      blocker_id: string;
+      blocked_id: string;
+      /** Null for one that the upgrade from version 0.1 inferred from a report. */
+      created_at: Date | null;
+    };
   }
 }

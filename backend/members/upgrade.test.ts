@@ -4,6 +4,7 @@ import { expect, test } from 'vitest';
 import { signIn } from '../accounts/testing/sign-in';
 import { moderator } from '../back-office/testing/moderator';
 import { migrate, migrator } from '../database/migrate';
+import { finishUpgrade } from '../server/finish-upgrade';
 import { onBothDatabases, START } from '../testing/harness';
 import { joinAs } from './testing/joining';
 
@@ -87,11 +88,29 @@ onBothDatabases('safety data of schema 12', (app) => {
   const as = (email) => signIn(app.url, email);
   const meAt = async (email) => (await as(email)).get('/me');
 
-  test('keeps its former accounts, blocks and cases, under today’s rules', async () => {
+  async function startAtSchema12() {
     await sql`drop schema public cascade`.execute(app.db);
     await sql`create schema public`.execute(app.db);
     expect((await migrator(app.db).migrateTo('012-reported-conversations')).error).toBeUndefined();
+    await insert('installation', { mode: 'local' });
+  }
 
+  async function upgrade() {
+    await migrate(app.db);
+    await finishUpgrade(app.server.context);
+    await app.wait(0);
+  }
+
+  const bottle = (author_id, text) =>
+    dated('bottles', {
+      author_id,
+      text,
+      client_id: randomUUID(),
+      expires_at: new Date('2999-01-01'),
+    });
+
+  test('keeps its former accounts, blocks and cases, under today’s rules', async () => {
+    await startAtSchema12();
     await deleted('first.last+x@gmail.com', BAN);
     await deleted('gone@example.ch', BAN);
     await deleted('low@example.ch', {});
@@ -132,8 +151,7 @@ onBothDatabases('safety data of schema 12', (app) => {
       await report(pardoned, max, bottleId, 'scam'),
     ];
 
-    await migrate(app.db);
-    await app.wait(0);
+    await upgrade();
 
     for (const email of [
       'first.last+x@gmail.com',
@@ -168,5 +186,96 @@ onBothDatabases('safety data of schema 12', (app) => {
     expect((await office.visit((await office.queue())[0])).html).toMatch(
       /An old threat.*Not delivered/,
     );
+  });
+
+  test('sanctions the accounts that were active beside a sanctioned one, with no mail', async () => {
+    await startAtSchema12();
+    await live('name@example.ch', BAN);
+    await deleted('first.last@gmail.com', BAN);
+    await live('firstlast+2@googlemail.com');
+    await live('young@example.ch', AGE_CHECK);
+    await live('young+2@example.ch');
+    const declined = await live('declined@example.ch', { verification: 'failed' });
+    await insert('face_checks', { user_id: declined, consented_at: START, failed_attempts: 3 });
+    await live('declined+2@example.ch', { verification: 'none' });
+    const evader = await live('name+2@example.ch');
+    await bottle(evader, 'A bottle from a second account');
+    await dated('conversations', {
+      user_a: evader,
+      user_b: await live('partner@example.ch'),
+      alias_a: 'A',
+      alias_b: 'B',
+    });
+
+    await upgrade();
+    await app.wait(10 * 60_000);
+
+    for (const email of ['name+2@example.ch', 'young+2@example.ch', 'partner@example.ch']) {
+      expect(app.server.mailbox.read(email), email).toEqual([]);
+    }
+    expect((await meAt('name+2@example.ch')).body.error).toMatchObject({
+      code: 'banned',
+      sanction: { note: 'Threats' },
+    });
+    expect((await meAt('firstlast+2@googlemail.com')).code).toBe('banned');
+    expect((await meAt('young+2@example.ch')).code).toBe('suspended');
+    expect((await meAt('declined+2@example.ch')).body.verification).toBe('failed');
+    expect((await meAt('partner@example.ch')).body.activeConversationId).toBeNull();
+    expect(await (await app.member()).find()).toBeNull();
+  });
+
+  test('keeps a member from a reported partner whose deletion erased the block', async () => {
+    await startAtSchema12();
+    const [lea, max] = [await live('lea@example.ch'), await deleted('max@example.ch', {})];
+    const again = await closed(lea, await live('max+2@example.ch'), { revealed_at: START });
+    await insert('cards', { conversation_id: again, owner_id: lea, age: 30, ...LOOKS });
+    await dated('reports', {
+      reporter_id: lea,
+      target_id: max,
+      conversation_id: await closed(lea, max, {}),
+      reason: 'harassment',
+      text: '',
+    });
+    const bottleId = await bottle(lea, 'A bottle from the one who blocked');
+
+    await upgrade();
+
+    const [reporter, reported] = [await as('lea@example.ch'), await as('max+2@example.ch')];
+    expect((await reported.ok('POST', '/bottles/pickup')).bottle).toBeNull();
+    expect(await (await joinAs(app, 'max@example.ch')).find()).toBeNull();
+    expect(await (await app.member()).find()).toMatchObject({ id: bottleId });
+
+    // Only a block that she makes herself is exported, and takes her card back.
+    expect((await reporter.ok('GET', '/me/export')).blocks).toEqual([]);
+    expect((await reported.ok('GET', `/conversations/${again}`)).card).not.toBeNull();
+    await reporter.ok('POST', '/reports', { conversationId: again, reason: 'other', block: true });
+    expect((await reporter.ok('GET', '/me/export')).blocks).toHaveLength(1);
+    expect((await reported.ok('GET', `/conversations/${again}`)).card).toBeNull();
+  });
+
+  test('hides a flagged bottle that plainly states an age under 18, until it is decided', async () => {
+    await startAtSchema12();
+    async function flagged(email, text) {
+      const subject_id = await live(email);
+      const bottleId = await bottle(subject_id, text);
+      const evidence = { source: 'bottle', rule: 'minor', text, bottleId };
+      const id = await dated('cases', {
+        kind: 'flag',
+        subject_id,
+        suspected_minor: true,
+        evidence,
+      });
+      return { bottleId, path: `/moderation/cases/${id}` };
+    }
+    const plain = await flagged('a@example.ch', 'Hi I am 15 years old and looking for a boyfriend');
+    const doubtful = await flagged('b@example.ch', "I'm in 9th grade and I like horses");
+
+    await upgrade();
+
+    expect(await (await app.member()).find()).toMatchObject({ id: doubtful.bottleId });
+    const finder = await app.member();
+    expect(await finder.find()).toBeNull();
+    await (await moderator(app)).submit(plain.path, 'dismiss');
+    expect(await finder.find()).toMatchObject({ id: plain.bottleId });
   });
 });

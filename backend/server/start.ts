@@ -7,6 +7,7 @@ import { StartupError } from '../platform/errors';
 import { deriveSecrets } from '../platform/secrets';
 import type { Settings } from '../platform/settings';
 import { recordingFailures } from '../status/mail-failure';
+import { finishUpgrade } from './finish-upgrade';
 import { createHttp } from './http';
 import { createJobs } from './jobs';
 import { checkSecretKey } from './secret-key';
@@ -77,6 +78,7 @@ export async function startServer({
 
   try {
     await checkSecretKey(context);
+    await finishUpgrade(context);
     await listen(app, settings);
   } catch (error) {
     await close();

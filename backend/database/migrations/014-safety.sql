@@ -77,6 +77,24 @@ where c.id = conversation_id
     or exists (select from blocks where blocker_id = owner_id and blocked_id = viewer.id)
   );
 
+-- Version 0.1 erased a block with the blocked account, and a report doesn't say whether it came
+-- with one. Former partners were never to meet again, so each report between them stands for one.
+-- It has no date, since the member may never have made it.
+alter table blocks alter column created_at drop not null;
+insert into blocks (blocker_id, blocked_id)
+select reporter_id, target_id
+from reports
+join users reporter on reporter.id = reporter_id and reporter.status <> 'deleted'
+join users target on target.id = target_id and target.status = 'deleted'
+join users latest on latest.mailbox_id = target.mailbox_id
+join standings on standings.user_id = latest.id and standings.deleted_at >= reports.created_at
+where conversation_id is not null
+on conflict do nothing;
+
+-- The rest needs the secret key and the server's rules: see `server/finish-upgrade.ts`.
+alter table installation add column upgrade_pending boolean not null default false;
+update installation set upgrade_pending = true;
+
 -- Anchors a bottle until a moderator has looked at a report of it.
 alter table bottles add column hidden boolean not null default false;
 
