@@ -1,12 +1,13 @@
 import { sql } from 'kysely';
 import type { Context } from '../context/context';
-import { HOUR_MS } from '../platform/calendar';
+import { MINUTE_MS } from '../platform/calendar';
 import { isAddressRefused } from '../platform/mailer';
 
 /** About two days of trying. */
-export const MAIL_ATTEMPTS = 16;
+export const MAIL_ATTEMPTS = 150;
 const FIRST_WAIT_MS = 15_000;
-const LONGEST_WAIT_MS = 4 * HOUR_MS;
+/** Short, since a notice loses its worth with each hour after an outage has ended. */
+const LONGEST_WAIT_MS = 20 * MINUTE_MS;
 
 /** Outlasts the mailer's time-outs, so it only runs out when the node that was sending died. */
 export const CLAIM = sql<Date>`clock_timestamp() + interval '5 minutes'`;
