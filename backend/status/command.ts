@@ -19,9 +19,12 @@ export function statusToken(secrets: Secrets): string {
  */
 export async function printStatus(environment: Environment): Promise<void> {
   const lines = await askServer(readSettings('local', environment));
-  for (const { label, value, needsOperator } of lines) {
-    console.log(`${label}: ${value}${needsOperator ? '  <- needs attention' : ''}`);
-  }
+  const text = lines.map(
+    ({ label, value, needsOperator }) =>
+      `${label}: ${value}${needsOperator ? '  <- needs attention' : ''}`,
+  );
+  // In one write, which a reader such as `head` can't break off.
+  console.log(text.join('\n'));
   if (lines.some(({ needsOperator }) => needsOperator)) process.exitCode = 1;
 }
 

@@ -101,6 +101,10 @@ test(
     expect(await well.exitCode).toBe(0);
     expect(well.output()).toContain('Members: 0\n');
 
+    const piped = launch([BOTTLE, 'status'], same, undefined, ['sh', '-c', '"$@" | head -1', 'sh']);
+    await piped.exitCode;
+    expect(piped.output()).toBe('Members: 0\n');
+
     await smtp.close();
     await askForCode(server.url, 'lea@example.org');
     const unwell = launch([BOTTLE, 'status'], same);
