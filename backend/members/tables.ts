@@ -32,6 +32,7 @@ declare module '../database/tables' {
       language: Generated<Language>;
       verification: Generated<VerificationState>;
       retake: string | null;
+      sanction_waits: Generated<boolean>;
       face_declined: Generated<boolean>;
       trust_score: number;
       status: Generated<MemberStatus>;

@@ -5,10 +5,9 @@ import { transact, type Tx } from '../context/transaction';
 import { spreadBlocks } from '../members/blocks';
 import { linkFormerAccounts } from '../members/former-accounts';
 import { lockMember } from '../members/locks';
-import { accountsOf, lockMailboxes } from '../members/mailboxes';
-import { applyStanding } from '../members/sanctions';
+import { lockMailboxes } from '../members/mailboxes';
 import { mailboxStanding } from '../members/standing';
-import { dropNotices } from '../notices/notices';
+import { applyWaitingSanctions, queueMailboxSanction } from '../members/waiting-sanctions';
 import { setBottleHidden } from '../ocean/availability';
 import { statesUnderage } from '../trust/screening';
 import { declineFace } from '../verification/review';
@@ -29,6 +28,7 @@ export function finishUpgrade(context: Context): Promise<void> {
 
     await linkFormerAccounts(tx);
     for (const memberId of await sharedMailboxes(tx)) await alignMailbox(tx, memberId);
+    await applyWaitingSanctions(tx);
     await hideMinorsBottles(tx);
   });
 }
@@ -44,24 +44,9 @@ async function sharedMailboxes({ db }: Tx): Promise<string[]> {
 async function alignMailbox(tx: Tx, memberId: string): Promise<void> {
   await lockMailboxes(tx, [memberId]);
   await spreadBlocks(tx, memberId);
-  const { face_declined, ...worst } = await mailboxStanding(tx, memberId);
+  const { face_declined, status } = await mailboxStanding(tx, memberId);
   if (face_declined) await declineFace(tx, memberId);
-  if (worst.status === 'active') return;
-
-  const talking = await tx.db
-    .selectFrom('active_members')
-    .select(['user_id', 'partner_id'])
-    .where('user_id', 'in', accountsOf(memberId))
-    .execute();
-  await applyStanding(
-    tx,
-    memberId,
-    worst,
-    ({ status }) => status !== worst.status && status !== 'banned',
-  );
-  for (const { user_id, partner_id } of talking) {
-    await dropNotices(tx, [user_id, partner_id], ['closed']);
-  }
+  if (status !== 'active') await queueMailboxSanction(tx, memberId);
 }
 
 /** Version 0.1 only flagged a stated age. Deciding the case frees or removes the bottle. */

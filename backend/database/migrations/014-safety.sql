@@ -94,6 +94,8 @@ on conflict do nothing;
 -- The rest needs the secret key and the server's rules: see `server/finish-upgrade.ts`.
 alter table installation add column upgrade_pending boolean not null default false;
 update installation set upgrade_pending = true;
+alter table users add column sanction_waits boolean not null default false;
+create index users_sanction_waits on users (id) where sanction_waits;
 
 -- Anchors a bottle until a moderator has looked at a report of it.
 alter table bottles add column hidden boolean not null default false;
