@@ -20,19 +20,27 @@ const ROOM_FOR_ART = 700;
 /** When the Premium of local mode's sample members ends. */
 const ENDLESS_YEAR = '9999';
 
+const COUNTERS = {
+  bottle_quota: 'bottlesLeft',
+  pickup_quota: 'pickupsLeft',
+  find_limit: 'findsLeft',
+} as const;
+
 interface PitchProps {
   isPremium: boolean;
   subscription: Subscription | null;
   reason?: PremiumReason;
 }
 
-/** Why the screen opened, or how the member's subscription stands. */
+/** The limit that opened the screen, or how the member's subscription stands. */
 export function Pitch({ isPremium, subscription, reason }: PitchProps): ReactElement {
   const { t } = useTranslation('premium');
   const quota = useAppSelector(selectQuota);
   const isOnSale = useAppSelector(selectPremiumOnSale);
   const { height } = useWindowDimensions();
-  const kind = reason === 'bottle_quota' ? 'bottles' : 'pickups';
+  // The limit may have refilled since the screen opened.
+  const limit = reason && quota?.[COUNTERS[reason]] === 0 ? reason : undefined;
+  const kind = limit === 'bottle_quota' ? 'bottles' : 'pickups';
 
   function describePlan(): string {
     if (!subscription) return isOnSale ? t('promise') : t('freePlan', { ...FREE_PLAN });
@@ -56,10 +64,10 @@ export function Pitch({ isPremium, subscription, reason }: PitchProps): ReactEle
         </View>
       )}
       <Text role="heading" variant="heading" centred>
-        {t(isPremium ? 'owned' : `headline.${reason ?? (isOnSale ? 'offer' : 'free')}`)}
+        {t(isPremium ? 'owned' : `headline.${limit ?? (isOnSale ? 'offer' : 'free')}`)}
       </Text>
       <Text centred colour="hint">
-        {reason && quota && !isPremium ? (
+        {limit && quota && !isPremium ? (
           <>
             <Refill kind={kind} at={quota[`${kind}RefillAt`]} />
             {isOnSale && ` ${t(`sooner.${kind}`)}`}

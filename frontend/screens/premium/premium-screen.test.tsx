@@ -50,6 +50,15 @@ test('says why it opened, and when the quota refills', async () => {
   expect(screen.getByText(/next free bottle comes in 12 days/)).toBeTruthy();
 });
 
+test.each(['bottle_quota', 'pickup_quota', 'find_limit'])(
+  'says nothing of %s once it has refilled',
+  async (reason) => {
+    await open({ params: { reason } });
+    expect(screen.getByText('Give chance more chances')).toBeTruthy();
+    expect(screen.queryByText(/comes in|search again/)).toBeNull();
+  },
+);
+
 test('a cancelled purchase sends nothing and shows no error', async () => {
   storeThat({ purchase: async () => null });
   const { server } = await open();
