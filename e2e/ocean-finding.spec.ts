@@ -250,6 +250,16 @@ test('with nothing new, a bottle is marked as seen before and the watch is offer
   expect((await finder.me()).watching).toBe(false);
 });
 
+test('a double tap turns the watch on, and not off again', async ({ app, openApp }) => {
+  const member = await app.member();
+  const page = await openApp(member);
+  await button(page, 'Find a bottle').click();
+  await expect(page.getByText('No bottles drifting right now, try later')).toBeVisible();
+  await button(page, 'Tell me when a bottle drifts by').dblclick({ delay: 100 });
+  await expect(button(page, 'Stop telling me')).toHaveAttribute('aria-busy', 'false');
+  expect((await member.me()).watching).toBe(true);
+});
+
 test('a returning member’s start asks for each answer once', async ({ adrift, openApp }) => {
   const page = await openApp(adrift.author);
   await expect(page.getByText('Nothing new in the sea')).toBeVisible();

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDoubleTapGuard } from '../../components/use-double-tap-guard';
 import { describeFailure } from '../../i18n/describe-failure';
 import { useSetRevealMutation } from '../../store/conversation-actions';
 import { useAppDispatch } from '../../store/hooks';
@@ -10,17 +10,13 @@ interface Reveal {
   set: (requested: boolean) => void;
 }
 
-/** The answer can come between two taps, and the second would meet the button's opposite. */
-const DOUBLE_TAP_MS = 500;
-
 export function useReveal(conversationId: string): Reveal {
   const dispatch = useAppDispatch();
   const [setReveal, { isLoading }] = useSetRevealMutation();
-  const [justTapped, setJustTapped] = useState(false);
+  const { justTapped, noteTap } = useDoubleTapGuard();
 
   async function set(requested: boolean): Promise<void> {
-    setJustTapped(true);
-    setTimeout(() => setJustTapped(false), DOUBLE_TAP_MS);
+    noteTap();
     const failure = failureOf((await setReveal({ conversationId, requested })).error);
     if (failure) dispatch(toastShown(describeFailure(failure)));
   }

@@ -2,6 +2,7 @@ import type { Me } from '@bottle/protocol/me';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LinkButton } from '../../components/link-button';
+import { useDoubleTapGuard } from '../../components/use-double-tap-guard';
 import { describeFailure } from '../../i18n/describe-failure';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { useSetWatchingMutation } from '../../store/ocean-mutations';
@@ -21,11 +22,14 @@ export function WatchCard({ me, hasNew, brief }: WatchCardProps): ReactElement {
   const { t } = useTranslation('ocean');
   const dispatch = useAppDispatch();
   const searched = useAppSelector(({ ocean }) => ocean.search === 'empty');
-  const [setWatching, { isLoading: busy }] = useSetWatchingMutation();
+  const [setWatching, { isLoading }] = useSetWatchingMutation();
+  const { justTapped, noteTap } = useDoubleTapGuard();
+  const busy = isLoading || justTapped;
   const { watching } = me;
 
   async function toggle(): Promise<void> {
     if (busy) return;
+    noteTap();
     const failure = failureOf((await setWatching(!watching)).error);
     if (failure) dispatch(toastShown(describeFailure(failure)));
   }
