@@ -37,11 +37,11 @@ export const ocean: Catalogue<typeof en.ocean> = {
     nothingNew: 'Nichts Neues im Meer',
   },
   watch: {
-    start: 'Melden, wenn eine kommt',
+    start: 'Sag mir, wenn eine kommt',
     on: 'Wir melden uns, wenn eine Flasche vorbeitreibt.',
     arrived: 'Eine Flasche treibt vorbei',
-    stillOn: 'Wir melden dir auch die nächste.',
-    stop: 'Nicht mehr melden',
+    stillOn: 'Wir melden uns auch bei der nächsten.',
+    stop: 'Nicht mehr informieren',
   },
   limit: {
     findsLeft_one: 'Heute noch {{count}} Flasche zum Lesen',
