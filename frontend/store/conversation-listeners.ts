@@ -1,6 +1,4 @@
-import { createSelector, isAnyOf } from '@reduxjs/toolkit';
-import { isAnswerLost } from '../api/failure';
-import { retryDelay } from '../chat/backoff';
+import { createSelector } from '@reduxjs/toolkit';
 import { readSavedThread, saveThread, type SavedThread } from '../chat/saved-thread';
 import { afterEvent } from '../chat/summary';
 import { lastUnbrokenSeq } from '../chat/thread';
@@ -16,7 +14,7 @@ import { selectCurrentId, selectThread } from './conversation-selectors';
 import { isServerEvent, sessionStarted } from './events';
 import { historyApi, refreshHistory, removeListed, selectListed, updateListed } from './history';
 import { selectMe } from './me';
-import { selectIsConnected } from './session';
+import { retryWhenLost } from './refetch-timers';
 import type { Listen, RootState } from './store';
 import { threadApi } from './thread';
 
@@ -35,13 +33,16 @@ const changesSummary = isServerEvent(
   'partner.left',
   'conversation.closed',
 );
-const fails = isAnyOf(conversation.matchRejected, catchUp.matchRejected, history.matchRejected);
 
 export function conversationListeners(listen: Listen): void {
   keepOnDevice(listen);
   followCurrent(listen);
   keepUpToDate(listen);
-  retryFailures(listen);
+  for (const query of [conversation, catchUp, history]) {
+    retryWhenLost(listen, query, (dispatch) =>
+      dispatch(historyApi.util.invalidateTags(['Conversation', 'History'])),
+    );
+  }
 }
 
 const selectSaved: (state: RootState) => SavedThread | null = createSelector(
@@ -169,23 +170,5 @@ function keepUpToDate(listen: Listen): void {
   listen({
     actionCreator: conversationDeleted,
     effect: ({ payload: id }, { dispatch }) => dispatch(removeListed(id)),
-  });
-}
-
-function retryFailures(listen: Listen): void {
-  let failures = 0;
-
-  listen({ matcher: isServerEvent('ready'), effect: () => void (failures = 0) });
-  listen({
-    matcher: fails,
-    async effect({ payload: failure }, { cancelActiveListeners, delay, dispatch, getState }) {
-      if (!failure || !isAnswerLost(failure)) return;
-      cancelActiveListeners();
-      await delay(retryDelay(failures));
-      failures += 1;
-      // While the socket is down, its next `ready` is the retry.
-      if (!selectIsConnected(getState())) return;
-      dispatch(historyApi.util.invalidateTags(['Conversation', 'History']));
-    },
   });
 }

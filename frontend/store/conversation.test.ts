@@ -1,6 +1,6 @@
 import { CARD, CONVERSATION_ID, createChatEmitter } from '../chat/testing/chat-emitter';
 import { pass, startChat } from '../chat/testing/start-chat';
-import { refusal } from '../testing/fake-server';
+import { offline, refusal } from '../testing/fake-server';
 import { settle } from '../testing/test-app';
 import { conversationEnded, draftChanged } from './conversation';
 import { actionsApi } from './conversation-actions';
@@ -28,6 +28,26 @@ describe('catching up', () => {
 
     expect(app.shown()).toEqual(['still there?']);
     expect(app.summary()).toMatchObject({ messageCount: 1, reveal: 'asked' });
+  });
+
+  test('a summary whose answer is lost is asked for until it comes, and then no more', async () => {
+    const chat = createChatEmitter();
+    const app = await startChat(chat);
+    const answer = app.server.routes[SUMMARY];
+    chat.network.cut();
+    chat.partner.write('still there?');
+    app.server.routes[SUMMARY] = offline;
+    chat.network.restore();
+    await pass(3_000);
+    expect(app.shown()).toEqual([]);
+
+    Object.assign(app.server.routes, { [SUMMARY]: answer });
+    await pass(15_000);
+    expect(app.shown()).toEqual(['still there?']);
+
+    const calls = app.server.callsTo(SUMMARY).length;
+    await pass(60_000);
+    expect(app.server.callsTo(SUMMARY)).toHaveLength(calls);
   });
 
   test.each([99, 100, 101, 350])('a gap of %i messages is filled', async (gap) => {

@@ -1,9 +1,9 @@
-import { isFulfilled } from '@reduxjs/toolkit';
-import { isAnswerLost } from '../api/failure';
+import { isFulfilled, type UnknownAction } from '@reduxjs/toolkit';
+import { isAnswerLost, type Failure } from '../api/failure';
 import { retryDelay } from '../chat/backoff';
 import { refetch } from './refetch';
 import type { Query } from './server';
-import type { Listen } from './store';
+import type { AppDispatch, Listen } from './store';
 
 /** `setTimeout` overflows after 24 days. */
 const LONGEST_WAIT_MS = 86_400_000;
@@ -32,19 +32,40 @@ export function refetchWhenDue<Answer>(
     },
   });
 
-  let failures = 0;
+  retryWhenLost(listen, query, refetch(query));
+}
+
+type Settled = UnknownAction & { meta: { arg: { queryCacheKey: string } } };
+
+interface Outcomes {
+  matchFulfilled: (action: unknown) => action is Settled;
+  matchRejected: (action: unknown) => action is Settled & { payload?: Failure };
+}
+
+/** Runs `retry` after each lost answer to a query, ever more slowly until one arrives. */
+export function retryWhenLost(
+  listen: Listen,
+  { matchFulfilled, matchRejected }: Outcomes,
+  retry: (dispatch: AppDispatch) => unknown,
+): void {
+  const failures = new Map<string, number>();
+
   listen({
-    predicate: (action) => query.matchFulfilled(action) || query.matchRejected(action),
+    predicate: (action): action is Settled => matchFulfilled(action) || matchRejected(action),
     async effect(action, { cancelActiveListeners, dispatch, signal, extra }) {
-      if (!query.matchRejected(action)) {
-        failures = 0;
-        return cancelActiveListeners();
+      const key = action.meta.arg.queryCacheKey;
+      if (!matchRejected(action)) {
+        failures.delete(key);
+        if (failures.size === 0) cancelActiveListeners();
+        return;
       }
       // While the socket is down, its next `ready` is the retry.
       const failure = action.payload;
       if (!failure || !isAnswerLost(failure) || extra.socket.status() !== 'ready') return;
       cancelActiveListeners();
-      if (await elapses(retryDelay(failures++), signal)) void dispatch(refetch(query));
+      const earlier = failures.get(key) ?? 0;
+      failures.set(key, earlier + 1);
+      if (await elapses(retryDelay(earlier), signal)) retry(dispatch);
     },
   });
 }
