@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { onWrittenElsewhere } from './other-windows';
 
 /** JSON values by key. Nothing secret goes here. */
 export interface KeyValueStorage {
@@ -10,6 +11,8 @@ export interface KeyValueStorage {
 export interface MemberStorage extends KeyValueStorage {
   /** Removes every value, and drops the writes of work that is still under way. */
   erase(): Promise<void>;
+  /** Calls back with what other windows of this session set. */
+  follow<Value>(key: string, listener: (value: Value) => void, until: AbortSignal): void;
 }
 
 function createStorage(prefix: string): MemberStorage {
@@ -24,6 +27,8 @@ function createStorage(prefix: string): MemberStorage {
       if (!erased) await AsyncStorage.setItem(prefix + key, JSON.stringify(value));
     },
     remove: (key) => AsyncStorage.removeItem(prefix + key),
+    follow: (key, listener, until) =>
+      onWrittenElsewhere(prefix + key, (json) => listener(JSON.parse(json)), until),
     async erase() {
       erased = true;
       const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));

@@ -48,6 +48,13 @@ export function retireToken(token: string): Promise<void> {
   return editRetired((tokens) => [...tokens, token]);
 }
 
+/** A phone has no other window to sign out in. */
+export function onRetiredElsewhere(
+  _token: string,
+  _listener: () => void,
+  _until: AbortSignal,
+): void {}
+
 export function dropRetiredToken(token: string): Promise<void> {
   return editRetired((tokens) => tokens.filter((retired) => retired !== token));
 }

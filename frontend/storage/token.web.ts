@@ -1,3 +1,5 @@
+import { onWrittenElsewhere } from './other-windows';
+
 const KEY = 'bottle.token';
 /** A key each, so that two windows can't overwrite one another's. */
 const RETIRED_PREFIX = 'bottle.retired.';
@@ -30,6 +32,10 @@ export async function readRetiredTokens(): Promise<string[]> {
 
 export async function retireToken(token: string): Promise<void> {
   localStorage.setItem(RETIRED_PREFIX + token, '');
+}
+
+export function onRetiredElsewhere(token: string, listener: () => void, until: AbortSignal): void {
+  onWrittenElsewhere(RETIRED_PREFIX + token, listener, until);
 }
 
 export async function dropRetiredToken(token: string): Promise<void> {

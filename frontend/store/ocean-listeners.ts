@@ -1,7 +1,8 @@
+import { isAnyOf } from '@reduxjs/toolkit';
 import { i18n } from '../i18n/i18n';
 import { sessionStarted } from './events';
 import { selectMe } from './me';
-import { oceanRestored, type SavedOcean } from './ocean';
+import { draftChangedElsewhere, oceanRestored, type Draft, type SavedOcean } from './ocean';
 import { oceanApi, selectOwnBottles } from './ocean-queries';
 import { refetchWhenDue } from './refetch-timers';
 import { keepOnDevice } from './saved-query';
@@ -32,10 +33,16 @@ export function oceanListeners(listen: Listen): void {
   });
 }
 
+const comesFromStorage = isAnyOf(oceanRestored, draftChangedElsewhere);
+
 function rememberOcean(listen: Listen): void {
   listen({
     actionCreator: sessionStarted,
     async effect(_, { dispatch, extra }) {
+      // Else a second window would still offer to throw a text that has left.
+      const adopt = (draft: Draft) => dispatch(draftChangedElsewhere(draft));
+      extra.storage.follow('ocean.draft', adopt, extra.lifetime);
+
       const read = <Key extends keyof SavedOcean>(key: Key) =>
         extra.storage.get<SavedOcean[Key]>(`ocean.${key}`).catch(() => null);
       const [draft, introduced, endingSeen] = await Promise.all([
@@ -56,7 +63,7 @@ function rememberOcean(listen: Listen): void {
   for (const key of ['draft', 'introduced', 'endingSeen'] as const) {
     listen({
       predicate: (action, state, before) =>
-        state.ocean[key] !== before.ocean[key] && !oceanRestored.match(action),
+        state.ocean[key] !== before.ocean[key] && !comesFromStorage(action),
       effect: (_, { getState, extra }) => extra.storage.set(`ocean.${key}`, getState().ocean[key]),
     });
   }

@@ -67,6 +67,11 @@ export const oceanSlice = createSlice({
       ...payload,
       draft: state.draft.text === '' ? payload.draft : state.draft,
     }),
+    draftChangedElsewhere(state, { payload }: PayloadAction<Draft>) {
+      // Each window hears of a throw's end from the server, and needs the attempt to show it.
+      const endsThrow = !payload.attempt && ['', state.draft.text].includes(payload.text);
+      if (!state.draft.attempt || !endsThrow) state.draft = payload;
+    },
     draftEdited(state, { payload }: PayloadAction<string>) {
       state.draft.text = payload;
     },
@@ -111,6 +116,7 @@ export const oceanSlice = createSlice({
 
 export const {
   oceanRestored,
+  draftChangedElsewhere,
   draftEdited,
   throwAttempted,
   throwConfirmed,

@@ -2,7 +2,7 @@ import type { Sanction } from '@bottle/protocol/errors';
 import type { Http } from '../api/http';
 import type { ServerClock } from '../api/server-clock';
 import type { ChatSocket } from '../chat/socket';
-import type { KeyValueStorage } from '../storage/storage';
+import type { MemberStorage } from '../storage/storage';
 import type { SignOuts } from './sign-outs';
 
 export interface Suspension extends Sanction {
@@ -35,7 +35,7 @@ export interface Account {
 export interface Services {
   http: Http;
   socket: ChatSocket;
-  storage: KeyValueStorage;
+  storage: MemberStorage;
   clock: ServerClock;
   account: Account;
   signOuts: SignOuts;

@@ -7,7 +7,7 @@ import { describeFailure } from '../i18n/describe-failure';
 import { i18n } from '../i18n/i18n';
 import { clearCache } from '../pictures/clear-cache';
 import { createMemberStorage } from '../storage/storage';
-import { forgetToken, readToken, saveToken } from '../storage/token';
+import { forgetToken, onRetiredElsewhere, readToken, saveToken } from '../storage/token';
 import { serverEvent, sessionStarted, socketChanged } from './events';
 import { meApi, selectConfig } from './me';
 import type { SignInOptions, SignOutNotice, Services, Suspension } from './services';
@@ -118,6 +118,8 @@ export async function startSessions({ fetch, transport }: Network): Promise<Sess
     });
 
     signal.addEventListener('abort', socket.stop);
+    // Offline, the server can't tell this window that another has signed out.
+    if (token) onRetiredElsewhere(token, () => void replace({ token: null }), signal);
     socket.onEvent((event) => store.dispatch(serverEvent(event)));
     socket.onStatus((status) => store.dispatch(socketChanged(status)));
     if (config)
