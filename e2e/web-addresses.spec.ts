@@ -65,6 +65,11 @@ test('the legal pages need no account, and the API keeps its own addresses', asy
   ).toBeVisible();
   expect((await app.client().get('/conversations')).code).toBe('unauthenticated');
   expect((await app.client().get('/nowhere')).code).toBe('not_found');
+
+  const landing = async (path) =>
+    (await fetch(app.url + path, { headers: { accept: 'text/html' } })).url;
+  expect(await landing('/History/')).toBe(`${app.url}/history`);
+  expect(await landing('/nowhere')).toBe(`${app.url}/`);
 });
 
 for (const session of ['none', 'one that has ended']) {

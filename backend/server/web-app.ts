@@ -26,5 +26,11 @@ export const webApp: Topic = {
     for (const path of APP_PATHS.filter((path) => path !== '/')) {
       app.get(path, { schema: { hide: true } }, (_, reply) => reply.sendFile('index.html'));
     }
+    // A mistyped address leads a browser into the app. Any other caller gets the API's refusal.
+    app.get('/*', { schema: { hide: true } }, ({ headers, url }, reply) => {
+      if (!headers.accept?.includes('text/html')) return reply.callNotFound();
+      const meant = /^\/[a-z-]*/.exec(url.toLowerCase())?.[0];
+      return reply.redirect(APP_PATHS.find((path) => path === meant) ?? '/');
+    });
   },
 };
