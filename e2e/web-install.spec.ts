@@ -60,7 +60,7 @@ test('the service worker keeps and answers only the app’s own files', async ({
   await page.goto('/conversation');
   await expect(input(page)).toBeVisible();
 
-  for (const path of ['/me', '/conversations', '/health', '/moderation', '/mail/unsubscribe']) {
+  for (const path of ['/me', '/conversations', '/health', '/moderation', '/mail/unsubscribe/x']) {
     expect((await page.goto(path)).fromServiceWorker(), path).toBe(false);
   }
   const kept = await page.evaluate(async () => {
