@@ -160,3 +160,18 @@ test('the tab and the title count what waits, until it is read', async ({ app, o
   await expect(page).toHaveTitle('(1) Bottle');
   await partner.close();
 });
+
+test('a screen that opened as a reload began doesn’t lead out of the app', async ({
+  app,
+  openApp,
+}) => {
+  const page = await openApp(await app.member());
+  await expect(button(page, 'Find a bottle')).toBeVisible();
+  await page.evaluate(() => history.replaceState({ depth: 1 }, ''));
+  await page.reload();
+
+  await button(page, 'Your bottles').click();
+  await expect(page).toHaveURL('/my-bottles');
+  await page.goBack();
+  await expect(button(page, 'Find a bottle')).toBeVisible();
+});

@@ -16,7 +16,12 @@ interface Entry {
   destination?: string;
 }
 
-const entry = (): Entry => ({ depth: 0, ...history.state });
+/** An entry pushed as a reload begins takes the place of the one before, and so claims a step too many. */
+function entry(): Entry {
+  const saved: Entry = { depth: 0, ...history.state };
+  const entriesBefore = window.navigation?.currentEntry?.index ?? Infinity;
+  return { ...saved, depth: Math.min(saved.depth, entriesBefore) };
+}
 
 let { depth, destination } = entry();
 let address = location.pathname;
