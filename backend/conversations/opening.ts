@@ -12,13 +12,8 @@ export async function openBottle(tx: Tx, hold: Hold): Promise<string> {
   const { authorId } = await readFind(tx, hold);
   await lockWithPartners(tx, [finderId, authorId]);
 
-  const earlier = await tx.db
-    .selectFrom('conversations')
-    .select('id')
-    .where('bottle_id', '=', bottleId)
-    .where('user_b', '=', finderId)
-    .executeTakeFirst();
-  if (earlier) return earlier.id;
+  const earlier = await conversationOpenedFrom(tx, hold);
+  if (earlier) return earlier;
 
   await refuseIfTalking(tx, finderId);
   await lockBottlesOf(tx, [finderId, authorId]);
@@ -65,4 +60,18 @@ async function startConversation(tx: Tx, pairing: Pairing): Promise<string> {
 
 function randomAlias(): string {
   return `Wave #${randomInt(1000, 10_000)}`;
+}
+
+/** The id of the conversation that this finder opened from this bottle, if they did. */
+export async function conversationOpenedFrom(
+  { db }: Tx,
+  { bottleId, finderId }: Hold,
+): Promise<string | undefined> {
+  const opened = await db
+    .selectFrom('conversations')
+    .select('id')
+    .where('bottle_id', '=', bottleId)
+    .where('user_b', '=', finderId)
+    .executeTakeFirst();
+  return opened?.id;
 }

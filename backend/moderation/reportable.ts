@@ -3,6 +3,7 @@ import type { ReportRequest } from '@bottle/protocol/reports';
 import type { Evidence } from '../cases/tables';
 import type { Tx } from '../context/transaction';
 import { closeConversation } from '../conversations/closing';
+import { conversationOpenedFrom } from '../conversations/opening';
 import { ownConversation, type Participant } from '../conversations/sides';
 import { isReportable } from '../conversations/views';
 import { lockBottlesOf } from '../ocean/availability';
@@ -48,14 +49,9 @@ async function foundBottle(tx: Tx, hold: Hold): Promise<Reportable> {
     evidence: { source: 'bottle', text, bottleId },
     inTime: tx.now < daysAfter(foundAt, REPORT_WINDOW_DAYS),
     async leave() {
-      const opened = await tx.db
-        .selectFrom('conversations')
-        .select('id as conversationId')
-        .where('bottle_id', '=', bottleId)
-        .where('user_b', '=', finderId)
-        .executeTakeFirst();
-      if (opened)
-        await closeConversation(tx, { ...opened, memberId: finderId, reason: 'reported' });
+      const conversationId = await conversationOpenedFrom(tx, { bottleId, finderId });
+      if (conversationId)
+        await closeConversation(tx, { conversationId, memberId: finderId, reason: 'reported' });
       await lockBottlesOf(tx, [finderId, authorId]);
       await markReported(tx, hold);
     },
