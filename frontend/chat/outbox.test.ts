@@ -1,5 +1,5 @@
-import { draftChanged, messageDiscarded } from '../store/conversation';
-import { selectDraft } from '../store/conversation-selectors';
+import { draftChanged, messageDiscarded } from '../store/conversation/slice';
+import { selectDraft } from '../store/conversation/selectors';
 import { settle } from '../testing/test-app';
 import { CONVERSATION_ID, createChatEmitter } from './testing/chat-emitter';
 import { pass, startChat } from './testing/start-chat';

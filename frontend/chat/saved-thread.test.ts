@@ -1,5 +1,5 @@
 import { createMemberStorage } from '../storage/storage';
-import { selectDraft } from '../store/conversation-selectors';
+import { selectDraft } from '../store/conversation/selectors';
 import { TOKEN } from '../testing/test-app';
 import { CONVERSATION_ID as conversationId, createChatEmitter } from './testing/chat-emitter';
 import { startChat } from './testing/start-chat';

@@ -2,8 +2,8 @@ import { MESSAGES_KEPT_DAYS, STANDING_KEPT_DAYS } from '@bottle/protocol/retenti
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../store/hooks';
-import { selectMe } from '../store/me';
-import { useDeleteAccountMutation } from '../store/privacy';
+import { selectMe } from '../store/session/me';
+import { useDeleteAccountMutation } from '../store/account/privacy';
 import { failureOf } from '../store/server';
 import { ConfirmWindow } from './confirm-window';
 

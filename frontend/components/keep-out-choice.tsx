@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { bottleThatWouldDrift } from '../chat/summary';
-import { selectSummary } from '../store/conversation-api';
+import { selectSummary } from '../store/conversation/queries';
 import { useAppSelector, useServerClock } from '../store/hooks';
 import { Choice } from './choice';
 

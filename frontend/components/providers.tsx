@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Provider } from 'react-redux';
 import { ClockContext } from '../store/hooks';
-import type { Runtime } from '../store/session-manager';
+import type { Runtime } from '../store/session/manager';
 import { InputRoot } from './input-root';
 import { Toast } from './toast';
 import { WindowHost } from './window-host';

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppDispatch } from '../store/hooks';
-import { signOut } from '../store/session';
+import { signOut } from '../store/session/slice';
 import { DeleteAccountWindow } from './delete-account-window';
 import { LinkButton } from './link-button';
 import { MenuWindow } from './menu-window';

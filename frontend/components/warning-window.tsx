@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../store/hooks';
-import { selectConfig, selectMe } from '../store/me';
-import { useReadWarningMutation, useWarningsQuery } from '../store/warnings';
+import { selectConfig, selectMe } from '../store/session/me';
+import { useReadWarningMutation, useWarningsQuery } from '../store/session/warnings';
 import { Button } from './button';
 import { Notice } from './notice';
 import { Text } from './text';

@@ -1,5 +1,5 @@
 import { SCREEN_PATHS } from '@bottle/protocol/wire';
-import type { Stage } from '../store/stage';
+import type { Stage } from '../store/session/stage';
 
 // A phone has no address bar, and its Back button needs no history.
 

@@ -6,7 +6,7 @@ import { useEffect } from 'react';
 import { addressOf, memberScreensAt } from '../routes/addresses';
 import { backHandlers, watchBackHandlers } from '../routes/back-handlers';
 import { navigationRef } from '../routes/navigation-ref';
-import type { Stage } from '../store/stage';
+import type { Stage } from '../store/session/stage';
 
 /** What the browser keeps with each entry, through a reload too. */
 interface Entry {

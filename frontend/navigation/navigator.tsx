@@ -15,7 +15,7 @@ import { SignInScreen } from '../screens/sign-in/sign-in-screen';
 import { StartingScreen } from '../screens/starting/starting-screen';
 import { WelcomeScreen } from '../screens/welcome/welcome-screen';
 import { useAppSelector } from '../store/hooks';
-import { selectStage, type Stage } from '../store/stage';
+import { selectStage, type Stage } from '../store/session/stage';
 import { useTheme } from '../theme/theme';
 import { currentAddress, useBrowserHistory } from './browser-history';
 import { prefetchMemberScreens } from './lazy-screen';

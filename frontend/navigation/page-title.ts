@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { selectWaitingCount } from '../store/conversation-waiting';
+import { selectWaitingCount } from '../store/conversation/waiting';
 import { useAppSelector } from '../store/hooks';
 
 /** Counts what waits in the browser's tab. It names nobody, since browsers keep titles in their history. */

@@ -6,7 +6,7 @@ import { Column } from '../components/column';
 import { Text } from '../components/text';
 import { Touchable } from '../components/touchable';
 import type { TabRoutes } from '../routes/routes';
-import { selectWaitingCount } from '../store/conversation-waiting';
+import { selectWaitingCount } from '../store/conversation/waiting';
 import { useAppSelector } from '../store/hooks';
 import { TAB_TEXT_SCALE } from '../theme/large-text';
 import { CONTROL_HEIGHT, SPACE } from '../theme/measures';

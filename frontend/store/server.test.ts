@@ -8,8 +8,8 @@ import {
 import { createMemberStorage } from '../storage/storage';
 import { offline } from '../testing/fake-server';
 import { aMember, settle, startApp, TOKEN } from '../testing/test-app';
-import { refreshMe, selectMe } from './me';
-import { selectOwnBottles } from './ocean-queries';
+import { refreshMe, selectMe } from './session/me';
+import { selectOwnBottles } from './ocean/queries';
 
 const KEPT = ['GET /me', 'GET /ocean', 'GET /bottles/mine'];
 

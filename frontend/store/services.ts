@@ -3,7 +3,7 @@ import type { Http } from '../api/http';
 import type { ServerClock } from '../api/server-clock';
 import type { ChatSocket } from '../chat/socket';
 import type { MemberStorage } from '../storage/storage';
-import type { SignOuts } from './sign-outs';
+import type { SignOuts } from './session/sign-outs';
 
 export interface Suspension extends Sanction {
   status: 'suspended' | 'banned';

@@ -8,20 +8,20 @@ import {
   type TypedStartListening,
   type UnknownAction,
 } from '@reduxjs/toolkit';
-import { conversationSlice } from './conversation';
-import { conversationListeners } from './conversation-listeners';
-import { meListeners } from './me-listeners';
-import { oceanSlice } from './ocean';
-import { oceanListeners } from './ocean-listeners';
-import { outboxListeners } from './outbox-listeners';
-import { readingListeners } from './reading';
-import { backgroundListeners } from './resume';
+import { conversationSlice } from './conversation/slice';
+import { conversationListeners } from './conversation/listeners';
+import { meListeners } from './session/me-listeners';
+import { oceanSlice } from './ocean/slice';
+import { oceanListeners } from './ocean/listeners';
+import { outboxListeners } from './conversation/outbox-listeners';
+import { readingListeners } from './conversation/reading';
+import { backgroundListeners } from './session/resume';
 import { server } from './server';
 import { serverListeners } from './server-listeners';
 import type { Services } from './services';
-import { sessionSlice } from './session';
-import { sessionListeners } from './session-listeners';
-import { settingsListeners } from './settings-listeners';
+import { sessionSlice } from './session/slice';
+import { sessionListeners } from './session/listeners';
+import { settingsListeners } from './account/settings-listeners';
 import { toastSlice } from './toast';
 
 const reducer = combineReducers({

@@ -2,7 +2,7 @@ import type { Me } from '@bottle/protocol/me';
 import { setImmediate } from 'node:timers/promises';
 import type { Transport } from '../chat/transport';
 import { saveToken } from '../storage/token';
-import { startSessions, type SessionManager } from '../store/session-manager';
+import { startSessions, type SessionManager } from '../store/session/manager';
 import { createFakeLinks } from './fake-links';
 import { createFakeServer, type Answer } from './fake-server';
 

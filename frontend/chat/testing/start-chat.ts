@@ -1,8 +1,8 @@
-import { messageWritten } from '../../store/conversation';
-import { selectConversation, selectThread } from '../../store/conversation-selectors';
-import { selectWaiting, selectWaitingCount } from '../../store/conversation-waiting';
+import { messageWritten } from '../../store/conversation/slice';
+import { selectConversation, selectThread } from '../../store/conversation/selectors';
+import { selectWaiting, selectWaitingCount } from '../../store/conversation/waiting';
 import { appResumed } from '../../store/events';
-import { markRead } from '../../store/reading';
+import { markRead } from '../../store/conversation/reading';
 import { settle, startApp } from '../../testing/test-app';
 import { buildTimeline } from '../timeline';
 import { CONVERSATION_ID, type createChatEmitter } from './chat-emitter';

@@ -1,7 +1,7 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { selectStage } from '../../store/stage';
+import { selectStage } from '../../store/session/stage';
 import { offline, refusal } from '../../testing/fake-server';
 import { keychain } from '../../testing/keychain';
 import { renderScreen } from '../../testing/render';

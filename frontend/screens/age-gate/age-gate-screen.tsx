@@ -10,7 +10,7 @@ import { StopJoiningLink } from '../../components/stop-joining-link';
 import { TopBar } from '../../components/top-bar';
 import { useServerClock } from '../../store/hooks';
 import { failureOf } from '../../store/server';
-import { useSaveBirthDateMutation } from '../../store/sign-in';
+import { useSaveBirthDateMutation } from '../../store/account/sign-in';
 import { isPossibleBirthDate, looksUnderage, spellOut, toDay, type Day } from './birth-date';
 import { BirthDateInput } from './birth-date-input';
 

@@ -5,7 +5,7 @@ import { Button } from '../../components/button';
 import { Screen } from '../../components/screen';
 import { EmptyState } from '../../components/states';
 import { useAppDispatch } from '../../store/hooks';
-import { underageAcknowledged } from '../../store/session';
+import { underageAcknowledged } from '../../store/session/slice';
 
 export function UnderageScreen(): ReactElement {
   const { t } = useTranslation(['signIn', 'common']);

@@ -2,7 +2,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from '../../components/text';
 import { useAppSelector } from '../../store/hooks';
-import { selectIsConnected } from '../../store/session';
+import { selectIsConnected } from '../../store/session/slice';
 import { PINNED_TEXT_SCALE } from '../../theme/large-text';
 import { SPACE } from '../../theme/measures';
 import { themedStyles } from '../../theme/theme';

@@ -3,7 +3,7 @@ import { Linking } from 'react-native';
 import { moveAppTo } from '../../chat/testing/app-state';
 import { CARD, createChatEmitter } from '../../chat/testing/chat-emitter';
 import '../../chat/testing/list-layout';
-import { selectWaiting } from '../../store/conversation-waiting';
+import { selectWaiting } from '../../store/conversation/waiting';
 import { appResumed } from '../../store/events';
 import { renderScreen } from '../../testing/render';
 import { TOKEN } from '../../testing/test-app';

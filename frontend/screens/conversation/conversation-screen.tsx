@@ -3,13 +3,13 @@ import { Screen } from '../../components/screen';
 import { ErrorState, LoadingState } from '../../components/states';
 import { TopBar } from '../../components/top-bar';
 import type { ScreenProps } from '../../routes/routes';
-import { useConversationQuery } from '../../store/conversation-api';
-import { selectConversation } from '../../store/conversation-selectors';
-import { selectLatestConversationId } from '../../store/conversation-waiting';
-import { useHistoryInfiniteQuery } from '../../store/history';
+import { useConversationQuery } from '../../store/conversation/queries';
+import { selectConversation } from '../../store/conversation/selectors';
+import { selectLatestConversationId } from '../../store/conversation/waiting';
+import { useHistoryInfiniteQuery } from '../../store/conversation/history';
 import { useAppSelector } from '../../store/hooks';
 import { failureOf } from '../../store/server';
-import { useCatchUpQuery } from '../../store/thread';
+import { useCatchUpQuery } from '../../store/conversation/thread';
 import { ConversationView } from './conversation-view';
 
 /** Without an id, as from a mail's link, it shows the active conversation or else the latest. */

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { partnerName } from '../../chat/summary';
 import { MenuWindow, type MenuItem } from '../../components/menu-window';
 import { ReportWindow } from '../../components/report-window';
-import { cardSeen } from '../../store/conversation';
+import { cardSeen } from '../../store/conversation/slice';
 import { useAppDispatch } from '../../store/hooks';
 import { LeaveWindow } from './leave-window';
 import { RevealCardWindow } from './reveal-card-window';

@@ -5,7 +5,7 @@ import { ErrorText } from '../../components/error-text';
 import { KeepOutChoice } from '../../components/keep-out-choice';
 import { Text } from '../../components/text';
 import { Window } from '../../components/window';
-import { useLeaveMutation } from '../../store/conversation-actions';
+import { useLeaveMutation } from '../../store/conversation/actions';
 import { failureOf } from '../../store/server';
 
 interface LeaveWindowProps {

@@ -16,7 +16,7 @@ import { Column } from '../../components/column';
 import { ErrorText } from '../../components/error-text';
 import { LinkButton } from '../../components/link-button';
 import { Text } from '../../components/text';
-import { messageDiscarded, messageTakenBack } from '../../store/conversation';
+import { messageDiscarded, messageTakenBack } from '../../store/conversation/slice';
 import { useAppDispatch, useAppSelector, useServerClock } from '../../store/hooks';
 import { SPACE, TOUCH_TARGET } from '../../theme/measures';
 import { useTheme } from '../../theme/theme';

@@ -9,7 +9,7 @@ import { MemberImage } from '../../components/member-image';
 import { LoadingState } from '../../components/states';
 import { Text } from '../../components/text';
 import { Window } from '../../components/window';
-import { useOwnCardQuery } from '../../store/conversation-actions';
+import { useOwnCardQuery } from '../../store/conversation/actions';
 import { failureOf } from '../../store/server';
 import { RADIUS, SPACE } from '../../theme/measures';
 import { themedStyles } from '../../theme/theme';

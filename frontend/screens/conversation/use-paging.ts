@@ -4,7 +4,7 @@ import { useMemo, useState } from 'react';
 import type { Failure } from '../../api/failure';
 import type { Thread } from '../../chat/thread';
 import { failureOf } from '../../store/server';
-import { useLoadOlderMutation } from '../../store/thread';
+import { useLoadOlderMutation } from '../../store/conversation/thread';
 
 interface Paging {
   shown: Message[];

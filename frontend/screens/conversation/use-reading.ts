@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { lastUnbrokenSeq, type Thread } from '../../chat/thread';
 import { useInView } from '../../sea/use-in-view';
 import { useAppDispatch } from '../../store/hooks';
-import { markRead } from '../../store/reading';
+import { markRead } from '../../store/conversation/reading';
 
 export interface Reader {
   conversation: Conversation;

@@ -1,6 +1,6 @@
 import { useDoubleTapGuard } from '../../components/use-double-tap-guard';
 import { describeFailure } from '../../i18n/describe-failure';
-import { useSetRevealMutation } from '../../store/conversation-actions';
+import { useSetRevealMutation } from '../../store/conversation/actions';
 import { useAppDispatch } from '../../store/hooks';
 import { failureOf } from '../../store/server';
 import { toastShown } from '../../store/toast';

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Button } from '../../components/button';
 import { Card } from '../../components/card';
 import { ErrorText } from '../../components/error-text';
-import { useOpenBottleMutation, useReturnBottleMutation } from '../../store/ocean-mutations';
+import { useOpenBottleMutation, useReturnBottleMutation } from '../../store/ocean/mutations';
 import { failureOf } from '../../store/server';
 import { PINNED_TEXT_SCALE } from '../../theme/large-text';
 import { Countdown } from './countdown';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from '../../components/text';
 import { useAppSelector } from '../../store/hooks';
-import { selectQuota } from '../../store/me';
+import { selectQuota } from '../../store/session/me';
 import { PINNED_TEXT_SCALE } from '../../theme/large-text';
 
 /** From here on, the member is warned that the day's finds are running out. */

@@ -1,7 +1,7 @@
 import type { HeldBottle } from '@bottle/protocol/ocean';
 import { useHasPassed } from '../../components/time-left';
 import { useAppSelector } from '../../store/hooks';
-import { selectMe, selectMeFailure } from '../../store/me';
+import { selectMe, selectMeFailure } from '../../store/session/me';
 import { endingOf, type HoldEnding } from './hold-ending';
 
 /** `over` leaves nothing to tell: the bottle was reported, or another device has moved on. */

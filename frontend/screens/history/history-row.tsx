@@ -9,7 +9,7 @@ import { IconButton } from '../../components/icon-button';
 import { MemberImage } from '../../components/member-image';
 import { Text } from '../../components/text';
 import { Touchable } from '../../components/touchable';
-import { selectConversation } from '../../store/conversation-selectors';
+import { selectConversation } from '../../store/conversation/selectors';
 import { useAppSelector, useServerClock } from '../../store/hooks';
 import { useLargeText } from '../../theme/large-text';
 import { SPACE } from '../../theme/measures';

@@ -10,10 +10,10 @@ import { LinkButton } from '../../components/link-button';
 import { Screen } from '../../components/screen';
 import { EmptyState, ErrorState, LoadingState } from '../../components/states';
 import { TopBar } from '../../components/top-bar';
-import { selectListed, useHistoryInfiniteQuery } from '../../store/history';
+import { selectListed, useHistoryInfiniteQuery } from '../../store/conversation/history';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { failureOf } from '../../store/server';
-import { threadApi } from '../../store/thread';
+import { threadApi } from '../../store/conversation/thread';
 import { HistoryRow, ROW_HEIGHT } from './history-row';
 import { HistoryWindows, type OpenWindow } from './history-windows';
 

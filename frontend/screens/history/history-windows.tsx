@@ -5,7 +5,7 @@ import { partnerName } from '../../chat/summary';
 import { ConfirmWindow } from '../../components/confirm-window';
 import { MenuWindow, type MenuItem } from '../../components/menu-window';
 import { ReportWindow } from '../../components/report-window';
-import { useDeleteConversationMutation } from '../../store/conversation-actions';
+import { useDeleteConversationMutation } from '../../store/conversation/actions';
 import { useAppDispatch } from '../../store/hooks';
 import { failureOf } from '../../store/server';
 import { toastShown } from '../../store/toast';

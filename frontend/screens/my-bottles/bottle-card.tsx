@@ -7,7 +7,7 @@ import { Icon } from '../../components/icon';
 import { LinkButton } from '../../components/link-button';
 import { Paper } from '../../components/paper';
 import { Text } from '../../components/text';
-import { selectWaiting } from '../../store/conversation-waiting';
+import { selectWaiting } from '../../store/conversation/waiting';
 import { useAppSelector } from '../../store/hooks';
 import { useLargeText } from '../../theme/large-text';
 import { SPACE, TOUCH_TARGET } from '../../theme/measures';

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from '../../components/text';
 import { useAppSelector } from '../../store/hooks';
-import { selectMe } from '../../store/me';
+import { selectMe } from '../../store/session/me';
 import { fateOf } from './fate';
 
 /** One line on what will become of a bottle that is still in play. */

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { LinkButton } from '../../components/link-button';
 import { ReportWindow } from '../../components/report-window';
 import { useAppSelector, useServerClock } from '../../store/hooks';
-import { selectMe } from '../../store/me';
+import { selectMe } from '../../store/session/me';
 
 /** The way to a report once the Ocean's notice is gone. An opened bottle is reported from its conversation. */
 export function ReportLastFind(): ReactElement | null {

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmWindow } from '../../components/confirm-window';
 import { useServerClock } from '../../store/hooks';
-import { useTakeBottleBackMutation } from '../../store/ocean-mutations';
+import { useTakeBottleBackMutation } from '../../store/ocean/mutations';
 import { failureOf } from '../../store/server';
 
 const quotaMonth = (instant: string | number): string =>

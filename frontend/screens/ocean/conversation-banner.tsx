@@ -4,7 +4,7 @@ import { Card } from '../../components/card';
 import { LinkButton } from '../../components/link-button';
 import { Text } from '../../components/text';
 import { Touchable } from '../../components/touchable';
-import type { Waiting } from '../../store/conversation-waiting';
+import type { Waiting } from '../../store/conversation/waiting';
 import { SPACE } from '../../theme/measures';
 import { themedStyles } from '../../theme/theme';
 import { CardLink } from './card-link';

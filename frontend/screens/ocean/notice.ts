@@ -1,8 +1,8 @@
 import { REPORT_WINDOW_DAYS } from '@bottle/protocol/limits';
 import type { EndedHold } from '@bottle/protocol/ocean';
 import { isAnswerLost, type Failure } from '../../api/failure';
-import { selectMe } from '../../store/me';
-import { selectOceanFailure } from '../../store/ocean-queries';
+import { selectMe } from '../../store/session/me';
+import { selectOceanFailure } from '../../store/ocean/queries';
 import type { RootState } from '../../store/store';
 import { FEW_FINDS } from '../found-bottle/finds-left';
 import { endingOf, type HoldEnding } from '../found-bottle/hold-ending';

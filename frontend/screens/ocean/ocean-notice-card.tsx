@@ -6,7 +6,7 @@ import { LinkButton } from '../../components/link-button';
 import { useWait } from '../../components/time-left';
 import { describeFailure } from '../../i18n/describe-failure';
 import { useAppDispatch } from '../../store/hooks';
-import { endingShown, searchChanged } from '../../store/ocean';
+import { endingShown, searchChanged } from '../../store/ocean/slice';
 import { FEW_FINDS } from '../found-bottle/finds-left';
 import { useEndingWords, type HoldEnding } from '../found-bottle/hold-ending';
 import type { OceanNotice } from './notice';

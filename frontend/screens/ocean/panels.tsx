@@ -1,10 +1,10 @@
 import { memo, useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
-import { selectWaiting } from '../../store/conversation-waiting';
+import { selectWaiting } from '../../store/conversation/waiting';
 import { useAppSelector, useServerClock } from '../../store/hooks';
-import { selectMe } from '../../store/me';
-import { selectOcean, selectOwnBottles } from '../../store/ocean-queries';
+import { selectMe } from '../../store/session/me';
+import { selectOcean, selectOwnBottles } from '../../store/ocean/queries';
 import type { RootState } from '../../store/store';
 import { useLargeText } from '../../theme/large-text';
 import { SPACE } from '../../theme/measures';

@@ -1,6 +1,6 @@
 import { useAppSelector } from '../../store/hooks';
-import { selectMe } from '../../store/me';
-import { selectPremiumOnSale } from '../../store/premium';
+import { selectMe } from '../../store/session/me';
+import { selectPremiumOnSale } from '../../store/ocean/premium';
 
 /** Whether buying Premium would lift this member's limits. */
 export function usePremiumHelps(): boolean {

@@ -3,8 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useRef } from 'react';
 import { openPremium } from '../../routes/navigation-ref';
 import { useAppSelector } from '../../store/hooks';
-import { selectMe } from '../../store/me';
-import { useFindBottleMutation } from '../../store/ocean-mutations';
+import { selectMe } from '../../store/session/me';
+import { useFindBottleMutation } from '../../store/ocean/mutations';
 import { failureOf } from '../../store/server';
 import { usePremiumHelps } from './use-premium-helps';
 

@@ -5,7 +5,7 @@ import { LinkButton } from '../../components/link-button';
 import { useDoubleTapGuard } from '../../components/use-double-tap-guard';
 import { describeFailure } from '../../i18n/describe-failure';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { useSetWatchingMutation } from '../../store/ocean-mutations';
+import { useSetWatchingMutation } from '../../store/ocean/mutations';
 import { failureOf } from '../../store/server';
 import { toastShown } from '../../store/toast';
 import { NoticeCard } from './notice-card';

@@ -6,9 +6,9 @@ import { LinkButton } from '../../components/link-button';
 import { Screen } from '../../components/screen';
 import { EmptyState } from '../../components/states';
 import { useAppDispatch } from '../../store/hooks';
-import { useAddPasskeyMutation } from '../../store/passkeys';
+import { useAddPasskeyMutation } from '../../store/account/passkeys';
 import { failureOf } from '../../store/server';
-import { passkeyOfferClosed } from '../../store/session';
+import { passkeyOfferClosed } from '../../store/session/slice';
 import { toastShown } from '../../store/toast';
 
 export function PasskeyOfferScreen(): ReactElement {

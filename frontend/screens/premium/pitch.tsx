@@ -10,8 +10,8 @@ import { useWait } from '../../components/time-left';
 import type { PremiumReason } from '../../routes/routes';
 import { BottleArt } from '../../sea/bottle-art';
 import { useAppSelector } from '../../store/hooks';
-import { selectQuota } from '../../store/me';
-import { selectPremiumOnSale } from '../../store/premium';
+import { selectQuota } from '../../store/session/me';
+import { selectPremiumOnSale } from '../../store/ocean/premium';
 import { SPACE } from '../../theme/measures';
 
 /** On a shorter phone the bottle would push the plan out of sight. */

@@ -4,7 +4,11 @@ import type { Mode } from '../../billing/billing';
 import { Button } from '../../components/button';
 import { ErrorText } from '../../components/error-text';
 import { Text } from '../../components/text';
-import { useBuyPremiumMutation, useRestorePremiumMutation, type Offer } from '../../store/premium';
+import {
+  useBuyPremiumMutation,
+  useRestorePremiumMutation,
+  type Offer,
+} from '../../store/ocean/premium';
 import { failureOf } from '../../store/server';
 
 interface PurchaseButtonsProps {

@@ -9,7 +9,7 @@ import { EmptyState } from '../../components/states';
 import { StepBar } from '../../components/step-bar';
 import { StopJoiningLink } from '../../components/stop-joining-link';
 import { useBackHandler } from '../../components/use-back-handler';
-import { useSaveSetupStepMutation, useSetupStepQuery } from '../../store/profile';
+import { useSaveSetupStepMutation, useSetupStepQuery } from '../../store/account/profile';
 import { PhotoField } from './photo-field';
 import { BioField, LinkFields, NameField } from './profile-fields';
 import { usePhoto } from './use-photo';

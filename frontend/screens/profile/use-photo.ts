@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import type { Failure } from '../../api/failure';
 import { shrink } from '../../pictures/shrink';
 import { useTemporaryFiles } from '../../pictures/use-temporary-files';
-import { useSavePhotoMutation } from '../../store/profile';
+import { useSavePhotoMutation } from '../../store/account/profile';
 import { failureOf } from '../../store/server';
 
 type PhotoProblem = Exclude<PictureCause | MismatchCause, 'in_review'>;

@@ -5,7 +5,7 @@ import { checkText, measureText } from '@bottle/protocol/text';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Failure } from '../../api/failure';
-import { useSaveProfileMutation } from '../../store/profile';
+import { useSaveProfileMutation } from '../../store/account/profile';
 import { failureOf } from '../../store/server';
 
 export const PROFILE_FIELDS = ['firstName', 'socialLinks', 'bio'] as const;

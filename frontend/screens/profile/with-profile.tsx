@@ -2,7 +2,7 @@ import type { OwnProfile } from '@bottle/protocol/profile';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { Screen } from '../../components/screen';
 import { ErrorState, LoadingState } from '../../components/states';
-import { useProfileQuery } from '../../store/profile';
+import { useProfileQuery } from '../../store/account/profile';
 import { failureOf } from '../../store/server';
 
 interface WithProfileProps {

@@ -9,7 +9,7 @@ import { EmptyState } from '../../components/states';
 import { Text } from '../../components/text';
 import type { ScreenProps } from '../../routes/routes';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { signOut } from '../../store/session';
+import { signOut } from '../../store/session/slice';
 import { SPACE } from '../../theme/measures';
 import { DataSection } from '../settings/data-section';
 import { Section } from '../settings/section';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { DeleteAccountWindow } from '../../components/delete-account-window';
 import { ErrorText } from '../../components/error-text';
 import { Row } from '../../components/row';
-import { useExportDataMutation } from '../../store/privacy';
+import { useExportDataMutation } from '../../store/account/privacy';
 import { failureOf } from '../../store/server';
 import { Section } from './section';
 import { TaskRow } from './task-row';

@@ -9,13 +9,13 @@ import { Toggle } from '../../components/toggle';
 import { localPush } from '../../push/local-push';
 import { pushFor } from '../../push/push';
 import { useAppSelector } from '../../store/hooks';
-import { selectConfig } from '../../store/me';
+import { selectConfig } from '../../store/session/me';
 import { failureOf } from '../../store/server';
 import {
   usePreferencesQuery,
   useSwitchMailMutation,
   useSwitchPushMutation,
-} from '../../store/settings';
+} from '../../store/account/settings';
 import { Section } from './section';
 
 export function NotificationsSection(): ReactElement {

@@ -2,7 +2,7 @@ import type { Language } from '@bottle/protocol/languages';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ErrorState, LoadingState } from '../../components/states';
-import { meApi } from '../../store/me';
+import { meApi } from '../../store/session/me';
 import { failureOf } from '../../store/server';
 import { PagePart } from './page-part';
 import { WriteTo } from './write-to';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { describeFailure } from '../../i18n/describe-failure';
 import { passkeysAvailable } from '../../passkeys/available';
 import { useAppDispatch } from '../../store/hooks';
-import { useAddPasskeyMutation } from '../../store/passkeys';
+import { useAddPasskeyMutation } from '../../store/account/passkeys';
 import { failureOf } from '../../store/server';
 import { toastShown } from '../../store/toast';
 import { TaskRow } from './task-row';

@@ -11,7 +11,7 @@ import { Text } from '../../components/text';
 import { TopBar } from '../../components/top-bar';
 import type { ScreenProps } from '../../routes/routes';
 import { failureOf } from '../../store/server';
-import { useTrustQuery } from '../../store/settings';
+import { useTrustQuery } from '../../store/account/settings';
 import { SPACE } from '../../theme/measures';
 import { themedStyles } from '../../theme/theme';
 import { Section } from './section';

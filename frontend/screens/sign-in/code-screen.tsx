@@ -10,10 +10,10 @@ import { Screen } from '../../components/screen';
 import { TopBar } from '../../components/top-bar';
 import type { ScreenProps } from '../../routes/routes';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectConfig, selectIsLocal } from '../../store/me';
+import { selectConfig, selectIsLocal } from '../../store/session/me';
 import { failureOf } from '../../store/server';
-import { useConfirmCodeMutation, useRequestCodeMutation } from '../../store/sign-in';
-import { forgetAwaitedCode } from '../../store/sign-in-code';
+import { useConfirmCodeMutation, useRequestCodeMutation } from '../../store/account/sign-in';
+import { forgetAwaitedCode } from '../../store/account/sign-in-code';
 import { toastShown } from '../../store/toast';
 import { CodeInput } from './code-input';
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/button';
 import { ErrorText } from '../../components/error-text';
-import { useSignInWithPasskeyMutation } from '../../store/passkeys';
+import { useSignInWithPasskeyMutation } from '../../store/account/passkeys';
 import { failureOf } from '../../store/server';
 
 export function PasskeyButton(): ReactElement {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/states';
 import { Text } from '../../components/text';
 import { useAppSelector } from '../../store/hooks';
-import { selectConfig } from '../../store/me';
+import { selectConfig } from '../../store/session/me';
 
 export function WaitingList(): ReactElement {
   const { t } = useTranslation('signIn');

@@ -4,8 +4,8 @@ import { LinkButton } from '../../components/link-button';
 import { Screen } from '../../components/screen';
 import { ErrorState, LoadingState } from '../../components/states';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { meApi, selectMeFailure } from '../../store/me';
-import { signOut } from '../../store/session';
+import { meApi, selectMeFailure } from '../../store/session/me';
+import { signOut } from '../../store/session/slice';
 
 /** Shown between getting a token and first hearing whose it is. */
 export function StartingScreen(): ReactElement {

@@ -9,9 +9,9 @@ import { Screen } from '../../components/screen';
 import { StepBar } from '../../components/step-bar';
 import { Text } from '../../components/text';
 import { useAppDispatch } from '../../store/hooks';
-import { mePatched } from '../../store/me';
+import { mePatched } from '../../store/session/me';
 import { failureOf } from '../../store/server';
-import { useSendFramesMutation } from '../../store/verification';
+import { useSendFramesMutation } from '../../store/account/verification';
 import { useCamera } from './use-camera';
 import { Viewfinder } from './viewfinder';
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Button } from '../../components/button';
 import { ErrorText } from '../../components/error-text';
 import { failureOf } from '../../store/server';
-import { useBeginAttemptMutation } from '../../store/verification';
+import { useBeginAttemptMutation } from '../../store/account/verification';
 
 export interface StartProps {
   onStart: (steps: VerificationStep[]) => void;

@@ -3,7 +3,7 @@ import type { RetakeReason, VerificationStep } from '@bottle/protocol/verificati
 import { useState, type ReactElement } from 'react';
 import { useBackHandler } from '../../components/use-back-handler';
 import { useAppSelector } from '../../store/hooks';
-import { selectMe } from '../../store/me';
+import { selectMe } from '../../store/session/me';
 import { CameraAccess } from './camera-access';
 import { Capture } from './capture';
 import { Consent } from './consent';

@@ -9,7 +9,7 @@ import { Row } from '../../components/row';
 import { ErrorState, LoadingState } from '../../components/states';
 import { Text } from '../../components/text';
 import { Window } from '../../components/window';
-import { useBecomeSampleMutation, useSamplesQuery } from '../../store/samples';
+import { useBecomeSampleMutation, useSamplesQuery } from '../../store/account/samples';
 import { failureOf } from '../../store/server';
 
 export function SamplePicker({ onClose }: { onClose: () => void }): ReactElement {

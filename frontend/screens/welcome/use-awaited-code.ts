@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import type { ScreenProps } from '../../routes/routes';
 import { useAppDispatch } from '../../store/hooks';
-import { readAwaitedCode } from '../../store/sign-in-code';
+import { readAwaitedCode } from '../../store/account/sign-in-code';
 
 /** Returns to the code screen when the app was restarted while it waited there. */
 export function useAwaitedCode(navigation: ScreenProps<'Welcome'>['navigation']): void {

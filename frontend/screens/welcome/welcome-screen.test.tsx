@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createMemberStorage } from '../../storage/storage';
-import { saveAwaitedCode } from '../../store/sign-in-code';
+import { saveAwaitedCode } from '../../store/account/sign-in-code';
 import { renderScreen } from '../../testing/render';
 import { settle } from '../../testing/test-app';
 import { WelcomeScreen } from './welcome-screen';

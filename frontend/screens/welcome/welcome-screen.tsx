@@ -12,7 +12,7 @@ import { Wordmark } from '../../components/wordmark';
 import type { ScreenProps } from '../../routes/routes';
 import { Sea } from '../../sea/sea';
 import { useAppSelector } from '../../store/hooks';
-import { selectIsLocal } from '../../store/me';
+import { selectIsLocal } from '../../store/session/me';
 import { useLargeText } from '../../theme/large-text';
 import { SPACE } from '../../theme/measures';
 import { useTheme } from '../../theme/theme';

@@ -1,7 +1,7 @@
 import { startTransition, useEffect, useState, type ReactElement } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import { useAppSelector } from '../../../store/hooks';
-import { selectMe } from '../../../store/me';
+import { selectMe } from '../../../store/session/me';
 import { SheetFrame } from './sheet-frame';
 import { WriteForm } from './write-form';
 import { FORM_HEIGHT } from './write-sheet';

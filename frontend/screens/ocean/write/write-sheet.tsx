@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { openPremium } from '../../../routes/navigation-ref';
 import type { Frame } from '../../../sea/scenes/script';
 import { useAppSelector } from '../../../store/hooks';
-import { selectMe } from '../../../store/me';
+import { selectMe } from '../../../store/session/me';
 import { usePremiumHelps } from '../use-premium-helps';
 import { QuotaOffer } from './quota-offer';
 import { Sheet } from './sheet';

@@ -1,0 +1,45 @@
+import { toFailure } from '../../api/failure';
+import type { Http } from '../../api/http';
+import { checkIfLost } from '../../api/lost-answer';
+import { getMe } from '../../api/session';
+import { deleteMe, EXPORT_FILE, getExport } from '../../api/settings';
+import { i18n } from '../../i18n/i18n';
+import { handOver } from '../../storage/hand-over';
+import { server } from '../server';
+import { EXPECTED_END } from '../session/slice';
+
+const isSessionGone = (http: Http): Promise<boolean> =>
+  getMe(http).then(
+    () => false,
+    (error) => toFailure(error).code === 'unauthenticated',
+  );
+
+export const { useExportDataMutation, useDeleteAccountMutation } = server.injectEndpoints({
+  endpoints: (build) => ({
+    exportData: build.mutation<null, void>({
+      query:
+        () =>
+        async (http, { lifetime }) => {
+          const json = JSON.stringify(await getExport(http), null, 2);
+          // Whoever holds the phone after a sign-out must not be handed it.
+          if (!lifetime.aborted) await handOver(EXPORT_FILE, json);
+        },
+    }),
+    deleteAccount: build.mutation<null, void>({
+      query:
+        () =>
+        async (http, { account, storage }) => {
+          const notice = { toast: i18n.t('settings:deletion.done') };
+          // A full disk must not keep a member from leaving.
+          await storage.set(EXPECTED_END, notice).catch(console.error);
+          try {
+            await checkIfLost(deleteMe(http), () => isSessionGone(http));
+          } catch (error) {
+            await storage.remove(EXPECTED_END);
+            throw error;
+          }
+          await account.end(notice);
+        },
+    }),
+  }),
+});

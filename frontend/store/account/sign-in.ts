@@ -1,0 +1,87 @@
+import { memberCountry, type Whereabouts } from '@bottle/protocol/countries';
+import type { ServerConfig } from '@bottle/protocol/me';
+import type { CodeAnswer } from '@bottle/protocol/sign-in';
+import { getCalendars, getLocales } from 'expo-localization';
+import { getConfig } from '../../api/session';
+import {
+  getPasskeyCount,
+  postCodeConfirmation,
+  postEmailCode,
+  putBirthDate,
+} from '../../api/sign-in';
+import { createBilling } from '../../billing/billing';
+import { i18n } from '../../i18n/i18n';
+import { passkeysAvailable } from '../../passkeys/available';
+import { mePatched, refreshMe } from '../session/me';
+import { server } from '../server';
+import type { Services, SignOutNotice } from '../services';
+import { EXPECTED_END } from '../session/slice';
+import { saveAwaitedCode } from './sign-in-code';
+import type { AppDispatch } from '../store';
+
+async function locate(services: Services, config: ServerConfig | null): Promise<Whereabouts> {
+  const { mode } = config ?? (await getConfig(services.http));
+  const [{ regionCode }] = getLocales();
+  return {
+    storeRegion: await createBilling(mode, services).storeRegion(),
+    // The app's language, for the e-mail, with the phone's region, for the country.
+    locale: regionCode ? `${i18n.language}-${regionCode}` : i18n.language,
+    timeZone: getCalendars()[0].timeZone ?? undefined,
+  };
+}
+
+export const {
+  useConfirmCodeMutation,
+  useInCountryQuery,
+  useRequestCodeMutation,
+  useSaveBirthDateMutation,
+} = server.injectEndpoints({
+  endpoints: (build) => ({
+    /** Whether Bottle is open in this phone's country. The server checks again. */
+    inCountry: build.query<boolean, ServerConfig>({
+      query: (config) => async (_, services) =>
+        memberCountry(await locate(services, config)) !== null,
+    }),
+
+    requestCode: build.mutation<CodeAnswer, { email: string; config: ServerConfig | null }>({
+      query:
+        ({ email, config }) =>
+        async (http, services) => {
+          const answer = await postEmailCode(http, { email, ...(await locate(services, config)) });
+          await saveAwaitedCode(services.storage, { email, codeToken: answer.token });
+          return answer;
+        },
+    }),
+
+    confirmCode: build.mutation<null, { codeToken: string; code: string }>({
+      query:
+        ({ codeToken, code }) =>
+        async (http, { account }) => {
+          const { token } = await postCodeConfirmation(http, codeToken, code);
+          // Passkeys sync between devices, and no system tells an app which ones it holds.
+          const offerPasskey =
+            passkeysAvailable() && (await getPasskeyCount(http, token).catch(() => null)) === 0;
+          await account.begin(token, { offerPasskey });
+        },
+    }),
+
+    /** Under 18 the server deletes the account, and its refusal ends the session. */
+    saveBirthDate: build.mutation<null, { birthDate: string; underage: boolean }>({
+      async queryFn({ birthDate, underage }, { dispatch }, _, call) {
+        const { error } = await call(async (http, { storage }) => {
+          const notice: SignOutNotice | null = underage ? { underage } : null;
+          await storage.set(EXPECTED_END, notice).catch(console.error);
+          await putBirthDate(http, birthDate);
+          await storage.remove(EXPECTED_END);
+        });
+        if (!error) {
+          dispatch(mePatched({ onboarding: 'verification' }));
+          return { data: null };
+        }
+        // The date can be set only once, so a try whose answer was lost may have been the one.
+        const me = await (dispatch as AppDispatch)(refreshMe());
+        return me && me.onboarding !== 'birth_date' ? { data: null } : { error };
+      },
+    }),
+  }),
+});

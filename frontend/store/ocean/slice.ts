@@ -1,0 +1,129 @@
+import type { ThrowRequest } from '@bottle/protocol/ocean';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { Failure } from '../../api/failure';
+import { meApi } from '../session/me';
+import { oceanApi } from './queries';
+
+/** A throw that isn't confirmed. Every later try repeats its `clientId`, so only one can land. */
+export interface ThrowAttempt extends ThrowRequest {
+  /** The draft that `text` was tidied from. */
+  typed?: string;
+  /** Another text was tried before, and may be the one that landed. */
+  reworded?: boolean;
+}
+
+export interface Draft {
+  text: string;
+  attempt: ThrowAttempt | null;
+}
+
+/** What stays on the device. */
+export interface SavedOcean {
+  draft: Draft;
+  introduced: boolean;
+  /** The `foundAt` of the latest hold whose ending the member has been told. */
+  endingSeen: string | null;
+}
+
+/** Only what the server doesn't know. */
+interface OceanState extends SavedOcean {
+  /** A confirmed throw that is yet to be shown. `edited`: the draft has changed since it left. */
+  thrown: { text: string; edited: boolean } | null;
+  /** The bottle that has just been found, until it has been seen to arrive. */
+  arriving: string | null;
+  /** Why the last search gave no bottle, until a newer answer outdates it. */
+  search: 'empty' | Failure | null;
+  /** False while the member is only the one that was saved on the device. */
+  answered: boolean;
+}
+
+const initialState: OceanState = {
+  draft: { text: '', attempt: null },
+  introduced: true,
+  endingSeen: null,
+  thrown: null,
+  arriving: null,
+  search: null,
+  answered: false,
+};
+
+/** Whichever word of a throw comes first counts: its own answer, or the list of bottles. */
+function confirmThrow(state: OceanState, { clientId, text }: ThrowRequest): void {
+  const { text: typed, attempt } = state.draft;
+  if (attempt?.clientId !== clientId) return;
+  const edited = text !== typed.trim() && !(text === attempt.text && typed === attempt.typed);
+  state.draft = { text: edited ? typed : '', attempt: null };
+  state.thrown = { text, edited };
+  state.search = null;
+  state.introduced = true;
+}
+
+export const oceanSlice = createSlice({
+  name: 'ocean',
+  initialState,
+  reducers: {
+    oceanRestored: (state, { payload }: PayloadAction<SavedOcean>) => ({
+      ...state,
+      ...payload,
+      draft: state.draft.text === '' ? payload.draft : state.draft,
+    }),
+    draftChangedElsewhere(state, { payload }: PayloadAction<Draft>) {
+      // Each window hears of a throw's end from the server, and needs the attempt to show it.
+      const endsThrow = !payload.attempt && ['', state.draft.text].includes(payload.text);
+      if (!state.draft.attempt || !endsThrow) state.draft = payload;
+    },
+    draftEdited(state, { payload }: PayloadAction<string>) {
+      state.draft.text = payload;
+    },
+    throwAttempted(state, { payload }: PayloadAction<ThrowAttempt>) {
+      state.draft.attempt = payload;
+    },
+    throwConfirmed(state, { payload }: PayloadAction<ThrowRequest>) {
+      confirmThrow(state, payload);
+    },
+    throwShown(state) {
+      state.thrown = null;
+    },
+    searchChanged(state, { payload }: PayloadAction<OceanState['search']>) {
+      state.search = payload;
+      state.introduced = true;
+    },
+    bottleFound(state, { payload: id }: PayloadAction<string>) {
+      state.arriving = id;
+    },
+    arrivalShown(state) {
+      state.arriving = null;
+    },
+    endingShown(state, { payload: foundAt }: PayloadAction<string>) {
+      state.endingSeen = foundAt;
+    },
+    introDismissed(state) {
+      state.introduced = true;
+    },
+  },
+  extraReducers: (builder) =>
+    builder
+      .addMatcher(meApi.endpoints.me.matchFulfilled, (state) => {
+        state.answered = true;
+      })
+      .addMatcher(oceanApi.endpoints.ocean.matchFulfilled, (state, { payload }) => {
+        if (state.search !== 'empty' || payload.bottles !== 'none') state.search = null;
+      })
+      .addMatcher(oceanApi.endpoints.ownBottles.matchFulfilled, (state, { payload }) => {
+        payload.bottles.forEach((bottle) => confirmThrow(state, bottle));
+      }),
+});
+
+export const {
+  oceanRestored,
+  draftChangedElsewhere,
+  draftEdited,
+  throwAttempted,
+  throwConfirmed,
+  throwShown,
+  searchChanged,
+  bottleFound,
+  arrivalShown,
+  endingShown,
+  introDismissed,
+} = oceanSlice.actions;
