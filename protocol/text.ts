@@ -10,6 +10,8 @@ const COUNTED_EXACTLY = 2 * MESSAGE_LENGTH.max;
 /** Latin text, which is in NFC already and in which each UTF-16 unit is one character. */
 const PLAIN = /^[\n -~\xa1-\xac\xae-\u024f\u2010-\u2027€]*$/;
 const LINE_BREAK = /\r\n?|[\v\f\x85\u2028\u2029]/g;
+/** These reorder what follows them, so a text typed backwards would pass the checks and read normally. */
+const DIRECTION_CONTROLS = /[\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
 const BLANK_LINES = /\n\s*\n/g;
 const SPACES = /\s{2,}/g;
 /** No script needs three invisible characters in a row. */
@@ -21,7 +23,7 @@ const TOO_MANY_PARTS = new RegExp(`^.{${MAX_MARKS + 2}}`, 'u');
 export type TextProblem = 'unreadable' | 'too_short' | 'too_long';
 
 export interface Measured {
-  /** Trimmed and in NFC, without padding or runs of blank lines: what gets stored. */
+  /** Trimmed and in NFC, without direction controls, padding or runs of blank lines: what gets stored. */
   text: string;
   length: number;
 }
@@ -63,7 +65,7 @@ function read(typed: string): Counted | null {
     return { text, length: text.length, repeatedSpaces };
   }
 
-  const tidy = withoutPadding(typed.replace(LINE_BREAK, '\n'));
+  const tidy = withoutPadding(typed.replace(DIRECTION_CONTROLS, '').replace(LINE_BREAK, '\n'));
   return tidy === null ? null : count(tidy.trim().replace(BLANK_LINES, '\n\n').normalize('NFC'));
 }
 

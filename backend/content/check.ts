@@ -1,4 +1,4 @@
-import type { ContentRule } from '@bottle/protocol/content';
+import type { Concern, ContentRule, EarlierLine } from '@bottle/protocol/content';
 import { classify } from './classifier';
 import type { Topic } from './languages/language';
 import { flagScoresOf, languageOf, topicOf } from './lexicon';
@@ -8,7 +8,8 @@ import { readWords, type Word } from './words';
 /** The score runs from 0 to 1 and ranks the flags in the moderators' queue. */
 export type Judgement =
   | { verdict: 'allow'; rule: null; score: number }
-  | { verdict: 'flag' | 'reject'; rule: ContentRule; score: number };
+  | { verdict: 'flag'; rule: Concern; score: number }
+  | { verdict: 'reject'; rule: ContentRule; score: number };
 
 /** Slurs and talk of a whole group are rare in harmless chat, so a faint suspicion is enough. */
 const FLAG_HATE_FROM = 0.08;
@@ -37,13 +38,17 @@ const RULE_BY_TOPIC: [Topic, ContentRule][] = [
 const HOSTILE: Topic[] = ['slur', 'insult', 'violence', 'contempt'];
 
 /** Judges a bottle or a message. When unsure, it flags. */
-export function checkContent(text: string): Judgement {
+export function checkContent(
+  text: string,
+  _now?: Date,
+  _earlier: readonly EarlierLine[] = [],
+): Judgement {
   const words = readWords(text);
   return judge(words, applyRules(words));
 }
 
 /** A bio is about its writer, whether or not it says "I". */
-export function checkBio(text: string): Judgement {
+export function checkBio(text: string, _now?: Date): Judgement {
   const words = readWords(text);
   const findings = applyRules(words);
   return judge(words, { ...findings, personal: findings.personal || !findings.collective });

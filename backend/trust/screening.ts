@@ -1,28 +1,143 @@
+// What members write passes through here on its way in: `screenText` reads it, and `submitTexts`
+// applies the result.
 import { findContactDetails } from '@bottle/protocol/contact-details';
-import type { ContentRule } from '@bottle/protocol/content';
+import type { Concern, ContactKind, ContentRule, EarlierLine } from '@bottle/protocol/content';
 import { TRUST } from '@bottle/protocol/limits';
 import { openCase, unsettledCases, type NewCase } from '../cases/cases';
 import { keepRejectedMessage } from '../cases/rejected-messages';
 import type { TextSource } from '../cases/tables';
-import type { Judgement } from '../content/check';
+import { checkBio, checkContent, type Judgement } from '../content/check';
+import { checkName } from '../content/names';
 import type { Context } from '../context/context';
 import { transact, type Tx } from '../context/transaction';
 import { lockWithPartners } from '../members/locks';
 import { suspendForAgeCheck } from '../members/sanctions';
-import { Refusal } from '../platform/errors';
+import { notFound, Refusal } from '../platform/errors';
 import { chargedText } from './charged-text';
 import { rejectionKey, repeatKey } from './event-keys';
 import { changeTrust } from './score';
 
-/** A text that the content check didn't allow, and where it was written. */
-export interface Finding {
+export interface Writing {
   authorId: string;
   source: TextSource;
   text: string;
-  rule: ContentRule;
+  conversationId?: string;
+}
+
+/** What can be said of a text without the database. */
+export interface Screening {
+  writing: Writing;
+  judgement: Judgement;
+  contact: ContactKind | null;
+  /** The writer is to be shown where to get help. */
+  help: boolean;
+}
+
+/** What the caller is to do with the texts. */
+export interface Ruling {
+  /** Store nothing, unless the two have revealed themselves. */
+  contact: ContactKind | null;
+  /** Store nothing. */
+  breaksRules: boolean;
+  /** Perhaps a minor's: nobody may find the bottle until a moderator has decided. */
+  hold: boolean;
+  /** The reader is to be warned about requests for money, codes and papers. */
+  caution: boolean;
+}
+
+/** What the caller did. A text is `skipped` when its content didn't matter, as with a repeat. */
+export type Delivery<Answer> =
+  | { fate: 'stored'; answer: Answer; bottleId?: string }
+  | { fate: 'skipped'; answer: Answer }
+  | { fate: 'refused' };
+
+const CHECKS = { bottle: checkContent, message: checkContent, bio: checkBio, name: checkName };
+
+/** Reads a text. A message is read with the lines before it, oldest first. */
+export function screenText(
+  writing: Writing,
+  now: Date,
+  earlier: readonly EarlierLine[] = [],
+): Screening {
+  const { source, text } = writing;
+  const judgement = CHECKS[source](text, now, earlier);
+  // A profile is only seen after the reveal.
+  const isAnonymous = source === 'bottle' || source === 'message';
+  const contact = isAnonymous ? findContactDetails(text, earlier) : null;
+  return { writing, judgement, contact, help: judgement.rule === 'distress' };
+}
+
+/** False for a text that leads to nothing but being stored, or refused for its contact details. */
+export function hasConsequences({ judgement, help }: Screening): boolean {
+  return judgement.verdict !== 'allow' || help;
+}
+
+/**
+ * Has `deliver` store one member's texts as the ruling allows, then flags or charges for them. A
+ * refusal is returned, not thrown, so that its cost is committed.
+ *
+ * A stated age under 18 comes first. It suspends the writer without asking `deliver`, so no quota,
+ * closed conversation or other refusal can hide it.
+ */
+export async function submitTexts<Answer>(
+  tx: Tx,
+  screenings: Screening[],
+  deliver: (ruling: Ruling) => Promise<Delivery<Answer>>,
+): Promise<Answer | Refusal> {
+  const suspect = screenings.filter(hasConsequences);
+  if (suspect[0]) await lockWithPartners(tx, [suspect[0].writing.authorId]);
+  const rejections = suspect.flatMap(({ writing, judgement: { verdict, rule, score } }) =>
+    verdict === 'reject' ? [{ ...writing, rule, score }] : [],
+  );
+  const flags = suspect.flatMap(({ writing, judgement: { verdict, rule, score } }) =>
+    verdict === 'flag' ? [{ ...writing, rule, score }] : [],
+  );
+
+  const underage = rejections.find(({ rule }) => rule === 'minor');
+  if (underage) return (await isWritersOwn(tx, underage)) ? reject(tx, underage) : notFound();
+
+  const contact = screenings.find((each) => each.contact)?.contact ?? null;
+  const delivery = await deliver({
+    contact,
+    breaksRules: rejections.length > 0,
+    hold: flags.some(({ rule }) => rule === 'minor'),
+    caution: flags.some(({ rule }) => rule === 'scam'),
+  });
+  if (delivery.fate === 'stored') {
+    for (const flag of flags) await recordFlag(tx, { ...flag, bottleId: delivery.bottleId });
+  }
+  if (delivery.fate !== 'refused') return delivery.answer;
+  // Sharing contact details is no offence. Only a message can hold them and still be rejected.
+  const [rejection] = rejections;
+  if (rejection && (!contact || rejection.conversationId)) return reject(tx, rejection);
+  const message = `Leave out contact details (${contact}) until you have both revealed yourselves.`;
+  return new Refusal('contact_details', message, { contact: contact ?? undefined });
+}
+
+async function reject(tx: Tx, finding: Finding): Promise<Refusal> {
+  const { rule, source } = finding;
+  const trustCost = await chargeRejection(tx, finding);
+  const field = { name: 'firstName', bio: 'bio', bottle: undefined, message: undefined }[source];
+  const message = `${field ? `${field}: ` : ''}This text breaks the rules (${rule}).`;
+  return new Refusal('content_rejected', message, { rule, trustCost, ...(field && { field }) });
+}
+
+/** A case copies its conversation, so it must never name somebody else's. */
+async function isWritersOwn({ db }: Tx, { authorId, conversationId }: Writing): Promise<boolean> {
+  if (!conversationId) return true;
+  const conversation = await db
+    .selectFrom('conversations')
+    .select(['user_a', 'user_b'])
+    .where('id', '=', conversationId)
+    .executeTakeFirst();
+  return conversation?.user_a === authorId || conversation?.user_b === authorId;
+}
+
+/** A text that the content check didn't allow, and where it was written. */
+export interface Finding<Rule extends Concern = ContentRule> extends Writing {
+  rule: Rule;
   score: number;
   bottleId?: string;
-  conversationId?: string;
 }
 
 /** Contact details would make a reveal one-sided. Sharing them is no offence and costs no trust. */
@@ -39,7 +154,7 @@ export function statesUnderage({ verdict, rule }: Judgement): boolean {
 }
 
 /** Queues a text that was let through for a moderator. */
-export async function recordFlag(tx: Tx, finding: Finding): Promise<void> {
+export async function recordFlag(tx: Tx, finding: Finding<Concern>): Promise<void> {
   await openCase(tx, caseOf('flag', finding));
 }
 
@@ -100,7 +215,7 @@ async function suspendStatedMinor(tx: Tx, finding: Finding): Promise<void> {
   await suspendForAgeCheck(tx, finding.authorId);
 }
 
-function caseOf(kind: 'flag' | 'rejection', finding: Finding, eventKey?: string): NewCase {
+function caseOf(kind: 'flag' | 'rejection', finding: Finding<Concern>, eventKey?: string): NewCase {
   const { authorId, score, ...evidence } = finding;
   return {
     kind,

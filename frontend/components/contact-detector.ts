@@ -1,12 +1,15 @@
-import type { ContactDetail } from '@bottle/protocol/content';
+import type { ContactDetail, EarlierLine } from '@bottle/protocol/content';
 import { useEffect, useMemo, useState } from 'react';
 
-type Detector = (text: string) => ContactDetail | null;
+type Detector = (text: string, earlier?: readonly EarlierLine[]) => ContactDetail | null;
 
 let loaded: Detector | undefined;
 
 /** A text's contact detail and its place. The detector is heavy, so the web fetches it late. */
-export function useContactDetector(text: string): ContactDetail | null {
+export function useContactDetector(
+  text: string,
+  earlier?: readonly EarlierLine[],
+): ContactDetail | null {
   const [detect, setDetect] = useState(() => loaded);
 
   useEffect(() => {
@@ -21,5 +24,5 @@ export function useContactDetector(text: string): ContactDetail | null {
     );
   }, [detect]);
 
-  return useMemo(() => detect?.(text) ?? null, [detect, text]);
+  return useMemo(() => detect?.(text, earlier) ?? null, [detect, text, earlier]);
 }

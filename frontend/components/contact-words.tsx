@@ -1,3 +1,4 @@
+import type { EarlierLine } from '@bottle/protocol/content';
 import type { ReactElement } from 'react';
 import { themedStyles } from '../theme/theme';
 import { useContactDetector } from './contact-detector';
@@ -5,6 +6,7 @@ import { Text, type TextProps } from './text';
 
 interface ContactWordsProps extends Omit<TextProps, 'children'> {
   text: string;
+  earlier?: readonly EarlierLine[];
 }
 
 /** The characters shown on each side of the detail, at most. Only whole words are shown. */
@@ -13,11 +15,12 @@ const AROUND = 14;
 /** Quotes the place where a text gives a contact detail away, with its words marked. */
 export function ContactWords({
   text,
+  earlier,
   variant = 'small',
   ...props
 }: ContactWordsProps): ReactElement | null {
   const styles = useStyles();
-  const detail = useContactDetector(text);
+  const detail = useContactDetector(text, earlier);
   if (!detail) return null;
 
   const part = (start: number, end?: number): string => text.slice(start, end).replace(/\s+/g, ' ');
