@@ -14,6 +14,7 @@ export const ERROR_STATUS = {
   conversation_closed: 409,
   bottle_unavailable: 409,
   hold_lapsed: 409,
+  sign_in_again: 409,
   too_large: 413,
   content_rejected: 422,
   contact_details: 422,

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { readCode, readEmail } from './credentials';
+import { id, instant } from './fields';
 import { EARLIEST_BIRTH_DATE, SIGN_IN_CODE } from './limits';
 
 const emailAddress = z
@@ -18,6 +19,8 @@ export const codeRequest = z.object({
   locale: z.string().max(100),
   storeRegion: z.string().max(10).nullable().default(null),
   timeZone: z.string().max(100).nullish(),
+  /** Signing in, not joining: the country is checked only if the address has no account. */
+  returning: z.boolean().nullish(),
 });
 export type CodeRequest = z.infer<typeof codeRequest>;
 
@@ -29,6 +32,20 @@ export const codeAnswer = z.object({
 export type CodeAnswer = z.infer<typeof codeAnswer>;
 
 export const codeConfirmation = z.object({ code: signInCode });
+
+export const signInConfirmation = codeConfirmation.extend({
+  /** False answers `not_found` where the address has no account, and leaves the code good. */
+  create: z.boolean().optional(),
+});
+export type SignInConfirmation = z.infer<typeof signInConfirmation>;
+
+/** An error's `cause` when a code is confirmed. */
+export type CodeCause = 'no_account' | 'code_expired' | 'address_taken';
+
+/** `GET /me/email`, and the body of `POST /me/email`. */
+export const ownAddress = z.object({ email: z.string() });
+export type OwnAddress = z.infer<typeof ownAddress>;
+export const addressRequest = z.object({ email: emailAddress });
 
 export const birthDateRequest = z.object({
   birthDate: z
@@ -56,3 +73,10 @@ export const passkeyAttestation = credential.extend({
 export type PasskeyAttestation = z.infer<typeof passkeyAttestation>;
 
 export const passkeyCount = z.object({ count: z.int() });
+
+export const ownPasskey = z.object({ id, createdAt: instant, lastUsedAt: instant.nullable() });
+export type OwnPasskey = z.infer<typeof ownPasskey>;
+
+/** `GET /me/passkeys`, oldest first. */
+export const passkeyList = z.object({ count: z.int(), passkeys: z.array(ownPasskey) });
+export type PasskeyList = z.infer<typeof passkeyList>;

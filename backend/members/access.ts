@@ -3,8 +3,8 @@ import { reading, transact } from '../context/transaction';
 import { inBatches } from '../platform/batches';
 import { Refusal } from '../platform/errors';
 import { markReturned } from './absence';
-import { describeStanding } from './sanction-words';
 import { findCallers, type Caller } from './sessions';
+import { notSignedIn, refuseUnlessActive } from './status-refusals';
 
 /**
  * Who may call a route: `public` is anyone, `signed_in` includes the suspended and the banned,
@@ -23,13 +23,11 @@ export async function admit(
   access: Exclude<Access, 'public'>,
 ): Promise<Caller> {
   const caller = token === null ? null : await findCaller(context, token);
-  if (!caller || caller.status === 'deleted') {
-    throw new Refusal('unauthenticated', 'Sign in to continue.');
-  }
+  if (!caller || caller.status === 'deleted') throw notSignedIn();
   if (caller.awaited) await transact(context, (tx) => markReturned(tx, caller.id));
   if (access === 'signed_in') return caller;
 
-  if (caller.status !== 'active') throw sanctioned(context, caller.status, caller);
+  refuseUnlessActive(context.settings, caller);
   if (access === 'member' && caller.onboarding !== 'complete') {
     throw new Refusal('onboarding_incomplete', `Finish getting in first: ${caller.onboarding}.`);
   }
@@ -44,12 +42,4 @@ async function findCaller(context: Context, token: string): Promise<Caller | und
     lookUps.get(context) ?? inBatches((tokens: string[]) => findCallers(reading(context), tokens));
   lookUps.set(context, lookUp);
   return (await lookUp([token])).get(token);
-}
-
-function sanctioned(context: Context, status: 'suspended' | 'banned', caller: Caller): Refusal {
-  const { reason = 'rules', note = null, automatic = false } = caller.sanction ?? {};
-  const appealTo = context.settings.contactEmail;
-  const sanction = { reason, note, automatic, appealTo };
-  const { paragraphs } = describeStanding({ status, sanction }, 'en', appealTo);
-  return new Refusal(status, paragraphs.join(' '), { sanction });
 }

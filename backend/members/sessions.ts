@@ -23,6 +23,12 @@ export async function startSession({ db, now }: Scope, memberId: string): Promis
     .insertInto('sessions')
     .values({ user_id: memberId, token_hash: hashToken(token), created_at: now, last_used_at: now })
     .execute();
+  await db
+    .updateTable('users')
+    .set({ mail_bounced: false })
+    .where('id', '=', memberId)
+    .where('mail_bounced', '=', true)
+    .execute();
   return token;
 }
 
@@ -30,6 +36,18 @@ export async function endSession(tx: Tx, { id, sessionId }: Caller): Promise<voi
   await tx.db.deleteFrom('sessions').where('id', '=', sessionId).execute();
   tx.disconnect(id, sessionId);
   await dropAbandonedDrafts(tx, [id]);
+}
+
+/** Ends a member's sessions and their sockets, all of them or all but one. Gives their number. */
+export async function endSessions(tx: Tx, memberId: string, exceptId?: string): Promise<number> {
+  const ended = await tx.db
+    .deleteFrom('sessions')
+    .where('user_id', '=', memberId)
+    .where('id', 'is distinct from', exceptId ?? null)
+    .returning('id')
+    .execute();
+  for (const { id } of ended) tx.disconnect(memberId, id);
+  return ended.length;
 }
 
 /** The callers behind those of these tokens that are still good. */

@@ -1,0 +1,1 @@
+alter table users add column mail_bounced boolean not null default false;
