@@ -11,6 +11,19 @@ export const settings: Catalogue<typeof en.settings> = {
   profile: { label: 'Profil bearbeiten', detail: 'Verborgen, bis ihr euch zeigt' },
   plan: { label: 'Premium', free: 'Gratis', premium: 'Aktiv' },
   language: { label: 'Sprache', automatic: 'Wie das Gerät' },
+  invite: {
+    label: 'Jemanden einladen',
+    message: 'Triff jemanden durch Zufall, mit einer Flaschenpost.',
+    copied: 'Link kopiert. Schick ihn weiter.',
+    address: 'Schick diese Adresse weiter:',
+  },
+  homeScreen: {
+    title: 'Bottle auf den Home-Bildschirm',
+    safari:
+      'Tippe auf Teilen, dann «Zum Home-Bildschirm», und melde dich dort an. Safari vergisst dich nach 7 Tagen.',
+    other: 'Wähle im Browsermenü «Zum Startbildschirm hinzufügen» oder «Installieren».',
+    dismiss: 'Tipp ausblenden',
+  },
   passkey: {
     label: 'Passkey hinzufügen',
     detail: 'Ohne Code anmelden',

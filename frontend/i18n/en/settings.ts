@@ -8,6 +8,19 @@ export const settings = {
   profile: { label: 'Edit profile', detail: 'Hidden until you both reveal' },
   plan: { label: 'Premium', free: 'Free plan', premium: 'Active' },
   language: { label: 'Language', automatic: 'Same as this device' },
+  invite: {
+    label: 'Invite a friend',
+    message: 'Meet someone by chance, with a message in a bottle.',
+    copied: 'Link copied. Paste it to a friend.',
+    address: 'Send them this address:',
+  },
+  homeScreen: {
+    title: 'Add Bottle to your home screen',
+    safari:
+      'Tap Share, then “Add to Home Screen”, and sign in there. Safari forgets you after 7 days away.',
+    other: 'In your browser’s menu, choose “Add to Home screen” or “Install”.',
+    dismiss: 'Hide this tip',
+  },
   passkey: {
     label: 'Add a passkey',
     detail: 'Sign in without a code',

@@ -11,6 +11,19 @@ export const settings: Catalogue<typeof en.settings> = {
   profile: { label: 'Modifier le profil', detail: 'Caché tant que tu restes anonyme' },
   plan: { label: 'Premium', free: 'Offre gratuite', premium: 'Actif' },
   language: { label: 'Langue', automatic: 'Comme cet appareil' },
+  invite: {
+    label: 'Inviter un proche',
+    message: 'Une rencontre par hasard, avec une bouteille à la mer.',
+    copied: 'Lien copié. Il ne reste qu’à l’envoyer.',
+    address: 'Envoie-lui cette adresse :',
+  },
+  homeScreen: {
+    title: 'Ajoute Bottle à l’écran d’accueil',
+    safari:
+      'Touche Partager, puis « Sur l’écran d’accueil », et connecte-toi. Safari t’oublie après 7 jours d’absence.',
+    other: 'Dans le menu du navigateur, choisis « Ajouter à l’écran d’accueil » ou « Installer ».',
+    dismiss: 'Masquer ce conseil',
+  },
   passkey: {
     label: 'Ajouter une clé d’accès',
     detail: 'Pour te connecter sans code',

@@ -11,6 +11,19 @@ export const settings: Catalogue<typeof en.settings> = {
   profile: { label: 'Modifica profilo', detail: 'Nascosto finché non vi svelate' },
   plan: { label: 'Premium', free: 'Gratis', premium: 'Attivo' },
   language: { label: 'Lingua', automatic: 'Come il dispositivo' },
+  invite: {
+    label: 'Invita qualcuno',
+    message: 'Un incontro per caso, con un messaggio in bottiglia.',
+    copied: 'Link copiato. Invialo a chi vuoi.',
+    address: 'Invia questo indirizzo:',
+  },
+  homeScreen: {
+    title: 'Aggiungi Bottle alla schermata Home',
+    safari:
+      'Tocca Condividi, poi «Aggiungi alla schermata Home», e accedi da lì. Safari ti dimentica dopo 7 giorni.',
+    other: 'Nel menu del browser scegli «Aggiungi a schermata Home» o «Installa».',
+    dismiss: 'Nascondi il consiglio',
+  },
   passkey: {
     label: 'Aggiungi una passkey',
     detail: 'Accedi senza codice',
