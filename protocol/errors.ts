@@ -47,6 +47,8 @@ export interface ErrorDetails {
   rule?: ContentRule;
   /** With `content_rejected`: the points that it cost. A text is charged only once. */
   trustCost?: number;
+  /** The refused text speaks of suicide, so the app shows where to get help. */
+  help?: boolean;
   /** With `contact_details`. */
   contact?: ContactKind;
   /** With `suspended` and `banned`. */
