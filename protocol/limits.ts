@@ -24,8 +24,12 @@ export const PREMIUM_PLAN: Plan = { bottlesPerMonth: 10, pickupsPerDay: 10, find
 export const HOLD_MINUTES = 10;
 export const DRIFT_DAYS = 30;
 
-/** A conversation has taken once each side has sent this many messages. That spends its bottle. */
-export const MESSAGES_TO_TAKE = 3;
+/** A conversation is under way, and never closes by itself, once each side has sent this many. */
+export const UNDER_WAY_MESSAGES = 3;
+export const MESSAGES_TO_TAKE = UNDER_WAY_MESSAGES;
+
+/** In a conversation under way, whoever has waited this long for an answer is offered Leave. */
+export const UNANSWERED_DAYS = 5;
 
 /** Hours from the opening while the finder has written nothing, else from the unanswered message. */
 export const SILENCE_HOURS = {

@@ -17,6 +17,8 @@ export const me = z.object({
   retake: z.string().nullable(),
   trustScore: z.int(),
   isPremium: z.boolean(),
+  /** The last day, as YYYY-MM-DD, while the operator gives every member Premium. */
+  premiumForAllUntil: z.string().nullable(),
   isSample: z.boolean(),
   quota,
   activeConversationId: id.nullable(),

@@ -1,5 +1,7 @@
 import { z } from 'zod';
+import { CONTENT_RULES } from './content';
 import { id, instant, memberText } from './fields';
+import { BOTTLE_LANGUAGES } from './languages';
 import { BOTTLE_LENGTH } from './limits';
 
 export const throwRequest = z.object({ text: memberText(BOTTLE_LENGTH), clientId: id });
@@ -11,17 +13,26 @@ export type ThrownBottle = z.infer<typeof thrownBottle>;
 export const heldBottle = z.object({
   id,
   text: z.string(),
+  /** Null for a bottle thrown before the server told languages. */
+  language: z.enum(BOTTLE_LANGUAGES).nullable(),
+  /** It asks for money, codes or papers. */
+  caution: z.boolean(),
+  foundAt: instant,
   heldUntil: instant,
   /** The caller threw it back earlier, and there was no other. */
   seenBefore: z.boolean(),
 });
 export type HeldBottle = z.infer<typeof heldBottle>;
 
+export const returnRequest = z.object({ unreadable: z.boolean().nullish() }).nullish();
+
 /** How the caller's latest hold ended. `unavailable` is through its author's doing or standing. */
 export const endedHold = z.object({
   bottleId: id,
   outcome: z.enum(['returned', 'opened', 'reported', 'lapsed', 'expired', 'unavailable']),
   pickupBack: z.boolean(),
+  /** The language that the caller couldn't read it in, for as long as they skip that language. */
+  skippedLanguage: z.enum(BOTTLE_LANGUAGES).nullable(),
   foundAt: instant,
 });
 export type EndedHold = z.infer<typeof endedHold>;
@@ -38,20 +49,38 @@ export const ownBottle = z.object({
   clientId: id,
   text: z.string(),
   state: z.enum(['drifting', 'opened', 'expired', 'removed']),
-  /** Drifting, but out of reach while its author is in a conversation or low on trust. */
+  /** Drifting, but out of reach for now. */
   anchored: z.boolean(),
+  /** Why it is anchored: a moderator has yet to look at it, or its author is low on trust or talking. */
+  waitsFor: z.enum(['review', 'trust', 'conversation']).nullable(),
+  /** Why a moderator removed it, if one did. */
+  removedFor: z.enum([...CONTENT_RULES, 'other']).nullable(),
+  /** It led to a reveal, and so never drifts again. */
+  spent: z.boolean(),
+  /** Taking it back now would give this month's bottle back. */
+  refundable: z.boolean(),
+  /** Taking it back did. */
+  refunded: z.boolean(),
   /** How many people have found it. */
   timesFound: z.int(),
   /** Taken back during its conversation, so it won't drift again. */
   keptOut: z.boolean(),
   /** Each conversation that it started, oldest first. */
   openings: z.array(
-    z.object({ openedAt: instant, closedAt: instant.nullable(), closedForSilence: z.boolean() }),
+    z.object({
+      openedAt: instant,
+      revealedAt: instant.nullable(),
+      closedAt: instant.nullable(),
+      closedForSilence: z.boolean(),
+      /** The bottle went back into the sea at this closing. */
+      driftedAgain: z.boolean(),
+    }),
   ),
   createdAt: instant,
   expiresAt: instant,
 });
 export type OwnBottle = z.infer<typeof ownBottle>;
+export type RemovalReason = NonNullable<OwnBottle['removedFor']>;
 
 export const ownBottles = z.object({ bottles: z.array(ownBottle) });
 export type OwnBottles = z.infer<typeof ownBottles>;
@@ -61,6 +90,8 @@ export const oceanView = z.object({
   bottles: z.enum(['none', 'few', 'many']),
   /** Whether any of them is one that the caller hasn't thrown back. */
   hasNew: z.boolean(),
+  /** Nothing is new, but bottles drift in a language that the caller skips. */
+  onlySkipped: z.boolean(),
 });
 export type OceanView = z.infer<typeof oceanView>;
 

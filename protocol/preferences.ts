@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { LANGUAGES } from './languages';
+import { BOTTLE_LANGUAGES, LANGUAGES } from './languages';
 
 export const preferences = z.object({
   /** The language of mail and pushes. */
@@ -8,10 +8,21 @@ export const preferences = z.object({
   mail: z.boolean(),
   /** Whether this session has a device that gets pushes. */
   push: z.boolean(),
+  /** Bottles in these neither come to the member nor call them. Never the app's own language. */
+  skippedLanguages: z.array(z.enum(BOTTLE_LANGUAGES)),
 });
 export type Preferences = z.infer<typeof preferences>;
 
-export const preferencesChange = preferences.pick({ language: true, mail: true }).partial();
+const typedLanguage = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .pipe(z.enum(BOTTLE_LANGUAGES, "must be the ISO 639-1 code of a bottle's language, such as de"));
+
+export const preferencesChange = preferences
+  .pick({ language: true, mail: true })
+  .extend({ skippedLanguages: z.array(typedLanguage).max(BOTTLE_LANGUAGES.length) })
+  .partial();
 export type PreferencesChange = z.infer<typeof preferencesChange>;
 
 export const device = z.object({

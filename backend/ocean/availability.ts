@@ -1,7 +1,8 @@
+import type { RemovalReason } from '@bottle/protocol/ocean';
 import { max } from 'date-fns';
-import { sql } from 'kysely';
+import { sql, type Updateable } from 'kysely';
 import type { Tx } from '../context/transaction';
-import type { Row } from '../database/tables';
+import type { Row, Tables } from '../database/tables';
 import { addNotices } from '../notices/notices';
 import { ADRIFT, isAnchored, isFree, keptApartFrom } from './eligibility';
 import { endHold, UNHELD, type Hold } from './holds';
@@ -44,46 +45,91 @@ export async function settleBottles(tx: Tx, memberIds: string[], at = tx.now): P
   for (const hold of hopeless) await endHold(tx, hold, 'lost');
 }
 
-/**
- * Sends an opened bottle back out with its first expiry date, unless its author has kept it out.
- * Follow it with `settleBottles`.
- */
-export async function refloatBottle(tx: Tx, bottleId: string, at = tx.now): Promise<void> {
+/** For a mutual reveal. The bottle never drifts again, since somebody knows its author's face. */
+export async function spendBottle(tx: Tx, bottleId: string): Promise<void> {
   const bottle = await tx.db
     .updateTable('bottles')
+    .set({ spent: true })
+    .where('id', '=', bottleId)
+    .returning('author_id')
+    .executeTakeFirst();
+  if (bottle) tx.tell(bottle.author_id, { type: 'bottles.changed' });
+}
+
+/**
+ * For a conversation that closes: sends its bottle back out with its first expiry date. Gives the
+ * bottle's new state, or null if it was spent or already gone. Follow it with `settleBottles`.
+ */
+export async function refloatBottle(
+  tx: Tx,
+  bottleId: string,
+  at = tx.now,
+): Promise<'drifting' | 'expired' | 'removed' | null> {
+  const bottle = await lockBottle(tx, bottleId);
+  if (bottle?.state !== 'opened' || bottle.spent) return null;
+
+  const { author_id: memberId, expires_at, kept_out } = bottle;
+  const state = kept_out ? 'removed' : expires_at <= tx.now ? 'expired' : 'drifting';
+  await tx.db
+    .updateTable('bottles')
     .set({
-      state: sql`case
-        when kept_out then 'removed' when expires_at <= ${tx.now} then 'expired' else 'drifting'
-      end`,
-      announce_at: sql`greatest(announce_at, ${at})`,
+      state,
+      announce_at: max([bottle.announce_at, at]),
+      returned_at: state === 'drifting' ? sql`returned_at || ${tx.now}::timestamptz` : undefined,
     })
     .where('id', '=', bottleId)
-    .where('state', '=', 'opened')
-    .returning(['author_id as memberId', 'state', 'expires_at'])
-    .executeTakeFirst();
-  if (!bottle) return;
+    .execute();
 
-  const { memberId, state, expires_at } = bottle;
   tx.tell(memberId, { type: 'bottles.changed' });
   if (state === 'expired') {
     await addNotices(tx, [{ memberId, kind: 'bottle_expired', at: max([at, expires_at]) }]);
   }
+  return state;
 }
 
 /** Undoes `refloatBottle`, for a conversation that opens again. */
 export async function recallBottle(tx: Tx, bottleId: string): Promise<void> {
   const bottle = await lockBottle(tx, bottleId);
-  if (bottle?.state === 'drifting' || bottle?.state === 'held') await takeOut(tx, bottle, 'opened');
-  else if (bottle?.state === 'opened') {
-    // Another conversation has spent it since, so this one must not send it out again.
-    await tx.db.updateTable('bottles').set({ kept_out: true }).where('id', '=', bottleId).execute();
+  if (bottle?.state === 'drifting' || bottle?.state === 'held') {
+    await takeOut(tx, bottle, { state: 'opened' });
   }
 }
 
-/** Takes a bottle out of the ocean for good. */
-export async function removeBottle(tx: Tx, bottleId: string): Promise<void> {
+/** A moderator takes a bottle out of the ocean. One that its author took back stays as it is. */
+export async function removeBottle(
+  tx: Tx,
+  bottleId: string,
+  reason: RemovalReason = 'other',
+): Promise<void> {
   const bottle = await lockBottle(tx, bottleId);
-  if (bottle) await takeOut(tx, bottle, 'removed');
+  if (bottle && bottle.state !== 'removed') {
+    await takeOut(tx, bottle, { state: 'removed', removed_for: reason });
+  }
+}
+
+/** Undoes `removeBottle`. Its author must be locked. */
+export async function restoreBottle(tx: Tx, bottleId: string): Promise<void> {
+  const bottle = await tx.db
+    .updateTable('bottles')
+    .set({
+      removed_for: null,
+      state: sql`case
+        when spent or exists (
+          select from conversations where bottle_id = bottles.id and state = 'active'
+        ) then 'opened'
+        when kept_out then 'removed'
+        when expires_at <= ${tx.now} then 'expired'
+        else 'drifting'
+      end`,
+      announce_at: tx.now,
+    })
+    .where('id', '=', bottleId)
+    .where('removed_for', 'is not', null)
+    .returning('author_id')
+    .executeTakeFirst();
+  if (!bottle) return;
+  tx.tell(bottle.author_id, { type: 'bottles.changed' });
+  await settleBottles(tx, [bottle.author_id]);
 }
 
 /** Keeps a bottle from being found, or lets it be again. Its author must be locked. */
@@ -95,7 +141,9 @@ export async function setBottleHidden(tx: Tx, bottleId: string, hidden: boolean)
     .where('hidden', '<>', hidden)
     .returning('author_id')
     .executeTakeFirst();
-  if (bottle) await settleBottles(tx, [bottle.author_id]);
+  if (!bottle) return;
+  tx.tell(bottle.author_id, { type: 'bottles.changed' });
+  await settleBottles(tx, [bottle.author_id]);
 }
 
 function lockBottle({ db }: Tx, bottleId: string): Promise<Row<'bottles'> | undefined> {
@@ -107,14 +155,18 @@ function lockBottle({ db }: Tx, bottleId: string): Promise<Row<'bottles'> | unde
     .executeTakeFirst();
 }
 
-/** Whoever holds it gets their pickup back. */
-async function takeOut(tx: Tx, bottle: Row<'bottles'>, state: 'opened' | 'removed'): Promise<void> {
+/** Takes a locked bottle out of the sea. Whoever holds it gets their pickup back. */
+export async function takeOut(
+  tx: Tx,
+  bottle: Row<'bottles'>,
+  change: Updateable<Tables['bottles']> & { state: 'opened' | 'removed' },
+): Promise<void> {
   if (bottle.held_by && bottle.held_until && bottle.held_until > tx.now) {
     await endHold(tx, { bottleId: bottle.id, finderId: bottle.held_by }, 'lost');
   }
   await tx.db
     .updateTable('bottles')
-    .set({ state, ...UNHELD })
+    .set({ ...change, ...UNHELD })
     .where('id', '=', bottle.id)
     .execute();
   tx.tell(bottle.author_id, { type: 'bottles.changed' });

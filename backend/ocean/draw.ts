@@ -1,14 +1,21 @@
+import type { HeldBottle } from '@bottle/protocol/ocean';
 import { sql, type RawBuilder } from 'kysely';
 import type { Tx } from '../context/transaction';
-import { AFLOAT, findableBy, thrownBackBy } from './eligibility';
+import { AFLOAT, findableBy, LANGUAGES_AFLOAT, skippedBy, thrownBackBy } from './eligibility';
 
-export interface Drawn {
-  id: string;
-  text: string;
+export interface Drawn extends Pick<HeldBottle, 'id' | 'text' | 'language' | 'caution'> {
   authorId: string;
   expiresAt: Date;
-  /** Null if this finder has never found it. */
-  thrownBack: boolean | null;
+  thrownBack: boolean;
+  /** Whether this finder is among its times found. */
+  counted: boolean;
+}
+
+/** The languages afloat that a finder doesn't skip, and the slots that their bottles lie between. */
+interface Reach {
+  languages: string[];
+  first: number;
+  last: number;
 }
 
 /** Slots tried in each round. The last finds a bottle when 1 slot in 1,000 has one. */
@@ -22,11 +29,10 @@ const PROBES = [16, 256, 4096];
  * are they all read.
  */
 export async function drawBottle(tx: Tx, finderId: string): Promise<Drawn | undefined> {
-  const { rows } = await sql<{ first: number | null; last: number | null }>`
-    select min(slot) as first, max(slot) as last from bottles b where ${AFLOAT}`.execute(tx.db);
-  const { first = null, last = null } = rows[0] ?? {};
-  if (first === null || last === null) return undefined;
+  const reach = await readReach(tx, finderId);
+  if (!reach) return undefined;
 
+  const { languages, first, last } = reach;
   const span = last - first + 1;
   const thrownBack = thrownBackBy(finderId);
   for (const probes of PROBES.filter((count) => count < span)) {
@@ -37,7 +43,26 @@ export async function drawBottle(tx: Tx, finderId: string): Promise<Drawn | unde
     const hit = await lockFirst(tx, finderId, sql`${probed} and not ${thrownBack}`, sql`random()`);
     if (hit) return hit;
   }
-  return lockFirst(tx, finderId, sql`true`, sql`${thrownBack}, random()`);
+  const readable = sql<boolean>`b.language = any(${languages}::text[])`;
+  return lockFirst(tx, finderId, readable, sql`${thrownBack}, random()`);
+}
+
+async function readReach({ db }: Tx, finderId: string): Promise<Reach | undefined> {
+  const { rows } = await sql<Reach>`
+    select array_agg(language) as languages, min(first) as first, max(last) as last
+    from ${LANGUAGES_AFLOAT} as afloat, lateral (${slotsOf(sql`afloat.language`)}) as slots
+    where language <> all(${skippedBy(finderId)}) and language is not null
+    having count(*) > 0`.execute(db);
+  return rows[0];
+}
+
+/** With `=` in place of `>=`, the planner could walk the index by slot, past every other language. */
+function slotsOf(language: RawBuilder<unknown>): RawBuilder<unknown> {
+  return sql`select
+    (select slot from bottles b where ${AFLOAT} and b.language >= ${language}
+      order by b.language, slot limit 1) as first,
+    (select slot from bottles b where ${AFLOAT} and b.language <= ${language}
+      order by b.language desc, slot desc limit 1) as last`;
 }
 
 async function lockFirst(
@@ -47,8 +72,11 @@ async function lockFirst(
   order: RawBuilder<unknown>,
 ): Promise<Drawn | undefined> {
   const { rows } = await sql<Drawn>`
-    select b.id, b.text, b.author_id as "authorId", b.expires_at as "expiresAt",
-      (select thrown_back from finds where finder_id = ${finderId} and bottle_id = b.id) as "thrownBack"
+    select b.id, b.text, nullif(b.language, 'und') as language, b.caution,
+      b.author_id as "authorId", b.expires_at as "expiresAt", ${thrownBackBy(finderId)} as "thrownBack",
+      exists (
+        select from finds where finder_id = ${finderId} and bottle_id = b.id and not unreadable
+      ) as counted
     from bottles b
     where ${among} and ${findableBy(finderId, now)}
     order by ${order}

@@ -7,7 +7,7 @@ import { iso } from '../database/instants';
 import type { Row } from '../database/tables';
 import { minutesAfter } from '../platform/calendar';
 import { notFound, Refusal } from '../platform/errors';
-import { thrownBackBy } from './eligibility';
+import { skippedBy } from './eligibility';
 import { refundPickup } from './quotas';
 import type { FindOutcome } from './tables';
 
@@ -20,13 +20,19 @@ export const UNHELD = { held_by: null, held_until: null } as const;
 
 const readHeld = sharedRead<HeldBottle>(
   (now, finder) => sql`
-    select id, text, ${iso('held_until')} as "heldUntil", ${thrownBackBy(finder)} as "seenBefore"
-    from bottles b where held_by = ${finder} and held_until > ${now}`,
+    select id, text, nullif(language, 'und') as language, caution, thrown_back as "seenBefore",
+      ${iso('found_at')} as "foundAt", ${iso('held_until')} as "heldUntil"
+    from bottles b join finds on finder_id = held_by and bottle_id = b.id
+    where held_by = ${finder} and held_until > ${now}`,
 );
 
-const readLatestFind = sharedRead<Row<'finds'>>(
+const readLatestFind = sharedRead<Row<'finds'> & Pick<EndedHold, 'skippedLanguage'>>(
   (_now, finder) => sql`
-    select * from finds where finder_id = ${finder} order by found_at desc limit 1`,
+    select *, (
+      select language from bottles b
+      where unreadable and id = bottle_id and language = any(${skippedBy(finder)})
+    ) as "skippedLanguage"
+    from finds where finder_id = ${finder} order by found_at desc limit 1`,
 );
 
 export async function currentHold(scope: Scope, finderId: string): Promise<HeldBottle | null> {
@@ -38,8 +44,13 @@ export async function latestEndedHold(scope: Scope, finderId: string): Promise<E
   const [find] = await readLatestFind(scope, finderId);
   const outcome = find && endingOf(find, scope.now);
   if (!outcome) return null;
-  const pickupBack = ['returned', 'expired', 'unavailable'].includes(outcome);
-  return { bottleId: find.bottle_id, outcome, pickupBack, foundAt: find.found_at.toISOString() };
+  return {
+    bottleId: find.bottle_id,
+    outcome,
+    pickupBack: ['returned', 'expired', 'unavailable'].includes(outcome),
+    skippedLanguage: find.skippedLanguage,
+    foundAt: find.found_at.toISOString(),
+  };
 }
 
 function endingOf(find: Row<'finds'>, now: Date): EndedHold['outcome'] | null {

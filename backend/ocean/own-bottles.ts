@@ -1,3 +1,4 @@
+import { TRUST } from '@bottle/protocol/limits';
 import type { OwnBottle } from '@bottle/protocol/ocean';
 import { sql } from 'kysely';
 import { sharedRead } from '../context/shared-read';
@@ -6,33 +7,51 @@ import { iso } from '../database/instants';
 import type { Row } from '../database/tables';
 import { lockMember } from '../members/locks';
 import { notFound } from '../platform/errors';
-import { removeBottle } from './availability';
-import { refundBottle } from './quotas';
+import { takeOut } from './availability';
+import { isRefundable, refundThrow } from './quotas';
 
 const OPENINGS = sql`(
   select json_agg(opening) from (
-    select ${iso('c.created_at')} as "openedAt", ${iso('closed_at')} as "closedAt",
-      close_reason is not distinct from 'silence' as "closedForSilence"
+    select ${iso('c.created_at')} as "openedAt", ${iso('revealed_at')} as "revealedAt",
+      ${iso('closed_at')} as "closedAt",
+      close_reason is not distinct from 'silence' as "closedForSilence",
+      (closed_at = any(b.returned_at)) is true as "driftedAgain"
     from conversations c where bottle_id = b.id and b.times_found > 0
     order by c.created_at
   ) as opening
 )`;
 
-const readBottles = sharedRead<Row<'bottles'> & { openings: OwnBottle['openings'] | null }>(
-  (_now, author) => sql`
-    select *, ${OPENINGS} as openings from bottles b where author_id = ${author} order by slot desc`,
+const WAITS_FOR = sql`case
+  when hidden then 'review'
+  when (select trust_score from users where id = b.author_id) < ${sql.lit(TRUST.hiddenBelow)} then 'trust'
+  when exists (select from active_members where user_id = b.author_id) then 'conversation'
+end`;
+
+type OwnRow = Row<'bottles'> &
+  Pick<OwnBottle, 'waitsFor' | 'refundable'> & { openings: OwnBottle['openings'] | null };
+
+const readBottles = sharedRead<OwnRow>(
+  (now, author) => sql`
+    select *, ${OPENINGS} as openings, ${WAITS_FOR} as "waitsFor", ${isRefundable(now)} as refundable
+    from bottles b where author_id = ${author} order by slot desc`,
 );
 
 /** Newest first. The monthly quota keeps the list short. */
 export async function listOwnBottles(scope: Scope, authorId: string): Promise<OwnBottle[]> {
   return (await readBottles(scope, authorId)).map((bottle) => {
     const state = stateSeenByAuthor(bottle, scope.now);
+    const isDrifting = state === 'drifting';
     return {
       id: bottle.id,
       clientId: bottle.client_id,
       text: bottle.text,
       state,
-      anchored: state === 'drifting' && bottle.anchored,
+      anchored: isDrifting && bottle.anchored,
+      waitsFor: isDrifting ? bottle.waitsFor : null,
+      removedFor: bottle.removed_for,
+      spent: bottle.spent,
+      refundable: isDrifting && bottle.refundable,
+      refunded: bottle.refunded,
       timesFound: bottle.times_found,
       keptOut: bottle.kept_out,
       openings: bottle.openings ?? [],
@@ -42,28 +61,29 @@ export async function listOwnBottles(scope: Scope, authorId: string): Promise<Ow
   });
 }
 
-/** An opened bottle stays with its conversation, and is only kept from drifting again. */
+/** A bottle that is in a conversation, or that a moderator removed, is only kept from returning. */
 export async function takeBack(tx: Tx, authorId: string, bottleId: string): Promise<void> {
   await lockMember(tx, authorId);
   // Locked, so that nobody finds it between the count and the refund.
   const bottle = await tx.db
-    .selectFrom('bottles')
+    .selectFrom('bottles as b')
     .selectAll()
+    .select(isRefundable(tx.now).as('refundable'))
     .where('id', '=', bottleId)
     .where('author_id', '=', authorId)
     .forNoKeyUpdate()
     .executeTakeFirstOrThrow(notFound);
 
   const state = stateSeenByAuthor(bottle, tx.now);
-  if (state === 'opened') {
+  if ((state === 'opened' && !bottle.spent) || bottle.removed_for) {
     await tx.db.updateTable('bottles').set({ kept_out: true }).where('id', '=', bottleId).execute();
     tx.tell(authorId, { type: 'bottles.changed' });
   }
   if (state !== 'drifting') return;
 
-  await removeBottle(tx, bottleId);
-  if (bottle.times_found > 0) return;
-  await refundBottle(tx, authorId, bottle.created_at);
+  await takeOut(tx, bottle, { state: 'removed', refunded: bottle.refundable });
+  if (!bottle.refundable) return;
+  await refundThrow(tx, authorId);
   tx.tell(authorId, { type: 'me.changed' });
 }
 

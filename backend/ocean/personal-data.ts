@@ -1,15 +1,17 @@
 import { deleteRowsOf, type PersonalData } from '../context/personal-data';
 import { iso } from '../database/instants';
+import { skippedBy } from './eligibility';
 import { releaseLapsedHolds, UNHELD } from './holds';
 import { listOwnBottles } from './own-bottles';
 import { isWatching } from './watches';
 
 export const personalData: PersonalData = {
-  tables: { bottles: 'kept', finds: 'erased', quotas: 'erased', watches: 'erased' },
+  tables: { bottles: 'kept', finds: 'erased', quotas: 'erased', watches: 'erased', skipped_languages: 'erased' },
 
   export: async (scope, { id }) => ({
     bottles: await listOwnBottles(scope, id),
     ...(await scope.db.selectNoFrom(isWatching(id).as('watching')).executeTakeFirst()),
+    ...(await scope.db.selectNoFrom(skippedBy(id).as('skippedLanguages')).executeTakeFirst()),
     quotas: await scope.db
       .selectFrom('quotas')
       .select(['month', 'bottles_used as bottlesUsed'])
@@ -34,12 +36,12 @@ export const personalData: PersonalData = {
       .execute();
     await tx.db
       .updateTable('bottles')
-      .set({ text: '', state: 'removed', ...UNHELD })
+      .set({ text: '', state: 'removed', removed_for: null, ...UNHELD })
       .where('author_id', '=', memberId)
       .execute();
     await releaseLapsedHolds(tx, memberId);
     await tx.db.deleteFrom('finds').where('finder_id', '=', memberId).execute();
-    await deleteRowsOf(tx, memberId, 'quotas', 'watches');
+    await deleteRowsOf(tx, memberId, 'quotas', 'watches', 'skipped_languages');
   },
 
   async purge({ db }, memberId) {

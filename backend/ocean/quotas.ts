@@ -1,9 +1,11 @@
 import { FREE_PLAN, PREMIUM_PLAN } from '@bottle/protocol/limits';
-import { sql } from 'kysely';
+import { tz } from '@date-fns/tz';
+import { startOfMonth } from 'date-fns';
+import { sql, type RawBuilder } from 'kysely';
 import type { Hooks } from '../context/hooks';
 import { sharedRead } from '../context/shared-read';
 import type { Scope, Tx } from '../context/transaction';
-import { zurichDay } from '../platform/calendar';
+import { ZONE, zurichDay } from '../platform/calendar';
 import { hasPremium } from '../premium/subscriptions';
 
 export interface QuotaLeft {
@@ -54,19 +56,36 @@ export async function readQuota(scope: Scope, memberId: string): Promise<QuotaLe
   };
 }
 
-export async function spendBottle({ db, now }: Tx, memberId: string): Promise<void> {
+export async function countThrow({ db, now }: Tx, memberId: string): Promise<void> {
   await sql`
     insert into quotas as q (user_id, month, bottles_used)
     values (${memberId}, ${zurichDay(now).month}, 1)
     on conflict (user_id, month) do update set bottles_used = q.bottles_used + 1`.execute(db);
 }
 
-/** Goes back to the month it was spent in. A sample's bottle spent none. */
-export async function refundBottle({ db }: Tx, memberId: string, thrownAt: Date): Promise<void> {
+/**
+ * Whether taking back the bottle `b` would give its author a bottle back: nobody has found it, it
+ * was thrown this month, and they have had no other refund today.
+ */
+export function isRefundable(now: Date): RawBuilder<boolean> {
+  const { day, month } = zurichDay(now);
+  return sql`(b.times_found = 0 and b.created_at >= ${monthStart(now)} and exists (
+    select from quotas
+    where user_id = b.author_id and month = ${month} and bottles_used > 0
+      and refund_day is distinct from ${day}
+  ))`;
+}
+
+export async function refundThrow({ db, now }: Tx, memberId: string): Promise<void> {
+  const { day, month } = zurichDay(now);
   await sql`
-    update quotas set bottles_used = bottles_used - 1
-    where user_id = ${memberId} and month = ${zurichDay(thrownAt).month} and bottles_used > 0
-  `.execute(db);
+    update quotas set bottles_used = bottles_used - 1, refund_day = ${day}
+    where user_id = ${memberId} and month = ${month}`.execute(db);
+}
+
+/** The 1st at 00:00 in Zurich. */
+export function monthStart(now: Date): Date {
+  return new Date(startOfMonth(now, { in: tz(ZONE) }).getTime());
 }
 
 export async function spendPickup(
@@ -89,6 +108,13 @@ export async function spendPickup(
 export async function refundPickup({ db }: Tx, memberId: string, foundAt: Date): Promise<void> {
   await sql`
     update quotas set pickups_used = pickups_used - 1
+    where user_id = ${memberId} and pickups_day = ${zurichDay(foundAt).day}`.execute(db);
+}
+
+/** Gives back one of the day's finds, which throwing a bottle back normally doesn't. */
+export async function refundFind({ db }: Tx, memberId: string, foundAt: Date): Promise<void> {
+  await sql`
+    update quotas set finds_used = finds_used - 1
     where user_id = ${memberId} and pickups_day = ${zurichDay(foundAt).day}`.execute(db);
 }
 

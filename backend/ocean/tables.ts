@@ -1,3 +1,5 @@
+import type { BottleLanguage } from '@bottle/protocol/languages';
+import type { RemovalReason } from '@bottle/protocol/ocean';
 import type { Generated } from 'kysely';
 
 export type BottleState = 'drifting' | 'held' | 'opened' | 'expired' | 'removed';
@@ -13,12 +15,18 @@ declare module '../database/tables' {
       author_id: string;
       client_id: string;
       text: string;
+      language: Generated<BottleLanguage | 'und'>;
+      caution: Generated<boolean>;
       state: Generated<BottleState>;
       anchored: Generated<boolean>;
       hidden: Generated<boolean>;
       held_by: string | null;
       held_until: Date | null;
       kept_out: Generated<boolean>;
+      spent: Generated<boolean>;
+      returned_at: Generated<Date[]>;
+      removed_for: RemovalReason | null;
+      refunded: Generated<boolean>;
       announce_at: Generated<Date>;
       times_found: Generated<number>;
       created_at: Date;
@@ -29,6 +37,7 @@ declare module '../database/tables' {
       bottle_id: string;
       outcome: FindOutcome;
       thrown_back: Generated<boolean>;
+      unreadable: Generated<boolean>;
       reported: Generated<boolean>;
       found_at: Date;
       expires_at: Date | null;
@@ -38,7 +47,9 @@ declare module '../database/tables' {
       active: Generated<boolean>;
       next_call_at: Date;
       missed_calls: Generated<number>;
+      called_for: string | null;
     };
+    skipped_languages: { user_id: string; language: BottleLanguage };
     quotas: {
       user_id: string;
       month: string;
@@ -46,6 +57,7 @@ declare module '../database/tables' {
       pickups_day: string | null;
       pickups_used: Generated<number>;
       finds_used: Generated<number>;
+      refund_day: string | null;
     };
   }
 }

@@ -8,7 +8,7 @@ import { daysAfter, secondsUntil } from '../platform/calendar';
 import { TryLater } from '../platform/errors';
 import { contactRefusal, recordFlag, recordRejection, statesUnderage } from '../trust/screening';
 import { isAnchored } from './eligibility';
-import { readQuota, spendBottle } from './quotas';
+import { countThrow, readQuota } from './quotas';
 
 export async function throwBottle(
   context: Context,
@@ -40,7 +40,7 @@ export async function throwBottle(
     if (earlier) return earlier;
 
     const bottle = await setAdrift(tx, authorId, request);
-    await spendBottle(tx, authorId);
+    await countThrow(tx, authorId);
     if (judgement.verdict === 'flag') {
       const { rule, score } = judgement;
       await recordFlag(tx, { ...origin, rule, score, bottleId: bottle.id });

@@ -3,6 +3,7 @@ import {
   oceanView,
   ownBottles,
   pickupAnswer,
+  returnRequest,
   thrownBottle,
   throwRequest,
 } from '@bottle/protocol/ocean';
@@ -11,13 +12,15 @@ import type { Topic } from '../http/topic';
 import { dropNotices } from '../notices/notices';
 import { settleBottles } from './availability';
 import { callWatchers } from './call-watchers';
-import { pickUpBottle, returnBottle, viewOcean } from './finding';
+import { pickUpBottle, returnBottle } from './finding';
 import { releaseLapsedHolds } from './holds';
 import { listOwnBottles, takeBack } from './own-bottles';
 import { personalData } from './personal-data';
 import { restoreQuota } from './quotas';
+import { changeSkippedLanguages, returnUnreadable } from './skipped-languages';
 import { sweepExpiredBottles } from './sweeps';
 import { throwBottle } from './throwing';
+import { viewOcean } from './view';
 import { dropEndedWatches, endWatches, forgiveMissedCalls, startWatch } from './watches';
 
 export const ocean: Topic = {
@@ -77,10 +80,11 @@ export const ocean: Topic = {
 
     api.post(
       '/bottles/:id/return',
-      { schema: { summary: 'Throw the held bottle back', params: idParams } },
-      async ({ caller, params }, reply) => {
+      { schema: { summary: 'Throw the held bottle back', params: idParams, body: returnRequest } },
+      async ({ caller, params, body }, reply) => {
         const hold = { bottleId: params.id, finderId: caller.id };
-        await transact(context, (tx) => returnBottle(tx, hold));
+        const throwBack = body?.unreadable ? returnUnreadable : returnBottle;
+        await transact(context, (tx) => throwBack(tx, hold));
         return reply.code(204).send();
       },
     );
@@ -113,6 +117,7 @@ export const ocean: Topic = {
     standingChanged: settleBottles,
     memberRejoined: restoreQuota,
     memberReturned: forgiveMissedCalls,
+    preferencesChanged: changeSkippedLanguages,
   },
   personalData,
 };

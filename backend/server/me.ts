@@ -9,7 +9,7 @@ import { readQuota } from '../ocean/quotas';
 import { isWatching } from '../ocean/watches';
 import { Refusal } from '../platform/errors';
 
-type Member = Omit<Me, 'onboarding' | 'isPremium' | 'quota' | 'heldBottle' | 'endedHold'>;
+type Member = Omit<Me, 'onboarding' | 'isPremium' | 'premiumForAllUntil' | 'quota' | 'heldBottle' | 'endedHold'>;
 
 const readMember = sharedRead<Member>(
   (_now, member) => sql`
@@ -47,6 +47,7 @@ async function describeMe(scope: Scope, caller: Caller): Promise<Me> {
     ...member,
     onboarding: caller.onboarding,
     isPremium: left.isPremium,
+    premiumForAllUntil: null,
     quota: {
       bottlesLeft: left.bottlesLeft,
       pickupsLeft: left.pickupsLeft,
