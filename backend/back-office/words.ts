@@ -1,4 +1,4 @@
-import type { ContentRule } from '@bottle/protocol/content';
+import type { Concern } from '@bottle/protocol/content';
 import type { SanctionReason } from '@bottle/protocol/errors';
 import type { ReportReason } from '@bottle/protocol/reports';
 import type { TrustReason } from '@bottle/protocol/trust';
@@ -17,7 +17,7 @@ export const REPORT_REASONS: Record<ReportReason, string> = {
   other: 'other',
 };
 
-export const RULES: Record<ContentRule, string> = {
+export const RULES: Record<Concern, string> = {
   hate: 'hate',
   harassment: 'harassment',
   threat: 'threat',
@@ -25,8 +25,9 @@ export const RULES: Record<ContentRule, string> = {
   sexual: 'sexual content',
   sextortion: 'sextortion',
   paid_sex: 'paid sex',
-  scam: 'scam',
+  scam: 'scam, or a request for money',
   minor: 'mention of a minor',
+  distress: 'speaks of ending their life',
 };
 
 const SANCTION_REASONS: Record<SanctionReason, string> = {
@@ -100,6 +101,7 @@ export function caseTitle({ kind, suspends, evidence: { reason, rule, source } }
     verification: 'Failed face check',
     photo: 'Photo that doesn’t match',
     age: 'Face estimated under 18',
+    second_look: 'Second look: the face seems under 23',
     low_trust: 'Suspended for low trust',
   };
   const cause = reason ? REPORT_REASONS[reason] : rule && RULES[rule];

@@ -5,6 +5,7 @@ import { accountsOf } from '../members/mailboxes';
 import { notFound } from '../platform/errors';
 import { copyEvidence, keepConversation, keepIdentity } from './evidence';
 import { UNSETTLED, type Case, type CaseKind, type Evidence } from './tables';
+import { addText, textsOf, withTexts } from './texts';
 
 /** Long enough for a burst to make one mail, and short enough for it to leave within the minute. */
 const ALERT_DELAY_MS = 30_000;
@@ -23,84 +24,139 @@ export interface NewCase {
 }
 
 /**
- * Puts something in the moderators' queue, with what they will need to decide it, or adds it to the
- * open case on the same matter. The subject must be locked.
+ * Puts something in the moderators' queue, with what they will need to decide it. One member's open
+ * flags under one rule share a case, and so do the reports of one bottle or conversation. The
+ * subject must be locked.
  */
 export async function openCase(tx: Tx, newCase: NewCase): Promise<string> {
-  const { kind, subjectId, otherId, evidence = {}, suspends, score } = newCase;
-  const alertAt = new Date(tx.now.getTime() + ALERT_DELAY_MS);
-  const minor = newCase.suspectedMinor || suspends === 'age_check';
-  const earlier = await openCaseOnSameMatter(tx, newCase);
-
-  const opened = earlier
-    ? await changeCase(tx, earlier.id, {
-        kind,
-        other_id: earlier.other_id ?? otherId,
-        evidence: {
-          ...earlier.evidence,
-          reason: minor ? evidence.reason : (earlier.evidence.reason ?? evidence.reason),
-        },
-        suspends: earlier.suspends ?? suspends,
-        score: Math.max(earlier.score, score ?? 1),
-        ...(minor && { suspected_minor: true, alert_at: earlier.alert_at ?? alertAt }),
-      })
-    : await tx.db
-        .insertInto('cases')
-        .values({
-          kind,
-          subject_id: subjectId,
-          other_id: otherId,
-          evidence,
-          suspends,
-          score,
-          ...(minor && { suspected_minor: true, alert_at: alertAt }),
-          created_at: tx.now,
-        })
-        .returningAll()
-        .executeTakeFirstOrThrow();
-
-  if (!earlier || kind === 'flag') await keepConversation(tx, opened);
+  const { kind, subjectId, evidence = {} } = newCase;
+  let opened: Case;
+  if (kind === 'flag') opened = await addFlag(tx, newCase);
+  else {
+    const earlier = kind === 'report' && (await caseForReport(tx, subjectId, evidence));
+    opened = earlier ? await addReport(tx, earlier, newCase) : await insertCase(tx, newCase);
+  }
   if (opened.suspected_minor) await keepIdentity(tx, opened);
   return opened.id;
 }
 
-/** Reports and a flag share a bottle's case. In a conversation reports share one, and flags one a rule. */
-async function openCaseOnSameMatter(
-  { db }: Scope,
-  { kind, subjectId, evidence = {} }: NewCase,
+/** The writer speaks of ending their life. Such a case never leads to a penalty. */
+export function isDistress({ evidence }: Pick<NewCase, 'evidence'>): boolean {
+  return evidence?.rule === 'distress';
+}
+
+async function insertCase(tx: Tx, newCase: NewCase): Promise<Case> {
+  const { kind, subjectId, otherId, evidence = {}, suspends, score } = newCase;
+  const minor = isAboutMinor(newCase);
+  const opened = await tx.db
+    .insertInto('cases')
+    .values({
+      kind,
+      subject_id: subjectId,
+      other_id: otherId,
+      evidence,
+      suspends,
+      score,
+      suspected_minor: minor,
+      alert_at: minor || isDistress(newCase) ? alertTime(tx) : null,
+      created_at: tx.now,
+    })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  if (evidence.conversationId) await keepConversation(tx, opened, evidence.conversationId);
+  return opened;
+}
+
+async function addFlag(tx: Tx, flag: NewCase): Promise<Case> {
+  const { subjectId, evidence: { rule, conversationId, ...text } = {}, score = 1 } = flag;
+  const earlier = await findOpenCase(tx, subjectId, 'flag', { rule });
+  if (!earlier) return insertCase(tx, flag);
+
+  const evidence = addText(earlier.evidence, text);
+  if (!evidence) return earlier;
+  if (conversationId) await keepConversation(tx, earlier, conversationId);
+  return changeCase(tx, earlier.id, { evidence, score: Math.max(earlier.score, score) });
+}
+
+function addReport(tx: Tx, earlier: Case, report: NewCase): Promise<Case> {
+  const minor = isAboutMinor(report);
+  const reason = report.evidence?.reason;
+  return changeCase(tx, earlier.id, {
+    kind: 'report',
+    other_id: earlier.other_id ?? report.otherId,
+    evidence: { ...earlier.evidence, reason: minor ? reason : (earlier.evidence.reason ?? reason) },
+    suspends: earlier.suspends ?? report.suspends,
+    score: 1,
+    ...(minor && { suspected_minor: true, alert_at: earlier.alert_at ?? alertTime(tx) }),
+  });
+}
+
+/** A bottle has one open case, so a report takes over its flag, from a shared case if need be. */
+async function caseForReport(
+  tx: Tx,
+  subjectId: string,
+  { bottleId, conversationId }: Evidence,
 ): Promise<Case | undefined> {
-  const { bottleId, conversationId, rule } = evidence;
-  if ((kind !== 'report' && kind !== 'flag') || !(bottleId ?? conversationId)) return undefined;
+  const reported = await findOpenCase(tx, subjectId, 'report', { bottleId, conversationId });
+  if (reported || !bottleId) return reported;
+
+  const flags =
+    (await findOpenCase(tx, subjectId, 'flag', { bottleId })) ??
+    (await findOpenCase(tx, subjectId, 'flag', { laterTexts: [{ bottleId }] }));
+  if (!flags || isDistress(flags)) return undefined;
+  const texts = textsOf(flags.evidence);
+  const others = texts.filter((text) => text.bottleId !== bottleId);
+  if (others.length === 0) return flags;
+
+  await changeCase(tx, flags.id, { evidence: withTexts(flags.evidence, others) });
+  return insertCase(tx, {
+    kind: 'flag',
+    subjectId,
+    suspectedMinor: flags.suspected_minor,
+    evidence: { ...texts.find((text) => text.bottleId === bottleId), rule: flags.evidence.rule },
+  });
+}
+
+function findOpenCase(
+  { db }: Scope,
+  subjectId: string,
+  kind: CaseKind,
+  about: Evidence,
+): Promise<Case | undefined> {
   return db
     .selectFrom('cases')
     .selectAll()
     .where('subject_id', '=', subjectId)
     .where('state', '=', 'open')
-    .where('kind', 'in', bottleId ? ['report', 'flag'] : [kind])
-    .where('evidence', '@>', bottleId ? { bottleId } : { conversationId, rule })
+    .where('kind', '=', kind)
+    .where('evidence', '@>', about)
     .orderBy('urgency')
     .executeTakeFirst();
 }
 
-/** An open case, with the same evidence, for the reports that settling this one left undecided. */
-export async function openFollowUp(
-  tx: Tx,
-  settled: Case,
-  reason: Evidence['reason'],
-): Promise<string> {
-  const { kind, subject_id, other_id, conversation_id, evidence, created_at } = settled;
-  const earlier = await openCaseOnSameMatter(tx, { kind, subjectId: subject_id, evidence });
-  if (earlier && earlier.id !== settled.id) return (await changeCase(tx, earlier.id, {})).id;
+function isAboutMinor({ suspectedMinor, suspends }: NewCase): boolean {
+  return suspectedMinor === true || suspends === 'age_check';
+}
 
+function alertTime({ now }: Scope): Date {
+  return new Date(now.getTime() + ALERT_DELAY_MS);
+}
+
+/** What is still to be decided of a case that is being settled in part. */
+export type Remainder = Pick<Case, 'kind' | 'evidence' | 'suspected_minor' | 'suspends'>;
+
+/** Opens a case for the remainder, with the same evidence and the same place in the queue. */
+export async function openFollowUp(tx: Tx, settled: Case, remainder: Remainder): Promise<string> {
+  const { subject_id, other_id, conversation_id, created_at, alert_at } = settled;
   const { id } = await tx.db
     .insertInto('cases')
     .values({
-      kind,
+      ...remainder,
       subject_id,
       other_id,
       conversation_id,
-      evidence: { ...evidence, reason },
       created_at,
+      alert_at: remainder.suspected_minor ? alert_at : null,
     })
     .returning('id')
     .executeTakeFirstOrThrow();
@@ -152,6 +208,12 @@ export async function markAgeCheck(tx: Tx, found: Case, change: AgeCheckChange):
   await keepIdentity(tx, found);
 }
 
+/** For something that was added to a case outside its own row. */
+export async function markChanged(tx: Tx, caseId: string): Promise<void> {
+  await changeCase(tx, caseId, {});
+}
+
+/** Every change is counted, so that a page opened before it can't decide the case. */
 function changeCase(
   { db }: Tx,
   caseId: string,

@@ -1,10 +1,9 @@
 import { sql, type Expression, type SelectQueryBuilder } from 'kysely';
 import type { Scope, Tx } from '../context/transaction';
-import type { Tables } from '../database/tables';
-import type { Row } from '../database/tables';
+import type { Row, Tables } from '../database/tables';
 import type { Case } from './tables';
 
-export type CaseMessage = Omit<Row<'case_messages'>, 'case_id'>;
+export type CaseMessage = Omit<Row<'case_messages'>, 'case_id' | 'partner_id'>;
 
 /** Nobody asked a moderator to read a flagged conversation, so they get only its latest lines. */
 const CONTEXT_MESSAGES = 20;
@@ -12,31 +11,58 @@ const CONTEXT_MESSAGES = 20;
 const IDENTITY = sql`email, birth_date, country, first_name, bio, social_links, photo`;
 
 /**
- * Copies the bottle and the latest lines of the conversation that a case is about, if any. A report
- * needs every line, and has closed the conversation, so it reads them in place instead.
+ * Copies a conversation's bottle and latest lines to a case. A report needs every line, and has
+ * closed the conversation, so it reads them in place instead.
  */
-export async function keepConversation(tx: Tx, opened: Case): Promise<void> {
-  const { id: caseId, subject_id: subjectId, evidence } = opened;
-  if (!evidence.conversationId) return;
-  const inPlace = opened.kind === 'report';
+export async function keepConversation(
+  tx: Tx,
+  { id: caseId, subject_id: subjectId, kind }: Case,
+  conversationId: string,
+): Promise<void> {
+  const inPlace = kind === 'report';
+  const isFlag = kind === 'flag';
 
   await sql`
-    with talk as (select * from conversations where id = ${evidence.conversationId}),
+    with talk as (
+      select *, case when user_a = ${subjectId} then user_b else user_a end as partner_id
+      from conversations where id = ${conversationId}
+    ),
     linked as (
-      update cases set other_id = case when user_a = subject_id then user_b else user_a end,
+      update cases set other_id = coalesce(other_id, partner_id),
         conversation_id = case when ${inPlace} then talk.id end
       from talk where cases.id = ${caseId}
+    ),
+    lines as (
+      select 0 as seq, b.author_id as sender_id, b.text, b.created_at
+      from talk join bottles b on b.id = talk.bottle_id
+      union all (
+        select seq, sender_id, text, created_at
+        from messages where conversation_id = ${conversationId}
+        order by seq desc limit ${inPlace ? 0 : CONTEXT_MESSAGES}
+      )
     )
-    insert into case_messages (case_id, seq, by_subject, flagged, text, created_at)
-    select ${caseId}::uuid, 0, b.author_id = ${subjectId}, false, b.text, b.created_at
-    from talk join bottles b on b.id = talk.bottle_id
-    union all (
-      select ${caseId}::uuid, seq, sender_id = ${subjectId},
-        ${opened.kind === 'flag'} and seq = (select message_count from talk), text, created_at
-      from messages where conversation_id = ${evidence.conversationId}
-      order by seq desc limit ${inPlace ? 0 : CONTEXT_MESSAGES}
-    )
+    insert into case_messages (case_id, partner_id, seq, by_subject, flagged, text, created_at)
+    select ${caseId}::uuid, case when ${isFlag} then partner_id end, seq, sender_id = ${subjectId},
+      ${isFlag} and seq > 0 and seq = message_count, lines.text, lines.created_at
+    from lines, talk
     on conflict do nothing`.execute(tx.db);
+}
+
+/** The lines around a case's flags: a list for each conversation, all oldest first. */
+export async function flaggedConversations(
+  { db }: Scope,
+  caseId: string,
+): Promise<CaseMessage[][]> {
+  const lines = await db
+    .selectFrom('case_messages')
+    .selectAll()
+    .where('case_id', '=', caseId)
+    .where('partner_id', 'is not', null)
+    .orderBy(sql`max(created_at) over (partition by partner_id)`)
+    .orderBy('seq')
+    .execute();
+  const partners = new Set(lines.map(({ partner_id }) => partner_id));
+  return [...partners].map((id) => lines.filter(({ partner_id }) => partner_id === id));
 }
 
 export async function copyEvidence({ db }: Tx, fromId: string, toId: string): Promise<void> {
@@ -67,8 +93,8 @@ export async function copyReportedMessages(
 }
 
 /**
- * A case's conversation: latest line first, or with `after` the lines past that one, oldest first.
- * It is one statement, so a copy can't double a line.
+ * The conversation of a report or a rejection: latest line first, or with `after` the lines past
+ * that one, oldest first. It is one statement, so no line shows twice if it is being copied.
  */
 export function caseMessages(
   { db }: Scope,
@@ -89,6 +115,7 @@ export function caseMessages(
     .selectFrom('case_messages')
     .select(['seq', 'by_subject', 'flagged', 'text', 'created_at'])
     .where('case_id', '=', id)
+    .where('partner_id', 'is', null)
     .where('seq', '>', after ?? -1)
     .unionAll(db.selectFrom(inPlace.as('in_place')).selectAll())
     .orderBy('seq', order);

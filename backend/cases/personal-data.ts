@@ -22,11 +22,9 @@ export async function eraseSettledCases(tx: Tx, memberId: string): Promise<void>
       where subject_id = sender_id and evidence ->> 'conversationId' = rejected.conversation_id::text
     )`.execute(db);
   await copyReportedMessages(tx, aboutOthers);
-  await db
-    .deleteFrom('case_messages')
-    .where('case_id', 'in', aboutOthers)
-    .where('by_subject', '=', false)
-    .execute();
+  const theirLines = db.deleteFrom('case_messages').where('by_subject', '=', false);
+  await theirLines.where('partner_id', 'is', null).where('case_id', 'in', aboutOthers).execute();
+  await theirLines.where('partner_id', '=', memberId).where('case_id', 'in', settled).execute();
 }
 
 export const personalData: PersonalData = {

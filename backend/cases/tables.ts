@@ -1,12 +1,13 @@
-import type { ContentRule } from '@bottle/protocol/content';
+import type { Concern, ContentRule } from '@bottle/protocol/content';
 import type { Country } from '@bottle/protocol/countries';
 import type { ReportReason } from '@bottle/protocol/reports';
 import type { ChargedText } from '@bottle/protocol/trust';
 import type { Generated, GeneratedAlways } from 'kysely';
 import type { Row } from '../database/tables';
 
+/** `age` is a face estimated under 18, and `second_look` one that passed but seems under 23. */
 export type CaseKind =
-  'report' | 'flag' | 'rejection' | 'verification' | 'photo' | 'age' | 'low_trust';
+  'report' | 'flag' | 'rejection' | 'verification' | 'photo' | 'age' | 'second_look' | 'low_trust';
 
 export type CaseState = 'open' | 'escalated' | 'actioned' | 'dismissed';
 
@@ -15,15 +16,21 @@ export const UNSETTLED = ['open', 'escalated'] as const;
 
 export type TextSource = ChargedText['source'];
 
-/** Each kind of case fills the fields that it has. */
-export interface Evidence {
-  /** The first report's, or `minor` if any gives that. */
-  reason?: ReportReason;
+/** A text that a case is about. */
+export interface CaseText {
   source?: TextSource;
   text?: string;
-  rule?: ContentRule;
   bottleId?: string;
+}
+
+/** Each kind of case fills the fields that it has. */
+export interface Evidence extends CaseText {
+  /** The first report's, or `minor` if any gives that. */
+  reason?: ReportReason;
+  rule?: Concern;
   conversationId?: string;
+  /** The member's further flags under the same rule. `textsOf` gives them with the first. */
+  laterTexts?: CaseText[];
   /** Names the trust change that a rejection caused. */
   eventKey?: string;
   /** What the face or photo check found. */
@@ -54,12 +61,15 @@ declare module '../database/tables' {
       state: Generated<CaseState>;
       note: string | null;
       escalation: Escalation | null;
+      removed_bottles: Generated<string[]>;
       revision: Generated<number>;
       alert_at: Date | null;
       created_at: Date;
     };
     case_messages: {
       case_id: string;
+      /** Set in a case of flags, which can hold lines of several conversations. */
+      partner_id: string | null;
       seq: number;
       by_subject: boolean;
       flagged: Generated<boolean>;

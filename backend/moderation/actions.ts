@@ -12,6 +12,7 @@ const WHILE_OPEN: Record<CaseKind, CaseAction[]> = {
   verification: ON_FACE,
   photo: ON_FACE,
   age: ['pass', 'escalate'],
+  second_look: ['pass', 'confirm', 'escalate'],
   low_trust: ['reinstate', 'confirm', 'ban'],
 };
 

@@ -56,7 +56,8 @@ export async function uphold(tx: Tx, found: Case, memberId: string, ruling: Ruli
     if ((await readStanding(tx, memberId)).sanction?.reason === 'rules') return;
     await sanction(tx, memberId, 'suspended', { reason: kind, ...decided, automatic: false });
   } else if (note && action !== 'fail') {
-    const rule = evidence.rule ?? (evidence.reason === 'other' ? null : evidence.reason) ?? null;
+    const broken = evidence.rule ?? evidence.reason;
+    const rule = broken === 'other' || broken === 'distress' ? null : (broken ?? null);
     await warn(tx, memberId, { kind: action === 'warn' ? 'warning' : 'note', rule, note });
   }
 

@@ -1,42 +1,84 @@
 import { MAX_TEXT_BYTES, REPORT_WINDOW_DAYS } from '@bottle/protocol/limits';
-import type { ReportRequest } from '@bottle/protocol/reports';
-import { openCase } from '../cases/cases';
+import {
+  reportReason,
+  type ReportAnswer,
+  type ReportPreview,
+  type ReportRequest,
+  type ReportTarget,
+} from '@bottle/protocol/reports';
+import { markChanged, openCase } from '../cases/cases';
 import { keepIdentity } from '../cases/evidence';
 import type { Scope, Tx } from '../context/transaction';
 import { closeConversation } from '../conversations/closing';
 import { block } from '../members/blocks';
+import { lockActiveMember } from '../members/locks';
 import { accountsOf, lockMailboxes } from '../members/mailboxes';
 import { suspendForAgeCheck } from '../members/sanctions';
-import { setBottleHidden } from '../ocean/availability';
-import { zurichDay } from '../platform/calendar';
 import { Refusal } from '../platform/errors';
+import { comparable } from '../trust/event-keys';
 import { invalidField } from './actions';
 import { readReportable } from './reportable';
 import type { Report } from './tables';
 
-/** Anyone can find many bottles, so one member's reports of them suspend only so many authors. */
-const SUSPENSIONS_A_DAY = 3;
+/** Anyone can find many bottles and open many conversations, so one reporter's power is bounded. */
+const UNDECIDED_SUSPENSIONS = 3;
 
-/** Files a report and gives its id, the first one's if it repeats a reason. */
+/** An escalated report counts as decided, though its case is unsettled. */
+type EarlierReport = Report & { decided: boolean };
+
+/**
+ * Files a report. Repeating a reason gives the first report's id. New words are added to it while
+ * it waits, and put it back in the queue once it is decided.
+ */
 export async function fileReport(
   tx: Tx,
   reporterId: string,
   request: ReportRequest,
-): Promise<string> {
+): Promise<ReportAnswer> {
+  const withThisReason = async (): Promise<EarlierReport[]> =>
+    (await earlierReports(tx, reporterId, request)).filter(
+      ({ reason }) => reason === request.reason,
+    );
   // A repeat is looked for first, because a bottle goes with its author's account.
   const targetId =
-    (await earlierReport(tx, reporterId, request))?.target_id ??
+    (await withThisReason())[0]?.target_id ??
     (await readReportable(tx, reporterId, request)).targetId;
   await lockMailboxes(tx, [reporterId, targetId]);
+  await lockActiveMember(tx, reporterId);
 
-  const earlier = await earlierReport(tx, reporterId, request);
-  if (earlier) await addWords(tx, earlier, request.text ?? '');
-  const id = earlier?.id ?? (await fileNewReport(tx, reporterId, request));
+  const earlier = await withThisReason();
+  const words = request.text ?? '';
+  const saysMore = !earlier.some(({ text }) => comparable(text).includes(comparable(words)));
+  let report: Report | undefined = earlier.at(-1);
+  if (!report || (saysMore && earlier.at(-1)?.decided)) {
+    report = await fileNewReport(tx, reporterId, request, { isFirst: !report });
+  } else if (saysMore) await addWords(tx, report, words);
+
   if (request.block) await blockAndLeave(tx, reporterId, targetId);
-  return id;
+  return { id: (earlier[0] ?? report).id, suspended: report.suspended };
 }
 
-async function fileNewReport(tx: Tx, reporterId: string, request: ReportRequest): Promise<string> {
+/** It rests on the caller's own reports alone, so it tells nothing about anyone else. */
+export async function previewReport(
+  scope: Scope,
+  reporterId: string,
+  target: ReportTarget,
+): Promise<ReportPreview> {
+  const earlier = await earlierReports(scope, reporterId, target);
+  const latest = new Map(earlier.map((report) => [report.reason, report]));
+  const minor = latest.get('minor');
+  return {
+    minorSuspends: minor ? minor.suspended && !minor.decided : await maySuspend(scope, reporterId),
+    decidedReasons: reportReason.options.filter((reason) => latest.get(reason)?.decided),
+  };
+}
+
+async function fileNewReport(
+  tx: Tx,
+  reporterId: string,
+  request: ReportRequest,
+  { isFirst }: { isFirst: boolean },
+): Promise<Report> {
   const { conversationId, bottleId, reason } = request;
   const { targetId, evidence, inTime, revealed, leave } = await readReportable(
     tx,
@@ -50,8 +92,8 @@ async function fileNewReport(tx: Tx, reporterId: string, request: ReportRequest)
   await leave();
 
   const suspectedMinor = reason === 'minor';
-  const suspended =
-    suspectedMinor && (!bottleId || (await maySuspendAuthor(tx, reporterId, targetId)));
+  // Otherwise a reporter could suspend the same member again each time a moderator restored them.
+  const suspended = suspectedMinor && isFirst && (await maySuspend(tx, reporterId));
   const caseId = await openCase(tx, {
     kind: 'report',
     subjectId: targetId,
@@ -61,7 +103,7 @@ async function fileNewReport(tx: Tx, reporterId: string, request: ReportRequest)
     evidence: { ...evidence, reason },
   });
   if (revealed) await keepIdentity(tx, { id: caseId, subject_id: targetId, evidence });
-  const { id } = await tx.db
+  const report = await tx.db
     .insertInto('reports')
     .values({
       case_id: caseId,
@@ -74,62 +116,56 @@ async function fileNewReport(tx: Tx, reporterId: string, request: ReportRequest)
       suspended,
       created_at: tx.now,
     })
-    .returning('id')
+    .returningAll()
     .executeTakeFirstOrThrow();
 
   if (suspended) await suspendForAgeCheck(tx, targetId);
-  else if (suspectedMinor && bottleId) await setBottleHidden(tx, bottleId, true);
-  return id;
+  return report;
 }
 
-function earlierReport(
+/** A member's reports of one conversation or bottle, oldest first. */
+function earlierReports(
   { db }: Scope,
   reporterId: string,
-  { conversationId, bottleId, reason }: ReportRequest,
-): Promise<Report | undefined> {
+  { conversationId, bottleId }: ReportTarget,
+): Promise<EarlierReport[]> {
   return db
     .selectFrom('reports')
-    .selectAll()
+    .leftJoin('cases', 'cases.id', 'case_id')
+    .selectAll('reports')
+    .select((row) => row('cases.state', 'is distinct from', 'open').$castTo<boolean>().as('decided'))
     .where('reporter_id', '=', reporterId)
     .where(
-      conversationId ? 'conversation_id' : 'bottle_id',
+      conversationId ? 'reports.conversation_id' : 'bottle_id',
       '=',
       conversationId ?? bottleId ?? null,
     )
-    .where('reason', '=', reason)
-    .executeTakeFirst();
+    .orderBy('reports.created_at')
+    .execute();
 }
 
-/** A repeat opens no case, but whatever it says that is new is kept with the first. */
-async function addWords({ db }: Tx, { id, text }: Report, words: string): Promise<void> {
-  if (text.includes(words)) return;
+async function addWords(tx: Tx, { id, text, case_id }: Report, words: string): Promise<void> {
   if (text.length > MAX_TEXT_BYTES) throw invalidField('text', 'This report has no room for more.');
-  await db
+  await tx.db
     .updateTable('reports')
     .set({ text: `${text}\n\n${words}`.trim() })
     .where('id', '=', id)
     .execute();
+  if (case_id) await markChanged(tx, case_id);
 }
 
-async function maySuspendAuthor(
-  { db, now }: Scope,
-  reporterId: string,
-  authorId: string,
-): Promise<boolean> {
-  const earlier = await db
+/** Counts over all of a person's accounts, so that deleting and rejoining changes nothing. */
+async function maySuspend({ db }: Scope, reporterId: string): Promise<boolean> {
+  const counting = await db
     .selectFrom('reports')
-    .select(['target_id', 'bad_faith'])
+    .leftJoin('cases', 'cases.id', 'case_id')
+    .select('bad_faith')
     .where('reporter_id', 'in', accountsOf(reporterId))
-    .where((report) =>
-      report('bad_faith', '=', true).or(
-        report('suspended', '=', true)
-          .and('bottle_id', 'is not', null)
-          .and('created_at', '>=', zurichDay(now).start),
-      ),
+    .where((row) =>
+      row('bad_faith', '=', true).or(row('suspended', '=', true).and('cases.state', '=', 'open')),
     )
     .execute();
-  const authors = new Set([authorId, ...earlier.map(({ target_id }) => target_id)]);
-  return authors.size <= SUSPENSIONS_A_DAY && !earlier.some(({ bad_faith }) => bad_faith);
+  return counting.length < UNDECIDED_SUSPENSIONS && !counting.some(({ bad_faith }) => bad_faith);
 }
 
 /** The two may be talking again by now, over another bottle or under another account. */

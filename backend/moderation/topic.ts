@@ -1,9 +1,9 @@
 import { idParams } from '@bottle/protocol/fields';
-import { reportAnswer, reportRequest, unreadWarnings } from '@bottle/protocol/reports';
+import { reportAnswer, reportPreview, reportRequest, reportTarget, unreadWarnings } from '@bottle/protocol/reports';
 import { reading, transact } from '../context/transaction';
 import type { Topic } from '../http/topic';
 import { personalData } from './personal-data';
-import { fileReport } from './reports';
+import { fileReport, previewReport } from './reports';
 import { acknowledgeWarning, listWarnings } from './warnings';
 
 export const moderation: Topic = {
@@ -17,9 +17,19 @@ export const moderation: Topic = {
           response: { 200: reportAnswer },
         },
       },
-      async ({ caller, body }) => ({
-        id: await transact(context, (tx) => fileReport(tx, caller.id, body)),
-      }),
+      ({ caller, body }) => transact(context, (tx) => fileReport(tx, caller.id, body)),
+    );
+
+    api.get(
+      '/reports/preview',
+      {
+        schema: {
+          summary: 'What a report of this conversation or bottle would do',
+          querystring: reportTarget,
+          response: { 200: reportPreview },
+        },
+      },
+      ({ caller, query }) => previewReport(reading(context), caller.id, query),
     );
 
     api.get(

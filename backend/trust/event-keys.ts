@@ -8,9 +8,13 @@ import type { Secrets } from '../platform/secrets';
 const OVERTURNED = 'overturned:';
 const REPEAT = '@';
 
+/** Texts that differ only in case or spacing count as the same. */
+export function comparable(text: string): string {
+  return text.toLowerCase().replace(/\s+/g, ' ');
+}
+
 export function rejectionKey(secrets: Secrets, text: string): string {
-  const sameText = text.toLowerCase().replace(/\s+/g, ' ');
-  return `rejection:${secrets.fingerprint('rejection', sameText)}`;
+  return `rejection:${secrets.fingerprint('rejection', comparable(text))}`;
 }
 
 /** The same rejected text again, on this day. */
