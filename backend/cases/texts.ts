@@ -13,7 +13,13 @@ export function bottlesIn(evidence: Evidence): string[] {
 }
 
 export function withTexts(evidence: Evidence, [first, ...laterTexts]: CaseText[]): Evidence {
-  return { ...evidence, source: first?.source, text: first?.text, bottleId: first?.bottleId, laterTexts };
+  return {
+    ...evidence,
+    source: first?.source,
+    text: first?.text,
+    bottleId: first?.bottleId,
+    laterTexts,
+  };
 }
 
 /**

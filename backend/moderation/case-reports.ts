@@ -39,7 +39,15 @@ export async function settleReports(tx: Tx, found: Case, action: CaseAction): Pr
   if (waiting[0]) {
     await tx.db
       .updateTable('reports')
-      .set({ case_id: await openFollowUp(tx, found, { kind: 'report', evidence: { ...found.evidence, reason: waiting[0].reason }, suspected_minor: false, suspends: null }), state: 'open' })
+      .set({
+        case_id: await openFollowUp(tx, found, {
+          kind: 'report',
+          evidence: { ...found.evidence, reason: waiting[0].reason },
+          suspected_minor: false,
+          suspends: null,
+        }),
+        state: 'open',
+      })
       .where(
         'id',
         'in',

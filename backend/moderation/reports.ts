@@ -133,7 +133,9 @@ function earlierReports(
     .selectFrom('reports')
     .leftJoin('cases', 'cases.id', 'case_id')
     .selectAll('reports')
-    .select((row) => row('cases.state', 'is distinct from', 'open').$castTo<boolean>().as('decided'))
+    .select((row) =>
+      row('cases.state', 'is distinct from', 'open').$castTo<boolean>().as('decided'),
+    )
     .where('reporter_id', '=', reporterId)
     .where(
       conversationId ? 'reports.conversation_id' : 'bottle_id',

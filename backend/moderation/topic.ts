@@ -1,5 +1,11 @@
 import { idParams } from '@bottle/protocol/fields';
-import { reportAnswer, reportPreview, reportRequest, reportTarget, unreadWarnings } from '@bottle/protocol/reports';
+import {
+  reportAnswer,
+  reportPreview,
+  reportRequest,
+  reportTarget,
+  unreadWarnings,
+} from '@bottle/protocol/reports';
 import { reading, transact } from '../context/transaction';
 import type { Topic } from '../http/topic';
 import { personalData } from './personal-data';

@@ -3,7 +3,11 @@ import { accountsOf } from '../members/mailboxes';
 import { comparable } from './event-keys';
 
 /** Whether a moderator has overturned the rejection of this text by this author. It then passes. */
-export async function wasOverturned({ db }: Scope, authorId: string, text: string): Promise<boolean> {
+export async function wasOverturned(
+  { db }: Scope,
+  authorId: string,
+  text: string,
+): Promise<boolean> {
   const overturned = await db
     .selectFrom('cases')
     .select('evidence')
