@@ -16,11 +16,12 @@ Settings, as environment variables (* needed in production)
   DATA_DIR              The embedded database's folder, in place of DATABASE_URL. Local mode: .data
   SMTP_URL *            Outgoing mail, as smtps://user:password@host.
   PUBLIC_URL *          The address that members use, as https://bottle.example.org.
-  SECRET_KEY *          32 characters or more. Keep it with the backups.
+  SECRET_KEY *          32 characters or more. Keep it safe, apart from the backups.
   MODERATOR_EMAILS *    Who may sign in at /moderation, separated by commas.
   CONTACT_EMAIL *       The sender of mail, and where members appeal.
   OPERATOR_NAME, OPERATOR_ADDRESS, HOSTING_COUNTRY
                         Whom Privacy and Terms name, and where the data is kept, as CH.
+  PREMIUM_FOR_ALL_UNTIL Every member has Premium up to and on this day, as YYYY-MM-DD.
   TRUSTED_PROXIES       Addresses or CIDR ranges whose X-Forwarded-For is believed.
                         Production's default is this machine and private networks.
   APP_ID, APPLE_TEAM_ID, ANDROID_CERTIFICATES

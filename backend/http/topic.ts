@@ -6,7 +6,7 @@ import type {
   RawServerDefault,
 } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
-import type { Context } from '../context/context';
+import type { Context, MailComposer } from '../context/context';
 import type { HookHandlers } from '../context/hooks';
 import type { PersonalData } from '../context/personal-data';
 
@@ -32,5 +32,7 @@ export interface Topic {
   /** Every five seconds. */
   frequentJobs?: Record<string, Job>;
   hooks?: HookHandlers;
+  /** By the name that `queueComposedMail` is given. */
+  mailComposers?: Record<string, MailComposer>;
   personalData?: PersonalData;
 }

@@ -50,7 +50,9 @@ export function localControls({ clock, mailbox, runJobs }: LocalParts): Topic {
       app.post(
         '/local/check',
         { bodyLimit: CHECK_BODY_LIMIT, schema: { body: checkRequest } },
-        ({ body }) => ({ verdicts: body.texts.map((text) => checkContent(text).verdict) }),
+        ({ body }) => ({
+          verdicts: body.texts.map((text) => checkContent(text, clock.now()).verdict),
+        }),
       );
 
       app.get('/local/samples', async (): Promise<SampleMembers> => {

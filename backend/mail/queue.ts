@@ -1,75 +1,47 @@
-import { sql, type RawBuilder } from 'kysely';
-import type { Context } from '../context/context';
+import { sql } from 'kysely';
 import type { Tx } from '../context/transaction';
-import type { Row } from '../database/tables';
 import type { Mail } from '../platform/mailer';
-import { CLAIM, nextAttemptAt, UNCLAIMED } from './retries';
-
-type Queued = Row<'mail_queue'>;
-
-const BATCH = 10;
+import { startSending } from './sending';
 
 /**
  * Sends a mail if and when this commits, after any that still wait for the same reader, so that
- * the last word is the latest. A failure is retried, and never reaches the caller.
+ * the last word is the latest. A failure never reaches the caller: the mail waits until it is sent.
  */
 export async function queueMail(tx: Tx, { to, subject, text, headers = {} }: Mail): Promise<void> {
+  // The earlier ones are tried again now, or this one would sit out their pause.
+  await tx.db
+    .updateTable('mail_queue')
+    .set({ due_at: tx.now })
+    .where('recipient', '=', to)
+    .where('composer', 'is', null)
+    .where('due_at', '>', tx.now)
+    .execute();
   await tx.db
     .insertInto('mail_queue')
     .values({ recipient: to, subject, text, headers, attempts: 0, due_at: tx.now })
     .execute();
-  tx.afterCommit(() =>
-    tx.context.inBackground('mail', (context) => sendQueued(context, sql`recipient = ${to}`)),
-  );
+  sendOnCommit(tx);
 }
 
-export function retryMail(context: Context): Promise<void> {
-  return sendQueued(context, sql`due_at <= ${context.clock.now()}`);
+/**
+ * Queues a mail that one of the topics' `mailComposers` writes as it is sent, so that it is true
+ * however long it waited. Only one of a kind waits for each address.
+ */
+export async function queueComposedMail(
+  tx: Tx,
+  to: string | string[],
+  composer: string,
+): Promise<void> {
+  // In one order, so that two nodes which queue the same mail can't deadlock.
+  const recipients = [to].flat().sort();
+  if (recipients.length === 0) return;
+  await sql`
+    insert into mail_queue (recipient, composer, attempts, due_at)
+    select unnest(${recipients}::text[]), ${composer}, 0, ${tx.now}
+    on conflict do nothing`.execute(tx.db);
+  sendOnCommit(tx);
 }
 
-/** Stops when a whole batch fails, so that a dead mail server doesn't hold up the other jobs. */
-async function sendQueued(context: Context, which: RawBuilder<unknown>): Promise<void> {
-  let settled: boolean[];
-  do {
-    const batch = await claim(context, which);
-    settled = await Promise.all(batch.map((queued) => deliver(context, queued)));
-  } while (settled.includes(true));
-}
-
-/** A try ahead of its time isn't counted, or newer mail would use up an older one's attempts. */
-async function claim({ db, clock }: Context, which: RawBuilder<unknown>): Promise<Queued[]> {
-  const { rows } = await sql<Queued>`
-    update mail_queue
-    set attempts = attempts + (due_at <= ${clock.now()})::int, claimed_until = ${CLAIM}
-    where id = any(array(
-      select id from mail_queue mail
-      where ${which}
-        and ${UNCLAIMED}
-        and not exists (select from mail_queue where recipient = mail.recipient and id < mail.id)
-      order by due_at limit ${BATCH}
-      for update skip locked
-    ))
-    returning *`.execute(db);
-  return rows;
-}
-
-/** False if the mail still waits. */
-async function deliver(context: Context, queued: Queued): Promise<boolean> {
-  const { db, clock, mailer } = context;
-  const { id, recipient: to, subject, text, headers, attempts, due_at } = queued;
-  const retryAt = await mailer.send({ to, subject, text, headers }).then(
-    () => null,
-    (error: unknown) => nextAttemptAt(context, attempts, error),
-  );
-  if (!retryAt) {
-    await db.deleteFrom('mail_queue').where('id', '=', id).execute();
-    return true;
-  }
-
-  await db
-    .updateTable('mail_queue')
-    .set({ due_at: due_at > clock.now() ? due_at : retryAt, claimed_until: null })
-    .where('id', '=', id)
-    .execute();
-  return false;
+function sendOnCommit(tx: Tx): void {
+  tx.afterCommit(() => tx.context.inBackground('mail', async (context) => startSending(context)));
 }

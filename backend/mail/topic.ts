@@ -1,8 +1,8 @@
 import type { Topic } from '../http/topic';
 import { personalData } from './personal-data';
-import { retryMail } from './queue';
+import { startSending } from './sending';
 
 export const mail: Topic = {
-  jobs: { retryMail },
+  frequentJobs: { sendDueMail: async (context) => startSending(context) },
   personalData,
 };

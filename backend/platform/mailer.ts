@@ -10,7 +10,7 @@ export interface Mail {
 }
 
 export interface Mailer {
-  send(mail: Mail): Promise<void>;
+  send(mail: Mail, attempt?: { isRetry: boolean }): Promise<void>;
   /** Drops the connections to the mail server, which would keep the process alive. */
   close?(): void;
 }

@@ -19,6 +19,10 @@ export interface Settings {
   secretKey: string | null;
   /** What the refusal of a new key gave as the way to go on with it. */
   replaceLostKey: string | null;
+  /** The day, as `YYYY-MM-DD`, on which a jump of the clock is accepted as real. */
+  confirmDate: string | null;
+  /** The last day, as `YYYY-MM-DD` in Zurich, on which every member has Premium. */
+  premiumForAllUntil: string | null;
   moderatorEmails: string[];
   contactEmail: string | null;
   operator: ServerConfig['operator'];
@@ -42,6 +46,8 @@ const listOf = (item: z.ZodType<string, string>): z.ZodType<string[]> =>
     .pipe(z.array(item))
     .default([]);
 
+const day = z.iso.date('must be a day, written as YYYY-MM-DD');
+
 const PORT_RULE = 'must be a number from 0 to 65535';
 
 const variables = z.object({
@@ -61,6 +67,8 @@ const variables = z.object({
   PUBLIC_URL: url(/^https?$/, 'https://bottle.example.org').optional(),
   SECRET_KEY: z.string().min(32, 'must have at least 32 characters').optional(),
   REPLACE_LOST_KEY: z.string().toLowerCase().optional(),
+  CONFIRM_DATE: day.optional(),
+  PREMIUM_FOR_ALL_UNTIL: day.optional(),
   MODERATOR_EMAILS: listOf(email),
   CONTACT_EMAIL: email.optional(),
   OPERATOR_NAME: z.string().optional(),
@@ -120,6 +128,8 @@ export function readSettings(mode: Mode, environment: Environment): Settings {
     publicUrl: data.PUBLIC_URL ? new URL(data.PUBLIC_URL).origin : null,
     secretKey: data.SECRET_KEY ?? null,
     replaceLostKey: data.REPLACE_LOST_KEY ?? null,
+    confirmDate: data.CONFIRM_DATE ?? null,
+    premiumForAllUntil: data.PREMIUM_FOR_ALL_UNTIL ?? null,
     moderatorEmails: data.MODERATOR_EMAILS,
     contactEmail: data.CONTACT_EMAIL ?? null,
     operator: {

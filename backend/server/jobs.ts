@@ -1,55 +1,67 @@
 import { Cron } from 'croner';
 import type { Context } from '../context/context';
 import { tidyEmbedded } from '../database/open';
-import type { Topic } from '../http/topic';
+import type { Job, Topic } from '../http/topic';
+import { finishSending } from '../mail/sending';
+import type { Heartbeat } from '../uptime/heartbeat';
 
 export interface Jobs {
-  /** Runs every job once. */
+  /** Runs every job once, and sends the mail that is then due. */
   runAll(): Promise<void>;
+  /** Gives each job a loop of its own, so that none waits for another. */
   schedule(): void;
   stop(): void;
 }
 
-export function createJobs(context: Context, topics: Topic[]): Jobs {
-  const runMinutely = runner(context, topics, 'jobs');
-  const runFrequent = runner(context, topics, 'frequentJobs');
-  const schedules: Cron[] = [];
+type Run = () => Promise<void>;
+
+export function createJobs(context: Context, topics: Topic[], heartbeat: Heartbeat): Jobs {
+  /** Runs of one job take turns, and a failure is only logged. */
+  function runnerOf(name: string, job: Job): Run {
+    let latest = Promise.resolve();
+    async function run(): Promise<void> {
+      try {
+        // The heartbeat comes first, since it is what notices an outage or a wrong clock.
+        if (!context.stopping.aborted && (await heartbeat.beat())) await job(context);
+      } catch (err) {
+        context.log.error({ err, job: name }, 'job failed');
+      }
+    }
+    return () => (latest = latest.then(run));
+  }
+
+  // From the top floor down, so that the notices and mail that a job leaves go out in the same run.
+  const runnersOf = (pace: 'jobs' | 'frequentJobs'): Run[] =>
+    topics
+      .toReversed()
+      .flatMap((topic) => Object.entries(topic[pace] ?? {}))
+      .map(([name, job]) => runnerOf(name, job));
+  const [minutely, frequent] = [runnersOf('jobs'), runnersOf('frequentJobs')];
+  const loops: Cron[] = [];
 
   /** A turn is left out while the one before is still running. */
-  function every(pattern: string, name: string, work: () => Promise<void>): void {
-    const run = (): Promise<void> =>
-      new Promise((done) => context.inBackground(name, () => work().finally(done)));
-    schedules.push(new Cron(pattern, { protect: true }, run));
+  function every(pattern: string, run: Run): void {
+    const turn = (): Promise<void> =>
+      new Promise((done) => context.inBackground('job', () => run().finally(done)));
+    loops.push(new Cron(pattern, { protect: true }, turn));
   }
 
   return {
-    runAll: () => runMinutely().then(runFrequent),
+    async runAll() {
+      for (const run of [...minutely, ...frequent]) await run();
+      if (!context.warnings.clockJump) await finishSending(context);
+    },
     schedule() {
-      every('* * * * *', 'jobs', runMinutely);
-      every('*/5 * * * * *', 'frequent jobs', runFrequent);
+      // A second apart, so that they don't take all of the pool's connections at once.
+      minutely.forEach((run, index) => every(`${index % 60} * * * * *`, run));
+      for (const run of frequent) every('*/5 * * * * *', run);
       if (!context.settings.databaseUrl) {
-        every('*/5 * * * *', 'vacuum', () => tidyEmbedded(context.db));
+        every(
+          '*/5 * * * *',
+          runnerOf('vacuum', ({ db }) => tidyEmbedded(db)),
+        );
       }
     },
-    stop: () => schedules.forEach((schedule) => schedule.stop()),
+    stop: () => loops.forEach((loop) => loop.stop()),
   };
-}
-
-/** Calls queue, and a failing job stops no other. */
-function runner(
-  context: Context,
-  topics: Topic[],
-  pace: 'jobs' | 'frequentJobs',
-): () => Promise<void> {
-  // From the top floor down, so that the notices and mail that a job leaves go out in the same run.
-  const jobs = topics.toReversed().flatMap((topic) => Object.entries(topic[pace] ?? {}));
-  let latestRun = Promise.resolve();
-
-  async function runEach(): Promise<void> {
-    for (const [job, run] of jobs) {
-      await run(context).catch((err: unknown) => context.log.error({ err, job }, 'job failed'));
-    }
-  }
-
-  return () => (latestRun = latestRun.then(runEach));
 }

@@ -3,10 +3,11 @@ import type { Context } from '../context/context';
 import { openBus } from '../database/bus';
 import { openDatabase } from '../database/open';
 import type { Api, Topic } from '../http/topic';
+import { recordingFailures } from '../mail/failures';
 import { StartupError } from '../platform/errors';
 import { deriveSecrets } from '../platform/secrets';
 import type { Settings } from '../platform/settings';
-import { recordingFailures } from '../status/mail-failure';
+import { createHeartbeat } from '../uptime/heartbeat';
 import { finishUpgrade } from './finish-upgrade';
 import { createHttp } from './http';
 import { createJobs } from './jobs';
@@ -40,16 +41,20 @@ export async function startServer({
   const { settings, log } = parts;
   const database = await openDatabase(settings, log);
   const underWay = new Set<Promise<unknown>>();
+  const stopping = new AbortController();
 
   const topics = [...TOPICS, ...extraTopics];
 
   const context: Context = {
     ...parts,
     db: database.db,
-    mailer: recordingFailures(parts.mailer, (...task) => context.inBackground(...task)),
+    mailer: recordingFailures(parts.mailer, { ...parts, db: database.db }),
     bus: await openBus(database.engine),
     secrets: deriveSecrets(database.secret),
     hooks: topics.flatMap(({ hooks }) => hooks ?? []),
+    mailComposers: Object.assign({}, ...topics.map(({ mailComposers }) => mailComposers)),
+    warnings: { clockJump: null, untrustedProxy: null },
+    stopping: stopping.signal,
     // `localhost`, because a passkey can't belong to an IP address.
     publicUrl: () => settings.publicUrl ?? `http://localhost:${address().port}`,
     inBackground(name, work) {
@@ -62,7 +67,8 @@ export async function startServer({
 
   const app = createHttp(context, topics);
   const address = (): AddressInfo => app.server.address() as AddressInfo;
-  const jobs = createJobs(context, topics);
+  const heartbeat = createHeartbeat(context);
+  const jobs = createJobs(context, topics, heartbeat);
 
   async function idle(): Promise<void> {
     while (underWay.size > 0) await Promise.all(underWay);
@@ -71,6 +77,7 @@ export async function startServer({
   async function close(): Promise<void> {
     jobs.stop();
     await app.close();
+    stopping.abort();
     await idle();
     parts.mailer.close?.();
     await database.close();
@@ -79,6 +86,7 @@ export async function startServer({
   try {
     await checkSecretKey(context);
     await finishUpgrade(context);
+    await heartbeat.beforeListening();
     await listen(app, settings);
   } catch (error) {
     await close();

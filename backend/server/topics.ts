@@ -6,24 +6,26 @@ import type { Topic } from '../http/topic';
 import { mail } from '../mail/topic';
 import { members } from '../members/topic';
 import { moderation } from '../moderation/topic';
+import { noticeMail } from '../notices/send-mails';
 import { notices } from '../notices/topic';
 import { ocean } from '../ocean/topic';
 import { premium } from '../premium/topic';
 import { privacy } from '../privacy/topic';
 import { profiles } from '../profiles/topic';
 import { realtime } from '../realtime/topic';
-import { status } from '../status/topic';
 import { trust } from '../trust/topic';
+import { uptime } from '../uptime/topic';
 import { verification } from '../verification/topic';
 import { health } from './health';
 import { me } from './me';
 
 /** From the lowest floor up, which is the order in which a deleted member's data goes. */
 const OWNERS: Topic[] = [
+  uptime,
   mail,
   members,
   premium,
-  notices,
+  { ...notices, mailComposers: { notices: noticeMail } },
   cases,
   trust,
   accounts,
@@ -33,7 +35,6 @@ const OWNERS: Topic[] = [
   conversations,
   realtime,
   moderation,
-  status,
   backOffice,
 ];
 

@@ -49,20 +49,14 @@ export async function countTotals({ db, now }: Scope): Promise<Totals> {
   return totals;
 }
 
-export function countWaiting({ db, now }: Scope): Promise<Waiting> {
-  // A member's notices go out as one mail.
-  const mail = sql<number>`${count(sql`mail_queue`)} + (
-    select count(distinct user_id) from notices where channel = 'mail' and (
-      due_at <= ${now} or user_id in (select user_id from notice_mailings where failures > 0)
-    )
-  )`;
+export function countWaiting({ db }: Scope): Promise<Waiting> {
   return db
     .selectFrom('cases')
     .select([
       sql<number>`count(*)`.as('cases'),
       sql<number>`count(*) filter (where suspected_minor)`.as('minors'),
       sql<Date | null>`min(created_at)`.as('oldestCaseAt'),
-      mail.as('mail'),
+      count(sql`mail_queue`).as('mail'),
     ])
     .where(sql<boolean>`state = 'open'`)
     .executeTakeFirstOrThrow();

@@ -1,9 +1,9 @@
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import type { Scope } from '../context/transaction';
 import type { Bus } from '../database/bus';
+import type { Row } from '../database/tables';
 import { hoursAfter } from '../platform/calendar';
 import { countTotals, countWaiting, type Totals, type Waiting } from './counts';
-import type { MailFailure } from './tables';
 
 export interface StatusLine {
   label: string;
@@ -55,7 +55,7 @@ function caseLines({ cases, minors, oldestCaseAt }: Waiting, now: Date): StatusL
   ];
 }
 
-function mailFailureLine(failure: MailFailure | undefined, now: Date): StatusLine {
+function mailFailureLine(failure: Row<'last_mail_failure'> | undefined, now: Date): StatusLine {
   const value = failure && `${formatDistanceStrict(failure.failed_at, now)} ago, ${failure.cause}`;
-  return line('Last mail failure', value ?? 'none', failure?.ongoing);
+  return line('Last mail failure', value ?? 'none', Boolean(failure?.down_since));
 }

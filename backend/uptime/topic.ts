@@ -1,0 +1,5 @@
+import type { Topic } from '../http/topic';
+
+export const uptime: Topic = {
+  personalData: { tables: { uptime: 'impersonal' } },
+};
