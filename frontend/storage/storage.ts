@@ -12,7 +12,7 @@ export interface MemberStorage extends KeyValueStorage {
   /** Removes every value, and drops the writes of work that is still under way. */
   erase(): Promise<void>;
   /** Calls back with what other windows of this session set. */
-  follow<Value>(key: string, listener: (value: Value) => void, until: AbortSignal): void;
+  follow<Value>(key: string, until: AbortSignal, listener: (value: Value) => void): void;
 }
 
 function createStorage(prefix: string): MemberStorage {
@@ -27,7 +27,7 @@ function createStorage(prefix: string): MemberStorage {
       if (!erased) await AsyncStorage.setItem(prefix + key, JSON.stringify(value));
     },
     remove: (key) => AsyncStorage.removeItem(prefix + key),
-    follow: (key, listener, until) =>
+    follow: (key, until, listener) =>
       onWrittenElsewhere(prefix + key, (json) => listener(JSON.parse(json)), until),
     async erase() {
       erased = true;

@@ -1,3 +1,4 @@
+import type { ServerEvent } from '@bottle/protocol/socket';
 import type { SerializedError } from '@reduxjs/toolkit';
 import {
   createApi,
@@ -8,15 +9,18 @@ import {
 } from '@reduxjs/toolkit/query/react';
 import { toFailure, type Failure } from '../api/failure';
 import type { Http } from '../api/http';
-import type { Services } from './services';
+import type { Services, Tools } from './services';
 
-/** What an endpoint's `query` gives: a call from `api/`. */
-type Call = (http: Http, services: Services) => Promise<unknown>;
+/** What an endpoint's `query` gives: a call from `api/`, or a function that makes several. */
+type Call = (http: Http, tools: Tools) => Promise<unknown>;
 
-const baseQuery: BaseQueryFn<Call, unknown, Failure> = async (call, { extra }) => {
-  const services = extra as Services;
+const baseQuery: BaseQueryFn<Call, unknown, Failure> = async (
+  call,
+  { extra, dispatch, getState },
+) => {
+  const tools = { ...(extra as Services), dispatch, getState } as Tools;
   try {
-    return { data: (await call(services.http, services)) ?? null };
+    return { data: (await call(tools.http, tools)) ?? null };
   } catch (error) {
     return { error: toFailure(error) };
   }
@@ -36,6 +40,17 @@ export type Tag = (typeof TAGS)[number];
 
 /** What a conversation's opening or closing makes stale. */
 export const OPENED_OR_CLOSED: Tag[] = ['Me', 'Ocean', 'OwnBottles', 'Conversation', 'History'];
+
+/** What each event of the socket makes stale. */
+export const STALE_AFTER: Partial<Record<ServerEvent['type'], Tag[]>> = {
+  // No event tells of preferences, so a reconnection has missed nothing about them.
+  ready: TAGS.filter((tag) => tag !== 'Preferences'),
+  'me.changed': ['Me'],
+  'hold.lost': ['Me', 'Ocean'],
+  'bottles.changed': ['Me', 'OwnBottles', 'Conversation'],
+  'conversation.opened': OPENED_OR_CLOSED,
+  'conversation.closed': OPENED_OR_CLOSED,
+};
 
 /** The one cache of what the server knows. Each topic injects its own endpoints. */
 export const server = createApi({

@@ -4,6 +4,7 @@ import type { ServerClock } from '../api/server-clock';
 import type { ChatSocket } from '../chat/socket';
 import type { MemberStorage } from '../storage/storage';
 import type { SignOuts } from './session/sign-outs';
+import type { AppDispatch, RootState } from './store';
 
 export interface Suspension extends Sanction {
   status: 'suspended' | 'banned';
@@ -27,11 +28,13 @@ export interface Account {
   resume(options: SignInOptions): Promise<void>;
   /** Forgets a session that the server has ended. */
   end(notice?: SignOutNotice): Promise<void>;
+  /** Notes why the server is about to end it, which explains its next refusal even after a restart. */
+  expectEnd(notice: SignOutNotice | null): Promise<void>;
   /** Forgets the session at once, and ends it on the server as soon as that can be reached. */
   signOut(): Promise<void>;
 }
 
-/** What thunks and listeners get as `extra`. Only `clock` and `signOuts` outlast a session. */
+/** What thunks get as `extra`. Only `clock` and `signOuts` outlast a session. */
 export interface Services {
   http: Http;
   socket: ChatSocket;
@@ -41,4 +44,10 @@ export interface Services {
   signOuts: SignOuts;
   /** Aborts when the session ends: the moment to clear timers and subscriptions. */
   lifetime: AbortSignal;
+}
+
+/** What endpoints and the code that follows a topic work with. */
+export interface Tools extends Services {
+  dispatch: AppDispatch;
+  getState(): RootState;
 }

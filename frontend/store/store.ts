@@ -10,18 +10,12 @@ import {
 } from '@reduxjs/toolkit';
 import { conversationSlice } from './conversation/slice';
 import { conversationListeners } from './conversation/listeners';
-import { meListeners } from './session/me-listeners';
 import { oceanSlice } from './ocean/slice';
-import { oceanListeners } from './ocean/listeners';
 import { outboxListeners } from './conversation/outbox-listeners';
 import { readingListeners } from './conversation/reading';
-import { backgroundListeners } from './session/resume';
 import { server } from './server';
-import { serverListeners } from './server-listeners';
 import type { Services } from './services';
 import { sessionSlice } from './session/slice';
-import { sessionListeners } from './session/listeners';
-import { settingsListeners } from './account/settings-listeners';
 import { toastSlice } from './toast';
 
 const reducer = combineReducers({
@@ -32,17 +26,7 @@ const reducer = combineReducers({
   conversation: conversationSlice.reducer,
 });
 
-const TOPIC_LISTENERS = [
-  sessionListeners,
-  serverListeners,
-  meListeners,
-  oceanListeners,
-  conversationListeners,
-  outboxListeners,
-  readingListeners,
-  backgroundListeners,
-  settingsListeners,
-];
+const TOPIC_LISTENERS = [conversationListeners, outboxListeners, readingListeners];
 
 export type RootState = ReturnType<typeof reducer>;
 export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;

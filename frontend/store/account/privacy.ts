@@ -6,7 +6,6 @@ import { deleteMe, EXPORT_FILE, getExport } from '../../api/settings';
 import { i18n } from '../../i18n/i18n';
 import { handOver } from '../../storage/hand-over';
 import { server } from '../server';
-import { EXPECTED_END } from '../session/slice';
 
 const isSessionGone = (http: Http): Promise<boolean> =>
   getMe(http).then(
@@ -28,14 +27,13 @@ export const { useExportDataMutation, useDeleteAccountMutation } = server.inject
     deleteAccount: build.mutation<null, void>({
       query:
         () =>
-        async (http, { account, storage }) => {
+        async (http, { account }) => {
           const notice = { toast: i18n.t('settings:deletion.done') };
-          // A full disk must not keep a member from leaving.
-          await storage.set(EXPECTED_END, notice).catch(console.error);
+          await account.expectEnd(notice);
           try {
             await checkIfLost(deleteMe(http), () => isSessionGone(http));
           } catch (error) {
-            await storage.remove(EXPECTED_END);
+            await account.expectEnd(null);
             throw error;
           }
           await account.end(notice);

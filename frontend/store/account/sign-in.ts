@@ -2,6 +2,7 @@ import { memberCountry, type Whereabouts } from '@bottle/protocol/countries';
 import type { ServerConfig } from '@bottle/protocol/me';
 import type { CodeAnswer } from '@bottle/protocol/sign-in';
 import { getCalendars, getLocales } from 'expo-localization';
+import { checkIfLost } from '../../api/lost-answer';
 import { getConfig } from '../../api/session';
 import {
   getPasskeyCount,
@@ -14,10 +15,8 @@ import { i18n } from '../../i18n/i18n';
 import { passkeysAvailable } from '../../passkeys/available';
 import { mePatched, refreshMe } from '../session/me';
 import { server } from '../server';
-import type { Services, SignOutNotice } from '../services';
-import { EXPECTED_END } from '../session/slice';
+import type { Services } from '../services';
 import { saveAwaitedCode } from './sign-in-code';
-import type { AppDispatch } from '../store';
 
 async function locate(services: Services, config: ServerConfig | null): Promise<Whereabouts> {
   const { mode } = config ?? (await getConfig(services.http));
@@ -67,21 +66,19 @@ export const {
 
     /** Under 18 the server deletes the account, and its refusal ends the session. */
     saveBirthDate: build.mutation<null, { birthDate: string; underage: boolean }>({
-      async queryFn({ birthDate, underage }, { dispatch }, _, call) {
-        const { error } = await call(async (http, { storage }) => {
-          const notice: SignOutNotice | null = underage ? { underage } : null;
-          await storage.set(EXPECTED_END, notice).catch(console.error);
-          await putBirthDate(http, birthDate);
-          await storage.remove(EXPECTED_END);
-        });
-        if (!error) {
+      query:
+        ({ birthDate, underage }) =>
+        async (http, { account, dispatch }) => {
+          await account.expectEnd(underage ? { underage } : null);
+          await checkIfLost(putBirthDate(http, birthDate), async () => {
+            const me = await dispatch(refreshMe());
+            return me !== null && me.onboarding !== 'birth_date';
+          });
+          await account.expectEnd(null);
           dispatch(mePatched({ onboarding: 'verification' }));
-          return { data: null };
-        }
-        // The date can be set only once, so a try whose answer was lost may have been the one.
-        const me = await (dispatch as AppDispatch)(refreshMe());
-        return me && me.onboarding !== 'birth_date' ? { data: null } : { error };
-      },
+        },
+      // The date can be set only once, so a refusal may mean that an earlier try did land.
+      invalidatesTags: (_, error) => (error?.code === 'invalid' ? ['Me'] : []),
     }),
   }),
 });

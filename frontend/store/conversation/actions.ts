@@ -14,7 +14,7 @@ import { requestReveal, type RevealRequest } from '../../chat/reveal-request';
 import { afterClosing } from '../../chat/summary';
 import { conversationDeleted, conversationEnded } from './slice';
 import { changeSummary, refreshSummary } from './queries';
-import { inSteps, type StepTools } from '../in-steps';
+import type { Tools } from '../services';
 import { mePatched, selectMe } from '../session/me';
 import { OPENED_OR_CLOSED, server } from '../server';
 
@@ -32,37 +32,43 @@ export const actionsApi = server.injectEndpoints({
     }),
 
     setReveal: build.mutation<null, RevealRequest>({
-      queryFn: inSteps(async (request, tools) => {
+      query: (request) => async (_, tools) => {
         const isDone = ({ state, reveal }: Conversation) =>
           reveal === 'revealed' ||
           (state === 'active' && (reveal === 'waiting') === request.requested);
         await orAsk(requestReveal(tools.socket, request), request.conversationId, isDone, tools);
-      }),
+      },
     }),
 
     leave: build.mutation<null, Closing & { id: string }>({
-      queryFn: inSteps(async ({ id, keepOut }, tools) => {
-        if (keepOut) await orRepeat(() => deleteBottle(tools.http, keepOut));
-        await orAsk(postLeave(tools.http, id), id, ({ state }) => state === 'closed', tools);
-        closedByMember(id, tools);
-      }),
+      query:
+        ({ id, keepOut }) =>
+        async (_, tools) => {
+          if (keepOut) await orRepeat(() => deleteBottle(tools.http, keepOut));
+          await orAsk(postLeave(tools.http, id), id, ({ state }) => state === 'closed', tools);
+          closedByMember(id, tools);
+        },
       invalidatesTags: OPENED_OR_CLOSED,
     }),
 
     report: build.mutation<null, Closing & ReportRequest>({
-      queryFn: inSteps(async ({ keepOut, ...report }, tools) => {
-        if (keepOut) await orRepeat(() => deleteBottle(tools.http, keepOut));
-        await orRepeat(() => postReport(tools.http, report));
-        if (report.conversationId) closedByMember(report.conversationId, tools);
-      }),
+      query:
+        ({ keepOut, ...report }) =>
+        async (_, tools) => {
+          if (keepOut) await orRepeat(() => deleteBottle(tools.http, keepOut));
+          await orRepeat(() => postReport(tools.http, report));
+          if (report.conversationId) closedByMember(report.conversationId, tools);
+        },
       invalidatesTags: OPENED_OR_CLOSED,
     }),
 
     deleteConversation: build.mutation<null, string>({
-      queryFn: inSteps(async (id, { http, dispatch }) => {
-        await orRepeat(() => deleteConversation(http, id).catch(unlessGone));
-        dispatch(conversationDeleted(id));
-      }),
+      query:
+        (id) =>
+        async (_, { http, dispatch }) => {
+          await orRepeat(() => deleteConversation(http, id).catch(unlessGone));
+          dispatch(conversationDeleted(id));
+        },
     }),
   }),
 });
@@ -76,8 +82,8 @@ export const {
 } = actionsApi;
 
 /** For a call that the server acts on once: repeating it gives the answer that was lost. */
-function orRepeat(call: () => Promise<unknown>): Promise<void> {
-  return checkIfLost(call(), () => call().then(() => true));
+function orRepeat(call: () => Promise<unknown>): Promise<unknown> {
+  return checkIfLost(call(), call);
 }
 
 /** When the answer is lost, the conversation itself tells whether the server acted. */
@@ -85,7 +91,7 @@ async function orAsk(
   answer: Promise<void>,
   id: string,
   isDone: (summary: Conversation) => boolean,
-  { http, dispatch }: StepTools,
+  { http, dispatch }: Tools,
 ): Promise<void> {
   await checkIfLost(answer, async () => {
     const summary = await getConversation(http, id);
@@ -100,7 +106,7 @@ function unlessGone(error: unknown): void {
   if (toFailure(error).code !== 'not_found') throw error;
 }
 
-function closedByMember(id: string, { dispatch, getState }: StepTools): void {
+function closedByMember(id: string, { dispatch, getState }: Tools): void {
   dispatch(changeSummary(id, afterClosing));
   dispatch(conversationEnded(id));
   if (selectMe(getState())?.activeConversationId === id) {

@@ -14,7 +14,7 @@ import { selectCurrentId, selectThread } from './selectors';
 import { isServerEvent, sessionStarted } from '../events';
 import { historyApi, refreshHistory, removeListed, selectListed, updateListed } from './history';
 import { selectMe } from '../session/me';
-import { retryWhenLost } from '../refetch-timers';
+import { retryWhenLost } from './retry';
 import type { Listen, RootState } from '../store';
 import { threadApi } from './thread';
 

@@ -3,57 +3,47 @@ import type { Me } from '@bottle/protocol/me';
 import type { HeldBottle } from '@bottle/protocol/ocean';
 import { randomUUID } from 'expo-crypto';
 import { isAnswerLost, RequestError, toFailure } from '../../api/failure';
+import { checkIfLost } from '../../api/lost-answer';
 import * as calls from '../../api/ocean';
-import { inSteps, type StepTools } from '../in-steps';
-import { meApi, mePatched, selectMe, selectMeFailure } from '../session/me';
+import type { Tools } from '../services';
+import { mePatched, refreshMe, selectMe, selectMeFailure } from '../session/me';
 import { bottleFound, endingShown, searchChanged, throwAttempted, throwConfirmed } from './slice';
 import { oceanApi } from './queries';
 import { refetch } from '../refetch';
-import type { Query } from '../server';
 
-/** How long a failure waits to be explained. A later answer still corrects the screen. */
-const EXPLANATION_MS = 3000;
+const refreshOwnBottles = () => refetch(oceanApi.endpoints.ownBottles);
 
-const ME = meApi.endpoints.me;
-const OWN_BOTTLES = oceanApi.endpoints.ownBottles;
-
-/** Asks the server what happened, before a failure is put into words. */
-function ask<Answer>({ dispatch }: StepTools, query: Query<Answer>): Promise<Answer | null> {
-  return new Promise((resolve) => {
-    const timer = setTimeout(() => resolve(null), EXPLANATION_MS);
-    void dispatch(refetch(query))
-      .then(resolve)
-      .finally(() => clearTimeout(timer));
-  });
-}
-
-async function throwDraft(text: string, tools: StepTools): Promise<null> {
+async function throwDraft(text: string, tools: Tools): Promise<void> {
   const draft = () => tools.getState().ocean.draft;
   const { text: typed, attempt: earlier } = draft();
   const request = { text, clientId: earlier?.clientId ?? randomUUID() };
   const reworded = earlier !== null && (earlier.reworded || earlier.text !== text);
   tools.dispatch(throwAttempted({ ...request, typed, reworded }));
 
-  const failure = await calls.postBottle(tools.http, request).then(() => null, toFailure);
-  if (failure && !isAnswerLost(failure)) throw new RequestError(failure);
-
-  // Only the list tells whether a lost throw landed, and which of two texts did.
-  if (failure || reworded) await ask(tools, OWN_BOTTLES);
-  else tools.dispatch(throwConfirmed(request));
-  if (draft().attempt) throw new RequestError(failure ?? { code: 'offline' });
-  return null;
+  // The list of bottles confirms a throw too, and only it tells which of two texts landed.
+  async function isListed(): Promise<boolean> {
+    await tools.dispatch(refreshOwnBottles());
+    return draft().attempt === null;
+  }
+  await checkIfLost(calls.postBottle(tools.http, request), isListed);
+  if (!reworded) tools.dispatch(throwConfirmed(request));
+  else if (draft().attempt && !(await isListed())) throw new RequestError({ code: 'offline' });
 }
 
-async function findBottle(_: void, tools: StepTools): Promise<HeldBottle | null> {
+async function findBottle(tools: Tools): Promise<HeldBottle | null> {
   const { dispatch, getState, http } = tools;
   const endedHold = selectMe(getState())?.endedHold;
   if (endedHold) dispatch(endingShown(endedHold.foundAt));
   dispatch(searchChanged(null));
 
-  const { bottle } = await calls.postPickup(http).catch(async (error: unknown) => {
-    const held = (await ask(tools, ME))?.heldBottle;
-    if (held) return { bottle: held };
-    dispatch(searchChanged(toFailure(error)));
+  const { bottle } = await checkIfLost(calls.postPickup(http), async () => {
+    const held = (await dispatch(refreshMe()))?.heldBottle;
+    return held ? { bottle: held } : false;
+  }).catch(async (error: unknown) => {
+    const failure = toFailure(error);
+    // A limit is put into words from the member's counters.
+    if (!isAnswerLost(failure)) await dispatch(refreshMe());
+    dispatch(searchChanged(failure));
     throw error;
   });
 
@@ -72,73 +62,79 @@ async function findBottle(_: void, tools: StepTools): Promise<HeldBottle | null>
 async function endHold(
   { id, heldUntil }: HeldBottle,
   outcome: 'opened' | 'returned',
-  tools: StepTools,
+  tools: Tools,
   call: () => Promise<Partial<Me>>,
-): Promise<null> {
+): Promise<void> {
+  async function isOver(): Promise<boolean> {
+    const me = await tools.dispatch(refreshMe());
+    return me !== null && me.heldBottle?.id !== id;
+  }
   try {
-    const changes = await call();
+    const changes = await checkIfLost(call(), isOver);
     // A late answer must not undo what the server has said since.
-    if (selectMe(tools.getState())?.heldBottle?.heldUntil !== heldUntil) return null;
+    if (changes === true || selectMe(tools.getState())?.heldBottle?.heldUntil !== heldUntil) return;
     const foundAt = new Date(Date.parse(heldUntil) - HOLD_MINUTES * 60_000).toISOString();
     const endedHold = { bottleId: id, outcome, pickupBack: outcome === 'returned', foundAt };
     tools.dispatch(mePatched({ ...changes, heldBottle: null, endedHold }));
   } catch (error) {
-    const me = await ask(tools, ME);
-    if (me && me.heldBottle?.id !== id) return null;
-    if (me || isAnswerLost(toFailure(error))) throw error;
+    if (isAnswerLost(toFailure(error))) throw error;
     // A refusal alone would mislead: a repeated throw back is refused as a lapse.
-    throw new RequestError(selectMeFailure(tools.getState()) ?? { code: 'timeout' });
+    if (await isOver()) return;
+    throw new RequestError(selectMeFailure(tools.getState()) ?? toFailure(error));
   }
-  return null;
 }
 
-const openBottle = (bottle: HeldBottle, tools: StepTools): Promise<null> =>
+const openBottle = (bottle: HeldBottle, tools: Tools): Promise<void> =>
   endHold(bottle, 'opened', tools, async () => {
     const { conversationId } = await calls.postOpen(tools.http, bottle.id);
     return { activeConversationId: conversationId, watching: false };
   });
 
-const returnBottle = (bottle: HeldBottle, tools: StepTools): Promise<null> =>
+const returnBottle = (bottle: HeldBottle, tools: Tools): Promise<void> =>
   endHold(bottle, 'returned', tools, async () => {
     await calls.postReturn(tools.http, bottle.id);
     const quota = selectMe(tools.getState())?.quota;
     return quota ? { quota: { ...quota, pickupsLeft: Math.max(1, quota.pickupsLeft) } } : {};
   });
 
-async function takeBottleBack(id: string, tools: StepTools): Promise<null> {
-  const failure = await calls.deleteBottle(tools.http, id).then(() => null, toFailure);
-  const bottle = (await ask(tools, OWN_BOTTLES))?.bottles.find((own) => own.id === id);
-  if (failure && bottle?.state !== 'removed' && !bottle?.keptOut) throw new RequestError(failure);
-  return null;
+async function takeBottleBack(id: string, { http, dispatch }: Tools): Promise<void> {
+  await checkIfLost(calls.deleteBottle(http, id), async () => {
+    const bottle = (await dispatch(refreshOwnBottles()))?.bottles.find((own) => own.id === id);
+    return bottle?.state === 'removed' || bottle?.keptOut === true;
+  });
 }
 
-async function setWatching(watching: boolean, tools: StepTools): Promise<null> {
-  try {
-    await (watching ? calls.putWatch : calls.deleteWatch)(tools.http);
-    tools.dispatch(mePatched({ watching }));
-  } catch (error) {
-    if ((await ask(tools, ME))?.watching !== watching) throw error;
-  }
-  return null;
+async function setWatching(watching: boolean, { http, dispatch }: Tools): Promise<void> {
+  await checkIfLost(
+    (watching ? calls.putWatch : calls.deleteWatch)(http),
+    async () => (await dispatch(refreshMe()))?.watching === watching,
+  );
+  dispatch(mePatched({ watching }));
 }
 
 export const oceanMutations = oceanApi.injectEndpoints({
   endpoints: (build) => ({
     throwDraft: build.mutation<null, string>({
-      queryFn: inSteps(throwDraft),
+      query: (text) => (_, tools) => throwDraft(text, tools),
       invalidatesTags: ['Me', 'OwnBottles'],
     }),
-    findBottle: build.mutation<HeldBottle | null, void>({ queryFn: inSteps(findBottle) }),
-    openBottle: build.mutation<null, HeldBottle>({ queryFn: inSteps(openBottle) }),
+    findBottle: build.mutation<HeldBottle | null, void>({
+      query: () => (_, tools) => findBottle(tools),
+    }),
+    openBottle: build.mutation<null, HeldBottle>({
+      query: (bottle) => (_, tools) => openBottle(bottle, tools),
+    }),
     returnBottle: build.mutation<null, HeldBottle>({
-      queryFn: inSteps(returnBottle),
+      query: (bottle) => (_, tools) => returnBottle(bottle, tools),
       invalidatesTags: ['Ocean'],
     }),
     takeBottleBack: build.mutation<null, string>({
-      queryFn: inSteps(takeBottleBack),
-      invalidatesTags: ['Me', 'Conversation'],
+      query: (id) => (_, tools) => takeBottleBack(id, tools),
+      invalidatesTags: ['Me', 'OwnBottles', 'Conversation'],
     }),
-    setWatching: build.mutation<null, boolean>({ queryFn: inSteps(setWatching) }),
+    setWatching: build.mutation<null, boolean>({
+      query: (watching) => (_, tools) => setWatching(watching, tools),
+    }),
     readOwnBottles: build.mutation<null, void>({ query: () => calls.postOwnBottlesRead }),
   }),
 });

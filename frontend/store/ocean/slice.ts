@@ -18,7 +18,7 @@ export interface Draft {
 }
 
 /** What stays on the device. */
-export interface SavedOcean {
+interface SavedOcean {
   draft: Draft;
   introduced: boolean;
   /** The `foundAt` of the latest hold whose ending the member has been told. */
@@ -62,11 +62,12 @@ export const oceanSlice = createSlice({
   name: 'ocean',
   initialState,
   reducers: {
-    oceanRestored: (state, { payload }: PayloadAction<SavedOcean>) => ({
-      ...state,
-      ...payload,
-      draft: state.draft.text === '' ? payload.draft : state.draft,
-    }),
+    draftRestored(state, { payload }: PayloadAction<Draft>) {
+      if (state.draft.text === '') state.draft = payload;
+    },
+    introRestored(state, { payload }: PayloadAction<boolean>) {
+      state.introduced = payload;
+    },
     draftChangedElsewhere(state, { payload }: PayloadAction<Draft>) {
       // Each window hears of a throw's end from the server, and needs the attempt to show it.
       const endsThrow = !payload.attempt && ['', state.draft.text].includes(payload.text);
@@ -115,7 +116,8 @@ export const oceanSlice = createSlice({
 });
 
 export const {
-  oceanRestored,
+  draftRestored,
+  introRestored,
   draftChangedElsewhere,
   draftEdited,
   throwAttempted,

@@ -9,9 +9,12 @@ import { clearCache } from '../../pictures/clear-cache';
 import { createMemberStorage } from '../../storage/storage';
 import { forgetToken, onRetiredElsewhere, readToken, saveToken } from '../../storage/token';
 import { serverEvent, sessionStarted, socketChanged } from '../events';
-import { meApi, selectConfig } from './me';
+import { followAccount } from '../account/follow';
+import { followOcean } from '../ocean/follow';
+import { stayConnected } from './connection';
+import { followMe, meApi, selectConfig } from './me';
 import type { SignInOptions, SignOutNotice, Services, Suspension } from '../services';
-import { EXPECTED_END, sanctionChanged, signedOutSession } from './slice';
+import { sanctionChanged, signedOutSession } from './slice';
 import { createSignOuts } from './sign-outs';
 import { createStore, type AppStore } from '../store';
 
@@ -38,6 +41,8 @@ interface Opening extends SignInOptions, SignOutNotice {
   /** With a sanction, `token` serves only to export and delete, and lives only in memory. */
   sanction?: Suspension;
 }
+
+const EXPECTED_END = 'expectedEnd';
 
 /** Resumes the saved session, and builds a new runtime whenever the account changes. */
 export async function startSessions({ fetch, transport }: Network): Promise<SessionManager> {
@@ -101,6 +106,8 @@ export async function startSessions({ fetch, transport }: Network): Promise<Sess
         begin: (next, options) => replace({ ...options, token: next }),
         resume: (options) => replace({ ...options, token }),
         end: (notice) => replace({ ...notice, token: null }),
+        // A full disk must not keep a member from leaving.
+        expectEnd: (notice) => storage.set(EXPECTED_END, notice).catch(console.error),
         signOut,
       },
     };
@@ -127,7 +134,13 @@ export async function startSessions({ fetch, transport }: Network): Promise<Sess
         meApi.util.upsertQueryEntries([{ endpointName: 'config', arg: undefined, value: config }]),
       );
     void store.dispatch(meApi.endpoints.config.initiate());
-    if (sessionToken) store.dispatch(sessionStarted());
+    const tools = { ...services, dispatch: store.dispatch, getState: store.getState };
+    stayConnected(tools);
+    if (sessionToken) {
+      [followMe, followOcean, followAccount].forEach((follow) => follow(tools));
+      store.dispatch(sessionStarted());
+      socket.wake();
+    }
 
     return { id: (runtime?.id ?? 0) + 1, store, services };
   }

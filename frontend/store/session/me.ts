@@ -1,11 +1,13 @@
+import { FREE_PLAN } from '@bottle/protocol/limits';
 import type { Me, ServerConfig } from '@bottle/protocol/me';
 import type { Quota } from '@bottle/protocol/ocean';
-import { createAction } from '@reduxjs/toolkit';
 import type { Failure } from '../../api/failure';
 import { getConfig, getMe } from '../../api/session';
+import { followQuery } from '../follow-query';
 import { refetch, type Refetch } from '../refetch';
 import { failureOf, server } from '../server';
-import type { RootState } from '../store';
+import type { Tools } from '../services';
+import type { AppDispatch, RootState } from '../store';
 
 export const meApi = server.injectEndpoints({
   endpoints: (build) => ({
@@ -19,7 +21,12 @@ export const meApi = server.injectEndpoints({
 });
 
 /** Applies what an answer has just made certain, ahead of the refetch that follows. */
-export const mePatched = createAction<Partial<Me>>('me/patched');
+export const mePatched =
+  (changes: Partial<Me>) =>
+  (dispatch: AppDispatch): void => {
+    dispatch(meApi.util.updateQueryData('me', undefined, (me) => ({ ...me, ...changes })));
+    void dispatch(refreshMe());
+  };
 
 export const refreshMe = (): Refetch<Me> => refetch(meApi.endpoints.me);
 
@@ -27,6 +34,9 @@ const selectMeQuery = meApi.endpoints.me.select();
 const selectConfigQuery = meApi.endpoints.config.select();
 
 export const selectMe = (state: RootState): Me | null => selectMeQuery(state).data ?? null;
+
+export const selectHasJoined = (state: RootState): boolean =>
+  selectMe(state)?.onboarding === 'complete';
 
 export const selectMeFailure = (state: RootState): Failure | null =>
   failureOf(selectMeQuery(state).error);
@@ -37,3 +47,26 @@ export const selectConfig = (state: RootState): ServerConfig | null =>
   selectConfigQuery(state).data ?? null;
 
 export const selectIsLocal = (state: RootState): boolean => selectConfig(state)?.mode === 'local';
+
+export function followMe(tools: Tools): void {
+  void followQuery(tools, meApi.endpoints.me, {
+    saveAs: 'me',
+    upgrade,
+    staleAt: ({ quota, heldBottle }) => [
+      quota.pickupsRefillAt,
+      quota.bottlesRefillAt,
+      heldBottle?.heldUntil,
+    ],
+  });
+}
+
+function upgrade(saved: Me): Me {
+  const { quota, heldBottle, endedHold = null, watching = false } = saved;
+  return {
+    ...saved,
+    quota: { ...quota, findsLeft: quota.findsLeft ?? FREE_PLAN.findsPerDay },
+    heldBottle: heldBottle && { ...heldBottle, seenBefore: heldBottle.seenBefore ?? false },
+    endedHold,
+    watching,
+  };
+}

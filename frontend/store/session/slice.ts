@@ -20,12 +20,6 @@ export const signedOutSession: SessionState = {
   offerPasskey: false,
 };
 
-/**
- * Where a call that may end the session saves its `SignOutNotice` beforehand. If its answer is
- * lost, that is what explains the refusal of the next call, even after a restart.
- */
-export const EXPECTED_END = 'expectedEnd';
-
 export const signOut =
   (): AppThunk =>
   (_dispatch, _getState, { account }) =>

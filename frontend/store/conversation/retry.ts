@@ -1,39 +1,7 @@
-import { isFulfilled, type UnknownAction } from '@reduxjs/toolkit';
-import { isAnswerLost, type Failure } from '../api/failure';
-import { retryDelay } from '../chat/backoff';
-import { refetch } from './refetch';
-import type { Query } from './server';
-import type { AppDispatch, Listen } from './store';
-
-/** `setTimeout` overflows after 24 days. */
-const LONGEST_WAIT_MS = 86_400_000;
-
-/** So that a server whose clock is behind isn't asked in a tight loop. */
-const OVERDUE_WAIT_MS = 1000;
-
-/** Asks again at the instants that an answer names, and after an answer that was lost. */
-export function refetchWhenDue<Answer>(
-  listen: Listen,
-  query: Query<Answer>,
-  instantsOf: (answer: Answer) => (string | undefined)[] = () => [],
-): void {
-  // Any answer may have moved the server's clock.
-  listen({
-    predicate: (action) => isFulfilled(action),
-    async effect(_, { cancelActiveListeners, dispatch, getState, signal, extra }) {
-      cancelActiveListeners();
-      const { data } = query.select()(getState());
-      const instants = (data ? instantsOf(data) : []).flatMap((at) => (at ? Date.parse(at) : []));
-      if (instants.length === 0) return;
-
-      const left = Math.ceil(Math.min(...instants) - extra.clock.now());
-      const wait = left > 0 ? Math.min(left, LONGEST_WAIT_MS) : OVERDUE_WAIT_MS;
-      if (await elapses(wait, signal)) void dispatch(refetch(query));
-    },
-  });
-
-  retryWhenLost(listen, query, refetch(query));
-}
+import { type UnknownAction } from '@reduxjs/toolkit';
+import { isAnswerLost, type Failure } from '../../api/failure';
+import { retryDelay } from '../../chat/backoff';
+import type { AppDispatch, Listen } from '../store';
 
 type Settled = UnknownAction & { meta: { arg: { queryCacheKey: string } } };
 

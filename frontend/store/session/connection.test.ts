@@ -3,7 +3,7 @@ import { moveAppTo } from '../../chat/testing/app-state';
 import { CONVERSATION_ID, createChatEmitter } from '../../chat/testing/chat-emitter';
 import { pass, startChat } from '../../chat/testing/start-chat';
 import { messageWritten } from '../conversation/slice';
-import { watchResume } from './resume';
+import { watchResume } from './connection';
 
 jest.mock('expo-network', () => ({ addNetworkStateListener: jest.fn(() => ({ remove() {} })) }));
 
