@@ -13,7 +13,8 @@ export async function saveToken(
   token: string,
   options: { thisWindowOnly: boolean },
 ): Promise<void> {
-  (options.thisWindowOnly ? sessionStorage : localStorage).setItem(KEY, token);
+  const thisWindowOnly = options.thisWindowOnly || sessionStorage.getItem(KEY) === token;
+  (thisWindowOnly ? sessionStorage : localStorage).setItem(KEY, token);
 }
 
 /** Leaves alone a token that another window has saved since. */

@@ -1,4 +1,5 @@
 import type { Me } from '@bottle/protocol/me';
+import { setMaxListeners } from 'node:events';
 import { setImmediate } from 'node:timers/promises';
 import type { Transport } from '../chat/transport';
 import { saveToken } from '../storage/token';
@@ -36,6 +37,9 @@ export interface TestAppOptions {
   routes?: Record<string, Answer>;
   transport?: Transport;
 }
+
+// Node alone takes more than ten listeners to a session's end for a leak.
+setMaxListeners(50);
 
 const managers: SessionManager[] = [];
 afterEach(() => managers.splice(0).forEach((sessions) => sessions.stop()));

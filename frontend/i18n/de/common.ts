@@ -41,6 +41,7 @@ export const common: Catalogue<typeof en.common> = {
     conversation_closed: 'Dieses Gespräch ist beendet.',
     bottle_unavailable: 'Diese Flasche ist davongetrieben.',
     hold_lapsed: 'Die Zeit ist um, die Flasche ist zurück im Meer.',
+    sign_in_again: 'Melde dich zu deiner Sicherheit zuerst neu an.',
     too_large: 'Das ist zu gross zum Senden.',
     content_rejected: 'Das verstösst gegen die Regeln.',
     contact_details: 'Kontaktdaten bleiben verborgen, bis ihr euch beide zeigt.',

@@ -38,6 +38,7 @@ export const common = {
     conversation_closed: 'This conversation is closed.',
     bottle_unavailable: 'This bottle has drifted out of reach.',
     hold_lapsed: 'Time ran out, and the bottle went back to the sea.',
+    sign_in_again: 'For your safety, sign in again first.',
     too_large: 'That’s too large to send.',
     content_rejected: 'That breaks the rules.',
     contact_details: 'Contact details stay hidden until you both reveal.',

@@ -41,6 +41,7 @@ export const common: Catalogue<typeof en.common> = {
     conversation_closed: 'Cette conversation est terminée.',
     bottle_unavailable: 'Cette bouteille a dérivé hors de portée.',
     hold_lapsed: 'Le temps est écoulé, la bouteille est repartie à la mer.',
+    sign_in_again: 'Pour ta sécurité, reconnecte-toi d’abord.',
     too_large: 'C’est trop volumineux pour être envoyé.',
     content_rejected: 'C’est contraire aux règles.',
     contact_details: 'Les coordonnées restent cachées tant que vous êtes anonymes.',

@@ -41,6 +41,7 @@ export const common: Catalogue<typeof en.common> = {
     conversation_closed: 'Questa conversazione è chiusa.',
     bottle_unavailable: 'La corrente ha portato via questa bottiglia.',
     hold_lapsed: 'Tempo scaduto: la bottiglia è tornata in mare.',
+    sign_in_again: 'Per la tua sicurezza, prima accedi di nuovo.',
     too_large: 'È troppo grande da inviare.',
     content_rejected: 'Va contro le regole.',
     contact_details: 'I contatti restano nascosti finché non vi svelate.',

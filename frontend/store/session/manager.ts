@@ -38,7 +38,7 @@ interface Network {
 
 interface Opening extends SignInOptions, SignOutNotice {
   token: string | null;
-  /** With a sanction, `token` serves only to export and delete, and lives only in memory. */
+  /** With a sanction, `token` serves only to read why, to export and to delete. */
   sanction?: Suspension;
 }
 
@@ -64,15 +64,18 @@ export async function startSessions({ fetch, transport }: Network): Promise<Sess
     lifetime = new AbortController();
     const { signal } = lifetime;
     const sessionToken = sanction ? null : token;
-    const storage = createMemberStorage(sessionToken);
+    const storage = createMemberStorage(token);
     const socket = createSocket(transport, sessionToken);
 
     async function replace(next: Opening): Promise<void> {
       if (signal.aborted) return;
       lifetime.abort();
       // The app moves on even if the disk refuses: a stale token is only refused again.
-      await Promise.allSettled([storage.erase(), sessionToken && forgetToken(sessionToken)]);
-      if (next.token && !next.sanction) {
+      await Promise.allSettled([
+        storage.erase(),
+        token && token !== next.token && forgetToken(token),
+      ]);
+      if (next.token) {
         await saveToken(next.token, { thisWindowOnly: next.sample === true }).catch(console.error);
       }
       runtime = open(next);

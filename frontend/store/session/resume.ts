@@ -1,0 +1,1 @@
+export { watchResume } from './connection';
