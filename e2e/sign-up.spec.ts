@@ -1,12 +1,11 @@
 import { BOTTLE_TEXT } from '../backend/testing/client';
-import { canUseFaces, facePicture, HEIC_FILE } from '../backend/verification/testing/pictures';
+import { HEIC_FILE } from '../backend/verification/testing/pictures';
+import { drawFace } from '../backend/verification/testing/stand-in-models';
 import { followPrompts, installCamera } from './support/camera';
 import { expect, expectAccessible, test } from './support/fixtures';
 import { installAuthenticator } from './support/passkeys';
 
 const EMAIL = 'lea@example.ch';
-
-test.skip(!canUseFaces(), 'The face pictures are absent.');
 
 test('a newcomer goes from Welcome to a thrown bottle, and returns with a passkey', async ({
   app,
@@ -56,7 +55,7 @@ test('a newcomer goes from Welcome to a thrown bottle, and returns with a passke
     await expectAccessible(page);
     await press('Continue');
     await press('Open the camera');
-    await followPrompts(page, () => 'composite-b-front');
+    await followPrompts(page, () => drawFace('b'));
     await see(/2 tries left/);
   });
 
@@ -67,7 +66,7 @@ test('a newcomer goes from Welcome to a thrown bottle, and returns with a passke
     await see(/Close any other app/);
     await page.evaluate(() => (window.cameraInUse = false));
     await press('Try again');
-    await followPrompts(page, (step) => `composite-a-${step}`);
+    await followPrompts(page, (step) => drawFace('a', step));
     await see('You’re verified');
   });
 
@@ -87,9 +86,9 @@ test('a newcomer goes from Welcome to a thrown bottle, and returns with a passke
 
     await choosePhoto(HEIC_FILE);
     await see(/HEIC/);
-    await choosePhoto(facePicture('portrait'));
+    await choosePhoto(await drawFace('c'));
     await see(/doesn’t match your verified face/);
-    await choosePhoto(facePicture('composite-a-front'));
+    await choosePhoto(await drawFace('a'));
   });
 
   await test.step('throw a bottle that someone else finds', async () => {

@@ -54,6 +54,10 @@ export const memberExport = z.object({
     createdAt: instant,
   }),
   preferences,
+  mailRefusedAt: instant
+    .nullable()
+    .default(null)
+    .describe('When the address was found not to exist'),
   profile: ownProfile
     .pick({ firstName: true, bio: true, socialLinks: true })
     .extend({ photo: z.string().nullable().describe('A JPEG, as a data URL') }),

@@ -23,12 +23,6 @@ export async function startSession({ db, now }: Scope, memberId: string): Promis
     .insertInto('sessions')
     .values({ user_id: memberId, token_hash: hashToken(token), created_at: now, last_used_at: now })
     .execute();
-  await db
-    .updateTable('users')
-    .set({ mail_bounced: false })
-    .where('id', '=', memberId)
-    .where('mail_bounced', '=', true)
-    .execute();
   return token;
 }
 

@@ -39,8 +39,6 @@ declare module '../database/tables' {
       sanction: StoredSanction | null;
       age_check_since: Date | null;
       mail_notifications: Generated<boolean>;
-      /** The mail server knows no such address, so notices stop until the next sign-in. */
-      mail_bounced: Generated<boolean>;
       absent: Generated<boolean>;
       awaited: Generated<boolean>;
       is_sample: Generated<boolean>;

@@ -59,11 +59,6 @@ export async function setPreferences(
     .executeTakeFirst();
 }
 
-/** Stops notices to an address that the mail server doesn't know, until its member next signs in. */
-export async function markMailBounced({ db }: Scope, email: string): Promise<void> {
-  await db.updateTable('users').set({ mail_bounced: true }).where('email', '=', email).execute();
-}
-
 export async function setTrustScores(
   { db }: Tx,
   scores: { memberId: string; score: number }[],
@@ -108,7 +103,6 @@ export async function emptyAccount({ db, now }: Tx, memberId: string): Promise<v
       sanction: null,
       age_check_since: null,
       mail_notifications: false,
-      mail_bounced: false,
       absent: false,
       awaited: false,
       is_sample: false,

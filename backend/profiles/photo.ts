@@ -1,13 +1,13 @@
 import type { MismatchCause } from '@bottle/protocol/profile';
 import type { Context } from '../context/context';
 import { transact, type Scope, type Tx } from '../context/transaction';
+import { lockActiveMember } from '../members/locks';
 import type { Caller } from '../members/sessions';
 import { Refusal } from '../platform/errors';
 import { openPictureCase, type CasePicture } from '../verification/case-pictures';
 import { unsealTemplate } from '../verification/encryption';
 import { modelsOf } from '../verification/models/model-thread';
 import { pixelsOf } from '../verification/pictures';
-import { lockVerification } from '../verification/state';
 import { decidePhoto, type Mismatch } from './photo-decision';
 import { requireVerified } from './profile';
 
@@ -35,7 +35,7 @@ export async function changePhoto(context: Context, caller: Caller, jpeg: Buffer
 
   // A refusal is thrown after the commit, since it would otherwise undo the count of mismatches.
   const cause = await transact(context, async (tx) => {
-    await lockVerification(tx, caller.id);
+    await lockActiveMember(tx, caller.id);
     const template = await readTemplate(tx, caller.id);
     const verdict = decidePhoto(measured, template, context.settings.mode);
     if (verdict === 'nudity') {

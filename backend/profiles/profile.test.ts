@@ -1,26 +1,22 @@
 import sharp from 'sharp';
-import { describe, expect, test, vi } from 'vitest';
+import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { transact } from '../context/transaction';
 import { settleFaceCase } from '../moderation/face-cases';
 import { onBothDatabases } from '../testing/harness';
 import { modelsOf } from '../verification/models/model-thread';
 import { casesOf, formOf, newcomer, storedPictures } from '../verification/testing/joining';
-import {
-  blankPicture,
-  canUseFaces,
-  facePicture,
-  HEIC_FILE,
-  taggedSideways,
-} from '../verification/testing/pictures';
+import { blankPicture, HEIC_FILE, taggedSideways } from '../verification/testing/pictures';
+import { drawFace, useStandInModels } from '../verification/testing/stand-in-models';
 
 const LEA = { firstName: 'Léa', bio: 'Lakes and night trains.', socialLinks: [] };
 const THREAT = 'I will kill you';
 const blank = await blankPicture().jpeg().toBuffer();
 const profileOf = (member) => member.ok('GET', '/me/profile');
 const sendPhoto = (member, file) => member.put('/me/photo', formOf('photo', [file]));
-const withFaces = canUseFaces();
 
 onBothDatabases('the profile', (app) => {
+  beforeEach(() => useStandInModels(app.server.context));
+
   test('waits for the face check', async () => {
     const member = await newcomer(app);
     expect((await member.put('/me/profile', LEA)).code).toBe('onboarding_incomplete');
@@ -124,7 +120,7 @@ onBothDatabases('the profile', (app) => {
     expect(await profileOf(member)).toEqual(before);
   });
 
-  describe.skipIf(!withFaces)('of a verified face', () => {
+  describe('of a verified face', () => {
     const settle = (id, outcome) =>
       transact(app.server.context, (tx) => settleFaceCase(tx, id, outcome));
 
@@ -132,7 +128,7 @@ onBothDatabases('the profile', (app) => {
       const member = await newcomer(app);
       await member.pass('a');
       const causes = [];
-      for (const photo of [facePicture('composite-b-front'), blank, facePicture('portrait')]) {
+      for (const photo of [await drawFace('b'), blank, await drawFace('c')]) {
         const { status, body } = await member.sendPhoto(photo);
         causes.push(`${status} ${body.error.code} ${body.error.cause}`);
       }
@@ -148,7 +144,9 @@ onBothDatabases('the profile', (app) => {
     test('opens the ocean, with the photo served upright and without metadata', async () => {
       const member = await newcomer(app);
       await member.pass('a');
-      const upright = await sharp(facePicture('composite-a-front')).resize(480, 640).toBuffer();
+      const upright = await sharp(await drawFace('a'))
+        .resize(480, 640)
+        .toBuffer();
       expect((await member.sendPhoto(await taggedSideways(upright))).status).toBe(204);
       expect((await member.post('/bottles/pickup')).code).toBe('onboarding_incomplete');
       await member.ok('PUT', '/me/profile', LEA);
@@ -176,7 +174,7 @@ onBothDatabases('the profile', (app) => {
 
     test('a late approval leaves a newer photo in place', async () => {
       const { member, caseId } = await inReview();
-      await member.sendPhoto(facePicture('composite-a-left'));
+      await member.sendPhoto(await drawFace('a', 'left'));
       const newer = await profileOf(member);
       await settle(caseId, 'pass');
       expect(newer.photoUrl).not.toBeNull();

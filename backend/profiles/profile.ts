@@ -1,17 +1,15 @@
 import type { OwnProfile, ProfileRequest } from '@bottle/protocol/profile';
 import { sql } from 'kysely';
-import { checkBio } from '../content/check';
-import { checkName } from '../content/names';
 import type { Context } from '../context/context';
 import { reading, transact, type Scope } from '../context/transaction';
+import { lockActiveMember } from '../members/locks';
 import type { Caller } from '../members/sessions';
 import { Refusal } from '../platform/errors';
-import { recordFlag, recordRejection, statesUnderage, type Finding } from '../trust/screening';
-import { lockVerification } from '../verification/state';
+import { screenText, submitTexts } from '../trust/screening';
 
 const TEXTS = [
-  { field: 'firstName', source: 'name', check: checkName },
-  { field: 'bio', source: 'bio', check: checkBio },
+  { field: 'firstName', source: 'name' },
+  { field: 'bio', source: 'bio' },
 ] as const;
 
 export function requireVerified({ onboarding }: Caller): void {
@@ -44,34 +42,24 @@ export async function saveProfile(
   profile: ProfileRequest,
 ): Promise<void> {
   requireVerified(caller);
-  const saved = await readProfile(reading(context), caller.id);
-
+  const scope = reading(context);
+  const saved = await readProfile(scope, caller.id);
   // Changing a link must not put the same bio before a moderator again.
-  const judged = TEXTS.filter(({ field }) => profile[field] !== saved[field])
-    .map(({ field, source, check }) => ({ field, source, judgement: check(profile[field]) }))
-    // The first refusal ends the save, and must not hide an age under 18 in the other field.
-    .sort((a, b) => Number(statesUnderage(b.judgement)) - Number(statesUnderage(a.judgement)));
+  const screenings = TEXTS.filter(({ field }) => profile[field] !== saved[field]).map(
+    ({ field, source }) =>
+      screenText({ authorId: caller.id, source, text: profile[field] }, scope.now),
+  );
 
-  const flags: Finding[] = [];
-  for (const { field, source, judgement } of judged) {
-    const text = profile[field];
-    const { verdict, rule, score } = judgement;
-    if (verdict === 'allow') continue;
-
-    const finding = { authorId: caller.id, source, text, rule, score };
-    if (verdict === 'reject') {
-      const { code, message, details } = await recordRejection(context, finding);
-      throw new Refusal(code, `${field}: ${message}`, { ...details, field });
-    }
-    flags.push(finding);
-  }
-
-  await transact(context, async (tx) => {
-    await lockVerification(tx, caller.id);
-    await storeProfile(tx, caller.id, profile);
-    for (const flag of flags) await recordFlag(tx, flag);
-    tx.tell(caller.id, { type: 'me.changed' });
+  const refusal = await transact(context, async (tx) => {
+    await lockActiveMember(tx, caller.id);
+    return submitTexts<null>(tx, screenings, async ({ breaksRules }) => {
+      if (breaksRules) return { fate: 'refused' };
+      await storeProfile(tx, caller.id, profile);
+      tx.tell(caller.id, { type: 'me.changed' });
+      return { fate: 'stored', answer: null };
+    });
   });
+  if (refusal) throw refusal;
 }
 
 /** Stores a profile with no check. */

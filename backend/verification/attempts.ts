@@ -1,6 +1,7 @@
 import { VERIFICATION_ATTEMPTS } from '@bottle/protocol/limits';
 import type { FramesCause, VerificationStep } from '@bottle/protocol/verification';
 import type { Scope, Tx } from '../context/transaction';
+import { lockActiveMember } from '../members/locks';
 import type { Caller } from '../members/sessions';
 import { setVerification } from '../members/users';
 import { minutesAfter } from '../platform/calendar';
@@ -8,7 +9,6 @@ import { Refusal } from '../platform/errors';
 import type { Secrets } from '../platform/secrets';
 import { seal } from './encryption';
 import { ModelsBusy } from './models/model-thread';
-import { lockVerification } from './state';
 import { pickSteps } from './steps';
 
 const STEPS_MINUTES = 15;
@@ -86,7 +86,12 @@ async function requireOpen(tx: Tx, caller: Caller): Promise<void> {
   if (caller.onboarding === 'birth_date') {
     throw new Refusal('onboarding_incomplete', 'Give your date of birth first.');
   }
-  const state = await lockVerification(tx, caller.id);
+  await lockActiveMember(tx, caller.id);
+  const { verification: state } = await tx.db
+    .selectFrom('users')
+    .select('verification')
+    .where('id', '=', caller.id)
+    .executeTakeFirstOrThrow();
   if (state !== 'none' && state !== 'failed') {
     throw refusal('not_open', `No new face check can start while yours is "${state}".`);
   }

@@ -10,7 +10,8 @@ import { onPostgres } from '../testing/harness';
 import { submitFrames } from './attempts';
 import { GIVE_UP_MINUTES } from './pending';
 import { newcomer, storedPictures } from './testing/joining';
-import { blankPicture, canUseFaces, facePicture } from './testing/pictures';
+import { blankPicture } from './testing/pictures';
+import { drawFace, useStandInModels } from './testing/stand-in-models';
 
 const blanks = Array(4).fill(await blankPicture().jpeg().toBuffer());
 const start = (settings) => startStandIn({ PORT: '0', LOG_LEVEL: 'silent', ...settings });
@@ -19,7 +20,8 @@ test('an attempt cut short by a restart is decided after it', async () => {
   const DATA_DIR = await mkdtemp(join(tmpdir(), 'bottle-faces-'));
   onTestFinished(() => rm(DATA_DIR, { recursive: true }));
   const before = await start({ DATA_DIR });
-  const member = await newcomer({ db: before.context.db, member: () => newMember(before.url) });
+  const app = { server: before, db: before.context.db, member: () => newMember(before.url) };
+  const member = await newcomer(app, { realModels: true });
   await member.begin();
   expect((await member.send(blanks)).status).toBe(202);
   await before.close();
@@ -40,11 +42,12 @@ onPostgres('attempts that a dead node left pending', (app) => {
     return member;
   }
 
-  test.skipIf(!canUseFaces())('count once, though two nodes take them up', async () => {
+  test('count once, though two nodes take them up', async () => {
     const other = await start({ DATABASE_URL: app.databaseUrl });
     onTestFinished(other.close);
     await other.idle();
-    const member = await abandoned(Array(4).fill(facePicture('composite-b-front')));
+    useStandInModels(other.context);
+    const member = await abandoned(Array(4).fill(await drawFace('b')));
 
     await Promise.all([app.server, other].map((node) => node.runJobs().then(node.idle)));
     expect((await member.me()).verification).toBe('failed');

@@ -8,22 +8,13 @@ import { MAX_WAITING_ATTEMPTS } from './attempts';
 import { readCasePictures } from './case-pictures';
 import { modelsOf } from './models/model-thread';
 import { personalData } from './personal-data';
-import { casesOf, formOf, newcomer, storedPictures } from './testing/joining';
-import {
-  blankPicture,
-  canUseFaces,
-  facePicture,
-  HEIC_FILE,
-  posing,
-  reshot,
-  sideBySide,
-} from './testing/pictures';
+import { casesOf, formOf, newcomer, pauseModels, storedPictures } from './testing/joining';
+import { blankPicture, HEIC_FILE, reshot, sideBySide } from './testing/pictures';
+import { drawFace, posing } from './testing/stand-in-models';
 
 const blank = await blankPicture().jpeg().toBuffer();
 const blanks = Array(4).fill(blank);
-const keepingStill = (take) => (steps) =>
-  steps.map(() => reshot(facePicture('composite-a-front'), take));
-const withFaces = canUseFaces();
+const keepingStill = (take) => (steps) => steps.map(() => reshot(drawFace('a'), take));
 
 onBothDatabases('face verification', (app) => {
   const settle = (id, outcome) =>
@@ -104,14 +95,16 @@ onBothDatabases('face verification', (app) => {
     expect(app.logs.splice(0).join()).toContain('face check failed');
   });
 
-  describe.skipIf(!withFaces)('with the real models', () => {
+  describe('with faces', () => {
     test('following the steps passes, leaving an encrypted template and no frames', async () => {
       const member = await newcomer(app);
-      const frames = posing('a', await member.begin());
+      const frames = await Promise.all(posing('a', await member.begin()));
+      const resume = pauseModels(app);
       expect(await member.send(frames)).toMatchObject({ status: 202 });
       expect((await member.me()).verification).toBe('pending');
       expect((await member.send(frames)).body.error.cause).toBe('not_open');
 
+      resume();
       await app.server.idle();
       expect(await member.me()).toMatchObject({ verification: 'passed', onboarding: 'profile' });
       expect((await member.send(frames)).body.error.cause).toBe('not_open');
@@ -122,7 +115,7 @@ onBothDatabases('face verification', (app) => {
 
     test('bad pictures restore the earlier state and use no attempt', async () => {
       const member = await newcomer(app);
-      const [a, b] = ['a', 'b'].map((person) => facePicture(`composite-${person}-front`));
+      const [a, b] = [await drawFace('a'), await drawFace('b')];
       const dark = sharp(a).linear(0.15, 0).toBuffer();
       const spoilt = (frame) => (steps) => posing('a', steps).with(2, frame);
 
@@ -144,7 +137,7 @@ onBothDatabases('face verification', (app) => {
       await member.attempt((steps) => posing('a', steps).with(3, posing('b', steps)[3]));
       expect((await member.me()).verification).toBe('failed');
 
-      const again = posing('a', await member.begin());
+      const again = await Promise.all(posing('a', await member.begin()));
       const padded = again.map((frame) => Buffer.concat([frame, Buffer.from('new')]));
       for (const frames of [again, padded]) {
         expect((await member.send(frames)).body.error.cause).toBe('replayed');
@@ -177,12 +170,12 @@ onBothDatabases('face verification', (app) => {
       expect((await member.me()).verification).toBe(state);
       expect(await storedPictures(app)).toEqual([]);
       await expect(member.begin()).rejects.toThrow('not_open');
-      expect((await member.sendPhoto(facePicture('composite-a-front'))).status).toBe(photo);
+      expect((await member.sendPhoto(await drawFace('a'))).status).toBe(photo);
     });
 
     test('an estimate under 18 suspends, and its frames outlast the account', async () => {
       const member = await newcomer(app);
-      await member.attempt((steps) => steps.map(() => facePicture('composite-reads-17')));
+      await member.pass('a', 15);
 
       expect((await member.get('/me')).body.error).toMatchObject({
         code: 'suspended',

@@ -1,5 +1,4 @@
 import type { Page } from '@playwright/test';
-import { facePicture } from '../../backend/verification/testing/pictures';
 import { expect } from './fixtures';
 
 const PROMPTS = {
@@ -32,12 +31,13 @@ export function installCamera(page: Page) {
   });
 }
 
-/** Reads each prompt, shows the camera the picture that `choose` names, and takes the frame. */
-export async function followPrompts(page: Page, choose: (step: string) => string) {
+/** Reads each prompt, shows the camera the picture that `choose` gives, and takes the frame. */
+export async function followPrompts(page: Page, choose: (step: string) => Promise<Buffer>) {
   for (let step = 1; step <= 4; step++) {
     await expect(page.getByRole('progressbar', { name: `Step ${step} of 4` })).toBeVisible();
     const prompt = await page.getByRole('heading').innerText();
-    const source = `data:image/jpeg;base64,${facePicture(choose(PROMPTS[prompt])).toString('base64')}`;
+    const picture = await choose(PROMPTS[prompt]);
+    const source = `data:image/jpeg;base64,${picture.toString('base64')}`;
     await page.evaluate((url) => window.showToCamera(url), source);
     await page.getByRole('button', { name: 'Take the picture' }).click();
   }

@@ -1,1 +1,1 @@
-alter table users add column mail_bounced boolean not null default false;
+alter table passkeys add column last_used_at timestamptz;

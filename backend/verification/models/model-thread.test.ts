@@ -1,8 +1,11 @@
 import { FRAME_SIDE } from '@bottle/protocol/picture-sizes';
+import sharp from 'sharp';
 import { afterAll, describe, expect, onTestFinished, test } from 'vitest';
+import { skipping } from '../../testing/skipping';
 import { decide, isSameFace, THRESHOLDS } from '../decision';
 import { pixelsOf, cleanPicture } from '../pictures';
-import { facePicture, canUseFaces, posing } from '../testing/pictures';
+import { blankPicture, sideBySide } from '../testing/pictures';
+import { HAS_REAL_FACES, realFace, realPoses } from '../testing/real-faces';
 import { ModelsBusy, ModelThread } from './model-thread';
 
 describe('the thread', () => {
@@ -46,7 +49,12 @@ describe('the thread', () => {
   });
 });
 
-describe.skipIf(!canUseFaces())('the real models', () => {
+const withoutFaces = skipping(
+  !HAS_REAL_FACES,
+  'the tests of the real face models, since ../shared/faces is absent',
+);
+
+describe.skipIf(withoutFaces)('the real models', () => {
   const thread = new ModelThread();
   afterAll(() => thread.close());
   const read = async (file) => pixelsOf((await cleanPicture(file, FRAME_SIDE)).jpeg);
@@ -54,7 +62,7 @@ describe.skipIf(!canUseFaces())('the real models', () => {
   const steps = ['front', 'left', 'right', 'front'];
 
   test.each(['a', 'b', 'c', 'd'])('pass person %s, whose left is negative yaw', async (person) => {
-    const measured = await measure(posing(person, steps));
+    const measured = await measure(realPoses(person, steps));
     expect(decide(steps, measured).finding).toBe('passed');
     expect(measured[1].faces[0].yaw).toBeLessThan(0);
   });
@@ -67,13 +75,29 @@ describe.skipIf(!canUseFaces())('the real models', () => {
       'selfie-tilted',
       'portrait',
     ];
-    const [own, ...others] = (await measure(names.map(facePicture))).map(({ faces }) => faces[0]);
+    const [own, ...others] = (await measure(names.map(realFace))).map(({ faces }) => faces[0]);
     const matches = others.map(({ embedding }) => isSameFace(embedding, own.embedding));
     expect(matches).toEqual([true, true, true, false]);
   });
 
+  test('take a face that reads as 17 for a minor', async () => {
+    const measured = await measure(steps.map(() => realFace('composite-reads-17')));
+    expect(decide(steps, measured).finding).toBe('underage');
+  });
+
+  test('fail a still face, and ask again for none, two or a dark one', async () => {
+    const [a, b] = [realFace('composite-a-front'), realFace('composite-b-front')];
+    const blank = await blankPicture().jpeg().toBuffer();
+    const dark = await sharp(a).linear(0.15, 0).toBuffer();
+    const [still, ...spoilt] = await measure([a, blank, await sideBySide(a, b), dark]);
+
+    expect(decide(steps, Array(4).fill(still)).finding).toBe('steps_not_followed');
+    const reasons = spoilt.map((frame) => decide(steps, [still, frame, still, still]).reason);
+    expect(reasons).toEqual(['no_face', 'two_faces', 'too_dark']);
+  });
+
   test('see no nudity in a portrait', async () => {
-    const { nudity } = await thread.measurePhoto(await read(facePicture('portrait')));
+    const { nudity } = await thread.measurePhoto(await read(realFace('portrait')));
     expect(nudity).toBeGreaterThan(0);
     expect(nudity).toBeLessThan(THRESHOLDS.nudity);
   });

@@ -1,10 +1,12 @@
+import type { Context } from '../../context/context';
 import type { Database } from '../../database/tables';
 import type { Member } from '../../testing/client';
-import { posing } from './pictures';
+import { modelsOf } from '../models/model-thread';
+import { posing, useStandInModels } from './stand-in-models';
 
 interface TestApp {
   db: Database;
-  server: { idle(): Promise<void> };
+  server: { context: Context; idle(): Promise<void> };
   member(): Promise<Member>;
 }
 
@@ -15,8 +17,9 @@ export function formOf(field: string, files: Buffer[]) {
   return form;
 }
 
-/** A member who has given their date of birth and nothing else yet. */
-export async function newcomer(app: TestApp) {
+/** A member who has given their date of birth and nothing else yet. The server reads drawn faces. */
+export async function newcomer(app: TestApp, { realModels = false } = {}) {
+  if (!realModels) useStandInModels(app.server.context);
   const member = await app.member();
   await app.db.deleteFrom('profiles').where('user_id', '=', member.id).execute();
   await app.db
@@ -42,10 +45,20 @@ export async function newcomer(app: TestApp) {
     begin,
     send,
     attempt,
-    pass: (person = 'a') => attempt((steps) => posing(person, steps)),
+    pass: (person = 'a', age?: number) => attempt((steps) => posing(person, steps, age)),
     attemptsLeft: async () => (await member.ok('GET', '/me/verification')).attemptsLeft,
     sendPhoto: (photo: Buffer) => member.put('/me/photo', formOf('photo', [photo])),
   };
+}
+
+/** Keeps face checks pending until the function that it gives is called. */
+export function pauseModels(app: TestApp) {
+  const models = modelsOf(app.server.context);
+  const { measureFrames } = models;
+  let resume = () => {};
+  const resumed = new Promise<void>((resolve) => (resume = resolve));
+  models.measureFrames = (frames) => resumed.then(() => measureFrames(frames));
+  return resume;
 }
 
 export function casesOf(app: TestApp) {

@@ -1,28 +1,8 @@
-import { existsSync, readFileSync } from 'node:fs';
-import { fileURLToPath } from 'node:url';
 import sharp from 'sharp';
 
-const FOLDER = fileURLToPath(new URL('../../../../shared/faces', import.meta.url));
-
-/** Says so when tests must be skipped. In CI the pictures are required, so their tests fail. */
-export function canUseFaces(): boolean {
-  if (existsSync(FOLDER) || process.env.CI === 'true') return true;
-  process.stderr.write(`Skipped the tests that need face pictures: ${FOLDER} is absent.\n`);
-  return false;
-}
-
-export function facePicture(name: string): Buffer {
-  return readFileSync(`${FOLDER}/${name}.jpg`);
-}
-
-/** One of the four composite people, `a` to `d`, following the steps. */
-export function posing(person: string, steps: string[]): Buffer[] {
-  return steps.map((step) => facePicture(`composite-${person}-${step}`));
-}
-
 /** The same scene as other pixels, as a second shot would be. */
-export function reshot(picture: Buffer, take: number): Promise<Buffer> {
-  return sharp(picture)
+export async function reshot(picture: Buffer | Promise<Buffer>, take: number): Promise<Buffer> {
+  return sharp(await picture)
     .linear(1, -2 * take)
     .jpeg({ quality: 92 })
     .toBuffer();
