@@ -7,7 +7,14 @@ import { BOTTLE_LENGTH } from './limits';
 export const throwRequest = z.object({ text: memberText(BOTTLE_LENGTH), clientId: id });
 export type ThrowRequest = z.infer<typeof throwRequest>;
 
-export const thrownBottle = z.object({ id, expiresAt: instant });
+export const thrownBottle = z.object({
+  id,
+  expiresAt: instant,
+  /** Nobody can find it until a moderator has looked at it. */
+  underReview: z.literal(true).optional(),
+  /** Its author wrote of ending their life, and is to be shown where to get help. */
+  help: z.literal(true).optional(),
+});
 export type ThrownBottle = z.infer<typeof thrownBottle>;
 
 export const heldBottle = z.object({

@@ -3,8 +3,9 @@ import { max } from 'date-fns';
 import { sql, type Updateable } from 'kysely';
 import type { Tx } from '../context/transaction';
 import type { Row, Tables } from '../database/tables';
+import { keptApartFrom } from '../members/kept-apart';
 import { addNotices } from '../notices/notices';
-import { ADRIFT, isAnchored, isFree, keptApartFrom } from './eligibility';
+import { ADRIFT, isAnchored, isFree } from './eligibility';
 import { endHold, UNHELD, type Hold } from './holds';
 
 /** Locks, in id order, the adrift bottles that these members wrote or hold. */

@@ -2,12 +2,16 @@ import { WATCH } from '@bottle/protocol/limits';
 import { max } from 'date-fns';
 import { sql, type RawBuilder } from 'kysely';
 import type { Context } from '../context/context';
+import type { Hooks } from '../context/hooks';
 import { reading, transact, type Tx } from '../context/transaction';
 import { awaitReturn } from '../members/absence';
-import { addNotices } from '../notices/notices';
-import { daysAfter, minutesAfter } from '../platform/calendar';
+import { activeConversationId } from '../members/active-conversation';
+import { lockMember } from '../members/locks';
+import { addNotices, dropNotices } from '../notices/notices';
+import { daysAfter, hoursAfter, minutesAfter } from '../platform/calendar';
 import { AFLOAT, findableBy, isFree, thrownBackBy } from './eligibility';
 import { readQuota } from './quotas';
+import { viewOcean } from './view';
 import { NOT_CALLED } from './watches';
 
 /** These two bound a run's work, whatever the size of the ocean. */
@@ -19,8 +23,12 @@ const RETRY_MINUTES = 5;
 
 const WATCHER = sql.ref('w.user_id');
 
+const HAS_DEVICE = sql<boolean>`exists (select from devices where user_id = w.user_id)`;
+
+/** The watch rests during a conversation. With mail and pushes off, a call would waste its turn. */
 function isCallable(now: Date): RawBuilder<boolean> {
-  return sql`w.next_call_at <= ${now} and not ${NOT_CALLED} and ${isFree(WATCHER)}`;
+  return sql`w.next_call_at <= ${now} and not ${NOT_CALLED} and ${isFree(WATCHER)}
+    and (${HAS_DEVICE} or (select mail_notifications from users where id = w.user_id))`;
 }
 
 /** Tells watchers of the bottles that they could find. A throw leaves this to the job. */
@@ -57,6 +65,8 @@ async function announce(tx: Tx, bottleId: string, shuffled: string[]): Promise<s
     .executeTakeFirst();
   if (!bottle) return [];
 
+  // A call sets `next_call_at` a day ahead, so it also tells when the call was.
+  const calledThisHour = hoursAfter(now, 23);
   const { rows: chosen } = await sql<{ user_id: string; next_call_at: Date }>`
     select watcher.* from unnest(${shuffled}::uuid[]) as candidate, lateral (
       select w.user_id, w.next_call_at from watches w, users member, bottles b
@@ -64,9 +74,11 @@ async function announce(tx: Tx, bottleId: string, shuffled: string[]): Promise<s
         and ${isCallable(now)} and ${findableBy(WATCHER, now)} and not ${thrownBackBy(WATCHER)}
       for no key update of member, w skip locked
     ) as watcher
-    limit ${sql.lit(WATCH.callsPerBottleHour)}`.execute(db);
+    limit greatest(0, ${sql.lit(WATCH.callsPerBottleHour)} - (
+      select count(*) from watches where called_for = ${bottleId} and next_call_at > ${calledThisHour}
+    ))`.execute(db);
   for (const { user_id, next_call_at } of chosen) {
-    await call(tx, user_id, max([bottle.announce_at, next_call_at]));
+    await call(tx, user_id, bottleId, max([bottle.announce_at, next_call_at]));
   }
 
   await db
@@ -78,16 +90,47 @@ async function announce(tx: Tx, bottleId: string, shuffled: string[]): Promise<s
 }
 
 /** Someone with no pickup left couldn't find the bottle, so their turn waits for the refill. */
-async function call(tx: Tx, memberId: string, at: Date): Promise<void> {
+async function call(tx: Tx, memberId: string, bottleId: string, at: Date): Promise<void> {
   const watch = tx.db.updateTable('watches').where('user_id', '=', memberId);
   const { pickupsLeft, findsLeft, pickupsRefillAt } = await readQuota(tx, memberId);
   if (pickupsLeft === 0 || findsLeft === 0) {
-    await watch.set({ next_call_at: pickupsRefillAt }).execute();
+    await watch.set({ next_call_at: pickupsRefillAt, called_for: null }).execute();
     return;
   }
   await watch
-    .set({ next_call_at: daysAfter(tx.now, 1), missed_calls: sql`missed_calls + 1` })
+    .set({ next_call_at: daysAfter(tx.now, 1), called_for: bottleId, missed_calls: sql`missed_calls + 1` })
     .execute();
   await awaitReturn(tx, memberId);
   await addNotices(tx, [{ memberId, kind: 'bottle_adrift', at }]);
+}
+
+/**
+ * Drops a call that would now lead to nothing. Unless its push has already gone out, it then counts
+ * toward neither the watcher's day and missed calls nor the bottle's hour.
+ */
+export async function recheckCall(
+  tx: Tx,
+  { memberId, channel, notices }: Hooks['noticesDue'],
+): Promise<void> {
+  if (!notices.some(({ kind }) => kind === 'bottle_adrift')) return;
+  await lockMember(tx, memberId);
+  if (await canFindNew(tx, memberId)) return;
+
+  await dropNotices(tx, [memberId], ['bottle_adrift']);
+  await sql`
+    with call as (
+      select user_id, called_for from watches w
+      where user_id = ${memberId} and called_for is not null and not (${channel === 'mail'} and ${HAS_DEVICE})
+    ), freed as (
+      update bottles set announce_at = least(announce_at, ${tx.now}) where id = (select called_for from call)
+    )
+    update watches
+    set next_call_at = ${tx.now}, called_for = null, missed_calls = greatest(0, missed_calls - 1)
+    where user_id = (select user_id from call)`.execute(tx.db);
+}
+
+async function canFindNew(tx: Tx, memberId: string): Promise<boolean> {
+  if (await activeConversationId(tx, memberId)) return false;
+  const { pickupsLeft, findsLeft } = await readQuota(tx, memberId);
+  return pickupsLeft > 0 && findsLeft > 0 && (await viewOcean(tx, memberId)).hasNew;
 }

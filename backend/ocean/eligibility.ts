@@ -1,5 +1,6 @@
 import { TRUST } from '@bottle/protocol/limits';
 import { sql, type Expression, type RawBuilder } from 'kysely';
+import { keptApartFrom } from '../members/kept-apart';
 
 // Who may find what, as SQL over `bottles b`. States are spelled out, not bound, so that the
 // planner can match the partial indexes.
@@ -39,17 +40,10 @@ export function isFree(member: Member): RawBuilder<boolean> {
 export function isAnchored(author: Member): RawBuilder<boolean> {
   return sql`(
     not ${isFree(author)}
-    or (select absent or trust_score < ${sql.lit(TRUST.hiddenBelow)} from users where id = ${author})
-  )`;
-}
-
-/** Everyone whom a member has blocked, been blocked by, or talked with. */
-export function keptApartFrom(member: Member): RawBuilder<unknown> {
-  return sql`(
-    select blocked_id from blocks where blocker_id = ${member}
-    union all select blocker_id from blocks where blocked_id = ${member}
-    union all select user_b from conversations where user_a = ${member}
-    union all select user_a from conversations where user_b = ${member}
+    or (
+      select absent or verification <> 'passed' or trust_score < ${sql.lit(TRUST.hiddenBelow)}
+      from users where id = ${author}
+    )
   )`;
 }
 
@@ -68,7 +62,6 @@ export function findableBy(finder: Member, now: Date): RawBuilder<boolean> {
 export function isOpenTo(finder: Member, now: Date): RawBuilder<boolean> {
   return sql`(b.held_until is null or b.held_until <= ${now})
     and b.expires_at > ${now}
-    and b.author_id <> ${finder}
     and b.author_id not in ${keptApartFrom(finder)}
     and (select reported from finds where finder_id = ${finder} and bottle_id = b.id) is not true`;
 }

@@ -3,7 +3,7 @@ import type { HeldBottle } from '@bottle/protocol/ocean';
 import { sql } from 'kysely';
 import type { Tx } from '../context/transaction';
 import { activeConversationId } from '../members/active-conversation';
-import { lockMember } from '../members/locks';
+import { lockActiveMember } from '../members/locks';
 import { dropNotices } from '../notices/notices';
 import { minutesAfter, secondsUntil } from '../platform/calendar';
 import { Refusal, TryLater } from '../platform/errors';
@@ -12,7 +12,7 @@ import { currentHold, endHold, releaseLapsedHolds, type Hold } from './holds';
 import { readQuota, spendPickup } from './quotas';
 
 export async function pickUpBottle(tx: Tx, finderId: string): Promise<HeldBottle | null> {
-  await lockMember(tx, finderId);
+  await lockActiveMember(tx, finderId);
   await refuseIfTalking(tx, finderId);
   const held = await currentHold(tx, finderId);
   if (held) return held;
@@ -46,11 +46,16 @@ async function startHold(tx: Tx, finderId: string, bottle: Drawn): Promise<HeldB
   `.execute(tx.db);
   await spendPickup(tx, finderId, { countsAsFind: !seenBefore });
   if (!counted) tx.tell(authorId, { type: 'bottles.changed' });
-  return { ...shown, seenBefore, foundAt: tx.now.toISOString(), heldUntil: heldUntil.toISOString() };
+  return {
+    ...shown,
+    seenBefore,
+    foundAt: tx.now.toISOString(),
+    heldUntil: heldUntil.toISOString(),
+  };
 }
 
 export async function returnBottle(tx: Tx, hold: Hold): Promise<void> {
-  await lockMember(tx, hold.finderId);
+  await lockActiveMember(tx, hold.finderId);
   await endHold(tx, hold, 'returned');
 }
 

@@ -5,7 +5,7 @@ import { sharedRead } from '../context/shared-read';
 import type { Scope, Tx } from '../context/transaction';
 import { iso } from '../database/instants';
 import type { Row } from '../database/tables';
-import { lockMember } from '../members/locks';
+import { lockActiveMember } from '../members/locks';
 import { notFound } from '../platform/errors';
 import { takeOut } from './availability';
 import { isRefundable, refundThrow } from './quotas';
@@ -63,7 +63,7 @@ export async function listOwnBottles(scope: Scope, authorId: string): Promise<Ow
 
 /** A bottle that is in a conversation, or that a moderator removed, is only kept from returning. */
 export async function takeBack(tx: Tx, authorId: string, bottleId: string): Promise<void> {
-  await lockMember(tx, authorId);
+  await lockActiveMember(tx, authorId);
   // Locked, so that nobody finds it between the count and the refund.
   const bottle = await tx.db
     .selectFrom('bottles as b')

@@ -1,17 +1,21 @@
 import { deleteRowsOf, type PersonalData } from '../context/personal-data';
 import { iso } from '../database/instants';
-import { skippedBy } from './eligibility';
 import { releaseLapsedHolds, UNHELD } from './holds';
 import { listOwnBottles } from './own-bottles';
 import { isWatching } from './watches';
 
 export const personalData: PersonalData = {
-  tables: { bottles: 'kept', finds: 'erased', quotas: 'erased', watches: 'erased', skipped_languages: 'erased' },
+  tables: {
+    bottles: 'kept',
+    finds: 'erased',
+    quotas: 'erased',
+    watches: 'erased',
+    skipped_languages: 'erased',
+  },
 
   export: async (scope, { id }) => ({
     bottles: await listOwnBottles(scope, id),
     ...(await scope.db.selectNoFrom(isWatching(id).as('watching')).executeTakeFirst()),
-    ...(await scope.db.selectNoFrom(skippedBy(id).as('skippedLanguages')).executeTakeFirst()),
     quotas: await scope.db
       .selectFrom('quotas')
       .select(['month', 'bottles_used as bottlesUsed'])

@@ -6,7 +6,7 @@ import type { Hooks } from '../context/hooks';
 import { sharedRead } from '../context/shared-read';
 import type { Scope, Tx } from '../context/transaction';
 import { ZONE, zurichDay } from '../platform/calendar';
-import { hasPremium } from '../premium/subscriptions';
+import { hasPremium, isPremiumForAll } from '../premium/subscriptions';
 
 export interface QuotaLeft {
   isPremium: boolean;
@@ -40,14 +40,15 @@ const readUsage = sharedRead<Usage>((now, member) => {
     where user_id = ${member} and month = ${month}`;
 });
 
-export async function readQuota(scope: Scope, memberId: string): Promise<QuotaLeft> {
+export async function readQuota(scope: Scope & Pick<Tx, 'context'>, memberId: string): Promise<QuotaLeft> {
   const { nextDay, nextMonth } = zurichDay(scope.now);
   const [used] = await readUsage(scope, memberId);
-  const plan = used?.premium ? PREMIUM_PLAN : FREE_PLAN;
+  const isPremium = used?.premium || isPremiumForAll(scope.context.settings, scope.now);
+  const plan = isPremium ? PREMIUM_PLAN : FREE_PLAN;
   // Someone whose Premium ended may have used more than the free plan gives.
   const left = (limit: number, spent?: number | null): number => Math.max(0, limit - (spent ?? 0));
   return {
-    isPremium: plan === PREMIUM_PLAN,
+    isPremium,
     bottlesLeft: left(plan.bottlesPerMonth, used?.bottles),
     pickupsLeft: left(plan.pickupsPerDay, used?.pickups),
     findsLeft: left(plan.findsPerDay, used?.finds),

@@ -2,7 +2,7 @@ import type { BottleLanguage } from '@bottle/protocol/languages';
 import { sql } from 'kysely';
 import type { Hooks } from '../context/hooks';
 import type { Tx } from '../context/transaction';
-import { lockMember } from '../members/locks';
+import { lockActiveMember } from '../members/locks';
 import { zurichDay } from '../platform/calendar';
 import { endHold, type Hold } from './holds';
 import { refundFind } from './quotas';
@@ -14,7 +14,7 @@ import { refundFind } from './quotas';
 export async function returnUnreadable(tx: Tx, hold: Hold): Promise<void> {
   const { bottleId, finderId } = hold;
   const { db } = tx;
-  await lockMember(tx, finderId);
+  await lockActiveMember(tx, finderId);
   const find = await db
     .selectFrom('finds as f')
     .innerJoin('bottles as b', 'b.id', 'f.bottle_id')

@@ -1,10 +1,12 @@
+import { DRIFT_DAYS, REPORT_WINDOW_DAYS } from '@bottle/protocol/limits';
 import { sql } from 'kysely';
 import type { Context } from '../context/context';
 import { transact, type Tx } from '../context/transaction';
 import { addNotices } from '../notices/notices';
+import { daysAfter } from '../platform/calendar';
 import { ADRIFT } from './eligibility';
 
-// No rule waits for this: it keeps the indexes small and tells authors that their bottle expired.
+// No rule waits for these. They keep the tables small, and tell authors that their bottle expired.
 
 const BATCH = 1000;
 
@@ -26,4 +28,18 @@ async function expireBatch(tx: Tx): Promise<number> {
     rows.map((bottle) => ({ ...bottle, kind: 'bottle_expired' })),
   );
   return rows.length;
+}
+
+/**
+ * Deletes each find whose bottle can neither come round again nor be reported. One that opened a
+ * conversation stays, because opening it again must give the same answer.
+ */
+export async function purgeOldFinds({ db, clock }: Context): Promise<void> {
+  const before = daysAfter(clock.now(), -Math.max(DRIFT_DAYS, REPORT_WINDOW_DAYS) - 1);
+  const purge = sql`
+    delete from finds where (finder_id, bottle_id) in (
+      select finder_id, bottle_id from finds where outcome <> 'opened' and found_at < ${before}
+      limit ${sql.lit(BATCH)} for update skip locked
+    )`;
+  while (Number((await purge.execute(db)).numAffectedRows) === BATCH);
 }

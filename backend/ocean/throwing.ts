@@ -1,13 +1,14 @@
 import { DRIFT_DAYS } from '@bottle/protocol/limits';
 import type { ThrownBottle, ThrowRequest } from '@bottle/protocol/ocean';
-import { checkContent } from '../content/check';
 import type { Context } from '../context/context';
-import { reading, transact, type Scope, type Tx } from '../context/transaction';
-import { lockMember } from '../members/locks';
+import { transact, type Tx } from '../context/transaction';
+import { lockActiveMember } from '../members/locks';
+import { dropNotices } from '../notices/notices';
 import { daysAfter, secondsUntil } from '../platform/calendar';
-import { TryLater } from '../platform/errors';
-import { contactRefusal, recordFlag, recordRejection, statesUnderage } from '../trust/screening';
+import { Refusal, TryLater } from '../platform/errors';
+import { screenText, submitTexts, type Delivery, type Ruling } from '../trust/screening';
 import { isAnchored } from './eligibility';
+import { tellLanguage } from './language';
 import { countThrow, readQuota } from './quotas';
 
 export async function throwBottle(
@@ -15,57 +16,54 @@ export async function throwBottle(
   authorId: string,
   request: ThrowRequest,
 ): Promise<ThrownBottle> {
-  const { text } = request;
-  const contactDetails = contactRefusal(text);
-  const judgement = checkContent(text);
-  const origin = { authorId, source: 'bottle', text } as const;
-
-  if (!statesUnderage(judgement) && (contactDetails || judgement.verdict === 'reject')) {
-    // Nobody is penalised for a bottle that they couldn't have thrown anyway.
-    const earlier = await earlierThrowOrQuota(reading(context), authorId, request);
-    if (earlier) return earlier;
-    if (contactDetails) throw contactDetails;
-  }
-  if (judgement.verdict === 'reject') {
-    throw await recordRejection(context, {
-      ...origin,
-      rule: judgement.rule,
-      score: judgement.score,
-    });
-  }
-
-  return transact(context, async (tx) => {
-    await lockMember(tx, authorId);
-    const earlier = await earlierThrowOrQuota(tx, authorId, request);
-    if (earlier) return earlier;
-
-    const bottle = await setAdrift(tx, authorId, request);
-    await countThrow(tx, authorId);
-    if (judgement.verdict === 'flag') {
-      const { rule, score } = judgement;
-      await recordFlag(tx, { ...origin, rule, score, bottleId: bottle.id });
-    }
-    return bottle;
-  });
+  const writing = { authorId, source: 'bottle', text: request.text } as const;
+  const screening = screenText(writing, context.clock.now());
+  const result = await transact(context, (tx) =>
+    submitTexts(tx, [screening], (ruling) => storeThrow(tx, authorId, request, ruling)),
+  );
+  if (result instanceof Refusal) throw result;
+  return { ...result, help: screening.help || undefined };
 }
 
-/** The first answer if this throw is a repeat. Otherwise nothing, provided that a bottle is left. */
-async function earlierThrowOrQuota(
-  scope: Scope,
+/** A repeat and the quota come first: nobody is penalised for a bottle that they couldn't throw. */
+async function storeThrow(
+  tx: Tx,
   authorId: string,
-  { clientId }: ThrowRequest,
-): Promise<ThrownBottle | null> {
-  const earlier = await scope.db
+  request: ThrowRequest,
+  ruling: Ruling,
+): Promise<Delivery<ThrownBottle>> {
+  await lockActiveMember(tx, authorId);
+  const underReview = ruling.hold || undefined;
+  const earlier = await earlierThrow(tx, authorId, request.clientId);
+  if (earlier) return { fate: 'skipped', answer: { ...earlier, underReview } };
+
+  await refuseIfNoneLeft(tx, authorId);
+  if (ruling.contact || ruling.breaksRules) return { fate: 'refused' };
+
+  const bottle = await setAdrift(tx, authorId, request, ruling);
+  await countThrow(tx, authorId);
+  await dropNotices(tx, [authorId], ['new_bottle']);
+  return { fate: 'stored', answer: { ...bottle, underReview }, bottleId: bottle.id };
+}
+
+async function earlierThrow(
+  { db }: Tx,
+  authorId: string,
+  clientId: string,
+): Promise<ThrownBottle | undefined> {
+  const earlier = await db
     .selectFrom('bottles')
     .select(['id', 'expires_at'])
     .where('author_id', '=', authorId)
     .where('client_id', '=', clientId)
     .executeTakeFirst();
-  if (earlier) return { id: earlier.id, expiresAt: earlier.expires_at.toISOString() };
+  return earlier && { id: earlier.id, expiresAt: earlier.expires_at.toISOString() };
+}
 
-  const { bottlesLeft, bottlesRefillAt } = await readQuota(scope, authorId);
-  if (bottlesLeft > 0) return null;
-  const wait = secondsUntil(bottlesRefillAt, scope.now);
+async function refuseIfNoneLeft(tx: Tx, authorId: string): Promise<void> {
+  const { bottlesLeft, bottlesRefillAt } = await readQuota(tx, authorId);
+  if (bottlesLeft > 0) return;
+  const wait = secondsUntil(bottlesRefillAt, tx.now);
   throw new TryLater('bottle_quota', 'You have no bottle left this month.', wait);
 }
 
@@ -73,16 +71,25 @@ async function earlierThrowOrQuota(
 export async function setAdrift(
   tx: Tx,
   authorId: string,
-  request: ThrowRequest,
+  { text, clientId }: ThrowRequest,
+  { hold = false, caution = false }: Partial<Ruling> = {},
 ): Promise<ThrownBottle> {
+  const author = await tx.db
+    .selectFrom('users')
+    .select(['language', isAnchored(authorId).as('anchored')])
+    .where('id', '=', authorId)
+    .executeTakeFirstOrThrow();
   const expiresAt = daysAfter(tx.now, DRIFT_DAYS);
   const { id } = await tx.db
     .insertInto('bottles')
     .values({
       author_id: authorId,
-      client_id: request.clientId,
-      text: request.text,
-      anchored: isAnchored(authorId),
+      client_id: clientId,
+      text,
+      language: await tellLanguage(text, author.language),
+      caution,
+      hidden: hold,
+      anchored: hold || author.anchored,
       announce_at: tx.now,
       created_at: tx.now,
       expires_at: expiresAt,

@@ -11,14 +11,15 @@ import { reading, transact } from '../context/transaction';
 import type { Topic } from '../http/topic';
 import { dropNotices } from '../notices/notices';
 import { settleBottles } from './availability';
-import { callWatchers } from './call-watchers';
+import { callWatchers, recheckCall } from './call-watchers';
 import { pickUpBottle, returnBottle } from './finding';
 import { releaseLapsedHolds } from './holds';
+import { closePastMonths, recheckNewBottle } from './new-month';
 import { listOwnBottles, takeBack } from './own-bottles';
 import { personalData } from './personal-data';
 import { restoreQuota } from './quotas';
 import { changeSkippedLanguages, returnUnreadable } from './skipped-languages';
-import { sweepExpiredBottles } from './sweeps';
+import { purgeOldFinds, sweepExpiredBottles } from './sweeps';
 import { throwBottle } from './throwing';
 import { viewOcean } from './view';
 import { dropEndedWatches, endWatches, forgiveMissedCalls, startWatch } from './watches';
@@ -112,12 +113,18 @@ export const ocean: Topic = {
     sweepExpiredBottles,
     dropEndedWatches: (context) => dropEndedWatches(reading(context)),
     callWatchers,
+    closePastMonths,
+    purgeOldFinds,
   },
   hooks: {
     standingChanged: settleBottles,
     memberRejoined: restoreQuota,
     memberReturned: forgiveMissedCalls,
     preferencesChanged: changeSkippedLanguages,
+    async noticesDue(tx, due) {
+      await recheckCall(tx, due);
+      await recheckNewBottle(tx, due);
+    },
   },
   personalData,
 };

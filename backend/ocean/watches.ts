@@ -1,7 +1,7 @@
 import { WATCH } from '@bottle/protocol/limits';
 import { sql, type Expression, type RawBuilder } from 'kysely';
 import type { Scope, Tx } from '../context/transaction';
-import { lockMember } from '../members/locks';
+import { lockActiveMember } from '../members/locks';
 import { dropNotices } from '../notices/notices';
 
 // A watch that ends keeps its row until its day is over, so that turning it on again earns no
@@ -11,7 +11,7 @@ import { dropNotices } from '../notices/notices';
 export const NOT_CALLED = sql<boolean>`(not active or missed_calls >= ${sql.lit(WATCH.missedCalls)})`;
 
 export async function startWatch(tx: Tx, memberId: string): Promise<void> {
-  await lockMember(tx, memberId);
+  await lockActiveMember(tx, memberId);
   await tx.db
     .insertInto('watches')
     .values({ user_id: memberId, next_call_at: tx.now })

@@ -2,7 +2,8 @@ import type { Subscription, SubscriptionState } from '@bottle/protocol/premium';
 import { GRACE_DAYS } from '@bottle/protocol/products';
 import { sql, type Expression, type RawBuilder } from 'kysely';
 import type { Scope, Tx } from '../context/transaction';
-import { daysAfter } from '../platform/calendar';
+import { daysAfter, zurichDay } from '../platform/calendar';
+import type { Settings } from '../platform/settings';
 
 /** Out of reach of any jump of the local clock. */
 const FOR_GOOD = new Date('9999-01-01T00:00:00Z');
@@ -10,11 +11,16 @@ const FOR_GOOD = new Date('9999-01-01T00:00:00Z');
 /** A gift has no payment to wait for, and so no days of grace. */
 const GIVEN = 'premium.given';
 
-/** SQL for whether a member has Premium at `now`, whether or not a job has run. */
+/** SQL for whether a member's own subscription runs at `now`, whether or not a job has run. */
 export function hasPremium(member: Expression<string>, now: Date): RawBuilder<boolean> {
   return sql`exists (
     select from subscriptions where user_id = ${member} and ${stateAt(now)} <> 'expired'
   )`;
+}
+
+/** Whether the operator gives every member Premium at `now`. The setting names its last day. */
+export function isPremiumForAll({ premiumForAllUntil }: Settings, now: Date): boolean {
+  return premiumForAllUntil !== null && zurichDay(now).day <= premiumForAllUntil;
 }
 
 export async function readSubscription(

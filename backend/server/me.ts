@@ -1,15 +1,20 @@
 import { me as meAnswer, type Me } from '@bottle/protocol/me';
 import { sql } from 'kysely';
+import type { Context } from '../context/context';
 import { sharedRead } from '../context/shared-read';
-import { reading, type Scope } from '../context/transaction';
+import { reading } from '../context/transaction';
 import type { Topic } from '../http/topic';
 import type { Caller } from '../members/sessions';
 import { currentHold, latestEndedHold } from '../ocean/holds';
 import { readQuota } from '../ocean/quotas';
 import { isWatching } from '../ocean/watches';
 import { Refusal } from '../platform/errors';
+import { isPremiumForAll } from '../premium/subscriptions';
 
-type Member = Omit<Me, 'onboarding' | 'isPremium' | 'premiumForAllUntil' | 'quota' | 'heldBottle' | 'endedHold'>;
+type Member = Omit<
+  Me,
+  'onboarding' | 'isPremium' | 'premiumForAllUntil' | 'quota' | 'heldBottle' | 'endedHold'
+>;
 
 const readMember = sharedRead<Member>(
   (_now, member) => sql`
@@ -29,12 +34,14 @@ export const me: Topic = {
         config: { access: 'joining' },
         schema: { summary: "The caller's state and quotas", response: { 200: meAnswer } },
       },
-      ({ caller }) => describeMe(reading(context), caller),
+      ({ caller }) => describeMe(context, caller),
     );
   },
 };
 
-async function describeMe(scope: Scope, caller: Caller): Promise<Me> {
+async function describeMe(context: Context, caller: Caller): Promise<Me> {
+  const scope = { ...reading(context), context };
+  const { settings } = context;
   const [[member], left, heldBottle] = await Promise.all([
     readMember(scope, caller.id),
     readQuota(scope, caller.id),
@@ -47,7 +54,7 @@ async function describeMe(scope: Scope, caller: Caller): Promise<Me> {
     ...member,
     onboarding: caller.onboarding,
     isPremium: left.isPremium,
-    premiumForAllUntil: null,
+    premiumForAllUntil: isPremiumForAll(settings, scope.now) ? settings.premiumForAllUntil : null,
     quota: {
       bottlesLeft: left.bottlesLeft,
       pickupsLeft: left.pickupsLeft,

@@ -51,9 +51,8 @@ update bottles set state = 'opened', held_by = null, held_until = null
 where spent and state in ('drifting', 'held');
 
 update bottles b set removed_for = coalesce(c.evidence ->> 'rule', c.evidence ->> 'reason', 'other')
-from cases c
-where b.state = 'removed' and b.text <> '' and c.state = 'actioned'
-  and c.evidence ->> 'bottleId' = b.id::text;
+from cases c, unnest(c.removed_bottles) as removed
+where b.id = removed and b.state = 'removed' and b.text <> '';
 
 -- The finder couldn't read it, and so isn't counted in `bottles.times_found`.
 alter table finds add column unreadable boolean not null default false;
