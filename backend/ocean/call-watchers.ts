@@ -98,7 +98,11 @@ async function call(tx: Tx, memberId: string, bottleId: string, at: Date): Promi
     return;
   }
   await watch
-    .set({ next_call_at: daysAfter(tx.now, 1), called_for: bottleId, missed_calls: sql`missed_calls + 1` })
+    .set({
+      next_call_at: daysAfter(tx.now, 1),
+      called_for: bottleId,
+      missed_calls: sql`missed_calls + 1`,
+    })
     .execute();
   await awaitReturn(tx, memberId);
   await addNotices(tx, [{ memberId, kind: 'bottle_adrift', at }]);

@@ -40,7 +40,10 @@ const readUsage = sharedRead<Usage>((now, member) => {
     where user_id = ${member} and month = ${month}`;
 });
 
-export async function readQuota(scope: Scope & Pick<Tx, 'context'>, memberId: string): Promise<QuotaLeft> {
+export async function readQuota(
+  scope: Scope & Pick<Tx, 'context'>,
+  memberId: string,
+): Promise<QuotaLeft> {
   const { nextDay, nextMonth } = zurichDay(scope.now);
   const [used] = await readUsage(scope, memberId);
   const isPremium = used?.premium || isPremiumForAll(scope.context.settings, scope.now);

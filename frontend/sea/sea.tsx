@@ -54,10 +54,10 @@ export const Sea = memo(function Sea({
   const colours = welcome ? WELCOME_SEA : natural;
   const placements = {
     ocean: [...PLACEMENTS, OWN_PLACEMENT],
-    welcome: PLACEMENTS.slice(0, 1),
+    welcome: [],
     reading: [],
   }[variant];
-  const afloat = welcome ? 1 : AFLOAT[bottles];
+  const afloat = AFLOAT[bottles];
   // The first frame doesn't wait for the small things.
   const detailed = useDeferredValue(true, false);
 
