@@ -1,6 +1,7 @@
 import { afterAll, afterEach, beforeAll, beforeEach, describe, expect } from 'vitest';
 import { startStandIn, type LocalServer } from '../local/start';
 import { httpClient, introduce, newMember } from './client';
+import { onEmbeddedCopy } from './embedded-copy';
 import { emptyTables } from './empty-tables';
 import { scratchDatabase, TEST_DATABASE_URL } from './postgres';
 
@@ -73,10 +74,12 @@ function useServer(engine: Engine, environment: object) {
 
   beforeAll(async () => {
     if (engine === 'PostgreSQL') database = await scratchDatabase();
-    server = await startStandIn(
-      { PORT: '0', LOG_LEVEL: 'info', DATABASE_URL: database?.url, ...environment },
-      { print() {}, scheduled: false, logTo: { write: (line) => void logs.push(line) } },
-    );
+    const start = () =>
+      startStandIn(
+        { PORT: '0', LOG_LEVEL: 'info', DATABASE_URL: database?.url, ...environment },
+        { print() {}, scheduled: false, logTo: { write: (line) => void logs.push(line) } },
+      );
+    server = await (database ? start() : onEmbeddedCopy(start));
   });
   beforeEach(async () => {
     await app.reset();
