@@ -1,52 +1,78 @@
+// `npm test`. The steps run side by side, and each one's output is printed when it ends.
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { skipping } from '../backend/testing/skipping';
 import { ensureBrowser, hasWebKit } from './browser';
-import { findPostgres, startPostgres } from './postgres';
-import { run } from './shell';
+import { ROOT } from './shell';
 
-/** The API tests, on PostgreSQL as well wherever it is installed. */
-async function serverTests(): Promise<boolean> {
-  if (process.env.TEST_DATABASE_URL) return run('vitest run');
-  if (!findPostgres()) {
-    console.log("PostgreSQL isn't installed, so its tests are skipped. PGlite's still run.");
-    return run('vitest run');
-  }
+const BUILD = 'npm run --silent build';
 
-  const cluster = await startPostgres();
-  const passed = run('vitest run', { TEST_DATABASE_URL: cluster.url });
-  await cluster.stop();
-  return passed;
-}
-
-function webKitTests(): boolean {
-  if (hasWebKit())
-    return run('npm run --silent build') && run('xvfb-run -a playwright test --project webkit');
-  console.log("WebKit's tests need Debian's webkit2gtk-driver and xvfb, so they didn't run.");
-  return !process.env.CI;
-}
-
-const STEPS: Record<string, () => boolean | Promise<boolean>> = {
-  lint: () => run('eslint . --max-warnings 0') && run('prettier --check . --log-level warn'),
-  types: () => run('tsc') && run('tsc -p frontend'),
-  build: () => run('npm run --silent build'),
-  package: () => run('tsx scripts/check-package.ts'),
-  server: serverTests,
-  app: () => run('npm exec --workspace frontend -- jest'),
-  browser: () =>
-    ensureBrowser() && run('npm run --silent build') && run('playwright test --project chromium'),
-  webkit: webKitTests,
+const STEPS = {
+  lint: 'eslint . --max-warnings 0 && prettier --check . --log-level warn',
+  types: 'tsc && tsc -p frontend',
+  build: BUILD,
+  package: 'tsx scripts/check-package.ts',
+  server: 'vitest run',
+  app: 'npm exec --workspace frontend -- jest',
+  browser: `${BUILD} && playwright test --project chromium`,
+  webkit: `${BUILD} && xvfb-run -a playwright test --project webkit --output test-results/webkit`,
 };
+type Step = keyof typeof STEPS;
 
-const wanted = process.argv.slice(2);
-const unknown = wanted.find((name) => !(name in STEPS));
+/** The steps of a lane run in turn. Those that need the web build come after it. */
+const LANES: Step[][] = [
+  ['build', 'browser', 'webkit', 'package'],
+  ['types', 'server', 'app', 'lint'],
+];
+
+const names = Object.keys(STEPS);
+const wanted = process.argv.length > 2 ? process.argv.slice(2) : names;
+const unknown = wanted.find((name) => !names.includes(name));
 if (unknown) {
-  console.error(`"${unknown}" isn't a step. Choose among: ${Object.keys(STEPS).join(', ')}.`);
+  console.error(`"${unknown}" isn't a step. Choose among: ${names.join(', ')}.`);
   process.exit(2);
 }
 
-const failed: string[] = [];
-for (const [name, step] of Object.entries(STEPS)) {
-  if (wanted.length > 0 && !wanted.includes(name)) continue;
-  console.log(`\n=== ${name} ===`);
-  if (!(await step())) failed.push(name);
+const SKIPPED = join(ROOT, '.cache/skipped-tests.txt');
+mkdirSync(join(ROOT, '.cache'), { recursive: true });
+writeFileSync(SKIPPED, '');
+process.env.SKIPPED_TESTS_FILE = SKIPPED;
+
+const failed: Step[] = [];
+
+async function runStep(step: Step): Promise<void> {
+  const start = performance.now();
+  console.log(`Started ${step}.`);
+  const child = spawn(`(${STEPS[step]}) 2>&1`, { cwd: ROOT, shell: true, stdio: 'pipe' });
+  const [output, [code]] = await Promise.all([child.stdout.toArray(), once(child, 'close')]);
+  const seconds = Math.round((performance.now() - start) / 1000);
+  console.log(`\n=== ${step}: ${code === 0 ? 'passed' : 'FAILED'} in ${seconds} s ===`);
+  console.log(Buffer.concat(output).toString());
+  if (code !== 0) failed.push(step);
 }
-console.log(failed.length === 0 ? '\nEvery step passed.' : `\nFailed: ${failed.join(', ')}.`);
+
+function canRun(step: Step): boolean {
+  if (step === 'browser') ensureBrowser();
+  // CI installs WebKit, so there its absence is a failure.
+  const lacksWebKit = step === 'webkit' && !hasWebKit() && !process.env.CI;
+  return !skipping(lacksWebKit, "WebKit's test, which needs Debian's webkit2gtk-driver and xvfb");
+}
+
+const others = names.filter((name) => !wanted.includes(name));
+skipping(others.length > 0, `the steps that weren't asked for (${others.join(', ')})`);
+
+const lanes = LANES.map((lane) => lane.filter((step) => wanted.includes(step) && canRun(step)));
+await Promise.all(
+  lanes.map(async (lane) => {
+    for (const step of lane) await runStep(step);
+  }),
+);
+
+const skipped = [...new Set(readFileSync(SKIPPED, 'utf8').split('\n').filter(Boolean))];
+console.log(
+  failed.length === 0 ? 'Everything that ran passed.' : `Failed: ${failed.join(', ')}.`,
+  skipped.length === 0 ? 'Nothing was skipped.' : `Skipped: ${skipped.join('; ')}.`,
+);
 process.exitCode = failed.length === 0 ? 0 : 1;
