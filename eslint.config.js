@@ -1,7 +1,8 @@
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
-import { floorsOf } from './scripts/floors.js';
+import { oneWayImports } from './scripts/floors.js';
+import { hermesBuiltIns } from './scripts/hermes.js';
 
 const tests = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**'];
 
@@ -22,8 +23,8 @@ export default defineConfig(
     ignores: tests,
     rules: { '@typescript-eslint/explicit-module-boundary-types': 'error' },
   },
-  { ...floorsOf('backend'), ignores: tests },
-  { ...floorsOf('frontend'), ignores: tests },
+  { ...oneWayImports, ignores: tests },
+  { ...hermesBuiltIns, ignores: tests },
   {
     files: ['frontend/**/*.{ts,tsx}'],
     ignores: tests,
