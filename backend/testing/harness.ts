@@ -1,5 +1,6 @@
 import { afterAll, afterEach, beforeAll, beforeEach, describe, expect } from 'vitest';
 import { startStandIn, type LocalServer } from '../local/start';
+import { useStandInModels } from '../verification/testing/stand-in-models';
 import { httpClient, introduce, newMember } from './client';
 import { onEmbeddedCopy } from './embedded-copy';
 import { emptyTables } from './empty-tables';
@@ -80,6 +81,7 @@ function useServer(engine: Engine, environment: object) {
         { print() {}, scheduled: false, logTo: { write: (line) => void logs.push(line) } },
       );
     server = await (database ? start() : onEmbeddedCopy(start));
+    useStandInModels(server.context);
   });
   beforeEach(async () => {
     await app.reset();

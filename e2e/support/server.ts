@@ -4,6 +4,7 @@ import { stockSamples } from '../../backend/local/samples';
 import { startStandIn } from '../../backend/local/start';
 import { webApp } from '../../backend/server/web-app';
 import { emptyTables } from '../../backend/testing/empty-tables';
+import { useStandInModels } from '../../backend/verification/testing/stand-in-models';
 
 const testControls = {
   unguarded(app, context) {
@@ -24,3 +25,4 @@ const server = await startStandIn(process.env, {
   scheduled: false,
   extraTopics: [webApp, testControls],
 });
+useStandInModels(server.context);
