@@ -1,9 +1,10 @@
-// Rewrites the upgrade tests' fixture, by using every feature of the released version:
+// Records the upgrade tests' fixture for the last release, by using every feature of it:
 //   npx tsx scripts/released-data.ts
 import { writeFileSync } from 'node:fs';
 import { gzipSync } from 'node:zlib';
 import { recordRelease } from '../backend/server/testing/record-release';
-import { FIXTURE } from '../backend/server/testing/released-data';
-import { baselineFolder } from '../bench/baseline';
+import { fixtureOf } from '../backend/server/testing/released-data';
+import { BASELINE, baselineFolder } from '../bench/baseline';
 
-writeFileSync(FIXTURE, gzipSync(JSON.stringify(await recordRelease(baselineFolder()))));
+const recorded = await recordRelease(baselineFolder());
+writeFileSync(fixtureOf(BASELINE), gzipSync(JSON.stringify(recorded)));

@@ -3,17 +3,17 @@ import { randomUUID } from 'node:crypto';
 import { authenticator } from '../../accounts/testing/authenticator';
 import { pendingSignIn, signIn } from '../../accounts/testing/sign-in';
 import type { LocalServer } from '../../local/start';
-import { daysAfter } from '../../platform/calendar';
+import { daysAfter, hoursAfter } from '../../platform/calendar';
 import { connect } from '../../realtime/testing/socket';
 import { httpClient, introduce, newMember, type Member } from '../../testing/client';
 import type { ModelThread } from '../../verification/models/model-thread';
 import { formOf } from '../../verification/testing/joining';
 import { blankPicture } from '../../verification/testing/pictures';
-import { dumpDatabase, RELEASED_KEY } from './released-data';
+import { dumpDatabase, HOURS_AFTER_UPGRADE, RELEASED_KEY } from './released-data';
 
 const FIRST_DAY = new Date('2026-03-03T09:00:00Z');
 const THREAT = 'I know where you live and I will kill you.';
-const PATHS = ['/me', '/me/export', '/me/trust', '/me/warnings', '/conversations'];
+const PATHS = ['/me', '/me/export', '/me/trust', '/me/warnings', '/conversations', '/bottles/mine'];
 
 interface Recording {
   server: LocalServer;
@@ -64,9 +64,10 @@ export async function recordRelease(folder: string) {
   setDay(0.1);
   await signUps(recording);
   const formerAddresses = await moderation(recording);
-  await conversations(recording);
+  await talk(recording, 'closed by silence', ['Anyone there?']);
   setDay(29.997);
   await server.runJobs();
+  await conversations(recording);
   await ocean(recording);
   const { token, code } = await pendingSignIn(server.url, 'half-way@example.org');
   const { cookies } = await openOffice();
@@ -90,8 +91,18 @@ export async function recordRelease(folder: string) {
     pendingCode: { token, code },
     moderatorCookies: [...cookies] as [string, string][],
   };
+
+  // What the release itself went on to mail, which is all that an upgraded server may.
+  const before = server.mailbox.read().length;
+  server.clock.set(hoursAfter(server.clock.now(), HOURS_AFTER_UPGRADE));
+  await server.runJobs();
+  await server.idle();
+  const mailedNext = server.mailbox
+    .read()
+    .slice(before)
+    .map(({ to }) => to);
   await server.close();
-  return recorded;
+  return { ...recorded, mailedNext };
 }
 
 /** The models' figures are made up, so that no real face is in the fixture. */
@@ -126,6 +137,7 @@ async function signUps({ server, models, tokens }: Recording) {
   }
 
   await join('unchecked', { attempts: 0 });
+  await join('unchecked+again', { attempts: 0 });
   await join('young-looking', { age: 16 });
   await join('in-review', { turn: 0, attempts: 3 });
 
@@ -195,13 +207,17 @@ async function moderation(recording: Recording) {
 }
 
 async function conversations(recording: Recording) {
-  await talk(recording, 'silent for a month', []);
-  await talk(recording, 'unanswered for a month', ['Grüezi 🇨🇭\n<b>there</b>'], 1);
+  await talk(recording, 'silent', []);
+  await talk(recording, 'unanswered', ['Grüezi 🇨🇭\n<b>there</b>'], 1);
   await talk(recording, 'revealed', ['One', 'Two', 'Three', 'Four', 'Five', 'Six'], 2);
 
   const { author, finder, conversationId } = await talk(recording, 'left', ['Hello', 'Bye'], 2);
   await finder.leave(conversationId);
   await author.ok('DELETE', `/conversations/${conversationId}`);
+
+  const spent = await talk(recording, 'spent', ['One', 'Two', 'Three', 'Four', 'Five', 'Six']);
+  await spent.finder.leave(spent.conversationId);
+  await spent.finder.ok('PUT', '/me/watch');
 }
 
 async function ocean({ member }: Recording) {

@@ -8,13 +8,16 @@ import type { Database, Tables } from '../../database/tables';
 import { createLog } from '../../platform/log';
 import type { recordRelease } from './record-release';
 
-export const FIXTURE = new URL('./released-data.json.gz', import.meta.url);
+export const fixtureOf = (commit: string) =>
+  new URL(`./releases/${commit}.json.gz`, import.meta.url);
 export const RELEASED_KEY = 'the key that the released data was written with';
+/** How long the tests watch an upgraded server for mail and closings. */
+export const HOURS_AFTER_UPGRADE = 23;
 
 export type ReleasedData = Awaited<ReturnType<typeof recordRelease>>;
 
-export const readReleasedData = (): ReleasedData =>
-  JSON.parse(gunzipSync(readFileSync(FIXTURE)).toString());
+export const readReleasedData = (commit: string): ReleasedData =>
+  JSON.parse(gunzipSync(readFileSync(fixtureOf(commit))).toString());
 
 /** Every row and sequence, in a form that either database can load. */
 export async function dumpDatabase(db: Database) {
