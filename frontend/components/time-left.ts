@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useServerClock } from '../store/hooks';
 
 const SECOND = 1000;
-const MINUTE = 60 * SECOND;
+export const MINUTE = 60 * SECOND;
 const HOUR = 60 * MINUTE;
 const DAY = 24 * HOUR;
 
@@ -24,7 +24,7 @@ function createTicker(period: number): (check: () => void) => () => void {
 }
 
 const OFTEN = createTicker(SECOND / 4);
-const SELDOM = createTicker(5 * SECOND);
+export const SELDOM = createTicker(5 * SECOND);
 
 /** A reading of the time left until an instant. Its component renders only when that changes. */
 function useTimeLeft<Reading extends string | number | boolean>(

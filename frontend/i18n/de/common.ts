@@ -20,6 +20,14 @@ export const common: Catalogue<typeof en.common> = {
   waiting_one: '{{count}} neu',
   waiting_other: '{{count}} neu',
   waitingTitle: '({{waiting}}) Bottle',
+  caution:
+    'Vorsicht: Schick nie Geld, Codes oder Ausweise an jemanden, den du noch nie getroffen hast.',
+  help: {
+    message:
+      'Wenn dir das Leben zu schwer wird, musst du das nicht allein tragen. Jemand hört dir zu, Tag und Nacht.',
+    CH: 'Schweiz: {{number}} anrufen',
+    FR: 'Frankreich: {{number}} anrufen',
+  },
   crash: {
     title: 'Da ging etwas schief',
     message: 'Das liegt an uns, nicht an dir. Deine Entwürfe und Nachrichten sind noch da.',

@@ -17,6 +17,13 @@ export const common = {
   waiting_one: '{{count}} new',
   waiting_other: '{{count}} new',
   waitingTitle: '({{waiting}}) Bottle',
+  caution: 'Take care: never send money, codes or papers to someone you haven’t met.',
+  help: {
+    message:
+      'If life feels too heavy, you don’t have to carry it alone. Someone will listen, day and night.',
+    CH: 'Switzerland: call {{number}}',
+    FR: 'France: call {{number}}',
+  },
   crash: {
     title: 'Something broke',
     message: 'It’s our fault, not yours. Your drafts and messages are safe.',

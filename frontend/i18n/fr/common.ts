@@ -20,6 +20,14 @@ export const common: Catalogue<typeof en.common> = {
   waiting_one: '{{count}} nouveauté',
   waiting_other: '{{count}} nouveautés',
   waitingTitle: '({{waiting}}) Bottle',
+  caution:
+    'Prudence : n’envoie jamais d’argent, de codes ni de papiers à une personne jamais rencontrée.',
+  help: {
+    message:
+      'Si la vie te pèse trop, tu n’as pas à porter ça sans aide. Quelqu’un t’écoute, jour et nuit.',
+    CH: 'Suisse : appelle le {{number}}',
+    FR: 'France : appelle le {{number}}',
+  },
   crash: {
     title: 'Il y a eu un pépin',
     message: 'Tu n’y es pour rien. Tes brouillons et tes messages sont à l’abri.',

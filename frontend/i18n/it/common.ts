@@ -20,6 +20,13 @@ export const common: Catalogue<typeof en.common> = {
   waiting_one: '{{count}} novità',
   waiting_other: '{{count}} novità',
   waitingTitle: '({{waiting}}) Bottle',
+  caution: 'Attenzione: non mandare mai soldi, codici o documenti a chi non hai mai incontrato.',
+  help: {
+    message:
+      'Se la vita ti pesa troppo, non devi affrontarlo senza aiuto. Qualcuno ti ascolta, giorno e notte.',
+    CH: 'Svizzera: chiama il {{number}}',
+    FR: 'Francia: chiama il {{number}}',
+  },
   crash: {
     title: 'Qualcosa è andato storto',
     message: 'È colpa nostra, non tua. Le tue bozze e i tuoi messaggi sono al sicuro.',
