@@ -3,7 +3,7 @@
 import { APP_PATHS } from '@bottle/protocol/wire';
 import { createProxyServer } from 'http-proxy-3';
 import { spawn } from 'node:child_process';
-import { readdirSync } from 'node:fs';
+import { mkdirSync, readdirSync } from 'node:fs';
 import { createServer, ServerResponse, type IncomingMessage } from 'node:http';
 import { join } from 'node:path';
 import { freePort } from './postgres';
@@ -41,13 +41,20 @@ function start(folder: string, program: string, words: string[], settings: objec
   process.on('exit', () => child.kill());
 }
 
+// The server warns when the web build's folder is missing, though here Metro serves the app.
+mkdirSync(join(ROOT, 'frontend/dist'), { recursive: true });
+
 for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => process.exit(0));
 
 // Only on this machine, since the server takes whatever comes through the proxy for a local call.
 createServer((request, response) => proxy.web(request, response, targetOf(request)))
   .on('upgrade', (request, socket, head) => proxy.ws(request, socket, head, targetOf(request)))
   .listen(port, '127.0.0.1', () => {
-    start('frontend', 'expo', ['start', '--localhost', '--port', String(metroPort)], EXPO_SETTINGS);
+    start('frontend', 'expo', ['start', '--localhost', '--port', String(metroPort)], {
+      ...EXPO_SETTINGS,
+      // Or Expo would download a debugger for phones, and advertise itself on the local network.
+      EXPO_UNSTABLE_HEADLESS: '1',
+    });
     start(
       '.',
       'tsx',
