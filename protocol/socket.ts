@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { Message, RevealCard, RevealState } from './conversations';
+import type { Conversation, Message, News, RevealCard, RevealState } from './conversations';
 import type { ErrorCode, ErrorDetails } from './errors';
 import { id, memberText } from './fields';
 import { MESSAGE_LENGTH } from './limits';
@@ -12,6 +12,8 @@ export const SOCKET_LIMITS = {
   perMember: 50,
   /** How long messages are turned away behind one that has to be sent again. */
   stallMs: 3000,
+  /** How long a message waits for a conversation that is locked, before it is `unavailable`. */
+  lockedMs: 4000,
   /** A socket that stays silent from one of the server's pings to the next is dropped. */
   probeMs: 20_000,
 } as const;
@@ -27,6 +29,12 @@ export const clientFrame = z.discriminatedUnion('type', [
   z.object({ type: z.literal('ping') }),
 ]);
 export type ClientFrame = z.infer<typeof clientFrame>;
+
+/** The conversation as `GET /conversations/{id}` gives it to this member after the change. */
+interface WithSummary {
+  conversationId: string;
+  conversation: Conversation;
+}
 
 export type ServerEvent =
   | { type: 'ready' }
@@ -47,12 +55,14 @@ export type ServerEvent =
       code: ErrorCode;
     } & ErrorDetails)
   | { type: 'message.received'; conversationId: string; message: Message; messageCount: number }
-  | { type: 'reveal.state'; conversationId: string; reveal: RevealState; card: RevealCard | null }
-  | { type: 'conversation.opened'; conversationId: string }
-  | { type: 'conversation.closed'; conversationId: string }
+  | ({ type: 'reveal.state'; reveal: RevealState; card: RevealCard | null } & WithSummary)
+  | ({ type: 'conversation.opened' } & WithSummary)
+  | ({ type: 'conversation.closed' } & WithSummary)
+  /** The partner's card was taken away, for whatever reason, or the member blocked them. */
+  | ({ type: 'conversation.changed' } & WithSummary)
   | { type: 'partner.left'; conversationId: string }
   /** The member has read this far, on any of their devices. The partner never gets it. */
-  | { type: 'conversation.read'; conversationId: string; seq: number }
+  | { type: 'conversation.read'; conversationId: string; seq: number; news: News | null }
   /** Something in `GET /bottles/mine` changed. */
   | { type: 'bottles.changed' }
   /** The bottle that the member holds can no longer be opened. Their pickup is back. */

@@ -59,13 +59,3 @@ export async function readCardPhoto(scope: Scope, participant: Participant): Pro
     .executeTakeFirstOrThrow(notFound);
   return photo;
 }
-
-/** Takes from a member the card that one partner showed them, or every card that any did. */
-export async function takeCardsFrom({ db }: Tx, memberId: string, ownerId?: string): Promise<void> {
-  await sql`
-    delete from cards
-    where conversation_id in (select id from conversations where user_a = ${memberId} or user_b = ${memberId})
-      and ${ownerId ? sql`owner_id = ${ownerId}` : sql`true`} and owner_id <> ${memberId}`.execute(
-    db,
-  );
-}

@@ -6,10 +6,12 @@ import type { ShutOut } from '../members/hooks';
 import { lockWithPartners } from '../members/locks';
 import { addNotices, dropNotices, dropSeenNotices, REMINDERS } from '../notices/notices';
 import { refloatBottle, settleBottles } from '../ocean/availability';
-import { closesAt, hasTaken } from './deadlines';
+import { noClosingUntil } from '../uptime/outages';
+import { closesAt } from './deadlines';
 import { noticeTo, pastTheEnd, readPositions, SIDES, unreadNotice } from './notices';
 import { lockConversation, type ConversationRow } from './sides';
 import type { CloseReason } from './tables';
+import { tellSummary } from './views';
 
 export interface Closing {
   conversationId: string;
@@ -21,7 +23,7 @@ export interface Closing {
 }
 
 /**
- * Frees both members, and sends the bottle out again unless the conversation has taken. Call
+ * Frees both members, and sends the bottle out again unless a reveal has spent it. Call
  * `lockWithPartners` first. Closing a closed one does nothing.
  */
 export async function closeConversation(tx: Tx, closing: Closing): Promise<void> {
@@ -38,8 +40,8 @@ export async function closeConversation(tx: Tx, closing: Closing): Promise<void>
       closed_at: tx.now,
       reveal_a: dropPending('reveal_a'),
       reveal_b: dropPending('reveal_b'),
-      closing_unseen_a: sql`user_a is distinct from ${memberId}`,
-      closing_unseen_b: sql`user_b is distinct from ${memberId}`,
+      news_a: sql`case when user_a is distinct from ${memberId} then 'closed' end`,
+      news_b: sql`case when user_b is distinct from ${memberId} then 'closed' end`,
       check_at: null,
     })
     .where('id', '=', conversationId)
@@ -49,19 +51,19 @@ export async function closeConversation(tx: Tx, closing: Closing): Promise<void>
   if (!row) return;
 
   const members = [row.user_a, row.user_b];
-  if (row.bottle_id && !hasTaken(row)) await refloatBottle(tx, row.bottle_id, dueAt);
+  if (row.bottle_id) await refloatBottle(tx, row.bottle_id, dueAt);
+  await settleBottles(tx, members, dueAt);
   for (const id of members) {
     if (memberId && memberId !== id) tx.tell(id, { type: 'partner.left', conversationId });
-    tx.tell(id, { type: 'conversation.closed', conversationId });
+    await tellSummary(tx, 'conversation.closed', { conversationId, memberId: id });
   }
-  await settleBottles(tx, members, dueAt);
   await noticeClosing(tx, row, dueAt);
 }
 
 /** Whoever didn't ask for it hears of the closing, and of messages that they haven't read. */
 async function noticeClosing(tx: Tx, row: ConversationRow, at?: Date): Promise<void> {
   const kind = row.close_reason === 'silence' ? 'closed_for_silence' : 'closed';
-  const leaving = SIDES.filter((side) => !row[`closing_unseen_${side}`]);
+  const leaving = SIDES.filter((side) => row[`user_${side}`] === row.closed_by);
 
   await dropNotices(tx, [row.user_a, row.user_b], [...REMINDERS, 'reveal_asked']);
   await addNotices(tx, [
@@ -88,7 +90,7 @@ export async function closeForSilence(
 ): Promise<void> {
   await lockWithPartners(tx, [user_a, user_b]);
   const row = await lockConversation(tx, { conversationId: id, memberId: user_a });
-  const dueAt = closesAt(row);
+  const dueAt = closesAt(row, await noClosingUntil(tx));
   if (!dueAt || dueAt > tx.now) return;
 
   await closeConversation(tx, { conversationId: id, memberId: null, reason: 'silence', dueAt });

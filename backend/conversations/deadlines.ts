@@ -1,24 +1,37 @@
-import { MESSAGES_TO_TAKE, SILENCE_HOURS } from '@bottle/protocol/limits';
-import { hoursAfter } from '../platform/calendar';
+import { SILENCE_HOURS, UNANSWERED_DAYS, UNDER_WAY_MESSAGES } from '@bottle/protocol/limits';
+import { max } from 'date-fns';
+import { daysAfter, hoursAfter } from '../platform/calendar';
 import type { ConversationRow } from './sides';
 
-export function hasTaken({ sent_a, sent_b }: ConversationRow): boolean {
-  return sent_a >= MESSAGES_TO_TAKE && sent_b >= MESSAGES_TO_TAKE;
+export function bothHaveWrittenEnough({ sent_a, sent_b }: ConversationRow): boolean {
+  return Math.min(sent_a, sent_b) >= UNDER_WAY_MESSAGES;
 }
 
-/** When silence closes a conversation, if it ever would. */
-export function closesAt(row: ConversationRow): Date | null {
-  if (row.state === 'closed' || row.revealed_at || hasTaken(row)) return null;
-  return hoursAfter(row.turn_since, patience(row).close);
+export function isUnderWay(row: ConversationRow): boolean {
+  return row.revealed_at !== null || bothHaveWrittenEnough(row);
+}
+
+/** When silence closes a conversation, if it ever would. After an outage, never before `notBefore`. */
+export function closesAt(row: ConversationRow, notBefore: Date | null): Date | null {
+  if (row.state === 'closed' || isUnderWay(row)) return null;
+  const deadline = hoursAfter(row.turn_since, silenceHours(row).close);
+  return notBefore && notBefore > deadline ? notBefore : deadline;
 }
 
 /** When the side that owes the next message is reminded, if it is still to be. */
 export function remindsAt(row: ConversationRow): Date | null {
   const hasRead = row[`read_${row.turn}`] >= row.message_count;
-  if (row.state === 'closed' || row.reminded || (hasRead && hasTaken(row))) return null;
-  return hoursAfter(row.turn_since, patience(row).remind);
+  if (row.state === 'closed' || row.reminded || (hasRead && isUnderWay(row))) return null;
+  const since = max([row.turn_since, row.remind_from ?? row.turn_since]);
+  return hoursAfter(since, silenceHours(row).remind);
 }
 
-function patience({ sent_b }: ConversationRow): { remind: number; close: number } {
+/** When the side that waits for an answer is offered Leave, in one that won't close by itself. */
+export function offersLeaveAt(row: ConversationRow): Date | null {
+  if (row.state === 'closed' || !isUnderWay(row)) return null;
+  return daysAfter(row.turn_since, UNANSWERED_DAYS);
+}
+
+function silenceHours({ sent_b }: ConversationRow): { remind: number; close: number } {
   return sent_b === 0 ? SILENCE_HOURS.finder : SILENCE_HOURS.reply;
 }

@@ -15,6 +15,8 @@ export function messageSeenBy(row: MessageRow, memberId: string): Message {
     mine,
     clientId: mine ? row.client_id : undefined,
     text: row.text,
+    caution: (!mine && row.caution) || undefined,
+    help: (mine && row.help) || undefined,
     createdAt: row.created_at.toISOString(),
   };
 }

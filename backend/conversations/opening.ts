@@ -1,23 +1,23 @@
 import { randomInt } from 'node:crypto';
 import type { Tx } from '../context/transaction';
-import { lockWithPartners } from '../members/locks';
+import { lockActiveMember } from '../members/locks';
 import { lockBottlesOf, settleBottles } from '../ocean/availability';
 import { refuseIfTalking } from '../ocean/finding';
 import { endHold, readFind, type Hold } from '../ocean/holds';
-import { endWatches } from '../ocean/watches';
+import { tellSummary } from './views';
 
 /** Starts the conversation and gives its id, the same one if the call is repeated. */
 export async function openBottle(tx: Tx, hold: Hold): Promise<string> {
   const { bottleId, finderId } = hold;
   const { authorId } = await readFind(tx, hold);
-  await lockWithPartners(tx, [finderId, authorId]);
+  await lockActiveMember(tx, finderId, [authorId]);
 
   const earlier = await conversationOpenedFrom(tx, hold);
   if (earlier) return earlier;
 
   await refuseIfTalking(tx, finderId);
   await lockBottlesOf(tx, [finderId, authorId]);
-  // A hold still running means that its author is free: `settleBottles` ends all the others.
+  // A hold ends as soon as its author can't talk, so this also checks that the author is free.
   await endHold(tx, hold, 'opened');
   tx.tell(authorId, { type: 'bottles.changed' });
   return startConversation(tx, { bottleId, authorId, finderId });
@@ -51,10 +51,10 @@ async function startConversation(tx: Tx, pairing: Pairing): Promise<string> {
     .returning('id')
     .executeTakeFirstOrThrow();
 
-  tx.tell(authorId, { type: 'conversation.opened', conversationId });
-  tx.tell(finderId, { type: 'conversation.opened', conversationId });
+  for (const memberId of [authorId, finderId]) {
+    await tellSummary(tx, 'conversation.opened', { conversationId, memberId });
+  }
   await settleBottles(tx, [authorId, finderId]);
-  await endWatches(tx, [authorId, finderId]);
   return conversationId;
 }
 

@@ -7,22 +7,32 @@ import { messageSeenBy, type MessageRow } from './messages';
 // Messages are most of what the bus carries, so a batch's answers cross it in this short form.
 
 type Name = [conversationId: string, senderId: string, clientId: string];
-type Refused = 'not_found' | 'conversation_closed' | 'contact_details' | 'content_rejected';
+type Mark = true | null;
+export type Refused = 'not_found' | 'conversation_closed' | 'contact_details' | 'content_rejected';
 type Answer =
-  | ['stored', ...Name, id: string, seq: number, partnerId: string, text: string]
+  | [
+      'stored',
+      ...Name,
+      id: string,
+      seq: number,
+      partnerId: string,
+      text: string,
+      caution: Mark,
+      help: Mark,
+    ]
   | ['repeat', earlier: MessageRow, messageCount: number]
   | ['copy', place: number]
-  | [Refused, ...Name, contact: ContactKind | null];
+  | [Refused | 'deferred', ...Name, contact: ContactKind | null, help: Mark];
 
 /** An aggregate over the rows that `storeMessages` has judged and numbered. */
 export function packAnswers(now: Date): RawBuilder<string> {
   const name = sql`outcome, conversation_id, sender_id, client_id`;
   return sql`json_build_object('at', ${now.toISOString()}::text, 'answers', json_agg(
     case outcome
-      when 'stored' then json_build_array(${name}, id, seq, partner_id, text)
+      when 'stored' then json_build_array(${name}, id, seq, partner_id, text, caution, help)
       when 'repeat' then json_build_array(outcome, earlier, message_count)
       when 'copy' then json_build_array(outcome, copy_of)
-      else json_build_array(${name}, contact)
+      else json_build_array(${name}, contact, help)
     end
     order by place
   ))::text`;
@@ -37,20 +47,35 @@ export function unpackAnswers(packed: Packed): Delivery[] {
     if (!answer) return [];
     switch (answer[0]) {
       case 'stored': {
-        const [, conversation_id, sender_id, client_id, id, seq, partnerId, text] = answer;
-        const row = { id, conversation_id, seq, sender_id, client_id, text, created_at };
+        const [, conversation_id, sender_id, client_id, id, seq, partnerId, text, caution, help] =
+          answer;
+        const row = {
+          id,
+          conversation_id,
+          seq,
+          sender_id,
+          client_id,
+          text,
+          caution,
+          help,
+          created_at,
+        };
         return [accept(row, seq), { to: partnerId, event: arrival(row, partnerId) }];
       }
       case 'repeat':
         return [accept({ ...answer[1], created_at: new Date(answer[1].created_at) }, answer[2])];
       case 'copy':
         return unpack(answers[answer[1]]).slice(0, 1);
-      // `sendSuspect` answers a rejection, once it knows what it cost.
+      // A rejection is answered once its cost is known, and a deferred message is tried again.
       case 'content_rejected':
+      case 'deferred':
         return [];
       default: {
-        const [code, conversationId, to, clientId, contact] = answer;
-        const details = code === 'contact_details' && contact && { contact };
+        const [code, conversationId, to, clientId, contact, help] = answer;
+        const details = {
+          ...(code === 'contact_details' && contact && { contact }),
+          ...(code !== 'not_found' && help && { help }),
+        };
         return [
           { to, event: { type: 'message.rejected', conversationId, clientId, code, ...details } },
         ];

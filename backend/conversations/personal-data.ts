@@ -1,5 +1,6 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { PersonalData } from '../context/personal-data';
+import { removeCards } from './card-removal';
 import { exportConversations } from './export';
 
 function conversationsOf(memberId: string): RawBuilder<string> {
@@ -9,10 +10,7 @@ function conversationsOf(memberId: string): RawBuilder<string> {
 export const personalData: PersonalData = {
   tables: { conversations: 'kept', messages: 'kept', cards: 'erased', active_members: 'erased' },
   export: async (scope, { id }) => ({ conversations: exportConversations(scope, id) }),
-
-  async erase({ db }, memberId) {
-    await sql`delete from cards where conversation_id in ${conversationsOf(memberId)}`.execute(db);
-  },
+  erase: (tx, memberId) => removeCards(tx, memberId),
 
   // The partner keeps their own words. A conversation that nobody is left to read goes whole.
   async purge({ db }, memberId) {

@@ -1,27 +1,37 @@
+import type { ReadRequest } from '@bottle/protocol/conversations';
 import type { Tx } from '../context/transaction';
+import { lockActiveMember } from '../members/locks';
 import { dropSeenNotices } from '../notices/notices';
 import { MESSAGE_NOTICES, pastTheEnd } from './notices';
 import { lockConversation, type Participant } from './sides';
 
 /**
- * Moves a member's read position forward. Reading to the end also counts as seeing whatever came
- * after the last message: a request to reveal, the reveal, or the closing.
+ * Moves a member's read position forward. Reading to the end also counts as seeing the news, unless
+ * the request names other news: a delayed read must not mark a later reveal or closing as seen.
  */
-export async function markRead(tx: Tx, participant: Participant, upTo: number): Promise<void> {
+export async function markRead(tx: Tx, participant: Participant, read: ReadRequest): Promise<void> {
+  await lockActiveMember(tx, participant.memberId);
   const row = await lockConversation(tx, participant);
   const { id, mine } = row;
-  const seq = Math.min(upTo, row.message_count);
+  const seq = Math.min(read.seq, row.message_count);
+  const isAtEnd = seq === row.message_count;
   const hasMoved = seq > row[`read_${mine}`];
-  let update = tx.db.updateTable('conversations').where('id', '=', id).set(`read_${mine}`, seq);
+  const unseen = row[`news_${mine}`];
+  const sawAll = isAtEnd && (read.news === undefined || !unseen || read.news === unseen);
+  const news = sawAll ? null : unseen;
+  if (!hasMoved && !sawAll) return;
 
-  if (seq === row.message_count) {
-    await dropSeenNotices(tx, [pastTheEnd(row, mine)]);
-    if (!hasMoved && !row[`closing_unseen_${mine}`]) return;
-    update = update.set(`closing_unseen_${mine}`, false);
-    if (hasMoved) update = update.set('notice_from', null);
-  } else {
-    if (!hasMoved) return;
-    const dropped = await dropSeenNotices(tx, [{ ...participant, seq }]);
+  const position = sawAll ? pastTheEnd(row, mine) : { ...participant, seq };
+  const dropped = await dropSeenNotices(tx, [position]);
+  if (!hasMoved && !unseen) return;
+
+  let update = tx.db
+    .updateTable('conversations')
+    .where('id', '=', id)
+    .set(`read_${mine}`, seq)
+    .set(`news_${mine}`, news);
+  if (isAtEnd && hasMoved) update = update.set('notice_from', null);
+  if (!isAtEnd) {
     const wasUnmailed = dropped.some(
       ({ kind, channel }) => channel === 'mail' && MESSAGE_NOTICES.includes(kind),
     );
@@ -38,5 +48,5 @@ export async function markRead(tx: Tx, participant: Participant, upTo: number): 
   }
 
   await update.execute();
-  tx.tell(participant.memberId, { type: 'conversation.read', conversationId: id, seq });
+  tx.tell(participant.memberId, { type: 'conversation.read', conversationId: id, seq, news });
 }

@@ -1,13 +1,11 @@
-import { sql } from 'kysely';
 import type { Tx } from '../context/transaction';
 import { lockWithPartners } from '../members/locks';
 import { addNotices, dropNotices } from '../notices/notices';
 import { lockBottlesOf, recallBottle, settleBottles } from '../ocean/availability';
 import { isFree } from '../ocean/eligibility';
-import { endWatches } from '../ocean/watches';
-import { hasTaken } from './deadlines';
 import { noticeTo, SIDES } from './notices';
 import type { ConversationRow } from './sides';
+import { tellSummary } from './views';
 
 /** The conversation that this member's suspension closed, if any. Its two members get locked. */
 export async function lockClosedBySuspension(
@@ -37,8 +35,8 @@ export async function reopenConversation(tx: Tx, closed: ConversationRow): Promi
       closed_by: null,
       close_reason: null,
       closed_at: null,
-      closing_unseen_a: false,
-      closing_unseen_b: false,
+      news_a: null,
+      news_b: null,
       hidden_a: false,
       hidden_b: false,
       // Closing dropped any request to reveal, so the next one is news again.
@@ -55,22 +53,19 @@ export async function reopenConversation(tx: Tx, closed: ConversationRow): Promi
     .where('id', '=', conversationId)
     .where(isFree(user_a))
     .where(isFree(user_b))
-    .where(
-      sql<boolean>`not exists (
-        select from blocks
-        where (blocker_id, blocked_id) in ((${user_a}, ${user_b}), (${user_b}, ${user_a}))
-      )`,
-    )
+    .where('blocked_a', '=', false)
+    .where('blocked_b', '=', false)
     .returningAll()
     .executeTakeFirst();
   if (!row) return;
 
   const members = [user_a, user_b];
-  for (const id of members) tx.tell(id, { type: 'conversation.opened', conversationId });
   await lockBottlesOf(tx, members);
-  if (row.bottle_id && !hasTaken(row)) await recallBottle(tx, row.bottle_id);
+  if (row.bottle_id) await recallBottle(tx, row.bottle_id);
   await settleBottles(tx, members);
-  await endWatches(tx, members);
+  for (const memberId of members) {
+    await tellSummary(tx, 'conversation.opened', { conversationId, memberId });
+  }
   await dropNotices(tx, members, ['closed']);
   await addNotices(
     tx,

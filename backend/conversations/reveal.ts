@@ -1,16 +1,12 @@
 import type { Tx } from '../context/transaction';
-import { lockWithPartners } from '../members/locks';
+import { lockActiveMember } from '../members/locks';
 import { addNotices, dropNotices, setNoticesPaused } from '../notices/notices';
+import { spendBottle } from '../ocean/availability';
 import { Refusal } from '../platform/errors';
-import { cardsShownTo, keepCard } from './cards';
+import { keepCard } from './cards';
 import { noticeTo } from './notices';
-import {
-  ownConversation,
-  revealSeenBy,
-  sidesOf,
-  type ConversationRow,
-  type Participant,
-} from './sides';
+import { ownConversation, type Participant } from './sides';
+import { viewConversation } from './views';
 
 export interface RevealRequest extends Participant {
   requested: boolean;
@@ -19,7 +15,7 @@ export interface RevealRequest extends Participant {
 /** Asks for the reveal, accepts it or withdraws. Of requests and leaves that race, the first wins. */
 export async function setReveal(tx: Tx, request: RevealRequest): Promise<void> {
   const { conversationId, memberId, requested } = request;
-  await lockWithPartners(tx, [memberId]);
+  await lockActiveMember(tx, memberId);
   const before = await ownConversation(tx, request);
   if (before.state === 'closed') {
     throw new Refusal('conversation_closed', 'This conversation is closed.');
@@ -28,7 +24,7 @@ export async function setReveal(tx: Tx, request: RevealRequest): Promise<void> {
   const { mine, theirs } = before;
   const flag = requested ? 'requested' : 'none';
   if (before.revealed_at || before[`reveal_${mine}`] === flag) {
-    return tellReveal(tx, before, memberId);
+    return tellReveal(tx, request);
   }
 
   const partnerId = before[`user_${theirs}`];
@@ -37,15 +33,18 @@ export async function setReveal(tx: Tx, request: RevealRequest): Promise<void> {
     .updateTable('conversations')
     .set(`reveal_${mine}`, flag)
     .set(`asked_${mine}`, true)
+    .set(`news_${mine}`, null)
+    .set(`news_${theirs}`, isMutual ? 'revealed' : requested ? 'asked' : null)
     .set('revealed_at', isMutual ? tx.now : null)
     .where('id', '=', conversationId)
     .returningAll()
     .executeTakeFirstOrThrow();
 
   if (isMutual) {
+    if (after.bottle_id) await spendBottle(tx, after.bottle_id);
     await keepCard(tx, request);
     await keepCard(tx, { conversationId, memberId: partnerId });
-    await dropNotices(tx, [memberId, partnerId], ['reveal_asked', 'closing_soon']);
+    await dropNotices(tx, [memberId, partnerId], ['reveal_asked']);
     await addNotices(tx, [noticeTo(after, theirs, 'revealed')]);
   } else {
     // However often a member asks and withdraws, the partner has the one notice.
@@ -53,16 +52,18 @@ export async function setReveal(tx: Tx, request: RevealRequest): Promise<void> {
     if (before[`asked_${mine}`]) await setNoticesPaused(tx, notice, !requested);
     else await addNotices(tx, [notice]);
   }
-  await tellReveal(tx, after, memberId);
-  await tellReveal(tx, after, partnerId);
+  await tellReveal(tx, request);
+  await tellReveal(tx, { conversationId, memberId: partnerId });
 }
 
-async function tellReveal(tx: Tx, row: ConversationRow, memberId: string): Promise<void> {
-  const cards = await cardsShownTo(tx, memberId, row.revealed_at ? [row.id] : []);
-  tx.tell(memberId, {
+async function tellReveal(tx: Tx, participant: Participant): Promise<void> {
+  const conversation = await viewConversation(tx, participant);
+  const { id: conversationId, reveal, card } = conversation;
+  tx.tell(participant.memberId, {
     type: 'reveal.state',
-    conversationId: row.id,
-    reveal: revealSeenBy(row, sidesOf(row, memberId)),
-    card: cards.get(row.id) ?? null,
+    conversationId,
+    reveal,
+    card,
+    conversation,
   });
 }

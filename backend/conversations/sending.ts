@@ -1,67 +1,139 @@
-import { findContactDetails } from '@bottle/protocol/contact-details';
-import { checkContent, type Judgement } from '../content/check';
+import { SOCKET_LIMITS } from '@bottle/protocol/socket';
+import { setTimeout } from 'node:timers/promises';
 import type { Context } from '../context/context';
 import { reading, transact } from '../context/transaction';
-import { lockWithPartners } from '../members/locks';
-import { chargeRejection, recordFlag, statesUnderage } from '../trust/screening';
+import { inBatches } from '../platform/batches';
+import { Refusal } from '../platform/errors';
+import { hasConsequences, screenText, type Screening } from '../trust/screening';
+import { withLine, type Line, type RecentLines } from './recent-lines';
 import { storeMessages, type NewMessage } from './store-messages';
+import { submitSuspect } from './suspect-messages';
 
-/** A message on its way in, with what can be said of it without the database. */
-export interface CheckedMessage extends NewMessage {
-  judgement: Judgement;
+export type SentMessage = Pick<NewMessage, 'conversationId' | 'clientId' | 'text'>;
+
+/**
+ * Checks, stores and answers the first of one member's messages, and as many after it as can share
+ * its commit. Gives their number.
+ */
+export type SendNext = (senderId: string, queue: SentMessage[]) => Promise<number>;
+
+interface ScreenedMessage extends NewMessage {
+  screening: Screening;
+  /** It was checked with lines that were read from the database after it arrived. */
+  hasFreshLines: boolean;
 }
 
 const UNIQUE_VIOLATION = '23505';
+const LONGEST_PAUSE_MS = 250;
 
-export function checkMessage(
+export function createSender(context: Context, recent: RecentLines): SendNext {
+  const storeTogether = inBatches((batch: ScreenedMessage[]) => storeBatch(context, recent, batch));
+
+  /** False if the messages were deferred. */
+  async function store(run: ScreenedMessage[]): Promise<boolean> {
+    const [first] = run;
+    if (!first) return true;
+    if (!hasConsequences(first.screening)) {
+      return !(await storeTogether(run)).some((deferred) => isSameSide(deferred, first));
+    }
+    // Nobody is charged or suspended on the strength of lines that may lag behind.
+    if (!first.hasFreshLines) return false;
+    return despiteRacingRepeat(() =>
+      transact(context, (tx) => submitSuspect(tx, first, first.screening)),
+    );
+  }
+
+  return async (senderId, queue) => {
+    const conversationId = queue[0]?.conversationId ?? '';
+    const giveUpAt = performance.now() + SOCKET_LIMITS.lockedMs;
+    for (let attempt = 0; ; attempt += 1) {
+      const remembered = attempt === 0 ? recent.get(conversationId) : undefined;
+      const lines = remembered ?? (await recent.read(reading(context), conversationId));
+      const run = screenRun(senderId, queue, { lines, areFresh: !remembered }, context.clock.now());
+      if (await store(run)) return run.length;
+      if (remembered) continue;
+
+      // The conversation is locked. Waiting here holds up no batch and takes no connection.
+      if (performance.now() > giveUpAt) {
+        context.log.warn({ conversationId }, 'conversation stays locked');
+        throw new Refusal('unavailable', 'This conversation is busy. Send the message again.');
+      }
+      await setTimeout(Math.min(2 ** attempt, LONGEST_PAUSE_MS));
+    }
+  };
+}
+
+/** The harmless messages to one conversation at the head of the queue, or else its first alone. */
+function screenRun(
   senderId: string,
-  { conversationId, clientId, text }: Pick<NewMessage, 'conversationId' | 'clientId' | 'text'>,
-): CheckedMessage {
-  const judgement = checkContent(text);
-  const contact = statesUnderage(judgement) ? null : findContactDetails(text);
-  const breaksRules = judgement.verdict === 'reject';
-  return { senderId, conversationId, clientId, text, contact, breaksRules, judgement };
+  queue: SentMessage[],
+  known: { lines: Omit<Line, 'seq'>[]; areFresh: boolean },
+  now: Date,
+): ScreenedMessage[] {
+  const run: ScreenedMessage[] = [];
+  let { lines } = known;
+  for (const { conversationId, clientId, text } of queue) {
+    if (conversationId !== queue[0]?.conversationId) break;
+    const earlier = lines.map((line) => ({ mine: line.senderId === senderId, text: line.text }));
+    const writing = { authorId: senderId, source: 'message', conversationId, text } as const;
+    const screening = screenText(writing, now, earlier);
+    const message = {
+      senderId,
+      conversationId,
+      clientId,
+      text,
+      contact: screening.contact,
+      breaksRules: false,
+      screening,
+      hasFreshLines: known.areFresh,
+    };
+    if (hasConsequences(screening)) return run.length > 0 ? run : [message];
+
+    run.push(message);
+    const isRepeat = lines.some((line) => line.clientId === clientId && line.senderId === senderId);
+    if (!isRepeat && !message.contact) lines = withLine(lines, message);
+  }
+  return run;
 }
 
-/** Stores and answers, in one commit, messages of any members that the content check allowed. */
-export async function sendAllowed(context: Context, messages: CheckedMessage[]): Promise<void> {
-  await despiteRacingRepeat(() => storeMessages(reading(context), messages));
+/**
+ * Commits the harmless messages of any members at once, and gives those that were deferred. All of
+ * a conversation's messages expect the same count, so none is stored ahead of a deferred one.
+ */
+async function storeBatch(
+  context: Context,
+  recent: RecentLines,
+  batch: ScreenedMessage[],
+): Promise<ScreenedMessage[]> {
+  // Whatever was stored after fresh lines were read came too late for the writer to have seen it.
+  const fresh = new Set(batch.flatMap((each) => (each.hasFreshLines ? each.conversationId : [])));
+  for (const message of batch) {
+    if (fresh.has(message.conversationId)) continue;
+    message.expectedCount = recent.get(message.conversationId)?.at(-1)?.seq ?? 0;
+  }
+  const outcomes = await despiteRacingRepeat(() => storeMessages(reading(context), batch));
+
+  batch.forEach(({ conversationId, senderId, clientId, text }, place) => {
+    const seq = outcomes[place];
+    // The next batch may start before the bus has told this node of its own commit.
+    if (typeof seq === 'number') recent.add(conversationId, { seq, senderId, clientId, text });
+  });
+  return batch.filter((_message, place) => outcomes[place] === 'deferred');
 }
 
-/** A flagged or rejected message may cost its sender their standing, so it has its own commit. */
-export async function sendSuspect(context: Context, message: CheckedMessage): Promise<void> {
-  const { senderId: authorId, conversationId, clientId, text, judgement } = message;
-  if (judgement.rule === null) return;
-  const { rule, score } = judgement;
-  const finding = { authorId, source: 'message', conversationId, text, rule, score } as const;
-
-  await despiteRacingRepeat(() =>
-    transact(context, async (tx) => {
-      await lockWithPartners(tx, [authorId]);
-      const { stored, brokeRules } = await storeMessages(tx, [message]);
-      if (stored > 0) await recordFlag(tx, finding);
-      if (brokeRules === 0) return;
-
-      const trustCost = await chargeRejection(tx, finding);
-      const code = 'content_rejected';
-      tx.tell(authorId, {
-        type: 'message.rejected',
-        conversationId,
-        clientId,
-        code,
-        rule,
-        trustCost,
-      });
-    }),
-  );
+function isSameSide(one: NewMessage, other: NewMessage): boolean {
+  return one.conversationId === other.conversationId && one.senderId === other.senderId;
 }
 
-/** A statement can't see a repeat that was stored while it waited for its lock. The next one can. */
-async function despiteRacingRepeat(store: () => Promise<unknown>, triesLeft = 5): Promise<void> {
+/** A statement can't see a repeat that was committed after it began. The next one can. */
+async function despiteRacingRepeat<Result>(
+  store: () => Promise<Result>,
+  triesLeft = 5,
+): Promise<Result> {
   try {
-    await store();
+    return await store();
   } catch (error) {
     if ((error as { code?: string }).code !== UNIQUE_VIOLATION || triesLeft === 1) throw error;
-    await despiteRacingRepeat(store, triesLeft - 1);
+    return despiteRacingRepeat(store, triesLeft - 1);
   }
 }

@@ -1,3 +1,4 @@
+import type { News } from '@bottle/protocol/conversations';
 import type { Generated } from 'kysely';
 
 export type CloseReason = 'left' | 'reported' | 'moderation' | 'silence';
@@ -30,14 +31,21 @@ declare module '../database/tables' {
       sent_b: Generated<number>;
       read_a: Generated<number>;
       read_b: Generated<number>;
-      closing_unseen_a: Generated<boolean>;
-      closing_unseen_b: Generated<boolean>;
+      news_a: News | null;
+      news_b: News | null;
+      blocked_a: Generated<boolean>;
+      blocked_b: Generated<boolean>;
+      /** The side that owes the next message, the first one that waits for it, and since when. */
       turn: Generated<Side>;
       turn_seq: Generated<number>;
       turn_since: Generated<Date>;
+      remind_from: Date | null;
+      unanswered_told_seq: Generated<number>;
       reminded: Generated<boolean>;
+      /** The latest message that has a row in `notices`, and the time of the first that hasn't. */
       noticed_seq: Generated<number>;
       notice_from: Date | null;
+      /** When the job next has to look at this conversation. */
       check_at: Date | null;
       created_at: Date;
     };
@@ -49,6 +57,8 @@ declare module '../database/tables' {
       sender_id: string;
       client_id: string;
       text: string;
+      caution: true | null;
+      help: true | null;
       created_at: Date;
     };
     cards: {

@@ -12,12 +12,15 @@ import { openAnswer } from '@bottle/protocol/ocean';
 import { reading, transact } from '../context/transaction';
 import type { Topic } from '../http/topic';
 import type { Caller } from '../members/sessions';
-import { previewCard, readCardPhoto, takeCardsFrom } from './cards';
+import { applyBlock, blockPartner } from './blocking';
+import { removeCardsShownTo } from './card-removal';
+import { previewCard, readCardPhoto } from './cards';
 import { checkDueConversations } from './check-due';
 import { closeForShutOut } from './closing';
 import { hideConversation, leaveConversation } from './leaving';
 import { listMessages } from './messages';
 import { openBottle } from './opening';
+import { updateOutgoingNotices } from './outgoing-notices';
 import { personalData } from './personal-data';
 import { markRead } from './reading';
 import type { Participant } from './sides';
@@ -115,7 +118,7 @@ export const conversations: Topic = {
         },
       },
       async (request, reply) => {
-        await transact(context, (tx) => markRead(tx, participantOf(request), request.body.seq));
+        await transact(context, (tx) => markRead(tx, participantOf(request), request.body));
         return reply.code(204).send();
       },
     );
@@ -125,6 +128,15 @@ export const conversations: Topic = {
       { schema: { summary: 'Close a conversation for both', params: idParams } },
       async (request, reply) => {
         await transact(context, (tx) => leaveConversation(tx, participantOf(request)));
+        return reply.code(204).send();
+      },
+    );
+
+    api.post(
+      '/conversations/:id/block',
+      { schema: { summary: 'Block the partner, and close it if it is active', params: idParams } },
+      async (request, reply) => {
+        await transact(context, (tx) => blockPartner(tx, participantOf(request)));
         return reply.code(204).send();
       },
     );
@@ -141,8 +153,9 @@ export const conversations: Topic = {
   frequentJobs: { checkDueConversations },
   hooks: {
     memberShutOut: closeForShutOut,
-    memberBlocked: (tx, { blockerId, blockedId }) => takeCardsFrom(tx, blockedId, blockerId),
-    memberBanned: takeCardsFrom,
+    memberBlocked: applyBlock,
+    memberBanned: removeCardsShownTo,
+    noticesDue: updateOutgoingNotices,
   },
   personalData,
 };

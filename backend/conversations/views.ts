@@ -1,14 +1,20 @@
-import type { Conversation, ConversationPage, RevealCard } from '@bottle/protocol/conversations';
+import type {
+  BottleFate,
+  Conversation,
+  ConversationPage,
+  RevealCard,
+} from '@bottle/protocol/conversations';
 import { CONVERSATION_PAGE, REPORT_WINDOW_DAYS } from '@bottle/protocol/limits';
 import { sql, type Expression, type RawBuilder } from 'kysely';
 import { sharedRead } from '../context/shared-read';
-import type { Scope } from '../context/transaction';
+import type { Scope, Tx } from '../context/transaction';
 import { stateSeenByAuthor } from '../ocean/own-bottles';
 import type { BottleState } from '../ocean/tables';
 import { daysAfter } from '../platform/calendar';
 import { notFound } from '../platform/errors';
+import { noClosingUntilSql } from '../uptime/outages';
 import { cardsShownTo } from './cards';
-import { closesAt, hasTaken } from './deadlines';
+import { bothHaveWrittenEnough, closesAt, isUnderWay, offersLeaveAt } from './deadlines';
 import {
   ownConversation,
   revealSeenBy,
@@ -17,35 +23,54 @@ import {
   type Participant,
 } from './sides';
 
-type Row = ConversationRow & {
-  bottle: {
-    id: string;
-    text: string;
-    state: BottleState;
-    kept_out: boolean;
-    expires_at: string;
-  } | null;
-};
+interface Bottle {
+  id: string;
+  text: string;
+  language: string | null;
+  state: BottleState;
+  kept_out: boolean;
+  spent: boolean;
+  expires_at: string;
+}
 
-const readOne = sharedRead<Row>((_now, member, id) => newest(member, sql`id = ${id}`, 1));
+type Row = ConversationRow & { bottle: Bottle | null; no_closing_until: Date | null };
 
-const readFirstPage = sharedRead<Row>((_now, member) =>
-  newest(member, sql`true`, CONVERSATION_PAGE + 1),
+const readOne = sharedRead<Row>((now, member, id) => newest(now, member, sql`id = ${id}`, 1));
+
+const readFirstPage = sharedRead<Row>((now, member) =>
+  newest(now, member, sql`true`, CONVERSATION_PAGE + 1),
 );
 
-const readPageAfter = sharedRead<Row>((_now, member, last) => {
+const readPageAfter = sharedRead<Row>((now, member, last) => {
   const older = sql`(created_at, id) < ((select created_at from conversations where id = ${last}), ${last})`;
-  return newest(member, older, CONVERSATION_PAGE + 1);
+  return newest(now, member, older, CONVERSATION_PAGE + 1);
 });
+
+/** Undefined unless it is in this member's History. */
+export async function findConversation(
+  scope: Scope,
+  { memberId, conversationId }: Participant,
+): Promise<Conversation | undefined> {
+  return (await presentAll(scope, memberId, await readOne(scope, memberId, conversationId)))[0];
+}
 
 export async function viewConversation(
   scope: Scope,
-  { memberId, conversationId }: Participant,
+  participant: Participant,
 ): Promise<Conversation> {
-  const rows = await readOne(scope, memberId, conversationId);
-  const [conversation] = await presentAll(scope, memberId, rows);
+  const conversation = await findConversation(scope, participant);
   if (!conversation) throw notFound();
   return conversation;
+}
+
+/** Sends a member the conversation as it stands, so call it once the change is complete. */
+export async function tellSummary(
+  tx: Tx,
+  type: 'conversation.opened' | 'conversation.closed' | 'conversation.changed',
+  { conversationId, memberId }: Participant,
+): Promise<void> {
+  const conversation = await findConversation(tx, { conversationId, memberId });
+  if (conversation) tx.tell(memberId, { type, conversationId, conversation });
 }
 
 /** Newest first, the active one included. The cursor is the last conversation of the page before. */
@@ -64,6 +89,7 @@ export async function listConversations(
 }
 
 function newest(
+  now: Date,
   member: Expression<string>,
   condition: RawBuilder<unknown>,
   limit: number,
@@ -76,9 +102,9 @@ function newest(
       and ${condition}
     ${newestFirst})`;
   return sql`
-    select *, (
+    select *, ${noClosingUntilSql(now)} as no_closing_until, (
       select to_json(bottle) from (
-        select id, text, state, kept_out, expires_at from bottles where id = bottle_id
+        select id, text, language, state, kept_out, spent, expires_at from bottles where id = bottle_id
       ) as bottle
     ) as bottle
     from (${onSide('a')} union all ${onSide('b')}) as own
@@ -95,31 +121,38 @@ function present(row: Row, memberId: string, card: RevealCard | null, now: Date)
   const sides = sidesOf(row, memberId);
   // A card taken by a block or a ban looks like a deleted account, whose bottle is emptied too.
   const looksDeleted = row.revealed_at !== null && card === null;
+  const bottleText = looksDeleted && sides.mine === 'b' ? '' : (row.bottle?.text ?? '');
   const closedForSilence = row.close_reason === 'silence';
   return {
     id: row.id,
     alias: row[`alias_${sides.theirs}`],
     state: row.state,
-    bottleText: looksDeleted && sides.mine === 'b' ? '' : (row.bottle?.text ?? ''),
+    bottleText,
+    bottleLanguage: (bottleText && row.bottle?.language) || null,
     bottleIsMine: sides.mine === 'a',
     bottle: sides.mine === 'a' ? presentBottle(row, now) : null,
     messageCount: row.message_count,
     unread: row.message_count - row[`read_${sides.mine}`],
+    readSeq: row[`read_${sides.mine}`],
+    news: row[`news_${sides.mine}`],
     myTurn: row.state === 'active' && row.turn === sides.mine,
-    taken: hasTaken(row),
-    closesAt: closesAt(row)?.toISOString() ?? null,
+    underWay: isUnderWay(row),
+    taken: bothHaveWrittenEnough(row),
+    closesAt: closesAt(row, row.no_closing_until)?.toISOString() ?? null,
+    offerLeaveAt: (row.turn === sides.theirs && offersLeaveAt(row)?.toISOString()) || null,
     reveal: revealSeenBy(row, sides),
     card,
     partnerLeft: row.state === 'closed' && !closedForSilence && row.closed_by !== memberId,
     closedForSilence,
-    closingUnseen: row[`closing_unseen_${sides.mine}`],
+    closingUnseen: row[`news_${sides.mine}`] === 'closed',
+    blocked: row[`blocked_${sides.mine}`],
     reportable: isReportable(row, now),
     createdAt: row.created_at.toISOString(),
     closedAt: row.closed_at?.toISOString() ?? null,
   };
 }
 
-function presentBottle({ bottle }: Row, now: Date): Conversation['bottle'] {
+function presentBottle({ bottle, state }: Row, now: Date): Conversation['bottle'] {
   if (!bottle) return null;
   const expiresAt = new Date(bottle.expires_at);
   return {
@@ -127,7 +160,15 @@ function presentBottle({ bottle }: Row, now: Date): Conversation['bottle'] {
     state: stateSeenByAuthor({ state: bottle.state, expires_at: expiresAt }, now),
     keptOut: bottle.kept_out,
     expiresAt: expiresAt.toISOString(),
+    fate: fateOf(bottle, state, now),
   };
+}
+
+function fateOf(bottle: Bottle, conversation: Row['state'], now: Date): BottleFate {
+  if (bottle.spent) return 'spent';
+  if (bottle.state === 'opened' && conversation === 'closed') return 'opened_again';
+  if (bottle.kept_out || bottle.state === 'removed') return 'kept_out';
+  return new Date(bottle.expires_at) > now ? 'drifts' : 'expired';
 }
 
 export function isReportable(

@@ -1,55 +1,93 @@
 import type { Language } from '@bottle/protocol/languages';
 import { SCREEN_PATHS } from '@bottle/protocol/wire';
 import { sql } from 'kysely';
-import type { Context } from '../context/context';
+import type { ComposedMail, Context } from '../context/context';
+import { transact } from '../context/transaction';
 import type { Mail } from '../platform/mailer';
-import { NOTICE_KINDS, type NoticeKind } from './tables';
+import { checkOutgoing, deleteNotices, type Outgoing } from './outgoing';
+import { NOTICE_KINDS } from './tables';
 import { unsubscribeLink } from './unsubscribe-link';
 import { WORDS } from './words';
 
-/** All that a mail or a push knows of a notice, and so all that it could give away. */
-export interface Subject {
-  kind: NoticeKind;
-  /** It is about an earlier conversation than the one that the member is in. */
-  superseded: boolean;
+interface Recipient {
+  id: string;
+  email: string;
+  language: Language;
 }
 
-/** In SQL, over `notices`. */
-export const SUPERSEDED = sql<boolean>`exists (
-  select from active_members active
-  where active.user_id = notices.user_id and active.conversation_id <> notices.conversation_id
-)`;
-
-export function screenOf({ kind, superseded }: Subject): string {
-  if (kind === 'bottle_adrift') return SCREEN_PATHS.ocean;
-  if (kind === 'bottle_expired') return SCREEN_PATHS.myBottles;
-  return superseded ? SCREEN_PATHS.history : SCREEN_PATHS.conversation;
+export function screenOf({ kind, conversationId, isEarlier }: Outgoing): string {
+  if (conversationId) return isEarlier ? SCREEN_PATHS.history : SCREEN_PATHS.conversation;
+  return kind === 'bottle_expired' ? SCREEN_PATHS.myBottles : SCREEN_PATHS.ocean;
 }
 
-/** One mail for all that waits: a paragraph for each screen, with its link. */
-export function composeMail(
+/** A mail's subject, and a push's whole text. */
+export function titleOf({ kind, wording }: Outgoing, language: Language): string {
+  return WORDS[language][wording ?? kind].title;
+}
+
+/**
+ * The mail for all that waits for a member and is true at this moment, or null if none should go.
+ * Call it for each attempt, and `finish` once there will be no further one.
+ */
+export async function composeNoticeMail(
   context: Context,
-  member: { id: string; email: string; language: Language },
-  notices: Subject[],
-): Mail {
-  const words = WORDS[member.language];
-  const rank = ({ kind, superseded }: Subject): number =>
-    NOTICE_KINDS.indexOf(kind) + (superseded ? NOTICE_KINDS.length : 0);
+  member: Recipient,
+): Promise<Required<ComposedMail>> {
+  const notices = await transact(context, async (tx) => {
+    const waiting = await checkOutgoing(tx, member.id, 'mail');
+    return waiting.some(({ dueAt }) => dueAt <= tx.now) ? waiting : [];
+  });
+  const isWanted = await context.db
+    .selectFrom('users')
+    .select('id')
+    .where('id', '=', member.id)
+    .where('status', '=', 'active')
+    .where('mail_notifications', '=', true)
+    .executeTakeFirst();
+  return {
+    mail: isWanted ? writeMail(context, member, notices) : null,
+    finish: async (tx) => void (await deleteNotices(tx, notices)),
+  };
+}
+
+/** A paragraph for each screen, with its link. */
+function writeMail(context: Context, member: Recipient, notices: Outgoing[]): Mail | null {
+  const { language } = member;
+  const rank = ({ kind, isEarlier }: Outgoing): number =>
+    NOTICE_KINDS.indexOf(kind) + (isEarlier ? NOTICE_KINDS.length : 0);
   const ranked = notices.toSorted((a, b) => rank(a) - rank(b));
+  if (!ranked[0]) return null;
 
   const paragraphs = [...new Set(ranked.map(screenOf))].map((path) => {
     const here = ranked.filter((notice) => screenOf(notice) === path);
-    const lines = new Set(here.map(({ kind }) => words[kind].body));
-    return [...lines, context.publicUrl() + path].join('\n');
+    return [...sentencesOf(here, language), context.publicUrl() + path].join('\n');
   });
   const link = unsubscribeLink(context, member.id);
   return {
     to: member.email,
-    subject: words[ranked[0]?.kind ?? 'message'].title,
-    text: [...paragraphs, `${words.optOut}\n${link}\n`].join('\n\n'),
+    subject: titleOf(ranked[0], language),
+    text: [...paragraphs, `${WORDS[language].optOut}\n${link}\n`].join('\n\n'),
     headers: {
       'List-Unsubscribe': `<${link}>`,
       'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click',
     },
   };
 }
+
+function sentencesOf(notices: Outgoing[], language: Language): Set<string> {
+  const words = WORDS[language];
+  return new Set([
+    ...notices.map(({ kind, wording }) => words[wording ?? kind].body),
+    ...notices.flatMap(({ deadline }) => (deadline ? words.deadline(deadline) : [])),
+    ...notices.flatMap(({ remarks }) => remarks.map((remark) => words[remark])),
+  ]);
+}
+
+// Until send-mails.ts has moved to composeNoticeMail.
+export const SUPERSEDED = sql<boolean>`false`;
+export const composeMail = (...parts: [Context, Recipient, unknown[]]): Mail | null =>
+  writeMail(
+    parts[0],
+    parts[1],
+    (parts[2] as Outgoing[]).map((n) => ({ ...n, remarks: [] })),
+  );

@@ -1,12 +1,12 @@
 import type { Device } from '@bottle/protocol/preferences';
 import type { Scope, Tx } from '../context/transaction';
-import { lockMember } from '../members/locks';
+import { lockActiveMember } from '../members/locks';
 import type { Caller } from '../members/sessions';
 import { Refusal } from '../platform/errors';
 
 /** A token names a phone, not a person, so it moves to whoever registered it last. */
 export async function registerDevice(tx: Tx, caller: Caller, device: Device): Promise<void> {
-  await lockMember(tx, caller.id);
+  await lockActiveMember(tx, caller.id);
   // The session may be ending at this very moment.
   await tx.db
     .selectFrom('sessions')

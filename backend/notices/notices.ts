@@ -8,8 +8,8 @@ import type { NoticeChannel, NoticeKind } from './tables';
 const DELAY_MS: Record<NoticeChannel, number> = { push: 10_000, mail: 2 * MINUTE_MS };
 const CHANNELS: NoticeChannel[] = ['push', 'mail'];
 
-/** These have waited for hours already. */
-export const REMINDERS: NoticeKind[] = ['reminder', 'first_word', 'closing_soon'];
+/** These go out at once, since they have waited for hours already. */
+export const REMINDERS: NoticeKind[] = ['reminder', 'unanswered'];
 
 export interface Notice {
   memberId: string;
@@ -22,7 +22,7 @@ export interface Notice {
   channels?: NoticeChannel[];
 }
 
-export function dueAt(channel: NoticeChannel, happenedAt: Date): Date {
+function dueAt(channel: NoticeChannel, happenedAt: Date): Date {
   return new Date(happenedAt.getTime() + DELAY_MS[channel]);
 }
 
@@ -61,8 +61,8 @@ export interface ReadPosition {
 }
 
 /**
- * Drops the notices that these positions have passed, and gives them. A paused one stays, as its
- * change isn't there to be seen.
+ * Drops the notices that these positions have passed, and gives them. A paused one stays: it tells
+ * of a request that is withdrawn, which the member can't have seen.
  */
 export async function dropSeenNotices(
   { db }: Tx,

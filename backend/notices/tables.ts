@@ -12,9 +12,9 @@ export const NOTICE_KINDS = [
   'bottle_answered',
   'reveal_asked',
   'message',
-  'closing_soon',
-  'first_word',
   'reminder',
+  'unanswered',
+  'new_bottle',
   'bottle_adrift',
   'bottle_expired',
 ] as const;
@@ -34,8 +34,6 @@ declare module '../database/tables' {
     notice_mailings: {
       user_id: string;
       sent_at: Date | null;
-      failures: Generated<number>;
-      claimed_until: Date | null;
     };
     devices: {
       push_token: string;

@@ -1,11 +1,10 @@
 import { device, preferences, preferencesChange } from '@bottle/protocol/preferences';
 import { reading, transact } from '../context/transaction';
 import type { Topic } from '../http/topic';
-import { setPreferences } from '../members/users';
 import { forgetDevice, registerDevice } from './devices';
 import { personalData } from './personal-data';
-import { readPreferences } from './preferences';
-import { sendMails } from './send-mails';
+import { changePreferences, readPreferences } from './preferences';
+import { noticeMail, sendMails } from './send-mails';
 import { sendPushes } from './send-pushes';
 import { unsubscribePages } from './unsubscribe-pages';
 
@@ -24,10 +23,13 @@ export const notices: Topic = {
       '/me/preferences',
       {
         config: { access: 'joining' },
-        schema: { summary: 'Change the language, or switch mail', body: preferencesChange },
+        schema: {
+          summary: 'Change the language, mail or skipped languages',
+          body: preferencesChange,
+        },
       },
       async ({ caller, body }, reply) => {
-        await setPreferences(reading(context), caller.id, body);
+        await transact(context, (tx) => changePreferences(tx, caller.id, body));
         return reply.code(204).send();
       },
     );
@@ -52,5 +54,6 @@ export const notices: Topic = {
   },
   unguarded: unsubscribePages,
   frequentJobs: { sendPushes, sendMails },
+  mailComposers: { notices: noticeMail },
   personalData,
 };

@@ -1,9 +1,22 @@
 import type { Language } from '@bottle/protocol/languages';
-import { DRIFT_DAYS } from '@bottle/protocol/limits';
+import { DRIFT_DAYS, UNANSWERED_DAYS } from '@bottle/protocol/limits';
+import { ZONE } from '../platform/calendar';
 import type { NoticeKind } from './tables';
 
+/** A notice has its kind's words, unless another wording fits what is true as it goes out. */
+export type Wording =
+  NoticeKind | 'closing_soon' | 'nobody_wrote' | 'earlier_closed' | 'earlier_closed_for_silence';
+
+/** A sentence that a mail adds only while it is true. */
+export type Remark = 'free' | 'bottleDrifts' | 'bottleWaits' | 'bottleWouldDrift';
+
 /** A title is a mail's subject and a push's whole text. */
-type Words = Record<NoticeKind, { title: string; body: string }> & { optOut: string };
+type Words = Record<Wording, { title: string; body: string }> &
+  Record<Remark | 'optOut', string> & { deadline(at: Date): string };
+
+function dayAndTime(at: Date, locale: string): string {
+  return at.toLocaleString(locale, { dateStyle: 'full', timeStyle: 'short', timeZone: ZONE });
+}
 
 export const WORDS: Record<Language, Words> = {
   en: {
@@ -13,11 +26,11 @@ export const WORDS: Record<Language, Words> = {
     },
     closed: {
       title: 'Your conversation has closed',
-      body: 'Your partner left. You can still read the conversation, and you’re free to find another bottle.',
+      body: 'Your partner left. You can still read the conversation.',
     },
     closed_for_silence: {
       title: 'Your conversation has closed',
-      body: 'Your conversation went quiet, so it closed by itself. You’re free to find another bottle.',
+      body: 'Your conversation went quiet, so it closed by itself.',
     },
     revealed: {
       title: 'You can see each other now',
@@ -34,11 +47,7 @@ export const WORDS: Record<Language, Words> = {
     message: { title: 'You have a new message', body: 'Your partner wrote to you.' },
     closing_soon: {
       title: 'It’s your turn to write',
-      body: 'Your partner is waiting for a word from you. Without one, the conversation will close by itself.',
-    },
-    first_word: {
-      title: 'It’s your turn to write',
-      body: 'Nobody has written yet. The first word is yours.',
+      body: 'Your partner is waiting for a word from you.',
     },
     reminder: {
       title: 'A message is still waiting',
@@ -50,8 +59,35 @@ export const WORDS: Record<Language, Words> = {
     },
     bottle_expired: {
       title: 'Your bottle’s journey has ended',
-      body: `Your bottle’s ${DRIFT_DAYS} days are over, and it has expired. A new one may have better luck.`,
+      body: `Your bottle’s ${DRIFT_DAYS} days are over, and it has expired.`,
     },
+    earlier_closed: {
+      title: 'An earlier conversation has closed',
+      body: 'Your partner in an earlier conversation left. You can still read it in History.',
+    },
+    earlier_closed_for_silence: {
+      title: 'An earlier conversation has closed',
+      body: 'An earlier conversation went quiet, so it closed by itself.',
+    },
+    nobody_wrote: {
+      title: 'Your bottle was opened, but nobody wrote',
+      body: 'Your bottle was opened, but nobody wrote.',
+    },
+    unanswered: {
+      title: 'Still no answer',
+      body: `You’ve had no answer for ${UNANSWERED_DAYS} days. You can keep waiting, or leave the conversation to look for someone else.`,
+    },
+    new_bottle: {
+      title: 'Your new bottle has come',
+      body: 'It’s a new month, and you have a new bottle to throw.',
+    },
+    free: 'You’re free to find another bottle.',
+    bottleDrifts: 'Your bottle drifts again. If you’d rather, you can keep it out of the sea.',
+    bottleWaits:
+      'Your bottle waits until you next open the app, and then drifts again. If you’d rather, you can keep it out of the sea.',
+    bottleWouldDrift: 'If you leave, your bottle will drift again.',
+    deadline: (at) =>
+      `Without one, the conversation will close by itself on ${dayAndTime(at, 'en-GB')} (Zurich and Paris time).`,
     optOut: 'To stop these e-mails, open this link:',
   },
   fr: {
@@ -61,11 +97,11 @@ export const WORDS: Record<Language, Words> = {
     },
     closed: {
       title: 'Ta conversation est terminée',
-      body: 'L’autre personne a quitté la conversation. Tu peux encore la relire, et chercher une autre bouteille.',
+      body: 'L’autre personne a quitté la conversation. Tu peux encore la relire.',
     },
     closed_for_silence: {
       title: 'Ta conversation est terminée',
-      body: 'Ta conversation est restée silencieuse et s’est fermée d’elle-même. Tu peux chercher une autre bouteille.',
+      body: 'Ta conversation est restée silencieuse et s’est fermée d’elle-même.',
     },
     revealed: {
       title: 'Vous pouvez maintenant vous voir',
@@ -82,11 +118,7 @@ export const WORDS: Record<Language, Words> = {
     message: { title: 'Tu as un nouveau message', body: 'L’autre personne t’a écrit.' },
     closing_soon: {
       title: 'À toi d’écrire',
-      body: 'L’autre personne attend un mot de toi. Sans cela, la conversation se fermera d’elle-même.',
-    },
-    first_word: {
-      title: 'À toi d’écrire',
-      body: 'Personne n’a encore écrit. À toi le premier mot.',
+      body: 'L’autre personne attend un mot de toi.',
     },
     reminder: {
       title: 'Un message t’attend toujours',
@@ -98,8 +130,35 @@ export const WORDS: Record<Language, Words> = {
     },
     bottle_expired: {
       title: 'Le voyage de ta bouteille est terminé',
-      body: `Les ${DRIFT_DAYS} jours de ta bouteille sont écoulés, et elle a expiré. La prochaine aura peut-être plus de chance.`,
+      body: `Les ${DRIFT_DAYS} jours de ta bouteille sont écoulés, et elle a expiré.`,
     },
+    earlier_closed: {
+      title: 'Une conversation précédente est terminée',
+      body: 'L’autre personne a quitté une de tes conversations précédentes. Tu peux encore la relire dans l’historique.',
+    },
+    earlier_closed_for_silence: {
+      title: 'Une conversation précédente est terminée',
+      body: 'Une conversation précédente est restée silencieuse et s’est fermée d’elle-même.',
+    },
+    nobody_wrote: {
+      title: 'Ta bouteille a été ouverte, mais personne n’a écrit',
+      body: 'Ta bouteille a été ouverte, mais personne n’a écrit.',
+    },
+    unanswered: {
+      title: 'Toujours pas de réponse',
+      body: `Tu n’as pas de réponse depuis ${UNANSWERED_DAYS} jours. Tu peux encore attendre, ou quitter la conversation pour rencontrer quelqu’un d’autre.`,
+    },
+    new_bottle: {
+      title: 'Ta nouvelle bouteille est arrivée',
+      body: 'C’est un nouveau mois, et tu as une nouvelle bouteille à lancer.',
+    },
+    free: 'Tu peux chercher une autre bouteille.',
+    bottleDrifts: 'Ta bouteille dérive à nouveau. Si tu préfères, tu peux la garder à terre.',
+    bottleWaits:
+      'Ta bouteille attend que tu rouvres l’app, puis dérivera à nouveau. Si tu préfères, tu peux la garder à terre.',
+    bottleWouldDrift: 'Si tu pars, ta bouteille dérivera à nouveau.',
+    deadline: (at) =>
+      `Sans cela, la conversation se fermera d’elle-même le ${dayAndTime(at, 'fr')} (heure de Paris et de Zurich).`,
     optOut: 'Pour ne plus recevoir ces e-mails, ouvre ce lien :',
   },
   de: {
@@ -109,11 +168,11 @@ export const WORDS: Record<Language, Words> = {
     },
     closed: {
       title: 'Dein Gespräch ist beendet',
-      body: 'Dein Gegenüber ist gegangen. Du kannst das Gespräch noch lesen und eine neue Flasche suchen.',
+      body: 'Dein Gegenüber ist gegangen. Du kannst das Gespräch noch lesen.',
     },
     closed_for_silence: {
       title: 'Dein Gespräch ist beendet',
-      body: 'In deinem Gespräch blieb es still, darum hat es sich geschlossen. Du kannst eine neue Flasche suchen.',
+      body: 'In deinem Gespräch blieb es still, darum hat es sich geschlossen.',
     },
     revealed: {
       title: 'Ihr könnt euch jetzt sehen',
@@ -130,11 +189,7 @@ export const WORDS: Record<Language, Words> = {
     message: { title: 'Du hast eine neue Nachricht', body: 'Dein Gegenüber hat dir geschrieben.' },
     closing_soon: {
       title: 'Du bist dran',
-      body: 'Dein Gegenüber wartet auf ein Wort von dir. Sonst schliesst sich das Gespräch von selbst.',
-    },
-    first_word: {
-      title: 'Du bist dran',
-      body: 'Noch hat niemand geschrieben. Das erste Wort gehört dir.',
+      body: 'Dein Gegenüber wartet auf ein Wort von dir.',
     },
     reminder: {
       title: 'Eine Nachricht wartet noch',
@@ -146,8 +201,35 @@ export const WORDS: Record<Language, Words> = {
     },
     bottle_expired: {
       title: 'Die Reise deiner Flasche ist zu Ende',
-      body: `Die ${DRIFT_DAYS} Tage deiner Flasche sind vorbei, sie ist abgelaufen. Vielleicht hat die nächste mehr Glück.`,
+      body: `Die ${DRIFT_DAYS} Tage deiner Flasche sind vorbei, sie ist abgelaufen.`,
     },
+    earlier_closed: {
+      title: 'Ein früheres Gespräch ist beendet',
+      body: 'Dein Gegenüber aus einem früheren Gespräch ist gegangen. Du kannst es im Verlauf noch lesen.',
+    },
+    earlier_closed_for_silence: {
+      title: 'Ein früheres Gespräch ist beendet',
+      body: 'In einem früheren Gespräch blieb es still, darum hat es sich geschlossen.',
+    },
+    nobody_wrote: {
+      title: 'Deine Flasche wurde geöffnet, aber niemand hat geschrieben',
+      body: 'Deine Flasche wurde geöffnet, aber niemand hat geschrieben.',
+    },
+    unanswered: {
+      title: 'Noch keine Antwort',
+      body: `Seit ${UNANSWERED_DAYS} Tagen hast du keine Antwort. Du kannst weiter warten oder das Gespräch verlassen, um jemand anderen kennenzulernen.`,
+    },
+    new_bottle: {
+      title: 'Deine neue Flasche ist da',
+      body: 'Ein neuer Monat hat begonnen, und du kannst wieder eine Flasche werfen.',
+    },
+    free: 'Du kannst eine neue Flasche suchen.',
+    bottleDrifts: 'Deine Flasche treibt wieder. Wenn du magst, kannst du sie an Land behalten.',
+    bottleWaits:
+      'Deine Flasche wartet, bis du die App wieder öffnest, und treibt dann weiter. Wenn du magst, kannst du sie an Land behalten.',
+    bottleWouldDrift: 'Wenn du gehst, treibt deine Flasche wieder.',
+    deadline: (at) =>
+      `Sonst schliesst sich das Gespräch am ${dayAndTime(at, 'de-CH')} (Schweizer Zeit) von selbst.`,
     optOut: 'Wenn du diese E-Mails nicht mehr möchtest, öffne diesen Link:',
   },
   it: {
@@ -157,11 +239,11 @@ export const WORDS: Record<Language, Words> = {
     },
     closed: {
       title: 'La tua conversazione si è chiusa',
-      body: 'L’altra persona ha lasciato la conversazione. Puoi ancora rileggerla e cercare un’altra bottiglia.',
+      body: 'L’altra persona ha lasciato la conversazione. Puoi ancora rileggerla.',
     },
     closed_for_silence: {
       title: 'La tua conversazione si è chiusa',
-      body: 'La conversazione è rimasta in silenzio e si è chiusa da sola. Puoi cercare un’altra bottiglia.',
+      body: 'La conversazione è rimasta in silenzio e si è chiusa da sola.',
     },
     revealed: {
       title: 'Ora potete vedervi',
@@ -178,11 +260,7 @@ export const WORDS: Record<Language, Words> = {
     message: { title: 'Hai un nuovo messaggio', body: 'L’altra persona ti ha scritto.' },
     closing_soon: {
       title: 'Tocca a te scrivere',
-      body: 'L’altra persona aspetta una tua parola. Altrimenti la conversazione si chiuderà da sola.',
-    },
-    first_word: {
-      title: 'Tocca a te scrivere',
-      body: 'Nessuno ha ancora scritto. A te la prima parola.',
+      body: 'L’altra persona aspetta una tua parola.',
     },
     reminder: {
       title: 'Un messaggio ti aspetta ancora',
@@ -194,8 +272,35 @@ export const WORDS: Record<Language, Words> = {
     },
     bottle_expired: {
       title: 'Il viaggio della tua bottiglia è finito',
-      body: `I ${DRIFT_DAYS} giorni della tua bottiglia sono passati ed è scaduta. Forse la prossima avrà più fortuna.`,
+      body: `I ${DRIFT_DAYS} giorni della tua bottiglia sono passati ed è scaduta.`,
     },
+    earlier_closed: {
+      title: 'Una conversazione precedente si è chiusa',
+      body: 'L’altra persona ha lasciato una tua conversazione precedente. Puoi ancora rileggerla nella cronologia.',
+    },
+    earlier_closed_for_silence: {
+      title: 'Una conversazione precedente si è chiusa',
+      body: 'Una conversazione precedente è rimasta in silenzio e si è chiusa da sola.',
+    },
+    nobody_wrote: {
+      title: 'La tua bottiglia è stata aperta, ma nessuno ha scritto',
+      body: 'La tua bottiglia è stata aperta, ma nessuno ha scritto.',
+    },
+    unanswered: {
+      title: 'Ancora nessuna risposta',
+      body: `Non ricevi risposta da ${UNANSWERED_DAYS} giorni. Puoi aspettare ancora, oppure lasciare la conversazione per conoscere qualcun altro.`,
+    },
+    new_bottle: {
+      title: 'È arrivata la tua nuova bottiglia',
+      body: 'È un nuovo mese, e hai una nuova bottiglia da lanciare.',
+    },
+    free: 'Puoi cercare un’altra bottiglia.',
+    bottleDrifts: 'La tua bottiglia è di nuovo in mare. Se preferisci, puoi tenerla a riva.',
+    bottleWaits:
+      'La tua bottiglia aspetta che tu riapra l’app, poi tornerà in mare. Se preferisci, puoi tenerla a riva.',
+    bottleWouldDrift: 'Se te ne vai, la tua bottiglia tornerà in mare.',
+    deadline: (at) =>
+      `Altrimenti la conversazione si chiuderà da sola ${dayAndTime(at, 'it')} (ora svizzera).`,
     optOut: 'Per non ricevere più queste e-mail, apri questo link:',
   },
 };

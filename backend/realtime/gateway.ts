@@ -7,6 +7,7 @@ import { WebSocketServer, type ServerOptions } from 'ws';
 import type { Context } from '../context/context';
 import { reading } from '../context/transaction';
 import { unpackAnswers } from '../conversations/packed-answers';
+import { RecentLines } from '../conversations/recent-lines';
 import type { Delivery } from '../database/bus';
 import { activeSessionsAmong } from '../members/sessions';
 import { inBatches } from '../platform/batches';
@@ -41,7 +42,8 @@ export function createGateway(context: Context): Gateway {
   const server = new WebSocketServer(SERVER_OPTIONS);
   const connections = new Connections();
   const stillAdmitted = inBatches((ids: string[]) => activeSessionsAmong(reading(context), ids));
-  const services = createInboxServices(context);
+  const recentLines = new RecentLines();
+  const services = createInboxServices(context, recentLines);
   let probing: NodeJS.Timeout | undefined;
 
   async function upgrade(request: IncomingMessage, stream: Duplex, head: Buffer): Promise<void> {
@@ -66,7 +68,7 @@ export function createGateway(context: Context): Gateway {
     const { socket } = connection;
     const inbox = new Inbox(services, connection);
     socket.pause();
-    // In the connections first, then the session once more: however it ends, one of the two notices.
+    // A session that ends from here on closes the socket. The check catches one that ended before.
     connections.add(connection);
     stillAdmitted([connection.sessionId]).then(
       (sessions) =>
@@ -92,8 +94,12 @@ export function createGateway(context: Context): Gateway {
   }
 
   function start(): void {
-    const deliver = (deliveries: Delivery[]): void =>
-      deliveries.forEach((one) => connections.deliver(one));
+    function deliver(deliveries: Delivery[]): void {
+      for (const delivery of deliveries) {
+        recentLines.hear(delivery);
+        connections.deliver(delivery);
+      }
+    }
     bus.events.on('deliveries', deliver);
     bus.events.on('packed', (packed) => deliver(unpackAnswers(packed)));
     bus.events.on('lost', () => connections.closeAll(TRY_AGAIN_LATER));

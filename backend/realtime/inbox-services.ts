@@ -1,25 +1,24 @@
 import { SOCKET_LIMITS } from '@bottle/protocol/socket';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 import type { Context } from '../context/context';
-import { sendAllowed, type CheckedMessage } from '../conversations/sending';
-import { inBatches } from '../platform/batches';
+import type { RecentLines } from '../conversations/recent-lines';
+import { createSender, type SendNext } from '../conversations/sending';
 
 /** What the inboxes of one node share. */
 export interface InboxServices {
   context: Context;
-  /** Commits allowed messages, all or none, along with other members'. */
-  sendTogether(run: CheckedMessage[]): Promise<void>;
+  sendNext: SendNext;
   /** Counts frames against a member's limit, and says how many of them fit. */
   allow(memberId: string, count: number): Promise<number>;
 }
 
-export function createInboxServices(context: Context): InboxServices {
+export function createInboxServices(context: Context, recent: RecentLines): InboxServices {
   const { frames: points, perSeconds: duration } = SOCKET_LIMITS.rate;
   const limiter = new RateLimiterMemory({ points, duration });
 
   return {
     context,
-    sendTogether: inBatches((messages: CheckedMessage[]) => sendAllowed(context, messages)),
+    sendNext: createSender(context, recent),
     async allow(memberId, count) {
       if (!context.settings.rateLimits) return count;
       const { consumedPoints } = await limiter.penalty(memberId, count);

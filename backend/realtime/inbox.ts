@@ -2,7 +2,7 @@ import { SOCKET_LIMITS, type ServerEvent } from '@bottle/protocol/socket';
 import { setImmediate } from 'node:timers/promises';
 import { transact } from '../context/transaction';
 import { setReveal } from '../conversations/reveal';
-import { checkMessage, sendSuspect, type CheckedMessage } from '../conversations/sending';
+import type { SentMessage } from '../conversations/sending';
 import { Refusal } from '../platform/errors';
 import type { Connection } from './connection';
 import { isPing, overLimit, parseFrame, readFrame, type Frame, type MessageName } from './frames';
@@ -21,7 +21,7 @@ export class Inbox {
   private waitingBytes = 0;
   private working = false;
   /** Answers may still be on their way over the bus, and a direct one must not pass them. */
-  private answersUnderWay = false;
+  private answersOnBus = false;
   /** The message that has to be sent again before any that was already on its way behind it. */
   private stall: { clientId: string; code: Retryable; until: number } | null = null;
 
@@ -49,10 +49,10 @@ export class Inbox {
       // `ws` hands over all the frames of one read before this goes on, so a burst shares a commit.
       await Promise.resolve();
       while (this.waiting.length > 0 && !this.connection.dismissed) {
-        const taken = this.waiting.splice(0, FRAMES_AT_ONCE);
-        for (const frame of taken) this.waitingBytes -= frame.length;
+        const frames = this.waiting.splice(0, FRAMES_AT_ONCE);
+        for (const frame of frames) this.waitingBytes -= frame.length;
         if (this.connection.socket.isPaused && !this.isFull()) this.connection.socket.resume();
-        await this.handle(taken.map(parseFrame));
+        await this.handle(frames.map(parseFrame));
         // A flood that never reaches the database still gives other sockets their turn.
         if (this.waiting.length > 0) await setImmediate();
       }
@@ -69,42 +69,32 @@ export class Inbox {
     const { memberId } = this.connection;
     const counted = parsed.filter((json) => !isPing(json)).length;
     let allowance = await this.services.allow(memberId, counted);
-    const run: CheckedMessage[] = [];
+    const queue: SentMessage[] = [];
 
     for (const json of parsed) {
       const frame = isPing(json) || allowance-- > 0 ? readFrame(json) : overLimit(json);
-      const message =
-        frame.type === 'message.send' && !this.stallBefore(frame)
-          ? checkMessage(memberId, frame)
-          : null;
-      if (message?.judgement.verdict === 'allow') {
-        run.push(message);
+      if (frame.type === 'message.send' && !this.stallBefore(frame)) {
+        queue.push(frame);
         continue;
       }
-      await this.sendRun(run.splice(0));
+      await this.sendAll(queue);
       if (this.connection.dismissed) return;
-      await (message ? this.sendAlone(message) : this.handleOther(frame));
+      await this.handleOther(frame);
     }
-    await this.sendRun(run);
+    await this.sendAll(queue);
   }
 
-  private async sendRun(run: CheckedMessage[]): Promise<void> {
-    if (run.length > 0) await this.send(run, this.services.sendTogether(run));
-  }
-
-  private async sendAlone(message: CheckedMessage): Promise<void> {
-    const stall = this.stallBefore(message);
-    if (stall) await this.reject(message, stall);
-    else await this.send([message], sendSuspect(this.services.context, message));
-  }
-
-  private async send(messages: CheckedMessage[], commit: Promise<void>): Promise<void> {
+  /** Empties the queue. If one message can't be stored, all behind it are turned away too. */
+  private async sendAll(queue: SentMessage[]): Promise<void> {
     try {
-      await commit;
-      this.answersUnderWay = true;
+      while (queue.length > 0 && !this.connection.dismissed) {
+        queue.splice(0, await this.services.sendNext(this.connection.memberId, queue));
+        this.answersOnBus = true;
+      }
     } catch (err) {
-      this.services.context.log.error({ err }, 'messages not stored');
-      for (const message of messages) await this.stallOn(message, 'unavailable');
+      if (!(err instanceof Refusal))
+        this.services.context.log.error({ err }, 'messages not stored');
+      for (const message of queue.splice(0)) await this.stallOn(message, 'unavailable');
     }
   }
 
@@ -141,7 +131,7 @@ export class Inbox {
     const request = { conversationId, memberId: this.connection.memberId, requested };
     try {
       await transact(context, (tx) => setReveal(tx, request));
-      this.answersUnderWay = true;
+      this.answersOnBus = true;
       return null;
     } catch (err) {
       if (err instanceof Refusal) return err.code;
@@ -171,8 +161,8 @@ export class Inbox {
 
   /** For what concerns this socket alone, and must get through when the database doesn't. */
   private async answer(event: ServerEvent): Promise<void> {
-    if (this.answersUnderWay) await this.services.context.bus.caughtUp(this.services.context.db);
-    this.answersUnderWay = false;
+    if (this.answersOnBus) await this.services.context.bus.caughtUp(this.services.context.db);
+    this.answersOnBus = false;
     this.connection.send(event);
   }
 }

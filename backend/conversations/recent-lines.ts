@@ -1,0 +1,73 @@
+import { LINES_READ_BACK } from '@bottle/protocol/content';
+import { sql } from 'kysely';
+import { LRUCache } from 'lru-cache';
+import { sharedRead } from '../context/shared-read';
+import type { Scope } from '../context/transaction';
+import type { Delivery } from '../database/bus';
+
+/** A stored message. The bottle's text heads a conversation as line 0. */
+export interface Line {
+  seq: number;
+  senderId: string;
+  clientId: string;
+  text: string;
+}
+
+const MAX_CHARACTERS = 16_000_000;
+/** What a line weighs besides its text, in characters. */
+const LINE_OVERHEAD = 200;
+
+const readLines = sharedRead<Line>(
+  (_now, conversation) => sql`
+    (select seq, sender_id as "senderId", client_id as "clientId", text from messages
+      where conversation_id = ${conversation} order by seq desc limit ${sql.lit(LINES_READ_BACK)})
+    union all
+    select 0, user_a, '', text from conversations c join bottles b on b.id = bottle_id
+    where c.id = ${conversation}`,
+);
+
+/**
+ * The latest lines of the conversations that are written through this node, so that reading a
+ * message with those before it takes no query. They may lag behind: see `expectedCount`.
+ */
+export class RecentLines {
+  private readonly cache = new LRUCache<string, Line[]>({
+    maxSize: MAX_CHARACTERS,
+    sizeCalculation: (lines) =>
+      lines.reduce((sum, { text }) => sum + text.length + LINE_OVERHEAD, 0),
+  });
+
+  get(conversationId: string): Line[] | undefined {
+    return this.cache.get(conversationId);
+  }
+
+  async read(scope: Scope, conversationId: string): Promise<Line[]> {
+    const found = await readLines(scope, conversationId);
+    const lines = found.sort((a, b) => a.seq - b.seq).slice(-LINES_READ_BACK);
+    if (lines.length > 0) this.cache.set(conversationId, lines);
+    return lines;
+  }
+
+  /** Ignores a line that it has already, and forgets a conversation of which it has missed one. */
+  add(conversationId: string, line: Line): void {
+    const lines = this.cache.peek(conversationId) ?? [];
+    const last = lines.at(-1);
+    if (!last || line.seq <= last.seq) return;
+    if (line.seq > last.seq + 1) this.cache.delete(conversationId);
+    else this.cache.set(conversationId, withLine(lines, line));
+  }
+
+  /** Follows what other nodes store. */
+  hear(delivery: Delivery): void {
+    if (!('event' in delivery)) return;
+    const { to: senderId, event } = delivery;
+    if (event.type === 'conversation.closed') this.cache.delete(event.conversationId);
+    if (event.type !== 'message.accepted') return;
+    const { seq, text } = event.message;
+    this.add(event.conversationId, { seq, senderId, clientId: event.clientId, text });
+  }
+}
+
+export function withLine<Kept>(lines: Kept[], line: Kept): Kept[] {
+  return [...lines.slice(1 - LINES_READ_BACK), line];
+}
