@@ -1,13 +1,20 @@
 import * as SplashScreen from 'expo-splash-screen';
-import { useEffect, useState, useSyncExternalStore, type ReactElement } from 'react';
+import {
+  useEffect,
+  useLayoutEffect,
+  useState,
+  useSyncExternalStore,
+  type ReactElement,
+} from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { Platform } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { removeServedPage } from './browser/served-page';
 import { webSocketTransport } from './chat/web-socket-transport';
 import { ICON_FONT } from './components/icon';
 import { Providers } from './components/providers';
 import { restoreLanguage } from './i18n/language';
-import { forgetAddress } from './navigation/browser-history';
+import { forgetAddress, readLaunchAddress } from './navigation/address';
 import { prefetchMemberScreens } from './navigation/lazy-screen';
 import { Navigator } from './navigation/navigator';
 import { CrashScreen } from './screens/crash/crash-screen';
@@ -26,9 +33,13 @@ async function start(): Promise<SessionManager> {
   if (Platform.OS === 'web' && (await readToken().catch(() => null))) prefetchMemberScreens();
   const [sessions] = await Promise.all([
     startSessions({ fetch: (url, init) => fetch(url, init), transport: webSocketTransport }),
-    // The app is usable in a fallback font or language, so neither may stop it.
+    // The app is usable without its fonts, its language or its link, so none of them may stop it.
     Promise.race([
-      Promise.allSettled([loadFonts({ ...FONT_FILES, ...ICON_FONT }), restoreLanguage()]),
+      Promise.allSettled([
+        loadFonts({ ...FONT_FILES, ...ICON_FONT }),
+        restoreLanguage(),
+        readLaunchAddress(),
+      ]),
       new Promise((resolve) => setTimeout(resolve, PATIENCE_MS)),
     ]),
   ]);
@@ -49,6 +60,8 @@ export function App(): ReactElement {
 
 function Session({ sessions }: { sessions: SessionManager }): ReactElement {
   const runtime = useSyncExternalStore(sessions.subscribe, sessions.current);
+  // Before the browser paints, so that no frame shows both or neither.
+  useLayoutEffect(removeServedPage, []);
 
   useEffect(() => watchResume(() => runtime.store.dispatch(appResumed())), [runtime]);
 

@@ -7,9 +7,22 @@ const BRAND = '#0057ff';
 /** The stores' identifier. The server's association files must name the same one. */
 const appId = process.env.APP_ID ?? 'ch.bottle.app';
 
-// Passkeys belong to the server's domain, and phones accept only one that speaks https.
+// Passkeys and links belong to the server's domain, and phones accept only one that speaks https.
 const server = new URL(process.env.EXPO_PUBLIC_API_URL ?? 'http://localhost');
-const passkeyDomains = server.protocol === 'https:' ? [`webcredentials:${server.hostname}`] : [];
+const hosts = server.protocol === 'https:' ? [server.hostname] : [];
+
+/** `APP_PATHS` again, since Expo can't import TypeScript here. A test keeps the two the same. */
+const LINKED_PATHS = [
+  '/',
+  '/conversation',
+  '/history',
+  '/my-bottles',
+  '/settings',
+  '/privacy',
+  '/terms',
+  '/rules',
+  '/safety',
+];
 
 const config: ExpoConfig = {
   name: 'Bottle',
@@ -25,11 +38,18 @@ const config: ExpoConfig = {
   ),
   ios: {
     bundleIdentifier: appId,
-    associatedDomains: passkeyDomains,
+    associatedDomains: hosts.flatMap((host) => [`webcredentials:${host}`, `applinks:${host}`]),
     config: { usesNonExemptEncryption: false },
   },
   android: {
     package: appId,
+    // Exact paths, so that the back office and the mails' own pages stay in the browser.
+    intentFilters: hosts.map((host) => ({
+      action: 'VIEW',
+      autoVerify: true,
+      category: ['BROWSABLE', 'DEFAULT'],
+      data: LINKED_PATHS.map((path) => ({ scheme: 'https', host, path })),
+    })),
     // Drafts and unsent messages stay on the phone that wrote them.
     allowBackup: false,
     adaptiveIcon: {

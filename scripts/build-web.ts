@@ -9,7 +9,13 @@ import { ROOT, run } from './shell';
 const BUILD = join(ROOT, 'frontend/dist');
 const STAMP = join(BUILD, '.sources');
 const NOT_SOURCE = /^(node_modules|dist|ios|android|testing|\..*|.*\.test\.tsx?)$/;
-const TOOLS = ['package-lock.json', 'scripts/build-web.ts', 'scripts/service-worker.ts'];
+const SOURCE_FOLDERS = ['frontend', 'protocol', 'scripts/welcome'];
+const TOOLS = [
+  'package-lock.json',
+  'scripts/build-web.ts',
+  'scripts/service-worker.ts',
+  'backend/server/web-app.ts',
+];
 const COMPRESSIBLE = /\.(js|css|html|ttf|ico|svg)$/;
 
 function filesIn(folder: string, skipped?: RegExp): string[] {
@@ -22,7 +28,7 @@ function filesIn(folder: string, skipped?: RegExp): string[] {
 }
 
 function hashSources(): string {
-  const sources = ['frontend', 'protocol'].flatMap((name) => filesIn(join(ROOT, name), NOT_SOURCE));
+  const sources = SOURCE_FOLDERS.flatMap((name) => filesIn(join(ROOT, name), NOT_SOURCE));
   const hash = createHash('sha256');
   for (const path of [...sources.sort(), ...TOOLS.map((name) => join(ROOT, name))]) {
     hash.update(path.slice(ROOT.length)).update(readFileSync(path));
@@ -30,12 +36,17 @@ function hashSources(): string {
   return hash.digest('hex');
 }
 
-/** Else the browser would learn of the fonts only once the app's script has run. */
-function preloadFonts(): void {
-  const links = filesIn(BUILD)
+function fontAddresses(): string[] {
+  return filesIn(BUILD)
     .filter((path) => /\.(woff2|ttf)$/.test(path))
-    .map((path) => path.slice(BUILD.length).replaceAll(sep, '/'))
-    .map((href) => `<link rel="preload" as="font" href="${href}" crossorigin />`);
+    .map((path) => path.slice(BUILD.length).replaceAll(sep, '/'));
+}
+
+/** Otherwise the browser would learn of the fonts only once the app's script has run. */
+function preloadFonts(): void {
+  const links = fontAddresses().map(
+    (href) => `<link rel="preload" as="font" href="${href}" crossorigin />`,
+  );
   const page = join(BUILD, 'index.html');
   writeFileSync(page, readFileSync(page, 'utf8').replace('</head>', `${links.join('')}</head>`));
 }
@@ -73,5 +84,7 @@ if (!existsSync(STAMP) || readFileSync(STAMP, 'utf8') !== sources) {
 
   const compressible = filesIn(BUILD).filter((path) => COMPRESSIBLE.test(path));
   await Promise.all(compressible.map(compress));
+  // Last, since the server fills the pages in: they are neither precompressed nor kept offline.
+  await (await import('./welcome/pages')).writePages(BUILD, fontAddresses());
   writeFileSync(STAMP, sources);
 }

@@ -17,7 +17,7 @@ export async function writeServiceWorker(build: string): Promise<void> {
     dontCacheBustURLsMatching: NAMED_BY_CONTENT,
     navigateFallback: '/index.html',
     navigateFallbackAllowlist: [new RegExp(`^(${APP_PATHS.join('|')})(\\?|$)`)],
-    // Else a tab that is never closed would keep every other on the old version.
+    // Otherwise a tab that is never closed would keep every other on the old version.
     skipWaiting: true,
     clientsClaim: true,
     inlineWorkboxRuntime: true,

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
 import type { ColourName } from '../theme/colours';
 import { PINNED_TEXT_SCALE } from '../theme/large-text';
-import { CONTROL_HEIGHT, SPACE } from '../theme/measures';
+import { CONTROL_HEIGHT, FORCED_OUTLINE, SPACE } from '../theme/measures';
 import { themedStyles, useTheme } from '../theme/theme';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
@@ -77,14 +77,15 @@ const useStyles = themedStyles(({ colours }) => ({
     justifyContent: 'center',
     gap: SPACE.s,
     minHeight: CONTROL_HEIGHT,
-    paddingHorizontal: SPACE.gutter,
+    paddingHorizontal: SPACE.gutter - FORCED_OUTLINE.borderWidth,
     paddingVertical: SPACE.s,
     borderRadius: CONTROL_HEIGHT / 2,
+    ...FORCED_OUTLINE,
   },
   label: { flexShrink: 1 },
   brand: { backgroundColor: colours.brand },
   white: { backgroundColor: colours.white },
   black: { backgroundColor: colours.black },
-  outline: { borderWidth: 1, borderColor: colours.hint },
+  outline: { borderColor: colours.hint },
   danger: { backgroundColor: colours.dangerFill },
 }));

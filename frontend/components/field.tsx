@@ -105,7 +105,8 @@ const useStyles = themedStyles(({ colours }) => ({
     textAlignVertical: 'top',
   },
   invalid: { borderColor: colours.danger },
-  focused: { borderColor: colours.accent },
+  // Forced colours give every border one colour, and make this outline visible.
+  focused: { borderColor: colours.accent, outlineWidth: 2, outlineColor: 'transparent' },
   notes: { flexDirection: 'row', gap: SPACE.m },
   note: { flex: 1 },
 }));

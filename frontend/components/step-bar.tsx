@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { SPACE } from '../theme/measures';
+import { FORCED_OUTLINE, SPACE } from '../theme/measures';
 import { themedStyles } from '../theme/theme';
 import { TopBar } from './top-bar';
 
@@ -37,6 +37,12 @@ export function StepBar({ step, count, onBack }: StepBarProps): ReactElement {
 
 const useStyles = themedStyles(({ colours }) => ({
   track: { flexDirection: 'row', gap: SPACE.xs, width: 168 },
-  segment: { flex: 1, height: 6, borderRadius: 3, backgroundColor: colours.line },
-  reached: { backgroundColor: colours.accent },
+  segment: {
+    ...FORCED_OUTLINE,
+    flex: 1,
+    height: 6,
+    borderRadius: 3,
+    backgroundColor: colours.line,
+  },
+  reached: { borderTopWidth: 5, backgroundColor: colours.accent },
 }));

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { FORCED_OUTLINE } from '../theme/measures';
 import { themedStyles } from '../theme/theme';
 import { Row, type RowProps } from './row';
 
@@ -19,7 +20,7 @@ export function Toggle({ value, onChange, ...row }: ToggleProps): ReactElement {
       onPress={() => onChange(!value)}
       right={
         <View style={[styles.track, value && styles.on]}>
-          <View style={styles.thumb} />
+          <View style={[styles.thumb, value && styles.solid]} />
         </View>
       }
     />
@@ -27,7 +28,22 @@ export function Toggle({ value, onChange, ...row }: ToggleProps): ReactElement {
 }
 
 const useStyles = themedStyles(({ colours }) => ({
-  track: { width: 48, padding: 3, borderRadius: 14, backgroundColor: colours.hint },
+  track: {
+    ...FORCED_OUTLINE,
+    width: 48,
+    padding: 2,
+    borderRadius: 14,
+    backgroundColor: colours.hint,
+  },
   on: { alignItems: 'flex-end', backgroundColor: colours.brand },
-  thumb: { width: 22, height: 22, borderRadius: 11, backgroundColor: colours.white },
+  // In forced colours only borders are drawn: a ring when off, and a full disc when on.
+  thumb: {
+    width: 22,
+    height: 22,
+    borderRadius: 11,
+    borderWidth: 2,
+    borderColor: colours.white,
+    backgroundColor: colours.white,
+  },
+  solid: { borderWidth: 11 },
 }));

@@ -3,9 +3,10 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StatusBar } from 'expo-status-bar';
 import { useMemo, useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
+import { tappedOnServedPage } from '../browser/served-page';
 import { useServiceWorker } from '../browser/service-worker';
 import { WarningWindow } from '../components/warning-window';
-import { memberScreensAt, pagesAt } from '../routes/addresses';
+import { memberScreensAt, pagesAt, type Stack as Screens } from '../routes/addresses';
 import { navigationRef } from '../routes/navigation-ref';
 import type { Routes } from '../routes/routes';
 import { UnderageScreen } from '../screens/age-gate/underage-screen';
@@ -17,7 +18,7 @@ import { WelcomeScreen } from '../screens/welcome/welcome-screen';
 import { useAppSelector } from '../store/hooks';
 import { selectStage, type Stage } from '../store/session/stage';
 import { useTheme } from '../theme/theme';
-import { currentAddress, useBrowserHistory } from './browser-history';
+import { currentAddress, hasDestination, useAddress } from './address';
 import { prefetchMemberScreens } from './lazy-screen';
 import { PageTitle } from './page-title';
 import * as screens from './screens';
@@ -68,6 +69,17 @@ const FURTHER_SCREENS: Partial<Record<Stage, ReactElement>> = {
   ),
 };
 
+function openingScreens(stage: Stage): Screens {
+  const address = currentAddress();
+  if (stage === 'signed_out') {
+    const intent = tappedOnServedPage();
+    const above = intent ? [{ name: 'SignIn', params: { intent } }] : pagesAt(address);
+    return [{ name: 'Welcome', params: { waiting: hasDestination() } }, ...above];
+  }
+  const linked = stage === 'complete' ? memberScreensAt(address) : undefined;
+  return linked ?? [{ name: FIRST_SCREENS[stage].props.name }, ...pagesAt(address)];
+}
+
 /** Each stage starts afresh, from the address. */
 export function Navigator(): ReactElement {
   const stage = useAppSelector(selectStage);
@@ -82,12 +94,8 @@ function StageNavigator({ stage }: { stage: Stage }): ReactElement {
     return { ...base, colors: { ...base.colors, background: colours.ground } };
   }, [scheme, colours]);
 
-  const [initialState] = useState(() => {
-    const address = currentAddress();
-    const linked = stage === 'complete' ? memberScreensAt(address) : undefined;
-    return { routes: linked ?? [{ name: FIRST_SCREENS[stage].props.name }, ...pagesAt(address)] };
-  });
-  useBrowserHistory(stage);
+  const [initialState] = useState(() => ({ routes: openingScreens(stage) }));
+  useAddress(stage);
 
   return (
     <NavigationContainer

@@ -12,7 +12,8 @@ export type TabRoutes = {
 };
 
 export type Routes = {
-  Welcome: undefined;
+  /** `waiting`: a link led here, on its way to a screen that needs an account. */
+  Welcome: { waiting: boolean } | undefined;
   SignIn: { intent: 'create' | 'return' };
   SignInCode: { email: string; codeToken: string };
   PasskeyOffer: undefined;

@@ -1,4 +1,5 @@
 import { darkColours, lightColours } from './colours';
+import { WELCOME_SEA } from './sea-colours';
 
 function luminance(hex: string) {
   const [red, green, blue] = [1, 3, 5].map((at) => {
@@ -30,4 +31,8 @@ test.each([
   expect(PAIRS.filter(([ink, ground]) => contrast(colours[ink], colours[ground]) < 4.5)).toEqual(
     [],
   );
+});
+
+test('Welcome’s white text has AA contrast on every wave', () => {
+  expect(WELCOME_SEA.waves.filter((wave) => contrast('#ffffff', wave) < 4.5)).toEqual([]);
 });

@@ -7,3 +7,9 @@ export const COLUMN_WIDTH = 600;
 
 /** The outline that cards and paper share: thin, with a heavier bottom edge. */
 export const CARD_EDGE = { borderRadius: RADIUS, borderWidth: 1, borderBottomWidth: 3 } as const;
+
+/** Forced colours, such as Windows' contrast themes, remove every fill and make this border visible. */
+export const FORCED_OUTLINE = { borderWidth: 1, borderColor: 'transparent' } as const;
+
+/** Shared by the Welcome screen and the server's plain copy of it. */
+export const WELCOME = { width: 400, bottleHeight: 110, numberSize: 22 } as const;

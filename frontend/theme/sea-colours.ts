@@ -29,11 +29,11 @@ export const NIGHT_SEA: SeaColours = {
   island: '#1b2363',
 };
 
-/** Welcome is the brand's own blue, by day and by night. */
+/** Welcome is the brand's own blue, by day and by night. Its white text crosses every wave. */
 export const WELCOME_SEA: SeaColours = {
   ...DAY_SEA,
   sky: ['#0057ff', '#0057ff', '#0057ff'],
-  waves: ['#2f7aff', '#1563fa', '#0650e6', '#0043cc'],
+  waves: ['#1c69ff', '#0f5cf5', '#0650e6', '#0043cc'],
   foam: 'rgba(255, 255, 255, 0.16)',
 };
 

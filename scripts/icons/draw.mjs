@@ -1,13 +1,15 @@
-// Draws the icons and the splash picture from the app's own bottle:
+// Draws the icons, the splash picture and the picture in a link's preview from the app's own bottle:
 //   npx tsx --tsconfig scripts/icons/tsconfig.json scripts/icons/draw.mjs
+import { writeFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { createElement } from 'react';
 import { renderToStaticMarkup } from 'react-dom/server';
 import sharp from 'sharp';
 import { BOTTLE, BottleArt } from '../../frontend/sea/bottle-art';
-import { WELCOME_SEA } from '../../frontend/theme/sea-colours';
+import { DAY_SEA, WELCOME_SEA } from '../../frontend/theme/sea-colours';
 
 const SIDE = 1024;
+const fileOf = (name) => fileURLToPath(new URL(`../../frontend/${name}`, import.meta.url));
 
 function bottle(height) {
   const art = renderToStaticMarkup(createElement(BottleArt, { height }));
@@ -20,7 +22,7 @@ function wave(y, shift, colour) {
   return `<path d="M${-shift} ${y}${crests}V${SIDE}H0Z" fill="${colour}"/>`;
 }
 
-const [far, , , near] = WELCOME_SEA.waves;
+const [far, near] = ['#2f7aff', WELCOME_SEA.waves[3]];
 const sky = `<rect width="${SIDE}" height="${SIDE}" fill="${WELCOME_SEA.sky[0]}"/>`;
 const farWave = wave(600, 60, far);
 const nearWave = wave(790, 330, near);
@@ -51,6 +53,27 @@ for (const [name, { content, size = SIDE, opaque }] of Object.entries(PICTURES))
   const picture = sharp(Buffer.from(svg)).resize(size);
   // The App Store refuses an icon with an alpha channel.
   if (opaque) picture.removeAlpha();
-  const file = new URL(`../../frontend/${name}.png`, import.meta.url);
-  await picture.png({ compressionLevel: 9 }).toFile(fileURLToPath(file));
+  await picture.png({ compressionLevel: 9 }).toFile(fileOf(`${name}.png`));
 }
+
+// It has no words, so one picture serves every language. Messengers may crop it to its middle square.
+const PREVIEW = { width: 1200, height: 630 };
+const swell = (depth, y, shift) =>
+  `<path d="M${-shift} ${y}${'q110 -36 220 0t220 0'.repeat(4)}V${PREVIEW.height}H0Z" fill="${DAY_SEA.waves[depth]}"/>`;
+const dawn = DAY_SEA.sky.map((colour, at) => `<stop offset="${at / 2}" stop-color="${colour}"/>`);
+const preview = `<svg xmlns="http://www.w3.org/2000/svg" width="${PREVIEW.width}" height="${PREVIEW.height}">
+  <linearGradient id="dawn" x2="0" y2="1">${dawn.join('')}</linearGradient>
+  <rect width="${PREVIEW.width}" height="360" fill="url(#dawn)"/>
+  <g fill="${DAY_SEA.light}"><circle cx="900" cy="300" r="150" opacity=".22"/><circle cx="900" cy="300" r="105"/></g>
+  ${swell(0, 320, 40)}${swell(1, 395, 190)}
+  <g transform="translate(${(PREVIEW.width - SIDE) / 2} -195)">${bottle(520)}</g>
+  ${swell(2, 490, 90)}${swell(3, 570, 300)}
+</svg>`;
+await sharp(Buffer.from(preview)).png({ palette: true }).toFile(fileOf('public/icons/preview.png'));
+
+// For the server's copy of Welcome, whose style sheet gives it a size.
+const plainBottle = renderToStaticMarkup(createElement(BottleArt)).replace(
+  / width="\d+" height="\d+"/,
+  '',
+);
+writeFileSync(fileOf('assets/bottle.svg'), plainBottle);

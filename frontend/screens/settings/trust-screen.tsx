@@ -12,7 +12,7 @@ import { TopBar } from '../../components/top-bar';
 import type { ScreenProps } from '../../routes/routes';
 import { failureOf } from '../../store/server';
 import { useTrustQuery } from '../../store/account/settings';
-import { SPACE } from '../../theme/measures';
+import { FORCED_OUTLINE, SPACE } from '../../theme/measures';
 import { themedStyles } from '../../theme/theme';
 import { Section } from './section';
 
@@ -123,7 +123,13 @@ function Points({ delta }: { delta: number }): ReactElement {
 
 const useStyles = themedStyles(({ colours }) => ({
   summary: { gap: SPACE.m, paddingBottom: SPACE.s },
-  track: { height: 10, borderRadius: 5, backgroundColor: colours.field },
-  fill: { flex: 1, borderRadius: 5, backgroundColor: colours.accent },
+  track: { ...FORCED_OUTLINE, height: 12, borderRadius: 6, backgroundColor: colours.field },
+  fill: {
+    ...FORCED_OUTLINE,
+    borderTopWidth: 9,
+    flex: 1,
+    borderRadius: 5,
+    backgroundColor: colours.accent,
+  },
   low: { backgroundColor: colours.danger },
 }));

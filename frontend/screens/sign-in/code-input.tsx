@@ -66,7 +66,13 @@ const useStyles = themedStyles(({ colours }) => ({
     backgroundColor: colours.field,
   },
   invalid: { borderColor: colours.danger },
-  current: { borderColor: colours.accent },
+  // Forced colours give every border one colour, and make this outline visible.
+  current: {
+    borderColor: colours.accent,
+    outlineStyle: 'solid',
+    outlineWidth: 2,
+    outlineColor: 'transparent',
+  },
   // iOS sends no touches to a view that is wholly transparent, and zooms in on a smaller font.
   input: { position: 'absolute', inset: 0, opacity: 0.02, color: 'transparent', fontSize: 16 },
 }));

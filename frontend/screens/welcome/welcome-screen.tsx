@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/button';
 import { LinkButton } from '../../components/link-button';
 import { Screen } from '../../components/screen';
@@ -13,79 +13,79 @@ import type { ScreenProps } from '../../routes/routes';
 import { Sea } from '../../sea/sea';
 import { useAppSelector } from '../../store/hooks';
 import { selectIsLocal } from '../../store/session/me';
-import { useLargeText } from '../../theme/large-text';
-import { SPACE } from '../../theme/measures';
+import { PINNED_TEXT_SCALE } from '../../theme/large-text';
+import { SPACE, TOUCH_TARGET } from '../../theme/measures';
 import { useTheme } from '../../theme/theme';
+import { SampleBottle, Steps } from './pitch';
 import { SamplePicker } from './sample-picker';
 import { useAwaitedCode } from './use-awaited-code';
 
-export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
+/** `scripts/welcome/` draws this screen as plain HTML too. A browser test keeps the two aligned. */
+export function WelcomeScreen({ navigation, route }: ScreenProps<'Welcome'>): ReactElement {
   const { t } = useTranslation('welcome');
   const { colours } = useTheme();
-  const { height } = useWindowDimensions();
-  const large = useLargeText();
   const focused = useIsFocused();
   const isLocal = useAppSelector(selectIsLocal);
   const [picking, setPicking] = useState(false);
   useAwaitedCode(navigation);
 
+  const waiting = route.params?.waiting ?? false;
+  const intents = waiting ? (['return', 'create'] as const) : (['create', 'return'] as const);
+
   return (
     <Screen
-      backdrop={
-        // Large text reaches down over the waves and the bottle.
-        large ? (
-          <View style={[StyleSheet.absoluteFill, { backgroundColor: colours.brand }]} />
-        ) : (
-          <Sea variant="welcome" resting={!focused} />
-        )
-      }
+      backdrop={<Sea variant="welcome" resting={!focused} />}
       header={
         <TopBar>
           <Wordmark color={colours.white} />
         </TopBar>
       }
+      footer={
+        <>
+          {intents.map((intent, index) => (
+            <Button
+              key={intent}
+              variant={index === 0 ? 'white' : 'black'}
+              label={t(intent === 'create' ? 'createAccount' : 'signIn')}
+              onPress={() => navigation.navigate('SignIn', { intent })}
+            />
+          ))}
+          <Text variant="caption" centred colour="white" maxFontSizeMultiplier={PINNED_TEXT_SCALE}>
+            {t('audience')}
+          </Text>
+        </>
+      }
       style={styles.content}
     >
       {focused && <StatusBar style="light" />}
-      <View style={[styles.pitch, { minHeight: height * SKY_SHARE }]}>
+      <View style={styles.heading}>
         <Text role="heading" variant="headline" centred colour="white">
-          {t('headline')}
+          {t(waiting ? 'waiting.headline' : 'headline')}
         </Text>
         <Text centred colour="white">
-          {t('tagline')}
+          {t(waiting ? 'waiting.tagline' : 'tagline')}
         </Text>
       </View>
+      <SampleBottle />
+      <Steps />
       <View>
-        <View style={styles.buttons}>
-          <Button
-            variant="white"
-            label={t('createAccount')}
-            onPress={() => navigation.navigate('SignIn', { intent: 'create' })}
-          />
-          <Button
-            variant="black"
-            label={t('signIn')}
-            onPress={() => navigation.navigate('SignIn', { intent: 'return' })}
-          />
-        </View>
-        {isLocal && (
-          <LinkButton colour="white" label={t('samples.open')} onPress={() => setPicking(true)} />
-        )}
-        <Text variant="caption" centred colour="white" style={styles.audience}>
-          {t('audience')}
+        <Text variant="small" centred colour="white">
+          {t('joining')}
         </Text>
+        {/* Its room is kept, so that nothing moves when the server says which mode it is in. */}
+        <View style={styles.samples}>
+          {isLocal && (
+            <LinkButton colour="white" label={t('samples.open')} onPress={() => setPicking(true)} />
+          )}
+        </View>
       </View>
       {picking && <SamplePicker onClose={() => setPicking(false)} />}
     </Screen>
   );
 }
 
-/** The share of the window between the wordmark and the sea. */
-const SKY_SHARE = 0.28;
-
 const styles = StyleSheet.create({
-  content: { justifyContent: 'space-between' },
-  pitch: { justifyContent: 'center', gap: SPACE.m },
-  buttons: { gap: SPACE.m, marginBottom: SPACE.xs },
-  audience: { marginVertical: SPACE.s },
+  content: { justifyContent: 'space-around', paddingVertical: 0 },
+  heading: { gap: SPACE.s },
+  samples: { minHeight: TOUCH_TARGET },
 });

@@ -16,7 +16,7 @@ interface Entry {
   destination?: string;
 }
 
-/** An entry pushed as a reload begins takes the place of the one before, and so claims a step too many. */
+/** An entry pushed just as a reload begins replaces the previous one, so its depth can be one too high. */
 function entry(): Entry {
   const saved: Entry = { depth: 0, ...history.state };
   const entriesBefore = window.navigation?.currentEntry?.index ?? Infinity;
@@ -32,7 +32,9 @@ let rewinding = false;
 
 export const currentAddress = (): string => address;
 
-/** For a restart after a crash, which mustn't lead back into it. Meanwhile nothing followed Back. */
+export const hasDestination = (): boolean => destination !== undefined;
+
+/** After a crash the app restarts at the Ocean. Back wasn't tracked meanwhile, so the depth is read again. */
 export function forgetAddress(): void {
   address = SCREEN_PATHS.ocean;
   destination = undefined;
@@ -40,7 +42,10 @@ export function forgetAddress(): void {
   rewinding = false;
 }
 
-export function useBrowserHistory(stage: Stage): void {
+/** The browser has it from the start. */
+export async function readLaunchAddress(): Promise<void> {}
+
+export function useAddress(stage: Stage): void {
   useEffect(() => {
     const listening = new AbortController();
     const { signal } = listening;
@@ -49,9 +54,9 @@ export function useBrowserHistory(stage: Stage): void {
 
     const stops = [navigationRef.addListener('state', followSoon), watchBackHandlers(followSoon)];
     addEventListener('popstate', () => followBrowser(stage), { signal });
-    // If nothing has closed by then, as under a window that insists, the entry is put back.
+    // Some windows can't be closed with Back. Their history entry is then put back.
     addEventListener('popstate', () => setTimeout(followSoon), { signal });
-    // Showing the screen isn't yet arriving: a session saved on the device may turn out to be over.
+    // The destination is kept until the member acts, since a saved session may turn out to be over.
     for (const type of stage === 'complete' ? ['pointerdown', 'keydown', 'click'] : []) {
       addEventListener(type, () => (destination = undefined), { signal, capture: true });
     }
