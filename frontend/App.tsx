@@ -20,7 +20,7 @@ import { Navigator } from './navigation/navigator';
 import { CrashScreen } from './screens/crash/crash-screen';
 import { readToken } from './storage/token';
 import { appResumed } from './store/events';
-import { watchResume } from './store/session/resume';
+import { watchResume } from './store/session/connection';
 import { startSessions, type SessionManager } from './store/session/manager';
 import { FONT_FILES } from './theme/fonts';
 import { loadFonts } from './theme/load-fonts';

@@ -4,6 +4,8 @@ import files from '@fastify/static';
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { promisify } from 'node:util';
+import { gzip } from 'node:zlib';
 import { allowInlineScript } from '../http/security-headers';
 import type { Topic } from '../http/topic';
 
@@ -57,12 +59,16 @@ export const webApp: Topic = {
 
         const script = /<script>(.*?)<\/script>/s.exec(page)?.[1];
         if (script) allowInlineScript(reply, script);
-        return reply
+        reply
           .type('text/html; charset=utf-8')
           .header('cache-control', 'no-cache')
           .header('content-language', language)
-          .header('vary', 'Accept-Encoding, Accept-Language')
-          .send(page.replaceAll(ORIGIN_MARK, context.publicUrl()));
+          .header('vary', 'Accept-Encoding, Accept-Language');
+
+        const html = page.replaceAll(ORIGIN_MARK, context.publicUrl());
+        if (!headers['accept-encoding']?.includes('gzip')) return html;
+        reply.header('content-encoding', 'gzip');
+        return promisify(gzip)(html);
       });
     }
 

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { homeScreenSteps, type HomeScreenSteps } from '../browser/home-screen';
@@ -17,9 +17,10 @@ async function stepsToShow(): Promise<HomeScreenSteps | null> {
 
 /**
  * Shows once in each browser. Safari erases a site's session and drafts after seven days without a
- * visit, unless it is installed, and a bottle drifts for longer than that.
+ * visit, unless it is installed, and a bottle drifts for longer than that. `children` show in its
+ * absence.
  */
-export function HomeScreenHint(): ReactElement | null {
+export function HomeScreenHint({ children }: { children?: ReactNode }): ReactNode {
   const { t } = useTranslation('settings');
   const [steps, setSteps] = useState<HomeScreenSteps | null>(null);
 
@@ -30,7 +31,7 @@ export function HomeScreenHint(): ReactElement | null {
     if (steps) deviceStorage.set(SHOWN, true).catch(console.error);
   }, [steps]);
 
-  if (!steps) return null;
+  if (!steps) return children;
   return (
     <Card>
       <Text variant="small" bold style={styles.title}>

@@ -20,6 +20,7 @@
       body {
         position: fixed;
         inset: 0;
+        margin: 0;
         overflow: hidden;
         background: #0057ff;
       }

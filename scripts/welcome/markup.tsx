@@ -100,13 +100,6 @@ export function Welcome({ strings, waiting }: { strings: Strings; waiting: boole
             <h1>{headline}</h1>
             <p>{tagline}</p>
           </div>
-          <figure class="narrow row">
-            <div class="paper stack">
-              <p class="label">{welcome.bottle.label}</p>
-              <p>{welcome.bottle.text}</p>
-            </div>
-            {bottle}
-          </figure>
           <ol class="narrow stack">
             {Object.values(welcome.steps).map((step, index) => (
               <li class="row">
@@ -115,6 +108,13 @@ export function Welcome({ strings, waiting }: { strings: Strings; waiting: boole
               </li>
             ))}
           </ol>
+          <figure class="narrow row">
+            <div class="paper stack">
+              <p class="label">{welcome.bottle.label}</p>
+              <p>{welcome.bottle.text}</p>
+            </div>
+            {bottle}
+          </figure>
           <p class="joining">{welcome.joining}</p>
         </div>
       </main>

@@ -66,8 +66,8 @@ export function WelcomeScreen({ navigation, route }: ScreenProps<'Welcome'>): Re
           {t(waiting ? 'waiting.tagline' : 'tagline')}
         </Text>
       </View>
-      <SampleBottle />
       <Steps />
+      <SampleBottle />
       <View>
         <Text variant="small" centred colour="white">
           {t('joining')}
