@@ -42,8 +42,10 @@ export async function* exportConversations(
 /** SQL for one page of the messages of `conversations c`. */
 function messagesAfter(seq: number, memberId: string): RawBuilder<Message[]> {
   return sql`(
-    select coalesce(json_agg(message), '[]') from (
-      select seq, sender_id = ${memberId} as mine, text, ${iso('created_at')} as "createdAt"
+    select coalesce(json_strip_nulls(json_agg(message)), '[]') from (
+      select seq, sender_id = ${memberId} as mine, text, ${iso('created_at')} as "createdAt",
+        case when sender_id = ${memberId} then help end as help,
+        case when sender_id <> ${memberId} then caution end as caution
       from (
         select *, sum(octet_length(text)) over (order by seq) as bytes from messages
         where conversation_id = c.id and c.message_count > 0

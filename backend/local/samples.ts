@@ -14,7 +14,7 @@ const BOTTLES: Record<Creature, string> = {
     "My grandmother left me her recipe book, and every page says “add enough”. Eleven tarts later I still don't know how much that is. What are you slowly getting better at?",
   Crab: 'Je connais par cœur le bruit de chaque marche de mon immeuble, mais pas le prénom de mon voisin. Alors je commence par plus loin : toi. Quel bruit te dit que tu es chez toi ?',
   Jellyfish:
-    'I swim in the lake all winter. People call it brave, but really I go for the hot chocolate afterwards. What do you put up with just for the bit that comes after?',
+    'Ich schwimme den ganzen Winter im See. Alle finden das mutig, dabei gehe ich nur wegen der heissen Schokolade danach. Was nimmst du in Kauf, nur für den Moment danach?',
   Sardine:
     'Ce matin, une dame a lu mon livre par-dessus mon épaule et m’a demandé d’attendre avant de tourner la page. On a fini le chapitre ensemble. Tu me lirais quoi, toi ?',
 };
@@ -23,19 +23,29 @@ const LISTED = 12;
 
 /** Makes the samples that are missing, and gives each a bottle adrift, outside their quota. */
 export async function stockSamples(tx: Tx): Promise<void> {
+  const stocked = await stockedSamples(tx);
   for (const [firstName, text] of Object.entries(BOTTLES)) {
-    const known = await samples(tx)
-      .select('u.id')
-      .where('p.first_name', '=', firstName)
-      .executeTakeFirst();
-    const id = known?.id ?? (await createLocalMember(tx, { firstName, sample: true })).userId;
+    const id =
+      stocked.get(firstName) ?? (await createLocalMember(tx, { firstName, sample: true })).userId;
 
     await lockMember(tx, id);
     const bottles = await listOwnBottles(tx, id);
-    if (!bottles.some(({ state }) => state === 'drifting')) {
+    if (
+      !bottles.some(({ state, spent }) => state === 'drifting' || (state === 'opened' && !spent))
+    ) {
       await setAdrift(tx, id, { text, clientId: randomUUID() });
     }
   }
+}
+
+/** The ids of the samples above, by name. A namesake from `POST /local/members` is younger. */
+export async function stockedSamples(scope: Scope): Promise<Map<string | null, string>> {
+  const rows = await samples(scope)
+    .select(['u.id', 'p.first_name'])
+    .where('p.first_name', 'in', Object.keys(BOTTLES))
+    .orderBy('u.created_at', 'desc')
+    .execute();
+  return new Map(rows.map(({ id, first_name }) => [first_name, id]));
 }
 
 export async function listSamples(scope: Scope): Promise<{ id: string; firstName: string }[]> {

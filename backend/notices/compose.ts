@@ -1,6 +1,5 @@
 import type { Language } from '@bottle/protocol/languages';
 import { SCREEN_PATHS } from '@bottle/protocol/wire';
-import { sql } from 'kysely';
 import type { ComposedMail, Context } from '../context/context';
 import { transact } from '../context/transaction';
 import type { Mail } from '../platform/mailer';
@@ -82,12 +81,3 @@ function sentencesOf(notices: Outgoing[], language: Language): Set<string> {
     ...notices.flatMap(({ remarks }) => remarks.map((remark) => words[remark])),
   ]);
 }
-
-// Until send-mails.ts has moved to composeNoticeMail.
-export const SUPERSEDED = sql<boolean>`false`;
-export const composeMail = (...parts: [Context, Recipient, unknown[]]): Mail | null =>
-  writeMail(
-    parts[0],
-    parts[1],
-    (parts[2] as Outgoing[]).map((n) => ({ ...n, remarks: [] })),
-  );

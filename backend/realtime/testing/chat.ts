@@ -25,7 +25,7 @@ export async function chatting(app: TestApp, author = {}, finder = {}) {
     await Promise.all([a.settle(), b.settle()]);
   }
 
-  /** The finder writes and the author answers, so many times. Three make the conversation take. */
+  /** The finder writes and the author answers, so many times. After three it is under way. */
   async function exchange(times = 3) {
     for (let time = 0; time < times; time += 1) {
       await b.say(id, 'What do you see from your window?');
