@@ -18,6 +18,9 @@ import { findOnPath } from './shell';
 /** A throwaway PostgreSQL server on loopback, for tests and benchmarks. */
 export interface Cluster {
   url: string;
+  /** Its data folder, and who must own any file that it reads, if not the caller. */
+  folder: string;
+  owner: { uid: number; gid: number } | undefined;
   /** `immediate` is a crash: the server comes back through its write-ahead log. */
   restart(mode?: 'fast' | 'immediate'): Promise<void>;
   /** Stops the server for the length of `meanwhile`. */
@@ -49,7 +52,7 @@ export async function freePort(): Promise<number> {
   return port;
 }
 
-export async function startPostgres(): Promise<Cluster> {
+export async function startPostgres(host = '127.0.0.1'): Promise<Cluster> {
   const programs = findPostgres();
   if (!programs) throw new Error("PostgreSQL isn't installed.");
 
@@ -64,13 +67,15 @@ export async function startPostgres(): Promise<Cluster> {
   };
 
   const port = await freePort();
-  const options = `-p ${port} -h 127.0.0.1 -k ${folder} -c max_connections=300`;
+  const options = `-p ${port} -h ${host} -k ${folder} -c max_connections=300`;
   const serving = ['-w', '-l', join(folder, 'log'), '-o', options];
   await call('initdb', '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--no-locale', '--no-sync');
   await call('pg_ctl', 'start', ...serving);
 
   return {
-    url: `postgres://postgres@127.0.0.1:${port}/postgres`,
+    url: `postgres://postgres@${host}:${port}/postgres`,
+    folder,
+    owner,
     restart: (mode = 'fast') => call('pg_ctl', 'restart', '-m', mode, ...serving),
     async suspend(meanwhile) {
       await call('pg_ctl', 'stop', '-m', 'fast');

@@ -22,10 +22,14 @@ const OUTDATED_STATEMENT = '0A000';
  */
 const CANNOT_SERVE = /^(57P|53|25006)/;
 
+/** PostgreSQL gave up on a lock or on a statement, at its time limit. The connection is sound. */
+const TIMED_OUT = ['55P03', '57014'];
+
+/** The driver's words for a query that PostgreSQL never answered. It has no code for them. */
+const NO_ANSWER = 'Query read timeout';
+
 export interface Pool {
   connect(): Promise<pg.PoolClient>;
-  /** Sees every query while it is unanswered. */
-  watch?<Result>(client: pg.PoolClient, answer: Promise<Result>): Promise<Result>;
   end(): Promise<void>;
 }
 
@@ -57,11 +61,15 @@ export function preparingDialect(pool: Pool): Dialect {
     }
 
     function query(text: string, values: unknown[]): Promise<unknown> {
-      const answer = run(text, values);
-      return (pool.watch?.(client, answer) ?? answer).catch((error: pg.DatabaseError) => {
+      return run(text, values).catch((error: pg.DatabaseError) => {
         isOutdated ||= error.code === OUTDATED_STATEMENT;
         if (CANNOT_SERVE.test(error.code ?? '')) noteCut();
-        throw isCut ? new DatabaseOutage(error) : error;
+        if (error.message === NO_ANSWER) {
+          // Or the rollback would wait as long again.
+          client.connection.stream.destroy();
+          noteCut();
+        }
+        throw isCut || TIMED_OUT.includes(error.code ?? '') ? new DatabaseOutage(error) : error;
       });
     }
 

@@ -10,6 +10,8 @@ export interface Listener {
 /** What differs between the embedded database and PostgreSQL. The SQL doesn't. */
 export interface Engine {
   dialect: Dialect;
+  /** Connections of its own without time limits, where `dialect` has such limits. */
+  migrationDialect?: Dialect;
   listen(channel: string, listener: Listener): Promise<void>;
   /** Releases what Kysely's own `destroy` doesn't. */
   close(): Promise<void>;

@@ -32,8 +32,14 @@ export async function openDatabase(settings: Settings, log: Logger): Promise<Ope
   }
 
   try {
-    await migrate(db);
+    const isNew = await checkDatabase(db, settings.mode);
+    await migrateWithoutLimits(db, engine);
     const localSecret = await stamp(db, settings.mode);
+    if (isNew && settings.mode === 'production') {
+      log.warn(
+        'Created a new, empty database. If you expected members, check DATABASE_URL or DATA_DIR.',
+      );
+    }
     const secret = settings.secretKey ?? localSecret;
     if (secret === null) throw new StartupError('SECRET_KEY is missing.');
     return { db, engine, secret, close };
@@ -41,6 +47,31 @@ export async function openDatabase(settings: Settings, log: Logger): Promise<Ope
     await close();
     throw explain(error);
   }
+}
+
+/** Refuses a database that can't be used, before any migration changes it. True if it is new. */
+async function checkDatabase(db: Database, mode: Mode): Promise<boolean> {
+  const { encoding, isNew } = await db
+    .selectNoFrom([
+      sql<string>`current_setting('server_encoding')`.as('encoding'),
+      sql<boolean>`to_regclass('installation') is null`.as('isNew'),
+    ])
+    .executeTakeFirstOrThrow();
+  if (encoding !== 'UTF8') {
+    throw new StartupError(
+      `This database's encoding is ${encoding}, which can't hold all that members write. ` +
+        'Use one made with: createdb --encoding=UTF8 --template=template0',
+    );
+  }
+  if (!isNew)
+    checkMode(await db.selectFrom('installation').select('mode').executeTakeFirst(), mode);
+  return isNew;
+}
+
+async function migrateWithoutLimits(db: Database, { migrationDialect }: Engine): Promise<void> {
+  if (!migrationDialect) return migrate(db);
+  const unlimited = new Kysely<Tables>({ dialect: migrationDialect });
+  await migrate(unlimited).finally(() => unlimited.destroy());
 }
 
 function explain(error: unknown): unknown {
@@ -54,7 +85,6 @@ function explain(error: unknown): unknown {
   return new StartupError(`Can't set up the database: ${message}.${advice}`);
 }
 
-/** Local mode hands out sessions and Premium to anyone, so its data must never mix with real data. */
 async function stamp(db: Database, mode: Mode): Promise<string | null> {
   await db
     .insertInto('installation')
@@ -63,13 +93,18 @@ async function stamp(db: Database, mode: Mode): Promise<string | null> {
     .execute();
 
   const stamped = await db.selectFrom('installation').selectAll().executeTakeFirstOrThrow();
-  if (stamped.mode !== mode) {
+  checkMode(stamped, mode);
+  return stamped.local_secret;
+}
+
+/** Local mode hands out sessions and Premium to anyone, so its data must never mix with real data. */
+function checkMode(stamped: { mode: Mode } | undefined, mode: Mode): void {
+  if (stamped && stamped.mode !== mode) {
     throw new StartupError(
       `This database was created in ${stamped.mode} mode, and ${mode} mode refuses it. ` +
         'Set DATA_DIR or DATABASE_URL to another one.',
     );
   }
-  return stamped.local_secret;
 }
 
 /**
@@ -78,13 +113,13 @@ async function stamp(db: Database, mode: Mode): Promise<string | null> {
  */
 export async function tidyEmbedded(db: Database): Promise<void> {
   await sql`select pg_stat_force_next_flush()`.execute(db);
-  const { rows: worn } = await sql<{ schemaname: string; relname: string }>`
+  const { rows: changed } = await sql<{ schemaname: string; relname: string }>`
     select schemaname, stats.relname from pg_stat_all_tables stats join pg_class on oid = relid
     where relkind = 'r'
       and (n_mod_since_analyze > 50 + n_live_tup / 10 or age(relfrozenxid) > 200000000)`.execute(
     db,
   );
-  for (const { schemaname, relname } of worn) {
+  for (const { schemaname, relname } of changed) {
     await sql`vacuum analyze ${sql.id(schemaname, relname)}`.execute(db);
   }
   await sql`checkpoint`.execute(db);

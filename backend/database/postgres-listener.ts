@@ -2,7 +2,7 @@ import { setTimeout } from 'node:timers/promises';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import type { Listener } from './engine';
-import { cut, type WatchedPool } from './postgres-pool';
+import { cut, type PostgresPool } from './postgres-pool';
 
 const HEARTBEAT_MS = 1000;
 const ANSWER_MS = 3000;
@@ -12,7 +12,7 @@ interface Listening {
   config: pg.ClientConfig;
   channel: string;
   listener: Listener;
-  pool: WatchedPool;
+  pool: PostgresPool;
   log: Logger;
   signal: AbortSignal;
   onFirstAttempt(): void;
@@ -21,8 +21,8 @@ interface Listening {
 class NoAnswer extends Error {}
 
 /**
- * Keeps one connection listening until `signal`, and replaces it whatever goes wrong with it. Its
- * heartbeat also watches over the pool.
+ * Keeps one connection listening until `signal`, and replaces it whatever goes wrong with it. It is
+ * also the first to notice that PostgreSQL has gone silent, and then fails the pool's callers.
  */
 export async function keepListening(listening: Listening): Promise<void> {
   const { config, listener, log, signal } = listening;
@@ -52,11 +52,11 @@ async function listenOn(client: pg.Client, listening: Listening): Promise<void> 
   listener.onRestored();
   listening.onFirstAttempt();
 
-  while (await pause(HEARTBEAT_MS, signal)) await inTime(pool.failStuckQueries(client));
+  while (await pause(HEARTBEAT_MS, signal)) await inTime(client.query('select 1'));
 }
 
 /** One silent connection says little. A new one that is met with silence too is an outage. */
-async function connect(client: pg.Client, pool: WatchedPool): Promise<void> {
+async function connect(client: pg.Client, pool: PostgresPool): Promise<void> {
   try {
     await inTime(client.connect());
     pool.resume();

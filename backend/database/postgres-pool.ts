@@ -2,27 +2,50 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 import type { Pool } from './dialect';
 
-/** Heartbeats in a row at which PostgreSQL wasn't working on a query that it hasn't answered. */
-const BEATS_UNTIL_STUCK = 4;
+/** In milliseconds, where 0 is no limit. PostgreSQL enforces them. */
+export interface TimeLimits {
+  statement_timeout: number;
+  lock_timeout: number;
+  idle_in_transaction_session_timeout: number;
+}
 
-/**
- * A pool whose callers don't wait for a database that has stopped answering. There is no limit on
- * a query's time, so a migration or a bulk load lasts as long as PostgreSQL is working on it.
- */
-export class WatchedPool implements Pool {
+/** Set on each connection, whatever the server's own configuration says. */
+const SESSION = {
+  // The driver can read no other style of date.
+  DateStyle: 'ISO',
+  // The locking rules count on each statement seeing what has been committed.
+  default_transaction_isolation: 'read committed',
+  // Compiling a query takes some 200 ms, far more than it saves on any of ours.
+  jit: 'off',
+};
+
+/** A connection that is still silent this long after PostgreSQL's own limit is dead. */
+const MARGIN_MS = 2000;
+
+/** A pool whose callers don't wait long for a query, a lock, or a database that has gone silent. */
+export class PostgresPool implements Pool {
   private readonly pool: pg.Pool;
-  private readonly processIds = new WeakMap<pg.ClientBase, number | undefined>();
-  private readonly queries = new Set<{ client: pg.ClientBase; idleBeats: number }>();
+  private readonly inUse = new Set<pg.ClientBase>();
   private readonly waiting = new Set<(error: Error) => void>();
   private outage: Error | null = null;
 
-  constructor(config: pg.ClientConfig, log: Logger) {
-    this.pool = new pg.Pool({ ...config, onConnect: (client) => this.prepare(client) });
+  constructor(config: pg.ClientConfig, limits: TimeLimits, log: Logger) {
+    this.pool = new pg.Pool({
+      ...config,
+      query_timeout: limits.statement_timeout && limits.statement_timeout + MARGIN_MS,
+      // Not as start-up parameters, which a pooler refuses.
+      onConnect: (client) =>
+        client.query('select set_config(key, value, false) from json_each_text($1)', [
+          { ...SESSION, ...limits },
+        ]),
+    });
     // A connection that breaks emits `error`, which would end the process if nobody listened.
     this.pool.on('connect', (client) =>
       client.on('error', (err) => log.warn({ err }, 'database connection lost')),
     );
     this.pool.on('error', () => {});
+    this.pool.on('acquire', (client) => this.inUse.add(client));
+    this.pool.on('release', (_error, client) => this.inUse.delete(client));
   }
 
   connect(): Promise<pg.PoolClient> {
@@ -37,33 +60,12 @@ export class WatchedPool implements Pool {
     });
   }
 
-  watch<Result>(client: pg.ClientBase, answer: Promise<Result>): Promise<Result> {
-    const query = { client, idleBeats: 0 };
-    this.queries.add(query);
-    return answer.finally(() => this.queries.delete(query));
-  }
-
-  /** Asks over another connection which queries are being worked on, and fails those that aren't. */
-  async failStuckQueries(witness: pg.Client): Promise<void> {
-    const queries = [...this.queries];
-    const { rows } = await witness.query<{ pid: number }>(
-      `select pid from unnest($1::int[]) as asked, pg_stat_get_activity(asked)
-       where state not like 'idle%'`,
-      [queries.flatMap(({ client }) => this.processIds.get(client) ?? [])],
-    );
-    for (const query of queries.filter((unanswered) => this.queries.has(unanswered))) {
-      const isWorkedOn = rows.some(({ pid }) => pid === this.processIds.get(query.client));
-      query.idleBeats = isWorkedOn ? 0 : query.idleBeats + 1;
-      if (query.idleBeats >= BEATS_UNTIL_STUCK) cut(query.client, new Error('a query got lost'));
-    }
-  }
-
   /** Fails every caller, waiting or to come, until `resume`. */
   suspend(outage: Error): void {
     this.outage = outage;
     for (const reject of this.waiting) reject(outage);
     this.waiting.clear();
-    for (const { client } of this.queries) cut(client, outage);
+    for (const client of this.inUse) cut(client, outage);
   }
 
   resume(): void {
@@ -72,13 +74,6 @@ export class WatchedPool implements Pool {
 
   end(): Promise<void> {
     return this.pool.end();
-  }
-
-  private async prepare(client: pg.ClientBase): Promise<void> {
-    // Compiling a query takes some 200 ms, far more than it saves on any of ours.
-    const setUp = `select set_config('jit', 'off', false), pg_backend_pid() as pid`;
-    const { rows } = await this.watch(client, client.query<{ pid: number }>(setUp));
-    this.processIds.set(client, rows[0]?.pid);
   }
 }
 

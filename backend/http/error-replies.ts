@@ -17,7 +17,7 @@ export function sendError(error: Error, request: FastifyRequest, reply: FastifyR
 
 function asRefusal(error: FastifyError): Refusal {
   if (error instanceof DatabaseOutage) {
-    return new TryLater('unavailable', "The database can't be reached. Try again.", 1);
+    return new TryLater('unavailable', 'The database is busy or out of reach. Try again.', 1);
   }
   const { statusCode = 500, validation, validationContext } = error;
   if (validationContext === 'params' || statusCode === 404 || statusCode === 414) return notFound();

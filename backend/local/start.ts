@@ -1,9 +1,10 @@
 import type { DestinationStream } from 'pino';
 import { transact } from '../context/transaction';
 import type { Topic } from '../http/topic';
+import { StartupError } from '../platform/errors';
 import { createLog } from '../platform/log';
 import { smtpMailer } from '../platform/mailer';
-import { readSettings, type Environment } from '../platform/settings';
+import { looksLikeProduction, readSettings, type Environment } from '../platform/settings';
 import { startServer, type Server } from '../server/start';
 import { webApp } from '../server/web-app';
 import { statusRoute } from '../status/route';
@@ -64,6 +65,11 @@ export async function startStandIn(
 
 /** Local mode: the stand-in with the web app, a database in `.data/` and sample members. */
 export async function startLocal(environment: Environment): Promise<LocalServer> {
+  if (looksLikeProduction(environment)) {
+    throw new StartupError(
+      'These settings are for production, which is "bottle serve". "bottle" alone is local mode: unset SECRET_KEY to run that.',
+    );
+  }
   const server = await startStandIn(
     { ...environment, DATA_DIR: environment.DATA_DIR?.trim() || '.data' },
     { extraTopics: [webApp] },

@@ -7,12 +7,13 @@ import { OUTAGE_HOURS } from '../uptime/outages';
 /** By Nodemailer's codes. Its message is never stored, since it may hold an address. */
 const CAUSES: Record<string, string> = {
   ABORT_ERR: "didn't answer in time",
+  CERTIFICATE: "has a certificate that can't be verified",
   EAUTH: 'refused the user or password',
   EDNS: "has a name that can't be found",
   ECONNECTION: 'closed the connection',
   ESOCKET: "couldn't be reached",
   ETIMEDOUT: "didn't answer in time",
-  ETLS: 'failed to set up TLS',
+  ETLS: 'failed to set up TLS, which SMTP_URL needs unless it has ?requireTLS=false',
 };
 
 type Recorder = Pick<Context, 'db' | 'clock' | 'log'>;
@@ -40,9 +41,11 @@ async function recordFailure(
   error: SmtpError,
   isRetry: boolean,
 ): Promise<void> {
-  const { code = '', responseCode } = error;
+  const { code = '', message = '', responseCode } = error;
   const isBadAddress = isAddressRefused(error);
-  const what = CAUSES[code] ?? (isBadAddress ? 'refused an address' : "didn't take a mail");
+  const what =
+    CAUSES[/certificate/.test(message) ? 'CERTIFICATE' : code] ??
+    (isBadAddress ? 'refused an address' : "didn't take a mail");
   const cause = `the mail server ${what}${responseCode ? ` (${responseCode})` : ''}`;
   const now = clock.now();
   // One mail that fails again and again, while others go out, begins no outage.

@@ -1,6 +1,7 @@
 import { setTimeout } from 'node:timers/promises';
 import { createTransport } from 'nodemailer';
 import type { Settings } from './settings';
+import { isThisMachine } from './this-machine';
 
 export interface Mail {
   to: string;
@@ -17,6 +18,7 @@ export interface Mailer {
 
 /** What Nodemailer adds to an error. */
 export interface SmtpError {
+  message?: string;
   code?: string;
   command?: string;
   response?: string;
@@ -33,7 +35,7 @@ const OPTIONS = {
   socketTimeout: 45_000,
 } as const;
 
-/** For one mail, its wait for a free connection included. */
+/** The longest that one mail may take, including its wait for a free connection. */
 const DEADLINE_MS = 90_000;
 
 /** A server that allows fewer connections than the pool opens turns the others away with this. */
@@ -41,8 +43,16 @@ const BUSY = { code: 421, tries: 10, pauseMs: 500 };
 
 export function smtpMailer({ smtpUrl, contactEmail }: Settings): Mailer {
   const transport = createTransport(
-    { ...OPTIONS, url: smtpUrl ?? undefined },
-    { from: { name: 'Bottle', address: contactEmail ?? 'bottle@localhost' } },
+    {
+      ...OPTIONS,
+      url: smtpUrl ?? undefined,
+      ...(smtpUrl && needsTls(smtpUrl) && { requireTLS: true }),
+    },
+    {
+      from: { name: 'Bottle', address: contactEmail ?? 'bottle@localhost' },
+      // Keeps out-of-office replies, which bear real names, out of the contact inbox (RFC 3834).
+      headers: { 'Auto-Submitted': 'auto-generated' },
+    },
   );
   return {
     async send({ to, ...mail }) {
@@ -61,16 +71,34 @@ export function smtpMailer({ smtpUrl, contactEmail }: Settings): Mailer {
   };
 }
 
-const NO_SUCH_MAILBOX = [501, 550, 551, 553, 556];
-/** The same codes turn down a sender who may not relay, which is for the operator to mend. */
-const SENDER_REFUSED = /^\d+[ -](5\.7\.|relay)/i;
+/** Mail to another host is encrypted, unless the URL says in so many words that it needn't be. */
+function needsTls(smtpUrl: string): boolean {
+  const { hostname, searchParams } = new URL(smtpUrl);
+  const isTurnedOff =
+    searchParams.get('requireTLS') === 'false' || searchParams.get('ignoreTLS') === 'true';
+  return !isThisMachine(hostname) && !isTurnedOff;
+}
 
-/** The mail server says that this address takes no mail, so that trying again is no use. */
+/** RFC 3463's codes for a bad destination, and the words of servers that use no such codes. */
+const NO_SUCH_RECIPIENT = [
+  /^(556|5\d\d[ -]5\.1\.(1|2|3|6|10))\b/,
+  /\b(no such|unknown|invalid|unrouteable) (user|mailbox|recipient|address)/i,
+  /\b(user|mailbox|recipient|address|account) (unknown|not found|does not exist|doesn't exist)/i,
+];
+/** Many servers check the sender only at RCPT, and then use the same codes and words. */
+const ABOUT_SENDER = /^\d+[ -]5\.(7\.|1\.[78]\b)|sender|\bauth|relay(ing| access)? (denied|not)/i;
+
+/**
+ * The mail server clearly says that this address doesn't exist, so that trying again is no use.
+ * Any other refusal is for the operator to mend.
+ */
 export function isAddressRefused(error: unknown): boolean {
   const { command, response = '', responseCode = 0 } = error as SmtpError;
+  const words = response.replace(/\S+@\S+ ?/g, '');
   return (
     command === 'RCPT TO' &&
-    NO_SUCH_MAILBOX.includes(responseCode) &&
-    !SENDER_REFUSED.test(response)
+    responseCode >= 500 &&
+    NO_SUCH_RECIPIENT.some((pattern) => pattern.test(words)) &&
+    !ABOUT_SENDER.test(words)
   );
 }

@@ -1,8 +1,10 @@
 import type { ServerConfig } from '@bottle/protocol/me';
+import { existsSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { z } from 'zod';
 import { countryCode, countryNames } from './country-code';
 import { StartupError } from './errors';
+import { isThisMachine } from './this-machine';
 
 export type Mode = 'local' | 'production';
 export type Environment = Record<string, string | undefined>;
@@ -17,7 +19,7 @@ export interface Settings {
   smtpUrl: string | null;
   publicUrl: string | null;
   secretKey: string | null;
-  /** What the refusal of a new key gave as the way to go on with it. */
+  /** The value that the server printed when it refused a new key. It approves that one key. */
   replaceLostKey: string | null;
   /** The day, as `YYYY-MM-DD`, on which a jump of the clock is accepted as real. */
   confirmDate: string | null;
@@ -108,9 +110,7 @@ export function readSettings(mode: Mode, environment: Environment): Settings {
   );
   const parsed = variables.safeParse(given);
   const problems = [
-    ...(mode === 'production' ? missingInProduction(given) : []).map(
-      (name) => `${name} is missing`,
-    ),
+    ...(mode === 'production' ? problemsInProduction(given) : []),
     ...(parsed.error?.issues ?? []).map(({ path, message }) => `${String(path[0])} ${message}`),
   ];
   if (!parsed.success || problems.length > 0) {
@@ -147,10 +147,31 @@ export function readSettings(mode: Mode, environment: Environment): Settings {
   };
 }
 
-function missingInProduction(given: Environment): string[] {
-  const missing = NEEDED_IN_PRODUCTION.filter((name) => !given[name]);
+function problemsInProduction(given: Environment): string[] {
+  const { DATABASE_URL, DATA_DIR, PUBLIC_URL = '' } = given;
+  const problems = NEEDED_IN_PRODUCTION.filter((name) => !given[name]).map(
+    (name) => `${name} is missing`,
+  );
   // Real members' data never goes to a folder that nobody chose.
-  return given.DATABASE_URL || given.DATA_DIR
-    ? missing
-    : ['DATABASE_URL (or DATA_DIR, for the embedded database)', ...missing];
+  if (!DATABASE_URL && !DATA_DIR) {
+    problems.unshift('DATABASE_URL (or DATA_DIR, for the embedded database) is missing');
+  }
+  // A typo, or a disk that isn't mounted, would otherwise start an empty service.
+  if (!DATABASE_URL && DATA_DIR && !existsSync(DATA_DIR)) {
+    problems.push(`DATA_DIR ${resolve(DATA_DIR)} doesn't exist (create it for a new database)`);
+  }
+  const address = URL.canParse(PUBLIC_URL) ? new URL(PUBLIC_URL) : null;
+  if (address?.protocol === 'http:' && !isThisMachine(address.hostname)) {
+    problems.push(
+      'PUBLIC_URL must start with https://, or tokens and messages travel in the clear',
+    );
+  }
+  return problems;
+}
+
+/** Whether these settings were meant for `bottle serve`, even if one or two are still missing. */
+export function looksLikeProduction(environment: Environment): boolean {
+  const { SECRET_KEY, PUBLIC_URL = '' } = environment;
+  const hasAll = NEEDED_IN_PRODUCTION.every((name) => environment[name]?.trim());
+  return hasAll || (Boolean(SECRET_KEY?.trim()) && /^\s*https:/i.test(PUBLIC_URL));
 }

@@ -48,6 +48,13 @@ export function createHttp(context: Context, topics: Topic[]): Api {
     reply.header(SERVER_TIME_HEADER, context.clock.now().toISOString());
     done();
   });
+  app.addHook('onRequest', ({ headers, ip, ips = [] }, _reply, done) => {
+    // `ips` lists the caller and each proxy that was believed.
+    if (headers['x-forwarded-for'] && ips.length < 2) {
+      context.warnings.untrustedProxy = { address: ip, at: context.clock.now() };
+    }
+    done();
+  });
   // The route's pattern, never its URL: paths and queries hold ids and addresses.
   app.addHook('onResponse', ({ log, method, routeOptions }, reply, done) => {
     const ms = Math.round(reply.elapsedTime);

@@ -1,4 +1,4 @@
-import { MESSAGES_TO_TAKE } from '@bottle/protocol/limits';
+import { UNDER_WAY_MESSAGES } from '@bottle/protocol/limits';
 import { sql, type RawBuilder } from 'kysely';
 import type { Scope } from '../context/transaction';
 import type { Database } from '../database/tables';
@@ -11,7 +11,8 @@ export interface Totals {
   findable: number;
   watchers: number;
   bottles: number;
-  taken: number;
+  underWay: number;
+  revealed: number;
 }
 
 export interface Waiting {
@@ -28,6 +29,10 @@ const recent = new WeakMap<Database, { totals: Totals; at: Date }>();
 const count = (rows: RawBuilder<unknown>): RawBuilder<number> =>
   sql`(select count(*) from ${rows})`;
 
+/** A bottle that drifted again has had several conversations, and counts once. */
+const bottlesWith = (conversation: RawBuilder<unknown>): RawBuilder<number> =>
+  sql`(select count(distinct bottle_id) from conversations where ${conversation})`;
+
 export async function countTotals({ db, now }: Scope): Promise<Totals> {
   const last = recent.get(db);
   if (last && last.at <= now && now < minutesAfter(last.at, 1)) return last.totals;
@@ -41,8 +46,10 @@ export async function countTotals({ db, now }: Scope): Promise<Totals> {
         and (b.held_until is null or b.held_until <= ${now})`).as('findable'),
       count(sql`watches where active`).as('watchers'),
       count(sql`bottles`).as('bottles'),
-      count(sql`conversations
-        where bottle_id is not null and least(sent_a, sent_b) >= ${MESSAGES_TO_TAKE}`).as('taken'),
+      bottlesWith(
+        sql`revealed_at is not null or least(sent_a, sent_b) >= ${UNDER_WAY_MESSAGES}`,
+      ).as('underWay'),
+      bottlesWith(sql`revealed_at is not null`).as('revealed'),
     ])
     .executeTakeFirstOrThrow();
   if (totals.accounts + totals.bottles >= MANY_ROWS) recent.set(db, { totals, at: now });

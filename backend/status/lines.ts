@@ -1,9 +1,8 @@
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import type { Scope } from '../context/transaction';
-import type { Bus } from '../database/bus';
 import type { Row } from '../database/tables';
 import { hoursAfter } from '../platform/calendar';
-import { countTotals, countWaiting, type Totals, type Waiting } from './counts';
+import { countTotals, countWaiting, type Waiting } from './counts';
 
 export interface StatusLine {
   label: string;
@@ -25,25 +24,20 @@ export async function statusLines(scope: Scope): Promise<StatusLine[]> {
     line('Unfinished sign-ups', totals.accounts - totals.members),
     line('Findable bottles', totals.findable),
     line('Watchers', totals.watchers),
-    line('Bottles whose conversation took', shareTaken(totals)),
+    line('Bottles whose conversation took', share(totals.underWay, totals.bottles)),
+    line('Bottles that led to a reveal', share(totals.revealed, totals.bottles)),
     ...caseLines(waiting, scope.now),
     line('Waiting mail', waiting.mail),
     mailFailureLine(mailFailure, scope.now),
   ];
 }
 
-export function chatLine(bus: Bus): StatusLine {
-  return bus.isListening()
-    ? line('Chat', 'working')
-    : line('Chat', "down, since this node can't hear the database's events", true);
-}
-
-function line(label: string, value: string | number, needsOperator = false): StatusLine {
+export function line(label: string, value: string | number, needsOperator = false): StatusLine {
   return { label, value: String(value), needsOperator };
 }
 
-function shareTaken({ taken, bottles }: Totals): string {
-  return `${bottles && Math.round((100 * taken) / bottles)}% (${taken} of ${bottles})`;
+function share(part: number, whole: number): string {
+  return `${whole && Math.round((100 * part) / whole)}% (${part} of ${whole})`;
 }
 
 function caseLines({ cases, minors, oldestCaseAt }: Waiting, now: Date): StatusLine[] {

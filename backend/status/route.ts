@@ -6,7 +6,8 @@ import { bearerToken } from '../members/access';
 import { notFound } from '../platform/errors';
 import { hashToken } from '../platform/secrets';
 import { STATUS_PATH, statusToken } from './command';
-import { chatLine, statusLines } from './lines';
+import { statusLines } from './lines';
+import { setupLines } from './setup';
 
 /**
  * Where `bottle status` asks. It answers whoever knows `SECRET_KEY`, and those whom `isTrusted`
@@ -20,7 +21,7 @@ export const statusRoute = (isTrusted?: (request: FastifyRequest) => boolean): T
       const given = hashToken(bearerToken(request.headers.authorization) ?? '');
       if (!timingSafeEqual(given, expected) && !isTrusted?.(request)) throw notFound();
       reply.header('cache-control', 'no-store');
-      return [...(await statusLines(reading(context))), chatLine(context.bus)];
+      return [...(await statusLines(reading(context))), ...(await setupLines(context))];
     });
   },
 });
