@@ -1,8 +1,10 @@
-import { cpSync } from 'node:fs';
-import { expect, test } from 'vitest';
+import { cpSync, readdirSync } from 'node:fs';
+import { expect, onTestFinished, test } from 'vitest';
+import { startLocal } from './local/start';
+import { production, refusalOf, standIn } from './server/testing/in-process';
 import { httpClient, newMember } from './testing/client';
 import { scratchFolder } from './testing/folder';
-import { PRODUCTION } from './testing/process';
+import { BOTTLE, launch, PRODUCTION } from './testing/process';
 import { refusal, running } from './testing/process-in-test';
 
 test(
@@ -20,7 +22,7 @@ test(
     server = await running('', { DATA_DIR: folder, PORT: port });
     expect(await server.stop('SIGTERM')).toBe(0);
     cpSync(folder, backup, { recursive: true });
-    await running('', { DATA_DIR: backup, PORT: port });
+    onTestFinished((await startLocal({ DATA_DIR: backup, PORT: port })).close);
 
     expect(await member.bottles()).toMatchObject([{ id, state: 'drifting' }]);
     expect(await member.me()).toMatchObject({
@@ -36,20 +38,36 @@ test(
   { timeout: 180_000 },
   async () => {
     const folder = scratchFolder();
-    const server = await running('stand-in', { DATA_DIR: folder });
+    const server = await standIn({ DATA_DIR: folder });
+    const { port } = new URL(server.url);
 
-    expect(await refusal('stand-in', { PORT: server.port })).toContain(
-      `Port ${server.port} is in use`,
+    expect(await refusalOf(standIn({ PORT: port }))).toContain(
+      `Port ${port} is in use`,
     );
-    expect(await refusal('', { DATA_DIR: folder })).toContain('locked by another Bottle server');
+    expect(await refusalOf(startLocal({ DATA_DIR: folder }))).toContain('locked by another Bottle server');
     expect((await httpClient(server.url).get('/local/samples')).body).toEqual({ samples: [] });
 
-    await server.stop();
-    expect(await refusal('serve', { ...PRODUCTION, DATA_DIR: folder })).toContain(
+    await server.close();
+    expect(await refusalOf(production({ DATA_DIR: folder }))).toContain(
       'created in local mode',
     );
   },
 );
+
+test.each([
+  ['all', PRODUCTION],
+  ['most', { ...PRODUCTION, CONTACT_EMAIL: undefined }],
+])("bottle alone, with %s of production's settings, names bottle serve and stamps nothing", async (_, settings) => {
+  const DATA_DIR = scratchFolder();
+  expect(await refusalOf(startLocal({ ...settings, DATA_DIR }))).toContain('bottle serve');
+  expect(readdirSync(DATA_DIR)).toEqual([]);
+});
+
+test('bottle --help says to keep the key apart from the backups', async () => {
+  const help = launch([BOTTLE, '--help']);
+  expect(await help.exitCode).toBe(0);
+  expect(help.output()).toMatch(/SECRET_KEY.*apart from the backups/);
+});
 
 test.each([
   ['serve', {}, 'SECRET_KEY is missing'],

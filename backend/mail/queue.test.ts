@@ -9,10 +9,10 @@ import { queueMail } from './queue';
 import { startSmtp } from './testing/smtp';
 
 const smtp = await startSmtp();
-const SMTP_URL = `${smtp.url}?greetingTimeout=2000&socketTimeout=2000`;
+const SMTP_URL = `${smtp.url}?greetingTimeout=1000&socketTimeout=1000`;
 const greeting = (to = 'lea@example.ch') => ({ to, subject: 'Hello', text: 'From the sea' });
 
-beforeEach(() => void Object.assign(smtp, { mood: 'accepts', offers: 0, received: [] }));
+beforeEach(smtp.reset);
 afterAll(smtp.close);
 
 onBothDatabases(
@@ -91,7 +91,7 @@ onBothDatabases(
         await app.server.idle();
       }
 
-      expect(smtp.received.map(({ source }) => source.match(/^Subject: (.*)/m)[1])).toEqual(
+      expect(smtp.subjectsTo('lea@example.ch')).toEqual(
         subjects,
       );
     });

@@ -6,7 +6,7 @@ import { chatting } from '../realtime/testing/chat';
 import { onBothDatabases } from '../testing/harness';
 
 const smtp = await startSmtp();
-beforeEach(() => void Object.assign(smtp, { mood: 'accepts', received: [] }));
+beforeEach(smtp.reset);
 afterAll(smtp.close);
 
 onBothDatabases(

@@ -27,6 +27,9 @@ test.each([
   ['HOSTING_COUNTRY', 'Atlantis'],
   ['HOSTING_COUNTRY', 'QQ'],
   ['TRUSTED_PROXIES', 'everyone'],
+  ['PREMIUM_FOR_ALL_UNTIL', '31.03.2027'],
+  ['PREMIUM_FOR_ALL_UNTIL', '2027-02-30'],
+  ['CONFIRM_DATE', 'yes'],
 ])('%s=%s is refused by name, without its value', (name, value) => {
   expect(() => readSettings('local', { [name]: value })).toThrow(
     new RegExp(`^(?!.*${value}).*${name} must`),
@@ -46,9 +49,24 @@ test('settings are read as people type them', () => {
   });
 });
 
+test.each([
+  [{ PUBLIC_URL: 'http://bottle.example.org' }, 'PUBLIC_URL must start with https://'],
+  [{ PUBLIC_URL: 'http://localhost.example.org' }, 'PUBLIC_URL must start with https://'],
+  [{ DATA_DIR: '/no/such/folder' }, "DATA_DIR /no/such/folder doesn't exist"],
+])('production refuses %j, which local mode takes', (wrong, cause) => {
+  const settings = { ...PRODUCTION, DATA_DIR: '.', ...wrong };
+  expect(() => readSettings('production', settings)).toThrow(cause);
+  expect(readSettings('local', settings).mode).toBe('local');
+});
+
+test('production can be tried on http://localhost', () => {
+  const settings = { ...PRODUCTION, DATA_DIR: '.', PUBLIC_URL: 'http://localhost:8080' };
+  expect(readSettings('production', settings).publicUrl).toBe('http://localhost:8080');
+});
+
 test('production keeps its rate limits', () => {
   expect(
-    readSettings('production', { ...PRODUCTION, DATA_DIR: 'data', RATE_LIMITS: 'off' }).rateLimits,
+    readSettings('production', { ...PRODUCTION, DATA_DIR: '.', RATE_LIMITS: 'off' }).rateLimits,
   ).toBe(true);
 });
 

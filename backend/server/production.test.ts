@@ -1,30 +1,29 @@
-import { expect, onTestFinished, test, vi } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { LIMITS } from '../accounts/attempts';
 import { askForCode } from '../accounts/testing/sign-in';
 import { startSmtp } from '../mail/testing/smtp';
 import { httpClient } from '../testing/client';
 import { scratchFolder } from '../testing/folder';
+import { TEST_DATABASE_URL } from '../testing/postgres';
 import { PRODUCTION } from '../testing/process';
-import { running } from '../testing/process-in-test';
-
-// Each test creates an embedded database, which is slow on a busy machine.
-vi.setConfig({ testTimeout: 180_000 });
+import { newDatabase, running } from '../testing/process-in-test';
+import { production, statusOf } from './testing/in-process';
 
 const CODES_PER_CALLER = LIMITS.codesByCaller.allowed;
+
+/** PostgreSQL where there is one, since an embedded database takes seconds to create. */
+const newStorage = async () =>
+  TEST_DATABASE_URL ? { DATABASE_URL: await newDatabase() } : { DATA_DIR: scratchFolder() };
 
 async function serving(settings = {}) {
   const smtp = await startSmtp();
   onTestFinished(smtp.close);
-  return running('serve', {
-    ...PRODUCTION,
-    SMTP_URL: smtp.url,
-    DATA_DIR: scratchFolder(),
-    ...settings,
-  });
+  return production({ SMTP_URL: smtp.url, ...(await newStorage()), ...settings });
 }
 
 test('has no local controls, names its operator, sends security headers and stops cleanly', async () => {
-  const server = await serving({ OPERATOR_NAME: 'Bouteille SA', HOSTING_COUNTRY: 'ch' });
+  const server = await running('serve', {
+ ...PRODUCTION, DATA_DIR: scratchFolder(), OPERATOR_NAME: 'Bouteille SA', HOSTING_COUNTRY: 'ch' });
   const client = httpClient(server.url);
 
   expect((await client.get('/local/samples')).status).toBe(404);
@@ -45,6 +44,7 @@ test('has no local controls, names its operator, sends security headers and stop
     });
   }
 
+  expect(server.output()).toContain('Created a new, empty database');
   expect(await server.stop('SIGTERM')).toBe(0);
 });
 
@@ -53,7 +53,8 @@ test.each([
   ['ignored from an address that is not listed', '192.0.2.1', 429],
   ['believed from a trusted proxy', '127.0.0.0/8', 200],
 ])('X-Forwarded-For is %s', async (_, TRUSTED_PROXIES, statusForAnotherCaller) => {
-  const client = httpClient((await serving({ TRUSTED_PROXIES })).url);
+  const server = await serving({ TRUSTED_PROXIES });
+  const client = httpClient(server.url);
   let asked = 0;
   async function askFrom(caller) {
     const body = { email: `member${asked++}@example.org`, locale: 'fr-CH', storeRegion: 'CH' };
@@ -66,6 +67,8 @@ test.each([
 
   expect(await askFrom('203.0.113.1')).toBe(429);
   expect(await askFrom('203.0.113.2')).toBe(statusForAnotherCaller);
+  expect((await statusOf(server)).Proxy).toEqual(
+ statusForAnotherCaller === 429 ? expect.stringMatching(/^127.0.0.1 .*TRUSTED_PROXIES/) : undefined);
 });
 
 test('members behind a proxy that names no caller share no limit', async () => {
@@ -74,4 +77,15 @@ test('members behind a proxy that names no caller share no limit', async () => {
     Array.from({ length: CODES_PER_CALLER + 1 }, (_, n) => askForCode(url, `m${n}@example.org`)),
   );
   expect(new Set(answers.map(({ status }) => status))).toEqual(new Set([200]));
+});
+
+test('says that it has created a database only when it has, and names no missing operator who is set', async () => {
+  const settings = { ...(await newStorage()), OPERATOR_NAME: 'Bouteille SA' };
+  const first = await production(settings);
+  expect(first.logs.join()).toContain('Created a new, empty database');
+  await first.close();
+
+  const second = await production(settings);
+  expect(second.logs).toEqual([]);
+  expect(await statusOf(second)).not.toHaveProperty('Operator');
 });

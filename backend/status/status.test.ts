@@ -3,37 +3,36 @@ import { askForCode, signIn } from '../accounts/testing/sign-in';
 import { startSmtp } from '../mail/testing/smtp';
 import { DAY_MS } from '../platform/calendar';
 import { chatting } from '../realtime/testing/chat';
+import { production, statusOf } from '../server/testing/in-process';
 import { httpClient } from '../testing/client';
-import { scratchFolder } from '../testing/folder';
 import { onBothDatabases } from '../testing/harness';
+import { TEST_DATABASE_URL } from '../testing/postgres';
 import { BOTTLE, launch, PRODUCTION } from '../testing/process';
-import { refusal, running } from '../testing/process-in-test';
+import { newDatabase, refusal } from '../testing/process-in-test';
 import { STATUS_PATH } from './command';
 
 onBothDatabases('the status', (app) => {
   async function status() {
     await app.server.idle();
-    const lines = await app.client().ok('GET', STATUS_PATH);
-    return {
-      ...Object.fromEntries(lines.map(({ label, value }) => [label, value])),
-      alerts: lines.filter(({ needsOperator }) => needsOperator).map(({ label }) => label),
-    };
+    return statusOf(app.server);
   }
 
-  test('counts members, the ocean and conversations that took', async () => {
+  test('counts members, the ocean, conversations under way and reveals', async () => {
     await (await chatting(app)).exchange();
     await (await chatting(app)).exchange(2);
+    await (await chatting(app)).revealBoth();
     await (await app.member()).throw();
     await (await app.member()).ok('PUT', '/me/watch');
     await (await app.member()).ok('DELETE', '/me');
     await signIn(app.url, 'newcomer@example.org');
 
     expect(await status()).toEqual({
-      Members: '6',
+      Members: '8',
       'Unfinished sign-ups': '1',
       'Findable bottles': '1',
       Watchers: '1',
-      'Bottles whose conversation took': '33% (1 of 3)',
+      'Bottles whose conversation took': '50% (2 of 4)',
+      'Bottles that led to a reveal': '25% (1 of 4)',
       'Open cases': '0',
       'Oldest open case': 'none',
       'Waiting mail': '0',
@@ -88,34 +87,28 @@ onBothDatabases('the status', (app) => {
   });
 });
 
-test(
-  'bottle status reaches a running server, and nobody else does',
-  { timeout: 180_000 },
-  async () => {
-    const smtp = await startSmtp();
-    const settings = { ...PRODUCTION, SMTP_URL: smtp.url, DATA_DIR: scratchFolder() };
-    const server = await running('serve', settings);
-    const same = { ...settings, PORT: server.port };
+test.runIf(TEST_DATABASE_URL)('bottle status reaches a running server, and nobody else does', async () => {
+  const smtp = await startSmtp();
+  const settings = { ...PRODUCTION, SMTP_URL: smtp.url, DATABASE_URL: await newDatabase() };
+  const server = await production(settings);
+  const same = { ...settings, PORT: new URL(server.url).port };
 
-    const well = launch([BOTTLE, 'status'], same);
-    expect(await well.exitCode).toBe(0);
-    expect(well.output()).toContain('Members: 0\n');
+  const well = launch([BOTTLE, 'status'], same);
+  const piped = launch([BOTTLE, 'status'], same, undefined, ['sh', '-c', '"$@" | head -1', 'sh']);
+  expect(await well.exitCode).toBe(0);
+  expect(well.output()).toContain('Members: 0\n');
+  expect(well.output()).toContain('Operator: Privacy and Terms name nobody. Set OPERATOR_NAME.');
+  await piped.exitCode;
+  expect(piped.output()).toBe('Members: 0\n');
 
-    const piped = launch([BOTTLE, 'status'], same, undefined, ['sh', '-c', '"$@" | head -1', 'sh']);
-    await piped.exitCode;
-    expect(piped.output()).toBe('Members: 0\n');
+  await smtp.close();
+  await askForCode(server.url, 'lea@example.org');
+  const unwell = launch([BOTTLE, 'status'], same);
+  expect(await unwell.exitCode).toBe(1);
+  expect(unwell.output()).toMatch(/Last mail failure: .*couldn't be reached.*needs attention/);
 
-    await smtp.close();
-    await askForCode(server.url, 'lea@example.org');
-    const unwell = launch([BOTTLE, 'status'], same);
-    expect(await unwell.exitCode).toBe(1);
-    expect(unwell.output()).toMatch(/Last mail failure: .*couldn't be reached.*needs attention/);
-
-    expect((await httpClient(server.url).get(STATUS_PATH)).status).toBe(404);
-    expect(await refusal('status', { ...same, SECRET_KEY: 'x'.repeat(32) })).toContain(
-      'SECRET_KEY',
-    );
-    await server.stop();
-    expect(await refusal('status', same)).toContain('No server answers');
-  },
-);
+  expect((await httpClient(server.url).get(STATUS_PATH)).status).toBe(404);
+  expect(await refusal('status', { ...same, SECRET_KEY: 'x'.repeat(32) })).toContain('SECRET_KEY');
+  await server.close();
+  expect(await refusal('status', same)).toContain('No server answers');
+});
