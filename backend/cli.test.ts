@@ -41,27 +41,28 @@ test(
     const server = await standIn({ DATA_DIR: folder });
     const { port } = new URL(server.url);
 
-    expect(await refusalOf(standIn({ PORT: port }))).toContain(
-      `Port ${port} is in use`,
+    expect(await refusalOf(standIn({ PORT: port }))).toContain(`Port ${port} is in use`);
+    expect(await refusalOf(startLocal({ DATA_DIR: folder }))).toContain(
+      'locked by another Bottle server',
     );
-    expect(await refusalOf(startLocal({ DATA_DIR: folder }))).toContain('locked by another Bottle server');
     expect((await httpClient(server.url).get('/local/samples')).body).toEqual({ samples: [] });
 
     await server.close();
-    expect(await refusalOf(production({ DATA_DIR: folder }))).toContain(
-      'created in local mode',
-    );
+    expect(await refusalOf(production({ DATA_DIR: folder }))).toContain('created in local mode');
   },
 );
 
 test.each([
   ['all', PRODUCTION],
   ['most', { ...PRODUCTION, CONTACT_EMAIL: undefined }],
-])("bottle alone, with %s of production's settings, names bottle serve and stamps nothing", async (_, settings) => {
-  const DATA_DIR = scratchFolder();
-  expect(await refusalOf(startLocal({ ...settings, DATA_DIR }))).toContain('bottle serve');
-  expect(readdirSync(DATA_DIR)).toEqual([]);
-});
+])(
+  "bottle alone, with %s of production's settings, names bottle serve and stamps nothing",
+  async (_, settings) => {
+    const DATA_DIR = scratchFolder();
+    expect(await refusalOf(startLocal({ ...settings, DATA_DIR }))).toContain('bottle serve');
+    expect(readdirSync(DATA_DIR)).toEqual([]);
+  },
+);
 
 test('bottle --help says to keep the key apart from the backups', async () => {
   const help = launch([BOTTLE, '--help']);

@@ -1,6 +1,6 @@
 import { spawn, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
-import { chmodSync, mkdirSync, rmSync, writeFileSync } from 'node:fs';
+import { chmodSync, chownSync, mkdirSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { findPostgres, startPostgres } from '../../scripts/postgres';
@@ -12,11 +12,14 @@ import { refusal, running } from '../testing/process-in-test';
 import { skipping } from '../testing/skipping';
 
 const lacksNamespaces = skipping(
- spawnSync('unshare', ['-rm', 'true']).status !== 0, 'the tests of full disks and missing rights, since unshare is unavailable');
+  spawnSync('unshare', ['-rm', 'true']).status !== 0,
+  'the tests of full disks and missing rights, since unshare is unavailable',
+);
 
 /** A small disk in memory, mounted where only this test sees it. */
 async function smallDisk(size, owner = undefined) {
   const folder = scratchFolder();
+  if (owner) chownSync(folder, owner.uid, owner.gid);
   const mount = `mount -t tmpfs -o size=${size} tmpfs "$0" && echo mounted && exec cat`;
   const holder = spawn('unshare', ['-rm', 'sh', '-c', mount, folder], owner);
   onTestFinished(() => void holder.kill());
@@ -27,29 +30,35 @@ async function smallDisk(size, owner = undefined) {
 /** Fills a disk, and gives the function that frees it again. */
 function fill(folder, owner = undefined) {
   const filler = join(folder, 'filler');
-  const { stderr } = spawnSync('cp', ['--sparse=never', '/dev/zero', filler], { ...owner, env: { PATH: process.env.PATH } });
+  const { stderr } = spawnSync('cp', ['--sparse=never', '/dev/zero', filler], {
+    ...owner,
+    env: { PATH: process.env.PATH },
+  });
   expect(String(stderr)).toContain('No space left');
   return () => rmSync(filler);
 }
 
-test.skipIf(lacksNamespaces || !findPostgres())("the status tells of PostgreSQL's full disk, until there is space", async () => {
-  const cluster = await startPostgres();
-  onTestFinished(cluster.stop);
-  const disk = await smallDisk('30m', cluster.owner);
-  await query(cluster.url, `create tablespace small location '${disk}'`);
-  await query(cluster.url, 'create database bottle tablespace small');
-  const server = await standIn({ DATABASE_URL: cluster.url.replace(/postgres$/, 'bottle') });
-  expect(await statusOf(server)).toMatchObject({ Chat: 'working', alerts: [] });
+test.skipIf(lacksNamespaces || !findPostgres())(
+  "the status tells of PostgreSQL's full disk, until there is space",
+  async () => {
+    const cluster = await startPostgres();
+    onTestFinished(cluster.stop);
+    const disk = await smallDisk('30m', cluster.owner);
+    await query(cluster.url, `create tablespace small location '${disk}'`);
+    await query(cluster.url, 'create database bottle tablespace small');
+    const server = await standIn({ DATABASE_URL: cluster.url.replace(/postgres$/, 'bottle') });
+    expect(await statusOf(server)).toMatchObject({ Chat: 'working', alerts: [] });
 
-  const freeSpace = fill(disk, cluster.owner);
-  expect(await statusOf(server)).toMatchObject({
-    Chat: "down, since PostgreSQL's disk is full",
-    alerts: ['Chat'],
-  });
+    const freeSpace = fill(disk, cluster.owner);
+    expect(await statusOf(server)).toMatchObject({
+      Chat: "down, since PostgreSQL's disk is full",
+      alerts: ['Chat'],
+    });
 
-  freeSpace();
-  expect((await statusOf(server)).alerts).toEqual([]);
-});
+    freeSpace();
+    expect((await statusOf(server)).alerts).toEqual([]);
+  },
+);
 
 describe.skipIf(lacksNamespaces)('the embedded database', { timeout: 240_000 }, () => {
   test('on a full disk says so and exits, and has lost nothing once there is space', async () => {

@@ -74,31 +74,41 @@ describe.runIf(TEST_DATABASE_URL)('on PostgreSQL', () => {
   test('a LATIN1 database is refused, and left empty', async () => {
     const url = new URL(TEST_DATABASE_URL);
     const name = (url.pathname = `bottle_test_${randomUUID().slice(0, 8)}`);
-    await query(TEST_DATABASE_URL, `create database ${name} encoding LATIN1 locale 'C' template template0`);
-    onTestFinished(async () => void (await query(TEST_DATABASE_URL, `drop database ${name} with (force)`)));
+    await query(
+      TEST_DATABASE_URL,
+      `create database ${name} encoding LATIN1 locale 'C' template template0`,
+    );
+    onTestFinished(
+      async () => void (await query(TEST_DATABASE_URL, `drop database ${name} with (force)`)),
+    );
 
     expect(await refusalOf(production({ DATABASE_URL: url.href }))).toMatch(/LATIN1.*UTF8/);
     expect(await query(url.href, `select from pg_tables where schemaname = 'public'`)).toEqual([]);
   });
 
-  test.skipIf(!programs || cannotTestTls)('another host needs TLS, unless the URL turns it off', async () => {
-    const cluster = await startPostgres(OTHER_HOST);
-    onTestFinished(cluster.stop);
-    const inTheClear = `${cluster.url}?sslmode=disable`;
-    expect(await refusalOf(standIn({ DATABASE_URL: cluster.url }))).toContain('sslmode=disable');
-    await (await standIn({ DATABASE_URL: inTheClear })).close();
+  test.skipIf(!programs || cannotTestTls)(
+    'another host needs TLS, unless the URL turns it off',
+    async () => {
+      const cluster = await startPostgres(OTHER_HOST);
+      onTestFinished(cluster.stop);
+      const inTheClear = `${cluster.url}?sslmode=disable`;
+      expect(await refusalOf(standIn({ DATABASE_URL: cluster.url }))).toContain('sslmode=disable');
+      await (await standIn({ DATABASE_URL: inTheClear })).close();
 
-    const { key, cert } = makeCertificate(cluster.folder);
-    if (cluster.owner) chownSync(key, cluster.owner.uid, cluster.owner.gid);
-    await query(inTheClear, 'alter system set ssl = on');
-    await cluster.restart();
-    expect(await refusalOf(standIn({ DATABASE_URL: cluster.url }))).toContain('certificate');
+      const { key, cert } = makeCertificate(cluster.folder);
+      if (cluster.owner) chownSync(key, cluster.owner.uid, cluster.owner.gid);
+      await query(inTheClear, 'alter system set ssl = on');
+      await cluster.restart();
+      expect(await refusalOf(standIn({ DATABASE_URL: cluster.url }))).toContain('certificate');
 
-    const documented = `${cluster.url}?sslmode=verify-full&sslrootcert=${cert}`;
-    await newMember((await standIn({ DATABASE_URL: documented })).url);
-    expect(await query(documented, 'select distinct ssl from pg_stat_ssl')).toEqual([{ ssl: true }]);
-    expect((await run('pg_dump', '--schema-only', documented)).stdout).toContain('bottles');
-  });
+      const documented = `${cluster.url}?sslmode=verify-full&sslrootcert=${cert}`;
+      await newMember((await standIn({ DATABASE_URL: documented })).url);
+      expect(await query(documented, 'select distinct ssl from pg_stat_ssl')).toEqual([
+        { ssl: true },
+      ]);
+      expect((await run('pg_dump', '--schema-only', documented)).stdout).toContain('bottles');
+    },
+  );
 
   test('production starts without sample members', async () => {
     const DATABASE_URL = await newDatabase();

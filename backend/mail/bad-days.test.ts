@@ -132,7 +132,11 @@ onBothDatabases(
     test('mail that hangs holds up no alert, push or closing', async () => {
       const slow = [];
       for (let count = 0; count < 4; count += 1) slow.push((await unreadMessage()).author.email);
-      const [reported, silent, pushed] = [await app.pair(), await chatting(app), await chatting(app)];
+      const [reported, silent, pushed] = [
+        await app.pair(),
+        await chatting(app),
+        await chatting(app),
+      ];
       await pushed.author.ok('PUT', '/me/device', { pushToken: 'a phone', platform: 'ios' });
       const resume = smtp.hold(slow);
       onTestFinished(resume);

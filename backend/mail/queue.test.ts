@@ -91,9 +91,7 @@ onBothDatabases(
         await app.server.idle();
       }
 
-      expect(smtp.subjectsTo('lea@example.ch')).toEqual(
-        subjects,
-      );
+      expect(smtp.subjectsTo('lea@example.ch')).toEqual(subjects);
     });
 
     test('sends nothing for a transaction that fails', async () => {

@@ -1,10 +1,9 @@
-import type { Language } from '@bottle/protocol/languages';
 import { sql, type RawBuilder } from 'kysely';
 import type { ComposedMail, Context } from '../context/context';
-import { transact, type Tx } from '../context/transaction';
+import { transact } from '../context/transaction';
 import { queueComposedMail } from '../mail/queue';
 import { hoursAfter } from '../platform/calendar';
-import { composeMail, SUPERSEDED } from './compose';
+import { composeNoticeMail } from './compose';
 
 // A notice stays a notice until the mail server has taken its mail, which is written at that moment.
 // So after an outage a member gets one mail, without whatever they have seen in the meantime.
@@ -65,30 +64,6 @@ export async function noticeMail(context: Context, email: string): Promise<Compo
         .values({ user_id: member.id, sent_at: tx.now })
         .onConflict((conflict) => conflict.column('user_id').doUpdateSet({ sent_at: tx.now }))
         .execute();
-    },
-  };
-}
-
-async function composeNoticeMail(
-  context: Context,
-  member: { id: string; email: string; language: Language },
-): Promise<Required<ComposedMail>> {
-  const now = context.clock.now();
-  const waiting = await context.db
-    .selectFrom('notices')
-    .innerJoin('users', 'users.id', 'user_id')
-    .select(['notices.id', 'kind', 'due_at', SUPERSEDED.as('superseded')])
-    .select(sql<boolean>`status = 'active' and mail_notifications`.as('wanted'))
-    .where('user_id', '=', member.id)
-    .where('channel', '=', 'mail')
-    .where('due_at', 'is not', null)
-    .execute();
-  const notices = waiting.some(({ due_at }) => due_at && due_at <= now) ? waiting : [];
-  return {
-    mail: notices[0]?.wanted ? composeMail(context, member, notices) : null,
-    async finish(tx: Tx) {
-      const ids = notices.map(({ id }) => id);
-      await sql`delete from notices where id = any(${ids}::bigint[])`.execute(tx.db);
     },
   };
 }

@@ -125,7 +125,9 @@ describe.runIf(findPostgres())('a node recovers by itself', { timeout: 180_000 }
     await chat.progress();
 
     await cluster.demote();
-    await expect.poll(() => node.logs.join(), { timeout: 30_000 }).toContain('LISTEN during recovery');
+    await expect
+      .poll(() => node.logs.join(), { timeout: 30_000 })
+      .toContain('LISTEN during recovery');
     expect(await member.get('/health')).toMatchObject({ status: 503 });
     expect(await member.put('/me/watch')).toMatchObject({ status: 503, code: 'unavailable' });
     await expect(connect(member)).rejects.toMatchObject({ status: 503 });
@@ -166,7 +168,10 @@ describe.runIf(findPostgres())('a node recovers by itself', { timeout: 180_000 }
   });
 
   test("when only the pool's connections go silent, but lets a slow query finish", async () => {
-    const { cluster, member, processesNamed } = await nodeOnCluster((settings) => standIn(settings), '?statement_timeout=3000');
+    const { cluster, member, processesNamed } = await nodeOnCluster(
+      (settings) => standIn(settings),
+      '?statement_timeout=3000',
+    );
     await whileFrozen(await processesNamed(''), async () => {
       expect(await within(APP_PATIENCE_MS, member.get('/me'))).toMatchObject({ status: 503 });
     });

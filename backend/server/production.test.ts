@@ -23,7 +23,11 @@ async function serving(settings = {}) {
 
 test('has no local controls, names its operator, sends security headers and stops cleanly', async () => {
   const server = await running('serve', {
- ...PRODUCTION, DATA_DIR: scratchFolder(), OPERATOR_NAME: 'Bouteille SA', HOSTING_COUNTRY: 'ch' });
+    ...PRODUCTION,
+    DATA_DIR: scratchFolder(),
+    OPERATOR_NAME: 'Bouteille SA',
+    HOSTING_COUNTRY: 'ch',
+  });
   const client = httpClient(server.url);
 
   expect((await client.get('/local/samples')).status).toBe(404);
@@ -68,7 +72,10 @@ test.each([
   expect(await askFrom('203.0.113.1')).toBe(429);
   expect(await askFrom('203.0.113.2')).toBe(statusForAnotherCaller);
   expect((await statusOf(server)).Proxy).toEqual(
- statusForAnotherCaller === 429 ? expect.stringMatching(/^127.0.0.1 .*TRUSTED_PROXIES/) : undefined);
+    statusForAnotherCaller === 429
+      ? expect.stringMatching(/^127.0.0.1 .*TRUSTED_PROXIES/)
+      : undefined,
+  );
 });
 
 test('members behind a proxy that names no caller share no limit', async () => {

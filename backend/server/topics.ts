@@ -6,7 +6,6 @@ import type { Topic } from '../http/topic';
 import { mail } from '../mail/topic';
 import { members } from '../members/topic';
 import { moderation } from '../moderation/topic';
-import { noticeMail } from '../notices/send-mails';
 import { notices } from '../notices/topic';
 import { ocean } from '../ocean/topic';
 import { premium } from '../premium/topic';
@@ -25,7 +24,7 @@ const OWNERS: Topic[] = [
   mail,
   members,
   premium,
-  { ...notices, mailComposers: { notices: noticeMail } },
+  notices,
   cases,
   trust,
   accounts,

@@ -87,28 +87,33 @@ onBothDatabases('the status', (app) => {
   });
 });
 
-test.runIf(TEST_DATABASE_URL)('bottle status reaches a running server, and nobody else does', async () => {
-  const smtp = await startSmtp();
-  const settings = { ...PRODUCTION, SMTP_URL: smtp.url, DATABASE_URL: await newDatabase() };
-  const server = await production(settings);
-  const same = { ...settings, PORT: new URL(server.url).port };
+test.runIf(TEST_DATABASE_URL)(
+  'bottle status reaches a running server, and nobody else does',
+  async () => {
+    const smtp = await startSmtp();
+    const settings = { ...PRODUCTION, SMTP_URL: smtp.url, DATABASE_URL: await newDatabase() };
+    const server = await production(settings);
+    const same = { ...settings, PORT: new URL(server.url).port };
 
-  const well = launch([BOTTLE, 'status'], same);
-  const piped = launch([BOTTLE, 'status'], same, undefined, ['sh', '-c', '"$@" | head -1', 'sh']);
-  expect(await well.exitCode).toBe(0);
-  expect(well.output()).toContain('Members: 0\n');
-  expect(well.output()).toContain('Operator: Privacy and Terms name nobody. Set OPERATOR_NAME.');
-  await piped.exitCode;
-  expect(piped.output()).toBe('Members: 0\n');
+    const well = launch([BOTTLE, 'status'], same);
+    const piped = launch([BOTTLE, 'status'], same, undefined, ['sh', '-c', '"$@" | head -1', 'sh']);
+    expect(await well.exitCode).toBe(0);
+    expect(well.output()).toContain('Members: 0\n');
+    expect(well.output()).toContain('Operator: Privacy and Terms name nobody. Set OPERATOR_NAME.');
+    await piped.exitCode;
+    expect(piped.output()).toBe('Members: 0\n');
 
-  await smtp.close();
-  await askForCode(server.url, 'lea@example.org');
-  const unwell = launch([BOTTLE, 'status'], same);
-  expect(await unwell.exitCode).toBe(1);
-  expect(unwell.output()).toMatch(/Last mail failure: .*couldn't be reached.*needs attention/);
+    await smtp.close();
+    await askForCode(server.url, 'lea@example.org');
+    const unwell = launch([BOTTLE, 'status'], same);
+    expect(await unwell.exitCode).toBe(1);
+    expect(unwell.output()).toMatch(/Last mail failure: .*couldn't be reached.*needs attention/);
 
-  expect((await httpClient(server.url).get(STATUS_PATH)).status).toBe(404);
-  expect(await refusal('status', { ...same, SECRET_KEY: 'x'.repeat(32) })).toContain('SECRET_KEY');
-  await server.close();
-  expect(await refusal('status', same)).toContain('No server answers');
-});
+    expect((await httpClient(server.url).get(STATUS_PATH)).status).toBe(404);
+    expect(await refusal('status', { ...same, SECRET_KEY: 'x'.repeat(32) })).toContain(
+      'SECRET_KEY',
+    );
+    await server.close();
+    expect(await refusal('status', same)).toContain('No server answers');
+  },
+);

@@ -25,7 +25,11 @@ const freshState = () => ({
 });
 
 /** A real mail server on loopback, whose mood a test sets. It offers STARTTLS if given `tls`. */
-export async function startSmtp({ maxClients = Infinity, host = '127.0.0.1', tls = undefined } = {}) {
+export async function startSmtp({
+  maxClients = Infinity,
+  host = '127.0.0.1',
+  tls = undefined,
+} = {}) {
   const smtp = freshState();
   const held = new Map<string, Promise<unknown>>();
 
