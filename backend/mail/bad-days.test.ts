@@ -137,7 +137,7 @@ onBothDatabases(
         await chatting(app),
         await chatting(app),
       ];
-      await pushed.author.ok('PUT', '/me/device', { pushToken: 'a phone', platform: 'ios' });
+      await pushed.author.ok('PUT', '/me/device', { pushToken: 'phone', platform: 'ios' });
       const resume = smtp.hold(slow);
       onTestFinished(resume);
       app.skip(3 * MINUTE_MS);

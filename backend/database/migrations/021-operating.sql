@@ -38,3 +38,6 @@ create table dead_addresses (
   user_id uuid primary key references users on delete cascade,
   refused_at timestamptz not null
 );
+
+-- Deleting a member follows this key, and would otherwise read every conversation.
+create index on conversations (closed_by) where closed_by is not null;
