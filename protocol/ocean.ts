@@ -62,6 +62,8 @@ export const ownBottle = z.object({
   waitsFor: z.enum(['review', 'trust', 'conversation']).nullable(),
   /** Why a moderator removed it, if one did. */
   removedFor: z.enum([...CONTENT_RULES, 'other']).nullable(),
+  /** As in the throw's answer. */
+  help: z.boolean(),
   /** It led to a reveal, and so never drifts again. */
   spent: z.boolean(),
   /** Taking it back now would give this month's bottle back. */

@@ -49,6 +49,7 @@ export async function listOwnBottles(scope: Scope, authorId: string): Promise<Ow
       anchored: isDrifting && bottle.anchored,
       waitsFor: isDrifting ? bottle.waitsFor : null,
       removedFor: bottle.removed_for,
+      help: bottle.help,
       spent: bottle.spent,
       refundable: isDrifting && bottle.refundable,
       refunded: bottle.refunded,

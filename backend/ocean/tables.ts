@@ -17,6 +17,7 @@ declare module '../database/tables' {
       text: string;
       language: Generated<BottleLanguage | 'und'>;
       caution: Generated<boolean>;
+      help: Generated<boolean>;
       state: Generated<BottleState>;
       anchored: Generated<boolean>;
       hidden: Generated<boolean>;

@@ -11,6 +11,9 @@ import { isAnchored } from './eligibility';
 import { tellLanguage } from './language';
 import { countThrow, readQuota } from './quotas';
 
+/** What the content check leaves on a bottle that it lets through. */
+type Marks = Pick<Ruling, 'hold' | 'caution'> & { help: boolean };
+
 export async function throwBottle(
   context: Context,
   authorId: string,
@@ -18,11 +21,12 @@ export async function throwBottle(
 ): Promise<ThrownBottle> {
   const writing = { authorId, source: 'bottle', text: request.text } as const;
   const screening = screenText(writing, context.clock.now());
+  const { help } = screening;
   const result = await transact(context, (tx) =>
-    submitTexts(tx, [screening], (ruling) => storeThrow(tx, authorId, request, ruling)),
+    submitTexts(tx, [screening], (ruling) => storeThrow(tx, authorId, request, { ...ruling, help })),
   );
   if (result instanceof Refusal) throw result;
-  return { ...result, help: screening.help || undefined };
+  return { ...result, help: help || undefined };
 }
 
 /** A repeat and the quota come first: nobody is penalised for a bottle that they couldn't throw. */
@@ -30,7 +34,7 @@ async function storeThrow(
   tx: Tx,
   authorId: string,
   request: ThrowRequest,
-  ruling: Ruling,
+  ruling: Ruling & Marks,
 ): Promise<Delivery<ThrownBottle>> {
   await lockActiveMember(tx, authorId);
   const underReview = ruling.hold || undefined;
@@ -72,7 +76,7 @@ export async function setAdrift(
   tx: Tx,
   authorId: string,
   { text, clientId }: ThrowRequest,
-  { hold = false, caution = false }: Partial<Ruling> = {},
+  { hold = false, caution = false, help = false }: Partial<Marks> = {},
 ): Promise<ThrownBottle> {
   const author = await tx.db
     .selectFrom('users')
@@ -88,6 +92,7 @@ export async function setAdrift(
       text,
       language: await tellLanguage(text, author.language),
       caution,
+      help,
       hidden: hold,
       anchored: hold || author.anchored,
       announce_at: tx.now,

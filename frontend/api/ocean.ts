@@ -20,8 +20,8 @@ export const deleteBottle = (http: Http, id: string): Promise<void> =>
 
 export const postPickup = (http: Http): Promise<PickupAnswer> => http.post('/bottles/pickup');
 
-export const postReturn = (http: Http, id: string): Promise<void> =>
-  http.post(`/bottles/${id}/return`);
+export const postReturn = (http: Http, id: string, unreadable = false): Promise<void> =>
+  http.post(`/bottles/${id}/return`, unreadable ? { unreadable } : undefined);
 
 export const postOpen = (http: Http, id: string): Promise<OpenAnswer> =>
   http.post(`/bottles/${id}/open`);

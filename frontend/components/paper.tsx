@@ -8,12 +8,20 @@ import { Text } from './text';
 interface PaperProps extends ViewProps {
   /** A bottle's text. Children follow it, and should be written in `ink`. */
   text?: string;
+  /** The text's language, as an ISO 639-1 code. */
+  language?: string | null;
   variant?: TextVariant;
   numberOfLines?: number;
 }
 
+/** Has a screen reader pronounce a text in its own language: `lang` on the web, the other on iOS. */
+export function writtenIn(language?: string | null): { lang?: string; accessibilityLanguage?: string } {
+  return language ? { lang: language, accessibilityLanguage: language } : {};
+}
+
 export function Paper({
   text,
+  language,
   variant,
   numberOfLines,
   children,
@@ -24,7 +32,7 @@ export function Paper({
   return (
     <View {...props} style={[styles.paper, style]}>
       {text !== undefined && (
-        <Text variant={variant} colour="ink" numberOfLines={numberOfLines}>
+        <Text {...writtenIn(language)} variant={variant} colour="ink" numberOfLines={numberOfLines}>
           {text}
         </Text>
       )}

@@ -10,7 +10,9 @@ alter table bottles
   -- Taking it back gave its author the month's bottle back.
   add column refunded boolean not null default false,
   -- It asks for money, codes or papers, so its reader is shown a line of caution.
-  add column caution boolean not null default false;
+  add column caution boolean not null default false,
+  -- It speaks of ending one's life, so its author is shown where to get help.
+  add column help boolean not null default false;
 
 create index bottles_afloat_by_language on bottles (language, slot)
 where state in ('drifting', 'held') and not anchored;

@@ -1,5 +1,6 @@
 import type { Catalogue } from '../catalogue';
 import type * as en from '../en';
+import { languages } from './languages';
 
 export const ocean: Catalogue<typeof en.ocean> = {
   find: 'Flasche finden',
@@ -30,18 +31,24 @@ export const ocean: Catalogue<typeof en.ocean> = {
     find: 'Jemand findet sie, ihr schreibt.',
     reveal: 'Zeigt euch, wenn beide wollen.',
     dismiss: 'Alles klar',
+    again: 'Zeigt ihr euch nicht, treibt deine Flasche für den Rest ihrer {{days}} Tage weiter.',
   },
   empty: {
     title: 'Gerade treibt keine Flasche, versuch es später',
     suggestion: 'Wirf doch selbst eine!',
     nothingNew: 'Nichts Neues im Meer',
+    looking: 'Wir schauen aufs Meer …',
+    onlySkipped: 'Neues nur in Sprachen, die du auslässt',
   },
   watch: {
     start: 'Sag mir, wenn eine kommt',
-    on: 'Wir melden uns, wenn eine Flasche vorbeitreibt.',
     arrived: 'Eine Flasche treibt vorbei',
-    stillOn: 'Wir melden uns auch bei der nächsten.',
     stop: 'Nicht mehr informieren',
+    mail: 'Wir schreiben dir eine E-Mail, wenn eine kommt.',
+    push: 'Wir senden dir eine Mitteilung, wenn eine kommt.',
+    stillOn: 'Wir melden uns auch bei der nächsten.',
+    unreachable: 'Wir melden uns per E-Mail, doch die hast du ausgeschaltet.',
+    turnOnMail: 'E-Mails einschalten',
   },
   limit: {
     findsLeft_one: 'Heute noch {{count}} Flasche zum Lesen',
@@ -65,6 +72,8 @@ export const ocean: Catalogue<typeof en.ocean> = {
     bottleStays: 'Deine Flasche hat ihr Gespräch gefunden',
     reread: 'Gespräch mit {{name}} nachlesen',
     writeForLater: 'Für später schreiben',
+    revealed: 'Ihr habt euch gezeigt',
+    unanswered: 'Seit {{days}} Tagen keine Antwort. Du kannst gehen.',
   },
   holding: 'Du hältst eine Flasche',
   write: {
@@ -87,11 +96,16 @@ export const ocean: Catalogue<typeof en.ocean> = {
     rejected: '{{reason}} Formuliere es anders: Deine Flasche ist nicht verbraucht.',
     kept: 'Dein Entwurf ist gesichert und wird nie doppelt geworfen.',
     submit: 'Werfen',
+    usePrompt: 'Aufs Papier setzen',
+    audience: 'Anonym: Man sieht nur dieses Papier. Alle Erwachsenen in der Schweiz oder Frankreich können es finden, also sag, was dir wichtig ist.',
+    only: 'Deine einzige Flasche diesen Monat.',
+    last: 'Deine letzte Flasche diesen Monat.',
   },
   earlier: {
     title: 'Dein früherer Text war schon unterwegs',
-    message:
-      'Deine Änderungen bleiben als Entwurf. Hol diese Flasche zurück, um sie stattdessen zu senden.',
+    takeBack: 'Deine Änderungen bleiben als Entwurf. Hol diese Flasche zurück, um sie stattdessen zu senden.',
+    another: 'Deine Änderungen bleiben als Entwurf, den du als weitere Flasche werfen kannst.',
+    nextMonth: 'Deine Änderungen bleiben als Entwurf für nächsten Monat. Zurückholen brächte dir keine neue Flasche.',
   },
   spent: {
     title: 'Keine Flasche übrig',
@@ -111,6 +125,7 @@ export const ocean: Catalogue<typeof en.ocean> = {
     open: 'Öffnen und antworten',
     throwBack: 'Zurückwerfen',
     leave: 'Zurück zum Meer',
+    costs: 'Öffnen pausiert das Finden. Zurückwerfen kostet nichts.',
   },
   ended: {
     returned: {
@@ -151,6 +166,8 @@ export const ocean: Catalogue<typeof en.ocean> = {
       expired: 'Deine Flasche ist abgelaufen',
       removed: 'Deine Flasche ist an Land',
       more: 'Deine Flaschen ansehen',
+      review: 'Die Moderation prüft deine Flasche',
+      moderated: 'Die Moderation hat deine Flasche entfernt',
     },
     fate: {
       drifting: 'Treibt',
@@ -160,6 +177,8 @@ export const ocean: Catalogue<typeof en.ocean> = {
       opened: 'Beantwortet',
       expired: 'Abgelaufen',
       removed: 'An Land',
+      review: 'Wird geprüft',
+      moderated: 'Von der Moderation entfernt',
     },
     notFoundYet: 'Noch nicht gefunden',
     neverFound: 'Nie gefunden',
@@ -168,24 +187,30 @@ export const ocean: Catalogue<typeof en.ocean> = {
     foundOften: '{{times}}-mal gefunden',
     daysLeft_one: 'Letzter Tag',
     daysLeft_other: 'Noch {{count}} Tage',
-    thrownOn: 'Geworfen am {{date, datetime(day: numeric; month: long)}}',
     journey: {
       title: 'Ihre Reise',
+      thrown: 'Geworfen am {{date, datetime(day: numeric; month: long)}}',
       opened: 'Geöffnet am {{date, datetime(day: numeric; month: long)}}',
       silence: 'Nach Funkstille beendet am {{date, datetime(day: numeric; month: long)}}',
       closed: 'Gespräch beendet am {{date, datetime(day: numeric; month: long)}}',
       drifting: 'Läuft am {{date, datetime(day: numeric; month: long)}} ab',
       expired: 'Abgelaufen am {{date, datetime(day: numeric; month: long)}}',
       removed: 'Für immer aus dem Meer',
+      revealed: 'Gezeigt am {{date, datetime(day: numeric; month: long)}}',
+      again: 'Zurück im Meer am {{date, datetime(day: numeric; month: long)}}',
+      moderated: 'Von der Moderation entfernt',
     },
     outlook: {
-      secondChance:
-        'Endet ein Gespräch, bevor beide {{messages}} Nachrichten gesendet haben, treibt sie weiter.',
-      talk: 'Sie treibt weiter, sobald dein Gespräch endet. Ihre {{days}} Tage laufen derweil.',
+      secondChance: 'Endet ein Gespräch, ohne dass ihr euch zeigt, treibt sie weiter.',
+      conversation: 'Sie treibt weiter, sobald dein Gespräch endet. Ihre {{days}} Tage laufen derweil.',
       trust:
         'Sie treibt weiter, sobald dein Vertrauenswert wieder bei {{score}} ist. Ihre {{days}} Tage laufen derweil.',
-      taken: 'Euer Gespräch läuft, also treibt sie nicht mehr weiter.',
       keptOut: 'Du behältst sie an Land: Sie treibt nicht mehr weiter.',
+      spent: 'Sie hat ihr Gespräch gefunden und treibt nicht mehr weiter.',
+      over: 'Ihre {{days}} Tage sind um, also treibt sie nicht mehr weiter.',
+      review: 'Niemand findet sie, bis die Moderation sie angesehen hat. Ihre {{days}} Tage laufen derweil.',
+      brokeRules: 'Die Moderation sieht darin einen Regelverstoss.',
+      appeal: 'Für einen Einspruch schreib an {{address}}.',
     },
     keepOut: {
       action: 'An Land behalten',
@@ -198,13 +223,24 @@ export const ocean: Catalogue<typeof en.ocean> = {
       refunded: 'Noch hat sie niemand gefunden, also kannst du dafür eine andere werfen.',
       found:
         'Niemand wird sie mehr finden. Weil sie schon gefunden wurde, zählt sie trotzdem als geworfen.',
-      lastMonth:
-        'Niemand wird sie mehr finden. Sie ist vom letzten Monat, dein Zähler bleibt also gleich.',
       cancel: 'Treiben lassen',
+      notRefunded: 'Niemand wird sie mehr finden, und du bekommst keine neue: Das gilt nur für Flaschen dieses Monats, einmal am Tag.',
     },
     none: {
       title: 'Noch keine Flaschen',
       message: 'Wirf eine ins Meer und verfolge hier ihre Reise.',
     },
+  },
+  thrownForReview: 'Die Moderation sieht sich deine Flasche zuerst an',
+  helpTitle: 'Du musst da nicht allein durch',
+  languages,
+  language: {
+    label: 'Auf {{language}}',
+    unreadable: 'Kann ich nicht lesen',
+    skipped: 'Keine Flaschen mehr auf {{language}}',
+    undo: 'Rückgängig',
+    title: 'Ausgelassene Sprachen',
+    explanation: 'Flaschen in diesen Sprachen kommen nicht zu dir.',
+    stop: '{{language}} wieder zulassen',
   },
 };

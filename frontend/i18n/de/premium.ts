@@ -27,6 +27,7 @@ export const premium: Catalogue<typeof en.premium> = {
     grace:
       'Dein Monat ist um. Verlängere bis {{date, datetime(dateStyle: long)}}, um Premium zu behalten.',
     expired: 'Dein Premium endete am {{date, datetime(dateStyle: long)}}.',
+    forAll: 'Alle haben Premium, bis zum {{date, datetime(dateStyle: long)}}.',
   },
   benefits: {
     bottlesPerMonth: 'Flaschen pro Monat',

@@ -1,3 +1,5 @@
+import { languages } from './languages';
+
 export const ocean = {
   find: 'Find a bottle',
   throw: 'Throw a bottle',
@@ -27,18 +29,24 @@ export const ocean = {
     find: 'A stranger finds it, and you talk.',
     reveal: 'Reveal only if you both want to.',
     dismiss: 'Got it',
+    again: 'Without a reveal, your bottle drifts again for the rest of its {{days}} days.',
   },
   empty: {
     title: 'No bottles drifting right now, try later',
     suggestion: 'Why not throw yours?',
     nothingNew: 'Nothing new in the sea',
+    looking: 'Looking at the sea…',
+    onlySkipped: 'Nothing new, except in languages you skip',
   },
   watch: {
     start: 'Tell me when a bottle drifts by',
-    on: 'We’ll tell you when a bottle drifts by.',
     arrived: 'A bottle is drifting by',
-    stillOn: 'We’ll tell you of the next one too.',
     stop: 'Stop telling me',
+    mail: 'We’ll e-mail you when a bottle drifts by.',
+    push: 'We’ll send a notification when a bottle drifts by.',
+    stillOn: 'We’ll tell you of the next one too.',
+    unreachable: 'We tell you by e-mail, and yours is off.',
+    turnOnMail: 'Turn e-mail on',
   },
   limit: {
     findsLeft_one: 'You can read {{count}} more bottle today',
@@ -62,6 +70,8 @@ export const ocean = {
     bottleStays: 'Your bottle found its conversation',
     reread: 'Read your conversation with {{name}}',
     writeForLater: 'Write a bottle for later',
+    revealed: 'They accepted the reveal',
+    unanswered: 'No answer for {{days}} days. You can leave.',
   },
   holding: 'You’re holding a bottle',
   write: {
@@ -84,10 +94,16 @@ export const ocean = {
     rejected: '{{reason}} Reword it and try again: your bottle isn’t used up.',
     kept: 'Your draft is safe, and it can’t be thrown twice.',
     submit: 'Throw',
+    usePrompt: 'Put it on the paper',
+    audience: 'Anonymous: the finder sees only this paper. Any adult in Switzerland or France may find it, so say what matters to you.',
+    only: 'Your only bottle this month.',
+    last: 'Your last bottle this month.',
   },
   earlier: {
     title: 'Your earlier text had already left',
-    message: 'Your changes are kept as a draft. To send them instead, take this bottle back.',
+    takeBack: 'Your changes are kept as a draft. To send them instead, take this bottle back.',
+    another: 'Your changes are kept as a draft, which you can throw as another bottle.',
+    nextMonth: 'Your changes are kept as a draft for next month. Taking this bottle back wouldn’t give you another.',
   },
   spent: {
     title: 'No bottles left this month',
@@ -107,6 +123,7 @@ export const ocean = {
     open: 'Open and reply',
     throwBack: 'Throw back',
     leave: 'Back to the ocean',
+    costs: 'Opening pauses finding. Throwing back is free.',
   },
   ended: {
     returned: {
@@ -147,6 +164,8 @@ export const ocean = {
       expired: 'Your bottle has expired',
       removed: 'Your bottle is out of the sea',
       more: 'See your bottles',
+      review: 'A moderator will look at your bottle',
+      moderated: 'A moderator removed your bottle',
     },
     fate: {
       drifting: 'Drifting',
@@ -156,6 +175,8 @@ export const ocean = {
       opened: 'Answered',
       expired: 'Expired',
       removed: 'Out of the sea',
+      review: 'Being looked at',
+      moderated: 'Removed by a moderator',
     },
     notFoundYet: 'Not found yet',
     neverFound: 'Never found',
@@ -164,24 +185,30 @@ export const ocean = {
     foundOften: 'Found {{times}} times',
     daysLeft_one: 'Last day',
     daysLeft_other: '{{count}} days left',
-    thrownOn: 'Thrown on {{date, datetime(day: numeric; month: long)}}',
     journey: {
       title: 'Its journey',
+      thrown: 'Thrown on {{date, datetime(day: numeric; month: long)}}',
       opened: 'Opened on {{date, datetime(day: numeric; month: long)}}',
       silence: 'Closed after a silence on {{date, datetime(day: numeric; month: long)}}',
       closed: 'Conversation ended on {{date, datetime(day: numeric; month: long)}}',
       drifting: 'Expires on {{date, datetime(day: numeric; month: long)}}',
       expired: 'Expired on {{date, datetime(day: numeric; month: long)}}',
       removed: 'Left the sea for good',
+      revealed: 'Revealed on {{date, datetime(day: numeric; month: long)}}',
+      again: 'Back in the sea on {{date, datetime(day: numeric; month: long)}}',
+      moderated: 'Removed by a moderator',
     },
     outlook: {
-      secondChance:
-        'If a conversation ends before you’ve each sent {{messages}} messages, it drifts again.',
-      talk: 'It drifts on as soon as your conversation ends. Its {{days}} days run meanwhile.',
+      secondChance: 'If a conversation ends without a reveal, it drifts again.',
+      conversation: 'It drifts on as soon as your conversation ends. Its {{days}} days run meanwhile.',
       trust:
         'It drifts on once your trust score is back at {{score}}. Its {{days}} days run meanwhile.',
-      taken: 'Your conversation is under way, so it won’t drift again.',
       keptOut: 'You’ve kept it out of the sea: it won’t drift again.',
+      spent: 'It has found its conversation, and won’t drift again.',
+      over: 'Its {{days}} days are over, so it won’t drift again.',
+      review: 'Nobody can find it until a moderator has looked at it. Its {{days}} days run meanwhile.',
+      brokeRules: 'A moderator found that it breaks the rules.',
+      appeal: 'To appeal, write to {{address}}.',
     },
     keepOut: {
       action: 'Keep it out of the sea',
@@ -194,13 +221,24 @@ export const ocean = {
       refunded: 'Nobody has found it yet, so you can throw another in its place.',
       found:
         'Nobody will find it any more. Someone already has, so it still counts as a bottle thrown.',
-      lastMonth:
-        'Nobody will find it any more. It was last month’s bottle, so this month’s count stays the same.',
       cancel: 'Let it drift',
+      notRefunded: 'Nobody will find it any more, and you won’t get another: only this month’s bottles come back, once a day.',
     },
     none: {
       title: 'No bottles yet',
       message: 'Throw one from the Ocean, and follow its journey here.',
     },
+  },
+  thrownForReview: 'A moderator will look at your bottle first',
+  helpTitle: 'You don’t have to face this alone',
+  languages,
+  language: {
+    label: 'In {{language}}',
+    unreadable: 'I can’t read this',
+    skipped: 'Skipping bottles in {{language}}',
+    undo: 'Undo',
+    title: 'Skipped languages',
+    explanation: 'Bottles in these languages don’t come to you.',
+    stop: 'Stop skipping {{language}}',
   },
 } as const;

@@ -23,6 +23,7 @@ export const premium = {
     given: 'It’s on us, until {{date, datetime(dateStyle: long)}}.',
     grace: 'Your month is up. Renew by {{date, datetime(dateStyle: long)}} to keep Premium.',
     expired: 'Your Premium ended on {{date, datetime(dateStyle: long)}}.',
+    forAll: 'Everyone has Premium until {{date, datetime(dateStyle: long)}}.',
   },
   benefits: {
     bottlesPerMonth: 'bottles a month',

@@ -1,5 +1,6 @@
 import type { Catalogue } from '../catalogue';
 import type * as en from '../en';
+import { languages } from './languages';
 
 export const ocean: Catalogue<typeof en.ocean> = {
   find: 'Trouver une bouteille',
@@ -31,18 +32,24 @@ export const ocean: Catalogue<typeof en.ocean> = {
     find: 'Quelqu’un le trouve et répond.',
     reveal: 'Dévoilez-vous d’un commun accord.',
     dismiss: 'Compris',
+    again: 'Si vous ne vous dévoilez pas, ta bouteille repart pour le reste de ses {{days}} jours.',
   },
   empty: {
     title: 'Aucune bouteille en vue, réessaie plus tard',
     suggestion: 'Et si tu lançais la tienne ?',
     nothingNew: 'Rien de nouveau en mer',
+    looking: 'Nous scrutons la mer…',
+    onlySkipped: 'Rien de neuf, sauf dans des langues ignorées',
   },
   watch: {
     start: 'Me prévenir s’il en passe une',
-    on: 'Nous te préviendrons au passage d’une bouteille.',
     arrived: 'Une bouteille passe au large',
-    stillOn: 'Nous te signalerons aussi la prochaine.',
     stop: 'Ne plus me prévenir',
+    mail: 'Nous te préviendrons par e-mail.',
+    push: 'Nous te préviendrons par notification.',
+    stillOn: 'Nous te signalerons aussi la prochaine.',
+    unreachable: 'Nous prévenons par e-mail, et tu les as coupés.',
+    turnOnMail: 'Activer les e-mails',
   },
   limit: {
     findsLeft_one: 'Encore {{count}} bouteille à lire aujourd’hui',
@@ -66,6 +73,8 @@ export const ocean: Catalogue<typeof en.ocean> = {
     bottleStays: 'Ta bouteille a trouvé sa conversation',
     reread: 'Relire tes échanges avec {{name}}',
     writeForLater: 'Écrire pour plus tard',
+    revealed: 'Vous vous êtes dévoilés',
+    unanswered: 'Sans réponse depuis {{days}} jours. Tu peux partir.',
   },
   holding: 'Tu as une bouteille en main',
   write: {
@@ -88,11 +97,16 @@ export const ocean: Catalogue<typeof en.ocean> = {
     rejected: '{{reason}} Reformule et réessaie : ta bouteille n’est pas perdue.',
     kept: 'Ton brouillon est conservé, et ne partira pas deux fois.',
     submit: 'Lancer',
+    usePrompt: 'L’écrire sur le papier',
+    audience: 'Anonyme : on ne verra que ce papier. Tout adulte de Suisse ou de France peut le trouver, alors dis ce qui compte pour toi.',
+    only: 'Ta seule bouteille du mois.',
+    last: 'Ta dernière bouteille du mois.',
   },
   earlier: {
     title: 'Ton texte précédent était déjà parti',
-    message:
-      'Tes modifications restent en brouillon. Pour les envoyer à sa place, reprends cette bouteille.',
+    takeBack: 'Tes modifications restent en brouillon. Pour les envoyer à sa place, reprends cette bouteille.',
+    another: 'Tes modifications restent en brouillon : tu peux en faire une autre bouteille.',
+    nextMonth: 'Tes modifications restent en brouillon pour le mois prochain. Reprendre cette bouteille ne t’en rendrait pas.',
   },
   spent: {
     title: 'Bouteilles épuisées',
@@ -112,6 +126,7 @@ export const ocean: Catalogue<typeof en.ocean> = {
     open: 'Ouvrir et répondre',
     throwBack: 'Remettre à l’eau',
     leave: 'Retour à l’océan',
+    costs: 'L’ouvrir suspend tes recherches. La remettre à l’eau ne coûte rien.',
   },
   ended: {
     returned: {
@@ -154,6 +169,8 @@ export const ocean: Catalogue<typeof en.ocean> = {
       expired: 'Ta bouteille a expiré',
       removed: 'Ta bouteille n’est plus à l’eau',
       more: 'Voir tes bouteilles',
+      review: 'La modération va lire ta bouteille',
+      moderated: 'La modération a retiré ta bouteille',
     },
     fate: {
       drifting: 'À la dérive',
@@ -163,6 +180,8 @@ export const ocean: Catalogue<typeof en.ocean> = {
       opened: 'Réponse reçue',
       expired: 'Expirée',
       removed: 'Sortie de l’eau',
+      review: 'En cours d’examen',
+      moderated: 'Retirée par la modération',
     },
     notFoundYet: 'Pas encore trouvée',
     neverFound: 'Jamais trouvée',
@@ -171,24 +190,30 @@ export const ocean: Catalogue<typeof en.ocean> = {
     foundOften: 'Trouvée {{times}} fois',
     daysLeft_one: 'Dernier jour',
     daysLeft_other: 'Encore {{count}} jours',
-    thrownOn: 'Lancée le {{date, datetime(day: numeric; month: long)}}',
     journey: {
       title: 'Son voyage',
+      thrown: 'Lancée le {{date, datetime(day: numeric; month: long)}}',
       opened: 'Ouverte le {{date, datetime(day: numeric; month: long)}}',
       silence: 'Close après un silence le {{date, datetime(day: numeric; month: long)}}',
       closed: 'Conversation terminée le {{date, datetime(day: numeric; month: long)}}',
       drifting: 'Expire le {{date, datetime(day: numeric; month: long)}}',
       expired: 'Expirée le {{date, datetime(day: numeric; month: long)}}',
       removed: 'A quitté la mer pour de bon',
+      revealed: 'Dévoilement le {{date, datetime(day: numeric; month: long)}}',
+      again: 'De retour à la mer le {{date, datetime(day: numeric; month: long)}}',
+      moderated: 'Retirée par la modération',
     },
     outlook: {
-      secondChance:
-        'Si une conversation s’arrête avant {{messages}} messages de chaque côté, elle repart à la dérive.',
-      talk: 'Elle repartira dès la fin de ta conversation. Ses {{days}} jours courent en attendant.',
+      secondChance: 'Si une conversation s’arrête sans dévoilement, elle repart à la dérive.',
+      conversation: 'Elle repartira dès la fin de ta conversation. Ses {{days}} jours courent en attendant.',
       trust:
         'Elle repartira quand ton score de confiance sera remonté à {{score}}. Ses {{days}} jours courent en attendant.',
-      taken: 'Votre conversation est lancée : elle ne repartira plus.',
       keptOut: 'Tu la gardes hors de l’eau : elle ne repartira plus.',
+      spent: 'Elle a trouvé sa conversation, et ne repartira plus.',
+      over: 'Ses {{days}} jours sont écoulés : elle ne repartira plus.',
+      review: 'Personne ne peut la trouver avant que la modération l’ait lue. Ses {{days}} jours courent en attendant.',
+      brokeRules: 'La modération a jugé qu’elle enfreint les règles.',
+      appeal: 'Pour contester, écris à {{address}}.',
     },
     keepOut: {
       action: 'La garder hors de l’eau',
@@ -202,13 +227,24 @@ export const ocean: Catalogue<typeof en.ocean> = {
       refunded: 'Personne ne l’a encore trouvée : tu pourras en lancer une autre à sa place.',
       found:
         'Plus personne ne la trouvera. Comme elle a déjà été trouvée, elle compte quand même comme lancée.',
-      lastMonth:
-        'Plus personne ne la trouvera. Elle date du mois dernier : ton compteur ne change pas.',
       cancel: 'La laisser dériver',
+      notRefunded: 'Plus personne ne la trouvera, et elle ne te sera pas rendue : seules celles du mois le sont, une fois par jour.',
     },
     none: {
       title: 'Pas encore de bouteille',
       message: 'Lances-en une depuis l’océan, puis suis son voyage ici.',
     },
+  },
+  thrownForReview: 'La modération va d’abord lire ta bouteille',
+  helpTitle: 'Tu n’as pas à affronter cela sans aide',
+  languages,
+  language: {
+    label: 'En {{language}}',
+    unreadable: 'Je ne sais pas la lire',
+    skipped: 'Bouteilles en {{language}} ignorées',
+    undo: 'Annuler',
+    title: 'Langues ignorées',
+    explanation: 'Les bouteilles dans ces langues ne te parviennent pas.',
+    stop: 'Ne plus ignorer : {{language}}',
   },
 };

@@ -27,6 +27,7 @@ export const premium: Catalogue<typeof en.premium> = {
     grace:
       'Ton mois est écoulé. Renouvelle d’ici au {{date, datetime(dateStyle: long)}} pour garder Premium.',
     expired: 'Ton abonnement a pris fin le {{date, datetime(dateStyle: long)}}.',
+    forAll: 'Tout le monde a Premium jusqu’au {{date, datetime(dateStyle: long)}}.',
   },
   benefits: {
     bottlesPerMonth: 'bouteilles par mois',

@@ -1,5 +1,6 @@
 import type { Catalogue } from '../catalogue';
 import type * as en from '../en';
+import { languages } from './languages';
 
 export const ocean: Catalogue<typeof en.ocean> = {
   find: 'Trova una bottiglia',
@@ -30,18 +31,24 @@ export const ocean: Catalogue<typeof en.ocean> = {
     find: 'Qualcuno lo trova, e vi parlate.',
     reveal: 'Vi svelate solo se lo volete in due.',
     dismiss: 'Ho capito',
+    again: 'Se non vi svelate, la tua bottiglia torna in mare per il resto dei suoi {{days}} giorni.',
   },
   empty: {
     title: 'Nessuna bottiglia in mare, riprova più tardi',
     suggestion: 'Perché non lanci la tua?',
     nothingNew: 'Niente di nuovo in mare',
+    looking: 'Stiamo guardando il mare…',
+    onlySkipped: 'Novità solo in lingue che salti',
   },
   watch: {
     start: 'Avvisami quando ne passa una',
-    on: 'Ti avviseremo quando passa una bottiglia.',
     arrived: 'Sta passando una bottiglia',
-    stillOn: 'Ti avviseremo anche della prossima.',
     stop: 'Non avvisarmi più',
+    mail: 'Ti avviseremo per e-mail.',
+    push: 'Ti avviseremo con una notifica.',
+    stillOn: 'Ti avviseremo anche della prossima.',
+    unreachable: 'Avvisiamo per e-mail, ma le hai disattivate.',
+    turnOnMail: 'Attiva le e-mail',
   },
   limit: {
     findsLeft_one: 'Ancora {{count}} bottiglia da leggere oggi',
@@ -65,6 +72,8 @@ export const ocean: Catalogue<typeof en.ocean> = {
     bottleStays: 'La tua bottiglia ha trovato la sua conversazione',
     reread: 'Rileggi i messaggi con {{name}}',
     writeForLater: 'Scrivi una bottiglia per dopo',
+    revealed: 'Vi siete svelati',
+    unanswered: 'Nessuna risposta da {{days}} giorni. Puoi uscire.',
   },
   holding: 'Hai una bottiglia in mano',
   write: {
@@ -87,10 +96,16 @@ export const ocean: Catalogue<typeof en.ocean> = {
     rejected: '{{reason}} Riformula e riprova: la bottiglia non è persa.',
     kept: 'La tua bozza è al sicuro e non partirà due volte.',
     submit: 'Lancia',
+    usePrompt: 'Mettila sul foglio',
+    audience: 'Anonimo: si vede solo questo foglio. Può trovarlo qualsiasi adulto in Svizzera o in Francia, quindi di’ ciò che conta per te.',
+    only: 'La tua unica bottiglia del mese.',
+    last: 'La tua ultima bottiglia del mese.',
   },
   earlier: {
     title: 'Il testo precedente era già partito',
-    message: 'Le modifiche restano in bozza. Per inviarle al suo posto, riprendi questa bottiglia.',
+    takeBack: 'Le modifiche restano in bozza. Per inviarle al suo posto, riprendi questa bottiglia.',
+    another: 'Le modifiche restano in bozza: puoi lanciarle in un’altra bottiglia.',
+    nextMonth: 'Le modifiche restano in bozza per il mese prossimo. Riprendere questa bottiglia non te ne darebbe un’altra.',
   },
   spent: {
     title: 'Bottiglie del mese finite',
@@ -110,6 +125,7 @@ export const ocean: Catalogue<typeof en.ocean> = {
     open: 'Apri e rispondi',
     throwBack: 'Rimetti in mare',
     leave: 'Torna all’oceano',
+    costs: 'Aprirla sospende la ricerca. Rimetterla in mare è gratis.',
   },
   ended: {
     returned: {
@@ -150,6 +166,8 @@ export const ocean: Catalogue<typeof en.ocean> = {
       expired: 'La tua bottiglia è scaduta',
       removed: 'La tua bottiglia non è più in mare',
       more: 'Vedi le tue bottiglie',
+      review: 'La moderazione leggerà la tua bottiglia',
+      moderated: 'La moderazione ha rimosso la tua bottiglia',
     },
     fate: {
       drifting: 'In mare',
@@ -159,6 +177,8 @@ export const ocean: Catalogue<typeof en.ocean> = {
       opened: 'Con risposta',
       expired: 'Scaduta',
       removed: 'Tolta dal mare',
+      review: 'In esame',
+      moderated: 'Rimossa dalla moderazione',
     },
     notFoundYet: 'Non ancora trovata',
     neverFound: 'Mai trovata',
@@ -167,24 +187,30 @@ export const ocean: Catalogue<typeof en.ocean> = {
     foundOften: 'Trovata {{times}} volte',
     daysLeft_one: 'Ultimo giorno',
     daysLeft_other: 'Ancora {{count}} giorni',
-    thrownOn: 'Lancio: {{date, datetime(day: numeric; month: long)}}',
     journey: {
       title: 'Il suo viaggio',
+      thrown: 'Lancio: {{date, datetime(day: numeric; month: long)}}',
       opened: 'Apertura: {{date, datetime(day: numeric; month: long)}}',
       silence: 'Chiusa dopo un silenzio: {{date, datetime(day: numeric; month: long)}}',
       closed: 'Fine della conversazione: {{date, datetime(day: numeric; month: long)}}',
       drifting: 'Scadenza: {{date, datetime(day: numeric; month: long)}}',
       expired: 'Scaduta: {{date, datetime(day: numeric; month: long)}}',
       removed: 'Ha lasciato il mare per sempre',
+      revealed: 'Vi siete svelati: {{date, datetime(day: numeric; month: long)}}',
+      again: 'Di nuovo in mare: {{date, datetime(day: numeric; month: long)}}',
+      moderated: 'Rimossa dalla moderazione',
     },
     outlook: {
-      secondChance:
-        'Se una conversazione finisce prima di {{messages}} messaggi a testa, torna in mare.',
-      talk: 'Riparte appena finisce la tua conversazione. Intanto i suoi {{days}} giorni scorrono.',
+      secondChance: 'Se una conversazione finisce senza svelarvi, torna in mare.',
+      conversation: 'Riparte appena finisce la tua conversazione. Intanto i suoi {{days}} giorni scorrono.',
       trust:
         'Riparte quando il tuo punteggio di fiducia torna a {{score}}. Intanto i suoi {{days}} giorni scorrono.',
-      taken: 'La conversazione è avviata: non tornerà in mare.',
       keptOut: 'La tieni fuori dal mare: non ripartirà.',
+      spent: 'Ha trovato la sua conversazione e non tornerà in mare.',
+      over: 'I suoi {{days}} giorni sono finiti: non tornerà in mare.',
+      review: 'Nessuno può trovarla finché la moderazione non l’ha letta. Intanto i suoi {{days}} giorni scorrono.',
+      brokeRules: 'Secondo la moderazione viola le regole.',
+      appeal: 'Per fare ricorso, scrivi a {{address}}.',
     },
     keepOut: {
       action: 'Tienila fuori dal mare',
@@ -197,12 +223,24 @@ export const ocean: Catalogue<typeof en.ocean> = {
       refunded: 'Nessuno l’ha ancora trovata, quindi potrai lanciarne un’altra al suo posto.',
       found:
         'Nessuno potrà più trovarla. È già stata trovata, quindi conta comunque come lanciata.',
-      lastMonth: 'Nessuno potrà più trovarla. È del mese scorso, quindi il contatore non cambia.',
       cancel: 'Lasciala in mare',
+      notRefunded: 'Nessuno potrà più trovarla, e non ne avrai un’altra: tornano solo quelle di questo mese, una volta al giorno.',
     },
     none: {
       title: 'Ancora nessuna bottiglia',
       message: 'Lanciane una dall’Oceano e segui qui il suo viaggio.',
     },
+  },
+  thrownForReview: 'La moderazione leggerà prima la tua bottiglia',
+  helpTitle: 'Non devi affrontarlo senza aiuto',
+  languages,
+  language: {
+    label: 'In {{language}}',
+    unreadable: 'Non so leggerla',
+    skipped: 'Salti le bottiglie in {{language}}',
+    undo: 'Annulla',
+    title: 'Lingue saltate',
+    explanation: 'Le bottiglie in queste lingue non ti arrivano.',
+    stop: 'Non saltare più: {{language}}',
   },
 };

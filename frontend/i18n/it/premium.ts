@@ -27,6 +27,7 @@ export const premium: Catalogue<typeof en.premium> = {
     grace:
       'Il mese è finito. Ultimo giorno per rinnovare Premium: {{date, datetime(dateStyle: long)}}.',
     expired: 'Il tuo Premium è scaduto in data {{date, datetime(dateStyle: long)}}.',
+    forAll: 'Tutti hanno Premium fino al giorno {{date, datetime(dateStyle: long)}}.',
   },
   benefits: {
     bottlesPerMonth: 'bottiglie al mese',

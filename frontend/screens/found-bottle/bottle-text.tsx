@@ -1,12 +1,16 @@
+import type { HeldBottle } from '@bottle/protocol/ocean';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
-import { Paper } from '../../components/paper';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Caution } from '../../components/caution';
+import { Paper, writtenIn } from '../../components/paper';
 import { Text } from '../../components/text';
+import { useReturnUnreadableMutation } from '../../store/ocean/mutations';
 import { RADIUS, SPACE } from '../../theme/measures';
 import { useTheme } from '../../theme/theme';
 import { TYPE } from '../../theme/typography';
+import { ActionLink } from '../ocean/action-link';
 
 /** The text is set large already, so with large text it grows only as far as doubled body text. */
 const LARGEST_SIZE = 2 * TYPE.body.fontSize;
@@ -19,11 +23,14 @@ function typeFor(text: string, windowWidth: number): { fontSize: number; lineHei
 }
 
 /** A found bottle's text, on paper that scrolls when the window is too short for it. */
-export function BottleText({ text }: { text: string }): ReactElement {
-  const { t } = useTranslation('ocean');
+export function BottleText({ bottle }: { bottle: HeldBottle }): ReactElement {
+  const { text, language, caution } = bottle;
+  const { t, i18n } = useTranslation('ocean');
+  const [returnUnreadable] = useReturnUnreadableMutation();
   const { colours } = useTheme();
   const { width } = useWindowDimensions();
   const type = typeFor(text, width);
+  const foreign = language && language !== i18n.language ? language : undefined;
 
   return (
     <Paper style={styles.paper}>
@@ -33,7 +40,21 @@ export function BottleText({ text }: { text: string }): ReactElement {
         tabIndex={0}
         contentContainerStyle={styles.page}
       >
-        <Text colour="ink" maxFontSizeMultiplier={LARGEST_SIZE / type.fontSize} style={type}>
+        {foreign && (
+          <View style={styles.language}>
+            <Text variant="small" colour="inkHint">
+              {t('language.label', { language: t(`languages.${foreign}`) })}
+            </Text>
+            <ActionLink label={t('language.unreadable')} colour="brand" action={() => returnUnreadable(bottle)} />
+          </View>
+        )}
+        {caution && <Caution />}
+        <Text
+          {...writtenIn(foreign)}
+          colour="ink"
+          maxFontSizeMultiplier={LARGEST_SIZE / type.fontSize}
+          style={type}
+        >
           {text}
         </Text>
       </ScrollView>
@@ -45,6 +66,14 @@ export function BottleText({ text }: { text: string }): ReactElement {
 const styles = StyleSheet.create({
   paper: { flexShrink: 1, padding: 0 },
   page: { paddingHorizontal: SPACE.xl, paddingVertical: 28 },
+  language: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACE.s,
+    marginTop: -SPACE.xl,
+  },
   // As tall as the page's margin, so it fades text only where more is to come.
   more: {
     position: 'absolute',

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Button } from '../../components/button';
 import { Card } from '../../components/card';
 import { ErrorText } from '../../components/error-text';
+import { Text } from '../../components/text';
 import { useOpenBottleMutation, useReturnBottleMutation } from '../../store/ocean/mutations';
 import { failureOf } from '../../store/server';
 import { PINNED_TEXT_SCALE } from '../../theme/large-text';
@@ -40,6 +41,9 @@ export const Choices = memo(function Choices({ bottle }: { bottle: HeldBottle })
           centred
           maxFontSizeMultiplier={PINNED_TEXT_SCALE}
         />
+        <Text variant="caption" centred colour="white" maxFontSizeMultiplier={PINNED_TEXT_SCALE}>
+          {t('found.costs')}
+        </Text>
       </View>
       <Button
         label={t('found.open')}

@@ -72,7 +72,7 @@ function Reading({ bottle, navigation }: ReadingProps): ReactElement {
     else backToOcean();
   }, [outcome, conversationId, reporting, navigation, backToOcean]);
 
-  const paper = useMemo(() => <BottleText text={bottle.text} />, [bottle.text]);
+  const paper = useMemo(() => <BottleText bottle={bottle} />, [bottle]);
   const script = useMemo(
     () => frame && (returned ? throwBackScript : findScript)(scape, frame),
     [returned, scape, frame],

@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '../../components/card';
+import { HelpLines } from '../../components/help-lines';
 import { Icon } from '../../components/icon';
 import { LinkButton } from '../../components/link-button';
 import { Paper } from '../../components/paper';
 import { Text } from '../../components/text';
-import { selectWaiting } from '../../store/conversation/waiting';
-import { useAppSelector } from '../../store/hooks';
+import { useHasPassed } from '../../components/time-left';
 import { useLargeText } from '../../theme/large-text';
 import { SPACE, TOUCH_TARGET } from '../../theme/measures';
 import { themedStyles } from '../../theme/theme';
@@ -21,6 +21,8 @@ const FATES = {
   drifting: { icon: 'compass', colour: 'accent' },
   again: { icon: 'refresh-cw', colour: 'accent' },
   anchored: { icon: 'anchor', colour: 'accent' },
+  review: { icon: 'eye', colour: 'accent' },
+  moderated: { icon: 'slash', colour: 'danger' },
   talking: { icon: 'message-circle', colour: 'success' },
   opened: { icon: 'check', colour: 'success' },
   expired: { icon: 'sunset', colour: 'hint' },
@@ -35,11 +37,11 @@ interface BottleCardProps {
 export function BottleCard({ bottle, onTakeBack }: BottleCardProps): ReactElement {
   const { t } = useTranslation('ocean');
   const styles = useStyles();
-  const taken = useAppSelector((state) => selectWaiting(state)?.taken ?? false);
+  const isOver = useHasPassed(bottle.expiresAt);
   const large = useLargeText();
   const fate = fateOf(bottle);
   const adrift = bottle.state === 'drifting';
-  const mayDriftAgain = fate === 'talking' && !taken && !bottle.keptOut;
+  const mayDriftAgain = fate === 'talking' && !bottle.spent && !isOver && !bottle.keptOut;
 
   return (
     <Card role="article" style={styles.card}>
@@ -57,8 +59,9 @@ export function BottleCard({ bottle, onTakeBack }: BottleCardProps): ReactElemen
         </View>
       </View>
       <Paper text={bottle.text} />
-      <Journey bottle={bottle} />
-      <Outlook bottle={bottle} taken={taken} />
+      {bottle.help && <HelpLines />}
+      <Journey bottle={bottle} isOver={isOver} />
+      <Outlook bottle={bottle} isOver={isOver} />
       {(adrift || mayDriftAgain) && (
         <LinkButton
           label={t(adrift ? 'own.takeBack' : 'own.keepOut.action')}

@@ -3,24 +3,36 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '../../components/text';
+import type { ocean } from '../../i18n/en/ocean';
 import { SPACE } from '../../theme/measures';
 import { themedStyles } from '../../theme/theme';
 
 const DOT = 8;
 
+type Step = Exclude<keyof typeof ocean.own.journey, 'title'>;
+
+/** Oldest first. The 30 days can end in the middle of a conversation, so expiry is placed by its date. */
+function stepsOf(bottle: OwnBottle, isOver: boolean): [Step, string][] {
+  const { state, spent, expiresAt } = bottle;
+  const steps: [Step, string][] = [['thrown', bottle.createdAt]];
+  for (const { openedAt, revealedAt, closedAt, closedForSilence, driftedAgain } of bottle.openings) {
+    steps.push(['opened', openedAt]);
+    if (revealedAt) steps.push(['revealed', revealedAt]);
+    if (closedAt) steps.push([closedForSilence ? 'silence' : 'closed', closedAt]);
+    if (closedAt && driftedAgain) steps.push(['again', closedAt]);
+  }
+  if (state === 'expired' || (state === 'opened' && isOver && !spent)) {
+    const later = steps.findIndex(([, at]) => at > expiresAt);
+    steps.splice(later < 0 ? steps.length : later, 0, ['expired', expiresAt]);
+  } else if (state !== 'opened') steps.push([bottle.removedFor ? 'moderated' : state, expiresAt]);
+  return steps;
+}
+
 /** Everything that has happened to a bottle, from its throw to where it is now. */
-export function Journey({ bottle }: { bottle: OwnBottle }): ReactElement {
+export function Journey({ bottle, isOver }: { bottle: OwnBottle; isOver: boolean }): ReactElement {
   const { t } = useTranslation('ocean');
   const styles = useStyles();
-  const on = (instant: string) => ({ date: new Date(instant) });
-
-  const steps: string[] = [t('own.thrownOn', on(bottle.createdAt))];
-  for (const { openedAt, closedAt, closedForSilence } of bottle.openings) {
-    steps.push(t('own.journey.opened', on(openedAt)));
-    if (closedAt)
-      steps.push(t(`own.journey.${closedForSilence ? 'silence' : 'closed'}`, on(closedAt)));
-  }
-  if (bottle.state !== 'opened') steps.push(t(`own.journey.${bottle.state}`, on(bottle.expiresAt)));
+  const steps = stepsOf(bottle, isOver).map(([step, at]) => t(`own.journey.${step}`, { date: new Date(at) }));
 
   return (
     <View role="list" aria-label={t('own.journey.title')}>

@@ -1,23 +1,16 @@
 import type { OwnBottle } from '@bottle/protocol/ocean';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmWindow } from '../../components/confirm-window';
-import { useServerClock } from '../../store/hooks';
 import { useTakeBottleBackMutation } from '../../store/ocean/mutations';
 import { failureOf } from '../../store/server';
-
-const quotaMonth = (instant: string | number): string =>
-  new Date(instant).toLocaleDateString('en', { timeZone: 'Europe/Zurich', month: 'numeric' });
 
 export function TakeBackWindow(props: { bottle: OwnBottle; onClose: () => void }): ReactElement {
   const { bottle, onClose } = props;
   const { t } = useTranslation(['ocean', 'common']);
-  const [now] = useState(useServerClock().now);
   const [takeBack, { isLoading, error }] = useTakeBottleBackMutation();
 
-  // The bottle goes back to the month that it was thrown in, which helps only while that lasts.
-  const refunded = bottle.timesFound === 0 && quotaMonth(bottle.createdAt) === quotaMonth(now);
-  const cost = refunded ? 'refunded' : bottle.timesFound > 0 ? 'found' : 'lastMonth';
+  const cost = bottle.refundable ? 'refunded' : bottle.timesFound > 0 ? 'found' : 'notRefunded';
   const words =
     bottle.state === 'opened'
       ? {

@@ -6,6 +6,7 @@ import { Card } from '../../components/card';
 import { Text } from '../../components/text';
 import { useWait } from '../../components/time-left';
 import { SPACE } from '../../theme/measures';
+import { useIsShort } from './use-is-short';
 
 export function Counters({ quota }: { quota: Quota }): ReactElement {
   // A pickup is of no use once the day's finds are spent.
@@ -30,21 +31,24 @@ function Counter({ name, left, refillAt }: CounterProps): ReactElement {
   const flexBasis = 130 * useWindowDimensions().fontScale;
   const label = t(`counters.${name}`);
   const refill = t('counters.refill', { wait: useWait(refillAt, { short: true }) });
+  const isShort = useIsShort();
 
   return (
     <Card
       accessible
       role="group"
       aria-label={`${label}: ${left}. ${refill}`}
-      style={[styles.counter, { flexBasis }]}
+      style={[styles.counter, isShort && styles.low, { flexBasis }]}
     >
-      <Text variant="heading">{left}</Text>
-      <Text variant="caption" bold style={styles.label}>
+      <Text variant={isShort ? 'title' : 'heading'}>{left}</Text>
+      <Text variant="caption" bold style={isShort ? styles.beside : styles.label}>
         {label}
       </Text>
-      <Text variant="caption" colour="hint">
-        {refill}
-      </Text>
+      {!isShort && (
+        <Text variant="caption" colour="hint">
+          {refill}
+        </Text>
+      )}
     </Card>
   );
 }
@@ -52,5 +56,7 @@ function Counter({ name, left, refillAt }: CounterProps): ReactElement {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.s },
   counter: { flexGrow: 1, paddingHorizontal: SPACE.m, paddingTop: SPACE.s, paddingBottom: 10 },
+  low: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s, paddingHorizontal: SPACE.s, paddingBottom: SPACE.s },
+  beside: { flex: 1 },
   label: { flexGrow: 1, marginBottom: 2 },
 });

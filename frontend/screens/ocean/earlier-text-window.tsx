@@ -5,12 +5,19 @@ import { Button } from '../../components/button';
 import { Paper } from '../../components/paper';
 import { Text } from '../../components/text';
 import { Window } from '../../components/window';
+import { useAppSelector } from '../../store/hooks';
+import { selectOwnBottles } from '../../store/ocean/queries';
+import { selectQuota } from '../../store/session/me';
 
 /** Tells a member who went on writing that a throw which seemed lost had left after all. */
-export function EarlierTextWindow(props: { text: string; onClose: () => void }): ReactElement {
-  const { text, onClose } = props;
+export function EarlierTextWindow(props: { id: string; text: string; onClose: () => void }): ReactElement {
+  const { id, text, onClose } = props;
   const { t } = useTranslation('ocean');
   const navigation = useNavigation();
+  const advice = useAppSelector((state) => {
+    if (selectOwnBottles(state)?.find((bottle) => bottle.id === id)?.refundable) return 'takeBack';
+    return selectQuota(state)?.bottlesLeft === 0 ? 'nextMonth' : 'another';
+  });
 
   function showBottles(): void {
     onClose();
@@ -30,7 +37,7 @@ export function EarlierTextWindow(props: { text: string; onClose: () => void }):
     >
       <Paper text={text} />
       <Text variant="small" colour="hint" centred>
-        {t('earlier.message')}
+        {t(`earlier.${advice}`)}
       </Text>
     </Window>
   );

@@ -3,24 +3,22 @@ import type { OwnBottle } from '@bottle/protocol/ocean';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { Card } from '../../components/card';
+import { HomeScreenHint } from '../../components/home-screen-hint';
 import { ReportWindow } from '../../components/report-window';
 import { useHasPassed } from '../../components/time-left';
 import type { Waiting } from '../../store/conversation/waiting';
-import { useAppDispatch } from '../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { endingShown, introDismissed } from '../../store/ocean/slice';
 import { Countdown } from '../found-bottle/countdown';
 import { CardLink } from './card-link';
 import { ConversationBanner } from './conversation-banner';
-import { IntroCard } from './intro-card';
+import { HowItWorksCard } from './how-it-works';
 import type { OceanNotice } from './notice';
 import { OceanNoticeCard } from './ocean-notice-card';
 import { OwnBottlesCard } from './own-bottles-card';
+import { useIsShort } from './use-is-short';
 import { WatchCard } from './watch-card';
-
-/** In a shorter window, two whole cards would slide under the buttons. */
-const ROOM_FOR_TWO_CARDS = 700;
 
 export interface OceanCardsProps {
   me: Me;
@@ -38,15 +36,17 @@ export function OceanCards(props: OceanCardsProps): ReactElement {
   const own = props.own ?? [];
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const room = useWindowDimensions().height < ROOM_FOR_TWO_CARDS ? 1 : 2;
+  const room = useIsShort() ? 1 : 2;
+  const searched = useAppSelector(({ ocean }) => ocean.search === 'empty');
+  const throwing = useAppSelector(({ ocean }) => ocean.thrown !== null);
   const [reportedId, setReportedId] = useState<string | null>(null);
   const { heldBottle } = me;
 
   const urgent = [notice, heldBottle, conversation].filter(Boolean).length;
-  const intro = !introduced && urgent === 0 && own.length === 0 && !me.watching;
   const maySearch = !heldBottle && !me.activeConversationId && notice?.kind !== 'failure';
-  const offerWatch = hasNew === false && notice?.kind !== 'limit' && !(intro && room === 1);
+  const offerWatch = hasNew === false && notice?.kind !== 'limit' && (introduced || searched || room > 1);
   const watch = maySearch && (me.watching || offerWatch);
+  const intro = !introduced && urgent === 0 && Number(watch) < room;
   const shown = urgent + Number(intro) + Number(watch);
   // A closed conversation's banner says where its own bottle is.
   const toldId = conversation?.closed && conversation.bottle?.id;
@@ -54,6 +54,20 @@ export function OceanCards(props: OceanCardsProps): ReactElement {
   const bottles = onlyAdrift
     ? own.filter(({ id, state }) => id !== toldId && state === 'drifting')
     : own;
+
+  const lesserCards = (
+    <>
+      {intro && <HowItWorksCard onDismiss={() => dispatch(introDismissed())} />}
+      {watch && <WatchCard me={me} hasNew={hasNew ?? false} brief={shown > room} />}
+      {shown <= room && (
+        <OwnBottlesCard
+          bottles={bottles}
+          brief={shown === room}
+          onPress={() => navigation.navigate('MyBottles')}
+        />
+      )}
+    </>
+  );
 
   return (
     <>
@@ -67,17 +81,14 @@ export function OceanCards(props: OceanCardsProps): ReactElement {
         />
       )}
       {notice && <OceanNoticeCard notice={notice} quota={me.quota} onReport={setReportedId} />}
-      {intro && <IntroCard onDismiss={() => dispatch(introDismissed())} />}
       {heldBottle && (
         <HoldCard until={heldBottle.heldUntil} onPress={() => navigation.navigate('FoundBottle')} />
       )}
-      {watch && <WatchCard me={me} hasNew={hasNew ?? false} brief={shown > room} />}
-      {shown <= room && (
-        <OwnBottlesCard
-          bottles={bottles}
-          brief={shown === room}
-          onPress={() => navigation.navigate('MyBottles')}
-        />
+      {own.length > 0 && urgent === 0 && !searched && !throwing ? (
+        // It shows once, and its children only where it doesn't.
+        <HomeScreenHint>{lesserCards}</HomeScreenHint>
+      ) : (
+        lesserCards
       )}
       {reportedId && (
         <ReportWindow

@@ -6,9 +6,11 @@ import { LinkButton } from '../../components/link-button';
 import { useWait } from '../../components/time-left';
 import { describeFailure } from '../../i18n/describe-failure';
 import { useAppDispatch } from '../../store/hooks';
+import { useStopSkippingMutation } from '../../store/ocean/mutations';
 import { endingShown, searchChanged } from '../../store/ocean/slice';
 import { FEW_FINDS } from '../found-bottle/finds-left';
 import { useEndingWords, type HoldEnding } from '../found-bottle/hold-ending';
+import { ActionLink } from './action-link';
 import type { OceanNotice } from './notice';
 import { NoticeCard } from './notice-card';
 
@@ -59,9 +61,23 @@ function EndedCard(props: { ending: HoldEnding; hold: EndedHold } & Surroundings
   const { ending, hold, quota, onReport } = props;
   const { t } = useTranslation('ocean');
   const dispatch = useAppDispatch();
+  const [stopSkipping] = useStopSkippingMutation();
   const { icon, title, message } = useEndingWords(ending);
   const nearLimit = ending === 'returned' && quota.findsLeft <= FEW_FINDS;
+  const close = () => dispatch(endingShown(hold.foundAt));
+  const { skippedLanguage } = hold;
 
+  if (skippedLanguage) {
+    return (
+      <NoticeCard
+        icon="skip-forward"
+        title={t('language.skipped', { language: t(`languages.${skippedLanguage}`) })}
+        message={message}
+        action={<ActionLink label={t('language.undo')} action={() => stopSkipping(skippedLanguage)} />}
+        onClose={close}
+      />
+    );
+  }
   return (
     <NoticeCard
       icon={icon}
@@ -74,7 +90,7 @@ function EndedCard(props: { ending: HoldEnding; hold: EndedHold } & Surroundings
           onPress={() => onReport(hold.bottleId)}
         />
       }
-      onClose={() => dispatch(endingShown(hold.foundAt))}
+      onClose={close}
     />
   );
 }

@@ -4,9 +4,11 @@ import { memo, startTransition, useCallback, useEffect, useState, type ReactElem
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/button';
+import { HelpLines } from '../../components/help-lines';
 import { IconButton } from '../../components/icon-button';
 import { Screen } from '../../components/screen';
 import { TopBar } from '../../components/top-bar';
+import { Window } from '../../components/window';
 import { Wordmark } from '../../components/wordmark';
 import { Fade } from '../../sea/fade';
 import type { Frame } from '../../sea/scenes/script';
@@ -32,7 +34,8 @@ const SHEET_GONE_MS = 900;
 
 const selectTalking = (state: RootState): boolean => Boolean(selectMe(state)?.activeConversationId);
 
-function selectThrowToast(state: RootState): 'thrown' | 'thrownForLater' | 'thrownHidden' {
+function selectThrowToast(state: RootState): `thrown${'' | 'ForLater' | 'ForReview' | 'Hidden'}` {
+  if (state.ocean.thrown?.underReview) return 'thrownForReview';
   if ((selectMe(state)?.trustScore ?? TRUST.start) < TRUST.hiddenBelow) return 'thrownHidden';
   return selectTalking(state) ? 'thrownForLater' : 'thrown';
 }
@@ -46,6 +49,7 @@ export function OceanScreen(): ReactElement {
   // Undefined until the sheet is first opened.
   const [writing, setWriting] = useState<boolean>();
   const [paperFrame, setPaperFrame] = useState<Frame | null>(null);
+  const [offersHelp, setOffersHelp] = useState(false);
   const throwing = thrown?.edited === false;
 
   useOceanPolling(inView);
@@ -66,7 +70,8 @@ export function OceanScreen(): ReactElement {
   function finishThrow(): void {
     closeSheet();
     dispatch(throwShown());
-    if (throwing) dispatch(toastShown(t(throwToast)));
+    if (thrown?.help) setOffersHelp(true);
+    else if (throwing) dispatch(toastShown(t(throwToast)));
   }
 
   const sheetUp = writing && !thrown?.edited;
@@ -98,9 +103,20 @@ export function OceanScreen(): ReactElement {
         (throwing ? (
           <ThrowScene text={thrown.text} from={paperFrame} onDone={finishThrow} />
         ) : (
-          <EarlierTextWindow text={thrown.text} onClose={finishThrow} />
+          <EarlierTextWindow id={thrown.id} text={thrown.text} onClose={finishThrow} />
         ))}
+      {offersHelp && <HelpWindow onClose={() => setOffersHelp(false)} />}
     </View>
+  );
+}
+
+function HelpWindow({ onClose }: { onClose: () => void }): ReactElement {
+  const { t } = useTranslation(['ocean', 'common']);
+  const close = <Button label={t('common:close')} onPress={onClose} />;
+  return (
+    <Window title={t('helpTitle')} onClose={onClose} actions={close}>
+      <HelpLines />
+    </Window>
   );
 }
 

@@ -2,6 +2,7 @@ import { FREE_PLAN } from '@bottle/protocol/limits';
 import type { Subscription } from '@bottle/protocol/premium';
 import { GRACE_DAYS } from '@bottle/protocol/products';
 import { addDays } from 'date-fns/addDays';
+import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -10,7 +11,7 @@ import { useWait } from '../../components/time-left';
 import type { PremiumReason } from '../../routes/routes';
 import { BottleArt } from '../../sea/bottle-art';
 import { useAppSelector } from '../../store/hooks';
-import { selectQuota } from '../../store/session/me';
+import { selectMe, selectQuota } from '../../store/session/me';
 import { selectPremiumOnSale } from '../../store/ocean/premium';
 import { SPACE } from '../../theme/measures';
 
@@ -36,6 +37,7 @@ interface PitchProps {
 export function Pitch({ isPremium, subscription, reason }: PitchProps): ReactElement {
   const { t } = useTranslation('premium');
   const quota = useAppSelector(selectQuota);
+  const forAllUntil = useAppSelector((state) => selectMe(state)?.premiumForAllUntil);
   const isOnSale = useAppSelector(selectPremiumOnSale);
   const { height } = useWindowDimensions();
   // The limit may have refilled since the screen opened.
@@ -43,6 +45,9 @@ export function Pitch({ isPremium, subscription, reason }: PitchProps): ReactEle
   const kind = limit === 'bottle_quota' ? 'bottles' : 'pickups';
 
   function describePlan(): string {
+    if (forAllUntil && subscription?.state !== 'active') {
+      return t('state.forAll', { date: parseISO(forAllUntil) });
+    }
     if (!subscription) return isOnSale ? t('promise') : t('freePlan', { ...FREE_PLAN });
     const { state, expiresAt, receipt } = subscription;
     if (!receipt) {

@@ -6,7 +6,8 @@ import { Screen } from '../../components/screen';
 import { ErrorState, LoadingState } from '../../components/states';
 import { TopBar } from '../../components/top-bar';
 import type { ScreenProps } from '../../routes/routes';
-import { meApi } from '../../store/session/me';
+import { useAppSelector } from '../../store/hooks';
+import { meApi, selectMe } from '../../store/session/me';
 import { useOfferQuery } from '../../store/ocean/premium';
 import { failureOf } from '../../store/server';
 import { Pitch } from './pitch';
@@ -16,6 +17,7 @@ import { PurchaseButtons } from './purchase-buttons';
 export function PremiumScreen({ navigation, route }: ScreenProps<'Premium'>): ReactElement {
   const { t } = useTranslation('premium');
   const config = meApi.useConfigQuery();
+  const isForAll = useAppSelector((state) => Boolean(selectMe(state)?.premiumForAllUntil));
   const mode = config.data?.mode;
   const offer = useOfferQuery(mode ?? skipToken, { refetchOnMountOrArgChange: true });
 
@@ -35,8 +37,8 @@ export function PremiumScreen({ navigation, route }: ScreenProps<'Premium'>): Re
   }
 
   const { products, subscription } = offer.data;
-  const isPremium = subscription !== null && subscription.state !== 'expired';
-  const isRunning = subscription?.state === 'active';
+  const isPremium = isForAll || (subscription !== null && subscription.state !== 'expired');
+  const isRunning = isForAll || subscription?.state === 'active';
   const isOnSale = products.length > 0;
 
   return (
@@ -47,6 +49,7 @@ export function PremiumScreen({ navigation, route }: ScreenProps<'Premium'>): Re
           <PurchaseButtons
             mode={mode}
             offer={offer.data}
+            isRunning={isRunning}
             isStale={offer.isFetching}
             onDone={navigation.goBack}
           />

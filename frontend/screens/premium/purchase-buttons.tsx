@@ -14,6 +14,8 @@ import { failureOf } from '../../store/server';
 interface PurchaseButtonsProps {
   mode: Mode;
   offer: Offer;
+  /** There is nothing to buy for now. */
+  isRunning: boolean;
   /** The offer is being fetched again, as it is after a purchase. */
   isStale: boolean;
   onDone: () => void;
@@ -22,6 +24,7 @@ interface PurchaseButtonsProps {
 export function PurchaseButtons({
   mode,
   offer: { products, subscription },
+  isRunning,
   isStale,
   onDone,
 }: PurchaseButtonsProps): ReactElement {
@@ -46,7 +49,7 @@ export function PurchaseButtons({
           {t(hasPurchase ? 'restored' : 'nothingToRestore')}
         </Text>
       )}
-      {subscription?.state === 'active' ? (
+      {isRunning ? (
         <Button label={t('common:continue')} onPress={onDone} />
       ) : (
         products.map(({ id, price }) => (

@@ -1,10 +1,11 @@
-import { HOLD_MINUTES } from '@bottle/protocol/limits';
+import type { BottleLanguage } from '@bottle/protocol/languages';
 import type { Me } from '@bottle/protocol/me';
 import type { HeldBottle } from '@bottle/protocol/ocean';
 import { randomUUID } from 'expo-crypto';
 import { isAnswerLost, RequestError, toFailure } from '../../api/failure';
 import { checkIfLost } from '../../api/lost-answer';
 import * as calls from '../../api/ocean';
+import { getPreferences, putPreferences } from '../../api/settings';
 import type { Tools } from '../services';
 import { mePatched, refreshMe, selectMe, selectMeFailure } from '../session/me';
 import { bottleFound, endingShown, searchChanged, throwAttempted, throwConfirmed } from './slice';
@@ -25,8 +26,9 @@ async function throwDraft(text: string, tools: Tools): Promise<void> {
     await tools.dispatch(refreshOwnBottles());
     return draft().attempt === null;
   }
-  await checkIfLost(calls.postBottle(tools.http, request), isListed);
-  if (!reworded) tools.dispatch(throwConfirmed(request));
+  const answer = await checkIfLost(calls.postBottle(tools.http, request), isListed);
+  if (answer === true) return;
+  if (!reworded) tools.dispatch(throwConfirmed({ ...answer, ...request }));
   else if (draft().attempt && !(await isListed())) throw new RequestError({ code: 'offline' });
 }
 
@@ -52,7 +54,7 @@ async function findBottle(tools: Tools): Promise<HeldBottle | null> {
     dispatch(mePatched({ heldBottle: bottle, endedHold: null }));
   } else {
     const empty = { bottles: 'none', hasNew: false } as const;
-    dispatch(oceanApi.util.updateQueryData('ocean', undefined, () => empty));
+    dispatch(oceanApi.util.updateQueryData('ocean', undefined, (view) => ({ ...view, ...empty })));
     dispatch(searchChanged('empty'));
   }
   return bottle;
@@ -60,7 +62,7 @@ async function findBottle(tools: Tools): Promise<HeldBottle | null> {
 
 /** Fails only if the bottle may still be held. Otherwise `me.endedHold` says how the hold ended. */
 async function endHold(
-  { id, heldUntil }: HeldBottle,
+  { id, foundAt }: HeldBottle,
   outcome: 'opened' | 'returned',
   tools: Tools,
   call: () => Promise<Partial<Me>>,
@@ -72,9 +74,9 @@ async function endHold(
   try {
     const changes = await checkIfLost(call(), isOver);
     // A late answer must not undo what the server has said since.
-    if (changes === true || selectMe(tools.getState())?.heldBottle?.heldUntil !== heldUntil) return;
-    const foundAt = new Date(Date.parse(heldUntil) - HOLD_MINUTES * 60_000).toISOString();
-    const endedHold = { bottleId: id, outcome, pickupBack: outcome === 'returned', foundAt };
+    if (changes === true || selectMe(tools.getState())?.heldBottle?.foundAt !== foundAt) return;
+    const pickupBack = outcome === 'returned';
+    const endedHold = { bottleId: id, outcome, pickupBack, skippedLanguage: null, foundAt };
     tools.dispatch(mePatched({ ...changes, heldBottle: null, endedHold }));
   } catch (error) {
     if (isAnswerLost(toFailure(error))) throw error;
@@ -87,15 +89,22 @@ async function endHold(
 const openBottle = (bottle: HeldBottle, tools: Tools): Promise<void> =>
   endHold(bottle, 'opened', tools, async () => {
     const { conversationId } = await calls.postOpen(tools.http, bottle.id);
-    return { activeConversationId: conversationId, watching: false };
+    return { activeConversationId: conversationId };
   });
 
-const returnBottle = (bottle: HeldBottle, tools: Tools): Promise<void> =>
+const returnBottle = (bottle: HeldBottle, tools: Tools, unreadable = false): Promise<void> =>
   endHold(bottle, 'returned', tools, async () => {
-    await calls.postReturn(tools.http, bottle.id);
-    const quota = selectMe(tools.getState())?.quota;
-    return quota ? { quota: { ...quota, pickupsLeft: Math.max(1, quota.pickupsLeft) } } : {};
+    await calls.postReturn(tools.http, bottle.id, unreadable);
+    return {};
   });
+
+/** Starts from the server's list, which another device may have changed. */
+async function stopSkipping(language: BottleLanguage, { http }: Tools): Promise<void> {
+  const { skippedLanguages: before } = await getPreferences(http);
+  const save = () =>
+    putPreferences(http, { skippedLanguages: before.filter((other) => other !== language) });
+  await checkIfLost(save(), save);
+}
 
 async function takeBottleBack(id: string, { http, dispatch }: Tools): Promise<void> {
   await checkIfLost(calls.deleteBottle(http, id), async () => {
@@ -128,9 +137,17 @@ export const oceanMutations = oceanApi.injectEndpoints({
       query: (bottle) => (_, tools) => returnBottle(bottle, tools),
       invalidatesTags: ['Ocean'],
     }),
+    returnUnreadable: build.mutation<null, HeldBottle>({
+      query: (bottle) => (_, tools) => returnBottle(bottle, tools, true),
+      invalidatesTags: ['Ocean', 'Preferences'],
+    }),
+    stopSkipping: build.mutation<null, BottleLanguage>({
+      query: (language) => (_, tools) => stopSkipping(language, tools),
+      invalidatesTags: ['Me', 'Ocean', 'Preferences'],
+    }),
     takeBottleBack: build.mutation<null, string>({
       query: (id) => (_, tools) => takeBottleBack(id, tools),
-      invalidatesTags: ['Me', 'OwnBottles', 'Conversation'],
+      invalidatesTags: ['Me', 'OwnBottles'],
     }),
     setWatching: build.mutation<null, boolean>({
       query: (watching) => (_, tools) => setWatching(watching, tools),
@@ -144,6 +161,8 @@ export const {
   useFindBottleMutation,
   useOpenBottleMutation,
   useReturnBottleMutation,
+  useReturnUnreadableMutation,
+  useStopSkippingMutation,
   useTakeBottleBackMutation,
   useSetWatchingMutation,
   useReadOwnBottlesMutation,

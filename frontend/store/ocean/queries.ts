@@ -22,6 +22,15 @@ const selectOwnBottlesQuery = oceanApi.endpoints.ownBottles.select();
 export const selectOcean = (state: RootState): OceanView | null =>
   selectOceanQuery(state).data ?? null;
 
+/** An answer older than this, as after a night in the background, says nothing about the sea now. */
+const FRESH_FOR_MS = 60_000;
+
+/** Whether the app holds only a saved or an old view of the ocean, and is waiting for a new one. */
+export function selectIsLooking(state: RootState): boolean {
+  const { isLoading, startedTimeStamp = 0, fulfilledTimeStamp = 0 } = selectOceanQuery(state);
+  return !state.ocean.looked || (isLoading && startedTimeStamp - fulfilledTimeStamp > FRESH_FOR_MS);
+}
+
 export const selectOceanFailure = (state: RootState): Failure | null =>
   failureOf(selectOceanQuery(state).error);
 

@@ -25,16 +25,21 @@ interface SavedOcean {
   endingSeen: string | null;
 }
 
+/** A throw, as its own answer or the list of bottles confirms it. */
+type Confirmation = ThrowRequest & { id: string; underReview?: boolean; help?: boolean };
+
 /** Only what the server doesn't know. */
 interface OceanState extends SavedOcean {
   /** A confirmed throw that is yet to be shown. `edited`: the draft has changed since it left. */
-  thrown: { text: string; edited: boolean } | null;
+  thrown: (Confirmation & { edited: boolean }) | null;
   /** The bottle that has just been found, until it has been seen to arrive. */
   arriving: string | null;
   /** Why the last search gave no bottle, until a newer answer outdates it. */
   search: 'empty' | Failure | null;
   /** False while the member is only the one that was saved on the device. */
   answered: boolean;
+  /** The same for the view of the ocean. */
+  looked: boolean;
 }
 
 const initialState: OceanState = {
@@ -45,17 +50,18 @@ const initialState: OceanState = {
   arriving: null,
   search: null,
   answered: false,
+  looked: false,
 };
 
 /** Whichever word of a throw comes first counts: its own answer, or the list of bottles. */
-function confirmThrow(state: OceanState, { clientId, text }: ThrowRequest): void {
+function confirmThrow(state: OceanState, confirmation: Confirmation): void {
+  const { clientId, text } = confirmation;
   const { text: typed, attempt } = state.draft;
   if (attempt?.clientId !== clientId) return;
   const edited = text !== typed.trim() && !(text === attempt.text && typed === attempt.typed);
   state.draft = { text: edited ? typed : '', attempt: null };
-  state.thrown = { text, edited };
+  state.thrown = { ...confirmation, edited };
   state.search = null;
-  state.introduced = true;
 }
 
 export const oceanSlice = createSlice({
@@ -79,7 +85,7 @@ export const oceanSlice = createSlice({
     throwAttempted(state, { payload }: PayloadAction<ThrowAttempt>) {
       state.draft.attempt = payload;
     },
-    throwConfirmed(state, { payload }: PayloadAction<ThrowRequest>) {
+    throwConfirmed(state, { payload }: PayloadAction<Confirmation>) {
       confirmThrow(state, payload);
     },
     throwShown(state) {
@@ -87,7 +93,6 @@ export const oceanSlice = createSlice({
     },
     searchChanged(state, { payload }: PayloadAction<OceanState['search']>) {
       state.search = payload;
-      state.introduced = true;
     },
     bottleFound(state, { payload: id }: PayloadAction<string>) {
       state.arriving = id;
@@ -108,10 +113,13 @@ export const oceanSlice = createSlice({
         state.answered = true;
       })
       .addMatcher(oceanApi.endpoints.ocean.matchFulfilled, (state, { payload }) => {
+        state.looked = true;
         if (state.search !== 'empty' || payload.bottles !== 'none') state.search = null;
       })
       .addMatcher(oceanApi.endpoints.ownBottles.matchFulfilled, (state, { payload }) => {
-        payload.bottles.forEach((bottle) => confirmThrow(state, bottle));
+        for (const { id, clientId, text, help, waitsFor } of payload.bottles) {
+          confirmThrow(state, { id, clientId, text, help, underReview: waitsFor === 'review' });
+        }
       }),
 });
 

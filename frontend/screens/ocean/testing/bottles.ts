@@ -11,6 +11,12 @@ export const anOwnBottle = (changes: Partial<OwnBottle> = {}): OwnBottle => ({
   text: TEXT,
   state: 'drifting',
   anchored: false,
+  waitsFor: null,
+  removedFor: null,
+  help: false,
+  spent: false,
+  refundable: false,
+  refunded: false,
   timesFound: 0,
   keptOut: false,
   openings: [],
@@ -22,6 +28,9 @@ export const anOwnBottle = (changes: Partial<OwnBottle> = {}): OwnBottle => ({
 export const aHeldBottle = (changes: Partial<HeldBottle> = {}): HeldBottle => ({
   id: 'found',
   text: TEXT,
+  language: 'en',
+  caution: false,
+  foundAt: inMinutes(0),
   heldUntil: inMinutes(10),
   seenBefore: false,
   ...changes,
@@ -31,12 +40,13 @@ export const anEndedHold = (outcome: EndedHold['outcome']): EndedHold => ({
   bottleId: 'found',
   outcome,
   pickupBack: ['returned', 'expired', 'unavailable'].includes(outcome),
+  skippedLanguage: null,
   foundAt: inMinutes(-1),
 });
 
 export const aQuota = (changes: Partial<Quota>): Quota => ({ ...aMember().quota, ...changes });
 
 export const CALM_SEA = {
-  'GET /ocean': { bottles: 'few', hasNew: true },
+  'GET /ocean': { bottles: 'few', hasNew: true, onlySkipped: false },
   'GET /bottles/mine': { bottles: [] },
 };

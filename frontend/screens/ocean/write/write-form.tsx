@@ -8,6 +8,7 @@ import { isAnswerLost } from '../../../api/failure';
 import { Button } from '../../../components/button';
 import { ContactWords } from '../../../components/contact-words';
 import { ErrorText } from '../../../components/error-text';
+import { HelpLines } from '../../../components/help-lines';
 import { Notice } from '../../../components/notice';
 import { Paper } from '../../../components/paper';
 import { Text } from '../../../components/text';
@@ -27,7 +28,7 @@ import { LengthLine } from './length-line';
 import { PromptChip } from './prompt-chip';
 
 /** With less height than this, as above a small phone's keyboard, the paper needs it all. */
-const ROOM_FOR_PROMPT = 290;
+const ROOM_FOR_PROMPT = 320;
 
 interface WriteFormProps {
   me: Me;
@@ -78,6 +79,12 @@ export function WriteForm({
   }
   const error = objection();
 
+  function edit(text: string): void {
+    if (busy) return;
+    if (failure) throwing.reset();
+    dispatch(draftEdited(text));
+  }
+
   async function submit(): Promise<void> {
     paper.current?.measureInWindow((x, y, width, height) => onThrow({ x, y, width, height }));
     const refusal = failureOf((await throwDraft(checked.text)).error);
@@ -100,7 +107,14 @@ export function WriteForm({
             message={t('write.lowTrust', { score: TRUST.hiddenBelow, days: DRIFT_DAYS })}
           />
         ) : (
-          <PromptChip hidden={cramped} />
+          <PromptChip
+            hidden={cramped}
+            text={typed}
+            onChangeText={(text) => {
+              edit(text);
+              input.current?.focus();
+            }}
+          />
         )}
         <View ref={paper} collapsable={false} style={styles.frame}>
           <Paper style={styles.paper}>
@@ -111,14 +125,11 @@ export function WriteForm({
               readOnly={busy}
               aria-label={t('write.label')}
               aria-invalid={Boolean(contact) || problem === 'too_long'}
-              placeholder={t('write.placeholder')}
+              placeholder={t(cramped ? 'write.audience' : 'write.placeholder')}
               placeholderTextColor={colours.inkHint}
               keyboardAppearance={scheme}
               style={styles.input}
-              onChangeText={(text) => {
-                if (failure) throwing.reset();
-                dispatch(draftEdited(text));
-              }}
+              onChangeText={edit}
             />
           </Paper>
         </View>
@@ -126,6 +137,7 @@ export function WriteForm({
           <View>
             <ErrorText error={error} />
             {contact && <ContactWords text={typed} />}
+            {failure?.help && <HelpLines />}
             {failure && isAnswerLost(failure) && (
               <Text variant="small" colour="hint">
                 {t('write.kept')}
@@ -133,7 +145,17 @@ export function WriteForm({
             )}
           </View>
         ) : (
-          <LengthLine checked={checked} me={me} />
+          <>
+            <LengthLine checked={checked} me={me} />
+            <Text variant="caption" colour="hint">
+              {me.quota.bottlesLeft === 1 && (
+                <Text variant="caption" bold>
+                  {t(me.isPremium ? 'write.last' : 'write.only')}{' '}
+                </Text>
+              )}
+              {!cramped && t('write.audience')}
+            </Text>
+          </>
         )}
       </ScrollView>
       <Button

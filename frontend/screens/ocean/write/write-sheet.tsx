@@ -10,7 +10,7 @@ import { QuotaOffer } from './quota-offer';
 import { Sheet } from './sheet';
 import { WriteForm } from './write-form';
 
-export const FORM_HEIGHT = 440;
+export const FORM_HEIGHT = 500;
 const OFFER_HEIGHT = 410;
 
 interface WriteSheetProps {
