@@ -23,7 +23,9 @@ export async function throwBottle(
   const screening = screenText(writing, context.clock.now());
   const { help } = screening;
   const result = await transact(context, (tx) =>
-    submitTexts(tx, [screening], (ruling) => storeThrow(tx, authorId, request, { ...ruling, help })),
+    submitTexts(tx, [screening], (ruling) =>
+      storeThrow(tx, authorId, request, { ...ruling, help }),
+    ),
   );
   if (result instanceof Refusal) throw result;
   return { ...result, help: help || undefined };

@@ -22,7 +22,7 @@ import { changeSkippedLanguages, returnUnreadable } from './skipped-languages';
 import { purgeOldFinds, sweepExpiredBottles } from './sweeps';
 import { throwBottle } from './throwing';
 import { viewOcean } from './view';
-import { dropEndedWatches, endWatches, forgiveMissedCalls, startWatch } from './watches';
+import { dropEndedWatches, endWatch, forgiveMissedCalls, startWatch } from './watches';
 
 export const ocean: Topic = {
   routes(api, context) {
@@ -103,7 +103,7 @@ export const ocean: Topic = {
       '/me/watch',
       { schema: { summary: 'Turn the watch off' } },
       async ({ caller }, reply) => {
-        await transact(context, (tx) => endWatches(tx, [caller.id]));
+        await transact(context, (tx) => endWatch(tx, caller.id));
         return reply.code(204).send();
       },
     );

@@ -22,12 +22,11 @@ export async function startWatch(tx: Tx, memberId: string): Promise<void> {
   tx.tell(memberId, { type: 'me.changed' });
 }
 
-export async function endWatches(tx: Tx, memberIds: string[]): Promise<void> {
-  const { rows } = await sql<{ user_id: string }>`
-    update watches set active = false where user_id = any(${memberIds}::uuid[]) and active
-    returning user_id`.execute(tx.db);
-  for (const { user_id } of rows) tx.tell(user_id, { type: 'me.changed' });
-  if (rows.length > 0) await dropNotices(tx, memberIds, ['bottle_adrift']);
+export async function endWatch(tx: Tx, memberId: string): Promise<void> {
+  await lockActiveMember(tx, memberId);
+  await tx.db.updateTable('watches').set({ active: false }).where('user_id', '=', memberId).execute();
+  await dropNotices(tx, [memberId], ['bottle_adrift']);
+  tx.tell(memberId, { type: 'me.changed' });
 }
 
 export function isWatching(member: string | Expression<string>): RawBuilder<boolean> {

@@ -15,7 +15,10 @@ interface PaperProps extends ViewProps {
 }
 
 /** Has a screen reader pronounce a text in its own language: `lang` on the web, the other on iOS. */
-export function writtenIn(language?: string | null): { lang?: string; accessibilityLanguage?: string } {
+export function writtenIn(language?: string | null): {
+  lang?: string;
+  accessibilityLanguage?: string;
+} {
   return language ? { lang: language, accessibilityLanguage: language } : {};
 }
 

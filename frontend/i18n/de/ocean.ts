@@ -97,15 +97,18 @@ export const ocean: Catalogue<typeof en.ocean> = {
     kept: 'Dein Entwurf ist gesichert und wird nie doppelt geworfen.',
     submit: 'Werfen',
     usePrompt: 'Aufs Papier setzen',
-    audience: 'Anonym: Man sieht nur dieses Papier. Alle Erwachsenen in der Schweiz oder Frankreich können es finden, also sag, was dir wichtig ist.',
+    audience:
+      'Anonym: Man sieht nur dieses Papier. Alle Erwachsenen in der Schweiz oder Frankreich können es finden, also sag, was dir wichtig ist.',
     only: 'Deine einzige Flasche diesen Monat.',
     last: 'Deine letzte Flasche diesen Monat.',
   },
   earlier: {
     title: 'Dein früherer Text war schon unterwegs',
-    takeBack: 'Deine Änderungen bleiben als Entwurf. Hol diese Flasche zurück, um sie stattdessen zu senden.',
+    takeBack:
+      'Deine Änderungen bleiben als Entwurf. Hol diese Flasche zurück, um sie stattdessen zu senden.',
     another: 'Deine Änderungen bleiben als Entwurf, den du als weitere Flasche werfen kannst.',
-    nextMonth: 'Deine Änderungen bleiben als Entwurf für nächsten Monat. Zurückholen brächte dir keine neue Flasche.',
+    nextMonth:
+      'Deine Änderungen bleiben als Entwurf für nächsten Monat. Zurückholen brächte dir keine neue Flasche.',
   },
   spent: {
     title: 'Keine Flasche übrig',
@@ -202,13 +205,15 @@ export const ocean: Catalogue<typeof en.ocean> = {
     },
     outlook: {
       secondChance: 'Endet ein Gespräch, ohne dass ihr euch zeigt, treibt sie weiter.',
-      conversation: 'Sie treibt weiter, sobald dein Gespräch endet. Ihre {{days}} Tage laufen derweil.',
+      conversation:
+        'Sie treibt weiter, sobald dein Gespräch endet. Ihre {{days}} Tage laufen derweil.',
       trust:
         'Sie treibt weiter, sobald dein Vertrauenswert wieder bei {{score}} ist. Ihre {{days}} Tage laufen derweil.',
       keptOut: 'Du behältst sie an Land: Sie treibt nicht mehr weiter.',
       spent: 'Sie hat ihr Gespräch gefunden und treibt nicht mehr weiter.',
       over: 'Ihre {{days}} Tage sind um, also treibt sie nicht mehr weiter.',
-      review: 'Niemand findet sie, bis die Moderation sie angesehen hat. Ihre {{days}} Tage laufen derweil.',
+      review:
+        'Niemand findet sie, bis die Moderation sie angesehen hat. Ihre {{days}} Tage laufen derweil.',
       brokeRules: 'Die Moderation sieht darin einen Regelverstoss.',
       appeal: 'Für einen Einspruch schreib an {{address}}.',
     },
@@ -224,7 +229,8 @@ export const ocean: Catalogue<typeof en.ocean> = {
       found:
         'Niemand wird sie mehr finden. Weil sie schon gefunden wurde, zählt sie trotzdem als geworfen.',
       cancel: 'Treiben lassen',
-      notRefunded: 'Niemand wird sie mehr finden, und du bekommst keine neue: Das gilt nur für Flaschen dieses Monats, einmal am Tag.',
+      notRefunded:
+        'Niemand wird sie mehr finden, und du bekommst keine neue: Das gilt nur für Flaschen dieses Monats, einmal am Tag.',
     },
     none: {
       title: 'Noch keine Flaschen',

@@ -95,7 +95,8 @@ export const ocean = {
     kept: 'Your draft is safe, and it can’t be thrown twice.',
     submit: 'Throw',
     usePrompt: 'Put it on the paper',
-    audience: 'Anonymous: the finder sees only this paper. Any adult in Switzerland or France may find it, so say what matters to you.',
+    audience:
+      'Anonymous: the finder sees only this paper. Any adult in Switzerland or France may find it, so say what matters to you.',
     only: 'Your only bottle this month.',
     last: 'Your last bottle this month.',
   },
@@ -103,7 +104,8 @@ export const ocean = {
     title: 'Your earlier text had already left',
     takeBack: 'Your changes are kept as a draft. To send them instead, take this bottle back.',
     another: 'Your changes are kept as a draft, which you can throw as another bottle.',
-    nextMonth: 'Your changes are kept as a draft for next month. Taking this bottle back wouldn’t give you another.',
+    nextMonth:
+      'Your changes are kept as a draft for next month. Taking this bottle back wouldn’t give you another.',
   },
   spent: {
     title: 'No bottles left this month',
@@ -200,13 +202,15 @@ export const ocean = {
     },
     outlook: {
       secondChance: 'If a conversation ends without a reveal, it drifts again.',
-      conversation: 'It drifts on as soon as your conversation ends. Its {{days}} days run meanwhile.',
+      conversation:
+        'It drifts on as soon as your conversation ends. Its {{days}} days run meanwhile.',
       trust:
         'It drifts on once your trust score is back at {{score}}. Its {{days}} days run meanwhile.',
       keptOut: 'You’ve kept it out of the sea: it won’t drift again.',
       spent: 'It has found its conversation, and won’t drift again.',
       over: 'Its {{days}} days are over, so it won’t drift again.',
-      review: 'Nobody can find it until a moderator has looked at it. Its {{days}} days run meanwhile.',
+      review:
+        'Nobody can find it until a moderator has looked at it. Its {{days}} days run meanwhile.',
       brokeRules: 'A moderator found that it breaks the rules.',
       appeal: 'To appeal, write to {{address}}.',
     },
@@ -222,7 +226,8 @@ export const ocean = {
       found:
         'Nobody will find it any more. Someone already has, so it still counts as a bottle thrown.',
       cancel: 'Let it drift',
-      notRefunded: 'Nobody will find it any more, and you won’t get another: only this month’s bottles come back, once a day.',
+      notRefunded:
+        'Nobody will find it any more, and you won’t get another: only this month’s bottles come back, once a day.',
     },
     none: {
       title: 'No bottles yet',

@@ -98,15 +98,18 @@ export const ocean: Catalogue<typeof en.ocean> = {
     kept: 'Ton brouillon est conservé, et ne partira pas deux fois.',
     submit: 'Lancer',
     usePrompt: 'L’écrire sur le papier',
-    audience: 'Anonyme : on ne verra que ce papier. Tout adulte de Suisse ou de France peut le trouver, alors dis ce qui compte pour toi.',
+    audience:
+      'Anonyme : on ne verra que ce papier. Tout adulte de Suisse ou de France peut le trouver, alors dis ce qui compte pour toi.',
     only: 'Ta seule bouteille du mois.',
     last: 'Ta dernière bouteille du mois.',
   },
   earlier: {
     title: 'Ton texte précédent était déjà parti',
-    takeBack: 'Tes modifications restent en brouillon. Pour les envoyer à sa place, reprends cette bouteille.',
+    takeBack:
+      'Tes modifications restent en brouillon. Pour les envoyer à sa place, reprends cette bouteille.',
     another: 'Tes modifications restent en brouillon : tu peux en faire une autre bouteille.',
-    nextMonth: 'Tes modifications restent en brouillon pour le mois prochain. Reprendre cette bouteille ne t’en rendrait pas.',
+    nextMonth:
+      'Tes modifications restent en brouillon pour le mois prochain. Reprendre cette bouteille ne t’en rendrait pas.',
   },
   spent: {
     title: 'Bouteilles épuisées',
@@ -205,13 +208,15 @@ export const ocean: Catalogue<typeof en.ocean> = {
     },
     outlook: {
       secondChance: 'Si une conversation s’arrête sans dévoilement, elle repart à la dérive.',
-      conversation: 'Elle repartira dès la fin de ta conversation. Ses {{days}} jours courent en attendant.',
+      conversation:
+        'Elle repartira dès la fin de ta conversation. Ses {{days}} jours courent en attendant.',
       trust:
         'Elle repartira quand ton score de confiance sera remonté à {{score}}. Ses {{days}} jours courent en attendant.',
       keptOut: 'Tu la gardes hors de l’eau : elle ne repartira plus.',
       spent: 'Elle a trouvé sa conversation, et ne repartira plus.',
       over: 'Ses {{days}} jours sont écoulés : elle ne repartira plus.',
-      review: 'Personne ne peut la trouver avant que la modération l’ait lue. Ses {{days}} jours courent en attendant.',
+      review:
+        'Personne ne peut la trouver avant que la modération l’ait lue. Ses {{days}} jours courent en attendant.',
       brokeRules: 'La modération a jugé qu’elle enfreint les règles.',
       appeal: 'Pour contester, écris à {{address}}.',
     },
@@ -228,7 +233,8 @@ export const ocean: Catalogue<typeof en.ocean> = {
       found:
         'Plus personne ne la trouvera. Comme elle a déjà été trouvée, elle compte quand même comme lancée.',
       cancel: 'La laisser dériver',
-      notRefunded: 'Plus personne ne la trouvera, et elle ne te sera pas rendue : seules celles du mois le sont, une fois par jour.',
+      notRefunded:
+        'Plus personne ne la trouvera, et elle ne te sera pas rendue : seules celles du mois le sont, une fois par jour.',
     },
     none: {
       title: 'Pas encore de bouteille',

@@ -31,7 +31,8 @@ export const ocean: Catalogue<typeof en.ocean> = {
     find: 'Qualcuno lo trova, e vi parlate.',
     reveal: 'Vi svelate solo se lo volete in due.',
     dismiss: 'Ho capito',
-    again: 'Se non vi svelate, la tua bottiglia torna in mare per il resto dei suoi {{days}} giorni.',
+    again:
+      'Se non vi svelate, la tua bottiglia torna in mare per il resto dei suoi {{days}} giorni.',
   },
   empty: {
     title: 'Nessuna bottiglia in mare, riprova più tardi',
@@ -97,15 +98,18 @@ export const ocean: Catalogue<typeof en.ocean> = {
     kept: 'La tua bozza è al sicuro e non partirà due volte.',
     submit: 'Lancia',
     usePrompt: 'Mettila sul foglio',
-    audience: 'Anonimo: si vede solo questo foglio. Può trovarlo qualsiasi adulto in Svizzera o in Francia, quindi di’ ciò che conta per te.',
+    audience:
+      'Anonimo: si vede solo questo foglio. Può trovarlo qualsiasi adulto in Svizzera o in Francia, quindi di’ ciò che conta per te.',
     only: 'La tua unica bottiglia del mese.',
     last: 'La tua ultima bottiglia del mese.',
   },
   earlier: {
     title: 'Il testo precedente era già partito',
-    takeBack: 'Le modifiche restano in bozza. Per inviarle al suo posto, riprendi questa bottiglia.',
+    takeBack:
+      'Le modifiche restano in bozza. Per inviarle al suo posto, riprendi questa bottiglia.',
     another: 'Le modifiche restano in bozza: puoi lanciarle in un’altra bottiglia.',
-    nextMonth: 'Le modifiche restano in bozza per il mese prossimo. Riprendere questa bottiglia non te ne darebbe un’altra.',
+    nextMonth:
+      'Le modifiche restano in bozza per il mese prossimo. Riprendere questa bottiglia non te ne darebbe un’altra.',
   },
   spent: {
     title: 'Bottiglie del mese finite',
@@ -202,13 +206,15 @@ export const ocean: Catalogue<typeof en.ocean> = {
     },
     outlook: {
       secondChance: 'Se una conversazione finisce senza svelarvi, torna in mare.',
-      conversation: 'Riparte appena finisce la tua conversazione. Intanto i suoi {{days}} giorni scorrono.',
+      conversation:
+        'Riparte appena finisce la tua conversazione. Intanto i suoi {{days}} giorni scorrono.',
       trust:
         'Riparte quando il tuo punteggio di fiducia torna a {{score}}. Intanto i suoi {{days}} giorni scorrono.',
       keptOut: 'La tieni fuori dal mare: non ripartirà.',
       spent: 'Ha trovato la sua conversazione e non tornerà in mare.',
       over: 'I suoi {{days}} giorni sono finiti: non tornerà in mare.',
-      review: 'Nessuno può trovarla finché la moderazione non l’ha letta. Intanto i suoi {{days}} giorni scorrono.',
+      review:
+        'Nessuno può trovarla finché la moderazione non l’ha letta. Intanto i suoi {{days}} giorni scorrono.',
       brokeRules: 'Secondo la moderazione viola le regole.',
       appeal: 'Per fare ricorso, scrivi a {{address}}.',
     },
@@ -224,7 +230,8 @@ export const ocean: Catalogue<typeof en.ocean> = {
       found:
         'Nessuno potrà più trovarla. È già stata trovata, quindi conta comunque come lanciata.',
       cancel: 'Lasciala in mare',
-      notRefunded: 'Nessuno potrà più trovarla, e non ne avrai un’altra: tornano solo quelle di questo mese, una volta al giorno.',
+      notRefunded:
+        'Nessuno potrà più trovarla, e non ne avrai un’altra: tornano solo quelle di questo mese, una volta al giorno.',
     },
     none: {
       title: 'Ancora nessuna bottiglia',

@@ -45,10 +45,13 @@ export function BottleText({ bottle }: { bottle: HeldBottle }): ReactElement {
             <Text variant="small" colour="inkHint">
               {t('language.label', { language: t(`languages.${foreign}`) })}
             </Text>
-            <ActionLink label={t('language.unreadable')} colour="brand" action={() => returnUnreadable(bottle)} />
+            <ActionLink
+              label={t('language.unreadable')}
+              colour="brand"
+              action={() => returnUnreadable(bottle)}
+            />
           </View>
         )}
-        {caution && <Caution />}
         <Text
           {...writtenIn(foreign)}
           colour="ink"
@@ -57,6 +60,7 @@ export function BottleText({ bottle }: { bottle: HeldBottle }): ReactElement {
         >
           {text}
         </Text>
+        {caution && <Caution colour="inkHint" style={styles.caution} />}
       </ScrollView>
       <LinearGradient colors={[`${colours.paper}00`, colours.paper]} style={styles.more} />
     </Paper>
@@ -66,6 +70,7 @@ export function BottleText({ bottle }: { bottle: HeldBottle }): ReactElement {
 const styles = StyleSheet.create({
   paper: { flexShrink: 1, padding: 0 },
   page: { paddingHorizontal: SPACE.xl, paddingVertical: 28 },
+  caution: { marginTop: SPACE.m },
   language: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -15,7 +15,13 @@ type Step = Exclude<keyof typeof ocean.own.journey, 'title'>;
 function stepsOf(bottle: OwnBottle, isOver: boolean): [Step, string][] {
   const { state, spent, expiresAt } = bottle;
   const steps: [Step, string][] = [['thrown', bottle.createdAt]];
-  for (const { openedAt, revealedAt, closedAt, closedForSilence, driftedAgain } of bottle.openings) {
+  for (const {
+    openedAt,
+    revealedAt,
+    closedAt,
+    closedForSilence,
+    driftedAgain,
+  } of bottle.openings) {
     steps.push(['opened', openedAt]);
     if (revealedAt) steps.push(['revealed', revealedAt]);
     if (closedAt) steps.push([closedForSilence ? 'silence' : 'closed', closedAt]);
@@ -32,7 +38,9 @@ function stepsOf(bottle: OwnBottle, isOver: boolean): [Step, string][] {
 export function Journey({ bottle, isOver }: { bottle: OwnBottle; isOver: boolean }): ReactElement {
   const { t } = useTranslation('ocean');
   const styles = useStyles();
-  const steps = stepsOf(bottle, isOver).map(([step, at]) => t(`own.journey.${step}`, { date: new Date(at) }));
+  const steps = stepsOf(bottle, isOver).map(([step, at]) =>
+    t(`own.journey.${step}`, { date: new Date(at) }),
+  );
 
   return (
     <View role="list" aria-label={t('own.journey.title')}>

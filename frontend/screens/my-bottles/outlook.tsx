@@ -8,7 +8,13 @@ import { selectConfig } from '../../store/session/me';
 import { fateOf } from './fate';
 
 /** One line on what will become of a bottle that is still in play, or on why a moderator removed it. */
-export function Outlook({ bottle, isOver }: { bottle: OwnBottle; isOver: boolean }): ReactElement | null {
+export function Outlook({
+  bottle,
+  isOver,
+}: {
+  bottle: OwnBottle;
+  isOver: boolean;
+}): ReactElement | null {
   const { t } = useTranslation(['ocean', 'common']);
   const address = useAppSelector((state) => selectConfig(state)?.contactEmail);
   const { state, waitsFor, removedFor, spent, keptOut } = bottle;
@@ -16,7 +22,8 @@ export function Outlook({ bottle, isOver }: { bottle: OwnBottle; isOver: boolean
 
   function outlook(): string | null {
     if (removedFor) {
-      const why = removedFor === 'other' ? t('own.outlook.brokeRules') : t(`common:rules.${removedFor}`);
+      const why =
+        removedFor === 'other' ? t('own.outlook.brokeRules') : t(`common:rules.${removedFor}`);
       return address ? `${why} ${t('own.outlook.appeal', { address })}` : why;
     }
     if (state === 'drifting') return t(`own.outlook.${waitsFor ?? 'secondChance'}`, figures);
@@ -26,5 +33,9 @@ export function Outlook({ bottle, isOver }: { bottle: OwnBottle; isOver: boolean
   }
 
   const text = outlook();
-  return text ? <Text variant="small" selectable>{text}</Text> : null;
+  return text ? (
+    <Text variant="small" selectable>
+      {text}
+    </Text>
+  ) : null;
 }

@@ -32,7 +32,8 @@ export function ConversationBanner(props: ConversationBannerProps): ReactElement
   const { t } = useTranslation(['ocean', 'conversation']);
   const now = useMinute();
   const styles = useStyles();
-  const { closed, unread, myTurn, askedToReveal, news, closesAt, offerLeaveAt, bottle } = props.conversation;
+  const { closed, unread, myTurn, askedToReveal, news, closesAt, offerLeaveAt, bottle } =
+    props.conversation;
   // An alias stays on one line with its number.
   const name = props.conversation.name?.replace(' #', '\u00a0#');
   const messages = unread > 0 && t('banner.unread', { count: unread });
@@ -70,7 +71,10 @@ export function ConversationBanner(props: ConversationBannerProps): ReactElement
         <CardLink title={name ? t('banner.title', { name }) : t('banner.untitled')}>
           {waiting !== '' && <Line waits text={waiting} />}
           {(note || !waiting) && (
-            <Line waits={myTurn && !waiting} text={note ?? t(myTurn ? 'banner.myTurn' : 'banner.open')} />
+            <Line
+              waits={myTurn && !waiting}
+              text={note ?? t(myTurn ? 'banner.myTurn' : 'banner.open')}
+            />
           )}
         </CardLink>
       </Touchable>

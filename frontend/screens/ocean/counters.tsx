@@ -56,7 +56,13 @@ function Counter({ name, left, refillAt }: CounterProps): ReactElement {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.s },
   counter: { flexGrow: 1, paddingHorizontal: SPACE.m, paddingTop: SPACE.s, paddingBottom: 10 },
-  low: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s, paddingHorizontal: SPACE.s, paddingBottom: SPACE.s },
+  low: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.s,
+    paddingHorizontal: SPACE.s,
+    paddingBottom: SPACE.s,
+  },
   beside: { flex: 1 },
   label: { flexGrow: 1, marginBottom: 2 },
 });

@@ -10,7 +10,11 @@ import { selectOwnBottles } from '../../store/ocean/queries';
 import { selectQuota } from '../../store/session/me';
 
 /** Tells a member who went on writing that a throw which seemed lost had left after all. */
-export function EarlierTextWindow(props: { id: string; text: string; onClose: () => void }): ReactElement {
+export function EarlierTextWindow(props: {
+  id: string;
+  text: string;
+  onClose: () => void;
+}): ReactElement {
   const { id, text, onClose } = props;
   const { t } = useTranslation('ocean');
   const navigation = useNavigation();

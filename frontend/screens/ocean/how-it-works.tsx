@@ -40,7 +40,12 @@ export function HowItWorksRow({ divided }: { divided?: boolean }): ReactElement 
   const close = () => setShown(false);
   return (
     <>
-      <Row divided={divided} icon="help-circle" label={t('intro.title')} onPress={() => setShown(true)} />
+      <Row
+        divided={divided}
+        icon="help-circle"
+        label={t('intro.title')}
+        onPress={() => setShown(true)}
+      />
       {shown && (
         <Window
           title={t('intro.title')}

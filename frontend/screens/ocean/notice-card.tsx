@@ -63,6 +63,12 @@ const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: SPACE.m },
   words: { flex: 1 },
   besideClose: { marginRight: SPACE.xl },
-  action: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.l, marginTop: -SPACE.s, marginBottom: -SPACE.m },
+  action: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACE.l,
+    marginTop: -SPACE.s,
+    marginBottom: -SPACE.m,
+  },
   close: { position: 'absolute', top: 0, right: 0 },
 });

@@ -44,7 +44,8 @@ export function OceanCards(props: OceanCardsProps): ReactElement {
 
   const urgent = [notice, heldBottle, conversation].filter(Boolean).length;
   const maySearch = !heldBottle && !me.activeConversationId && notice?.kind !== 'failure';
-  const offerWatch = hasNew === false && notice?.kind !== 'limit' && (introduced || searched || room > 1);
+  const offerWatch =
+    hasNew === false && notice?.kind !== 'limit' && (introduced || searched || room > 1);
   const watch = maySearch && (me.watching || offerWatch);
   const intro = !introduced && urgent === 0 && Number(watch) < room;
   const shown = urgent + Number(intro) + Number(watch);

@@ -73,7 +73,9 @@ function EndedCard(props: { ending: HoldEnding; hold: EndedHold } & Surroundings
         icon="skip-forward"
         title={t('language.skipped', { language: t(`languages.${skippedLanguage}`) })}
         message={message}
-        action={<ActionLink label={t('language.undo')} action={() => stopSkipping(skippedLanguage)} />}
+        action={
+          <ActionLink label={t('language.undo')} action={() => stopSkipping(skippedLanguage)} />
+        }
         onClose={close}
       />
     );

@@ -46,9 +46,12 @@ export function WatchCard({ me, hasNew, brief }: WatchCardProps): ReactElement {
   }
 
   function remedy(): ReactElement | null {
-    if (unreachable) return <ActionLink label={t('watch.turnOnMail')} action={() => switchMail(true)} />;
+    if (unreachable)
+      return <ActionLink label={t('watch.turnOnMail')} action={() => switchMail(true)} />;
     if (onlySkipped) {
-      return <LinkButton label={t('language.title')} centred={false} onPress={() => setChoosing(true)} />;
+      return (
+        <LinkButton label={t('language.title')} centred={false} onPress={() => setChoosing(true)} />
+      );
     }
     return brief || looking || hasNew ? null : <InviteLink centred={false} />;
   }

@@ -54,7 +54,12 @@ export function PromptChip({ hidden, text, onChangeText }: PromptChipProps): Rea
 }
 
 const useStyles = themedStyles(({ colours }) => ({
-  chip: { flexDirection: 'row', alignItems: 'center', borderRadius: RADIUS, backgroundColor: colours.tint },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: RADIUS,
+    backgroundColor: colours.tint,
+  },
   use: {
     flex: 1,
     flexDirection: 'row',
