@@ -1,7 +1,7 @@
 import type { Tx } from './transaction';
 
 /**
- * How a lower floor sets off work above it. The lower topic adds the hook to this interface and
+ * How a lower floor triggers work in a higher one. The lower topic adds the hook to this interface and
  * runs it, and upper topics register for it in their `topic.ts`.
  */
 export interface Hooks {

@@ -22,7 +22,7 @@ export interface PersonalData {
   /** Every table that the topic owns. A test fails if one is missing, or another topic writes it. */
   tables: Partial<Record<keyof Tables, Retention>>;
   export?(scope: Scope, member: { id: string; sessionId: string }): Promise<Partial<ExportParts>>;
-  /** What goes with the account. It runs again later, for what a request under way wrote. */
+  /** What goes with the account. It runs again later, in case a request wrote more meanwhile. */
   erase?(tx: Tx, memberId: string): Promise<void>;
   /** What goes with the account, but is stored under its address. */
   eraseAddress?(tx: Tx, email: string): Promise<void>;

@@ -8,10 +8,10 @@ import type { Database } from './tables';
 export type Delivery =
   { to: string; event: ServerEvent } | { to: string; disconnect: { sessionId?: string } };
 
-/** Events that a statement published by itself, in a short form that its own topic unpacks. */
+/** Events published directly from SQL, in a compact form that the publishing topic unpacks. */
 export type Packed = Record<string, unknown>;
 
-/** What one commit has to say, or a mark that a node sends round to itself. */
+/** One commit's events, or a marker that a node sends to itself to learn when it has caught up. */
 type Broadcast = Delivery[] | Packed | string;
 
 interface BusEvents {

@@ -97,3 +97,19 @@ test.each(Object.keys(ENGINES))(
     expect((closesAt(row) - Date.now()) / HOUR_MS).toBeCloseTo(72, 1);
   },
 );
+
+test.each(Object.keys(ENGINES))(
+  'a stop before the upgrade, and a mail server that is down, count as outages, on %s',
+  async (name) => {
+    const db = await databaseAt('016-operating', name);
+    const then = new Date(Date.now() - 96 * HOUR_MS);
+    await sql`insert into moderator_digest (morning) values (${then})`.execute(db);
+    await sql`insert into last_mail_failure values (true, ${then}, 'down', true)`.execute(db);
+
+    await migrate(db);
+
+    const rowsOf = (table) => db.selectFrom(table).selectAll().execute();
+    expect(await rowsOf('uptime')).toMatchObject([{ seen_at: then }]);
+    expect(await rowsOf('last_mail_failure')).toMatchObject([{ down_since: then }]);
+  },
+);

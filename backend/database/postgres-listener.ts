@@ -55,7 +55,7 @@ async function listenOn(client: pg.Client, listening: Listening): Promise<void> 
   while (await pause(HEARTBEAT_MS, signal)) await inTime(client.query('select 1'));
 }
 
-/** One silent connection says little. A new one that is met with silence too is an outage. */
+/** Only when a new connection gets no answer either is the whole database taken to be down. */
 async function connect(client: pg.Client, pool: PostgresPool): Promise<void> {
   try {
     await inTime(client.connect());
@@ -80,7 +80,7 @@ function inTime<Result>(answer: Promise<Result>): Promise<Result> {
   });
 }
 
-/** False if it was cut short. */
+/** Waits, and gives false if `signal` ended the wait early. */
 function pause(ms: number, signal: AbortSignal): Promise<boolean> {
   return setTimeout(ms, true, { signal }).catch(() => false);
 }

@@ -13,6 +13,7 @@ import { localControls } from './controls';
 import { isDirectRequest } from './direct-request';
 import { localMailbox, type Mailbox } from './mailbox';
 import { localPush, type LocalPush } from './push';
+import { sampleReplies } from './sample-replies';
 import { stockSamples } from './samples';
 
 /** Who may enter the back office when `MODERATOR_EMAILS` names nobody. */
@@ -72,7 +73,7 @@ export async function startLocal(environment: Environment): Promise<LocalServer>
   }
   const server = await startStandIn(
     { ...environment, DATA_DIR: environment.DATA_DIR?.trim() || '.data' },
-    { extraTopics: [webApp] },
+    { extraTopics: [webApp, sampleReplies] },
   );
   await transact(server.context, stockSamples);
   return server;

@@ -21,7 +21,7 @@ export function inBatches<Item, Result>(
 
   function startBatch(): Batch<Item, Result> {
     const items: Item[] = [];
-    // After a lull, the frames that have already reached other sockets are let in first.
+    // When idle, wait one turn of the event loop, so that items which arrived together join.
     const written = (latest ?? setImmediate()).then(() => {
       if (open?.items === items) open = undefined;
       return write(items);

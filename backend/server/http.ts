@@ -32,7 +32,7 @@ export function createHttp(context: Context, topics: Topic[]): Api {
   });
 
   app.setValidatorCompiler(validatorCompiler);
-  // The type provider's own encodes, which skips zod's compiled fast path. No answer has a codec.
+  // The type provider's serializer calls `encode`, which is slower than `parse`. No answer needs it.
   app.setSerializerCompiler<ZodType>(
     ({ schema }) =>
       (answer) =>
@@ -44,14 +44,12 @@ export function createHttp(context: Context, topics: Topic[]): Api {
   addSecurityHeaders(app, context);
   drainOnClose(app);
 
-  app.addHook('onRequest', (_request, reply, done) => {
-    reply.header(SERVER_TIME_HEADER, context.clock.now().toISOString());
-    done();
-  });
-  app.addHook('onRequest', ({ headers, ip, ips = [] }, _reply, done) => {
+  app.addHook('onRequest', (request, reply, done) => {
+    const now = context.clock.now();
+    reply.header(SERVER_TIME_HEADER, now.toISOString());
     // `ips` lists the caller and each proxy that was believed.
-    if (headers['x-forwarded-for'] && ips.length < 2) {
-      context.warnings.untrustedProxy = { address: ip, at: context.clock.now() };
+    if (request.headers['x-forwarded-for'] && (request.ips?.length ?? 0) < 2) {
+      context.warnings.untrustedProxy = { address: request.ip, at: now };
     }
     done();
   });

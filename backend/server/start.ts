@@ -20,7 +20,7 @@ const BACKLOG = 8192;
 /** What differs between production, local mode and tests. */
 export interface Parts extends Pick<Context, 'settings' | 'clock' | 'mailer' | 'push' | 'log'> {
   extraTopics: Topic[];
-  /** False leaves the jobs to `runJobs`, so that a test decides when time acts. */
+  /** If false, jobs run only at start-up and through `runJobs`, so that a test decides when. */
   scheduled?: boolean;
 }
 

@@ -1,9 +1,10 @@
-import type { Row } from '../database/tables';
+export interface Uptime {
+  seen_at: Date | null;
+  recovered_at: Date | null;
+}
 
 declare module '../database/tables' {
   interface Tables {
-    uptime: { seen_at: Date | null; recovered_at: Date | null };
+    uptime: Uptime;
   }
 }
-
-export type Uptime = Row<'uptime'>;

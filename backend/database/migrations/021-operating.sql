@@ -5,13 +5,13 @@ create table uptime (
   -- The end of the latest outage of over an hour.
   recovered_at timestamptz
 );
--- No node has said so yet, so the latest sign of a member tells how long the service was stopped.
-insert into uptime (recovered_at)
-select now()
-where greatest(
+-- No node has said so yet, so the latest sign of life stands in for it.
+insert into uptime (seen_at)
+select greatest(
   (select max(last_used_at) from sessions),
-  (select max(turn_since) from conversations where state = 'active')
-) < now() - interval '1 hour';
+  (select max(turn_since) from conversations where state = 'active'),
+  (select morning from moderator_digest)
+);
 
 alter table last_mail_failure
   -- Set while the mail server is at fault, and has taken no mail since.
