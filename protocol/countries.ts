@@ -5,6 +5,11 @@ const OVERSEAS_FRANCE = ['GF', 'GP', 'MQ', 'RE', 'YT'];
 const TIME_ZONES = new Map<string, Country>([
   ['europe/zurich', 'CH'],
   ['europe/paris', 'FR'],
+  ['america/cayenne', 'FR'],
+  ['america/guadeloupe', 'FR'],
+  ['america/martinique', 'FR'],
+  ['indian/reunion', 'FR'],
+  ['indian/mayotte', 'FR'],
 ]);
 
 /** What a phone can tell about where its owner lives. */

@@ -65,7 +65,7 @@ export const memberExport = z.object({
     .object({ consentedAt: instant, failedAttempts: z.int(), hasTemplate: z.boolean() })
     .nullable(),
   sessions: z.array(dated.extend({ lastUsedAt: instant })),
-  passkeys: z.array(dated),
+  passkeys: z.array(dated.extend({ lastUsedAt: instant.nullable() })),
   devices: z.array(device.extend(dated.shape)),
   subscription: subscription.nullable(),
   purchases: z.array(dated.extend({ productId: z.string() })),

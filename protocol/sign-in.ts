@@ -39,8 +39,8 @@ export const signInConfirmation = codeConfirmation.extend({
 });
 export type SignInConfirmation = z.infer<typeof signInConfirmation>;
 
-/** An error's `cause` when a code is confirmed. */
-export type CodeCause = 'no_account' | 'code_expired' | 'address_taken';
+/** An error's `cause` when a code is asked for or confirmed. */
+export type CodeCause = 'no_account' | 'code_expired' | 'same_address' | 'address_taken';
 
 /** `GET /me/email`, and the body of `POST /me/email`. */
 export const ownAddress = z.object({ email: z.string() });
@@ -71,8 +71,6 @@ export const passkeyAttestation = credential.extend({
   response: z.object({ clientDataJSON: base64url, attestationObject: base64url }),
 });
 export type PasskeyAttestation = z.infer<typeof passkeyAttestation>;
-
-export const passkeyCount = z.object({ count: z.int() });
 
 export const ownPasskey = z.object({ id, createdAt: instant, lastUsedAt: instant.nullable() });
 export type OwnPasskey = z.infer<typeof ownPasskey>;

@@ -1,6 +1,7 @@
 import { ADULT_AGE } from '@bottle/protocol/limits';
 import type { Context } from '../context/context';
 import { transact, type Tx } from '../context/transaction';
+import { lockActiveMember } from '../members/locks';
 import { dropDraftAccount, setBirthDate } from '../members/users';
 import { ageAt, zurichDay } from '../platform/calendar';
 import { Refusal } from '../platform/errors';
@@ -24,13 +25,13 @@ export async function passAgeGate(
 async function recordOrErase(tx: Tx, memberId: string, birthDate: string): Promise<boolean> {
   if (birthDate > zurichDay(tx.now).day) throw invalid('is in the future');
 
+  await lockActiveMember(tx, memberId);
   const member = await tx.db
     .selectFrom('users')
     .select(['email', 'birth_date'])
     .where('id', '=', memberId)
-    .forUpdate()
-    .executeTakeFirst();
-  if (!member?.email) throw new Refusal('unauthenticated', 'Sign in to continue.');
+    .$narrowType<{ email: string }>()
+    .executeTakeFirstOrThrow();
   if (member.birth_date === birthDate) return true;
   if (member.birth_date !== null) throw invalid("has been given already, and can't be changed");
 

@@ -1,68 +1,84 @@
 import type { Country } from '@bottle/protocol/countries';
 import type { Language } from '@bottle/protocol/languages';
-import { SIGN_IN_CODE } from '@bottle/protocol/limits';
+import { REQUEST_TIMEOUT_MS, SIGN_IN_CODE } from '@bottle/protocol/limits';
 import { randomInt } from 'node:crypto';
+import { setTimeout } from 'node:timers/promises';
 import type { Context } from '../context/context';
 import { transact, type Tx } from '../context/transaction';
-import type { Row } from '../database/tables';
+import { mailboxOf } from '../members/mailboxes';
 import { minutesAfter } from '../platform/calendar';
 import { Refusal } from '../platform/errors';
-import { isAddressRefused } from '../platform/mailer';
+import { isAddressRefused, type Mail } from '../platform/mailer';
 import { hashToken, newToken } from '../platform/secrets';
-import { countAttempts, refundAttempts, type Attempt } from './attempts';
+import { countAttempts, refundAttempts, type Attempt, type LimitName } from './attempts';
 import { codeMail } from './code-mail';
+import { hashCode, redeemCode } from './guesses';
 import type { Audience } from './tables';
 
-type StoredCode = Row<'sign_in_codes'>;
+/** The app must have its answer before it gives up, or the code would come with nowhere to type it. */
+const MAIL_WAIT_MS = REQUEST_TIMEOUT_MS - 4_000;
 
-/** Whoever asked for a code. Confirming it proves that the address is theirs. */
-export interface CodeOwner {
+const MAILBOX_LIMITS: LimitName[] = [
+  'codesByAsker',
+  'codesByAskerDaily',
+  'codesByMailbox',
+  'codesByMailboxDaily',
+];
+
+export interface NewCode {
+  audience: Audience;
   email: string;
   language: Language;
   country: Country | null;
-}
-
-export interface NewCode extends CodeOwner {
-  audience: Audience;
+  /** The caller's network, where it is known. */
   network: string | null;
+  /** A signed-in caller, whose codes are counted by member instead. */
+  caller?: { id: string; sessionId: string };
 }
 
 export interface IssuedCode {
-  /** Good for `confirmCode` and nothing else. */
+  /** Good for confirming the code and nothing else. */
   token: string;
-  /** Mails the code, or says why not. It isn't queued, since that would store it in the clear. */
-  send(): Promise<Refusal | null>;
+  /**
+   * Mails the code, or another mail in its place, or says why it couldn't. It isn't queued, since
+   * that would store it in the clear.
+   */
+  send(instead?: Mail): Promise<Refusal | null>;
 }
 
 export async function issueCode(
   context: Context,
-  { network, ...owner }: NewCode,
+  { network, caller, ...row }: NewCode,
 ): Promise<IssuedCode> {
   const token = newToken();
   const tokenHash = hashToken(token);
   const code = String(randomInt(10 ** SIGN_IN_CODE.digits)).padStart(SIGN_IN_CODE.digits, '0');
+  const asker = caller?.id ?? network;
 
   const attempts = await transact(context, async (tx) => {
     await tx.db
       .insertInto('sign_in_codes')
       .values({
-        ...owner,
+        ...row,
         token_hash: tokenHash,
-        code_hash: hashCode(tx, tokenHash.toString('hex'), code),
+        code_hash: hashCode(tx, tokenHash, code),
+        asker: context.secrets.fingerprint('code asker', asker ?? ''),
+        session_id: caller?.sessionId,
         tries_left: SIGN_IN_CODE.tries,
         expires_at: minutesAfter(tx.now, SIGN_IN_CODE.minutes),
       })
       .execute();
-    return countAttempts(tx, owner.audience, {
-      codesByCaller: network,
-      codesByAddress: owner.email,
-      codesByAddressDaily: owner.email,
-    });
+    return countAttempts(
+      tx,
+      row.audience,
+      [caller ? 'newAddressesByMember' : 'codesByNetwork', ...MAILBOX_LIMITS],
+      { asker, mailbox: await mailboxOf(tx, row.email) },
+    );
   });
 
-  async function send(): Promise<Refusal | null> {
+  async function send(mail = codeMail(row, code)): Promise<Refusal | null> {
     try {
-      await context.mailer.send(codeMail(owner.email, owner.language, code));
+      await context.mailer.send(mail);
       return null;
     } catch (err) {
       context.log.warn({ err }, 'sign-in code not sent');
@@ -73,6 +89,18 @@ export async function issueCode(
     }
   }
   return { token, send };
+}
+
+/** Waits for a code's mail as long as the app can. A `delayed` one is still on its way. */
+export async function waitForMail(
+  context: Context,
+  sending: Promise<Refusal | null>,
+): Promise<'sent' | 'delayed'> {
+  context.inBackground('sign-in code', () => sending);
+  const slow = setTimeout(MAIL_WAIT_MS, 'delayed' as const, { ref: false });
+  const outcome = await Promise.race([sending, slow]);
+  if (outcome instanceof Refusal) throw outcome;
+  return outcome ?? 'sent';
 }
 
 /** A code that has been guessed at stays counted, or an outage would give guesses without end. */
@@ -87,76 +115,13 @@ async function cancelCode(tx: Tx, tokenHash: Buffer, attempts: Attempt[]): Promi
   if (untried) await refundAttempts(tx, attempts);
 }
 
-/**
- * Takes any live code of the token's address, since mails come late and out of order. A wrong guess
- * costs each of them a try. The right code works once, however many requests race.
- */
-export async function confirmCode(
+/** The address that this code proves. */
+export function confirmCode(
   context: Context,
   audience: Audience,
   token: string,
   code: string,
-): Promise<CodeOwner> {
-  const tokenHash = hashToken(token);
-  const owner = await transact(context, async (tx) => {
-    const codes = await lockCodesOfAddress(tx, audience, tokenHash);
-    const own = codes.find(({ token_hash }) => tokenHash.equals(token_hash));
-    const live = codes.filter(({ tries_left }) => tries_left > 0);
-    if (!own || live.length === 0) {
-      const message = 'That code has expired or been used up. Ask for a new one.';
-      throw new Refusal('unauthenticated', message);
-    }
-
-    const right = live.find((stored) => matches(tx, stored, token, code));
-    if (right) {
-      await tx.db
-        .deleteFrom('sign_in_codes')
-        .where('token_hash', 'in', keysOf([own, right]))
-        .execute();
-      return { email: own.email, language: own.language, country: own.country };
-    }
-    await tx.db
-      .updateTable('sign_in_codes')
-      .set((eb) => ({ tries_left: eb('tries_left', '-', 1) }))
-      .where('token_hash', 'in', keysOf(live))
-      .execute();
-    return null;
-  });
-  if (!owner) throw new Refusal('wrong_code', "That isn't the code we sent.");
-  return owner;
-}
-
-function lockCodesOfAddress(
-  { db, now }: Tx,
-  audience: Audience,
-  tokenHash: Buffer,
-): Promise<StoredCode[]> {
-  const address = db
-    .selectFrom('sign_in_codes')
-    .select('email')
-    .where('token_hash', '=', tokenHash);
-  return db
-    .selectFrom('sign_in_codes')
-    .selectAll()
-    .where('email', '=', address)
-    .where('audience', '=', audience)
-    .where('expires_at', '>', now)
-    .orderBy('token_hash')
-    .forUpdate()
-    .execute();
-}
-
-function keysOf(codes: StoredCode[]): Buffer[] {
-  return codes.map(({ token_hash }) => token_hash);
-}
-
-function matches(tx: Tx, stored: StoredCode, token: string, code: string): boolean {
-  // A code stored by version 0.1 has the token itself as its salt.
-  const salts = [stored.token_hash.toString('hex'), token];
-  return salts.some((salt) => stored.code_hash === hashCode(tx, salt, code));
-}
-
-/** Keyed and salted: a plain hash of six digits is undone by trying them all. */
-function hashCode({ context }: Tx, salt: string, code: string): string {
-  return context.secrets.fingerprint('sign-in code', `${salt} ${code}`);
+): Promise<{ email: string }> {
+  const guess = { audience, tokenHash: hashToken(token), code };
+  return redeemCode(context, guess, async (_tx, { email }) => ({ email }));
 }

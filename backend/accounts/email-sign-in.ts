@@ -1,18 +1,22 @@
 import { memberCountry } from '@bottle/protocol/countries';
 import { pickLanguage } from '@bottle/protocol/languages';
-import { REQUEST_TIMEOUT_MS } from '@bottle/protocol/limits';
-import type { CodeAnswer, CodeRequest } from '@bottle/protocol/sign-in';
-import { setTimeout } from 'node:timers/promises';
+import type {
+  CodeAnswer,
+  CodeCause,
+  CodeRequest,
+  SignInConfirmation,
+} from '@bottle/protocol/sign-in';
+import assert from 'node:assert';
 import type { Context } from '../context/context';
-import { transact, type Tx } from '../context/transaction';
+import type { Tx } from '../context/transaction';
 import { restoreStanding } from '../members/former-accounts';
+import { accountAt, lockAddress } from '../members/mailboxes';
 import { startSession } from '../members/sessions';
 import { createUser, setPreferences } from '../members/users';
 import { Refusal } from '../platform/errors';
-import { confirmCode, issueCode, type CodeOwner } from './codes';
-
-/** The app must have its token before it gives up, or the code would come with nowhere to type it. */
-const MAIL_WAIT_MS = REQUEST_TIMEOUT_MS - 4_000;
+import { hashToken } from '../platform/secrets';
+import { issueCode, waitForMail } from './codes';
+import { codeExpired, redeemCode, type StoredCode } from './guesses';
 
 export interface Origin {
   network: string | null;
@@ -20,57 +24,61 @@ export interface Origin {
   acceptLanguage?: string;
 }
 
-/** Never looks at the accounts, so its answer can't tell whether the address has one. */
+/** The answer is the same whether or not the mailbox has an account. */
 export async function requestCode(
   context: Context,
   request: CodeRequest,
   origin: Origin,
 ): Promise<CodeAnswer> {
   const country = memberCountry(request);
-  if (!country) {
-    throw new Refusal('country_unavailable', 'Bottle is only available in Switzerland and France.');
-  }
+  if (!country && !request.returning) throw countryUnavailable();
 
+  // At some providers another spelling is another person, who must not get this account's code.
+  const account = await accountAt(context.db, request.email).executeTakeFirst();
   const { token, send } = await issueCode(context, {
     audience: 'member',
-    email: request.email,
+    email: account?.email ?? request.email,
     language: pickLanguage([...(origin.acceptLanguage ?? '').split(/[,;]/), request.locale]),
     country,
     network: origin.network,
   });
-  const sending = send();
-  context.inBackground('sign-in code', () => sending);
-
-  const slow = setTimeout(MAIL_WAIT_MS, 'slow' as const, { ref: false });
-  const outcome = await Promise.race([sending, slow]);
-  if (outcome instanceof Refusal) throw outcome;
-  return outcome === 'slow' ? { token, delayed: true } : { token };
+  return (await waitForMail(context, send())) === 'delayed' ? { token, delayed: true } : { token };
 }
 
-/** Gives a session, on a new draft account if the address has none. */
-export async function signInWithCode(
+/** Gives a session, on a new draft account if the mailbox has none. */
+export function signInWithCode(
   context: Context,
   token: string,
-  code: string,
+  { code, create = true }: SignInConfirmation,
 ): Promise<string> {
-  const owner = await confirmCode(context, 'member', token, code);
-  return transact(context, async (tx) => startSession(tx, await accountOf(tx, owner)));
+  const guess = { audience: 'member', tokenHash: hashToken(token), code } as const;
+  return redeemCode(context, guess, async (tx, asked) => {
+    await lockAddress(tx, asked.email);
+    const account = await accountAt(tx.db, asked.email).forNoKeyUpdate().executeTakeFirst();
+    if (!account) return startSession(tx, await join(tx, asked, create));
+
+    // Another spelling joined after this code was sent. Two at once share their draft, but an
+    // account that has been lived in opens only to a code sent to its own address.
+    if (account.email !== asked.email && account.birth_date) throw codeExpired('member');
+    await setPreferences(tx, account.id, { language: asked.language });
+    return startSession(tx, account.id);
+  });
 }
 
-async function accountOf(tx: Tx, owner: CodeOwner): Promise<string> {
-  const { email, language } = owner;
-  const createdId = await createUser(tx, owner);
-  if (createdId) {
-    await restoreStanding(tx, createdId, email);
-    return createdId;
+async function join(tx: Tx, asked: StoredCode, create: boolean): Promise<string> {
+  const { email, language, country } = asked;
+  if (!create) {
+    const cause: CodeCause = 'no_account';
+    throw new Refusal('not_found', 'This address has no account.', { cause });
   }
+  if (!country) throw countryUnavailable();
 
-  const { id } = await tx.db
-    .selectFrom('users')
-    .select('id')
-    .where('email', '=', email)
-    .forNoKeyUpdate()
-    .executeTakeFirstOrThrow();
-  await setPreferences(tx, id, { language });
-  return id;
+  const memberId = await createUser(tx, { email, language, country });
+  assert(memberId, 'A locked address was taken.');
+  await restoreStanding(tx, memberId, email);
+  return memberId;
+}
+
+function countryUnavailable(): Refusal {
+  return new Refusal('country_unavailable', 'Bottle is only available in Switzerland and France.');
 }

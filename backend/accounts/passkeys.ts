@@ -1,4 +1,4 @@
-import type { PasskeyAssertion, PasskeyAttestation } from '@bottle/protocol/sign-in';
+import type { OwnPasskey, PasskeyAssertion, PasskeyAttestation } from '@bottle/protocol/sign-in';
 import {
   generateAuthenticationOptions,
   generateRegistrationOptions,
@@ -6,34 +6,53 @@ import {
   verifyRegistrationResponse,
 } from '@simplewebauthn/server';
 import { decodeClientDataJSON } from '@simplewebauthn/server/helpers';
+import { sql } from 'kysely';
 import type { Context } from '../context/context';
 import { reading, transact, type Scope } from '../context/transaction';
+import { CREATED_AT, iso } from '../database/instants';
+import { lockActiveMember } from '../members/locks';
 import { startSession } from '../members/sessions';
-import { minutesAfter } from '../platform/calendar';
-import { Refusal } from '../platform/errors';
+import { MINUTE_MS, minutesAfter } from '../platform/calendar';
+import { notFound, Refusal } from '../platform/errors';
+import { readAddress } from './address-change';
 import { countAttempts } from './attempts';
 import { relyingParty } from './relying-party';
 
+/** Long enough to fetch another device and scan a QR code. The browser waits as long. */
 const CHALLENGE_MINUTES = 5;
+const timeout = CHALLENGE_MINUTES * MINUTE_MS;
 
-export async function listPasskeys(
-  { db }: Scope,
-  memberId: string,
-): Promise<{ id: string; createdAt: Date }[]> {
+/** EdDSA, ES256 and RS256. The library's own list changes with the version of Node. */
+const supportedAlgorithmIDs = [-8, -7, -257];
+
+/** A credential's own id can be too long for a path. */
+const LISTED_ID = sql<string>`md5(id)::uuid`;
+
+export function listPasskeys({ db }: Scope, memberId: string): Promise<OwnPasskey[]> {
   return db
     .selectFrom('passkeys')
-    .select(['id', 'created_at as createdAt'])
+    .select([LISTED_ID.as('id'), CREATED_AT, iso('last_used_at').as('lastUsedAt')])
     .where('user_id', '=', memberId)
+    .orderBy('created_at')
     .execute();
 }
 
+export async function removePasskey({ db }: Scope, memberId: string, id: string): Promise<void> {
+  await db
+    .deleteFrom('passkeys')
+    .where('user_id', '=', memberId)
+    .where(LISTED_ID, '=', id)
+    .returning('id')
+    .executeTakeFirstOrThrow(notFound);
+}
+
 export async function newPasskeyOptions(context: Context, memberId: string): Promise<object> {
-  const { email } = await context.db
-    .selectFrom('users')
-    .select('email')
-    .where('id', '=', memberId)
-    .$narrowType<{ email: string }>()
-    .executeTakeFirstOrThrow();
+  const { email } = await readAddress(reading(context), memberId);
+  const excludeCredentials = await context.db
+    .selectFrom('passkeys')
+    .select('id')
+    .where('user_id', '=', memberId)
+    .execute();
 
   const options = await generateRegistrationOptions({
     rpName: 'Bottle',
@@ -41,7 +60,9 @@ export async function newPasskeyOptions(context: Context, memberId: string): Pro
     userName: email,
     userDisplayName: email,
     userID: new TextEncoder().encode(memberId),
-    excludeCredentials: (await listPasskeys(reading(context), memberId)).map(({ id }) => ({ id })),
+    excludeCredentials,
+    supportedAlgorithmIDs,
+    timeout,
     authenticatorSelection: { residentKey: 'required', userVerification: 'required' },
   });
   await keepChallenge(context, options.challenge, memberId);
@@ -57,31 +78,30 @@ export async function addPasskey(
   const expected = await expectations(context, attestation, memberId, refusal);
   const { registrationInfo } = await verifyRegistrationResponse({
     ...expected,
+    supportedAlgorithmIDs,
     response: { ...attestation, clientExtensionResults: {} },
   }).catch(() => Promise.reject(refusal));
   if (!registrationInfo) throw refusal;
 
   const { id, publicKey, counter } = registrationInfo.credential;
-  await context.db
-    .insertInto('passkeys')
-    .values({
-      id,
-      user_id: memberId,
-      public_key: Buffer.from(publicKey),
-      counter,
-      created_at: context.clock.now(),
-    })
-    .onConflict((conflict) => conflict.doNothing())
-    .returning('id')
-    .executeTakeFirstOrThrow(() => refusal);
+  await transact(context, async (tx) => {
+    await lockActiveMember(tx, memberId);
+    await tx.db
+      .insertInto('passkeys')
+      .values({ id, user_id: memberId, public_key: Buffer.from(publicKey), counter, created_at: tx.now })
+      .onConflict((conflict) => conflict.doNothing())
+      .returning('id')
+      .executeTakeFirstOrThrow(() => refusal);
+  });
 }
 
 /** Names no account: the phone offers whichever passkeys it has for this site. */
 export async function signInOptions(context: Context, network: string | null): Promise<object> {
-  await transact(context, (tx) => countAttempts(tx, 'member', { passkeysByCaller: network }));
+  await transact(context, (tx) => countAttempts(tx, 'member', ['passkeysByNetwork'], { asker: network }));
   const options = await generateAuthenticationOptions({
     rpID: relyingParty(context).id,
     userVerification: 'required',
+    timeout,
   });
   await keepChallenge(context, options.challenge, null);
   return options;
@@ -109,12 +129,16 @@ export async function signInWithPasskey(
   }).catch(() => Promise.reject(refusal));
   if (!verified) throw refusal;
 
-  await context.db
-    .updateTable('passkeys')
-    .set({ counter: authenticationInfo.newCounter })
-    .where('id', '=', passkey.id)
-    .execute();
-  return startSession(reading(context), passkey.user_id);
+  return transact(context, async (tx) => {
+    // It may have been removed, or its account deleted, while its signature was being checked.
+    await tx.db
+      .updateTable('passkeys')
+      .set({ counter: authenticationInfo.newCounter, last_used_at: tx.now })
+      .where('id', '=', passkey.id)
+      .returning('id')
+      .executeTakeFirstOrThrow(() => refusal);
+    return startSession(tx, passkey.user_id);
+  });
 }
 
 async function keepChallenge(

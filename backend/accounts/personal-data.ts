@@ -9,10 +9,7 @@ export const personalData: PersonalData = {
     passkeys: 'erased',
     passkey_challenges: 'erased',
   },
-  async export(scope, { id }) {
-    const passkeys = await listPasskeys(scope, id);
-    return { passkeys: passkeys.map(({ createdAt }) => ({ createdAt: createdAt.toISOString() })) };
-  },
+  export: async (scope, { id }) => ({ passkeys: await listPasskeys(scope, id) }),
   erase: (tx, memberId) => deleteRowsOf(tx, memberId, 'passkeys', 'passkey_challenges'),
   eraseAddress: eraseSignIns,
 };

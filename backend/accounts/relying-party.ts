@@ -1,3 +1,4 @@
+import { APP_PATHS } from '@bottle/protocol/wire';
 import type { Context } from '../context/context';
 import type { Settings } from '../platform/settings';
 
@@ -13,7 +14,13 @@ export function relyingParty({ publicUrl, settings }: Context): { id: string; or
 
 /** `/.well-known/apple-app-site-association` */
 export function appleAssociation({ appleTeamId, appId }: Settings): object {
-  return { webcredentials: { apps: appleTeamId ? [`${appleTeamId}.${appId}`] : [] } };
+  const apps = appleTeamId ? [`${appleTeamId}.${appId}`] : [];
+  // Only the app's own addresses: the back office and the mails' pages stay in the browser.
+  const components = APP_PATHS.map((path) => ({ '/': path }));
+  return {
+    webcredentials: { apps },
+    applinks: { details: apps.length > 0 ? [{ appIDs: apps, components }] : [] },
+  };
 }
 
 /** `/.well-known/assetlinks.json` */

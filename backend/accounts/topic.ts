@@ -1,19 +1,18 @@
+import { idParams } from '@bottle/protocol/fields';
 import { tokenAnswer } from '@bottle/protocol/me';
 import {
-  birthDateRequest,
   codeAnswer,
-  codeConfirmation,
   codeRequest,
   passkeyAssertion,
   passkeyAttestation,
-  passkeyCount,
+  passkeyList,
+  signInConfirmation,
 } from '@bottle/protocol/sign-in';
 import type { Context } from '../context/context';
-import { reading, transact } from '../context/transaction';
+import { reading } from '../context/transaction';
 import type { Api, Topic } from '../http/topic';
 import { bearerToken } from '../members/access';
-import { endSession } from '../members/sessions';
-import { passAgeGate } from './age-gate';
+import { accountRoutes, sessionRoutes } from './account-routes';
 import { callerNetwork } from './caller-network';
 import { requestCode, signInWithCode } from './email-sign-in';
 import { dropExpiredSignIns } from './erasure';
@@ -21,6 +20,7 @@ import {
   addPasskey,
   listPasskeys,
   newPasskeyOptions,
+  removePasskey,
   signInOptions,
   signInWithPasskey,
 } from './passkeys';
@@ -51,34 +51,13 @@ function signInRoutes(api: Api, context: Context): void {
       config: PUBLIC,
       schema: {
         summary: 'Trade the code, with its token as bearer, for a session',
-        body: codeConfirmation,
+        body: signInConfirmation,
         response: givesToken,
       },
     },
     async ({ body, headers }) => ({
-      token: await signInWithCode(context, bearerToken(headers.authorization) ?? '', body.code),
+      token: await signInWithCode(context, bearerToken(headers.authorization) ?? '', body),
     }),
-  );
-
-  api.post(
-    '/auth/sign-out',
-    { config: { access: 'signed_in' }, schema: { summary: 'End this session and its sockets' } },
-    async ({ caller }, reply) => {
-      await transact(context, (tx) => endSession(tx, caller));
-      return reply.code(204).send();
-    },
-  );
-
-  api.put(
-    '/me/birth-date',
-    {
-      config: JOINING,
-      schema: { summary: 'Give the date of birth, once', body: birthDateRequest },
-    },
-    async ({ caller, body }, reply) => {
-      await passAgeGate(context, caller.id, body.birthDate);
-      return reply.code(204).send();
-    },
   );
 }
 
@@ -102,9 +81,21 @@ function passkeyRoutes(api: Api, context: Context): void {
     '/me/passkeys',
     {
       config: JOINING,
-      schema: { summary: "Count the caller's passkeys", response: { 200: passkeyCount } },
+      schema: { summary: "The caller's passkeys", response: { 200: passkeyList } },
     },
-    async ({ caller }) => ({ count: (await listPasskeys(reading(context), caller.id)).length }),
+    async ({ caller }) => {
+      const passkeys = await listPasskeys(reading(context), caller.id);
+      return { count: passkeys.length, passkeys };
+    },
+  );
+
+  api.delete(
+    '/me/passkeys/:id',
+    { config: JOINING, schema: { summary: 'Remove a passkey', params: idParams } },
+    async ({ caller, params }, reply) => {
+      await removePasskey(reading(context), caller.id, params.id);
+      return reply.code(204).send();
+    },
   );
 
   api.post(
@@ -127,6 +118,8 @@ export const accounts: Topic = {
   routes(api, context) {
     signInRoutes(api, context);
     passkeyRoutes(api, context);
+    sessionRoutes(api, context);
+    accountRoutes(api, context);
   },
   unguarded(app, { settings }) {
     app.get('/.well-known/apple-app-site-association', () => appleAssociation(settings));

@@ -1,49 +1,35 @@
 import { sql } from 'kysely';
 import { runHook } from '../context/hooks';
 import type { Tx } from '../context/transaction';
+import { recheckStanding } from './lapsed-standings';
 import { accountsOf } from './mailboxes';
-
-// A block has a row from each live account of one mailbox to every account of the other, so that
-// drawing a bottle needn't know about mailboxes. The rows of one block share its date.
 
 /** Keeps two people apart for as long as the blocker has an account. Call `lockMailboxes` first. */
 export async function block(tx: Tx, blockerId: string, blockedId: string): Promise<void> {
-  const { rows } = await sql<{ blocker_id: string; blocked_id: string }>`
+  await sql`
     insert into blocks (blocker_id, blocked_id, created_at)
-    select blocker.id, blocked.id, ${tx.now}
-    from users blocker, ${accountsOf(blockedId)} as blocked
-    where blocker.id in ${accountsOf(blockerId)} and blocker.status <> 'deleted'
+    values (${blockerId}, ${blockedId}, ${tx.now})
     on conflict (blocker_id, blocked_id)
-    do update set created_at = excluded.created_at where blocks.created_at is null
-    returning blocker_id, blocked_id`.execute(tx.db);
+    do update set created_at = coalesce(blocks.created_at, excluded.created_at)`.execute(tx.db);
 
-  for (const row of rows) {
-    await runHook(tx, 'memberBlocked', { blockerId: row.blocker_id, blockedId: row.blocked_id });
-  }
-  await runHook(
-    tx,
-    'standingChanged',
-    rows.flatMap((row) => [row.blocker_id, row.blocked_id]),
-  );
+  const { rows: pairs } = await sql<{ blockerId: string; blockedId: string }>`
+    select blocker.id as "blockerId", blocked.id as "blockedId"
+    from ${accountsOf(blockerId)} as blocker, ${accountsOf(blockedId)} as blocked`.execute(tx.db);
+  for (const pair of pairs) await runHook(tx, 'memberBlocked', pair);
+  await runHook(tx, 'standingChanged', [...new Set(pairs.flatMap(Object.values))]);
 }
 
-/** Gives every account of a locked mailbox the blocks that any of them made or received. */
-export async function spreadBlocks({ db }: Tx, memberId: string): Promise<void> {
-  const accounts = accountsOf(memberId);
-  await sql`
-    insert into blocks (blocker_id, blocked_id, created_at)
-    select blocker_id, account.id, blocks.created_at from blocks, ${accounts} as account
-    where blocked_id in ${accounts}
-    union
-    select account.id, blocked_id, blocks.created_at from blocks, users account
-    where blocker_id in ${accounts} and account.id in ${accounts} and account.status <> 'deleted'
-    on conflict do nothing`.execute(db);
-}
-
-/** Also lets go of the standings that were kept only for these blocks' sake. */
-export async function dropBlocksBy({ db, now }: Tx, blockerId: string): Promise<void> {
-  await sql`
-    with dropped as (delete from blocks where blocker_id = ${blockerId} returning blocked_id)
-    update standings set check_at = ${now} where user_id in (select blocked_id from dropped)
-  `.execute(db);
+/** A departing account's blocks end, unless the same person has another account to hand them to. */
+export async function dropBlocksBy(tx: Tx, blockerId: string): Promise<void> {
+  const { rows } = await sql<{ blocked_id: string }>`
+    with dropped as (delete from blocks where blocker_id = ${blockerId} returning *),
+    handed_on as (
+      insert into blocks (blocker_id, blocked_id, created_at)
+      select other.id, blocked_id, dropped.created_at from dropped, users other
+      where other.id in ${accountsOf(blockerId)}
+        and other.id <> ${blockerId} and other.status <> 'deleted'
+      on conflict do nothing
+    )
+    select blocked_id from dropped`.execute(tx.db);
+  for (const { blocked_id } of rows) await recheckStanding(tx, blocked_id);
 }

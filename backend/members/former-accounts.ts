@@ -1,75 +1,77 @@
+// Leaving a mailbox, by deleting the account or by changing its address, leaves a row in
+// `standings` under a keyed hash. Whoever next uses that mailbox is the same person.
 import { STANDING_KEPT_DAYS } from '@bottle/protocol/retention';
 import { sql } from 'kysely';
 import { runHook } from '../context/hooks';
 import type { Tx } from '../context/transaction';
 import { daysAfter, zurichDay } from '../platform/calendar';
-import { spreadBlocks } from './blocks';
-import { accountsOf, lockMailboxes } from './mailboxes';
+import { accountsOf, lockMailboxes, mailboxOf } from './mailboxes';
 import { likelySpellings } from './spellings';
 import { isRecent, mailboxStanding } from './standing';
 
 const BATCH = 500;
 
-/** Remembers, under a keyed hash of the mailbox, what a member must not shed by rejoining. */
+/** Remembers what a locked member must not shed by leaving this address and rejoining with it. */
 export async function keepStanding(tx: Tx, memberId: string, email: string): Promise<void> {
   const { db, now } = tx;
   const { month, nextMonth } = zurichDay(now);
-  await joinMailbox(tx, memberId, email);
-  const standing = await mailboxStanding(tx, memberId);
   const quota = await db
     .selectFrom('quotas')
     .select(['month', 'bottles_used', 'pickups_day', 'pickups_used', 'finds_used'])
     .where('user_id', '=', memberId)
     .where('month', '=', month)
     .executeTakeFirst();
+  const kept = {
+    ...(await mailboxStanding(tx, memberId)),
+    quota: quota ?? null,
+    left_at: now,
+    check_at: quota ? nextMonth : daysAfter(now, STANDING_KEPT_DAYS),
+  };
 
-  await db.deleteFrom('standings').where('user_id', 'in', accountsOf(memberId)).execute();
+  // An earlier row keeps its account, since a draft's rows go with it at the age gate.
   await db
     .insertInto('standings')
-    .values({
-      ...standing,
-      address_hash: hashAddress(tx, await mailboxOf(tx, email)),
-      user_id: memberId,
-      quota: quota ?? null,
-      deleted_at: now,
-      check_at: quota ? nextMonth : daysAfter(now, STANDING_KEPT_DAYS),
-    })
+    .values({ ...kept, address_hash: hashOf(tx, await mailboxOf(tx, email)), user_id: memberId })
+    .onConflict((conflict) => conflict.column('address_hash').doUpdateSet(kept))
     .execute();
 }
 
 /**
- * Gives a new account the sanction, blocks and declined face check of its mailbox, and the trust
- * score and quota that a deleted account left there. The record stays, or dropping the new account
- * at the age gate would wipe the slate.
+ * Gives a new account what its person left at this mailbox: a sanction, a declined face check, the
+ * trust score and the quota. The row stays, or failing the age gate would wipe the slate.
  */
 export async function restoreStanding(tx: Tx, memberId: string, email: string): Promise<void> {
-  const { db } = tx;
-  // Two spellings that join at once have no row in common yet, and would miss each other.
-  await sql`select pg_advisory_xact_lock(hashtextextended(mailbox_of(${email}), 0))`.execute(db);
   if (!(await joinMailbox(tx, memberId, email))) return;
 
   const standing = await mailboxStanding(tx, memberId);
-  const left = await db
+  const recent = await tx.db
     .selectFrom('standings')
-    .innerJoin('users', 'users.id', 'user_id')
-    .select(['trust_score', 'quota'])
+    .select('quota')
     .where('user_id', 'in', accountsOf(memberId))
     .where(isRecent(tx.now))
-    .orderBy('standings.deleted_at', 'desc')
+    .orderBy('left_at', 'desc')
     .executeTakeFirst();
-  await db
+  const previous = await tx.db
+    .selectFrom('users')
+    .select('trust_score')
+    .where('id', 'in', accountsOf(memberId))
+    .where('id', '<>', memberId)
+    .orderBy('deleted_at', (order) => order.desc().nullsFirst())
+    .orderBy('trust_score')
+    .executeTakeFirst();
+  await tx.db
     .updateTable('users')
     .set({
       ...standing,
-      trust_score: left?.trust_score,
+      trust_score: recent && previous?.trust_score,
       verification: standing.face_declined ? 'failed' : undefined,
     })
     .where('id', '=', memberId)
     .execute();
-  await runHook(tx, 'memberRejoined', { memberId, quota: left?.quota ?? null });
+  await runHook(tx, 'memberRejoined', { memberId, quota: recent?.quota ?? null });
 }
 
-/** Accounts of this address's mailbox: the one that is spelled so, other live ones, then deleted ones. */
+/** Accounts of this address's mailbox: the one spelled so, other live ones, then those that left. */
 export async function accountsAt(tx: Tx, email: string): Promise<string[]> {
   const mailbox = await mailboxOf(tx, email);
   const { rows } = await sql<{ id: string }>`
@@ -80,6 +82,20 @@ export async function accountsAt(tx: Tx, email: string): Promise<string[]> {
     where address_hash = any(${hashesOf(tx, email, mailbox)}::text[])
     order by place`.execute(tx.db);
   return rows.map(({ id }) => id);
+}
+
+/** Makes an account one person with those that left this mailbox. False if there are none. */
+export async function joinMailbox(tx: Tx, memberId: string, email: string): Promise<boolean> {
+  const others = (await accountsAt(tx, email)).filter((id) => id !== memberId);
+  if (others.length === 0) return false;
+
+  const all = [memberId, ...others];
+  await lockMailboxes(tx, all);
+  await sql`
+    update users set mailbox_id = (select mailbox_id from users where id = ${others[0]})
+    where mailbox_id = any(array(select mailbox_id from users where id = any(${all}::uuid[])))
+  `.execute(tx.db);
+  return true;
 }
 
 /** Links each live account to the deleted ones of its mailbox, which version 0.1 kept apart. */
@@ -103,32 +119,10 @@ export async function linkFormerAccounts(tx: Tx): Promise<void> {
   }
 }
 
-/** Locks an account with the others of its mailbox, and links them. False if it is the only one. */
-async function joinMailbox(tx: Tx, memberId: string, email: string): Promise<boolean> {
-  const found = await accountsAt(tx, email);
-  const otherId = found.find((id) => id !== memberId);
-  if (!otherId) return false;
-
-  await lockMailboxes(tx, found);
-  await sql`
-    update users set mailbox_id = (select mailbox_id from users where id = ${otherId})
-    where mailbox_id = any(array(select mailbox_id from users where id = any(${found}::uuid[])))
-  `.execute(tx.db);
-  await spreadBlocks(tx, memberId);
-  return true;
-}
-
-async function mailboxOf({ db }: Tx, email: string): Promise<string> {
-  const { mailbox } = await db
-    .selectNoFrom(sql<string>`mailbox_of(${email})`.as('mailbox'))
-    .executeTakeFirstOrThrow();
-  return mailbox;
-}
-
 function hashesOf(tx: Tx, email: string, mailbox: string): string[] {
-  return likelySpellings(email, mailbox).map((spelling) => hashAddress(tx, spelling));
+  return likelySpellings(email, mailbox).map((spelling) => hashOf(tx, spelling));
 }
 
-function hashAddress({ context }: Tx, address: string): string {
+function hashOf({ context }: Tx, address: string): string {
   return context.secrets.fingerprint('standing', address);
 }

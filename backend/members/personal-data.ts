@@ -17,7 +17,7 @@ export const personalData: PersonalData = {
       .select([CREATED_AT, iso('last_used_at').as('lastUsedAt')])
       .where('user_id', '=', id)
       .execute(),
-    // Each once, or the count would tell that someone blocked has rejoined.
+    // One block can have several rows, whose count would tell of the other's accounts.
     blocks: await db
       .selectFrom('blocks')
       .select(CREATED_AT)

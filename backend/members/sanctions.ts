@@ -57,16 +57,16 @@ export async function applyStanding(
   replaces: (before: Standing) => boolean,
 ): Promise<ChangedAccount[]> {
   await lockMailboxes(tx, [memberId]);
-  const deleted = await tx.db
+  const left = await tx.db
     .selectFrom('standings')
-    .select(['user_id', 'status', 'sanction'])
+    .select(['address_hash', 'status', 'sanction'])
     .where('user_id', 'in', accountsOf(memberId))
     .execute();
-  for (const { user_id } of deleted.filter(replaces)) {
+  for (const { address_hash } of left.filter(replaces)) {
     await tx.db
       .updateTable('standings')
       .set({ ...after, check_at: tx.now })
-      .where('user_id', '=', user_id)
+      .where('address_hash', '=', address_hash)
       .execute();
   }
 

@@ -2,10 +2,14 @@ import { SESSION_IDLE_DAYS } from '@bottle/protocol/limits';
 import type { OnboardingStep } from '@bottle/protocol/me';
 import { sql } from 'kysely';
 import type { Scope, Tx } from '../context/transaction';
-import { daysAfter, HOUR_MS } from '../platform/calendar';
+import { forgetDeadAddress } from '../mail/dead-addresses';
+import { daysAfter, HOUR_MS, minutesAfter } from '../platform/calendar';
+import { Refusal } from '../platform/errors';
 import { hashToken, newToken } from '../platform/secrets';
 import type { MemberStatus, StoredSanction } from './tables';
 import { dropAbandonedDrafts } from './users';
+
+const RECENT_SIGN_IN_MINUTES = 10;
 
 /** Who is calling. */
 export interface Caller {
@@ -23,7 +27,37 @@ export async function startSession({ db, now }: Scope, memberId: string): Promis
     .insertInto('sessions')
     .values({ user_id: memberId, token_hash: hashToken(token), created_at: now, last_used_at: now })
     .execute();
+  await forgetDeadAddress({ db, now }, memberId);
   return token;
+}
+
+/** For a change that someone who has only picked up the member's phone must not make. */
+export async function requireRecentSignIn({ db, now }: Scope, caller: Caller): Promise<void> {
+  await db
+    .selectFrom('sessions')
+    .select('id')
+    .where('id', '=', caller.sessionId)
+    .where('created_at', '>', minutesAfter(now, -RECENT_SIGN_IN_MINUTES))
+    .executeTakeFirstOrThrow(() => new Refusal('sign_in_again', 'Sign in again first.'));
+}
+
+/** Folds a member's newer session into the caller's, which so keeps its sockets and its device. */
+export async function renewSession(tx: Tx, caller: Caller, newerToken: string): Promise<void> {
+  const newer = await tx.db
+    .deleteFrom('sessions')
+    .where('token_hash', '=', hashToken(newerToken))
+    .where('user_id', '=', caller.id)
+    .where('id', '<>', caller.sessionId)
+    .returning(['id', 'created_at'])
+    .executeTakeFirstOrThrow(
+      () => new Refusal('invalid', 'token: is not another session of yours', { field: 'token' }),
+    );
+  tx.disconnect(caller.id, newer.id);
+  await tx.db
+    .updateTable('sessions')
+    .set({ created_at: newer.created_at })
+    .where('id', '=', caller.sessionId)
+    .execute();
 }
 
 export async function endSession(tx: Tx, { id, sessionId }: Caller): Promise<void> {

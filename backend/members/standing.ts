@@ -13,10 +13,20 @@ export interface Standing {
 
 export const GOOD_STANDING: Standing = { status: 'active', sanction: null };
 
-/** In SQL: whether all of a row of `standings` still counts. After that, only a ban does. */
+/** In SQL: whether a row of `standings` is under 90 days old, so that all of it counts. */
 export function isRecent(now: Date): RawBuilder<boolean> {
-  return sql`standings.deleted_at > ${daysAfter(now, -STANDING_KEPT_DAYS)}`;
+  return sql`standings.left_at > ${daysAfter(now, -STANDING_KEPT_DAYS)}`;
 }
+
+/** In SQL: whether its sanction counts after that. A suspension does while its case is unsettled. */
+export const SANCTION_OUTLASTS = sql<boolean>`(
+  standings.status = 'banned' or standings.status = 'suspended' and exists (
+    select from users former
+    join users subject using (mailbox_id)
+    join cases on subject_id = subject.id
+    where former.id = standings.user_id and suspends is not null and state in ('open', 'escalated')
+  )
+)`;
 
 /** For a deleted account, the standing that awaits whoever rejoins with its mailbox. */
 export async function readStanding(scope: Scope, memberId: string): Promise<Standing> {
@@ -43,8 +53,8 @@ export async function mailboxStanding(
       select status, sanction, face_declined from users
       where id in ${accountsOf(memberId)} and status <> 'deleted'
       union all
-      select status, sanction, face_declined from standings
-      where user_id in ${accountsOf(memberId)} and (status = 'banned' or ${isRecent(now)})
+      select status, sanction, face_declined and ${isRecent(now)} from standings
+      where user_id in ${accountsOf(memberId)} and (${isRecent(now)} or ${SANCTION_OUTLASTS})
     ) as held
     order by status = 'banned' desc, status = 'suspended' desc
     limit 1`.execute(db);

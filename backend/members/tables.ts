@@ -32,7 +32,6 @@ declare module '../database/tables' {
       language: Generated<Language>;
       verification: Generated<VerificationState>;
       retake: string | null;
-      sanction_waits: Generated<boolean>;
       face_declined: Generated<boolean>;
       trust_score: number;
       status: Generated<MemberStatus>;
@@ -54,12 +53,14 @@ declare module '../database/tables' {
     };
     standings: {
       address_hash: string;
+      /** Any account of the person who left this mailbox. */
       user_id: string;
       status: StandingStatus;
       sanction: StoredSanction | null;
       quota: KeptQuota | null;
       face_declined: boolean;
-      deleted_at: Date;
+      /** When the account was deleted, or changed its address. */
+      left_at: Date;
       check_at: Date | null;
     };
     blocks: {

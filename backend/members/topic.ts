@@ -3,13 +3,11 @@ import type { Topic } from '../http/topic';
 import { dropLapsedStandings } from './lapsed-standings';
 import { personalData } from './personal-data';
 import { dropIdleSessions } from './sessions';
-import { applyWaitingSanctions } from './waiting-sanctions';
 
 export const members: Topic = {
   jobs: {
     dropIdleSessions: (context) => transact(context, dropIdleSessions),
     dropLapsedStandings,
-    applyWaitingSanctions: (context) => transact(context, applyWaitingSanctions),
   },
   personalData,
 };

@@ -22,6 +22,11 @@ export async function createUser({ db, now }: Scope, user: NewUser): Promise<str
   return created?.id ?? null;
 }
 
+export async function setEmail(tx: Tx, memberId: string, email: string): Promise<void> {
+  await tx.db.updateTable('users').set({ email }).where('id', '=', memberId).execute();
+  tx.tell(memberId, { type: 'me.changed' });
+}
+
 export async function setBirthDate({ db }: Tx, memberId: string, birthDate: string): Promise<void> {
   await db.updateTable('users').set({ birth_date: birthDate }).where('id', '=', memberId).execute();
 }

@@ -94,6 +94,12 @@ export async function storePhoto(tx: Tx, memberId: string, photo: Buffer): Promi
   tx.tell(memberId, { type: 'me.changed' });
 }
 
+/** Takes away a photo that was passed by mistake. The member must add another to go on. */
+export async function removePhoto(tx: Tx, memberId: string): Promise<void> {
+  await tx.db.updateTable('profiles').set({ photo: null }).where('user_id', '=', memberId).execute();
+  tx.tell(memberId, { type: 'me.changed' });
+}
+
 /** A face that the detector misses counts too, or its owner could never reach a moderator. */
 async function countMismatch(
   tx: Tx,

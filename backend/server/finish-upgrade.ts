@@ -2,19 +2,17 @@ import { sql } from 'kysely';
 import { checkContent } from '../content/check';
 import type { Context } from '../context/context';
 import { transact, type Tx } from '../context/transaction';
-import { spreadBlocks } from '../members/blocks';
 import { linkFormerAccounts } from '../members/former-accounts';
 import { lockMember } from '../members/locks';
 import { lockMailboxes } from '../members/mailboxes';
-import { mailboxStanding } from '../members/standing';
-import { applyWaitingSanctions, queueMailboxSanction } from '../members/waiting-sanctions';
+import { applyStanding } from '../members/sanctions';
+import { mailboxStanding, type Standing } from '../members/standing';
 import { setBottleHidden } from '../ocean/availability';
-import { statesUnderage } from '../trust/screening';
 import { declineFace } from '../verification/review';
 
 /**
- * The part of upgrading from version 0.1 that a migration can't do, since it needs the secret key
- * and the content check. It runs once, before any node listens, and sends no mail.
+ * The part of an upgrade that SQL can't do, since it needs the secret key, the content check or the
+ * hooks. A migration asks for it, and it runs once, before any node listens.
  */
 export function finishUpgrade(context: Context): Promise<void> {
   return transact(context, async (tx) => {
@@ -28,7 +26,6 @@ export function finishUpgrade(context: Context): Promise<void> {
 
     await linkFormerAccounts(tx);
     for (const memberId of await sharedMailboxes(tx)) await alignMailbox(tx, memberId);
-    await applyWaitingSanctions(tx);
     await hideMinorsBottles(tx);
   });
 }
@@ -40,13 +37,13 @@ async function sharedMailboxes({ db }: Tx): Promise<string[]> {
   return rows.map(({ id }) => id);
 }
 
-/** Gives every account of a mailbox the blocks, sanction and declined face check of any of them. */
+/** Gives every account of a mailbox the sanction and declined face check of any of them. */
 async function alignMailbox(tx: Tx, memberId: string): Promise<void> {
   await lockMailboxes(tx, [memberId]);
-  await spreadBlocks(tx, memberId);
-  const { face_declined, status } = await mailboxStanding(tx, memberId);
+  const { face_declined, ...worst } = await mailboxStanding(tx, memberId);
   if (face_declined) await declineFace(tx, memberId);
-  if (status !== 'active') await queueMailboxSanction(tx, memberId);
+  const isMilder = ({ status }: Standing): boolean => status !== worst.status && status !== 'banned';
+  if (worst.status !== 'active') await applyStanding(tx, memberId, worst, isMilder);
 }
 
 /** Version 0.1 only flagged a stated age. Deciding the case frees or removes the bottle. */
@@ -58,7 +55,8 @@ async function hideMinorsBottles(tx: Tx): Promise<void> {
     .where('suspected_minor', '=', true)
     .execute();
   for (const { subject_id, evidence } of cases) {
-    if (!evidence.bottleId || !statesUnderage(checkContent(evidence.text ?? ''))) continue;
+    const { verdict, rule } = checkContent(evidence.text ?? '', tx.now);
+    if (!evidence.bottleId || verdict !== 'reject' || rule !== 'minor') continue;
     await lockMember(tx, subject_id);
     await setBottleHidden(tx, evidence.bottleId, true);
   }

@@ -9,7 +9,8 @@ const SAMPLES = 20;
 
 /**
  * Refuses any key but the one that the database was written with, since another would lift the bans
- * of deleted accounts. The way past names the new key, so left in place it lets no later mistake by.
+ * of deleted accounts.
+ * REPLACE_LOST_KEY is tied to one new key, so leaving it set can't approve another change.
  */
 export function checkSecretKey(context: Context): Promise<void> {
   const { secrets, settings, log } = context;

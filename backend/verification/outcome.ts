@@ -6,7 +6,7 @@ import { suspendForAgeCheck } from '../members/sanctions';
 import { setVerification } from '../members/users';
 import { frameHash } from './attempts';
 import { openPictureCase } from './case-pictures';
-import type { Decision } from './decision';
+import { THRESHOLDS, type Decision } from './decision';
 import { sealTemplate } from './encryption';
 
 export interface Attempt {
@@ -38,7 +38,9 @@ export async function recordDecision(tx: Tx, attempt: Attempt, decision: Decisio
     return setVerification(tx, memberId, earlier, decision.reason);
   }
 
-  const { finding, estimatedAge } = decision;
+  const { finding } = decision;
+  const estimatedAge = Math.floor(decision.estimatedAge * 10) / 10;
+  const pictures = frames.map((jpeg, at) => ({ jpeg, label: steps[at] ?? 'front' }));
   const template = sealTemplate(secrets, memberId, decision.template);
   const update = tx.db
     .updateTable('face_checks')
@@ -46,6 +48,10 @@ export async function recordDecision(tx: Tx, attempt: Attempt, decision: Decisio
     .set('steps', null);
   if (finding === 'passed') {
     await update.set({ template, spent_frames: [] }).execute();
+    if (estimatedAge < THRESHOLDS.secondLookBelow) {
+      const evidence = { estimatedAge };
+      await openPictureCase(tx, { kind: 'second_look', subjectId: memberId, evidence }, pictures);
+    }
     return setVerification(tx, memberId, 'passed');
   }
 
@@ -67,9 +73,9 @@ export async function recordDecision(tx: Tx, attempt: Attempt, decision: Decisio
       kind: underage ? 'age' : 'verification',
       subjectId: memberId,
       suspends: underage ? 'age_check' : null,
-      evidence: { finding, estimatedAge: Math.floor(estimatedAge * 10) / 10 },
+      evidence: { finding, estimatedAge },
     },
-    frames.map((jpeg, at) => ({ jpeg, label: steps[at] ?? 'front' })),
+    pictures,
   );
   if (underage) await suspendForAgeCheck(tx, memberId);
 }
