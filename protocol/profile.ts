@@ -44,6 +44,8 @@ export const ownProfile = z.object({
   photoUrl: z.string().nullable(),
   /** Whether a newer photo waits for a moderator. */
   photoInReview: z.boolean(),
+  /** The bio speaks of suicide, so the app shows where to get help. */
+  help: z.boolean().optional(),
 });
 export type OwnProfile = z.infer<typeof ownProfile>;
 

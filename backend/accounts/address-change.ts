@@ -48,9 +48,16 @@ export async function requestNewAddress(
     return { language: current.language, free: await isFreeFor(tx, caller.id, email) };
   });
 
-  const newCode = { email, language, country: null, network: null, caller };
-  const { send } = await issueCode(context, { ...newCode, audience: 'new_address' });
-  await waitForMail(context, free ? send() : send(addressTakenMail(email, language)));
+  const { send } = await issueCode(context, {
+    audience: 'new_address',
+    email,
+    language,
+    country: null,
+    network: null,
+    caller,
+    instead: free ? undefined : addressTakenMail(email, language),
+  });
+  await waitForMail(context, send());
 }
 
 export async function confirmNewAddress(

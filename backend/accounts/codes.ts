@@ -34,21 +34,20 @@ export interface NewCode {
   network: string | null;
   /** A signed-in caller, whose codes are counted by member instead. */
   caller?: { id: string; sessionId: string };
+  /** Sent in the code's place, so that nobody ever learns the code. */
+  instead?: Mail;
 }
 
 export interface IssuedCode {
   /** Good for confirming the code and nothing else. */
   token: string;
-  /**
-   * Mails the code, or another mail in its place, or says why it couldn't. It isn't queued, since
-   * that would store it in the clear.
-   */
-  send(instead?: Mail): Promise<Refusal | null>;
+  /** Mails the code, or says why not. It isn't queued, since that would store it in the clear. */
+  send(): Promise<Refusal | null>;
 }
 
 export async function issueCode(
   context: Context,
-  { network, caller, ...row }: NewCode,
+  { network, caller, instead, ...row }: NewCode,
 ): Promise<IssuedCode> {
   const token = newToken();
   const tokenHash = hashToken(token);
@@ -76,9 +75,9 @@ export async function issueCode(
     );
   });
 
-  async function send(mail = codeMail(row, code)): Promise<Refusal | null> {
+  async function send(): Promise<Refusal | null> {
     try {
-      await context.mailer.send(mail);
+      await context.mailer.send(instead ?? codeMail(row, code));
       return null;
     } catch (err) {
       context.log.warn({ err }, 'sign-in code not sent');

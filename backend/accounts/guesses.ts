@@ -32,7 +32,9 @@ export async function redeemCode<T>(
     const asked = codes.find(({ token_hash }) => guess.tokenHash.equals(token_hash));
     const live = codes.filter(({ tries_left }) => tries_left > 0);
     const own = live.filter(({ asker }) => asker === asked?.asker);
-    const others = live.filter(({ asker, spare_tries }) => asker !== asked?.asker && spare_tries > 0);
+    const others = live.filter(
+      ({ asker, spare_tries }) => asker !== asked?.asker && spare_tries > 0,
+    );
     if (!asked || own.length === 0) throw codeExpired(guess.audience);
 
     const right = [...own, ...others].find(
@@ -68,7 +70,10 @@ export function hashCode({ context }: Tx, tokenHash: Buffer, code: string): stri
   return context.secrets.fingerprint('sign-in code', `${tokenHash.toString('hex')} ${code}`);
 }
 
-function lockCodesOfAddress({ db, now }: Tx, { audience, tokenHash }: Guess): Promise<StoredCode[]> {
+function lockCodesOfAddress(
+  { db, now }: Tx,
+  { audience, tokenHash }: Guess,
+): Promise<StoredCode[]> {
   const address = db
     .selectFrom('sign_in_codes')
     .select('email')

@@ -37,10 +37,10 @@ onBothDatabases(
 
     test('asking all through an outage counts toward no limit, and a code comes once mail is back', async () => {
       smtp.mood = 'refuses';
-      for (let asked = 0; asked <= LIMITS.codesByAddressDaily.allowed; asked += 1)
+      for (let asked = 0; asked <= LIMITS.codesByAskerDaily.allowed; asked += 1)
         expect((await ask()).code).toBe('unavailable');
       await Promise.all(Array.from({ length: 12 }, () => ask()));
-      expect(await counts()).toEqual([0, 0, 0]);
+      expect(await counts()).toEqual([0, 0, 0, 0, 0]);
 
       smtp.mood = 'accepts';
       expect((await confirm(await ask())).status).toBe(200);
@@ -65,7 +65,7 @@ onBothDatabases(
       await second;
       await app.server.idle();
 
-      expect(await counts()).toEqual([2, 2, 2]);
+      expect(await counts()).toEqual([2, 2, 2, 2, 2]);
     });
 
     test('100 people on one network all get a code, over 10 connections', async () => {

@@ -88,7 +88,13 @@ export async function addPasskey(
     await lockActiveMember(tx, memberId);
     await tx.db
       .insertInto('passkeys')
-      .values({ id, user_id: memberId, public_key: Buffer.from(publicKey), counter, created_at: tx.now })
+      .values({
+        id,
+        user_id: memberId,
+        public_key: Buffer.from(publicKey),
+        counter,
+        created_at: tx.now,
+      })
       .onConflict((conflict) => conflict.doNothing())
       .returning('id')
       .executeTakeFirstOrThrow(() => refusal);
@@ -97,7 +103,9 @@ export async function addPasskey(
 
 /** Names no account: the phone offers whichever passkeys it has for this site. */
 export async function signInOptions(context: Context, network: string | null): Promise<object> {
-  await transact(context, (tx) => countAttempts(tx, 'member', ['passkeysByNetwork'], { asker: network }));
+  await transact(context, (tx) =>
+    countAttempts(tx, 'member', ['passkeysByNetwork'], { asker: network }),
+  );
   const options = await generateAuthenticationOptions({
     rpID: relyingParty(context).id,
     userVerification: 'required',

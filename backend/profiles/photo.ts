@@ -96,7 +96,11 @@ export async function storePhoto(tx: Tx, memberId: string, photo: Buffer): Promi
 
 /** Takes away a photo that was passed by mistake. The member must add another to go on. */
 export async function removePhoto(tx: Tx, memberId: string): Promise<void> {
-  await tx.db.updateTable('profiles').set({ photo: null }).where('user_id', '=', memberId).execute();
+  await tx.db
+    .updateTable('profiles')
+    .set({ photo: null })
+    .where('user_id', '=', memberId)
+    .execute();
   tx.tell(memberId, { type: 'me.changed' });
 }
 

@@ -36,6 +36,12 @@ export async function readProfile({ db }: Scope, memberId: string): Promise<OwnP
   };
 }
 
+export async function readOwnProfile(scope: Scope, authorId: string): Promise<OwnProfile> {
+  const profile = await readProfile(scope, authorId);
+  const { help } = screenText({ authorId, source: 'bio', text: profile.bio }, scope.now);
+  return { ...profile, help };
+}
+
 export async function saveProfile(
   context: Context,
   caller: Caller,

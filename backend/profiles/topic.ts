@@ -6,7 +6,7 @@ import { notFound } from '../platform/errors';
 import { pictureReader } from '../verification/uploads';
 import { personalData } from './personal-data';
 import { changePhoto, dropPhotoReviews, readPhoto } from './photo';
-import { readProfile, saveProfile } from './profile';
+import { readOwnProfile, saveProfile } from './profile';
 
 const config = { access: 'joining' } as const;
 
@@ -18,7 +18,7 @@ export const profiles: Topic = {
     api.get(
       '/me/profile',
       { config, schema: { summary: "The caller's own profile", response: { 200: ownProfile } } },
-      ({ caller }) => readProfile(reading(context), caller.id),
+      ({ caller }) => readOwnProfile(reading(context), caller.id),
     );
 
     api.put(

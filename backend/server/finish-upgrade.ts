@@ -42,7 +42,8 @@ async function alignMailbox(tx: Tx, memberId: string): Promise<void> {
   await lockMailboxes(tx, [memberId]);
   const { face_declined, ...worst } = await mailboxStanding(tx, memberId);
   if (face_declined) await declineFace(tx, memberId);
-  const isMilder = ({ status }: Standing): boolean => status !== worst.status && status !== 'banned';
+  const isMilder = ({ status }: Standing): boolean =>
+    status !== worst.status && status !== 'banned';
   if (worst.status !== 'active') await applyStanding(tx, memberId, worst, isMilder);
 }
 

@@ -11,8 +11,6 @@ export const THRESHOLDS = {
   /** Euclidean distance between embeddings. */
   sameFace: 0.55,
   nudity: 0.5,
-  /** Years. Most teenagers read as adults, so a moderator also sees those who pass but seem young. */
-  secondLookBelow: 23,
 } as const;
 
 export type Finding = 'passed' | 'underage' | 'different_faces' | 'steps_not_followed';

@@ -1,4 +1,5 @@
 import { VERIFICATION_ATTEMPTS } from '@bottle/protocol/limits';
+import { SECOND_LOOK_AGE } from '@bottle/protocol/second-look';
 import type { VerificationStep } from '@bottle/protocol/verification';
 import type { Tx } from '../context/transaction';
 import { lockWithPartners } from '../members/locks';
@@ -6,7 +7,7 @@ import { suspendForAgeCheck } from '../members/sanctions';
 import { setVerification } from '../members/users';
 import { frameHash } from './attempts';
 import { openPictureCase } from './case-pictures';
-import { THRESHOLDS, type Decision } from './decision';
+import type { Decision } from './decision';
 import { sealTemplate } from './encryption';
 
 export interface Attempt {
@@ -48,7 +49,7 @@ export async function recordDecision(tx: Tx, attempt: Attempt, decision: Decisio
     .set('steps', null);
   if (finding === 'passed') {
     await update.set({ template, spent_frames: [] }).execute();
-    if (estimatedAge < THRESHOLDS.secondLookBelow) {
+    if (estimatedAge < SECOND_LOOK_AGE) {
       const evidence = { estimatedAge };
       await openPictureCase(tx, { kind: 'second_look', subjectId: memberId, evidence }, pictures);
     }

@@ -1,5 +1,6 @@
 import sharp from 'sharp';
 import { describe, expect, test, vi } from 'vitest';
+import { moderator } from '../back-office/testing/moderator';
 import { transact } from '../context/transaction';
 import { settleFaceCase } from '../moderation/face-cases';
 import { MINUTE_MS } from '../platform/calendar';
@@ -171,6 +172,24 @@ onBothDatabases('face verification', (app) => {
       expect(await storedPictures(app)).toEqual([]);
       await expect(member.begin()).rejects.toThrow('not_open');
       expect((await member.sendPhoto(await drawFace('a'))).status).toBe(photo);
+    });
+
+    test('a face that seems under 23 joins at once, and its frames wait for a second look', async () => {
+      const [young, older] = [await newcomer(app), await newcomer(app)];
+      await young.pass('a', 20);
+      await older.pass('b', 25);
+
+      expect(await young.me()).toMatchObject({ verification: 'passed', onboarding: 'profile' });
+      const [found, ...others] = await casesOf(app);
+      expect([found, others]).toMatchObject([
+        { kind: 'second_look', subject_id: young.id, suspends: null, evidence: { estimatedAge: 20 } },
+        [],
+      ]);
+      expect(await storedPictures(app)).toHaveLength(4);
+
+      await (await moderator(app)).submit(`/moderation/cases/${found.id}`, 'dismiss');
+      expect(await storedPictures(app)).toEqual([]);
+      expect((await young.sendPhoto(await drawFace('a'))).status).toBe(204);
     });
 
     test('an estimate under 18 suspends, and its frames outlast the account', async () => {

@@ -10,16 +10,16 @@ export function askForCode(url: string, email: string, more = {}) {
 }
 
 /** Asks for a code and reads it from the local mailbox. */
-export async function pendingSignIn(url: string, email: string, more = {}) {
+export async function pendingSignIn(url: string, email: string, more = {}, mailedTo = email) {
   const { token } = (await askForCode(url, email, more)).body;
-  const { mail } = await httpClient(url).ok('GET', `/local/mail?to=${encodeURIComponent(email)}`);
+  const { mail } = await httpClient(url).ok('GET', `/local/mail?to=${encodeURIComponent(mailedTo)}`);
   const code = mail.at(-1).text.match(/\d{6}/)[0];
-  const confirm = (typed = code) =>
-    httpClient(url, token).post('/auth/email-code/confirm', { code: typed });
+  const confirm = (typed = code, options = {}) =>
+    httpClient(url, token).post('/auth/email-code/confirm', { code: typed, ...options });
   return { token, code, confirm };
 }
 
-export async function signIn(url: string, email: string, more = {}) {
-  const { token } = (await (await pendingSignIn(url, email, more)).confirm()).body;
+export async function signIn(url: string, email: string, more = {}, mailedTo = email) {
+  const { token } = (await (await pendingSignIn(url, email, more, mailedTo)).confirm()).body;
   return { ...httpClient(url, token), token };
 }

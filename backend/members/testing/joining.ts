@@ -24,3 +24,11 @@ export async function joinAs(app: TestApp, email: string): Promise<Member> {
     .execute();
   return { ...sample, id: account.id, email };
 }
+
+/** A second live account at a member's mailbox, as older databases hold. */
+export async function siblingOf(app: TestApp, member: Member, email: string): Promise<Member> {
+  const sibling = await app.member({ premium: true });
+  const mailbox_id = app.db.selectFrom('users').select('mailbox_id').where('id', '=', member.id);
+  await app.db.updateTable('users').set({ email, mailbox_id }).where('id', '=', sibling.id).execute();
+  return { ...sibling, email };
+}
