@@ -29,7 +29,16 @@ const exportedConversation = conversation
     hidden: z.boolean(),
     card: cardText.nullable(),
     ownCard: cardText.nullable(),
-    messages: z.array(message.pick({ seq: true, mine: true, text: true, createdAt: true })),
+    messages: z.array(
+      message.pick({
+        seq: true,
+        mine: true,
+        text: true,
+        createdAt: true,
+        help: true,
+        caution: true,
+      }),
+    ),
   });
 export type ExportedConversation = z.infer<typeof exportedConversation>;
 

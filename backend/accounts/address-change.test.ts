@@ -113,7 +113,10 @@ onBothDatabases("a member's address and sessions", (app) => {
     for (const [at, member] of members.entries()) await ask(member, spellings[at]);
 
     const answers = await Promise.all(members.map((m, at) => confirm(m, codeAt(spellings[at]))));
-    expect(answers.map(({ body }) => body?.error.cause).sort()).toEqual(['address_taken', undefined]);
+    expect(answers.map(({ body }) => body?.error.cause).sort()).toEqual([
+      'address_taken',
+      undefined,
+    ]);
   });
 
   test('a member may respell their own mailbox', async () => {
@@ -175,7 +178,10 @@ onBothDatabases("a member's address and sessions", (app) => {
 
   test('whoever has a lost mailbox is not the member, but its ban stays', async () => {
     const [lea, max] = [await joinAs(app, OLD), await joinAs(app, 'max@example.ch')];
-    expect([await moveByModerator(lea, NEW), await moveByModerator(lea, NEW)]).toEqual([true, false]);
+    expect([await moveByModerator(lea, NEW), await moveByModerator(lea, NEW)]).toEqual([
+      true,
+      false,
+    ]);
     await ban(await joinAs(app, OLD));
     expect((await (await signIn(app.url, NEW)).get('/me')).status).toBe(200);
 

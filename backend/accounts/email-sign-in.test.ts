@@ -162,7 +162,9 @@ onBothDatabases('signing in by e-mail', (app) => {
     expect(await users()).toEqual([]);
 
     expect((await confirm()).status).toBe(200);
-    expect((await (await pendingSignIn(app.url, LEA)).confirm(undefined, { create: false })).status).toBe(200);
+    expect(
+      (await (await pendingSignIn(app.url, LEA)).confirm(undefined, { create: false })).status,
+    ).toBe(200);
   });
 
   test('declining an account leaves no address once the code has expired', async () => {

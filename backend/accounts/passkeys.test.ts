@@ -35,7 +35,11 @@ onBothDatabases(
       const { member, device } = await enrolled();
       const list = async () => (await member.ok('GET', '/me/passkeys')).passkeys;
       expect(await list()).toEqual([
-        { id: expect.any(String), createdAt: expect.stringMatching(/^2027-03-09/), lastUsedAt: null },
+        {
+          id: expect.any(String),
+          createdAt: expect.stringMatching(/^2027-03-09/),
+          lastUsedAt: null,
+        },
       ]);
       await verify(device.get(await challenge(), app.url));
       const [{ id, lastUsedAt }] = await list();
@@ -49,7 +53,10 @@ onBothDatabases(
 
     test('the browser waits as long as the challenge lasts, and the algorithms are ours', async () => {
       const { member, device } = await enrolled();
-      const [creating, getting] = [await member.ok('POST', '/me/passkeys/options'), await challenge()];
+      const [creating, getting] = [
+        await member.ok('POST', '/me/passkeys/options'),
+        await challenge(),
+      ];
       expect([creating.timeout, getting.timeout]).toEqual([5 * MINUTE_MS, 5 * MINUTE_MS]);
       expect(creating.pubKeyCredParams.map(({ alg }) => alg)).toEqual([-8, -7, -257]);
 

@@ -15,7 +15,12 @@ onBothDatabases(
     const ask = (network, email = LEA) =>
       app
         .client()
-        .call('POST', '/auth/email-code', { email, locale: 'fr-CH' }, { 'x-forwarded-for': network });
+        .call(
+          'POST',
+          '/auth/email-code',
+          { email, locale: 'fr-CH' },
+          { 'x-forwarded-for': network },
+        );
     const confirm = ({ body }, code) =>
       app.client(body.token).post('/auth/email-code/confirm', { code });
 

@@ -1,7 +1,7 @@
 import type { Context } from '../context/context';
 import { reading, transact } from '../context/transaction';
 import { inBatches } from '../platform/batches';
-import { Refusal } from '../platform/errors';
+import { Refusal, TryLater } from '../platform/errors';
 import { markReturned } from './absence';
 import { findCallers, type Caller } from './sessions';
 import { notSignedIn, refuseUnlessActive } from './status-refusals';
@@ -23,6 +23,10 @@ export async function admit(
   access: Exclude<Access, 'public'>,
 ): Promise<Caller> {
   const caller = token === null ? null : await findCaller(context, token);
+  // A wrong clock makes live sessions look expired, and a 401 would sign the app out.
+  if (!caller && token !== null && context.warnings.clockJump) {
+    throw new TryLater('unavailable', "The server's clock is being checked. Try again later.", 60);
+  }
   if (!caller || caller.status === 'deleted') throw notSignedIn();
   if (caller.awaited) await transact(context, (tx) => markReturned(tx, caller.id));
   if (access === 'signed_in') return caller;

@@ -238,8 +238,16 @@ onBothDatabases('safety data of an earlier schema', (app) => {
     });
 
     const longAgo = '2026-10-01T00:00:00Z';
-    for (const [email, mailbox_id] of [['gone@example.ch', randomUUID()], ['young@example.ch', young]]) {
-      const user_id = await dated('users', { status: 'deleted', deleted_at: longAgo, trust_score: 70, mailbox_id });
+    for (const [email, mailbox_id] of [
+      ['gone@example.ch', randomUUID()],
+      ['young@example.ch', young],
+    ]) {
+      const user_id = await dated('users', {
+        status: 'deleted',
+        deleted_at: longAgo,
+        trust_score: 70,
+        mailbox_id,
+      });
       const address_hash = app.server.context.secrets.fingerprint('standing', email);
       await insert('standings', { address_hash, user_id, status: 'active', deleted_at: longAgo });
       const minor = { suspected_minor: true, suspends: 'age_check', state: 'escalated' };

@@ -182,7 +182,12 @@ onBothDatabases('face verification', (app) => {
       expect(await young.me()).toMatchObject({ verification: 'passed', onboarding: 'profile' });
       const [found, ...others] = await casesOf(app);
       expect([found, others]).toMatchObject([
-        { kind: 'second_look', subject_id: young.id, suspends: null, evidence: { estimatedAge: 20 } },
+        {
+          kind: 'second_look',
+          subject_id: young.id,
+          suspends: null,
+          evidence: { estimatedAge: 20 },
+        },
         [],
       ]);
       expect(await storedPictures(app)).toHaveLength(4);

@@ -29,6 +29,10 @@ export async function joinAs(app: TestApp, email: string): Promise<Member> {
 export async function siblingOf(app: TestApp, member: Member, email: string): Promise<Member> {
   const sibling = await app.member({ premium: true });
   const mailbox_id = app.db.selectFrom('users').select('mailbox_id').where('id', '=', member.id);
-  await app.db.updateTable('users').set({ email, mailbox_id }).where('id', '=', sibling.id).execute();
+  await app.db
+    .updateTable('users')
+    .set({ email, mailbox_id })
+    .where('id', '=', sibling.id)
+    .execute();
   return { ...sibling, email };
 }
