@@ -134,6 +134,8 @@ onBothDatabases('anonymity', (app) => {
       for (const socket of [mine, mine, theirs, mine, theirs, theirs])
         await socket.say(id, 'A window');
       for (const hours of [2, 24]) await app.wait(hours * HOUR_MS);
+      await mine.say(id, 'A window');
+      await app.wait(5 * 24 * HOUR_MS);
       for (const [socket, requested] of [
         [theirs, true],
         [theirs, false],
@@ -146,21 +148,21 @@ onBothDatabases('anonymity', (app) => {
       }
       await other.leave(id);
 
-      const wordless = await meet({ asFinder: true });
-      for (const socket of [wordless.theirs, mine]) {
-        socket.reveal(wordless.id);
-        await socket.settle();
-      }
-      await app.wait(12 * HOUR_MS);
-      await me.leave(wordless.id);
+      await app.wait(2 * HOUR_MS);
+
+      const wordless = await meet();
+      await wordless.other.leave(wordless.id);
+      await app.wait(2 * HOUR_MS);
       await me.ok('PUT', '/me/watch');
       await (await app.member()).throw();
-      await me.throw();
+      while ((await me.me()).quota.bottlesLeft > 0) await me.throw();
+      await app.wait(2 * HOUR_MS);
+      await app.setClock('2027-04-01T10:00:00Z');
       for (const hours of [2, 31 * 24]) await app.wait(hours * HOUR_MS);
 
       const mails = JSON.stringify(app.server.mailbox.read(me.email));
       const pushes = JSON.stringify(app.server.push.sent);
-      for (const kind of NOTICE_KINDS) {
+      for (const kind of [...NOTICE_KINDS, 'closing_soon', 'nobody_wrote']) {
         expect(mails, kind).toContain(WORDS[language][kind].body);
         expect(pushes, kind).toContain(WORDS[language][kind].title);
       }

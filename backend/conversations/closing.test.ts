@@ -3,6 +3,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '../platform/calendar';
 import { chatting } from '../realtime/testing/chat';
 import { suspend } from '../realtime/testing/suspend';
 import { onBothDatabases } from '../testing/harness';
+import { recordOutage } from '../uptime/testing/outage';
 
 onBothDatabases("a bottle's second chance", (app) => {
   const foundByAnother = async () => (await (await app.member()).find())?.id;
@@ -18,14 +19,13 @@ onBothDatabases("a bottle's second chance", (app) => {
       'the finder reports',
       ({ finder, id }) => finder.ok('POST', '/reports', { conversationId: id, reason: 'scam' }),
     ],
+    ['the finder blocks', ({ finder, path }) => finder.ok('POST', `${path}/block`)],
     ['the finder is suspended', ({ finder }) => suspend(app, finder)],
     ['the finder deletes their account', ({ finder }) => finder.ok('DELETE', '/me')],
-  ])('one message short of taking, it drifts again when %s', async (_how, close) => {
+  ])('without a reveal, however much was said, it drifts again when %s', async (_how, close) => {
     const chat = await chatting(app);
     const [{ expiresAt }] = await chat.author.bottles();
-    await chat.exchange(2);
-    await chat.b.say(chat.id, 'A third from me');
-    await chat.b.say(chat.id, 'And a fourth');
+    await chat.exchange(4);
     await app.wait(HOUR_MS);
     await close(chat);
 
@@ -36,19 +36,38 @@ onBothDatabases("a bottle's second chance", (app) => {
         openings: [{ closedAt: expect.any(String), closedForSilence: false }],
       },
     ]);
+    expect((await chat.author.ok('GET', chat.path)).bottle.fate).toBe('drifts');
     expect((await chat.author.me()).quota.bottlesLeft).toBe(0);
     expect(await foundByAnother()).toBe(chat.bottleId);
   });
 
-  test('three messages each way spend it', async () => {
-    const { author, finder, id, path, exchange } = await chatting(app);
-    await exchange(3);
+  test('a reveal spends it, even without a word', async () => {
+    const { author, finder, id, path, revealBoth } = await chatting(app);
+    await revealBoth();
     await finder.leave(id);
     expect(await author.ok('GET', path)).toMatchObject({
-      taken: true,
-      bottle: { state: 'opened' },
+      bottle: { state: 'opened', fate: 'spent' },
     });
     expect(await foundByAnother()).toBeUndefined();
+  });
+
+  test('History follows the bottle into its next conversation', async () => {
+    const { author, finder, id, path, bottleId } = await chatting(app);
+    await finder.leave(id);
+    const next = await app.member();
+    await next.find();
+    await next.open(bottleId);
+    expect((await author.ok('GET', path)).bottle.fate).toBe('opened_again');
+  });
+
+  test('it is under way at three messages from each side', async () => {
+    const { author, id, path, a, b, exchange } = await chatting(app);
+    await exchange(2);
+    await b.say(id, 'A third from me');
+    await b.say(id, 'And a fourth');
+    expect(await author.ok('GET', path)).toMatchObject({ underWay: false, taken: false });
+    await a.say(id, 'And my third');
+    expect(await author.ok('GET', path)).toMatchObject({ underWay: true, taken: true });
   });
 
   test('its author can keep it out of the sea, unknown to the finder', async () => {
@@ -57,7 +76,7 @@ onBothDatabases("a bottle's second chance", (app) => {
     await author.ok('DELETE', `/bottles/${bottleId}`);
     expect(await author.ok('GET', path)).toMatchObject({
       state: 'active',
-      bottle: { keptOut: true },
+      bottle: { keptOut: true, fate: 'kept_out' },
     });
     expect(await finder.ok('GET', path)).toEqual(before);
 
@@ -67,10 +86,12 @@ onBothDatabases("a bottle's second chance", (app) => {
   });
 
   test('its 30 days run during the conversation, and its author hears that it expired', async () => {
-    const { author, id, revealBoth } = await chatting(app);
-    await revealBoth();
-    await author.read(id, 0);
+    const { author, id, path, b, exchange } = await chatting(app);
+    await exchange();
+    await b.say(id, 'Hello');
+    await author.read(id, 7);
     await app.wait(31 * DAY_MS);
+    expect((await author.ok('GET', path)).bottle.fate).toBe('expired');
     await author.leave(id);
     expect(await foundByAnother()).toBeUndefined();
 
@@ -90,10 +111,13 @@ onBothDatabases("a bottle's second chance", (app) => {
     ]);
   });
 
-  test('a finder who writes nothing has 24 hours, whatever the author writes', async () => {
+  test('a finder who writes nothing has 24 hours from the author’s first message', async () => {
     const { author, finder, bottleId, id, path, a, b, settle } = await chatting(app);
     await app.wait(20 * HOUR_MS);
+    expect(await hoursLeft(author, path)).toBe(4);
     await a.say(id, 'Hello?');
+    await app.wait(20 * HOUR_MS);
+    await a.say(id, 'Anyone?');
     expect([await hoursLeft(author, path), await hoursLeft(finder, path)]).toEqual([4, 4]);
     await app.wait(4 * HOUR_MS - MINUTE_MS);
     expect((await author.ok('GET', path)).state).toBe('active');
@@ -137,6 +161,7 @@ onBothDatabases("a bottle's second chance", (app) => {
     await app.wait(60 * DAY_MS);
     expect(await chat.author.ok('GET', chat.path)).toMatchObject({
       state: 'active',
+      underWay: true,
       closesAt: null,
     });
   });
@@ -156,5 +181,26 @@ onBothDatabases("a bottle's second chance", (app) => {
       await author.me();
     }
     expect(await foundByAnother()).toBe(bottleId);
+  });
+
+  test('after an outage there are 24 hours to answer, as shown and mailed, and nobody is absent', async () => {
+    const [silent, answered] = [await chatting(app), await chatting(app)];
+    for (const { b, id } of [silent, answered]) await b.say(id, 'Hello');
+    app.skip(4 * DAY_MS);
+    await recordOutage(app.db, app.server.clock.now());
+    await app.wait(0);
+
+    expect(await hoursLeft(silent.finder, silent.path)).toBe(24);
+    expect(app.server.mailbox.read(silent.author.email)).toMatchObject([
+      { text: expect.stringMatching(/close by itself on Sunday,? 14 March 2027 at 10:00/) },
+    ]);
+    await app.wait(24 * HOUR_MS - MINUTE_MS);
+    expect((await silent.finder.ok('GET', silent.path)).state).toBe('active');
+    expect(await app.db.selectFrom('users').where('absent', '=', true).execute()).toEqual([]);
+    await answered.a.say(answered.id, 'Here I am');
+
+    await app.wait(MINUTE_MS);
+    expect((await silent.finder.ok('GET', silent.path)).closedForSilence).toBe(true);
+    expect(await hoursLeft(answered.finder, answered.path)).toBe(72);
   });
 });

@@ -169,15 +169,15 @@ onBothDatabases('notices of a conversation', (app) => {
   });
 
   test.each([
-    { taken: false, read: true, subjects: [YOUR_TURN] },
-    { taken: false, read: false, subjects: [MESSAGE, YOUR_TURN] },
-    { taken: true, read: false, subjects: [MESSAGE, 'A message is still waiting'] },
-    { taken: true, read: true, subjects: [] },
+    { underWay: false, read: true, subjects: [YOUR_TURN] },
+    { underWay: false, read: false, subjects: [MESSAGE, YOUR_TURN] },
+    { underWay: true, read: false, subjects: [MESSAGE, 'A message is still waiting'] },
+    { underWay: true, read: true, subjects: [] },
   ])(
-    'the reminder after 24 hours, with taken: $taken and read: $read',
-    async ({ taken, read, subjects }) => {
+    'the reminder after 24 hours, with underWay: $underWay and read: $read',
+    async ({ underWay, read, subjects }) => {
       const { finder, id, exchange } = await chatting(app);
-      await exchange(taken ? 3 : 1);
+      await exchange(underWay ? 3 : 1);
       if (read) await finder.read(id, 6);
       await app.wait(22 * HOUR_MS);
       expect(app.subjectsTo(finder)).toEqual(read ? [] : [MESSAGE]);
@@ -201,14 +201,12 @@ onBothDatabases('notices of a conversation', (app) => {
     expect(app.subjectsTo(finder)).toEqual([MESSAGE, 'A message is still waiting']);
   });
 
-  test('after a reveal without a word, the reminder speaks of no message and no closing', async () => {
+  test('after a reveal without a word, nobody is reminded', async () => {
     const { finder, id, revealBoth } = await chatting(app);
     await revealBoth();
     await finder.read(id, 0);
-    await app.wait(12 * HOUR_MS);
-    expect(app.server.mailbox.read(finder.email)).toMatchObject([
-      { subject: YOUR_TURN, text: expect.not.stringMatching(/message|close/) },
-    ]);
+    await app.wait(2 * DAY_MS);
+    expect(app.subjectsTo(finder)).toEqual([]);
   });
 
   test('nothing is mailed ahead of a closing that is already due', async () => {

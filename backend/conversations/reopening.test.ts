@@ -29,7 +29,7 @@ onBothDatabases('restoring after a wrongful "minor" report', (app) => {
     await socket.next('conversation.opened');
     await app.wait(2 * HOUR_MS);
     expect(app.subjectsTo(partner).at(-1)).toBe('Your conversation is open again');
-    expect(await partner.me()).toMatchObject({ activeConversationId: id, watching: false });
+    expect(await partner.me()).toMatchObject({ activeConversationId: id, watching: true });
     expect(await partner.ok('GET', path)).toMatchObject({
       partnerLeft: false,
       closingUnseen: false,

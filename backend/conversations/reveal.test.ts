@@ -16,6 +16,7 @@ onBothDatabases('the reveal', (app) => {
       conversationId: id,
       reveal: 'asked',
       card: null,
+      conversation: await finder.ok('GET', path),
     });
     expect(await author.ok('GET', path)).toMatchObject({ reveal: 'waiting', card: null });
     expect(await finder.ok('GET', path)).toMatchObject({ reveal: 'asked', card: null });
