@@ -12,7 +12,7 @@ onBothDatabases('blocking without a report', (app) => {
     const closed = { state: 'closed', partnerLeft: true, blocked: false };
     expect(await author.ok('GET', path)).toMatchObject(closed);
     expect([a.ofType('partner.left').length, a.ofType('conversation.changed')]).toEqual([1, []]);
-    expect(b.ofType('conversation.changed')).toMatchObject([{ conversation: { blocked: true } }]);
+    expect(await b.next('conversation.changed')).toMatchObject({ conversation: { blocked: true } });
     expect(await app.db.selectFrom('cases').execute()).toEqual([]);
     expect((await author.me()).trustScore).toBe(70);
   });
@@ -36,23 +36,26 @@ onBothDatabases('blocking without a report', (app) => {
     ['author', 'b', false],
     ['finder', 'a', true],
     ['finder', 'a', false],
-  ])("the %s's block looks like a deletion (socket %s, active: %s)", async (who, socket, active) => {
-    async function heardAfter(end) {
-      const chat = await chatting(app, { firstName: 'Otter' }, { firstName: 'Whale' });
-      await chat.revealBoth();
-      if (!active) await chat[who].leave(chat.id);
-      await chat.settle();
-      const { frames } = chat[socket];
-      frames.length = 0;
-      await end(chat[who], chat.path);
-      await app.server.context.bus.caughtUp(app.db);
-      await chat[socket].settle();
-      return JSON.stringify(frames).replace(/[\da-f-]{8,36}|T[\d:.]+Z|#\d+|"age":\d+/g, '…');
-    }
-    const blocked = await heardAfter((member, path) => member.ok('POST', `${path}/block`));
-    expect(blocked).toContain('conversation.changed');
-    expect(await heardAfter((member) => member.ok('DELETE', '/me'))).toBe(blocked);
-  });
+  ])(
+    "the %s's block looks like a deletion (socket %s, active: %s)",
+    async (who, socket, active) => {
+      async function heardAfter(end) {
+        const chat = await chatting(app, { firstName: 'Otter' }, { firstName: 'Whale' });
+        await chat.revealBoth();
+        if (!active) await chat[who].leave(chat.id);
+        await chat.settle();
+        const { frames } = chat[socket];
+        frames.length = 0;
+        await end(chat[who], chat.path);
+        await app.server.context.bus.caughtUp(app.db);
+        await chat[socket].settle();
+        return JSON.stringify(frames).replace(/[\da-f-]{8,36}|T[\d:.]+Z|#\d+|"age":\d+/g, '…');
+      }
+      const blocked = await heardAfter((member, path) => member.ok('POST', `${path}/block`));
+      expect(blocked).toContain('conversation.changed');
+      expect(await heardAfter((member) => member.ok('DELETE', '/me'))).toBe(blocked);
+    },
+  );
 
   test("an old partner's block leaves today's conversation open", async () => {
     const { author, finder, id, path, bottleId } = await chatting(app);
@@ -64,7 +67,7 @@ onBothDatabases('blocking without a report', (app) => {
     expect((await author.me()).activeConversationId).toBe(nextId);
   });
 
-  test("works on a deleted partner, but not for a stranger or once it has left History", async () => {
+  test('works on a deleted partner, but not for a stranger or once it has left History', async () => {
     const { author, finder, path } = await chatting(app);
     expect((await (await app.member()).post(`${path}/block`)).code).toBe('not_found');
     await finder.ok('DELETE', '/me');

@@ -38,14 +38,17 @@ onBothDatabases('a message is read with those before it', (app) => {
     expect(await app.db.selectFrom('cases').execute()).toHaveLength(suspends ? 1 : 0);
   });
 
-  test.each([HOW_OLD, 'Salut'])('an age counts just after the closing, after "%s"', async (line) => {
-    const { author, finder, id, path, a, b } = await chatting(app);
-    await b.say(id, line);
-    await finder.leave(id);
-    await a.say(id, line === HOW_OLD ? '15' : "j'ai 15 ans");
-    expect(await isSuspended(author)).toBe(true);
-    expect(await messagesOf(finder, path)).toHaveLength(1);
-  });
+  test.each([HOW_OLD, 'Salut'])(
+    'an age counts just after the closing, after "%s"',
+    async (line) => {
+      const { author, finder, id, path, a, b } = await chatting(app);
+      await b.say(id, line);
+      await finder.leave(id);
+      await a.say(id, line === HOW_OLD ? '15' : "j'ai 15 ans");
+      expect(await isSuspended(author)).toBe(true);
+      expect(await messagesOf(finder, path)).toHaveLength(1);
+    },
+  );
 
   test('a message that is sent again is not read as the answer to a later question', async () => {
     const { author, id, a, b } = await chatting(app);
@@ -67,7 +70,8 @@ onBothDatabases('a message is read with those before it', (app) => {
 
   test('and within one burst, also when the burst repeats what was stored', async () => {
     const { id, b } = await chatting(app);
-    const burst = () => Promise.all(['Hi', '079 123', '45 67'].map((text) => b.say(id, text, text)));
+    const burst = () =>
+      Promise.all(['Hi', '079 123', '45 67'].map((text) => b.say(id, text, text)));
     expect(await burst()).toMatchObject([ACCEPTED, ACCEPTED, CONTACT]);
     expect(await burst()).toMatchObject([ACCEPTED, ACCEPTED, CONTACT]);
   });
@@ -120,11 +124,16 @@ onBothDatabases('a message is read with those before it', (app) => {
   if (app.engine === 'PGlite') return;
 
   test('on two nodes', async () => {
-    const node = await startStandIn({ PORT: '0', DATABASE_URL: app.databaseUrl }, { scheduled: false });
+    const node = await startStandIn(
+      { PORT: '0', DATABASE_URL: app.databaseUrl },
+      { scheduled: false },
+    );
     onTestFinished(node.close);
     node.clock.set(app.server.clock.now());
     const { author, finder, id, b } = await chatting(app);
-    const [a2, b2] = await Promise.all([author, finder].map((one) => connect({ ...one, url: node.url })));
+    const [a2, b2] = await Promise.all(
+      [author, finder].map((one) => connect({ ...one, url: node.url })),
+    );
 
     await a2.say(id, 'Hello');
     await b.say(id, '079 123');

@@ -88,7 +88,9 @@ onBothDatabases('a mail is true when it is sent', (app) => {
     const { author, finder, id, path, a, b, exchange } = await chatting(app);
     const daysToOffer = async (member) => {
       const { offerLeaveAt } = await member.ok('GET', path);
-      return offerLeaveAt && Math.round((Date.parse(offerLeaveAt) - app.server.clock.now()) / DAY_MS);
+      return (
+        offerLeaveAt && Math.round((Date.parse(offerLeaveAt) - app.server.clock.now()) / DAY_MS)
+      );
     };
     await exchange(2);
     expect(await daysToOffer(author)).toBeNull();

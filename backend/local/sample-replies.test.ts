@@ -25,22 +25,25 @@ onBothDatabases('sample members', (app) => {
     ['en', 'sample member'],
     ['fr', 'membre d’exemple'],
     ['de', 'Beispielmitglied'],
-  ])('answer once a turn in %s, say what they are, and accept a reveal', async (language, words) => {
-    const { member, id, path, socket } = await openSample(language);
-    await reply();
-    expect((await member.ok('GET', path)).messageCount).toBe(0);
-    for (let turn = 0; turn < 5; turn += 1) {
-      await socket.say(id, 'Hello');
-      await Promise.all([reply(), reply()]);
-    }
-    expect((await socket.next('message.received')).message.text).toContain(words);
-    expect(await member.ok('GET', path)).toMatchObject({ messageCount: 10, reveal: 'none' });
+  ])(
+    'answer once a turn in %s, say what they are, and accept a reveal',
+    async (language, words) => {
+      const { member, id, path, socket } = await openSample(language);
+      await reply();
+      expect((await member.ok('GET', path)).messageCount).toBe(0);
+      for (let turn = 0; turn < 5; turn += 1) {
+        await socket.say(id, 'Hello');
+        await Promise.all([reply(), reply()]);
+      }
+      expect((await socket.next('message.received')).message.text).toContain(words);
+      expect(await member.ok('GET', path)).toMatchObject({ messageCount: 10, reveal: 'none' });
 
-    socket.reveal(id);
-    await socket.settle();
-    await reply();
-    expect((await member.ok('GET', path)).card.bio).toContain('sample');
-  });
+      socket.reveal(id);
+      await socket.settle();
+      await reply();
+      expect((await member.ok('GET', path)).card.bio).toContain('sample');
+    },
+  );
 
   test('are silent while somebody is signed in as them', async () => {
     const { member, id, path, socket } = await openSample('de');
@@ -59,7 +62,10 @@ onBothDatabases('sample members', (app) => {
 
   test('a member from POST /local/members never answers, even as a signed-out namesake', async () => {
     await stock();
-    const { author, finder, id, path, b } = await chatting(app, { firstName: 'Whale', sample: true });
+    const { author, finder, id, path, b } = await chatting(app, {
+      firstName: 'Whale',
+      sample: true,
+    });
     await author.ok('POST', '/auth/sign-out');
     await b.say(id, 'Hello');
     b.reveal(id);
