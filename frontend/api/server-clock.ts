@@ -4,15 +4,19 @@ export interface ServerClock {
   sync(serverTime: string): void;
 }
 
-/** Runs on the monotonic clock from the server's last word, so a wrong phone clock can't skew it. */
+/**
+ * Counts on from the server's last word, so a wrong phone clock can't skew it. The monotonic clock
+ * stops while a phone sleeps and the wall clock can be set back, so it takes whichever has run further.
+ */
 export function createServerClock(): ServerClock {
-  let offset = Date.now() - performance.now();
+  const mark = (server: number) => ({ server, wall: Date.now(), monotonic: performance.now() });
+  let last = mark(Date.now());
 
   return {
-    now: () => performance.now() + offset,
+    now: () => last.server + Math.max(Date.now() - last.wall, performance.now() - last.monotonic),
     sync(serverTime) {
       const time = Date.parse(serverTime);
-      if (!Number.isNaN(time)) offset = time - performance.now();
+      if (!Number.isNaN(time)) last = mark(time);
     },
   };
 }

@@ -4,6 +4,7 @@ import type { Failure } from '../api/failure';
 import type { KeyValueStorage } from '../storage/storage';
 import { retryDelay } from './backoff';
 import type { ChatSocket } from './socket';
+import { createTimer } from './timer';
 
 export interface Written {
   conversationId: string;
@@ -46,7 +47,7 @@ export function createOutbox(settings: OutboxSettings): Outbox {
   let restored = false;
   /** The message on the wire or waiting out its backoff, and how often it has failed. */
   let attempt: { clientId: string; failures: number } | null = null;
-  let timer: ReturnType<typeof setTimeout> | undefined;
+  const timer = createTimer(lifetime);
 
   const readSaved = async () => (await storage.get<Outgoing[]>(SAVED_OUTBOX)) ?? [];
 
@@ -72,7 +73,7 @@ export function createOutbox(settings: OutboxSettings): Outbox {
   const oldest = () => entries.find(({ state }) => state === 'sending');
 
   function sendOldest(failures = 0): void {
-    clearTimeout(timer);
+    timer.clear();
     attempt = null;
     const entry = oldest();
     if (!restored || !entry || lifetime.aborted) return;
@@ -84,8 +85,7 @@ export function createOutbox(settings: OutboxSettings): Outbox {
   }
 
   function retryAfter(wait: number, failures: number): void {
-    clearTimeout(timer);
-    timer = setTimeout(() => sendOldest(failures + 1), wait + retryDelay(failures));
+    timer.set(wait + retryDelay(failures), () => sendOldest(failures + 1));
   }
 
   function remove(unwanted: (entry: Outgoing) => boolean): void {
@@ -111,7 +111,6 @@ export function createOutbox(settings: OutboxSettings): Outbox {
   }
 
   socket.onEvent(receive);
-  lifetime.addEventListener('abort', () => clearTimeout(timer));
 
   return {
     add: (message) => change((list) => [...list, { ...message, state: 'sending' }]),

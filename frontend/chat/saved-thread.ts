@@ -1,6 +1,5 @@
 import type { Conversation } from '@bottle/protocol/conversations';
 import { MESSAGE_PAGE } from '@bottle/protocol/limits';
-import type { KeyValueStorage } from '../storage/storage';
 import { EMPTY_THREAD, type Thread } from './thread';
 
 export interface SavedThread {
@@ -9,50 +8,44 @@ export interface SavedThread {
   thread: Thread;
 }
 
-/** As version 0.1 saved it. Its summary lacks the fields that `upgrade` adds. */
+/** What version 0.1 kept in the thread, where later ones have `summary` and `checkedSeq`. */
 interface FirstVersion {
-  id: string;
-  thread: Pick<Thread, 'messages' | 'hasOlder' | 'cardSeen'> & {
-    summary: Conversation | null;
-    loaded: boolean;
-    readSeq: number;
-  };
+  summary?: Conversation | null;
+  loaded?: boolean;
+  readSeq?: number;
 }
 
-const KEY = 'conversation';
-
-export async function readSavedThread(storage: KeyValueStorage): Promise<SavedThread | null> {
-  const saved = await storage.get<SavedThread | FirstVersion>(KEY);
-  return !saved || 'summary' in saved ? saved : upgrade(saved);
-}
-
-/** Only the last page is kept. */
-export function saveThread(storage: KeyValueStorage, saved: SavedThread | null): Promise<void> {
-  if (!saved) return storage.remove(KEY);
-  const { thread } = saved;
+/** Only the last page is saved. */
+export function toSaved(id: string, summary: Conversation | null, thread: Thread): SavedThread {
   const messages = thread.messages.slice(-MESSAGE_PAGE);
   const hasOlder = thread.hasOlder || messages.length < thread.messages.length;
   const checkedSeq = thread.checkedSeq && Math.max(thread.checkedSeq, messages[0]?.seq ?? 0);
-  return storage.set(KEY, { ...saved, thread: { ...thread, messages, hasOlder, checkedSeq } });
+  return { id, summary, thread: { ...thread, messages, hasOlder, checkedSeq, failure: null } };
 }
 
-function upgrade({ id, thread }: FirstVersion): SavedThread {
-  const { summary, messages, hasOlder, cardSeen, loaded, readSeq } = thread;
-  const checkedSeq = loaded ? (hasOlder && messages[0]?.seq) || 0 : null;
-  const lastIsMine = messages.at(-1)?.mine ?? summary?.bottleIsMine;
-
-  return {
-    id,
-    thread: { ...EMPTY_THREAD, messages, hasOlder, cardSeen, checkedSeq },
-    summary: summary && {
-      ...summary,
-      unread: messages.filter(({ seq, mine }) => !mine && seq > readSeq).length,
-      myTurn: summary.state === 'active' && !lastIsMine,
-      bottle: null,
-      taken: false,
-      closesAt: null,
-      closedForSilence: false,
-      closingUnseen: false,
-    },
+/** Fills in what earlier releases didn't save. The first answer from the server replaces it. */
+export function fromSaved(saved: SavedThread & { thread: FirstVersion }): SavedThread {
+  const { summary: first, loaded, readSeq = 0, ...kept } = saved.thread;
+  const { messages, hasOlder, unsentRead } = kept;
+  const thread = {
+    ...EMPTY_THREAD,
+    ...(loaded && { checkedSeq: (hasOlder && messages[0]?.seq) || 0 }),
+    ...kept,
+    unsentRead: unsentRead ? { seq: unsentRead.seq, news: unsentRead.news ?? null } : null,
   };
+  const summary = saved.summary ?? first ?? null;
+  if (!summary || summary.readSeq !== undefined) return { id: saved.id, summary, thread };
+
+  const unread = summary.unread ?? messages.filter(({ seq, mine }) => !mine && seq > readSeq).length;
+  const lastIsMine = messages.at(-1)?.mine ?? summary.bottleIsMine;
+  const added: Partial<Conversation> = {
+    unread,
+    readSeq: summary.messageCount - unread,
+    myTurn: summary.state === 'active' && !lastIsMine,
+    news: summary.closingUnseen ? 'closed' : null,
+    closesAt: null,
+    offerLeaveAt: null,
+    bottleLanguage: null,
+  };
+  return { id: saved.id, thread, summary: { ...added, ...summary, bottle: null } };
 }

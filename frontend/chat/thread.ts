@@ -1,5 +1,6 @@
-import type { Message } from '@bottle/protocol/conversations';
-import type { Milestone, ReadMark } from './summary';
+import type { Conversation, Message } from '@bottle/protocol/conversations';
+import type { Failure } from '../api/failure';
+import type { ReadMark } from './summary';
 
 /** What this device keeps of one conversation, beside the server's summary of it. */
 export interface Thread {
@@ -10,8 +11,9 @@ export interface Thread {
   hasOlder: boolean;
   /** What the member has read that the server has yet to hear of. */
   unsentRead: ReadMark | null;
-  milestoneSeen: Milestone | null;
   cardSeen: boolean;
+  /** Why the last catch-up failed, if it did. */
+  failure: Failure | null;
 }
 
 export const EMPTY_THREAD: Thread = {
@@ -19,8 +21,8 @@ export const EMPTY_THREAD: Thread = {
   checkedSeq: null,
   hasOlder: false,
   unsentRead: null,
-  milestoneSeen: null,
   cardSeen: false,
+  failure: null,
 };
 
 export function mergeMessages(known: Message[], incoming: Message[]): Message[] {
@@ -31,4 +33,9 @@ export function mergeMessages(known: Message[], incoming: Message[]): Message[] 
 /** The last message that has no missed one before it. */
 export function lastUnbrokenSeq({ messages, checkedSeq }: Thread): number {
   return messages.reduce((last, { seq }) => (seq === last + 1 ? seq : last), checkedSeq ?? 0);
+}
+
+/** Whether the member's unread messages start on an older page than the thread has. */
+export function lacksFirstUnread({ messages, hasOlder }: Thread, { readSeq }: Conversation): boolean {
+  return hasOlder && (messages[0]?.seq ?? 0) > readSeq + 1;
 }

@@ -7,7 +7,7 @@ import type { Outgoing } from './outbox';
 export type Delivery =
   { state: 'sending' | 'sent' } | { state: 'refused'; refusal: Failure; clientId: string };
 
-export interface MessageRow {
+export interface MessageRow extends Pick<Message, 'caution' | 'help'> {
   kind: 'message';
   key: string;
   /** Null until the server has stored it. */
@@ -21,10 +21,13 @@ export interface MessageRow {
   delivery: Delivery | null;
 }
 
-export type TimelineRow = MessageRow | { kind: 'day'; key: string; at: string };
+export type TimelineRow = MessageRow | { kind: 'day'; key: string; at: string } | { kind: 'new'; key: string };
 
-/** The server's messages and the outbox as one list, oldest first, with a row for each new day. */
-export function buildTimeline(messages: Message[], outbox: Outgoing[]): TimelineRow[] {
+/**
+ * The server's messages and the outbox as one list, oldest first, with a row for each new day and
+ * one that says "New messages" above the message numbered `firstNewSeq`.
+ */
+export function buildTimeline(messages: Message[], outbox: Outgoing[], firstNewSeq?: number): TimelineRow[] {
   const arrived = new Set(messages.map(({ clientId }) => clientId));
   const waiting = outbox.filter(({ clientId }) => !arrived.has(clientId));
   const last = waiting.some(({ state }) => state === 'sending') ? undefined : messages.at(-1);
@@ -47,10 +50,11 @@ export function buildTimeline(messages: Message[], outbox: Outgoing[]): Timeline
     const next = placed[index + 1]?.row;
     const goesOn = next?.seq && next.mine === bare.mine && isSameMinute(next.at, bare.at);
     const row = { ...bare, endsRun: !goesOn };
+    const rows: TimelineRow[] = row.seq === firstNewSeq ? [{ kind: 'new', key: 'new' }, row] : [row];
     // A message queued yesterday can follow one of today's, and must not turn the calendar back.
-    if (day && (row.at < day || isSameDay(row.at, day))) return [row];
+    if (day && (row.at < day || isSameDay(row.at, day))) return rows;
     day = row.at;
-    return [{ kind: 'day', key: `day-${row.key}`, at: row.at }, row];
+    return [{ kind: 'day', key: `day-${row.key}`, at: row.at }, ...rows];
   });
 }
 
@@ -62,9 +66,9 @@ export function seqAtRow(rows: TimelineRow[], index: number): number {
 
 type BareRow = Omit<MessageRow, 'endsRun'>;
 
-function storedRow({ id, seq, clientId, createdAt, mine, text }: Message, last: boolean): BareRow {
-  const delivery = mine && last ? ({ state: 'sent' } as const) : null;
-  return { kind: 'message', key: clientId ?? id, seq, at: createdAt, mine, text, delivery };
+function storedRow({ id, clientId, createdAt, ...shown }: Message, last: boolean): BareRow {
+  const delivery = shown.mine && last ? ({ state: 'sent' } as const) : null;
+  return { ...shown, kind: 'message', key: clientId ?? id, at: createdAt, delivery };
 }
 
 function outgoingRow(entry: Outgoing): BareRow {
@@ -77,5 +81,6 @@ function outgoingRow(entry: Outgoing): BareRow {
     mine: true,
     text,
     delivery: entry,
+    ...(entry.state === 'refused' && entry.refusal.help && { help: true }),
   };
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Failure } from '../api/failure';
 import { Button } from './button';
@@ -16,6 +16,8 @@ interface ConfirmWindowProps {
   error?: string | Failure | null;
   onConfirm: () => void;
   onClose: () => void;
+  /** Shown under the message. */
+  children?: ReactNode;
 }
 
 export function ConfirmWindow({
@@ -28,6 +30,7 @@ export function ConfirmWindow({
   error,
   onConfirm,
   onClose,
+  children,
 }: ConfirmWindowProps): ReactElement {
   const { t } = useTranslation();
   return (
@@ -36,6 +39,7 @@ export function ConfirmWindow({
       onClose={busy ? undefined : onClose}
       actions={
         <>
+          <ErrorText centred error={error} />
           <Button
             label={confirmLabel}
             variant={danger ? 'danger' : 'brand'}
@@ -52,7 +56,7 @@ export function ConfirmWindow({
       }
     >
       <Text centred>{message}</Text>
-      <ErrorText centred error={error} />
+      {children}
     </Window>
   );
 }

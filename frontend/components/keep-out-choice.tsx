@@ -1,12 +1,12 @@
+import type { Conversation } from '@bottle/protocol/conversations';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { bottleThatWouldDrift } from '../chat/summary';
-import { selectSummary } from '../store/conversation/queries';
-import { useAppSelector, useServerClock } from '../store/hooks';
 import { Choice } from './choice';
+import { Text } from './text';
+import { useBottleFate } from './use-bottle-fate';
 
 interface KeepOutChoiceProps {
-  conversationId: string;
+  conversation: Conversation;
   /** The id of the bottle to keep out, once that is chosen. */
   value: string | null;
   onChange: (bottleId: string | null) => void;
@@ -14,15 +14,17 @@ interface KeepOutChoiceProps {
 
 /** Tells an author that closing the conversation sends their bottle out again, unless they say no. */
 export function KeepOutChoice({
-  conversationId,
+  conversation,
   value,
   onChange,
 }: KeepOutChoiceProps): ReactElement | null {
   const { t } = useTranslation('conversation');
-  const clock = useServerClock();
-  const summary = useAppSelector((state) => selectSummary(state, conversationId));
-  const bottleId = summary && bottleThatWouldDrift(summary, clock.now());
-  if (!bottleId && !value) return null;
+  const fate = useBottleFate(conversation);
+  const bottleId = fate === 'drifts' ? conversation.bottle?.id : undefined;
+  if (!value && (!fate || conversation.state === 'closed')) return null;
+  if (!value && fate && fate !== 'drifts') {
+    return <Text variant="small" colour="hint" centred>{t(`bottle.${fate}`)}</Text>;
+  }
 
   return (
     <Choice
@@ -32,7 +34,7 @@ export function KeepOutChoice({
       checked={value !== null}
       // The server has it, and there is no way back.
       disabled={!bottleId}
-      onPress={() => onChange(value ? null : bottleId)}
+      onPress={() => onChange(value ? null : (bottleId ?? null))}
     />
   );
 }

@@ -2,7 +2,7 @@ import { PortalProvider } from '@gorhom/portal';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Provider } from 'react-redux';
-import { ClockContext } from '../store/hooks';
+import { ServicesContext } from '../store/hooks';
 import type { Runtime } from '../store/session/manager';
 import { InputRoot } from './input-root';
 import { Toast } from './toast';
@@ -17,14 +17,14 @@ interface ProvidersProps {
 export function Providers({ runtime, children }: ProvidersProps): ReactElement {
   return (
     <Provider store={runtime.store}>
-      <ClockContext value={runtime.services.clock}>
+      <ServicesContext value={runtime.services}>
         <InputRoot style={styles.root}>
           <WindowHost>
             <PortalProvider>{children}</PortalProvider>
           </WindowHost>
           <Toast />
         </InputRoot>
-      </ClockContext>
+      </ServicesContext>
     </Provider>
   );
 }

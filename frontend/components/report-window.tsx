@@ -4,8 +4,8 @@ import { checkText } from '@bottle/protocol/text';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useReportMutation } from '../store/conversation/actions';
-import { selectSummary } from '../store/conversation/queries';
+import { useReportMutation, useReportPreviewQuery } from '../store/conversation/actions';
+import { selectSummary } from '../store/conversation/slice';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { failureOf } from '../store/server';
 import { toastShown } from '../store/toast';
@@ -29,6 +29,7 @@ export function ReportWindow({ target, onClose, onReported }: ReportWindowProps)
   const { t } = useTranslation(['report', 'common']);
   const dispatch = useAppDispatch();
   const [report, { isLoading: busy, error }] = useReportMutation();
+  const { data: preview } = useReportPreviewQuery(target);
   const conversation = useAppSelector((state) =>
     'conversationId' in target ? selectSummary(state, target.conversationId) : null,
   );
@@ -48,9 +49,16 @@ export function ReportWindow({ target, onClose, onReported }: ReportWindowProps)
   const sendError =
     failure?.cause === 'too_late' ? t('tooLate', { days: REPORT_WINDOW_DAYS }) : failure;
 
+  // Only new words put a report that has been decided back in the moderators' queue.
+  const decided = reason && preview?.decidedReasons.includes(reason);
+  const needsWords = decided && length === 0;
+  const mistake = tried && (!reason ? t('chooseReason') : needsWords && t('needsWords'));
+  const minorNotice = t(preview?.minorSuspends ? 'minorSuspends' : 'minorComesFirst');
+  const notice = decided ? t('decided') : reason === 'minor' && `${minorNotice} ${t('badFaith')}`;
+
   async function send(): Promise<void> {
     setTried(true);
-    if (!reason) return;
+    if (!reason || needsWords) return;
     if ((await report({ ...target, reason, text, block, keepOut })).error) return;
     dispatch(toastShown(t('sent')));
     onReported();
@@ -85,7 +93,7 @@ export function ReportWindow({ target, onClose, onReported }: ReportWindowProps)
       onClose={busy ? undefined : leave}
       actions={
         <>
-          <ErrorText centred error={tried && !reason ? t('chooseReason') : sendError} />
+          <ErrorText centred error={mistake || sendError} />
           <Button
             label={t('send')}
             variant="danger"
@@ -106,13 +114,14 @@ export function ReportWindow({ target, onClose, onReported }: ReportWindowProps)
             key={choice}
             role="radio"
             label={t(`reasons.${choice}`)}
-            detail={choice === 'minor' && reason === choice ? t('minorNotice') : undefined}
+            detail={(reason === choice && notice) || undefined}
             checked={reason === choice}
             divided={position > 0}
             onPress={() => setReason(choice)}
           />
         ))}
       </View>
+{!conversation?.blocked && (
       <Choice
         role="checkbox"
         label={t('block')}
@@ -120,12 +129,13 @@ export function ReportWindow({ target, onClose, onReported }: ReportWindowProps)
         checked={block}
         onPress={() => setBlock(!block)}
       />
+)}
       {conversation && (
-        <KeepOutChoice conversationId={conversation.id} value={keepOut} onChange={setKeepOut} />
+        <KeepOutChoice conversation={conversation} value={keepOut} onChange={setKeepOut} />
       )}
       <Field
         multiline
-        label={t('details')}
+        label={t(decided ? 'whatIsNew' : 'details')}
         value={typed}
         onChangeText={setTyped}
         error={textError}

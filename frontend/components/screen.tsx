@@ -1,4 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { NavigationContext } from '@react-navigation/native';
 import { use, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
 import { SafeAreaView, type Edge } from 'react-native-safe-area-context';
@@ -6,6 +7,7 @@ import { SPACE } from '../theme/measures';
 import { themedStyles } from '../theme/theme';
 import { Column } from './column';
 import { KeyboardAvoider } from './keyboard-avoider';
+import { NewsSign } from './news-sign';
 
 interface ScreenProps {
   children: ReactNode;
@@ -17,6 +19,8 @@ interface ScreenProps {
   backdrop?: ReactNode;
   /** Turn off for a screen that brings its own list, which then gets the window's full width. */
   scrolls?: boolean;
+  /** Turn off for the current conversation's own screen. */
+  showsNews?: boolean;
   /** The style of the scrolling column. */
   style?: StyleProp<ViewStyle>;
 }
@@ -30,10 +34,13 @@ export function Screen({
   footer,
   backdrop,
   scrolls = true,
+  showsNews = true,
   style,
 }: ScreenProps): ReactElement {
   const styles = useStyles();
   const aboveTabs = use(BottomTabBarHeightContext) !== undefined;
+  // The tab bar has a badge instead, and the crash screen has nowhere to lead.
+  const hasSign = use(NavigationContext) !== undefined && !aboveTabs && showsNews;
 
   return (
     <View style={styles.screen}>
@@ -41,6 +48,7 @@ export function Screen({
       <SafeAreaView edges={aboveTabs ? EDGES_ABOVE_TABS : EDGES} style={styles.fill}>
         <KeyboardAvoider style={styles.fill}>
           {header}
+          {hasSign && <NewsSign />}
           {scrolls ? (
             <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.grow}>
               <Column style={[styles.content, style]}>{children}</Column>

@@ -4,7 +4,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { toastHidden } from '../store/toast';
 import { PINNED_TEXT_SCALE } from '../theme/large-text';
-import { RADIUS, SPACE } from '../theme/measures';
+import { FORCED_OUTLINE, RADIUS, SPACE } from '../theme/measures';
 import { themedStyles } from '../theme/theme';
 import { Text } from './text';
 
@@ -54,6 +54,7 @@ const useStyles = themedStyles(({ colours }) => ({
     pointerEvents: 'none',
   },
   toast: {
+    ...FORCED_OUTLINE,
     maxWidth: 420,
     paddingHorizontal: SPACE.gutter,
     paddingVertical: SPACE.m,

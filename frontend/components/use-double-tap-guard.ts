@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-const DOUBLE_TAP_MS = 500;
+export const DOUBLE_TAP_MS = 500;
 
 /** For a control that turns into its opposite, which the second of two quick taps would meet. */
 export function useDoubleTapGuard(): { justTapped: boolean; noteTap: () => void } {

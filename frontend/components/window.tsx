@@ -5,6 +5,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { CARD_EDGE, SPACE } from '../theme/measures';
 import { themedStyles } from '../theme/theme';
 import { KeyboardAvoider } from './keyboard-avoider';
+import { TapShield } from './tap-shield';
 import { Text } from './text';
 import { useBackHandler } from './use-back-handler';
 import { useHostedWindow } from './window-host';
@@ -47,7 +48,8 @@ function HostedWindow({
 
   return (
     <NavigationContext value={navigation}>
-      <KeyboardAvoider style={styles.scrim}>
+<TapShield key={title}>
+<KeyboardAvoider style={styles.scrim}>
         <SafeAreaView style={styles.stage}>
           {/* It takes the first focus itself, or a second Enter would press its first button unread. */}
           <View tabIndex={-1} style={styles.window}>
@@ -68,6 +70,7 @@ function HostedWindow({
           />
         </SafeAreaView>
       </KeyboardAvoider>
+</TapShield>
     </NavigationContext>
   );
 }

@@ -6,7 +6,7 @@ import { Column } from '../components/column';
 import { Text } from '../components/text';
 import { Touchable } from '../components/touchable';
 import type { TabRoutes } from '../routes/routes';
-import { selectWaitingCount } from '../store/conversation/waiting';
+import { selectHistoryCount, selectWaitingCount } from '../store/conversation/waiting';
 import { useAppSelector } from '../store/hooks';
 import { TAB_TEXT_SCALE } from '../theme/large-text';
 import { CONTROL_HEIGHT, SPACE } from '../theme/measures';
@@ -17,7 +17,7 @@ import { TabIcon } from './tab-icon';
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const waiting = useAppSelector(selectWaitingCount);
+  const waiting = { Ocean: useAppSelector(selectWaitingCount), History: useAppSelector(selectHistoryCount), Settings: 0 };
 
   return (
     <SafeAreaView edges={['bottom', 'left', 'right']} style={styles.bar}>
@@ -45,7 +45,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
               >
                 {t(`tabs.${tab}`)}
               </Text>
-              {tab === 'Ocean' && waiting > 0 && <TabBadge count={waiting} />}
+              {waiting[tab] > 0 && <TabBadge count={waiting[tab]} />}
             </Touchable>
           );
         })}

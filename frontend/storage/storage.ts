@@ -46,7 +46,7 @@ export function createMemberStorage(token: string | null): MemberStorage {
 }
 
 /** 32 bits of FNV-1a: enough to tell tokens apart, far too few to rebuild one. */
-function fingerprint(token: string): string {
+export function fingerprint(token: string): string {
   let hash = 0x811c9dc5;
   for (let index = 0; index < token.length; index++) {
     hash = Math.imul(hash ^ token.charCodeAt(index), 0x01000193);

@@ -32,14 +32,13 @@ export const TAGS = [
   'Config',
   'Ocean',
   'OwnBottles',
-  'Conversation',
   'History',
   'Preferences',
 ] as const;
 export type Tag = (typeof TAGS)[number];
 
 /** What a conversation's opening or closing makes stale. */
-export const OPENED_OR_CLOSED: Tag[] = ['Me', 'Ocean', 'OwnBottles', 'Conversation', 'History'];
+export const OPENED_OR_CLOSED: Tag[] = ['Me', 'Ocean', 'OwnBottles', 'History'];
 
 /** What each event of the socket makes stale. */
 export const STALE_AFTER: Partial<Record<ServerEvent['type'], Tag[]>> = {
@@ -47,9 +46,10 @@ export const STALE_AFTER: Partial<Record<ServerEvent['type'], Tag[]>> = {
   ready: TAGS.filter((tag) => tag !== 'Preferences'),
   'me.changed': ['Me'],
   'hold.lost': ['Me', 'Ocean'],
-  'bottles.changed': ['Me', 'OwnBottles', 'Conversation'],
+  'bottles.changed': ['Me', 'OwnBottles'],
   'conversation.opened': OPENED_OR_CLOSED,
   'conversation.closed': OPENED_OR_CLOSED,
+  'conversation.changed': ['History'],
 };
 
 /** The one cache of what the server knows. Each topic injects its own endpoints. */

@@ -3,6 +3,7 @@ import type { Http } from '../api/http';
 import type { ServerClock } from '../api/server-clock';
 import type { ChatSocket } from '../chat/socket';
 import type { MemberStorage } from '../storage/storage';
+import type { ConversationOwner } from './conversation/owner';
 import type { SignOuts } from './session/sign-outs';
 import type { AppDispatch, RootState } from './store';
 
@@ -42,6 +43,8 @@ export interface Services {
   clock: ServerClock;
   account: Account;
   signOuts: SignOuts;
+  /** A function, because the owner is made after the store that it publishes to. */
+  conversations(): ConversationOwner;
   /** Aborts when the session ends: the moment to clear timers and subscriptions. */
   lifetime: AbortSignal;
 }

@@ -5,14 +5,10 @@ import {
   type Store,
   type ThunkAction,
   type ThunkDispatch,
-  type TypedStartListening,
   type UnknownAction,
 } from '@reduxjs/toolkit';
 import { conversationSlice } from './conversation/slice';
-import { conversationListeners } from './conversation/listeners';
 import { oceanSlice } from './ocean/slice';
-import { outboxListeners } from './conversation/outbox-listeners';
-import { readingListeners } from './conversation/reading';
 import { server } from './server';
 import type { Services } from './services';
 import { sessionSlice } from './session/slice';
@@ -26,8 +22,6 @@ const reducer = combineReducers({
   conversation: conversationSlice.reducer,
 });
 
-const TOPIC_LISTENERS = [conversationListeners, outboxListeners, readingListeners];
-
 export type RootState = ReturnType<typeof reducer>;
 export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;
 export type AppThunk<Result = void> = ThunkAction<
@@ -37,15 +31,13 @@ export type AppThunk<Result = void> = ThunkAction<
   UnknownAction
 >;
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
-export type Listen = TypedStartListening<RootState, AppDispatch, Services>;
 
 /** The checks of a development build, without their warning that the machine is slow. */
 const CHECKS = { warnAfter: Infinity };
 
 /** A store serves one session, so nothing of one member's can reach the next. */
 export function createStore(services: Services, preloadedState: Partial<RootState>): AppStore {
-  const listeners = createListenerMiddleware<RootState, AppDispatch, Services>({ extra: services });
-  TOPIC_LISTENERS.forEach((register) => register(listeners.startListening));
+  const listeners = createListenerMiddleware();
   services.lifetime.addEventListener('abort', listeners.clearListeners);
 
   return configureStore({

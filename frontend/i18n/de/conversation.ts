@@ -12,6 +12,9 @@ export const conversation: Catalogue<typeof en.conversation> = {
   today: 'Heute',
   yesterday: 'Gestern',
   noConnection: 'Keine Verbindung. Nachrichten gehen später raus.',
+socketBlocked: 'Dieses Netz blockiert den Live-Chat (WebSockets). Versuch ein anderes WLAN oder mobile Daten.', newMessages: 'Neue Nachrichten', noAnswer: 'Seit Tagen keine Antwort. Du kannst warten oder gehen.',
+news: {
+asked: '{{name}} fragt, ob ihr euch zeigt', revealed: '{{name}} hat sich gezeigt', closed: 'Dein Gespräch mit {{name}} ist beendet',},
   deadline: {
     mine: 'Endet {{when}}, wenn du nicht antwortest',
     theirs: 'Endet {{when}}, wenn keine Antwort kommt',
@@ -23,9 +26,8 @@ export const conversation: Catalogue<typeof en.conversation> = {
     mine: 'Deine Flaschenpost',
     theirs: 'Die gefundene Flaschenpost',
     gone: 'Diese Flasche wurde samt ihrem Konto gelöscht.',
-    mineDrifts:
-      'Ist vor je {{messages}} Nachrichten Schluss, treibt deine Flasche weiter. Ihre {{days}} Tage laufen auch jetzt.',
-    theirsDrifts: 'Ist vor je {{messages}} Nachrichten Schluss, kann die Flasche weitertreiben.',
+    mineDrifts: 'Endet das Gespräch, ohne dass ihr euch zeigt, treibt deine Flasche weiter. Ihre {{days}} Tage laufen auch jetzt.',
+    theirsDrifts: 'Endet das Gespräch, ohne dass ihr euch zeigt, kann die Flasche weitertreiben.',
     wait: 'Jemand hat deine Flasche geöffnet. Sag Hallo oder warte auf die erste Nachricht.',
     reply: 'Ihr seid beide anonym. Sag Hallo.',
   },
@@ -49,7 +51,7 @@ export const conversation: Catalogue<typeof en.conversation> = {
   reveal: {
     none: 'Uns zeigen?',
     waiting: 'Antwort offen',
-    asked: 'Anfrage annehmen',
+    asked: 'Dein Gegenüber fragt: Uns zeigen?',
     revealed: 'Gezeigt',
     withdraw: 'Zurückziehen',
     seeCard: 'Karte ansehen',
@@ -66,14 +68,18 @@ export const conversation: Catalogue<typeof en.conversation> = {
     title: '{{firstName}}, {{age}}',
     photo: 'Foto von {{firstName}}',
     own: 'Deine Karte',
+next: 'Jetzt könnt ihr Kontaktdaten tauschen. Trefft euch an einem öffentlichen Ort.',
     photoFailed: 'Foto nicht geladen. Neuer Versuch …',
     linkFailed: 'Dieser Link liess sich nicht öffnen.',
   },
-  menu: { title: 'Menü', leave: 'Verlassen', report: 'Melden' },
+  menu: { title: 'Menü', leave: 'Verlassen', block: 'Blockieren', report: 'Melden' },
   leave: {
     title: 'Gespräch verlassen?',
+afterReveal: 'Hier begegnet ihr euch nicht wieder. Wollt ihr in Kontakt bleiben, tauscht zuerst Kontaktdaten.',
     warning: 'Es endet für euch beide endgültig. Im Verlauf kannst du es nachlesen.',
   },
+block: {
+title: '{{name}} blockieren?', closes: 'Das Gespräch endet für euch beide.', takesCard: 'Dein Gegenüber verliert deine Karte.', forGood: 'Ihr begegnet euch hier nie wieder, und die Person wird nicht benachrichtigt. Das ist endgültig.', done: '{{name}} ist blockiert',},
   keepOut: {
     label: 'Meine Flasche an Land behalten',
     off: 'Sonst treibt sie weiter.',
@@ -83,14 +89,15 @@ export const conversation: Catalogue<typeof en.conversation> = {
     partnerLeft: 'Dein Gegenüber ist gegangen',
     silence: 'Beendet, weil keine Antwort kam',
     byYou: 'Dieses Gespräch ist beendet',
+unsent: 'Du hast gerade geschrieben', copy: 'Kopieren', copied: 'Kopiert',
     free: 'Du kannst eine neue Flasche finden.',
   },
   bottle: {
-    drifting: 'Deine Flasche treibt wieder.',
+    drifts: 'Deine Flasche treibt wieder.',
     waiting: 'Deine Flasche treibt weiter, sobald du frei bist.',
-    opened: 'Inzwischen hat jemand anderes deine Flasche geöffnet.',
+    opened_again: 'Inzwischen hat jemand anderes deine Flasche geöffnet.',
     expired: 'Die Zeit deiner Flasche im Meer ist um.',
-    removed: 'Deine Flasche ist nicht mehr im Meer.',
+    kept_out: 'Deine Flasche ist nicht mehr im Meer.',
     keptOut: 'Du hast deine Flasche an Land behalten.',
     spent: 'Hier endete die Reise deiner Flasche.',
   },
@@ -104,6 +111,7 @@ export const conversation: Catalogue<typeof en.conversation> = {
     deleteTitle: 'Gespräch mit {{name}} löschen?',
     deleteWarning:
       'Es verschwindet endgültig aus deinem Verlauf. Dein Gegenüber behält die eigene Kopie.',
+deleteCard: 'Auch die Karte mit Foto und Links verschwindet.',
     deleted: 'Gespräch gelöscht',
   },
 };

@@ -9,6 +9,9 @@ export const conversation = {
   today: 'Today',
   yesterday: 'Yesterday',
   noConnection: 'No connection. Messages will go later.',
+socketBlocked: 'This network blocks live chat (WebSockets). Try another Wi-Fi or mobile data.', newMessages: 'New messages', noAnswer: 'No answer for days. You can keep waiting, or leave.',
+news: {
+asked: '{{name}} asks to reveal', revealed: '{{name}} accepted the reveal', closed: 'Your conversation with {{name}} has closed',},
   deadline: {
     mine: 'Closes {{when}} unless you reply',
     theirs: 'Closes {{when}} unless they reply',
@@ -20,10 +23,8 @@ export const conversation = {
     mine: 'Your bottle',
     theirs: 'Their bottle',
     gone: 'This bottle is gone with its author’s account.',
-    mineDrifts:
-      'If this ends before you’ve each sent {{messages}} messages, your bottle drifts again. Its {{days}} days keep running.',
-    theirsDrifts:
-      'If this ends before you’ve each sent {{messages}} messages, the bottle can drift again.',
+    mineDrifts: 'If this ends without a reveal, your bottle drifts again. Its {{days}} days keep running.',
+    theirsDrifts: 'If this ends without a reveal, the bottle can drift again.',
     wait: 'Someone opened your bottle. Say hello, or let them write first.',
     reply: 'You’re both anonymous. Say hello.',
   },
@@ -63,14 +64,18 @@ export const conversation = {
     title: '{{firstName}}, {{age}}',
     photo: 'Photo of {{firstName}}',
     own: 'Your card',
+next: 'You can now swap contact details. If you meet, choose a public place.',
     photoFailed: 'Photo didn’t load. Retrying…',
     linkFailed: 'That link couldn’t be opened.',
   },
-  menu: { title: 'Menu', leave: 'Leave', report: 'Report' },
+  menu: { title: 'Menu', leave: 'Leave', block: 'Block', report: 'Report' },
   leave: {
     title: 'Leave this conversation?',
+afterReveal: 'You won’t meet here again. To stay in touch, swap contact details first.',
     warning: 'It closes for both of you and can’t be reopened. You can reread it in History.',
   },
+block: {
+title: 'Block {{name}}?', closes: 'The conversation closes for both of you.', takesCard: 'They lose your card.', forGood: 'You’ll never meet here again, and they aren’t told. It can’t be undone.', done: '{{name}} is blocked',},
   keepOut: {
     label: 'Keep my bottle out of the sea',
     off: 'Otherwise it will drift again.',
@@ -80,14 +85,15 @@ export const conversation = {
     partnerLeft: 'Your partner left',
     silence: 'Closed because no reply came',
     byYou: 'This conversation is closed',
+unsent: 'You were writing', copy: 'Copy', copied: 'Copied',
     free: 'You’re free to find another bottle.',
   },
   bottle: {
-    drifting: 'Your bottle is drifting again.',
+    drifts: 'Your bottle is drifting again.',
     waiting: 'Your bottle will drift again when you’re free.',
-    opened: 'Someone else has opened your bottle since.',
+    opened_again: 'Someone else has opened your bottle since.',
     expired: 'Your bottle’s time at sea is over.',
-    removed: 'Your bottle is out of the sea.',
+    kept_out: 'Your bottle is out of the sea.',
     keptOut: 'You kept your bottle out of the sea.',
     spent: 'Your bottle’s journey ended here.',
   },
@@ -100,6 +106,7 @@ export const conversation = {
     delete: 'Delete',
     deleteTitle: 'Delete your conversation with {{name}}?',
     deleteWarning: 'It leaves your History for good. They keep their own copy.',
+deleteCard: 'Their card goes too, with its photo and links.',
     deleted: 'Conversation deleted',
   },
 } as const;

@@ -9,8 +9,12 @@ export const report = {
     other: 'Something else',
   },
   chooseReason: 'Choose a reason first.',
-  minorNotice:
-    'Their account is suspended at once while a moderator checks. A report made in bad faith lowers your trust score.',
+  minorSuspends: 'Their account is suspended at once while a moderator checks.',
+  minorComesFirst: 'It goes to the top of the moderators’ queue.',
+  badFaith: 'A report made in bad faith lowers your trust score.',
+  decided: 'A moderator has decided on your earlier report. Say what is new, and they will look again.',
+  whatIsNew: 'What is new?',
+  needsWords: 'Say what is new first.',
   details: 'What happened? (optional)',
   problems: {
     too_long: 'A report holds {{max}} characters at most.',

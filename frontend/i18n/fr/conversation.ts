@@ -12,6 +12,9 @@ export const conversation: Catalogue<typeof en.conversation> = {
   today: 'Aujourd’hui',
   yesterday: 'Hier',
   noConnection: 'Pas de connexion. L’envoi se fera plus tard.',
+socketBlocked: 'Ce réseau bloque le chat en direct (WebSocket). Essaie un autre wifi ou les données mobiles.', newMessages: 'Nouveaux messages', noAnswer: 'Pas de réponse depuis des jours. Tu peux attendre, ou quitter.',
+news: {
+asked: '{{name}} propose de se dévoiler', revealed: '{{name}} a accepté de se dévoiler', closed: 'Ta conversation avec {{name}} est terminée',},
   deadline: {
     mine: 'Sans ta réponse, fin {{when}}',
     theirs: 'Sans sa réponse, fin {{when}}',
@@ -23,10 +26,8 @@ export const conversation: Catalogue<typeof en.conversation> = {
     mine: 'Ta bouteille',
     theirs: 'Sa bouteille',
     gone: 'Cette bouteille a disparu avec le compte qui l’a lancée.',
-    mineDrifts:
-      'Si ça s’arrête avant {{messages}} messages de chaque côté, ta bouteille repart à la dérive. Ses {{days}} jours continuent de courir.',
-    theirsDrifts:
-      'Si ça s’arrête avant {{messages}} messages de chaque côté, la bouteille peut repartir à la dérive.',
+    mineDrifts: 'Si ça s’arrête sans vous être dévoilés, ta bouteille repart à la dérive. Ses {{days}} jours continuent de courir.',
+    theirsDrifts: 'Si ça s’arrête sans vous être dévoilés, la bouteille peut repartir à la dérive.',
     wait: 'Quelqu’un a ouvert ta bouteille. Dis bonjour, ou attends son premier mot.',
     reply: 'Vous êtes anonymes. Dis-lui bonjour.',
   },
@@ -50,7 +51,7 @@ export const conversation: Catalogue<typeof en.conversation> = {
   reveal: {
     none: 'Proposer de se dévoiler',
     waiting: 'En attente',
-    asked: 'Demande reçue – accepter',
+    asked: 'L’autre veut se dévoiler – accepter',
     revealed: 'Dévoilés',
     withdraw: 'Retirer ma demande',
     seeCard: 'Voir sa carte',
@@ -66,15 +67,19 @@ export const conversation: Catalogue<typeof en.conversation> = {
     title: '{{firstName}}, {{age}} ans',
     photo: 'Photo de {{firstName}}',
     own: 'Ta carte',
+next: 'Vous pouvez maintenant échanger vos coordonnées. Pour vous voir, choisissez un lieu public.',
     photoFailed: 'Photo non chargée. Nouvel essai…',
     linkFailed: 'Ce lien n’a pas pu être ouvert.',
   },
-  menu: { title: 'Menu', leave: 'Quitter', report: 'Signaler' },
+  menu: { title: 'Menu', leave: 'Quitter', block: 'Bloquer', report: 'Signaler' },
   leave: {
     title: 'Quitter cette conversation ?',
+afterReveal: 'Vous ne vous recroiserez plus ici. Pour garder contact, échangez d’abord vos coordonnées.',
     warning:
       'Elle prendra fin pour vous deux, définitivement. Tu pourras la relire dans l’historique.',
   },
+block: {
+title: 'Bloquer {{name}} ?', closes: 'La conversation se termine pour vous deux.', takesCard: 'Cette personne n’aura plus ta carte.', forGood: 'Vous ne vous recroiserez jamais ici, et personne ne l’en avertit. C’est définitif.', done: 'Tu as bloqué {{name}}',},
   keepOut: {
     label: 'Garder ma bouteille à terre',
     off: 'Sinon, elle repart à la dérive.',
@@ -84,14 +89,15 @@ export const conversation: Catalogue<typeof en.conversation> = {
     partnerLeft: 'L’autre personne est partie',
     silence: 'Terminée faute de réponse',
     byYou: 'Cette conversation est terminée',
+unsent: 'Tu écrivais', copy: 'Copier', copied: 'Copié',
     free: 'Tu peux repêcher une autre bouteille.',
   },
   bottle: {
-    drifting: 'Ta bouteille dérive à nouveau.',
+    drifts: 'Ta bouteille dérive à nouveau.',
     waiting: 'Ta bouteille repartira dès que tu seras libre.',
-    opened: 'Depuis, quelqu’un d’autre a ouvert ta bouteille.',
+    opened_again: 'Depuis, quelqu’un d’autre a ouvert ta bouteille.',
     expired: 'Ta bouteille a fait son temps en mer.',
-    removed: 'Ta bouteille n’est plus en mer.',
+    kept_out: 'Ta bouteille n’est plus en mer.',
     keptOut: 'Tu as gardé ta bouteille à terre.',
     spent: 'Le voyage de ta bouteille s’est achevé ici.',
   },
@@ -105,6 +111,7 @@ export const conversation: Catalogue<typeof en.conversation> = {
     deleteTitle: 'Supprimer ta conversation avec {{name}} ?',
     deleteWarning:
       'Elle disparaîtra de ton historique pour de bon. L’autre personne garde sa copie.',
+deleteCard: 'Sa carte disparaît aussi, avec sa photo et ses liens.',
     deleted: 'Conversation supprimée',
   },
 };

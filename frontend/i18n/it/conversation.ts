@@ -12,6 +12,9 @@ export const conversation: Catalogue<typeof en.conversation> = {
   today: 'Oggi',
   yesterday: 'Ieri',
   noConnection: 'Sei offline. I messaggi partiranno dopo.',
+socketBlocked: 'Questa rete blocca la chat dal vivo (WebSocket). Prova un altro Wi-Fi o i dati mobili.', newMessages: 'Nuovi messaggi', noAnswer: 'Nessuna risposta da giorni. Puoi aspettare o lasciare.',
+news: {
+asked: '{{name}} propone di svelarvi', revealed: '{{name}} ha accettato di svelarsi', closed: 'La conversazione con {{name}} è chiusa',},
   deadline: {
     mine: 'Se non rispondi, si chiude {{when}}',
     theirs: 'Se non risponde, si chiude {{when}}',
@@ -23,10 +26,8 @@ export const conversation: Catalogue<typeof en.conversation> = {
     mine: 'La tua bottiglia',
     theirs: 'La sua bottiglia',
     gone: 'Questa bottiglia è sparita con l’account che l’ha lanciata.',
-    mineDrifts:
-      'Se finisce prima di {{messages}} messaggi a testa, la tua bottiglia torna in mare. I suoi {{days}} giorni continuano a scorrere.',
-    theirsDrifts:
-      'Se finisce prima di {{messages}} messaggi a testa, la bottiglia può tornare in mare.',
+    mineDrifts: 'Se finisce senza svelarvi, la tua bottiglia torna in mare. I suoi {{days}} giorni continuano a scorrere.',
+    theirsDrifts: 'Se finisce senza svelarvi, la bottiglia può tornare in mare.',
     wait: 'Qualcuno ha aperto la tua bottiglia. Saluta, o aspetta che ti scriva.',
     reply: 'Siete in incognito. Inizia con un ciao.',
   },
@@ -50,7 +51,7 @@ export const conversation: Catalogue<typeof en.conversation> = {
   reveal: {
     none: 'Proponi di svelarvi',
     waiting: 'In attesa',
-    asked: 'Richiesta – accetta',
+    asked: 'Propone di svelarvi – accetta',
     revealed: 'Svelati',
     withdraw: 'Ritira',
     seeCard: 'Vedi scheda',
@@ -66,14 +67,18 @@ export const conversation: Catalogue<typeof en.conversation> = {
     title: '{{firstName}}, {{age}} anni',
     photo: 'Foto di {{firstName}}',
     own: 'La tua scheda',
+next: 'Ora potete scambiarvi i contatti. Per incontrarvi, scegliete un luogo pubblico.',
     photoFailed: 'Foto non caricata. Riproviamo…',
     linkFailed: 'Impossibile aprire il link.',
   },
-  menu: { title: 'Menu', leave: 'Lascia', report: 'Segnala' },
+  menu: { title: 'Menu', leave: 'Lascia', block: 'Blocca', report: 'Segnala' },
   leave: {
     title: 'Lasciare la conversazione?',
+afterReveal: 'Qui non vi incontrerete più. Per restare in contatto, prima scambiatevi i recapiti.',
     warning: 'Si chiude per sempre, anche per l’altra persona. Potrai rileggerla nell’Archivio.',
   },
+block: {
+title: 'Bloccare {{name}}?', closes: 'La conversazione si chiude per voi due.', takesCard: 'Non avrà più la tua scheda.', forGood: 'Qui non vi incontrerete mai più, e non riceverà alcun avviso. È definitivo.', done: 'Hai bloccato {{name}}',},
   keepOut: {
     label: 'Tieni a riva la mia bottiglia',
     off: 'Altrimenti torna in mare.',
@@ -83,14 +88,15 @@ export const conversation: Catalogue<typeof en.conversation> = {
     partnerLeft: 'L’altra persona è andata via',
     silence: 'Chiusa per mancata risposta',
     byYou: 'Questa conversazione è chiusa',
+unsent: 'Stavi scrivendo', copy: 'Copia', copied: 'Copiato',
     free: 'Puoi cercare un’altra bottiglia.',
   },
   bottle: {
-    drifting: 'La tua bottiglia è di nuovo in mare.',
+    drifts: 'La tua bottiglia è di nuovo in mare.',
     waiting: 'La tua bottiglia ripartirà a fine conversazione.',
-    opened: 'Nel frattempo qualcun altro ha aperto la tua bottiglia.',
+    opened_again: 'Nel frattempo qualcun altro ha aperto la tua bottiglia.',
     expired: 'Il tempo in mare della tua bottiglia è finito.',
-    removed: 'La tua bottiglia non è più in mare.',
+    kept_out: 'La tua bottiglia non è più in mare.',
     keptOut: 'Hai tenuto a riva la tua bottiglia.',
     spent: 'Il viaggio della tua bottiglia è finito qui.',
   },
@@ -103,6 +109,7 @@ export const conversation: Catalogue<typeof en.conversation> = {
     delete: 'Elimina',
     deleteTitle: 'Eliminare la conversazione con {{name}}?',
     deleteWarning: 'Sparisce per sempre dal tuo Archivio. L’altra persona tiene la sua copia.',
+deleteCard: 'Sparisce anche la sua scheda, con foto e link.',
     deleted: 'Conversazione eliminata',
   },
 };

@@ -4,15 +4,20 @@ import { Platform, View } from 'react-native';
 import type { Failure } from '../../api/failure';
 import { describeTime } from '../../chat/describe-day';
 import type { MessageRow } from '../../chat/timeline';
+import { Caution } from '../../components/caution';
+import { HelpLines } from '../../components/help-lines';
 import { LinkButton } from '../../components/link-button';
 import { Text } from '../../components/text';
 import { useAnnouncement } from '../../components/use-announcement';
 import { describeFailure } from '../../i18n/describe-failure';
 import { COLUMN_WIDTH, RADIUS, SPACE } from '../../theme/measures';
 import { themedStyles } from '../../theme/theme';
+import { LinkedText } from './linked-text';
 
-interface BubbleProps extends Pick<MessageRow, 'mine' | 'text' | 'at' | 'endsRun' | 'delivery'> {
+interface BubbleProps extends Omit<MessageRow, 'kind' | 'key' | 'seq'> {
   partner: string;
+  /** Links and numbers can be tapped, as they can from the reveal on. */
+  hasLinks: boolean;
   /** Left out in a closed conversation, which has no input to edit in. */
   onEdit?: (clientId: string, text: string) => void;
   onRemove: (clientId: string) => void;
@@ -25,13 +30,17 @@ export const Bubble = memo(function Bubble({
   at,
   endsRun,
   delivery,
+  caution,
+  help,
   partner,
+  hasLinks,
   onEdit,
   onRemove,
 }: BubbleProps): ReactElement {
   const { t } = useTranslation('conversation');
   const styles = useStyles();
   const look = mine ? (delivery?.state ?? 'sent') : 'theirs';
+  const colour = look === 'sent' ? 'white' : 'text';
   const name = mine ? t('you') : partner;
 
   return (
@@ -43,8 +52,8 @@ export const Bubble = memo(function Bubble({
         aria-label={Platform.OS === 'web' ? name : t('said', { name, text })}
         style={[styles.bubble, styles[look]]}
       >
-        <Text selectable colour={look === 'sent' ? 'white' : 'text'}>
-          {text}
+        <Text selectable colour={colour}>
+          {hasLinks ? <LinkedText text={text} colour={colour} /> : text}
         </Text>
       </View>
       {delivery?.state === 'refused' ? (
@@ -76,6 +85,8 @@ export const Bubble = memo(function Bubble({
           </View>
         )
       )}
+      {caution && <Caution style={styles.caution} />}
+      {help && <HelpLines />}
     </View>
   );
 });
@@ -128,6 +139,7 @@ const useStyles = themedStyles(({ colours }) => ({
   sent: { backgroundColor: colours.brand },
   sending: { backgroundColor: colours.tint },
   refused: { borderColor: colours.danger },
+  caution: { maxWidth: '80%', paddingBottom: SPACE.s },
   refusal: { maxWidth: '80%' },
   note: { textAlign: 'right' },
   actions: { flexDirection: 'row', gap: SPACE.m, marginTop: -SPACE.s },

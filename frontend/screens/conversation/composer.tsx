@@ -9,14 +9,14 @@ import { ErrorText } from '../../components/error-text';
 import { IconButton } from '../../components/icon-button';
 import { Text } from '../../components/text';
 import { useContactDetails } from '../../components/use-contact-details';
-import { draftChanged, messageWritten } from '../../store/conversation/slice';
-import { selectDraft } from '../../store/conversation/selectors';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { draftChanged, selectDraft } from '../../store/conversation/slice';
+import { useAppDispatch, useAppSelector, useConversationOwner } from '../../store/hooks';
 import { PINNED_TEXT_SCALE } from '../../theme/large-text';
 import { CONTROL_HEIGHT, RADIUS, SPACE } from '../../theme/measures';
 import { themedStyles, useTheme } from '../../theme/theme';
 import { TYPE } from '../../theme/typography';
 import { ComposerInput } from './composer-input';
+import { useEarlierLines } from './use-earlier-lines';
 
 interface ComposerProps {
   conversation: Conversation;
@@ -32,10 +32,12 @@ export function Composer({ conversation, input }: ComposerProps): ReactElement {
   const { colours, scheme } = useTheme();
   const styles = useStyles();
   const dispatch = useAppDispatch();
+  const owner = useConversationOwner();
+  const earlier = useEarlierLines(conversation);
   const [focused, setFocused] = useState(false);
   const draft = useAppSelector((state) => selectDraft(state, conversationId));
   const { text, length, problem } = useMemo(() => checkText(draft, MESSAGE_LENGTH), [draft]);
-  const contact = useContactDetails(problem || reveal === 'revealed' ? '' : text);
+  const contact = useContactDetails(problem || reveal === 'revealed' ? '' : text, earlier);
   const sendable = !problem && !contact;
 
   const error =
@@ -45,7 +47,7 @@ export function Composer({ conversation, input }: ComposerProps): ReactElement {
 
   function send(): void {
     if (!sendable) return;
-    dispatch(messageWritten({ conversationId, text }));
+    owner.write(conversationId, text);
     input.current?.focus();
   }
 
@@ -91,7 +93,7 @@ export function Composer({ conversation, input }: ComposerProps): ReactElement {
         </View>
       )}
       {contact && (
-        <ContactWords variant="caption" maxFontSizeMultiplier={PINNED_TEXT_SCALE} text={text} />
+        <ContactWords variant="caption" maxFontSizeMultiplier={PINNED_TEXT_SCALE} text={text} earlier={earlier} />
       )}
     </View>
   );

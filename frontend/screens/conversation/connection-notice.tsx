@@ -2,7 +2,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from '../../components/text';
 import { useAppSelector } from '../../store/hooks';
-import { selectIsConnected } from '../../store/session/slice';
+import { selectIsConnected, selectSocketIsBlocked } from '../../store/session/slice';
 import { PINNED_TEXT_SCALE } from '../../theme/large-text';
 import { SPACE } from '../../theme/measures';
 import { themedStyles } from '../../theme/theme';
@@ -18,6 +18,7 @@ export function ConnectionNotice({ children }: { children: ReactNode }): ReactNo
 function Outage({ children }: { children: ReactNode }): ReactNode {
   const { t } = useTranslation('conversation');
   const styles = useStyles();
+  const blocked = useAppSelector(selectSocketIsBlocked);
   const [lasting, setLasting] = useState(false);
 
   useEffect(() => {
@@ -35,7 +36,7 @@ function Outage({ children }: { children: ReactNode }): ReactNode {
       maxFontSizeMultiplier={PINNED_TEXT_SCALE}
       style={styles.strip}
     >
-      {t('noConnection')}
+      {t(blocked ? 'socketBlocked' : 'noConnection')}
     </Text>
   );
 }

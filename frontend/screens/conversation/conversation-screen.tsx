@@ -3,13 +3,11 @@ import { Screen } from '../../components/screen';
 import { ErrorState, LoadingState } from '../../components/states';
 import { TopBar } from '../../components/top-bar';
 import type { ScreenProps } from '../../routes/routes';
-import { useConversationQuery } from '../../store/conversation/queries';
-import { selectConversation } from '../../store/conversation/selectors';
+import { selectSummary, selectThread } from '../../store/conversation/slice';
 import { selectLatestConversationId } from '../../store/conversation/waiting';
 import { useHistoryInfiniteQuery } from '../../store/conversation/history';
-import { useAppSelector } from '../../store/hooks';
+import { useAppSelector, useConversationOwner } from '../../store/hooks';
 import { failureOf } from '../../store/server';
-import { useCatchUpQuery } from '../../store/conversation/thread';
 import { ConversationView } from './conversation-view';
 
 /** Without an id, as from a mail's link, it shows the active conversation or else the latest. */
@@ -20,22 +18,22 @@ export function ConversationScreen({
   const latestId = useAppSelector(selectLatestConversationId);
   const id = route.params?.conversationId ?? latestId;
 
-  const options = { skip: !id, refetchOnMountOrArgChange: true };
-  const messages = useCatchUpQuery(id ?? '', options);
-  const summary = useConversationQuery(id ?? '', options);
+  const owner = useConversationOwner();
   const history = useHistoryInfiniteQuery(undefined, { skip: id !== undefined });
-  const conversation = useAppSelector((state) => (id ? selectConversation(state, id) : null));
+  const conversation = useAppSelector((state) => selectSummary(state, id ?? null));
+  const threadFailure = useAppSelector((state) => selectThread(state, id ?? null).failure);
   const toOcean = useCallback(() => navigation.popTo('Tabs', { screen: 'Ocean' }), [navigation]);
 
   useEffect(() => {
     if (id === null) toOcean();
-  }, [id, toOcean]);
+    return id ? owner.show(id) : undefined;
+  }, [id, owner, toOcean]);
 
-  const { error, refetch } = id ? summary : history;
-  const failure = failureOf(error);
-  if (!conversation || failure?.code === 'not_found') {
+  if (!conversation) {
+    const failure = id ? threadFailure : failureOf(history.error);
+    const refetch = () => void (id ? owner.refresh(id) : history.refetch());
     return (
-      <Screen header={<TopBar onBack={navigation.goBack} />}>
+      <Screen showsNews={false} header={<TopBar onBack={navigation.goBack} />}>
         {failure ? <ErrorState failure={failure} onRetry={refetch} /> : <LoadingState />}
       </Screen>
     );
@@ -45,9 +43,6 @@ export function ConversationScreen({
     <ConversationView
       key={conversation.id}
       conversation={conversation}
-      caughtUp={messages.isSuccess && !messages.isFetching}
-      failure={failureOf(messages.error)}
-      onRetry={messages.refetch}
       onBack={navigation.goBack}
       onDone={toOcean}
     />

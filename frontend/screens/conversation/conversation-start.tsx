@@ -1,12 +1,11 @@
 import type { Conversation } from '@bottle/protocol/conversations';
-import { DRIFT_DAYS, MESSAGES_TO_TAKE } from '@bottle/protocol/limits';
+import { DRIFT_DAYS } from '@bottle/protocol/limits';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { bottleThatWouldDrift } from '../../chat/summary';
 import { Paper } from '../../components/paper';
 import { Text } from '../../components/text';
-import { useServerClock } from '../../store/hooks';
+import { useBottleFate } from '../../components/use-bottle-fate';
 import { SPACE } from '../../theme/measures';
 
 interface ConversationStartProps {
@@ -17,11 +16,10 @@ interface ConversationStartProps {
 
 export function ConversationStart({ conversation, silent }: ConversationStartProps): ReactElement {
   const { t } = useTranslation('conversation');
-  const { bottleText, bottleIsMine, state, reveal, taken } = conversation;
-  const clock = useServerClock();
-  const mayDrift = bottleIsMine
-    ? bottleThatWouldDrift(conversation, clock.now()) !== null
-    : state === 'active' && !taken;
+  const { bottleText, bottleLanguage, bottleIsMine, state, reveal } = conversation;
+  const fate = useBottleFate(conversation);
+  const anonymous = state === 'active' && reveal !== 'revealed';
+  const mayDrift = anonymous && (!bottleIsMine || fate === 'drifts');
 
   return (
     <View style={styles.start}>
@@ -36,12 +34,11 @@ export function ConversationStart({ conversation, silent }: ConversationStartPro
       {mayDrift && (
         <Text variant="caption" colour="hint" centred>
           {t(bottleIsMine ? 'start.mineDrifts' : 'start.theirsDrifts', {
-            messages: MESSAGES_TO_TAKE,
             days: DRIFT_DAYS,
           })}
         </Text>
       )}
-      {silent && state === 'active' && reveal !== 'revealed' && (
+      {silent && anonymous && (
         <Text variant="small" centred style={styles.prompt}>
           {t(bottleIsMine ? 'start.wait' : 'start.reply')}
         </Text>

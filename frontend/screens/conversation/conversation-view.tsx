@@ -2,33 +2,27 @@ import type { Conversation } from '@bottle/protocol/conversations';
 import { memo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput } from 'react-native';
-import type { Failure } from '../../api/failure';
 import { partnerName } from '../../chat/summary';
+import { lacksFirstUnread } from '../../chat/thread';
 import { Column } from '../../components/column';
 import { IconButton } from '../../components/icon-button';
 import { Screen } from '../../components/screen';
 import { ErrorState, LoadingState } from '../../components/states';
 import { TopBar } from '../../components/top-bar';
-import { conversationEnded } from '../../store/conversation/slice';
-import { selectThread } from '../../store/conversation/selectors';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { conversationEnded, selectCurrentId, selectThread } from '../../store/conversation/slice';
+import { useAppDispatch, useAppSelector, useConversationOwner } from '../../store/hooks';
 import { SPACE } from '../../theme/measures';
 import { ClosedNotice } from './closed-notice';
 import { Composer } from './composer';
 import { ConnectionNotice } from './connection-notice';
 import { ConversationWindows, type WindowName } from './conversation-windows';
-import { DeadlineNotice } from './deadline-notice';
 import { MessageList } from './message-list';
 import { RevealButton } from './reveal-button';
+import { SilenceNotice } from './silence-notice';
 import { useReveal } from './use-reveal';
 
 interface ConversationViewProps {
   conversation: Conversation;
-  /** The thread has every message that the server has. */
-  caughtUp: boolean;
-  /** Why it hasn't. */
-  failure: Failure | null;
-  onRetry: () => void;
   onBack: () => void;
   /** The member has left, reported, or closed the view of a conversation that had closed. */
   onDone: () => void;
@@ -36,20 +30,23 @@ interface ConversationViewProps {
 
 export const ConversationView = memo(function ConversationView({
   conversation,
-  caughtUp,
-  failure,
-  onRetry,
   onBack,
   onDone,
 }: ConversationViewProps): ReactElement {
-  const { id, card, closesAt, messageCount } = conversation;
+  const { id, card, messageCount } = conversation;
   const { t } = useTranslation('conversation');
   const dispatch = useAppDispatch();
+  const owner = useConversationOwner();
+  const isCurrent = useAppSelector(selectCurrentId) === id;
   const thread = useAppSelector((state) => selectThread(state, id));
   const [open, setOpen] = useState<WindowName | null>(null);
   const reveal = useReveal(id);
   const input = useRef<TextInput>(null);
   const active = conversation.state === 'active';
+
+  // Offline, what the device has is better than nothing.
+  const awaitsUnread = lacksFirstUnread(thread, conversation) && !thread.failure;
+  const hasMessages = messageCount === 0 || (thread.checkedSeq !== null && !awaitsUnread);
 
   // Meanwhile it has closed, been revealed on another device, or lost its card.
   const canReveal = active && conversation.reveal !== 'revealed';
@@ -69,13 +66,14 @@ export const ConversationView = memo(function ConversationView({
   return (
     <Screen
       scrolls={false}
+      showsNews={!isCurrent}
       header={
         <TopBar
           title={partnerName(conversation)}
           subtitle={t('count', { count: messageCount })}
           onBack={onBack}
           right={
-            (active || conversation.reportable) && (
+            (active || conversation.reportable || !conversation.blocked) && (
               <IconButton
                 icon="more-vertical"
                 label={t('menu.title')}
@@ -88,19 +86,18 @@ export const ConversationView = memo(function ConversationView({
     >
       {active && (
         <ConnectionNotice>
-          {closesAt && <DeadlineNotice closesAt={closesAt} myTurn={conversation.myTurn} />}
+          <SilenceNotice conversation={conversation} onLeave={() => setOpen('leave')} />
         </ConnectionNotice>
       )}
-      {thread.checkedSeq !== null || messageCount === 0 ? (
+      {hasMessages ? (
         <MessageList
           conversation={conversation}
           thread={thread}
-          caughtUp={caughtUp}
           covered={open !== null && active}
           input={input}
         />
-      ) : failure ? (
-        <ErrorState failure={failure} onRetry={onRetry} />
+      ) : thread.failure ? (
+        <ErrorState failure={thread.failure} onRetry={() => void owner.refresh(id)} />
       ) : (
         <LoadingState />
       )}
@@ -111,7 +108,7 @@ export const ConversationView = memo(function ConversationView({
         {active ? (
           <Composer conversation={conversation} input={input} />
         ) : (
-          <ClosedNotice conversation={conversation} onClose={closeView} />
+          <ClosedNotice conversation={conversation} onKeepOut={() => setOpen('keepOut')} onClose={closeView} />
         )}
       </Column>
       <ConversationWindows

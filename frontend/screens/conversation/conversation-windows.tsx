@@ -2,15 +2,17 @@ import type { Conversation } from '@bottle/protocol/conversations';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { partnerName } from '../../chat/summary';
+import { BlockWindow } from '../../components/block-window';
 import { MenuWindow, type MenuItem } from '../../components/menu-window';
 import { ReportWindow } from '../../components/report-window';
 import { cardSeen } from '../../store/conversation/slice';
 import { useAppDispatch } from '../../store/hooks';
+import { TakeBackWindow } from '../my-bottles/take-back-window';
 import { LeaveWindow } from './leave-window';
 import { RevealCardWindow } from './reveal-card-window';
 import { RevealWindow } from './reveal-window';
 
-export type WindowName = 'menu' | 'leave' | 'report' | 'reveal' | 'card';
+export type WindowName = 'menu' | 'leave' | 'keepOut' | 'block' | 'report' | 'reveal' | 'card';
 
 interface ConversationWindowsProps {
   conversation: Conversation;
@@ -44,6 +46,9 @@ export function ConversationWindows({
     if (active) {
       items.push({ label: t('menu.leave'), icon: 'log-out', onPress: () => onOpen('leave') });
     }
+    if (!conversation.blocked) {
+      items.push({ label: t('menu.block'), icon: 'slash', onPress: () => onOpen('block') });
+    }
     if (conversation.reportable) {
       const onPress = () => onOpen('report');
       items.push({ label: t('menu.report'), icon: 'flag', danger: true, onPress });
@@ -52,7 +57,14 @@ export function ConversationWindows({
   }
 
   if (open === 'leave')
-    return <LeaveWindow id={id} active={active} onLeft={finish} onClose={close} />;
+    return <LeaveWindow conversation={conversation} onLeft={finish} onClose={close} />;
+
+  if (open === 'block')
+    return <BlockWindow conversation={conversation} onBlocked={finish} onClose={close} />;
+
+  if (open === 'keepOut' && conversation.bottle) {
+ return <TakeBackWindow id={conversation.bottle.id} onClose={close} />;
+}
 
   if (open === 'report') {
     return <ReportWindow target={{ conversationId: id }} onClose={close} onReported={finish} />;
@@ -75,6 +87,7 @@ export function ConversationWindows({
     return (
       <RevealCardWindow
         card={card}
+        canWrite={active}
         onClose={() => {
           close();
           dispatch(cardSeen(id));

@@ -1,27 +1,25 @@
+import type { Conversation } from '@bottle/protocol/conversations';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/button';
-import { ErrorText } from '../../components/error-text';
+import { ConfirmWindow } from '../../components/confirm-window';
 import { KeepOutChoice } from '../../components/keep-out-choice';
 import { Text } from '../../components/text';
-import { Window } from '../../components/window';
 import { useLeaveMutation } from '../../store/conversation/actions';
 import { failureOf } from '../../store/server';
 
 interface LeaveWindowProps {
-  id: string;
-  active: boolean;
+  conversation: Conversation;
   onLeft: () => void;
   onClose: () => void;
 }
 
 export function LeaveWindow({
-  id,
-  active,
+  conversation,
   onLeft,
   onClose,
 }: LeaveWindowProps): ReactElement | null {
-  const { t } = useTranslation(['conversation', 'common']);
+  const { id, state, reveal } = conversation;
+  const { t } = useTranslation('conversation');
   const [leave, { isLoading: busy, error }] = useLeaveMutation();
   const [keepOut, setKeepOut] = useState<string | null>(null);
 
@@ -29,21 +27,12 @@ export function LeaveWindow({
     if (!(await leave({ id, keepOut })).error) onLeft();
   }
 
-  if (!active && !busy) return null;
+  if (state === 'closed' && !busy) return null;
   return (
-    <Window
-      title={t('leave.title')}
-      onClose={busy ? undefined : onClose}
-      actions={
-        <>
-          <ErrorText centred error={failureOf(error)} />
-          <Button label={t('menu.leave')} variant="danger" busy={busy} onPress={confirm} />
-          <Button label={t('common:cancel')} variant="outline" disabled={busy} onPress={onClose} />
-        </>
-      }
-    >
-      <Text centred>{t('leave.warning')}</Text>
-      <KeepOutChoice conversationId={id} value={keepOut} onChange={setKeepOut} />
-    </Window>
+    <ConfirmWindow danger title={t('leave.title')} message={t('leave.warning')} confirmLabel={t('menu.leave')} busy={busy} error={failureOf(error)} onConfirm={confirm} onClose={onClose}>
+      {reveal === 'revealed' && (
+<Text bold centred>{t('leave.afterReveal')}</Text>)}
+      <KeepOutChoice conversation={conversation} value={keepOut} onChange={setKeepOut} />
+    </ConfirmWindow>
   );
 }

@@ -1,3 +1,4 @@
+import type { Conversation } from '@bottle/protocol/conversations';
 import {
   useCallback,
   useEffect,
@@ -9,88 +10,87 @@ import {
 } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View, type TextInput } from 'react-native';
-import { describeDay } from '../../chat/describe-day';
 import { partnerName } from '../../chat/summary';
+import type { Thread } from '../../chat/thread';
 import { buildTimeline, seqAtRow, type TimelineRow } from '../../chat/timeline';
 import { Column } from '../../components/column';
 import { ErrorText } from '../../components/error-text';
 import { LinkButton } from '../../components/link-button';
-import { Text } from '../../components/text';
-import { messageDiscarded, messageTakenBack } from '../../store/conversation/slice';
-import { useAppDispatch, useAppSelector, useServerClock } from '../../store/hooks';
+import { useInView } from '../../sea/use-in-view';
+import { useAppSelector, useConversationOwner } from '../../store/hooks';
 import { SPACE, TOUCH_TARGET } from '../../theme/measures';
 import { useTheme } from '../../theme/theme';
 import { Bubble } from './bubble';
 import { ConversationStart } from './conversation-start';
+import { DayDivider, NewMessagesLine } from './dividers';
 import { MessageScroller, type Scroller } from './message-scroller';
 import { NewMessagesPill } from './new-messages-pill';
 import { usePaging } from './use-paging';
-import { useReading, type Reader } from './use-reading';
+import { useFirstNewSeq, useReading } from './use-reading';
 
-interface MessageListProps extends Reader {
+interface MessageListProps {
+  conversation: Conversation;
+  thread: Thread;
+  /** A window lies over the messages. */
+  covered: boolean;
   input: RefObject<TextInput | null>;
 }
 
-export function MessageList({ input, ...reader }: MessageListProps): ReactElement {
-  const { conversation, thread } = reader;
-  const { id } = conversation;
+export function MessageList({ conversation, thread, covered, input }: MessageListProps): ReactElement {
+  const { id, readSeq } = conversation;
   const { t } = useTranslation(['conversation', 'common']);
   const { colours } = useTheme();
-  const dispatch = useAppDispatch();
-  const clock = useServerClock();
-  const { shown, older } = usePaging(id, thread);
+  const owner = useConversationOwner();
+  const looking = useInView() && !covered;
+  const firstNewSeq = useFirstNewSeq(conversation, looking);
+  const { shown, older } = usePaging(conversation, thread);
   const outbox = useAppSelector((state) => state.conversation.outbox);
   const rows = useMemo(
     () =>
       buildTimeline(
         shown,
         outbox.filter(({ conversationId }) => conversationId === id),
+        firstNewSeq,
       ),
-    [id, shown, outbox],
+    [firstNewSeq, id, shown, outbox],
   );
 
   const scroller = useRef<Scroller>(null);
   const [scrolledUp, setScrolledUp] = useState(false);
   const [lowestRow, setLowestRow] = useState(-1);
-  useReading(reader, seqAtRow(rows, lowestRow));
+  useReading(conversation, thread, looking, seqAtRow(rows, lowestRow));
+  const firstUnreadRow = rows.findIndex((row) =>
+    row.kind === 'new' ? firstNewSeq === readSeq + 1 : row.kind === 'message' && (row.seq ?? 0) > readSeq,
+  );
 
   const justWritten = outbox.findLast(({ state }) => state === 'sending')?.clientId;
   useEffect(() => {
     if (justWritten) scroller.current?.scrollToEnd();
   }, [justWritten]);
 
-  const remove = useCallback(
-    (clientId: string) => dispatch(messageDiscarded(clientId)),
-    [dispatch],
-  );
+  const remove = useCallback((clientId: string) => owner.discard(clientId), [owner]);
   const edit = useCallback(
     (clientId: string, text: string) => {
-      dispatch(messageTakenBack({ conversationId: id, text }));
-      remove(clientId);
+      owner.takeBack(id, clientId, text);
       input.current?.focus();
     },
-    [dispatch, id, input, remove],
+    [id, input, owner],
   );
 
-  const renderRow = (row: TimelineRow) =>
-    row.kind === 'day' ? (
-      <Column style={styles.row}>
-        <Text variant="caption" bold centred colour="hint" style={styles.day}>
-          {describeDay(row.at, clock.now())}
-        </Text>
-      </Column>
-    ) : (
+  function renderRow(row: TimelineRow): ReactElement {
+    if (row.kind === 'day') return <DayDivider at={row.at} />;
+    if (row.kind === 'new') return <NewMessagesLine />;
+    const { key: _key, kind: _kind, seq: _seq, ...message } = row;
+    return (
       <Bubble
-        mine={row.mine}
-        text={row.text}
-        at={row.at}
-        endsRun={row.endsRun}
-        delivery={row.delivery}
+        {...message}
         partner={partnerName(conversation)}
+        hasLinks={conversation.reveal === 'revealed'}
         onEdit={conversation.state === 'active' ? edit : undefined}
         onRemove={remove}
       />
     );
+  }
 
   const olderPages = older && (
     <View style={styles.older}>
@@ -109,6 +109,7 @@ export function MessageList({ input, ...reader }: MessageListProps): ReactElemen
         ref={scroller}
         label={t('messages')}
         rows={rows}
+        firstUnreadRow={firstUnreadRow}
         renderRow={renderRow}
         header={
           <Column style={styles.row}>
@@ -134,6 +135,5 @@ export function MessageList({ input, ...reader }: MessageListProps): ReactElemen
 const styles = StyleSheet.create({
   list: { flex: 1 },
   row: { marginHorizontal: 'auto', paddingHorizontal: SPACE.m, paddingBottom: SPACE.s },
-  day: { paddingTop: SPACE.s, textTransform: 'uppercase', letterSpacing: 0.5 },
   older: { minHeight: TOUCH_TARGET, justifyContent: 'center' },
 });

@@ -19,6 +19,8 @@ export interface MessageScrollerProps {
   label: string;
   /** Oldest first. The list rests at its end, and follows it unless the member has scrolled up. */
   rows: TimelineRow[];
+  /** The list stops following its end where that would push this row out of view. -1 for none. */
+  firstUnreadRow: number;
   renderRow: (row: TimelineRow) => ReactElement;
   header: ReactElement;
   onNearTop: () => void;
@@ -36,6 +38,7 @@ export function MessageScroller({
   ref,
   label,
   rows,
+  firstUnreadRow,
   renderRow,
   header,
   onNearTop,
@@ -49,8 +52,25 @@ export function MessageScroller({
   const [scrolledUp, setScrolledUp] = useState(false);
   const [lowestViewable, setLowestViewable] = useState(-1);
 
+  const lastKey = rows.at(-1)?.key;
+  const [placedFor, setPlacedFor] = useState<string>();
+  const [loaded, setLoaded] = useState(false);
+  const severalUnread = firstUnreadRow >= 0 && firstUnreadRow < rows.length - 1;
+  const placing = severalUnread && placedFor !== lastKey && !scrolledUp;
+  if (!placing && placedFor !== lastKey) setPlacedFor(lastKey);
+
+  useEffect(() => {
+    const view = list.current;
+    if (!placing || !loaded || !view) return;
+    void view.scrollToIndex({ index: firstUnreadRow, animated: false }).then(() => {
+      const unreadHeight = view.getChildContainerDimensions().height - (view.getLayout(firstUnreadRow)?.y ?? 0);
+      setScrolledUp(unreadHeight > view.getWindowSize().height);
+      setPlacedFor(lastKey);
+    });
+  }, [firstUnreadRow, lastKey, loaded, placing]);
+
   // FlashList guesses its offset until it is first scrolled, which a short list never is.
-  const lowestRow = scrolledUp ? lowestViewable : rows.length - 1;
+  const lowestRow = placing ? -1 : scrolledUp ? lowestViewable : rows.length - 1;
   useEffect(() => onLowestRow(lowestRow), [lowestRow, onLowestRow]);
   useEffect(() => onScrolledUp(scrolledUp), [onScrolledUp, scrolledUp]);
 
@@ -77,6 +97,7 @@ export function MessageScroller({
       renderItem={({ item }) => renderRow(item)}
       ListHeaderComponent={header}
       maintainVisibleContentPosition={FOLLOW_THE_END}
+      onLoad={() => setLoaded(true)}
       onStartReached={onNearTop}
       onStartReachedThreshold={1}
       onScroll={({ nativeEvent }) => onScroll(nativeEvent)}

@@ -3,12 +3,15 @@ import {
   startTransition,
   useDeferredValue,
   useEffect,
+  useEffectEvent,
   useImperativeHandle,
+  useLayoutEffect,
   useRef,
   useState,
   type ReactElement,
 } from 'react';
 import { ScrollView, StyleSheet, View, type NativeScrollEvent, type ViewStyle } from 'react-native';
+import { useScreenFocus } from '../../components/use-screen-focus';
 import type { MessageScrollerProps } from './message-scroller';
 
 /** Else the browser holds the header still as an older page loads, and not the messages. */
@@ -16,6 +19,9 @@ const NO_ANCHOR = { overflowAnchor: 'none' } as ViewStyle;
 
 /** In a flex column, the browser lays out every row again for each new one. */
 const IN_FLOW = { display: 'block' } as unknown as ViewStyle;
+
+/** So that typing, which resizes the input, never lays out or paints the rows again. */
+const CONTAINED = { contain: 'strict' } as ViewStyle;
 
 /** Enough to fill a phone. They are drawn first, and the rest straight after. */
 const FIRST_ROWS = 16;
@@ -31,6 +37,7 @@ export function MessageScroller({
   ref,
   label,
   rows,
+  firstUnreadRow,
   renderRow,
   header,
   onNearTop,
@@ -38,6 +45,8 @@ export function MessageScroller({
   onScrolledUp,
 }: MessageScrollerProps): ReactElement {
   const scroller = useRef<ScrollView>(null);
+  // A covered screen has no size, so it can be placed only once it is back.
+  const inView = useScreenFocus();
   const [nearEnd, setNearEnd] = useState(true);
   const whole = useDeferredValue(true, false);
   const [settled, setSettled] = useState(false);
@@ -47,6 +56,18 @@ export function MessageScroller({
   useImperativeHandle(ref, () => ({
     scrollToEnd: () => scroller.current?.scrollTo({ y: 0, animated: false }),
   }));
+
+  const firstDrawn = whole ? 0 : Math.max(0, Math.min(rows.length - FIRST_ROWS, firstUnreadRow < 0 ? Infinity : firstUnreadRow));
+
+  // Only when rows arrive: the member is free to scroll past what they haven't read.
+  const keepUnreadInView = useEffectEvent(() => {
+    const frame: HTMLElement | undefined = scroller.current?.getScrollableNode();
+    const row = firstUnreadRow >= 0 && frame?.firstElementChild?.children[1 + firstUnreadRow - firstDrawn];
+    if (!frame || !row) return;
+    const hidden = frame.getBoundingClientRect().top - row.getBoundingClientRect().top;
+    if (hidden > 0) frame.scrollTop -= hidden;
+  });
+  useLayoutEffect(() => keepUnreadInView(), [rows, inView]);
 
   function findLowestRow(): void {
     const frame: HTMLElement | undefined = scroller.current?.getScrollableNode();
@@ -80,11 +101,11 @@ export function MessageScroller({
       scrollEventThrottle={100}
       onScroll={({ nativeEvent }) => onScroll(nativeEvent)}
       onLayout={findLowestRow}
-      style={styles.fromTheEnd}
+      style={[styles.fromTheEnd, CONTAINED]}
       contentContainerStyle={IN_FLOW}
     >
-      <View style={NO_ANCHOR}>{(whole || rows.length <= FIRST_ROWS) && header}</View>
-      {(whole ? rows : rows.slice(-FIRST_ROWS)).map((row) => (
+      <View style={NO_ANCHOR}>{firstDrawn === 0 && header}</View>
+      {rows.slice(firstDrawn).map((row) => (
         <Fragment key={row.key}>{renderRow(row)}</Fragment>
       ))}
     </ScrollView>

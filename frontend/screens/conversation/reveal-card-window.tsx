@@ -15,13 +15,15 @@ import { themedStyles } from '../../theme/theme';
 
 interface RevealCardWindowProps {
   card: RevealCard;
+  /** The conversation is still open. */
+  canWrite: boolean;
   onClose: () => void;
 }
 
 /** Of the window's height, so that a small phone still shows what follows the photo. */
 const PHOTO_SHARE = 0.38;
 
-export function RevealCardWindow({ card, onClose }: RevealCardWindowProps): ReactElement {
+export function RevealCardWindow({ card, canWrite, onClose }: RevealCardWindowProps): ReactElement {
   const { t } = useTranslation(['conversation', 'common']);
   const styles = useStyles();
   const { height } = useWindowDimensions();
@@ -55,6 +57,7 @@ export function RevealCardWindow({ card, onClose }: RevealCardWindowProps): Reac
           <Icon name="external-link" size={18} colour="accent" />
         </Touchable>
       ))}
+      {canWrite && (<Text variant="small" colour="hint" centred>{t('card.next')}</Text>)}
       <ErrorText centred error={linkFailed ? t('card.linkFailed') : null} />
     </Window>
   );

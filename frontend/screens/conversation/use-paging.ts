@@ -1,10 +1,10 @@
-import type { Message } from '@bottle/protocol/conversations';
+import type { Conversation, Message } from '@bottle/protocol/conversations';
 import { MESSAGE_PAGE } from '@bottle/protocol/limits';
 import { useMemo, useState } from 'react';
 import type { Failure } from '../../api/failure';
 import type { Thread } from '../../chat/thread';
 import { failureOf } from '../../store/server';
-import { useLoadOlderMutation } from '../../store/conversation/thread';
+import { useLoadOlderMutation } from '../../store/conversation/actions';
 
 interface Paging {
   shown: Message[];
@@ -13,16 +13,16 @@ interface Paging {
 }
 
 /**
- * Shows the last page first, however many messages an earlier visit or a catch-up has left in the
+ * Shows the last page first, or all that is unread, however many messages an earlier visit or a catch-up has left in the
  * store. Older pages come from the store, and then from the server.
  */
-export function usePaging(id: string, { messages, hasOlder }: Thread): Paging {
+export function usePaging({ id, readSeq }: Conversation, { messages, hasOlder }: Thread): Paging {
   const [loadOlder, { isLoading: busy, error }] = useLoadOlderMutation();
   const failure = failureOf(error);
-  const lastPageSeq = messages.at(-MESSAGE_PAGE)?.seq ?? 1;
+  const lastPageSeq = Math.min(messages.at(-MESSAGE_PAGE)?.seq ?? 1, readSeq + 1);
   const [askedSeq, setAskedSeq] = useState(lastPageSeq);
-  const firstSeq = Math.min(askedSeq, lastPageSeq);
-  const shown = useMemo(() => messages.filter(({ seq }) => seq >= firstSeq), [messages, firstSeq]);
+  if (lastPageSeq < askedSeq) setAskedSeq(lastPageSeq);
+  const shown = useMemo(() => messages.filter(({ seq }) => seq >= askedSeq), [messages, askedSeq]);
   const inStore = shown.length < messages.length;
 
   function show(): void {

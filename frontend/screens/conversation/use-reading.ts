@@ -1,34 +1,29 @@
 import type { Conversation } from '@bottle/protocol/conversations';
-import { useEffect } from 'react';
-import { lastUnbrokenSeq, type Thread } from '../../chat/thread';
-import { useInView } from '../../sea/use-in-view';
-import { useAppDispatch } from '../../store/hooks';
-import { markRead } from '../../store/conversation/reading';
+import { useEffect, useState } from 'react';
+import type { Thread } from '../../chat/thread';
+import { useConversationOwner } from '../../store/hooks';
 
-export interface Reader {
-  conversation: Conversation;
-  thread: Thread;
-  /** The thread has every message that the server has. */
-  caughtUp: boolean;
-  /** A window lies over the messages. */
-  covered: boolean;
-}
-
-/** `seqOnScreen` is that of the lowest message in view, or 0. */
+/** Tells the owner how far the member has read. `seqOnScreen` is the lowest message in view, or 0. */
 export function useReading(
-  { conversation, thread, caughtUp, covered }: Reader,
+  conversation: Conversation,
+  thread: Thread,
+  looking: boolean,
   seqOnScreen: number,
 ): void {
-  const dispatch = useAppDispatch();
-  const looking = useInView() && !covered;
-
+  const owner = useConversationOwner();
   useEffect(() => {
-    if (!looking) return;
-    const last = lastUnbrokenSeq(thread);
-    // A deleted account's messages are erased, so the last one may be short of the count.
-    const atEnd = caughtUp && conversation.state === 'closed' && seqOnScreen >= last;
-    dispatch(
-      markRead(conversation.id, atEnd ? conversation.messageCount : Math.min(seqOnScreen, last)),
-    );
-  }, [caughtUp, conversation, dispatch, looking, seqOnScreen, thread]);
+    if (looking) owner.markRead(conversation.id, seqOnScreen);
+  }, [conversation, looking, owner, seqOnScreen, thread]);
+}
+
+/** The message that "New messages" stands above. The line stays there while they are being read. */
+export function useFirstNewSeq({ unread, readSeq }: Conversation, looking: boolean): number | undefined {
+  const [firstNewSeq, setFirstNewSeq] = useState(unread > 0 ? readSeq + 1 : undefined);
+  const [unreadBefore, setUnreadBefore] = useState(unread);
+  if (unread !== unreadBefore) {
+    setUnreadBefore(unread);
+    // A single message that arrives under the member's eyes needs no line.
+    if (unreadBefore === 0 && (unread > 1 || !looking)) setFirstNewSeq(readSeq + 1);
+  }
+  return firstNewSeq;
 }

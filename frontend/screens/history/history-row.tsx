@@ -9,8 +9,7 @@ import { IconButton } from '../../components/icon-button';
 import { MemberImage } from '../../components/member-image';
 import { Text } from '../../components/text';
 import { Touchable } from '../../components/touchable';
-import { selectConversation } from '../../store/conversation/selectors';
-import { useAppSelector, useServerClock } from '../../store/hooks';
+import { useMinute } from '../../components/use-minute';
 import { useLargeText } from '../../theme/large-text';
 import { SPACE } from '../../theme/measures';
 import { BOTTLE_COLOURS } from '../../theme/sea-colours';
@@ -37,16 +36,14 @@ export const HistoryRow = memo(function HistoryRow({
   const { t } = useTranslation('conversation');
   const styles = useStyles();
   const large = useLargeText();
-  const clock = useServerClock();
   const [swiping, setSwiping] = useState(false);
   const [photoFailed, setPhotoFailed] = useState(false);
   const { id, card, bottleText, messageCount, closedAt, createdAt } = conversation;
-  const unread = useAppSelector(
-    (state) => conversation.unread && (selectConversation(state, id)?.unread ?? 0),
-  );
+  const { unread, news } = conversation;
+  const unseen = unread > 0 ? t('unread', { count: unread }) : news && t(conversation.closedForSilence ? 'closed.silence' : 'closed.partnerLeft');
   const line = photoFailed ? t('card.photoFailed') : bottleText;
   const name = partnerName(conversation);
-  const day = describeDay(closedAt ?? createdAt, clock.now());
+  const day = describeDay(closedAt ?? createdAt, useMinute());
   const askToDelete = useCallback(
     () => onWindow({ name: 'delete', conversation }),
     [conversation, onWindow],
@@ -71,9 +68,9 @@ export const HistoryRow = memo(function HistoryRow({
           <Text bold numberOfLines={1}>
             {name}
           </Text>
-          {unread > 0 ? (
+          {unseen ? (
             <Text variant="small" bold colour="accent" numberOfLines={1}>
-              {t('unread', { count: unread })}
+              {unseen}
             </Text>
           ) : (
             line !== '' && (
@@ -86,7 +83,7 @@ export const HistoryRow = memo(function HistoryRow({
             {t('history.details', { day, messages: t('count', { count: messageCount }) })}
           </Text>
         </View>
-        {unread > 0 && <View style={styles.dot} />}
+        {Boolean(unseen) && <View style={styles.dot} />}
       </Touchable>
       <IconButton
         icon="more-vertical"

@@ -1,6 +1,6 @@
 import type { Conversation } from '@bottle/protocol/conversations';
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, Platform, useWindowDimensions } from 'react-native';
 import { Button } from '../../components/button';
@@ -10,10 +10,9 @@ import { LinkButton } from '../../components/link-button';
 import { Screen } from '../../components/screen';
 import { EmptyState, ErrorState, LoadingState } from '../../components/states';
 import { TopBar } from '../../components/top-bar';
-import { selectListed, useHistoryInfiniteQuery } from '../../store/conversation/history';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectHistory, useHistoryInfiniteQuery } from '../../store/conversation/history';
+import { useAppSelector, useConversationOwner } from '../../store/hooks';
 import { failureOf } from '../../store/server';
-import { threadApi } from '../../store/conversation/thread';
 import { HistoryRow, ROW_HEIGHT } from './history-row';
 import { HistoryWindows, type OpenWindow } from './history-windows';
 
@@ -27,16 +26,15 @@ export function HistoryScreen(): ReactElement {
   const { t } = useTranslation(['conversation', 'common']);
   const navigation = useNavigation();
   const { height, fontScale } = useWindowDimensions();
-  const dispatch = useAppDispatch();
+  const owner = useConversationOwner();
   const { error, hasNextPage, isFetching, fetchNextPage, refetch } = useHistoryInfiniteQuery();
-  const listed = useAppSelector(selectListed);
-  const conversations = useMemo(() => listed?.filter(({ state }) => state === 'closed'), [listed]);
+  const conversations = useAppSelector(selectHistory);
   const failure = isFetching ? null : failureOf(error);
   const [open, setOpen] = useState<OpenWindow | null>(null);
   /** How many rows there were when the end last came into view. */
   const [endReachedAt, setEndReachedAt] = useState<number>();
 
-  // No event tells of a card that was taken away, or of a row deleted on another device.
+  // No event tells of a row deleted on another device.
   useFocusEffect(
     useCallback(() => {
       const onceDrawn = setTimeout(refetch, 100);
@@ -62,10 +60,10 @@ export function HistoryScreen(): ReactElement {
   const enter = useCallback(
     (conversationId: string) => {
       // The messages are on their way while the screen is drawn.
-      dispatch(threadApi.util.prefetch('catchUp', conversationId, { force: true }));
+      void owner.refresh(conversationId, { checkMessages: true });
       navigation.navigate('Conversation', { conversationId });
     },
-    [dispatch, navigation],
+    [navigation, owner],
   );
   const renderRow = useCallback(
     ({ item }: { item: Conversation }) => (

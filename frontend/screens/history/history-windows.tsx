@@ -2,6 +2,7 @@ import type { Conversation } from '@bottle/protocol/conversations';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { partnerName } from '../../chat/summary';
+import { BlockWindow } from '../../components/block-window';
 import { ConfirmWindow } from '../../components/confirm-window';
 import { MenuWindow, type MenuItem } from '../../components/menu-window';
 import { ReportWindow } from '../../components/report-window';
@@ -11,7 +12,7 @@ import { failureOf } from '../../store/server';
 import { toastShown } from '../../store/toast';
 
 export interface OpenWindow {
-  name: 'menu' | 'delete' | 'report';
+  name: 'menu' | 'delete' | 'block' | 'report';
   conversation: Conversation;
 }
 
@@ -40,7 +41,14 @@ export function HistoryWindows({ name, conversation, onOpen }: HistoryWindowsPro
     if (conversation.reportable) {
       items.unshift({ label: t('menu.report'), icon: 'flag', onPress: opens('report') });
     }
+    if (!conversation.blocked) {
+      items.unshift({ label: t('menu.block'), icon: 'slash', onPress: opens('block') });
+    }
     return <MenuWindow title={partner} items={items} onClose={close} />;
+  }
+
+  if (name === 'block') {
+    return <BlockWindow conversation={conversation} onBlocked={close} onClose={close} />;
   }
 
   if (name === 'report') {
@@ -57,7 +65,7 @@ export function HistoryWindows({ name, conversation, onOpen }: HistoryWindowsPro
     <ConfirmWindow
       danger
       title={t('history.deleteTitle', { name: partner })}
-      message={t('history.deleteWarning')}
+      message={t('history.deleteWarning') + (conversation.card ? ` ${t('history.deleteCard')}` : '')}
       confirmLabel={t('history.delete')}
       busy={deletion.isLoading}
       error={failureOf(deletion.error)}

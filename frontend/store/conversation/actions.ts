@@ -1,115 +1,115 @@
-import type { Conversation, RevealCard } from '@bottle/protocol/conversations';
-import type { ReportRequest } from '@bottle/protocol/reports';
-import {
-  deleteConversation,
-  getConversation,
-  getOwnCard,
-  postLeave,
-  postReport,
-} from '../../api/conversations';
+import type { RevealCard } from '@bottle/protocol/conversations';
+import type { ReportAnswer, ReportPreview, ReportRequest } from '@bottle/protocol/reports';
+import * as calls from '../../api/conversations';
 import { toFailure } from '../../api/failure';
 import { checkIfLost } from '../../api/lost-answer';
 import { deleteBottle } from '../../api/ocean';
 import { requestReveal, type RevealRequest } from '../../chat/reveal-request';
-import { afterClosing } from '../../chat/summary';
-import { conversationDeleted, conversationEnded } from './slice';
-import { changeSummary, refreshSummary } from './queries';
+import { OPENED_OR_CLOSED, server } from '../server';
 import type { Tools } from '../services';
 import { mePatched, selectMe } from '../session/me';
-import { OPENED_OR_CLOSED, server } from '../server';
+import { conversationEnded } from './slice';
 
 interface Closing {
+  id?: string | null;
   /** The member's own bottle, if it isn't to drift again. */
   keepOut?: string | null;
+}
+
+/** Leaving, blocking and reporting all end the conversation, once its bottle has been kept out. */
+async function close<Answer>(
+  { http, dispatch, getState, conversations }: Tools,
+  { id, keepOut }: Closing,
+  call: () => Promise<Answer>,
+): Promise<Answer> {
+  const keepBottleOut = async () => keepOut && deleteBottle(http, keepOut);
+  await checkIfLost(keepBottleOut(), keepBottleOut);
+  const answer = await call();
+  if (!id) return answer;
+
+  dispatch(conversationEnded(id));
+  if (selectMe(getState())?.activeConversationId === id) {
+    dispatch(mePatched({ activeConversationId: null }));
+  }
+  void conversations().refresh(id);
+  return answer;
 }
 
 export const actionsApi = server.injectEndpoints({
   endpoints: (build) => ({
     ownCard: build.query<RevealCard, void>({
-      query: () => getOwnCard,
+      query: () => calls.getOwnCard,
       providesTags: ['Me'],
       keepUnusedDataFor: 0,
     }),
 
     setReveal: build.mutation<null, RevealRequest>({
-      query: (request) => async (_, tools) => {
-        const isDone = ({ state, reveal }: Conversation) =>
-          reveal === 'revealed' ||
-          (state === 'active' && (reveal === 'waiting') === request.requested);
-        await orAsk(requestReveal(tools.socket, request), request.conversationId, isDone, tools);
-      },
+      query: (request) => (_, { socket, conversations }) =>
+        checkIfLost(requestReveal(socket, request), async () => {
+          const now = await conversations().refresh(request.conversationId);
+          const asWished = now?.state === 'active' && (now.reveal === 'waiting') === request.requested;
+          return asWished || now?.reveal === 'revealed';
+        }),
     }),
 
     leave: build.mutation<null, Closing & { id: string }>({
-      query:
-        ({ id, keepOut }) =>
-        async (_, tools) => {
-          if (keepOut) await orRepeat(() => deleteBottle(tools.http, keepOut));
-          await orAsk(postLeave(tools.http, id), id, ({ state }) => state === 'closed', tools);
-          closedByMember(id, tools);
-        },
+      query: (closing) => (http, tools) =>
+        close(tools, closing, () =>
+          checkIfLost(
+            calls.postLeave(http, closing.id),
+            async () => (await calls.getConversation(http, closing.id)).state === 'closed',
+          ),
+        ),
       invalidatesTags: OPENED_OR_CLOSED,
     }),
 
-    report: build.mutation<null, Closing & ReportRequest>({
-      query:
-        ({ keepOut, ...report }) =>
-        async (_, tools) => {
-          if (keepOut) await orRepeat(() => deleteBottle(tools.http, keepOut));
-          await orRepeat(() => postReport(tools.http, report));
-          if (report.conversationId) closedByMember(report.conversationId, tools);
-        },
+    block: build.mutation<null, Closing & { id: string }>({
+      query: (closing) => (http, tools) => {
+        const block = () => calls.postBlock(http, closing.id);
+        return close(tools, closing, () => checkIfLost(block(), block));
+      },
+      invalidatesTags: OPENED_OR_CLOSED,
+    }),
+
+    reportPreview: build.query<ReportPreview, calls.ReportTarget>({
+      query: (target) => (http) => calls.getReportPreview(http, target),
+      keepUnusedDataFor: 0,
+    }),
+
+    report: build.mutation<ReportAnswer, Pick<Closing, 'keepOut'> & ReportRequest>({
+      query: ({ keepOut, ...request }) => (http, tools) => {
+        const report = () => calls.postReport(http, request);
+        return close(tools, { id: request.conversationId, keepOut }, () => checkIfLost(report(), report));
+      },
       invalidatesTags: OPENED_OR_CLOSED,
     }),
 
     deleteConversation: build.mutation<null, string>({
-      query:
-        (id) =>
-        async (_, { http, dispatch }) => {
-          await orRepeat(() => deleteConversation(http, id).catch(unlessGone));
-          dispatch(conversationDeleted(id));
-        },
+      query: (id) => async (http, { conversations }) => {
+        const remove = () => calls.deleteConversation(http, id).catch(unlessGone);
+        await checkIfLost(remove(), remove);
+        conversations().forget(id);
+      },
+      invalidatesTags: ['History'],
+    }),
+
+    loadOlder: build.mutation<null, string>({
+      query: (id) => (_, { conversations }) => conversations().loadOlder(id),
     }),
   }),
 });
 
 export const {
+  useBlockMutation,
   useDeleteConversationMutation,
   useLeaveMutation,
+  useLoadOlderMutation,
   useOwnCardQuery,
   useReportMutation,
+  useReportPreviewQuery,
   useSetRevealMutation,
 } = actionsApi;
 
-/** For a call that the server acts on once: repeating it gives the answer that was lost. */
-function orRepeat(call: () => Promise<unknown>): Promise<unknown> {
-  return checkIfLost(call(), call);
-}
-
-/** When the answer is lost, the conversation itself tells whether the server acted. */
-async function orAsk(
-  answer: Promise<void>,
-  id: string,
-  isDone: (summary: Conversation) => boolean,
-  { http, dispatch }: Tools,
-): Promise<void> {
-  await checkIfLost(answer, async () => {
-    const summary = await getConversation(http, id);
-    dispatch(changeSummary(id, () => summary));
-    // An event may have overtaken that answer.
-    dispatch(refreshSummary(id));
-    return isDone(summary);
-  });
-}
-
 function unlessGone(error: unknown): void {
   if (toFailure(error).code !== 'not_found') throw error;
-}
-
-function closedByMember(id: string, { dispatch, getState }: Tools): void {
-  dispatch(changeSummary(id, afterClosing));
-  dispatch(conversationEnded(id));
-  if (selectMe(getState())?.activeConversationId === id) {
-    dispatch(mePatched({ activeConversationId: null }));
-  }
 }

@@ -8,7 +8,7 @@ import type { Tools } from '../services';
 import type { RootState } from '../store';
 import { onAction, onChange, until } from '../watch';
 import { refreshMe } from './me';
-import { selectIsConnected } from './slice';
+import { selectIsConnected, socketChanged, socketRefused } from './slice';
 
 /** A call that ends the session, such as deleting the account, gets this long to say so itself. */
 const OWN_ANSWER_MS = 500;
@@ -36,6 +36,7 @@ export function watchResume(onResume: () => void): () => void {
 export function stayConnected(tools: Tools): void {
   const { socket, dispatch, getState, lifetime } = tools;
 
+  socket.onStatus((status) => dispatch(socketChanged(status)));
   socket.onEvent(({ type }) => {
     const tags = STALE_AFTER[type];
     if (tags) dispatch(server.util.invalidateTags(tags));
@@ -53,8 +54,9 @@ export function stayConnected(tools: Tools): void {
   // Neither a close code nor a refused handshake says why. `GET /me` does, and signs out if it must.
   const timer = createTimer(lifetime);
   async function askWhy(): Promise<void> {
-    await dispatch(refreshMe());
+    const httpWorks = (await dispatch(refreshMe())) !== null;
     if (socket.status() === 'ended') socket.wake();
+    else if (socket.status() !== 'ready') dispatch(socketRefused({ httpWorks }));
   }
   onChange(
     tools,

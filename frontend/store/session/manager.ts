@@ -8,8 +8,9 @@ import { i18n } from '../../i18n/i18n';
 import { clearCache } from '../../pictures/clear-cache';
 import { createMemberStorage } from '../../storage/storage';
 import { forgetToken, onRetiredElsewhere, readToken, saveToken } from '../../storage/token';
-import { serverEvent, sessionStarted, socketChanged } from '../events';
 import { followAccount } from '../account/follow';
+import { followHistory } from '../conversation/history';
+import { ConversationOwner } from '../conversation/owner';
 import { followOcean } from '../ocean/follow';
 import { stayConnected } from './connection';
 import { followMe, meApi, selectConfig } from './me';
@@ -104,6 +105,7 @@ export async function startSessions({ fetch, transport }: Network): Promise<Sess
       storage,
       lifetime: signal,
       signOuts,
+      conversations: () => conversations,
       http: createHttp({ ...client, token, onRefused: (failure) => void onRefused(failure) }),
       account: {
         begin: (next, options) => replace({ ...options, token: next }),
@@ -130,18 +132,17 @@ export async function startSessions({ fetch, transport }: Network): Promise<Sess
     signal.addEventListener('abort', socket.stop);
     // Offline, the server can't tell this window that another has signed out.
     if (token) onRetiredElsewhere(token, () => void replace({ token: null }), signal);
-    socket.onEvent((event) => store.dispatch(serverEvent(event)));
-    socket.onStatus((status) => store.dispatch(socketChanged(status)));
     if (config)
       store.dispatch(
         meApi.util.upsertQueryEntries([{ endpointName: 'config', arg: undefined, value: config }]),
       );
     void store.dispatch(meApi.endpoints.config.initiate());
     const tools = { ...services, dispatch: store.dispatch, getState: store.getState };
+    const conversations = new ConversationOwner(tools);
     stayConnected(tools);
     if (sessionToken) {
-      [followMe, followOcean, followAccount].forEach((follow) => follow(tools));
-      store.dispatch(sessionStarted());
+      [followMe, followOcean, followAccount, followHistory].forEach((follow) => follow(tools));
+      void conversations.start();
       socket.wake();
     }
 

@@ -1,1 +1,0 @@
-export { watchResume } from './connection';
