@@ -141,3 +141,14 @@ test.each([
 
   await expect(http.get('/me')).rejects.toHaveProperty('failure', { code: 'offline' });
 });
+
+test('has the right time after a night in which the phone slept, and its monotonic clock stood', async () => {
+  jest.useFakeTimers();
+  const headers = { 'server-time': '2030-05-01T22:00:00.000Z' };
+  const { http, clock } = answering(() => new Response('{}', { headers }));
+  await http.get('/me');
+
+  jest.setSystemTime(Date.now() + 9 * 3_600_000);
+
+  expect(new Date(clock.now()).toISOString()).toBe('2030-05-02T07:00:00.000Z');
+});

@@ -1,5 +1,4 @@
-import { draftChanged, messageDiscarded } from '../store/conversation/slice';
-import { selectDraft } from '../store/conversation/selectors';
+import { draftChanged, selectDraft } from '../store/conversation/slice';
 import { settle } from '../testing/test-app';
 import { CONVERSATION_ID, createChatEmitter } from './testing/chat-emitter';
 import { pass, startChat } from './testing/start-chat';
@@ -82,7 +81,7 @@ test('a rejected message keeps its place and its text, holds nothing up and is n
   expect(after.summary()?.messageCount).toBe(2);
   expect(chat.heard('message.send')).toHaveLength(3);
 
-  after.store.dispatch(messageDiscarded(after.store.getState().conversation.outbox[0]!.clientId));
+  after.owner.discard(after.store.getState().conversation.outbox[0]!.clientId);
   expect(after.shown()).toEqual(['1', '3 (sent)']);
 });
 

@@ -1,5 +1,5 @@
 import { createMemberStorage } from '../storage/storage';
-import { selectDraft } from '../store/conversation/selectors';
+import { selectDraft } from '../store/conversation/slice';
 import { TOKEN } from '../testing/test-app';
 import { CONVERSATION_ID as conversationId, createChatEmitter } from './testing/chat-emitter';
 import { startChat } from './testing/start-chat';
@@ -52,28 +52,61 @@ const SAVED_BY_0_1 = {
   ],
 };
 
+const { summary: firstSummary, messages } = SAVED_BY_0_1.conversation.thread;
+
+const SAVED_BY_0_2 = {
+  ...SAVED_BY_0_1,
+  conversation: {
+    id: conversationId,
+    summary: {
+      ...firstSummary,
+      bottle: null,
+      unread: 2,
+      myTurn: true,
+      taken: false,
+      closesAt: null,
+      closedForSilence: false,
+      closingUnseen: false,
+    },
+    thread: {
+      messages,
+      checkedSeq: 2,
+      hasOlder: false,
+      unsentRead: { seq: 1, milestone: null },
+      milestoneSeen: null,
+      cardSeen: false,
+    },
+  },
+};
+
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-test('the thread, draft and outbox of version 0.1 open whole, offline, and go on from there', async () => {
-  const storage = createMemberStorage(TOKEN);
-  for (const [key, value] of Object.entries(SAVED_BY_0_1)) await storage.set(key, value);
-  const chat = createChatEmitter();
-  ['read', 'unread'].forEach(chat.partner.write);
-  chat.network.cut();
+test.each([
+  ['0.1', SAVED_BY_0_1],
+  ['0.2', SAVED_BY_0_2],
+])(
+  'the thread, draft and outbox of version %s open whole, offline, and go on from there',
+  async (_, saved) => {
+    const storage = createMemberStorage(TOKEN);
+    for (const [key, value] of Object.entries(saved)) await storage.set(key, value);
+    const chat = createChatEmitter();
+    ['read', 'unread'].forEach(chat.partner.write);
+    chat.network.cut();
 
-  const app = await startChat(chat);
-  await app.resume();
-  expect(app.shown()).toEqual(['read', 'rude (refused)', 'unread', 'queued (sending)']);
-  expect(app.banner()).toMatchObject({
-    name: 'Wave #4821',
-    unread: 1,
-    myTurn: true,
-    askedToReveal: true,
-  });
-  expect(selectDraft(app.store.getState(), conversationId)).toBe('half a thought');
+    const app = await startChat(chat);
+    await app.resume();
+    expect(app.shown()).toEqual(['read', 'rude (refused)', 'unread', 'queued (sending)']);
+    expect(app.banner()).toMatchObject({
+      name: 'Wave #4821',
+      unread: 1,
+      myTurn: true,
+      askedToReveal: true,
+    });
+    expect(selectDraft(app.store.getState(), conversationId)).toBe('half a thought');
 
-  chat.network.restore();
-  await app.resume();
-  expect(app.shown()).toEqual(['read', 'rude (refused)', 'unread', 'queued (sent)']);
-});
+    chat.network.restore();
+    await app.resume();
+    expect(app.shown()).toEqual(['read', 'rude (refused)', 'unread', 'queued (sent)']);
+  },
+);

@@ -36,7 +36,8 @@ export function fromSaved(saved: SavedThread & { thread: FirstVersion }): SavedT
   const summary = saved.summary ?? first ?? null;
   if (!summary || summary.readSeq !== undefined) return { id: saved.id, summary, thread };
 
-  const unread = summary.unread ?? messages.filter(({ seq, mine }) => !mine && seq > readSeq).length;
+  const unread =
+    summary.unread ?? messages.filter(({ seq, mine }) => !mine && seq > readSeq).length;
   const lastIsMine = messages.at(-1)?.mine ?? summary.bottleIsMine;
   const added: Partial<Conversation> = {
     unread,

@@ -29,5 +29,11 @@ export function afterEvent(summary: Conversation, event: ServerEvent): Conversat
   // Sending counts as reading.
   return mine
     ? { ...summary, messageCount: seq, readSeq: seq, unread: 0, news: null, myTurn: false }
-    : { ...summary, messageCount: seq, unread: seq - summary.readSeq, myTurn: true, offerLeaveAt: null };
+    : {
+        ...summary,
+        messageCount: seq,
+        unread: seq - summary.readSeq,
+        myTurn: true,
+        offerLeaveAt: null,
+      };
 }

@@ -36,6 +36,9 @@ export function lastUnbrokenSeq({ messages, checkedSeq }: Thread): number {
 }
 
 /** Whether the member's unread messages start on an older page than the thread has. */
-export function lacksFirstUnread({ messages, hasOlder }: Thread, { readSeq }: Conversation): boolean {
+export function lacksFirstUnread(
+  { messages, hasOlder }: Thread,
+  { readSeq }: Conversation,
+): boolean {
   return hasOlder && (messages[0]?.seq ?? 0) > readSeq + 1;
 }

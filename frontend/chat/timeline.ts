@@ -21,13 +21,18 @@ export interface MessageRow extends Pick<Message, 'caution' | 'help'> {
   delivery: Delivery | null;
 }
 
-export type TimelineRow = MessageRow | { kind: 'day'; key: string; at: string } | { kind: 'new'; key: string };
+export type TimelineRow =
+  MessageRow | { kind: 'day'; key: string; at: string } | { kind: 'new'; key: string };
 
 /**
  * The server's messages and the outbox as one list, oldest first, with a row for each new day and
  * one that says "New messages" above the message numbered `firstNewSeq`.
  */
-export function buildTimeline(messages: Message[], outbox: Outgoing[], firstNewSeq?: number): TimelineRow[] {
+export function buildTimeline(
+  messages: Message[],
+  outbox: Outgoing[],
+  firstNewSeq?: number,
+): TimelineRow[] {
   const arrived = new Set(messages.map(({ clientId }) => clientId));
   const waiting = outbox.filter(({ clientId }) => !arrived.has(clientId));
   const last = waiting.some(({ state }) => state === 'sending') ? undefined : messages.at(-1);
@@ -50,7 +55,8 @@ export function buildTimeline(messages: Message[], outbox: Outgoing[], firstNewS
     const next = placed[index + 1]?.row;
     const goesOn = next?.seq && next.mine === bare.mine && isSameMinute(next.at, bare.at);
     const row = { ...bare, endsRun: !goesOn };
-    const rows: TimelineRow[] = row.seq === firstNewSeq ? [{ kind: 'new', key: 'new' }, row] : [row];
+    const rows: TimelineRow[] =
+      row.seq === firstNewSeq ? [{ kind: 'new', key: 'new' }, row] : [row];
     // A message queued yesterday can follow one of today's, and must not turn the calendar back.
     if (day && (row.at < day || isSameDay(row.at, day))) return rows;
     day = row.at;

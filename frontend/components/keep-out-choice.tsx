@@ -23,7 +23,11 @@ export function KeepOutChoice({
   const bottleId = fate === 'drifts' ? conversation.bottle?.id : undefined;
   if (!value && (!fate || conversation.state === 'closed')) return null;
   if (!value && fate && fate !== 'drifts') {
-    return <Text variant="small" colour="hint" centred>{t(`bottle.${fate}`)}</Text>;
+    return (
+      <Text variant="small" colour="hint" centred>
+        {t(`bottle.${fate}`)}
+      </Text>
+    );
   }
 
   return (

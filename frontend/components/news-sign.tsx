@@ -27,8 +27,17 @@ export function NewsSign(): ReactElement | null {
       style={styles.sign}
     >
       <Icon name="message-circle" size={18} colour="white" />
-      <Text aria-live="polite" variant="small" bold colour="white" maxFontSizeMultiplier={PINNED_TEXT_SCALE} style={styles.words}>
-        {news ? t(`news.${news}`, { name }) : t('said', { name, text: t('unread', { count: unread }) })}
+      <Text
+        aria-live="polite"
+        variant="small"
+        bold
+        colour="white"
+        maxFontSizeMultiplier={PINNED_TEXT_SCALE}
+        style={styles.words}
+      >
+        {news
+          ? t(`news.${news}`, { name })
+          : t('said', { name, text: t('unread', { count: unread }) })}
       </Text>
       <Icon name="chevron-right" size={18} colour="white" />
     </Touchable>

@@ -4,18 +4,18 @@ import { renderScreen } from '../testing/render';
 import { settle } from '../testing/test-app';
 import { ReportWindow } from './report-window';
 
-async function open(answer: object = { id: 'report' }) {
+async function open(answer: object = { id: 'report' }, preview: object = offline) {
   const handlers = { onClose: jest.fn(), onReported: jest.fn() };
   const app = await renderScreen(
     () => <ReportWindow target={{ conversationId: 'talk' }} {...handlers} />,
-    { routes: { 'POST /reports': answer } },
+    { routes: { 'POST /reports': answer, 'GET /reports/preview': preview } },
   );
   return { ...app, ...handlers };
 }
 
 const details = () => screen.getByLabelText('What happened? (optional)');
 
-async function press(role: string, name: string) {
+async function press(role: string, name: string | RegExp) {
   fireEvent.press(screen.getByRole(role, { name }));
   await act(settle);
 }
@@ -71,4 +71,29 @@ test('typed text is not dropped without a question', async () => {
   await press('button', 'Cancel');
   await press('button', 'Discard');
   expect(onClose).toHaveBeenCalled();
+});
+
+test.each([
+  [{ minorSuspends: true, decidedReasons: [] }, true],
+  [{ minorSuspends: false, decidedReasons: [] }, false],
+  [offline, false],
+])('a suspension is promised only when the server has said so: %j', async (preview, promised) => {
+  await open(undefined, preview);
+  await press('radio', 'Seems under 18');
+
+  expect(screen.queryByText(/suspended at once/) !== null).toBe(promised);
+  expect(screen.queryByText(/top of the moderators’ queue/) !== null).toBe(!promised);
+});
+
+test('a reason that was decided can be reported again, with what is new', async () => {
+  const { server } = await open(undefined, { minorSuspends: true, decidedReasons: ['harassment'] });
+  await press('radio', 'Harassment');
+  await press('button', 'Send report');
+  expect(screen.getByText('Say what is new first.')).toBeTruthy();
+
+  fireEvent.changeText(screen.getByLabelText('What is new?'), 'He came to my workplace today.');
+  await press('button', 'Send report');
+  expect(server.callsTo('POST /reports')).toMatchObject([
+    { body: { text: 'He came to my workplace today.' } },
+  ]);
 });

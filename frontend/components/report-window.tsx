@@ -121,15 +121,15 @@ export function ReportWindow({ target, onClose, onReported }: ReportWindowProps)
           />
         ))}
       </View>
-{!conversation?.blocked && (
-      <Choice
-        role="checkbox"
-        label={t('block')}
-        detail={conversation?.reveal === 'revealed' ? t('blockTakesCard') : undefined}
-        checked={block}
-        onPress={() => setBlock(!block)}
-      />
-)}
+      {!conversation?.blocked && (
+        <Choice
+          role="checkbox"
+          label={t('block')}
+          detail={conversation?.reveal === 'revealed' ? t('blockTakesCard') : undefined}
+          checked={block}
+          onPress={() => setBlock(!block)}
+        />
+      )}
       {conversation && (
         <KeepOutChoice conversation={conversation} value={keepOut} onChange={setKeepOut} />
       )}

@@ -6,6 +6,7 @@ import { renderScreen } from '../testing/render';
 import { Button } from './button';
 import { Field } from './field';
 import { MenuWindow } from './menu-window';
+import { TapShield } from './tap-shield';
 import { useBackHandler } from './use-back-handler';
 import { Window } from './window';
 
@@ -90,4 +91,15 @@ test('a covered screen leaves Back to the one above it', async () => {
   pressBack();
   expect(onBack).toHaveBeenCalledTimes(1);
   expect(currentRoute()?.name).toBe('Subject');
+});
+
+test('a window keeps from its buttons the touches of its first half second', async () => {
+  const now = jest.spyOn(performance, 'now').mockReturnValue(1000);
+  await renderScreen(Windows);
+  const shield = screen.UNSAFE_getByType(TapShield).children[0];
+  const takesTouch = (at) =>
+    now.mockReturnValue(at) && shield.props.onStartShouldSetResponderCapture();
+
+  expect([takesTouch(1300), takesTouch(1600)]).toEqual([true, false]);
+  now.mockRestore();
 });

@@ -48,29 +48,32 @@ function HostedWindow({
 
   return (
     <NavigationContext value={navigation}>
-<TapShield key={title}>
-<KeyboardAvoider style={styles.scrim}>
-        <SafeAreaView style={styles.stage}>
-          {/* It takes the first focus itself, or a second Enter would press its first button unread. */}
-          <View tabIndex={-1} style={styles.window}>
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              <Text role="heading" variant="title" centred style={styles.title}>
-                {title}
-              </Text>
-              {children}
-            </ScrollView>
-            {Boolean(actions) && <View style={styles.actions}>{actions}</View>}
-          </View>
-          <Pressable
-            aria-hidden
-            accessible={false}
-            tabIndex={-1}
-            onPress={onClose}
-            style={styles.outside}
-          />
-        </SafeAreaView>
-      </KeyboardAvoider>
-</TapShield>
+      <TapShield key={title}>
+        <KeyboardAvoider style={styles.scrim}>
+          <SafeAreaView style={styles.stage}>
+            {/* It takes the first focus itself, or a second Enter would press its first button unread. */}
+            <View tabIndex={-1} style={styles.window}>
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.content}
+              >
+                <Text role="heading" variant="title" centred style={styles.title}>
+                  {title}
+                </Text>
+                {children}
+              </ScrollView>
+              {Boolean(actions) && <View style={styles.actions}>{actions}</View>}
+            </View>
+            <Pressable
+              aria-hidden
+              accessible={false}
+              tabIndex={-1}
+              onPress={onClose}
+              style={styles.outside}
+            />
+          </SafeAreaView>
+        </KeyboardAvoider>
+      </TapShield>
     </NavigationContext>
   );
 }

@@ -17,7 +17,11 @@ import { TabIcon } from './tab-icon';
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const waiting = { Ocean: useAppSelector(selectWaitingCount), History: useAppSelector(selectHistoryCount), Settings: 0 };
+  const waiting = {
+    Ocean: useAppSelector(selectWaitingCount),
+    History: useAppSelector(selectHistoryCount),
+    Settings: 0,
+  };
 
   return (
     <SafeAreaView edges={['bottom', 'left', 'right']} style={styles.bar}>

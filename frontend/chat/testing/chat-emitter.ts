@@ -30,18 +30,23 @@ export const aConversation = (changes: Partial<Conversation> = {}): Conversation
   alias: 'Wave #4821',
   state: 'active',
   bottleText: 'What did you last get by accident?',
+  bottleLanguage: 'en',
   bottleIsMine: false,
   bottle: null,
   messageCount: 0,
   unread: 0,
+  readSeq: 0,
+  news: null,
   myTurn: true,
-  taken: false,
+  underWay: false,
+  offerLeaveAt: null,
   closesAt: null,
   reveal: 'none',
   card: null,
   partnerLeft: false,
   closedForSilence: false,
   closingUnseen: false,
+  blocked: false,
   reportable: true,
   createdAt: new Date().toISOString(),
   closedAt: null,
@@ -65,16 +70,26 @@ export function createChatEmitter() {
   const heard: ClientFrame[] = [];
   const reads: number[] = [];
   const refusals: Refusal[] = [];
+  const nextMarks: Partial<Message>[] = [];
   const network = { online: true, acknowledgementsToLose: 0 };
 
   const emit = (event: ServerEvent) => void events.emit('event', JSON.stringify(event));
 
-  function store(text: string, clientId?: string): Message {
+  function store(text: string, clientId?: string, marks = {}): Message {
     const seq = ++conversation.messageCount;
     const createdAt = new Date().toISOString();
-    const message = { id: randomUUID(), seq, mine: Boolean(clientId), clientId, text, createdAt };
+    const message = {
+      id: randomUUID(),
+      seq,
+      mine: Boolean(clientId),
+      clientId,
+      text,
+      createdAt,
+      ...marks,
+    };
     messages.push(message);
-    conversation.unread = clientId ? 0 : conversation.unread + 1;
+    if (clientId) Object.assign(conversation, { readSeq: seq, news: null });
+    conversation.unread = seq - conversation.readSeq;
     conversation.myTurn = !clientId;
     return message;
   }
@@ -86,7 +101,7 @@ export function createChatEmitter() {
     if (refusal && !repeat) {
       return emit({ type: 'message.rejected', conversationId, clientId, ...refusal });
     }
-    const message = repeat ?? store(text, clientId);
+    const message = repeat ?? store(text, clientId, nextMarks.shift());
     const { messageCount } = conversation;
     if (network.acknowledgementsToLose > 0) network.acknowledgementsToLose -= 1;
     else emit({ type: 'message.accepted', conversationId, clientId, message, messageCount });
@@ -99,15 +114,19 @@ export function createChatEmitter() {
       Object.assign(conversation, { reveal: 'revealed', card: CARD });
     }
     const { reveal, card } = conversation;
-    emit({ type: 'reveal.state', conversationId, reveal, card });
+    conversation.news =
+      side === 'asked' && (reveal === 'asked' || reveal === 'revealed') ? reveal : null;
+    emit({ type: 'reveal.state', conversationId, conversation, reveal, card });
   }
 
-  function read(upTo: number): void {
+  function read(upTo: number, seen = conversation.news): void {
     const seq = Math.min(upTo, conversation.messageCount);
-    conversation.unread = Math.min(conversation.unread, conversation.messageCount - seq);
-    conversation.closingUnseen &&= seq < conversation.messageCount;
+    conversation.readSeq = Math.max(conversation.readSeq, seq);
+    conversation.unread = conversation.messageCount - conversation.readSeq;
+    if (conversation.unread === 0 && seen === conversation.news) conversation.news = null;
+    conversation.closingUnseen = conversation.news === 'closed';
     reads.push(upTo);
-    emit({ type: 'conversation.read', conversationId, seq });
+    emit({ type: 'conversation.read', conversationId, seq, news: conversation.news });
   }
 
   function close(by: 'member' | 'partner' | 'silence'): void {
@@ -121,11 +140,12 @@ export function createChatEmitter() {
       closedAt,
       closedForSilence: by === 'silence',
       closingUnseen: by !== 'member',
+      news: by === 'member' ? null : 'closed',
       myTurn: false,
       closesAt: null,
     });
     if (partnerLeft) emit({ type: 'partner.left', conversationId });
-    emit({ type: 'conversation.closed', conversationId });
+    emit({ type: 'conversation.closed', conversationId, conversation });
   }
 
   function answer(frame: ClientFrame): void {
@@ -167,7 +187,11 @@ export function createChatEmitter() {
     [`GET ${path}`]: served(() => conversation),
     [`GET ${path}/messages`]: served((call) => ({ messages: page(call) })),
     [`POST ${path}/leave`]: served(() => close('member')),
-    [`POST ${path}/read`]: served(({ body }) => read(body.seq)),
+    [`POST ${path}/read`]: served(({ body }) => read(body.seq, body.news)),
+    [`POST ${path}/block`]: served(() => {
+      conversation.blocked = true;
+      if (conversation.state === 'active') close('member');
+    }),
     'GET /conversations': served(() => ({ conversations: [conversation], nextCursor: null })),
     'GET /me/card': served(() => OWN_CARD),
   };
@@ -182,13 +206,18 @@ export function createChatEmitter() {
     stored: () => messages.map(({ text }) => text),
     heard: (type: ClientFrame['type']) => heard.filter((frame) => frame.type === type),
     refuseNext: (...next: Refusal[]) => void refusals.push(...next),
+    markNext: (marks: Partial<Message>) => void nextMarks.push(marks),
     partner: {
       write(text: string) {
-        const message = store(text);
+        const message = store(text, undefined, nextMarks.shift());
         emit({ type: 'message.received', conversationId, message, messageCount: message.seq });
       },
       setReveal: (requested: boolean) => setReveal('asked', requested),
       leave: () => close('partner'),
+      takeCard() {
+        conversation.card = null;
+        emit({ type: 'conversation.changed', conversationId, conversation });
+      },
     },
     closeForSilence: () => close('silence'),
     reopen() {
@@ -196,14 +225,16 @@ export function createChatEmitter() {
         state: 'active',
         partnerLeft: false,
         closingUnseen: false,
+        news: null,
         closedAt: null,
       });
-      emit({ type: 'conversation.opened', conversationId });
+      emit({ type: 'conversation.opened', conversationId, conversation });
     },
     /** As when a backup is restored. */
     forgetAfter(seq: number) {
       messages.length = conversation.messageCount = seq;
-      conversation.unread = 0;
+      conversation.readSeq = Math.min(conversation.readSeq, seq);
+      conversation.unread = seq - conversation.readSeq;
     },
     network: {
       cut() {

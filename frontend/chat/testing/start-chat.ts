@@ -1,8 +1,6 @@
-import { messageWritten } from '../../store/conversation/slice';
-import { selectConversation, selectThread } from '../../store/conversation/selectors';
+import { selectSummary, selectThread } from '../../store/conversation/slice';
 import { selectWaiting, selectWaitingCount } from '../../store/conversation/waiting';
 import { appResumed } from '../../store/events';
-import { markRead } from '../../store/conversation/reading';
 import { settle, startApp } from '../../testing/test-app';
 import { buildTimeline } from '../timeline';
 import { CONVERSATION_ID, type createChatEmitter } from './chat-emitter';
@@ -11,25 +9,31 @@ import { CONVERSATION_ID, type createChatEmitter } from './chat-emitter';
 export async function startChat(chat: ReturnType<typeof createChatEmitter>) {
   const app = await startApp(chat.options);
   const { dispatch, getState } = app.store;
+  const owner = app.services.conversations();
   const thread = () => selectThread(getState(), CONVERSATION_ID);
 
   return {
     ...app,
+    owner,
     thread,
-    summary: () => selectConversation(getState(), CONVERSATION_ID),
+    summary: () => selectSummary(getState(), CONVERSATION_ID),
     banner: () => selectWaiting(getState()),
     badge: () => selectWaitingCount(getState()),
     async read(seq: number) {
-      dispatch(markRead(CONVERSATION_ID, seq));
+      owner.markRead(CONVERSATION_ID, seq);
       await settle();
     },
     /** Each message as `text`, or as `text (delivery)`. */
     shown: () =>
       buildTimeline(thread().messages, getState().conversation.outbox).flatMap((row) =>
-        row.kind === 'day' ? [] : row.delivery ? `${row.text} (${row.delivery.state})` : row.text,
+        row.kind !== 'message'
+          ? []
+          : row.delivery
+            ? `${row.text} (${row.delivery.state})`
+            : row.text,
       ),
     async send(...texts: string[]) {
-      texts.forEach((text) => dispatch(messageWritten({ conversationId: CONVERSATION_ID, text })));
+      texts.forEach((text) => owner.write(CONVERSATION_ID, text));
       await settle();
     },
     async resume() {

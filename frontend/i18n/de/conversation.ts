@@ -12,9 +12,15 @@ export const conversation: Catalogue<typeof en.conversation> = {
   today: 'Heute',
   yesterday: 'Gestern',
   noConnection: 'Keine Verbindung. Nachrichten gehen später raus.',
-socketBlocked: 'Dieses Netz blockiert den Live-Chat (WebSockets). Versuch ein anderes WLAN oder mobile Daten.', newMessages: 'Neue Nachrichten', noAnswer: 'Seit Tagen keine Antwort. Du kannst warten oder gehen.',
-news: {
-asked: '{{name}} fragt, ob ihr euch zeigt', revealed: '{{name}} hat sich gezeigt', closed: 'Dein Gespräch mit {{name}} ist beendet',},
+  socketBlocked:
+    'Dieses Netz blockiert den Live-Chat (WebSockets). Versuch ein anderes WLAN oder mobile Daten.',
+  newMessages: 'Neue Nachrichten',
+  noAnswer: 'Seit Tagen keine Antwort. Du kannst warten oder gehen.',
+  news: {
+    asked: '{{name}} fragt, ob ihr euch zeigt',
+    revealed: '{{name}} hat sich gezeigt',
+    closed: 'Dein Gespräch mit {{name}} ist beendet',
+  },
   deadline: {
     mine: 'Endet {{when}}, wenn du nicht antwortest',
     theirs: 'Endet {{when}}, wenn keine Antwort kommt',
@@ -26,7 +32,8 @@ asked: '{{name}} fragt, ob ihr euch zeigt', revealed: '{{name}} hat sich gezeigt
     mine: 'Deine Flaschenpost',
     theirs: 'Die gefundene Flaschenpost',
     gone: 'Diese Flasche wurde samt ihrem Konto gelöscht.',
-    mineDrifts: 'Endet das Gespräch, ohne dass ihr euch zeigt, treibt deine Flasche weiter. Ihre {{days}} Tage laufen auch jetzt.',
+    mineDrifts:
+      'Endet das Gespräch, ohne dass ihr euch zeigt, treibt deine Flasche weiter. Ihre {{days}} Tage laufen auch jetzt.',
     theirsDrifts: 'Endet das Gespräch, ohne dass ihr euch zeigt, kann die Flasche weitertreiben.',
     wait: 'Jemand hat deine Flasche geöffnet. Sag Hallo oder warte auf die erste Nachricht.',
     reply: 'Ihr seid beide anonym. Sag Hallo.',
@@ -68,18 +75,25 @@ asked: '{{name}} fragt, ob ihr euch zeigt', revealed: '{{name}} hat sich gezeigt
     title: '{{firstName}}, {{age}}',
     photo: 'Foto von {{firstName}}',
     own: 'Deine Karte',
-next: 'Jetzt könnt ihr Kontaktdaten tauschen. Trefft euch an einem öffentlichen Ort.',
+    next: 'Jetzt könnt ihr Kontaktdaten tauschen. Trefft euch an einem öffentlichen Ort.',
     photoFailed: 'Foto nicht geladen. Neuer Versuch …',
     linkFailed: 'Dieser Link liess sich nicht öffnen.',
   },
   menu: { title: 'Menü', leave: 'Verlassen', block: 'Blockieren', report: 'Melden' },
   leave: {
     title: 'Gespräch verlassen?',
-afterReveal: 'Hier begegnet ihr euch nicht wieder. Wollt ihr in Kontakt bleiben, tauscht zuerst Kontaktdaten.',
+    afterReveal:
+      'Hier begegnet ihr euch nicht wieder. Wollt ihr in Kontakt bleiben, tauscht zuerst Kontaktdaten.',
     warning: 'Es endet für euch beide endgültig. Im Verlauf kannst du es nachlesen.',
   },
-block: {
-title: '{{name}} blockieren?', closes: 'Das Gespräch endet für euch beide.', takesCard: 'Dein Gegenüber verliert deine Karte.', forGood: 'Ihr begegnet euch hier nie wieder, und die Person wird nicht benachrichtigt. Das ist endgültig.', done: '{{name}} ist blockiert',},
+  block: {
+    title: '{{name}} blockieren?',
+    closes: 'Das Gespräch endet für euch beide.',
+    takesCard: 'Dein Gegenüber verliert deine Karte.',
+    forGood:
+      'Ihr begegnet euch hier nie wieder, und die Person wird nicht benachrichtigt. Das ist endgültig.',
+    done: '{{name}} ist blockiert',
+  },
   keepOut: {
     label: 'Meine Flasche an Land behalten',
     off: 'Sonst treibt sie weiter.',
@@ -89,7 +103,9 @@ title: '{{name}} blockieren?', closes: 'Das Gespräch endet für euch beide.', t
     partnerLeft: 'Dein Gegenüber ist gegangen',
     silence: 'Beendet, weil keine Antwort kam',
     byYou: 'Dieses Gespräch ist beendet',
-unsent: 'Du hast gerade geschrieben', copy: 'Kopieren', copied: 'Kopiert',
+    unsent: 'Du hast gerade geschrieben',
+    copy: 'Kopieren',
+    copied: 'Kopiert',
     free: 'Du kannst eine neue Flasche finden.',
   },
   bottle: {
@@ -111,7 +127,7 @@ unsent: 'Du hast gerade geschrieben', copy: 'Kopieren', copied: 'Kopiert',
     deleteTitle: 'Gespräch mit {{name}} löschen?',
     deleteWarning:
       'Es verschwindet endgültig aus deinem Verlauf. Dein Gegenüber behält die eigene Kopie.',
-deleteCard: 'Auch die Karte mit Foto und Links verschwindet.',
+    deleteCard: 'Auch die Karte mit Foto und Links verschwindet.',
     deleted: 'Gespräch gelöscht',
   },
 };

@@ -15,7 +15,8 @@ export const report: Catalogue<typeof en.report> = {
   minorSuspends: 'Das Konto wird sofort gesperrt, während die Moderation prüft.',
   minorComesFirst: 'Die Moderation prüft das zuerst.',
   badFaith: 'Eine böswillige Meldung senkt deinen Vertrauenswert.',
-  decided: 'Über deine frühere Meldung ist entschieden. Schreib, was neu ist, dann prüft die Moderation erneut.',
+  decided:
+    'Über deine frühere Meldung ist entschieden. Schreib, was neu ist, dann prüft die Moderation erneut.',
   whatIsNew: 'Was ist neu?',
   needsWords: 'Schreib zuerst, was neu ist.',
   details: 'Was ist passiert? (freiwillig)',

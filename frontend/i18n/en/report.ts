@@ -12,7 +12,8 @@ export const report = {
   minorSuspends: 'Their account is suspended at once while a moderator checks.',
   minorComesFirst: 'It goes to the top of the moderators’ queue.',
   badFaith: 'A report made in bad faith lowers your trust score.',
-  decided: 'A moderator has decided on your earlier report. Say what is new, and they will look again.',
+  decided:
+    'A moderator has decided on your earlier report. Say what is new, and they will look again.',
   whatIsNew: 'What is new?',
   needsWords: 'Say what is new first.',
   details: 'What happened? (optional)',

@@ -21,12 +21,12 @@ export const common: Catalogue<typeof en.common> = {
   waiting_other: '{{count}} nouveautés',
   waitingTitle: '({{waiting}}) Bottle',
   caution:
-    'Prudence : n’envoie jamais d’argent, de codes ni de papiers à une personne jamais rencontrée.',
+    'Prudence : n’envoie jamais d’argent, de codes ni de papiers à une personne jamais rencontrée.',
   help: {
     message:
       'Si la vie te pèse trop, tu n’as pas à porter ça sans aide. Quelqu’un t’écoute, jour et nuit.',
-    CH: 'Suisse : appelle le {{number}}',
-    FR: 'France : appelle le {{number}}',
+    CH: 'Suisse : appelle le {{number}}',
+    FR: 'France : appelle le {{number}}',
   },
   crash: {
     title: 'Il y a eu un pépin',

@@ -12,9 +12,15 @@ export const conversation: Catalogue<typeof en.conversation> = {
   today: 'Aujourd’hui',
   yesterday: 'Hier',
   noConnection: 'Pas de connexion. L’envoi se fera plus tard.',
-socketBlocked: 'Ce réseau bloque le chat en direct (WebSocket). Essaie un autre wifi ou les données mobiles.', newMessages: 'Nouveaux messages', noAnswer: 'Pas de réponse depuis des jours. Tu peux attendre, ou quitter.',
-news: {
-asked: '{{name}} propose de se dévoiler', revealed: '{{name}} a accepté de se dévoiler', closed: 'Ta conversation avec {{name}} est terminée',},
+  socketBlocked:
+    'Ce réseau bloque le chat en direct (WebSocket). Essaie un autre wifi ou les données mobiles.',
+  newMessages: 'Nouveaux messages',
+  noAnswer: 'Pas de réponse depuis des jours. Tu peux attendre, ou quitter.',
+  news: {
+    asked: '{{name}} propose de se dévoiler',
+    revealed: '{{name}} a accepté de se dévoiler',
+    closed: 'Ta conversation avec {{name}} est terminée',
+  },
   deadline: {
     mine: 'Sans ta réponse, fin {{when}}',
     theirs: 'Sans sa réponse, fin {{when}}',
@@ -26,7 +32,8 @@ asked: '{{name}} propose de se dévoiler', revealed: '{{name}} a accepté de se 
     mine: 'Ta bouteille',
     theirs: 'Sa bouteille',
     gone: 'Cette bouteille a disparu avec le compte qui l’a lancée.',
-    mineDrifts: 'Si ça s’arrête sans vous être dévoilés, ta bouteille repart à la dérive. Ses {{days}} jours continuent de courir.',
+    mineDrifts:
+      'Si ça s’arrête sans vous être dévoilés, ta bouteille repart à la dérive. Ses {{days}} jours continuent de courir.',
     theirsDrifts: 'Si ça s’arrête sans vous être dévoilés, la bouteille peut repartir à la dérive.',
     wait: 'Quelqu’un a ouvert ta bouteille. Dis bonjour, ou attends son premier mot.',
     reply: 'Vous êtes anonymes. Dis-lui bonjour.',
@@ -67,19 +74,25 @@ asked: '{{name}} propose de se dévoiler', revealed: '{{name}} a accepté de se 
     title: '{{firstName}}, {{age}} ans',
     photo: 'Photo de {{firstName}}',
     own: 'Ta carte',
-next: 'Vous pouvez maintenant échanger vos coordonnées. Pour vous voir, choisissez un lieu public.',
+    next: 'Vous pouvez maintenant échanger vos coordonnées. Pour vous voir, choisissez un lieu public.',
     photoFailed: 'Photo non chargée. Nouvel essai…',
     linkFailed: 'Ce lien n’a pas pu être ouvert.',
   },
   menu: { title: 'Menu', leave: 'Quitter', block: 'Bloquer', report: 'Signaler' },
   leave: {
     title: 'Quitter cette conversation ?',
-afterReveal: 'Vous ne vous recroiserez plus ici. Pour garder contact, échangez d’abord vos coordonnées.',
+    afterReveal:
+      'Vous ne vous recroiserez plus ici. Pour garder contact, échangez d’abord vos coordonnées.',
     warning:
       'Elle prendra fin pour vous deux, définitivement. Tu pourras la relire dans l’historique.',
   },
-block: {
-title: 'Bloquer {{name}} ?', closes: 'La conversation se termine pour vous deux.', takesCard: 'Cette personne n’aura plus ta carte.', forGood: 'Vous ne vous recroiserez jamais ici, et personne ne l’en avertit. C’est définitif.', done: 'Tu as bloqué {{name}}',},
+  block: {
+    title: 'Bloquer {{name}} ?',
+    closes: 'La conversation se termine pour vous deux.',
+    takesCard: 'Cette personne n’aura plus ta carte.',
+    forGood: 'Vous ne vous recroiserez jamais ici, et personne ne l’en avertit. C’est définitif.',
+    done: 'Tu as bloqué {{name}}',
+  },
   keepOut: {
     label: 'Garder ma bouteille à terre',
     off: 'Sinon, elle repart à la dérive.',
@@ -89,7 +102,9 @@ title: 'Bloquer {{name}} ?', closes: 'La conversation se termine pour vous deux
     partnerLeft: 'L’autre personne est partie',
     silence: 'Terminée faute de réponse',
     byYou: 'Cette conversation est terminée',
-unsent: 'Tu écrivais', copy: 'Copier', copied: 'Copié',
+    unsent: 'Tu écrivais',
+    copy: 'Copier',
+    copied: 'Copié',
     free: 'Tu peux repêcher une autre bouteille.',
   },
   bottle: {
@@ -111,7 +126,7 @@ unsent: 'Tu écrivais', copy: 'Copier', copied: 'Copié',
     deleteTitle: 'Supprimer ta conversation avec {{name}} ?',
     deleteWarning:
       'Elle disparaîtra de ton historique pour de bon. L’autre personne garde sa copie.',
-deleteCard: 'Sa carte disparaît aussi, avec sa photo et ses liens.',
+    deleteCard: 'Sa carte disparaît aussi, avec sa photo et ses liens.',
     deleted: 'Conversation supprimée',
   },
 };

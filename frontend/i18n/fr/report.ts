@@ -15,7 +15,8 @@ export const report: Catalogue<typeof en.report> = {
   minorSuspends: 'Son compte est suspendu aussitôt, le temps que la modération vérifie.',
   minorComesFirst: 'La modération le traitera en priorité.',
   badFaith: 'Un signalement de mauvaise foi fait baisser ton score de confiance.',
-  decided: 'La modération a tranché ton précédent signalement. Dis ce qui est nouveau, et elle le réexaminera.',
+  decided:
+    'La modération a tranché ton précédent signalement. Dis ce qui est nouveau, et elle le réexaminera.',
   whatIsNew: 'Qu’y a-t-il de nouveau ?',
   needsWords: 'Dis d’abord ce qui est nouveau.',
   details: 'Que s’est-il passé ? (facultatif)',

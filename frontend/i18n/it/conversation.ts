@@ -12,9 +12,15 @@ export const conversation: Catalogue<typeof en.conversation> = {
   today: 'Oggi',
   yesterday: 'Ieri',
   noConnection: 'Sei offline. I messaggi partiranno dopo.',
-socketBlocked: 'Questa rete blocca la chat dal vivo (WebSocket). Prova un altro Wi-Fi o i dati mobili.', newMessages: 'Nuovi messaggi', noAnswer: 'Nessuna risposta da giorni. Puoi aspettare o lasciare.',
-news: {
-asked: '{{name}} propone di svelarvi', revealed: '{{name}} ha accettato di svelarsi', closed: 'La conversazione con {{name}} è chiusa',},
+  socketBlocked:
+    'Questa rete blocca la chat dal vivo (WebSocket). Prova un altro Wi-Fi o i dati mobili.',
+  newMessages: 'Nuovi messaggi',
+  noAnswer: 'Nessuna risposta da giorni. Puoi aspettare o lasciare.',
+  news: {
+    asked: '{{name}} propone di svelarvi',
+    revealed: '{{name}} ha accettato di svelarsi',
+    closed: 'La conversazione con {{name}} è chiusa',
+  },
   deadline: {
     mine: 'Se non rispondi, si chiude {{when}}',
     theirs: 'Se non risponde, si chiude {{when}}',
@@ -26,7 +32,8 @@ asked: '{{name}} propone di svelarvi', revealed: '{{name}} ha accettato di svela
     mine: 'La tua bottiglia',
     theirs: 'La sua bottiglia',
     gone: 'Questa bottiglia è sparita con l’account che l’ha lanciata.',
-    mineDrifts: 'Se finisce senza svelarvi, la tua bottiglia torna in mare. I suoi {{days}} giorni continuano a scorrere.',
+    mineDrifts:
+      'Se finisce senza svelarvi, la tua bottiglia torna in mare. I suoi {{days}} giorni continuano a scorrere.',
     theirsDrifts: 'Se finisce senza svelarvi, la bottiglia può tornare in mare.',
     wait: 'Qualcuno ha aperto la tua bottiglia. Saluta, o aspetta che ti scriva.',
     reply: 'Siete in incognito. Inizia con un ciao.',
@@ -67,18 +74,24 @@ asked: '{{name}} propone di svelarvi', revealed: '{{name}} ha accettato di svela
     title: '{{firstName}}, {{age}} anni',
     photo: 'Foto di {{firstName}}',
     own: 'La tua scheda',
-next: 'Ora potete scambiarvi i contatti. Per incontrarvi, scegliete un luogo pubblico.',
+    next: 'Ora potete scambiarvi i contatti. Per incontrarvi, scegliete un luogo pubblico.',
     photoFailed: 'Foto non caricata. Riproviamo…',
     linkFailed: 'Impossibile aprire il link.',
   },
   menu: { title: 'Menu', leave: 'Lascia', block: 'Blocca', report: 'Segnala' },
   leave: {
     title: 'Lasciare la conversazione?',
-afterReveal: 'Qui non vi incontrerete più. Per restare in contatto, prima scambiatevi i recapiti.',
+    afterReveal:
+      'Qui non vi incontrerete più. Per restare in contatto, prima scambiatevi i recapiti.',
     warning: 'Si chiude per sempre, anche per l’altra persona. Potrai rileggerla nell’Archivio.',
   },
-block: {
-title: 'Bloccare {{name}}?', closes: 'La conversazione si chiude per voi due.', takesCard: 'Non avrà più la tua scheda.', forGood: 'Qui non vi incontrerete mai più, e non riceverà alcun avviso. È definitivo.', done: 'Hai bloccato {{name}}',},
+  block: {
+    title: 'Bloccare {{name}}?',
+    closes: 'La conversazione si chiude per voi due.',
+    takesCard: 'Non avrà più la tua scheda.',
+    forGood: 'Qui non vi incontrerete mai più, e non riceverà alcun avviso. È definitivo.',
+    done: 'Hai bloccato {{name}}',
+  },
   keepOut: {
     label: 'Tieni a riva la mia bottiglia',
     off: 'Altrimenti torna in mare.',
@@ -88,7 +101,9 @@ title: 'Bloccare {{name}}?', closes: 'La conversazione si chiude per voi due.', 
     partnerLeft: 'L’altra persona è andata via',
     silence: 'Chiusa per mancata risposta',
     byYou: 'Questa conversazione è chiusa',
-unsent: 'Stavi scrivendo', copy: 'Copia', copied: 'Copiato',
+    unsent: 'Stavi scrivendo',
+    copy: 'Copia',
+    copied: 'Copiato',
     free: 'Puoi cercare un’altra bottiglia.',
   },
   bottle: {
@@ -109,7 +124,7 @@ unsent: 'Stavi scrivendo', copy: 'Copia', copied: 'Copiato',
     delete: 'Elimina',
     deleteTitle: 'Eliminare la conversazione con {{name}}?',
     deleteWarning: 'Sparisce per sempre dal tuo Archivio. L’altra persona tiene la sua copia.',
-deleteCard: 'Sparisce anche la sua scheda, con foto e link.',
+    deleteCard: 'Sparisce anche la sua scheda, con foto e link.',
     deleted: 'Conversazione eliminata',
   },
 };

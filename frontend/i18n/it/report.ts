@@ -15,7 +15,8 @@ export const report: Catalogue<typeof en.report> = {
   minorSuspends: 'Il suo account viene sospeso subito, mentre la moderazione controlla.',
   minorComesFirst: 'La moderazione la esamina per prima.',
   badFaith: 'Una segnalazione in malafede abbassa il tuo punteggio di fiducia.',
-  decided: 'La moderazione ha già deciso sulla tua segnalazione. Scrivi cosa c’è di nuovo e la riesaminerà.',
+  decided:
+    'La moderazione ha già deciso sulla tua segnalazione. Scrivi cosa c’è di nuovo e la riesaminerà.',
   whatIsNew: 'Cosa c’è di nuovo?',
   needsWords: 'Prima scrivi cosa c’è di nuovo.',
   details: 'Cos’è successo? (facoltativo)',

@@ -22,7 +22,11 @@ interface ClosedNoticeProps {
 }
 
 /** Takes the input's place. Until the member closes it, the Ocean's banner leads back here. */
-export function ClosedNotice({ conversation, onKeepOut, onClose }: ClosedNoticeProps): ReactElement {
+export function ClosedNotice({
+  conversation,
+  onKeepOut,
+  onClose,
+}: ClosedNoticeProps): ReactElement {
   const { t } = useTranslation(['conversation', 'common']);
   const styles = useStyles();
   const justClosed = useAppSelector(selectCurrentId) === conversation.id;
@@ -31,7 +35,11 @@ export function ClosedNotice({ conversation, onKeepOut, onClose }: ClosedNoticeP
   );
   const draft = useAppSelector((state) => selectDraft(state, conversation.id).trim());
   const fate = useBottleFate(conversation);
-  const place = conversation.bottle?.keptOut ? 'keptOut' : fate === 'drifts' && talking ? 'waiting' : fate;
+  const place = conversation.bottle?.keptOut
+    ? 'keptOut'
+    : fate === 'drifts' && talking
+      ? 'waiting'
+      : fate;
   const cause = conversation.closedForSilence ? 'silence' : 'byYou';
   const title = t(`closed.${conversation.partnerLeft ? 'partnerLeft' : cause}`);
   useAnnouncement(justClosed ? title : null);
@@ -65,8 +73,12 @@ function UnsentText({ text }: { text: string }): ReactElement {
   return (
     <View style={styles.unsent}>
       <ScrollView tabIndex={0}>
-        <Text variant="caption" bold colour="hint" maxFontSizeMultiplier={PINNED_TEXT_SCALE}>{t('closed.unsent')}</Text>
-        <Text selectable variant="small">{text}</Text>
+        <Text variant="caption" bold colour="hint" maxFontSizeMultiplier={PINNED_TEXT_SCALE}>
+          {t('closed.unsent')}
+        </Text>
+        <Text selectable variant="small">
+          {text}
+        </Text>
       </ScrollView>
       <LinkButton label={t(copied ? 'closed.copied' : 'closed.copy')} onPress={copy} />
     </View>

@@ -93,7 +93,12 @@ export function Composer({ conversation, input }: ComposerProps): ReactElement {
         </View>
       )}
       {contact && (
-        <ContactWords variant="caption" maxFontSizeMultiplier={PINNED_TEXT_SCALE} text={text} earlier={earlier} />
+        <ContactWords
+          variant="caption"
+          maxFontSizeMultiplier={PINNED_TEXT_SCALE}
+          text={text}
+          earlier={earlier}
+        />
       )}
     </View>
   );

@@ -3,7 +3,7 @@ import { DRIFT_DAYS } from '@bottle/protocol/limits';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Paper } from '../../components/paper';
+import { Paper, writtenIn } from '../../components/paper';
 import { Text } from '../../components/text';
 import { useBottleFate } from '../../components/use-bottle-fate';
 import { SPACE } from '../../theme/measures';
@@ -27,7 +27,11 @@ export function ConversationStart({ conversation, silent }: ConversationStartPro
         <Text variant="caption" bold colour="inkHint">
           {t(bottleIsMine ? 'start.mine' : 'start.theirs')}
         </Text>
-        <Text selectable colour={bottleText ? 'ink' : 'inkHint'}>
+        <Text
+          selectable
+          {...writtenIn(bottleText && bottleLanguage)}
+          colour={bottleText ? 'ink' : 'inkHint'}
+        >
           {bottleText || t('start.gone')}
         </Text>
       </Paper>

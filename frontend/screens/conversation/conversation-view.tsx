@@ -108,7 +108,11 @@ export const ConversationView = memo(function ConversationView({
         {active ? (
           <Composer conversation={conversation} input={input} />
         ) : (
-          <ClosedNotice conversation={conversation} onKeepOut={() => setOpen('keepOut')} onClose={closeView} />
+          <ClosedNotice
+            conversation={conversation}
+            onKeepOut={() => setOpen('keepOut')}
+            onClose={closeView}
+          />
         )}
       </Column>
       <ConversationWindows

@@ -6,7 +6,8 @@ import { BlockWindow } from '../../components/block-window';
 import { MenuWindow, type MenuItem } from '../../components/menu-window';
 import { ReportWindow } from '../../components/report-window';
 import { cardSeen } from '../../store/conversation/slice';
-import { useAppDispatch } from '../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectOwnBottles } from '../../store/ocean/queries';
 import { TakeBackWindow } from '../my-bottles/take-back-window';
 import { LeaveWindow } from './leave-window';
 import { RevealCardWindow } from './reveal-card-window';
@@ -34,6 +35,9 @@ export function ConversationWindows({
   const { id, card, reveal } = conversation;
   const active = conversation.state === 'active';
 
+  const bottle = useAppSelector(selectOwnBottles)?.find(
+    (own) => own.id === conversation.bottle?.id,
+  );
   const close = () => onOpen(null);
 
   function finish(): void {
@@ -62,9 +66,7 @@ export function ConversationWindows({
   if (open === 'block')
     return <BlockWindow conversation={conversation} onBlocked={finish} onClose={close} />;
 
-  if (open === 'keepOut' && conversation.bottle) {
- return <TakeBackWindow id={conversation.bottle.id} onClose={close} />;
-}
+  if (open === 'keepOut' && bottle) return <TakeBackWindow bottle={bottle} onClose={close} />;
 
   if (open === 'report') {
     return <ReportWindow target={{ conversationId: id }} onClose={close} onReported={finish} />;

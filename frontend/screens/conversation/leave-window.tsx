@@ -29,9 +29,21 @@ export function LeaveWindow({
 
   if (state === 'closed' && !busy) return null;
   return (
-    <ConfirmWindow danger title={t('leave.title')} message={t('leave.warning')} confirmLabel={t('menu.leave')} busy={busy} error={failureOf(error)} onConfirm={confirm} onClose={onClose}>
+    <ConfirmWindow
+      danger
+      title={t('leave.title')}
+      message={t('leave.warning')}
+      confirmLabel={t('menu.leave')}
+      busy={busy}
+      error={failureOf(error)}
+      onConfirm={confirm}
+      onClose={onClose}
+    >
       {reveal === 'revealed' && (
-<Text bold centred>{t('leave.afterReveal')}</Text>)}
+        <Text bold centred>
+          {t('leave.afterReveal')}
+        </Text>
+      )}
       <KeepOutChoice conversation={conversation} value={keepOut} onChange={setKeepOut} />
     </ConfirmWindow>
   );

@@ -10,15 +10,29 @@ const PHONE_NUMBER = /(?:\+|\b0)\d(?:[ .-]?\d){8,13}\b/g;
 const SAFE_ADDRESS = /^(https?|mailto):/i;
 
 function findLinks(text: string): { start: number; end: number; href: string }[] {
-  const addresses = find(text, { defaultProtocol: 'https' }).filter(({ href }) => SAFE_ADDRESS.test(href));
+  const addresses = find(text, { defaultProtocol: 'https' }).filter(({ href }) =>
+    SAFE_ADDRESS.test(href),
+  );
   const numbers = [...text.matchAll(PHONE_NUMBER)]
-    .map(({ 0: typed, index }) => ({ start: index, end: index + typed.length, href: `tel:${typed.replace(/[ .-]/g, '')}` }))
-    .filter(({ start, end }) => !addresses.some((address) => address.start < end && start < address.end));
+    .map(({ 0: typed, index }) => ({
+      start: index,
+      end: index + typed.length,
+      href: `tel:${typed.replace(/[ .-]/g, '')}`,
+    }))
+    .filter(
+      ({ start, end }) => !addresses.some((address) => address.start < end && start < address.end),
+    );
   return [...addresses, ...numbers].sort((a, b) => a.start - b.start);
 }
 
 /** A message's words, with its links, e-mail addresses and phone numbers made tappable. */
-export function LinkedText({ text, colour }: { text: string; colour: TextProps['colour'] }): ReactElement {
+export function LinkedText({
+  text,
+  colour,
+}: {
+  text: string;
+  colour: TextProps['colour'];
+}): ReactElement {
   const links = findLinks(text);
   const parts = links.flatMap(({ start, end, href }, index): ReactNode[] => [
     text.slice(links[index - 1]?.end ?? 0, start),

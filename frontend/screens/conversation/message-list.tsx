@@ -36,7 +36,12 @@ interface MessageListProps {
   input: RefObject<TextInput | null>;
 }
 
-export function MessageList({ conversation, thread, covered, input }: MessageListProps): ReactElement {
+export function MessageList({
+  conversation,
+  thread,
+  covered,
+  input,
+}: MessageListProps): ReactElement {
   const { id, readSeq } = conversation;
   const { t } = useTranslation(['conversation', 'common']);
   const { colours } = useTheme();
@@ -60,7 +65,9 @@ export function MessageList({ conversation, thread, covered, input }: MessageLis
   const [lowestRow, setLowestRow] = useState(-1);
   useReading(conversation, thread, looking, seqAtRow(rows, lowestRow));
   const firstUnreadRow = rows.findIndex((row) =>
-    row.kind === 'new' ? firstNewSeq === readSeq + 1 : row.kind === 'message' && (row.seq ?? 0) > readSeq,
+    row.kind === 'new'
+      ? firstNewSeq === readSeq + 1
+      : row.kind === 'message' && (row.seq ?? 0) > readSeq,
   );
 
   const justWritten = outbox.findLast(({ state }) => state === 'sending')?.clientId;

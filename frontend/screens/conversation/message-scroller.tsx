@@ -63,7 +63,8 @@ export function MessageScroller({
     const view = list.current;
     if (!placing || !loaded || !view) return;
     void view.scrollToIndex({ index: firstUnreadRow, animated: false }).then(() => {
-      const unreadHeight = view.getChildContainerDimensions().height - (view.getLayout(firstUnreadRow)?.y ?? 0);
+      const unreadHeight =
+        view.getChildContainerDimensions().height - (view.getLayout(firstUnreadRow)?.y ?? 0);
       setScrolledUp(unreadHeight > view.getWindowSize().height);
       setPlacedFor(lastKey);
     });

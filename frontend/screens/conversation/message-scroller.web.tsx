@@ -57,12 +57,18 @@ export function MessageScroller({
     scrollToEnd: () => scroller.current?.scrollTo({ y: 0, animated: false }),
   }));
 
-  const firstDrawn = whole ? 0 : Math.max(0, Math.min(rows.length - FIRST_ROWS, firstUnreadRow < 0 ? Infinity : firstUnreadRow));
+  const firstDrawn = whole
+    ? 0
+    : Math.max(
+        0,
+        Math.min(rows.length - FIRST_ROWS, firstUnreadRow < 0 ? Infinity : firstUnreadRow),
+      );
 
   // Only when rows arrive: the member is free to scroll past what they haven't read.
   const keepUnreadInView = useEffectEvent(() => {
     const frame: HTMLElement | undefined = scroller.current?.getScrollableNode();
-    const row = firstUnreadRow >= 0 && frame?.firstElementChild?.children[1 + firstUnreadRow - firstDrawn];
+    const row =
+      firstUnreadRow >= 0 && frame?.firstElementChild?.children[1 + firstUnreadRow - firstDrawn];
     if (!frame || !row) return;
     const hidden = frame.getBoundingClientRect().top - row.getBoundingClientRect().top;
     if (hidden > 0) frame.scrollTop -= hidden;

@@ -57,7 +57,11 @@ export function RevealCardWindow({ card, canWrite, onClose }: RevealCardWindowPr
           <Icon name="external-link" size={18} colour="accent" />
         </Touchable>
       ))}
-      {canWrite && (<Text variant="small" colour="hint" centred>{t('card.next')}</Text>)}
+      {canWrite && (
+        <Text variant="small" colour="hint" centred>
+          {t('card.next')}
+        </Text>
+      )}
       <ErrorText centred error={linkFailed ? t('card.linkFailed') : null} />
     </Window>
   );

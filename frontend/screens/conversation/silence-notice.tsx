@@ -28,7 +28,12 @@ export function SilenceNotice({ conversation, onLeave }: SilenceNoticeProps): Re
   const when = closesAt && describeDeadline(closesAt, now);
   return (
     <View style={styles.strip}>
-      <Text variant="caption" centred={!offersLeave} maxFontSizeMultiplier={PINNED_TEXT_SCALE} style={styles.words}>
+      <Text
+        variant="caption"
+        centred={!offersLeave}
+        maxFontSizeMultiplier={PINNED_TEXT_SCALE}
+        style={styles.words}
+      >
         {when ? t(myTurn ? 'deadline.mine' : 'deadline.theirs', { when }) : t('noAnswer')}
       </Text>
       {offersLeave && <LinkButton label={t('menu.leave')} onPress={onLeave} />}

@@ -17,7 +17,10 @@ export function useReading(
 }
 
 /** The message that "New messages" stands above. The line stays there while they are being read. */
-export function useFirstNewSeq({ unread, readSeq }: Conversation, looking: boolean): number | undefined {
+export function useFirstNewSeq(
+  { unread, readSeq }: Conversation,
+  looking: boolean,
+): number | undefined {
   const [firstNewSeq, setFirstNewSeq] = useState(unread > 0 ? readSeq + 1 : undefined);
   const [unreadBefore, setUnreadBefore] = useState(unread);
   if (unread !== unreadBefore) {

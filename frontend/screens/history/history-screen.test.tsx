@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { aConversation, CARD } from '../../chat/testing/chat-emitter';
 import { offline, type Call } from '../../testing/fake-server';
 import { renderScreen } from '../../testing/render';
-import { settle } from '../../testing/test-app';
+import { settle, startApp } from '../../testing/test-app';
 import { HistoryScreen } from './history-screen';
 
 beforeEach(() => jest.useFakeTimers());
@@ -95,4 +95,51 @@ test('a conversation can be reported again, for another reason', async () => {
     'harassment',
     'minor',
   ]);
+});
+
+test('after a restart offline, it shows the last known list', async () => {
+  (await startApp({ routes: listing(closed('1'), closed('2')) })).sessions.stop();
+  await renderScreen(HistoryScreen, {
+    routes: { 'GET /conversations': offline, 'GET /me': offline },
+  });
+  await act(() => jest.advanceTimersByTimeAsync(200));
+  await act(() => jest.advanceTimersByTimeAsync(200));
+
+  expect(screen.getAllByText(/^Wave #/)).toHaveLength(2);
+  expect(screen.getByText('No connection')).toBeOnTheScreen();
+});
+
+test('deleting warns that the card goes too, where there is one', async () => {
+  await renderScreen(HistoryScreen, {
+    routes: listing(closed('1'), closed('2', { reveal: 'revealed', card: CARD })),
+  });
+  for (const [name, warned] of [
+    ['Wave #1', false],
+    ['Léa', true],
+  ]) {
+    await press(`Options for ${name}`);
+    await press('Delete');
+    expect(screen.queryByText(/card goes too/) !== null).toBe(warned);
+    await press('Cancel');
+  }
+});
+
+test('a partner can be blocked, once, after reporting has ended', async () => {
+  const old = closed('1', { reveal: 'revealed', card: CARD, reportable: false });
+  const { server } = await renderScreen(HistoryScreen, {
+    routes: {
+      ...listing(old),
+      'POST /conversations/1/block': () => void (old.blocked = true),
+      'GET /conversations/1': old,
+      'GET /conversations/1/messages': { messages: [] },
+    },
+  });
+  await press('Options for Léa');
+  await press('Block');
+  expect(screen.getByText(/^They lose your card/)).toBeOnTheScreen();
+  await press('Block');
+  await press('Options for Léa');
+
+  expect(server.callsTo('POST /conversations/1/block')).toHaveLength(1);
+  expect(screen.queryByText('Block')).toBeNull();
 });

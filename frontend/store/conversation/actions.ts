@@ -44,12 +44,15 @@ export const actionsApi = server.injectEndpoints({
     }),
 
     setReveal: build.mutation<null, RevealRequest>({
-      query: (request) => (_, { socket, conversations }) =>
-        checkIfLost(requestReveal(socket, request), async () => {
-          const now = await conversations().refresh(request.conversationId);
-          const asWished = now?.state === 'active' && (now.reveal === 'waiting') === request.requested;
-          return asWished || now?.reveal === 'revealed';
-        }),
+      query:
+        (request) =>
+        (_, { socket, conversations }) =>
+          checkIfLost(requestReveal(socket, request), async () => {
+            const now = await conversations().refresh(request.conversationId);
+            const asWished =
+              now?.state === 'active' && (now.reveal === 'waiting') === request.requested;
+            return asWished || now?.reveal === 'revealed';
+          }),
     }),
 
     leave: build.mutation<null, Closing & { id: string }>({
@@ -77,24 +80,33 @@ export const actionsApi = server.injectEndpoints({
     }),
 
     report: build.mutation<ReportAnswer, Pick<Closing, 'keepOut'> & ReportRequest>({
-      query: ({ keepOut, ...request }) => (http, tools) => {
-        const report = () => calls.postReport(http, request);
-        return close(tools, { id: request.conversationId, keepOut }, () => checkIfLost(report(), report));
-      },
+      query:
+        ({ keepOut, ...request }) =>
+        (http, tools) => {
+          const report = () => calls.postReport(http, request);
+          return close(tools, { id: request.conversationId, keepOut }, () =>
+            checkIfLost(report(), report),
+          );
+        },
       invalidatesTags: OPENED_OR_CLOSED,
     }),
 
     deleteConversation: build.mutation<null, string>({
-      query: (id) => async (http, { conversations }) => {
-        const remove = () => calls.deleteConversation(http, id).catch(unlessGone);
-        await checkIfLost(remove(), remove);
-        conversations().forget(id);
-      },
+      query:
+        (id) =>
+        async (http, { conversations }) => {
+          const remove = () => calls.deleteConversation(http, id).catch(unlessGone);
+          await checkIfLost(remove(), remove);
+          conversations().forget(id);
+        },
       invalidatesTags: ['History'],
     }),
 
     loadOlder: build.mutation<null, string>({
-      query: (id) => (_, { conversations }) => conversations().loadOlder(id),
+      query:
+        (id) =>
+        (_, { conversations }) =>
+          conversations().loadOlder(id),
     }),
   }),
 });

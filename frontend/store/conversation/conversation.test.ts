@@ -2,11 +2,9 @@ import { CARD, CONVERSATION_ID, createChatEmitter } from '../../chat/testing/cha
 import { pass, startChat } from '../../chat/testing/start-chat';
 import { offline, refusal } from '../../testing/fake-server';
 import { settle } from '../../testing/test-app';
-import { conversationEnded, draftChanged } from './slice';
+import { conversationEnded, draftChanged, selectDraft } from './slice';
 import { actionsApi } from './actions';
-import { selectDraft } from './selectors';
 import { selectLatestConversationId } from './waiting';
-import { threadApi } from './thread';
 
 const SUMMARY = `GET /conversations/${CONVERSATION_ID}`;
 const ask = () =>
@@ -129,7 +127,8 @@ describe('catching up', () => {
       const app = await startChat(chat);
       await app.read(3);
       // As the conversation's screen does.
-      await app.store.dispatch(threadApi.endpoints.catchUp.initiate(CONVERSATION_ID));
+      app.owner.show(CONVERSATION_ID);
+      await settle();
 
       chat.network.cut();
       chat.forgetAfter(1);
@@ -174,14 +173,42 @@ describe('catching up', () => {
     expect(calls() - before).toBe(1);
   });
 
+  test('a new device loads back to the first unread message', async () => {
+    const chat = createChatEmitter();
+    numbers(350).forEach(chat.partner.write);
+    chat.readElsewhere(120);
+    const app = await startChat(chat);
+
+    expect(app.shown()).toEqual(numbers(350).slice(50));
+  });
+
+  test('a flood of messages costs few calls, and a request that hangs holds nothing up', async () => {
+    const chat = createChatEmitter();
+    const app = await startChat(chat);
+    const before = app.server.callsTo(SUMMARY).length;
+    numbers(50).forEach(chat.partner.write);
+    await pass(0);
+    expect(app.server.callsTo(SUMMARY).length - before).toBeLessThanOrEqual(2);
+
+    app.server.routes[SUMMARY] = () => new Promise(() => {});
+    await app.resume();
+    chat.network.cut();
+    chat.partner.write('missed');
+    app.server.routes[SUMMARY] = chat.conversation;
+    chat.network.restore();
+    await pass(1_000);
+    expect(app.shown().at(-1)).toBe('missed');
+  });
+
   test('older pages load back to the first message', async () => {
     const chat = createChatEmitter();
     numbers(200).forEach(chat.partner.write);
+    chat.readElsewhere(200);
     const app = await startChat(chat);
     expect(app.shown()).toEqual(numbers(200).slice(100));
     expect(app.thread().hasOlder).toBe(true);
 
-    await app.store.dispatch(threadApi.endpoints.loadOlder.initiate(CONVERSATION_ID));
+    await app.owner.loadOlder(CONVERSATION_ID);
     expect(app.shown()).toEqual(numbers(200));
     expect(app.thread().hasOlder).toBe(false);
   });
@@ -236,6 +263,24 @@ describe('the Ocean’s banner', () => {
     expect(selectDraft(after.store.getState(), CONVERSATION_ID)).toBe('I was about');
   });
 
+  test('counts a request made again after a withdrawal, and an acceptance', async () => {
+    const chat = createChatEmitter();
+    const app = await startChat(chat);
+    const after = async (requested) => {
+      chat.partner.setReveal(requested);
+      await settle();
+      return [app.badge(), app.banner()?.news];
+    };
+    await after(true);
+    await app.read(0);
+    expect(await after(false)).toEqual([0, null]);
+    expect(await after(true)).toEqual([1, 'asked']);
+
+    await after(false);
+    await app.store.dispatch(ask());
+    expect(await after(true)).toEqual([1, 'revealed']);
+  });
+
   test('has the first name after a reveal', async () => {
     const chat = createChatEmitter();
     const app = await startChat(chat);
@@ -270,7 +315,7 @@ describe('the Ocean’s banner', () => {
     chat.partner.leave();
     const app = await startChat(chat);
 
-    expect(app.banner()).toMatchObject({ closed: 'partner_left', unread: 1, closingUnseen: true });
+    expect(app.banner()).toMatchObject({ closed: 'partner_left', unread: 1, news: 'closed' });
     expect(selectLatestConversationId(app.store.getState())).toBe(CONVERSATION_ID);
   });
 

@@ -27,12 +27,17 @@ export const historyApi = server.injectEndpoints({
   endpoints: (build) => ({
     history: build.infiniteQuery<HistoryPage, void, string>({
       infiniteQueryOptions: { initialPageParam: '', getNextPageParam: (page) => page.nextCursor },
-      query: ({ pageParam }) => async (http, { dispatch }) => {
-        const { conversations, nextCursor } = await getConversations(http, pageParam || undefined);
-        dispatch(summariesListed(conversations));
-        const startsActive = conversations[0]?.state === 'active';
-        return { ids: conversations.map(({ id }) => id), nextCursor, startsActive };
-      },
+      query:
+        ({ pageParam }) =>
+        async (http, { dispatch }) => {
+          const { conversations, nextCursor } = await getConversations(
+            http,
+            pageParam || undefined,
+          );
+          dispatch(summariesListed(conversations));
+          const startsActive = conversations[0]?.state === 'active';
+          return { ids: conversations.map(({ id }) => id), nextCursor, startsActive };
+        },
       // Nothing joins the list during a conversation, which spares each reconnection a call.
       providesTags: (list) => (list?.pages[0]?.startsActive ? [] : ['History']),
     }),
@@ -73,7 +78,9 @@ export async function followHistory(tools: Tools): Promise<void> {
       const page = { ids: saved.map(({ id }) => id), nextCursor: null, fromDevice: true };
       const value = { pages: [page], pageParams: [''] };
       dispatch(summariesListed(saved));
-      dispatch(historyApi.util.upsertQueryEntries([{ endpointName: 'history', arg: undefined, value }]));
+      dispatch(
+        historyApi.util.upsertQueryEntries([{ endpointName: 'history', arg: undefined, value }]),
+      );
     },
   });
   onChange(

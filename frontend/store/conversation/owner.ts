@@ -18,7 +18,13 @@ import { selectMe } from '../session/me';
 import type { RootState } from '../store';
 import { onAction, onChange } from '../watch';
 import { selectNewest } from './history';
-import { conversationSlice, selectCurrentId, selectDraft, selectSummary, selectThread } from './slice';
+import {
+  conversationSlice,
+  selectCurrentId,
+  selectDraft,
+  selectSummary,
+  selectThread,
+} from './slice';
 
 const { actions } = conversationSlice;
 

@@ -74,7 +74,7 @@ test('a late read doesn’t pass off a closing that came since as seen', async (
   chat.network.restore();
   await app.resume();
   expect(chat.conversation.closingUnseen).toBe(true);
-  expect(app.banner()).toMatchObject({ unread: 0, closingUnseen: true });
+  expect(app.banner()).toMatchObject({ unread: 0, news: 'closed' });
 
   await app.read(2);
   expect(chat.conversation).toMatchObject({ unread: 0, closingUnseen: false });

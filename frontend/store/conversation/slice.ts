@@ -71,10 +71,14 @@ export const conversationSlice = createSlice({
     /** A page of History. It may be older than what the current conversation's events have said. */
     summariesListed(state, { payload }: PayloadAction<Conversation[]>) {
       for (const summary of payload) {
-        if (summary.id !== state.currentId || !state.summaries[summary.id]) keepSummary(state, summary);
+        if (summary.id !== state.currentId || !state.summaries[summary.id])
+          keepSummary(state, summary);
       }
     },
-    caughtUp(state, { payload }: PayloadAction<{ id: string; summary?: Conversation; page: Page | null }>) {
+    caughtUp(
+      state,
+      { payload }: PayloadAction<{ id: string; summary?: Conversation; page: Page | null }>,
+    ) {
       const thread = threadOf(state, payload.id);
       thread.failure = null;
       if (payload.summary) keepSummary(state, payload.summary);
@@ -88,7 +92,8 @@ export const conversationSlice = createSlice({
       threadOf(state, payload.id).failure = payload.failure;
     },
     eventReceived(state, { payload: event }: PayloadAction<ConversationEvent>) {
-      const summary = 'conversation' in event ? event.conversation : state.summaries[event.conversationId];
+      const summary =
+        'conversation' in event ? event.conversation : state.summaries[event.conversationId];
       if (event.type === 'conversation.opened') state.currentId = event.conversationId;
       if (summary) keepSummary(state, afterEvent(summary, event));
       if (!('messageCount' in event)) return;
@@ -96,11 +101,15 @@ export const conversationSlice = createSlice({
       const thread = threadOf(state, event.conversationId);
       const { id, seq } = event.message;
       // Another message in a known one's place: the server has gone back to a backup.
-      if (thread.messages.some((known) => known.seq === seq && known.id !== id)) thread.checkedSeq = null;
+      if (thread.messages.some((known) => known.seq === seq && known.id !== id))
+        thread.checkedSeq = null;
       thread.messages = mergeMessages(thread.messages, [event.message]);
     },
     /** With a null mark, the server has heard. */
-    readChanged(state, { payload: { id, mark } }: PayloadAction<{ id: string; mark: ReadMark | null }>) {
+    readChanged(
+      state,
+      { payload: { id, mark } }: PayloadAction<{ id: string; mark: ReadMark | null }>,
+    ) {
       threadOf(state, id).unsentRead = mark;
       const summary = state.summaries[id];
       if (summary) keepSummary(state, summary);

@@ -59,5 +59,9 @@ export function selectWaitingCount(state: RootState): number {
 export const selectHistoryCount: (state: RootState) => number = createSelector(
   [selectHistory, selectCurrentId],
   (history = [], currentId) =>
-    history.reduce((sum, past) => sum + (past.id === currentId ? 0 : Number(past.news === 'closed') && countOf(past)), 0),
+    history.reduce(
+      (sum, past) =>
+        sum + (past.id === currentId ? 0 : Number(past.news === 'closed') && countOf(past)),
+      0,
+    ),
 );

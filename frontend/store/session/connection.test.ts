@@ -2,7 +2,6 @@ import { addNetworkStateListener } from 'expo-network';
 import { moveAppTo } from '../../chat/testing/app-state';
 import { CONVERSATION_ID, createChatEmitter } from '../../chat/testing/chat-emitter';
 import { pass, startChat } from '../../chat/testing/start-chat';
-import { messageWritten } from '../conversation/slice';
 import { watchResume } from './connection';
 
 jest.mock('expo-network', () => ({ addNetworkStateListener: jest.fn(() => ({ remove() {} })) }));
@@ -28,9 +27,8 @@ test('the socket is closed in the background, whatever the network does, and cat
 
 test('messages written just before the phone is put away still leave', async () => {
   const chat = createChatEmitter();
-  const { store, services } = await startChat(chat);
-  for (const text of ['1', '2'])
-    store.dispatch(messageWritten({ conversationId: CONVERSATION_ID, text }));
+  const { owner, services } = await startChat(chat);
+  for (const text of ['1', '2']) owner.write(CONVERSATION_ID, text);
   moveAppTo('background');
   await pass(0);
 

@@ -50,9 +50,16 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const { passkeyOfferClosed, sanctionChanged, socketChanged, socketRefused, underageAcknowledged } = sessionSlice.actions;
+export const {
+  passkeyOfferClosed,
+  sanctionChanged,
+  socketChanged,
+  socketRefused,
+  underageAcknowledged,
+} = sessionSlice.actions;
 
 export const selectIsConnected = (state: RootState): boolean => state.session.socket === 'ready';
 
 /** A single failure may only have met a server that was restarting. */
-export const selectSocketIsBlocked = (state: RootState): boolean => state.session.refusedSockets > 1;
+export const selectSocketIsBlocked = (state: RootState): boolean =>
+  state.session.refusedSockets > 1;
