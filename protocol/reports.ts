@@ -40,10 +40,8 @@ export const warning = z.object({
   kind: z.enum(['warning', 'note']).optional(),
   /** The rule that was broken, when it is one of the named ones. */
   rule: z.enum(CONTENT_RULES).nullable(),
-  /** The moderator's own words. It is empty only if a bottle was removed without any. */
+  /** The moderator's own words. */
   note: z.string(),
-  /** The decision took one of the member's bottles out of the sea. */
-  bottleRemoved: z.boolean().optional(),
   createdAt: instant,
 });
 export type Warning = z.infer<typeof warning>;

@@ -7,7 +7,6 @@ import { sanction } from '../members/sanctions';
 import { chatting, THREAT } from '../realtime/testing/chat';
 import { tablesHolding } from '../testing/dump';
 import { onBothDatabases } from '../testing/harness';
-import { recordFlag } from '../trust/screening';
 import { STYLE } from './assets';
 import { moderator, MODERATOR, SENT } from './testing/moderator';
 
@@ -81,10 +80,14 @@ onBothDatabases('the back office', (app) => {
     expect(html).toContain('A text broke the rules, to 7');
   });
 
-  test('overturning a rejection refunds it', async () => {
+  test('overturning a rejection refunds it, tells the member, and lets their text pass', async () => {
     const author = await app.member();
     await offend(author);
     await (await moderator(app)).decideFirst('dismiss');
+    await app.server.idle();
+    expect(app.subjectsTo(author)).toEqual(['We were wrong to refuse your text']);
+    expect((await offend(author)).status).toBe(200);
+    expect((await offend(await app.member())).code).toBe('content_rejected');
     expect((await author.ok('GET', '/me/trust')).changes.map(({ delta }) => delta)).toEqual([
       5, -5,
     ]);
@@ -124,17 +127,24 @@ onBothDatabases('the back office', (app) => {
     expect(await tablesHolding(app.db, author.email)).toEqual([]);
   });
 
-  test('confirming a flag removes the bottle and costs 5', async () => {
+  test('confirming a flag costs 5 and removes the bottle, saying why and where to appeal', async () => {
     const author = await app.member();
     const { id: bottleId } = await author.throw();
-    const finding = { source: 'bottle', text: 'A doubtful text', rule: 'scam', score: 0.6 };
+    const evidence = { source: 'bottle', text: 'A doubtful text', rule: 'scam', bottleId };
     await transact(app.server.context, (tx) =>
-      recordFlag(tx, { ...finding, authorId: author.id, bottleId }),
+      openCase(tx, { kind: 'flag', subjectId: author.id, evidence }),
     );
     await (await moderator(app)).decideFirst('confirm');
 
-    expect(await author.bottles()).toMatchObject([{ state: 'removed' }]);
+    expect(await author.bottles()).toMatchObject([{ state: 'removed', removedFor: 'scam' }]);
     expect((await author.me()).trustScore).toBe(65);
+    await app.server.idle();
+    expect(app.server.mailbox.read(author.email)).toMatchObject([
+      {
+        subject: 'Your bottle was removed',
+        text: expect.stringMatching(/Not here\..*To appeal, write to/s),
+      },
+    ]);
   });
 
   test('passing an age estimate ends its suspension, but never a moderator’s', async () => {

@@ -1,20 +1,25 @@
 import type { TrustEntry } from '@bottle/protocol/trust';
 import { readCase } from '../cases/cases';
-import { caseMessages, keepIdentity, type CaseMessage } from '../cases/evidence';
+import {
+  caseMessages,
+  flaggedConversations,
+  keepIdentity,
+  type CaseMessage,
+} from '../cases/evidence';
 import { rejectedMessagesOf, type RejectedMessage } from '../cases/rejected-messages';
 import type { Case } from '../cases/tables';
 import type { Tx } from '../context/transaction';
 import type { Row } from '../database/tables';
 import { actionsOn } from '../moderation/actions';
-import { reportersOf, reportsOf } from '../moderation/case-reports';
+import { openReportsBy, reportersOf, reportsOf } from '../moderation/case-reports';
 import { chargeFor, refundFor, type Charge } from '../moderation/charges';
-import { removableBottleOf } from '../moderation/consequences';
 import { logAction } from '../moderation/log';
-import type { LogAction, Report } from '../moderation/tables';
+import type { LogAction, LogLine, Report } from '../moderation/tables';
+import { removableBottleOf } from '../moderation/take-down';
 import { notFound } from '../platform/errors';
-import { readTrust } from '../trust/score';
+import { readTrust, trustChangedBy } from '../trust/score';
 import { readCasePictures, type CasePicture } from '../verification/case-pictures';
-import { readLog, type LogLine } from './lists';
+import { readLog } from './lists';
 import { emailOf, readMemberRecord, type MemberRecord } from './members';
 import { readPage, type Paged } from './paging';
 
@@ -32,6 +37,12 @@ export interface CaseDetails {
   /** Pages count back from the latest message, and each reads oldest first. */
   messages: Paged<CaseMessage>;
   rejected: RejectedMessage[];
+  /** The lines around a case's flags, by conversation. */
+  flagged: CaseMessage[][];
+  /** How many open reports its reporters have in other cases. */
+  otherReports: number;
+  /** What its decision did to each account's trust. */
+  trustChanged: Map<string, number>;
   /** What upholding the case would cost the member, and what clearing it would give back. */
   charge: Charge | null;
   refund: Charge | null;
@@ -90,6 +101,7 @@ async function assemble(tx: Tx, { moderator, found, page, size }: Viewing): Prom
   const { id: caseId, subject_id: memberId } = found;
   const messages = await readPage(caseMessages(tx, found), page, size);
   const rejected = await rejectedMessagesOf(tx, found);
+  const flagged = await flaggedConversations(tx, caseId);
   const pictures = await readCasePictures(tx, caseId);
   const identity = await db
     .selectFrom('case_identities')
@@ -102,7 +114,7 @@ async function assemble(tx: Tx, { moderator, found, page, size }: Viewing): Prom
 
   const seen = (action: LogAction): Promise<void> =>
     logAction(tx, { moderator, action, caseId, memberId });
-  if (messages.items.length + rejected.length > 0) await seen('view_conversation');
+  if (messages.items.length + rejected.length + flagged.length > 0) await seen('view_conversation');
   if (pictures.length > 0 || identity?.photo) await seen('view_face');
 
   return {
@@ -114,8 +126,13 @@ async function assemble(tx: Tx, { moderator, found, page, size }: Viewing): Prom
     pictures,
     messages: { ...messages, items: messages.items.toReversed() },
     rejected,
+    flagged,
+    otherReports: (await openReportsBy(tx, reportersOf(reports))).filter(
+      ({ case_id }) => case_id !== caseId,
+    ).length,
+    trustChanged: await trustChangedBy(tx, caseId),
     charge: await chargeFor(tx, found),
-    refund: await refundFor(tx, found),
+    refund: refundFor(found),
     canRemoveBottle: (await removableBottleOf(tx, found)) !== undefined,
     trustChanges: found.kind === 'low_trust' ? (await readTrust(tx, memberId)).changes : undefined,
     log: (await readLog(tx, 1, { caseId })).items,

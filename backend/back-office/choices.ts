@@ -1,10 +1,13 @@
 import { TRUST } from '@bottle/protocol/limits';
-import { CLEARING, startsAgeCheck } from '../moderation/actions';
+import { isDistress } from '../cases/cases';
+import { bottlesIn, textsOf } from '../cases/texts';
+import { CLEARING, isFaceCheck, isPhotoGone, startsAgeCheck } from '../moderation/actions';
 import { reportersOf, reportsDecidedBy } from '../moderation/case-reports';
+import { whoIsTold } from '../moderation/reversing';
 import type { CaseAction } from '../moderation/tables';
 import type { CaseDetails } from './case-details';
 import type { MemberRecord } from './members';
-import { shortId } from './words';
+import { counted, shortId } from './words';
 
 const LABELS: Record<CaseAction, string> = {
   dismiss: 'Dismiss',
@@ -16,18 +19,22 @@ const LABELS: Record<CaseAction, string> = {
   reinstate: 'Reinstate',
   pass: 'Pass',
   fail: 'Fail',
+  new_tries: 'Ask for a new face check',
   escalate: 'Escalate',
+  reverse: 'Reverse the decision',
+  refuse_appeal: 'Refuse an appeal',
 };
 
 export const BAN_EFFECT =
-  'Locks their mailbox out for good, and settles their open cases, except a minor’s.';
+  'Locks their mailbox out for good, and settles their open cases, except those about their age or distress.';
 
 type Sentences = (string | false | null | undefined)[];
 
 export function labelOf({ found }: CaseDetails, action: CaseAction): string {
+  if (startsAgeCheck(found, action)) return 'Confirm: this may be a minor';
   if (action !== 'dismiss' && action !== 'pass') return LABELS[action];
-  if (found.suspends === 'age_check' || found.state === 'actioned')
-    return 'Restore: this is an adult';
+  if (found.suspends === 'age_check') return 'Restore: this is an adult';
+  if (isDistress(found) || isPhotoGone(found)) return 'Close';
   return found.kind === 'rejection' ? 'Overturn' : LABELS[action];
 }
 
@@ -37,35 +44,58 @@ export function effectOf(details: CaseDetails, action: CaseAction): string {
   if (startsAgeCheck(details.found, action)) {
     return 'Suspends the member for an age check. You then escalate or restore.';
   }
-  const sentences = CLEARING.includes(action)
-    ? clearing(details, action)
-    : upholding(details, action);
+  if (action === 'refuse_appeal') return 'The decision stands. The log notes the appeal.';
+  if (isDistress(details.found)) return 'No rule is broken, and nothing happens to the member.';
+  if (isPhotoGone(details.found) && action === 'dismiss') {
+    return 'The photo is gone, and the member may send another.';
+  }
+  const describe =
+    action === 'reverse' ? reversing : CLEARING.includes(action) ? clearing : upholding;
+  const sentences = describe(details, action);
   return (
     sentences.filter(Boolean).join(' ') || 'Nothing was wrong, and nothing happens to the member.'
   );
+}
+
+/** Who reads the reason that goes with a choice, if anyone does. */
+export function readerOf(
+  { found }: CaseDetails,
+  action: CaseAction,
+): 'member' | 'reporters' | null {
+  if (action === 'reverse' || action === 'refuse_appeal') return whoIsTold(found);
+  if (action === 'dismiss') return found.evidence.eventKey ? 'member' : null;
+  if (action === 'pass') return found.kind === 'second_look' ? null : 'member';
+  return action === 'bad_faith' || action === 'reinstate' ? null : 'member';
 }
 
 export function reinstatingEffect(
   { sanction, trustScore }: MemberRecord,
   forLowTrust = sanction?.reason === 'low_trust',
 ): string {
-  const after = forLowTrust ? Math.max(trustScore, TRUST.hiddenBelow) : trustScore;
+  const after = Math.max(trustScore, forLowTrust ? TRUST.hiddenBelow : TRUST.suspendedBelow);
   return `Ends the sanction, unless another case justifies one. Trust ${move(trustScore, after)}.`;
 }
 
 function clearing(details: CaseDetails, action: CaseAction): Sentences {
   const { found, subject, reports, reporters, refund } = details;
   if (found.kind === 'low_trust') return [reinstatingEffect(subject, true)];
-  const decided = reportsDecidedBy(found, action, reports);
+  const decided = reportsDecidedBy(found, { action }, reports);
   const charged = action === 'bad_faith' ? reportersOf(decided) : [];
   return [
-    action === 'pass' &&
-      (found.kind === 'photo'
-        ? 'It becomes the profile photo.'
-        : 'The face check is passed, and its frames are deleted.'),
-    (found.suspends || subject.sanction?.caseId === found.id) &&
+    found.kind === 'photo' && 'It becomes the profile photo.',
+    found.kind === 'second_look' && 'The member stays in, and the frames are deleted.',
+    isFaceCheck(found) &&
+      (action === 'pass'
+        ? 'The face check is passed, and its frames are deleted.'
+        : 'The member takes the face check again.'),
+    found.suspends &&
       'Ends this case’s sanction, and reopens a conversation with a third person that the age check closed.',
-    refund && `Trust ${trustChange(subject, refund.delta)}.`,
+    refund &&
+      `Trust ${trustChange(subject, refund.delta)}. The member is told, and may send that text.`,
+    action === 'dismiss' &&
+      found.evidence.rule === 'minor' &&
+      bottlesIn(found.evidence).length > 0 &&
+      'Bottles that waited for this case can be found.',
     ...charged.map((id) => {
       const reporter = reporters.get(id);
       return (
@@ -77,8 +107,30 @@ function clearing(details: CaseDetails, action: CaseAction): Sentences {
   ];
 }
 
+function reversing({ found, subject, reporters, trustChanged }: CaseDetails): Sentences {
+  const upheld = found.state === 'actioned';
+  return [
+    'Puts the case back, to be decided again, with any others that the decision settled.',
+    ...[subject, ...reporters.values()].map((member) => {
+      const delta = trustChanged.get(member.id);
+      const whose = member === subject ? 'Trust' : `The trust of reporter ${shortId(member.id)}`;
+      return delta ? `${whose} ${trustChange(member, -delta)}.` : null;
+    }),
+    upheld && 'Its warning or sanction is withdrawn.',
+    upheld && subject.status === 'banned' && 'Cards that a ban took don’t come back.',
+    found.removed_bottles.length > 0 && 'Removed bottles come back.',
+    found.removed_bio && 'The bio comes back.',
+    found.suspends && 'The member is suspended until then.',
+    !upheld && isFaceCheck(found) && 'They wait for the face check, and their conversation closes.',
+    !upheld &&
+      found.kind === 'photo' &&
+      'Their present photo is deleted, and their conversation closes.',
+  ];
+}
+
 function upholding({ found, subject, charge }: CaseDetails, action: CaseAction): Sentences {
   const { kind, evidence } = found;
+  const bottles = bottlesIn(evidence).length;
   const locksOut = action === 'suspend' || action === 'ban';
   const effects: Partial<Record<CaseAction, string | false>> = {
     confirm: kind === 'low_trust' && 'The suspension stays until an appeal succeeds.',
@@ -96,8 +148,10 @@ function upholding({ found, subject, charge }: CaseDetails, action: CaseAction):
     charge &&
       `Trust ${trustChange(locksOut ? { ...subject, status: 'suspended' } : subject, charge.delta)}.`,
     !charge && (kind === 'report' || kind === 'flag') && 'It has cost trust already.',
-    evidence.bottleId && 'The bottle is removed.',
-    kind === 'flag' && evidence.source === 'bio' && 'The bio is emptied.',
+    bottles > 0 && `Removes ${counted(bottles, 'bottle')}, and tells the member why.`,
+    kind === 'flag' &&
+      textsOf(evidence).some(({ source }) => source === 'bio') &&
+      'A flagged bio is emptied.',
   ];
 }
 

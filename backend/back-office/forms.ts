@@ -44,15 +44,19 @@ export function caseDecisionIn(request: FastifyRequest, context: Context): Decis
     ...decisionIn(request, context, CASE_ACTIONS),
     ...asSeen.parse(form),
     removeBottle: Boolean(form.removeBottle),
+    dismissAll: Boolean(form.dismissAll),
     sentTo: textIn(form, 'sentTo', RECIPIENT_LENGTH),
     sentOn: z.iso.date().safeParse(form.sentOn).data,
   };
 }
 
 export function memberDecisionIn(request: FastifyRequest, context: Context): MemberDecision {
+  const { until, email = '', version } = formOf(request);
   return {
     ...decisionIn(request, context, MEMBER_ACTIONS),
-    until: z.iso.date().safeParse(formOf(request).until).data,
+    until: z.iso.date().safeParse(until).data,
+    email: readEmail(email) ?? undefined,
+    version,
   };
 }
 

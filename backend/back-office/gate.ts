@@ -22,7 +22,11 @@ export const COOKIES = {
   /** Ties the sign-in forms to one browser before there is a session. */
   visitor: 'moderator_visit',
   code: 'moderator_code',
+  /** The page to go back to after signing in. */
+  page: 'moderator_page',
 };
+
+const RETURN_PAGE = new RegExp(`^${ROOT}/(cases|members)/[0-9a-f-]{36}`);
 
 export function cookieOptions(context: Context): CookieSerializeOptions {
   const secure = context.publicUrl().startsWith('https:');
@@ -43,9 +47,28 @@ export function admitModerators(app: Api, context: Context): void {
   protectForms(app, async (request, reply) => {
     const token = request.cookies[COOKIES.session] ?? '';
     const email = await findModerator(context, token);
-    if (email === null) return reply.redirect(PATHS.signIn, 303);
+    if (email === null) return sendToSignIn(request, reply, context);
     request.viewer = { email, csrf: context.secrets.fingerprint('moderator form', token) };
   });
+}
+
+function sendToSignIn(
+  request: FastifyRequest,
+  reply: FastifyReply,
+  context: Context,
+): FastifyReply {
+  const page = RETURN_PAGE.exec(request.url)?.[0];
+  if (!page)
+    return reply.clearCookie(COOKIES.page, cookieOptions(context)).redirect(PATHS.signIn, 303);
+  const query = request.method === 'POST' ? '?unsaved' : '';
+  return reply
+    .setCookie(COOKIES.page, page, cookieOptions(context))
+    .redirect(PATHS.signIn + query, 303);
+}
+
+/** Where a moderator was when they had to sign in, or else the queue. */
+export function pageAfterSignIn(request: FastifyRequest): string {
+  return RETURN_PAGE.exec(request.cookies[COOKIES.page] ?? '')?.[0] ?? PATHS.queue;
 }
 
 /**
@@ -62,7 +85,10 @@ function protectForms(
     if (request.method !== 'POST') return;
     const { csrf = '' } = formOf(request);
     if (!timingSafeEqual(hashToken(csrf), hashToken(request.viewer.csrf))) {
-      throw new Refusal('invalid', 'That form has expired. Go back, reload it and send it again.');
+      throw new Refusal(
+        'invalid',
+        'That form has expired, and nothing was saved. Go back, reload it and send it again.',
+      );
     }
   });
 }

@@ -1,8 +1,9 @@
 import type { SelectQueryBuilder } from 'kysely';
 import type { Case } from '../cases/tables';
 import type { Scope } from '../context/transaction';
-import type { Row, Tables } from '../database/tables';
+import type { Tables } from '../database/tables';
 import { accountsOf } from '../members/mailboxes';
+import type { LogLine } from '../moderation/tables';
 import { readPage, type Paged } from './paging';
 
 const PAGE_SIZE = 50;
@@ -22,12 +23,11 @@ export async function readQueue(scope: Scope, state: QueueState, page: number): 
   return { ...(await readPage(byHarm(scope, state), page, PAGE_SIZE)), total };
 }
 
-export async function nextCaseId(scope: Scope): Promise<string | undefined> {
-  return (await byHarm(scope, 'open').limit(1).executeTakeFirst())?.id;
-}
-
 /** By `urgency`, a generated column. Within one, the surest finding, then the longest wait. */
-function byHarm({ db }: Scope, state: QueueState): SelectQueryBuilder<Tables, 'cases', Case> {
+export function byHarm(
+  { db }: Scope,
+  state: QueueState,
+): SelectQueryBuilder<Tables, 'cases', Case> {
   return db
     .selectFrom('cases')
     .where('state', '=', state)
@@ -37,8 +37,6 @@ function byHarm({ db }: Scope, state: QueueState): SelectQueryBuilder<Tables, 'c
     .orderBy('created_at')
     .orderBy('id');
 }
-
-export type LogLine = Row<'moderation_log'>;
 
 /** Newest first: the whole log, or the part about one case or one person's accounts. */
 export function readLog(

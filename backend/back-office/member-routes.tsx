@@ -14,7 +14,8 @@ import { MemberPage, SearchPage } from './pages/member-pages';
 import { PATHS } from './paths';
 import { draftAfter, sendPage } from './replies';
 
-const TOO_LATE = 'That was done while you had this page open. Your decision changed nothing.';
+const TOO_LATE =
+  'Something else was decided about this member while you had this page open. Your decision changed nothing.';
 
 export function memberRoutes(app: Api, context: Context): void {
   app.get(PATHS.members, ({ viewer }, reply) => sendPage(reply, <SearchPage viewer={viewer} />));

@@ -8,11 +8,13 @@ import type { Scope, Tx } from '../context/transaction';
 import { accountsOf, currentAccountOf } from '../members/mailboxes';
 import { mailboxStanding, readStanding, type Standing } from '../members/standing';
 import { logAction } from '../moderation/log';
+import { memberVersion } from '../moderation/member-decisions';
+import type { LogLine } from '../moderation/tables';
 import { ageAt } from '../platform/calendar';
 import { notFound } from '../platform/errors';
 import { readSubscription } from '../premium/subscriptions';
 import { readTrust } from '../trust/score';
-import { readLog, type LogLine } from './lists';
+import { readLog } from './lists';
 
 const RECENT_CASES = 50;
 
@@ -39,6 +41,8 @@ export interface MemberRecord extends Standing {
 
 export interface MemberFile {
   record: MemberRecord;
+  /** Goes back with each form, so that a stale page decides nothing. */
+  version: string;
   email: string | null;
   /** The unsettled age checks, which keep the member suspended. */
   ageCheckIds: string[];
@@ -96,6 +100,7 @@ export async function viewMember(tx: Tx, moderator: string, id: string): Promise
 
   return {
     record,
+    version: await memberVersion(tx, record.id),
     email: await emailOf(tx, record.id),
     ageCheckIds: (await unsettledCases(tx, record.id))
       .filter(({ suspends }) => suspends === 'age_check')

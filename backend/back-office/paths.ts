@@ -3,6 +3,7 @@ export const ROOT = '/moderation';
 export const PATHS = {
   queue: ROOT,
   escalated: `${ROOT}/escalated`,
+  next: `${ROOT}/next`,
   members: `${ROOT}/members`,
   log: `${ROOT}/log`,
   signIn: `${ROOT}/sign-in`,

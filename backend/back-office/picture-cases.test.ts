@@ -76,6 +76,57 @@ onBothDatabases('cases with pictures', (app) => {
     expect([await send(), await send(), await send()]).toEqual(['no_face', 'no_face', 'in_review']);
   });
 
+  test('reversing a passed photo deletes it, and leaves nothing to decide', async () => {
+    const { member } = await photoInReview();
+    const office = await moderator(app);
+    const [path] = await office.queue();
+    for (const action of ['pass', 'reverse', 'dismiss']) {
+      expect((await office.submit(path, action)).status).toBe(303);
+    }
+    expect((await member.get('/me/photo')).status).toBe(404);
+    expect((await office.visit(path)).html).not.toContain('name="action"');
+  });
+
+  async function faceCase(newCase) {
+    const member = await app.member();
+    await transact(app.server.context, (tx) =>
+      openPictureCase(tx, { ...newCase, subjectId: member.id }, [
+        { label: 'front', jpeg: Buffer.from('a frame') },
+      ]),
+    );
+    const office = await moderator(app);
+    return { member, office, path: (await office.queue())[0] };
+  }
+  const SECOND_LOOK = { kind: 'second_look', evidence: { estimatedAge: 20.5 } };
+
+  test.each([SECOND_LOOK, { kind: 'age', evidence: { finding: 'underage', estimatedAge: 17 } }])(
+    'a case of kind $kind says how weak an estimate is, before the button and in the file',
+    async (newCase) => {
+      const { office, path } = await faceCase(newCase);
+      const warning =
+        /Escalate a suspected minor.*estimate alone, which is weak.*Record the escalation/;
+      expect((await office.visit(path)).html).toMatch(warning);
+      expect((await office.visit(`${path}/file`)).html).toContain('which is weak');
+    },
+  );
+
+  test('a second look that finds nothing deletes the frames, and the member never hears of it', async () => {
+    const { member, office, path } = await faceCase(SECOND_LOOK);
+    await office.submit(path, 'pass');
+    await app.wait(60_000);
+    expect([await storedPictures(app), app.subjectsTo(member)]).toEqual([[], []]);
+    expect((await member.me()).verification).toBe('passed');
+  });
+
+  test('a doubt at the second look starts an age check, which keeps the frames until it ends', async () => {
+    const { member, office, path } = await faceCase(SECOND_LOOK);
+    await office.submit(path, 'confirm');
+    expect((await member.get('/me')).body.error.sanction.reason).toBe('age_check');
+    expect(await storedPictures(app)).toHaveLength(1);
+    await office.submit(path, 'pass');
+    expect([await storedPictures(app), (await member.me()).verification]).toEqual([[], 'passed']);
+  });
+
   test('an escalated photo stays for the case file, and suspends its sender', async () => {
     const { member } = await photoInReview();
     const office = await moderator(app);

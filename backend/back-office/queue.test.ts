@@ -22,7 +22,7 @@ onBothDatabases(
       return pair;
     }
 
-    test('is headed by the status, and ordered by harm', async () => {
+    test('is ordered by harm, under what needs attention', async () => {
       const { id: subjectId } = await app.member();
       const text = (kind, rule, score) => ({
         kind,
@@ -36,6 +36,9 @@ onBothDatabases(
         text('rejection', 'sextortion', 0.8),
         text('rejection', 'threat', 0.9),
         text('flag', 'minor', 1),
+        { kind: 'second_look', evidence: { estimatedAge: 21 } },
+        text('flag', 'scam', 0.5),
+        text('flag', 'distress', 1),
       ]) {
         await transact(app.server.context, (tx) => openCase(tx, { ...newCase, subjectId }));
       }
@@ -46,13 +49,18 @@ onBothDatabases(
       expect(titlesIn(page)).toEqual([
         'Reported conversation: minor',
         'Flagged message: mention of a minor',
+        'Someone writes of ending their life',
         'Reported conversation: scam',
         'Rejected message: threat',
         'Rejected message: sextortion',
+        'Flagged message: scam, or a request for money',
         'Flagged message: harassment',
         'Rejected message: hate',
+        'Second look: the face seems under 23',
       ]);
-      expect(page.html).toMatch(/Open cases.*7 \(2 about a suspected minor.*Reported conversation/);
+      expect(page.html).toMatch(
+        /Open cases.*10 \(2 about a suspected minor.*Reported conversation/,
+      );
     });
 
     test('deciding leads to the next case, and the last one to the queue', async () => {
@@ -64,6 +72,61 @@ onBothDatabases(
       expect(location).toContain(second);
       expect((await office.visit(location)).html).toContain('Decision recorded');
       expect((await office.submit(second, 'dismiss')).location).toMatch(/^\/moderation\?/);
+    });
+
+    test('cases come before the status, unless a line needs attention', async () => {
+      await reported('scam');
+      const { html } = await (await moderator(app)).visit('/moderation');
+      expect(html).not.toContain('Needs attention');
+      expect(html.indexOf('Reported conversation')).toBeLessThan(html.indexOf('Open cases'));
+    });
+
+    test('two moderators who follow the next case never get the same one', async () => {
+      const { id: subjectId } = await app.member();
+      await transact(app.server.context, async (tx) => {
+        for (let count = 0; count < 20; count += 1) {
+          await openCase(tx, {
+            kind: 'rejection',
+            subjectId,
+            evidence: { source: 'bio', text: 'A text' },
+          });
+        }
+      });
+      async function work(office) {
+        const statuses = [];
+        let { location } = await office.visit('/moderation/next');
+        while (location.includes('/cases/')) {
+          const answer = await office.submit(location, 'confirm', { note: '' });
+          statuses.push(answer.status);
+          location = answer.location ?? '';
+        }
+        return statuses;
+      }
+      const offices = [await moderator(app), await moderator(app, COLLEAGUE)];
+      expect((await Promise.all(offices.map(work))).flat()).toEqual(Array(20).fill(303));
+    });
+
+    test('a case says who else has it open, for a quarter of an hour', async () => {
+      await reported('scam');
+      const [office, colleague] = [await moderator(app), await moderator(app, COLLEAGUE)];
+      const [path] = await office.queue();
+      await colleague.visit(path);
+      expect((await office.visit('/moderation')).html).toContain(`Open with ${COLLEAGUE}`);
+      expect((await office.visit(path)).html).toContain(`${COLLEAGUE} has this case open too`);
+      expect((await office.visit('/moderation/next')).location).toBe('/moderation');
+      app.skip(15 * MINUTE_MS);
+      expect((await office.visit('/moderation/next')).location).toBe(path);
+    });
+
+    test('a decision after the session has ended says so, and signing in leads back to the case', async () => {
+      await reported('scam');
+      const office = await moderator(app);
+      const [path] = await office.queue();
+      app.skip(13 * HOUR_MS);
+      const { location } = await office.decide(path, 'warn');
+      expect((await office.visit(location)).html).toContain('nothing was saved');
+      expect((await office.signIn()).location).toBe(path);
+      expect(await office.queue()).toEqual([path]);
     });
 
     test.each([false, true])(
@@ -114,7 +177,7 @@ onBothDatabases(
         await app.wait(1000);
       }
       await app.wait(50_000);
-      const text = `3 new cases of a suspected minor, at the top of the queue. Please look now.\n${app.url}/moderation\n`;
+      const text = `3 cases of a suspected minor went to the top of the queue. Please look now.\n${app.url}/moderation\n`;
       expect(app.server.mailbox.read(COLLEAGUE)).toMatchObject([{ text }]);
       await app.wait(10 * MINUTE_MS);
       expect(app.server.mailbox.read(MODERATOR)).toMatchObject([{ text }]);

@@ -6,7 +6,7 @@ import type { Context } from '../context/context';
 import type { Api } from '../http/topic';
 import { Refusal } from '../platform/errors';
 import { addressIn, codeIn, formOf } from './forms';
-import { admitVisitors, cookieOptions, COOKIES } from './gate';
+import { admitVisitors, cookieOptions, COOKIES, pageAfterSignIn } from './gate';
 import { AddressPage, CodePage } from './pages/sign-in-pages';
 import { PATHS } from './paths';
 import { draftAfter, sendPage } from './replies';
@@ -15,7 +15,9 @@ import { isModerator, SESSION_MINUTES, startModeratorSession } from './sessions'
 export function signInRoutes(app: Api, context: Context): void {
   admitVisitors(app, context);
 
-  app.get(PATHS.signIn, ({ viewer }, reply) => sendPage(reply, <AddressPage viewer={viewer} />));
+  app.get(PATHS.signIn, ({ viewer, url }, reply) =>
+    sendPage(reply, <AddressPage viewer={viewer} unsaved={url.endsWith('?unsaved')} />),
+  );
 
   app.post(PATHS.signIn, async (request, reply) => {
     try {
@@ -37,8 +39,9 @@ export function signInRoutes(app: Api, context: Context): void {
       const options = cookieOptions(context);
       return reply
         .clearCookie(COOKIES.code, options)
+        .clearCookie(COOKIES.page, options)
         .setCookie(COOKIES.session, session, { ...options, maxAge: SESSION_MINUTES * 60 })
-        .redirect(PATHS.queue, 303);
+        .redirect(pageAfterSignIn(request), 303);
     } catch (error) {
       const draft = draftAfter(error, reply, 'code');
       return sendPage(reply, <CodePage viewer={request.viewer} draft={draft} />);

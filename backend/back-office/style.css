@@ -201,6 +201,15 @@ summary {
   color: var(--white);
   background: var(--dangerFill);
 }
+.lead {
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+  gap: 16px;
+}
+.lead .button {
+  flex: none;
+}
 .pager {
   display: flex;
   gap: 24px;

@@ -45,6 +45,10 @@ export const FINDINGS: Record<string, string> = {
   other_face: 'The third photo failed: it didn’t match the verified face.',
 };
 
+/** The figures are those of docs/verification.md. */
+export const WEAK_ESTIMATE =
+  'This case rests on an age estimate alone, which is weak. About 4% of adults aged 18 to 25 read as under 18, and up to 29% in some groups. About 20% read as under 23. Judge the pictures yourself, and don’t escalate on the number.';
+
 export const PICTURES: Record<PictureLabel, string> = {
   front: 'Asked to face the camera',
   left: 'Asked to turn left',
@@ -84,6 +88,11 @@ export const LOGGED: Record<LogAction, string> = {
   escalate: 'Escalated',
   new_tries: 'Granted new face checks',
   grant_premium: 'Granted Premium',
+  change_address: 'Changed the address',
+  end_sessions: 'Ended the sessions',
+  reverse: 'Reversed the decision',
+  refuse_appeal: 'Refused an appeal',
+  settled_by_bad_faith: 'Dismissed by a ruling of bad faith',
   settled_by_ban: 'Settled by a ban',
   view_conversation: 'Viewed the conversation',
   view_face: 'Viewed a face',
@@ -91,12 +100,14 @@ export const LOGGED: Record<LogAction, string> = {
   download: 'Downloaded the case file',
 };
 
-export function caseTitle({ kind, suspends, evidence: { reason, rule, source } }: Case): string {
+export function caseTitle({ kind, suspends, evidence }: Case): string {
+  const { reason, rule, source, laterTexts = [] } = evidence;
+  if (rule === 'distress') return 'Someone writes of ending their life';
   if (kind === 'rejection' && rule === 'minor' && suspends)
     return `Age under 18 stated in a ${source}`;
   const titles: Record<CaseKind, string> = {
     report: `Reported ${source ?? 'conversation'}`,
-    flag: `Flagged ${source}`,
+    flag: laterTexts.length > 0 ? `${laterTexts.length + 1} flagged texts` : `Flagged ${source}`,
     rejection: `Rejected ${source}`,
     verification: 'Failed face check',
     photo: 'Photo that doesn’t match',
@@ -106,6 +117,10 @@ export function caseTitle({ kind, suspends, evidence: { reason, rule, source } }
   };
   const cause = reason ? REPORT_REASONS[reason] : rule && RULES[rule];
   return cause ? `${titles[kind]}: ${cause}` : titles[kind];
+}
+
+export function restsOnEstimate({ kind }: Case): boolean {
+  return kind === 'age' || kind === 'second_look';
 }
 
 export function standingOf({ status, sanction }: Standing): string {

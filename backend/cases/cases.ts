@@ -148,6 +148,13 @@ export type Remainder = Pick<Case, 'kind' | 'evidence' | 'suspected_minor' | 'su
 /** Opens a case for the remainder, with the same evidence and the same place in the queue. */
 export async function openFollowUp(tx: Tx, settled: Case, remainder: Remainder): Promise<string> {
   const { subject_id, other_id, conversation_id, created_at, alert_at } = settled;
+  // Reports that came while the case was escalated have opened one already.
+  const { bottleId, conversationId } = settled.evidence;
+  const newer =
+    settled.state === 'escalated' &&
+    (await findOpenCase(tx, subject_id, 'report', { bottleId, conversationId }));
+  if (newer) return (await changeCase(tx, newer.id, {})).id;
+
   const { id } = await tx.db
     .insertInto('cases')
     .values({
@@ -195,6 +202,20 @@ export async function settleCase(
   await tx.db.deleteFrom('case_identities').where('case_id', '=', caseId).execute();
 }
 
+/** Puts a settled case back where it was before its decision, and gives it as it is now. */
+export async function reopenCase(tx: Tx, { id, escalation }: Case): Promise<Case> {
+  const state = escalation ? 'escalated' : 'open';
+  const reopened = await changeCase(tx, id, { state, note: null, reopened: true });
+  if (reopened.suspected_minor) await keepIdentity(tx, reopened);
+  return reopened;
+}
+
+export type Removed = Pick<Case, 'removed_bottles' | 'removed_bio'>;
+
+export async function recordRemoved(tx: Tx, caseId: string, removed: Removed): Promise<void> {
+  await changeCase(tx, caseId, removed);
+}
+
 export type AgeCheckChange = Partial<Pick<Case, 'state' | 'escalation' | 'note'>>;
 
 /** Makes a case justify a suspension for an age check. */
@@ -227,15 +248,15 @@ function changeCase(
     .executeTakeFirstOrThrow();
 }
 
-/** Once any alert is due, takes all that wait, so that a burst makes one mail. Gives their number. */
-export async function takeDueAlerts({ db, now }: Tx): Promise<number> {
-  const { rows } = await sql`
+/** Once any alert is due, takes all that wait, so that a burst makes one mail. */
+export async function takeDueAlerts({ db, now }: Tx): Promise<Pick<Case, 'suspected_minor'>[]> {
+  const { rows } = await sql<Pick<Case, 'suspected_minor'>>`
     update cases set alert_at = null
     where id = any(array(
       select id from cases
       where alert_at is not null and (select min(alert_at) from cases) <= ${now}
       order by alert_at for no key update
     ))
-    returning id`.execute(db);
-  return rows.length;
+    returning suspected_minor`.execute(db);
+  return rows;
 }

@@ -61,7 +61,11 @@ declare module '../database/tables' {
       state: Generated<CaseState>;
       note: string | null;
       escalation: Escalation | null;
+      /** What its decision took down, which reversing it puts back. */
       removed_bottles: Generated<string[]>;
+      removed_bio: string | null;
+      /** A decision on it has been reversed, so any pictures that it had are gone. */
+      reopened: Generated<boolean>;
       revision: Generated<number>;
       alert_at: Date | null;
       created_at: Date;

@@ -1,6 +1,20 @@
+import { isDistress } from '../cases/cases';
 import type { Case, CaseKind } from '../cases/tables';
 import { Refusal } from '../platform/errors';
 import type { CaseAction } from './tables';
+
+/** A moderator's decision on a case, as its form gives it. */
+export interface Ruling {
+  moderator: string;
+  action: CaseAction;
+  note: string;
+  /** On upholding a reported conversation: also take its bottle out of the sea. */
+  removeBottle?: boolean;
+  /** On ruling bad faith: also dismiss those reporters' other open reports. */
+  dismissAll?: boolean;
+  /** Set for each of those other cases: the accounts whose reports are dismissed. */
+  onlyReportsBy?: string[];
+}
 
 const ON_TEXT: CaseAction[] = ['confirm', 'warn', 'suspend', 'ban', 'escalate'];
 const ON_FACE: CaseAction[] = ['pass', 'fail', 'ban', 'escalate'];
@@ -17,27 +31,49 @@ const WHILE_OPEN: Record<CaseKind, CaseAction[]> = {
 };
 
 /** The actions that find in the member's favour. */
-export const CLEARING: CaseAction[] = ['dismiss', 'bad_faith', 'pass', 'reinstate'];
+export const CLEARING: CaseAction[] = ['dismiss', 'bad_faith', 'pass', 'new_tries', 'reinstate'];
 
 /** The actions that the member is told of, with the moderator's reason. */
 export const NEEDING_NOTE: CaseAction[] = ['warn', 'suspend', 'ban'];
 
 /**
  * What a moderator may do with a case now. An age check ends in restoring or escalating, and a
- * suspected minor's case can still take either turn after any outcome.
+ * suspected minor can still be escalated after any other outcome.
  */
-export function actionsOn({ kind, state, suspends, suspected_minor }: Case): CaseAction[] {
-  const open = WHILE_OPEN[kind];
+export function actionsOn(found: Case): CaseAction[] {
+  const open = actionsWhileOpen(found);
   const clearing = open.filter((action) => CLEARING.includes(action));
-  if (state === 'open') return suspends === 'age_check' ? [...clearing, 'escalate'] : open;
-  if (state === 'escalated') return [...clearing, 'suspend', 'ban'];
-  if (!suspected_minor) return [];
-  return state === 'actioned' ? [...clearing, 'escalate'] : ['escalate'];
+  if (found.state === 'open') {
+    return found.suspends === 'age_check' ? [...clearing, 'escalate'] : open;
+  }
+  if (found.state === 'escalated') return [...clearing, 'suspend', 'ban'];
+
+  const settled: CaseAction[] =
+    isPhotoGone(found) && found.state === 'dismissed' ? [] : ['reverse'];
+  if (found.state === 'actioned' || found.kind === 'report') settled.push('refuse_appeal');
+  if (found.suspected_minor) settled.push('escalate');
+  return settled;
+}
+
+function actionsWhileOpen(found: Case): CaseAction[] {
+  if (isDistress(found) || isPhotoGone(found)) return ['dismiss'];
+  const actions = WHILE_OPEN[found.kind];
+  return found.reopened && isFaceCheck(found) ? ['new_tries', ...actions] : actions;
+}
+
+/** The first decision deleted the photo, so nothing is left to decide. The member sends another. */
+export function isPhotoGone({ kind, reopened }: Case): boolean {
+  return kind === 'photo' && reopened;
+}
+
+/** A face check that keeps its member from joining until a moderator decides. */
+export function isFaceCheck({ kind }: Case): boolean {
+  return kind === 'verification' || kind === 'age';
 }
 
 /** Confirming a doubt about someone's age settles nothing: it locks them out for an age check. */
-export function startsAgeCheck({ suspected_minor }: Case, action: CaseAction): boolean {
-  return suspected_minor && action === 'confirm';
+export function startsAgeCheck({ kind, suspected_minor }: Case, action: CaseAction): boolean {
+  return action === 'confirm' && (suspected_minor || kind === 'second_look');
 }
 
 export function requireNote(note: string): void {

@@ -1,12 +1,10 @@
 import { TRUST } from '@bottle/protocol/limits';
 import { sql, type RawBuilder } from 'kysely';
 import type { Case } from '../cases/tables';
-import type { Scope, Tx } from '../context/transaction';
-import { accountsOf } from '../members/mailboxes';
+import type { Scope } from '../context/transaction';
 import { chargedText } from '../trust/charged-text';
-import { rewardClearedWeeks } from '../trust/clean-weeks';
 import { caseKey, overturnKey } from '../trust/event-keys';
-import { changeTrust, type TrustChange } from '../trust/score';
+import type { TrustChange } from '../trust/score';
 
 // What deciding a case does to its subject's trust. The form shows it before the decision applies it.
 
@@ -26,34 +24,15 @@ export async function chargeFor(scope: Scope, found: Case): Promise<Charge | nul
   return null;
 }
 
-/** What clearing a case gives back: a rejection's cost, or what upholding the case once took. */
-export async function refundFor({ db }: Scope, found: Case): Promise<Charge | null> {
-  const { eventKey } = found.evidence;
-  if (eventKey) {
-    return {
-      delta: -TRUST.rejection,
-      reason: 'rejection_overturned',
-      text: chargedText(found.evidence),
-      eventKey: overturnKey(eventKey),
-    };
-  }
-  const key = caseKey(found.id);
-  const changes = await db
-    .selectFrom('trust_changes')
-    .select('delta')
-    .where('user_id', 'in', accountsOf(found.subject_id))
-    .where('event_key', 'in', [key, overturnKey(key)])
-    .execute();
-  const owed = -changes.reduce((sum, { delta }) => sum + delta, 0);
-  return owed > 0 ? { delta: owed, reason: 'decision_reversed', eventKey: overturnKey(key) } : null;
-}
-
-/** True if there was something to give back. */
-export async function refund(tx: Tx, found: Case, memberId: string): Promise<boolean> {
-  const due = await refundFor(tx, found);
-  if (!due || !(await changeTrust(tx, { ...due, memberId }))) return false;
-  await rewardClearedWeeks(tx, memberId, due.eventKey);
-  return true;
+/** What overturning a rejection gives back. A stated age cost nothing. */
+export function refundFor({ evidence }: Case): Charge | null {
+  if (!evidence.eventKey) return null;
+  return {
+    delta: -TRUST.rejection,
+    reason: 'rejection_overturned',
+    text: chargedText(evidence),
+    eventKey: overturnKey(evidence.eventKey),
+  };
 }
 
 async function wasUpheldBefore(
@@ -81,6 +60,7 @@ async function hasUnchargedText({ db }: Scope, { id, subject_id }: Case): Promis
     select lower(regexp_replace(text, '[[:space:]]+', ' ', 'g'))
     from cases, lateral (
       select evidence ->> 'text' as text
+      union all select later ->> 'text' from jsonb_array_elements(evidence -> 'laterTexts') as later
       union all select text from case_messages where case_id = cases.id and flagged
     ) as texts
     where ${cases}`;

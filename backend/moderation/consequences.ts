@@ -1,73 +1,71 @@
-import { TRUST } from '@bottle/protocol/limits';
-import { settleCase, unsettledCases } from '../cases/cases';
+import { isDistress, readCase, settleCase, unsettledCases } from '../cases/cases';
 import type { Case } from '../cases/tables';
-import type { Scope, Tx } from '../context/transaction';
+import type { Tx } from '../context/transaction';
+import { currentAccountOf } from '../members/mailboxes';
 import { sanction } from '../members/sanctions';
 import { readStanding } from '../members/standing';
-import { removeBottle, setBottleHidden } from '../ocean/availability';
-import { clearBio } from '../profiles/profile';
-import { changeTrust, readTrust } from '../trust/score';
-import { passFace } from '../verification/review';
-import { CLEARING } from './actions';
-import { settleReports } from './case-reports';
-import { chargeFor, refund } from './charges';
+import { rewardClearedWeeks } from '../trust/clean-weeks';
+import { changeTrust } from '../trust/score';
+import { CLEARING, type Ruling } from './actions';
+import { openReportsBy, reportersOf, reportsOf, settleReports } from './case-reports';
+import { chargeFor, refundFor } from './charges';
 import { mailDecision } from './decision-mail';
 import { settleFaceCase } from './face-cases';
 import { logAction } from './log';
-import { reinstate, restoreAfter } from './reinstating';
-import type { CaseAction } from './tables';
+import { eraseDeletedParties } from './personal-data';
+import { reinstateIfRecovered, restoreAfter } from './reinstating';
+import { undoDecision } from './reversing';
+import { brokenRule, removableBottleOf, takeDown, updateHeldBottles } from './take-down';
 import { warn } from './warnings';
 
 // What settling a case does. `memberId` is the account that answers for its subject today.
 
-export interface Ruling {
-  moderator: string;
-  action: CaseAction;
-  note: string;
-  /** With a reported conversation: also take its bottle out of the sea. */
-  removeBottle?: boolean;
-}
-
 export async function clear(tx: Tx, found: Case, memberId: string, ruling: Ruling): Promise<void> {
+  // It may have been decided otherwise before it was escalated.
+  if (found.state === 'escalated') await undoDecision(tx, found, memberId);
   await settle(tx, found, ruling);
-  // Upholding it declined the face check, whose pictures have gone since.
-  if (found.state === 'actioned' && (found.kind === 'age' || found.kind === 'verification')) {
-    await passFace(tx, found.subject_id);
-  }
-  const refunded = await refund(tx, found, memberId);
   await restoreAfter(tx, found, memberId);
 
-  if (!refunded || (await readStanding(tx, memberId)).sanction?.reason !== 'low_trust') return;
-  if ((await readTrust(tx, memberId)).score >= TRUST.suspendedBelow) await reinstate(tx, memberId);
+  const refund = refundFor(found);
+  if (refund) {
+    await changeTrust(tx, { ...refund, memberId, caseId: found.id });
+    await rewardClearedWeeks(tx, memberId, found.id);
+    await mailDecision(tx, memberId, 'rejection_overturned', ruling.note);
+    await reinstateIfRecovered(tx, memberId, found.id);
+  }
+  if (ruling.action === 'bad_faith' && ruling.dismissAll)
+    await dismissOtherReports(tx, found, ruling);
 }
 
 export async function uphold(tx: Tx, found: Case, memberId: string, ruling: Ruling): Promise<void> {
   const { action, note } = ruling;
-  const { kind, evidence } = found;
-  const decided = { note: note || null, caseId: found.id };
+  const { id: caseId, kind } = found;
+  const why = { note: note || null, caseId, automatic: false };
   const charge = await chargeFor(tx, found);
   await settle(tx, found, ruling);
 
-  // The sanction comes before the charge, so that the member isn't also suspended for low trust.
-  if (action === 'ban') await ban(tx, memberId, { ...ruling, caseId: found.id });
-  else if (action === 'suspend') {
-    await sanction(tx, memberId, 'suspended', { reason: 'rules', ...decided, automatic: false });
-  } else if (kind === 'low_trust') {
-    if ((await readStanding(tx, memberId)).sanction?.reason === 'rules') return;
-    await sanction(tx, memberId, 'suspended', { reason: kind, ...decided, automatic: false });
-  } else if (note && action !== 'fail') {
-    const broken = evidence.rule ?? evidence.reason;
-    const rule = broken === 'other' || broken === 'distress' ? null : (broken ?? null);
-    await warn(tx, memberId, { kind: action === 'warn' ? 'warning' : 'note', rule, note });
-  }
+  const opener = ruling.removeBottle ? await removableBottleOf(tx, found) : undefined;
+  const tookBottle = await takeDown(tx, found, opener);
+  if (tookBottle && action !== 'ban') await mailDecision(tx, memberId, 'bottle_removed', note);
 
-  await takeDown(tx, found);
-  const opener = ruling.removeBottle && (await removableBottleOf(tx, found));
-  if (opener) await removeBottle(tx, opener);
-  if (charge) await changeTrust(tx, { ...charge, memberId, decided });
+  // The sanction comes before the charge, so that the member isn't also suspended for low trust.
+  if (action === 'ban') await ban(tx, memberId, { ...ruling, caseId });
+  else if (action === 'suspend')
+    await sanction(tx, memberId, 'suspended', { reason: 'rules', ...why });
+  else if (kind === 'low_trust') {
+    if ((await readStanding(tx, memberId)).sanction?.reason === 'rules') return;
+    await sanction(tx, memberId, 'suspended', { reason: kind, ...why });
+  } else if (note && action !== 'fail') {
+    const warning = { rule: brokenRule(found), note, case_id: caseId };
+    await warn(tx, memberId, { ...warning, kind: action === 'warn' ? 'warning' : 'note' });
+  }
+  if (charge) await changeTrust(tx, { ...charge, memberId, caseId, decided: { note: why.note } });
 }
 
-/** Bans a mailbox, and upholds its open cases at no further cost. A suspected minor's must be decided. */
+/**
+ * Bans a mailbox, and upholds its open cases at no further cost. A moderator must still look at a
+ * suspected minor, or at someone in distress.
+ */
 export async function ban(
   tx: Tx,
   memberId: string,
@@ -75,7 +73,7 @@ export async function ban(
 ): Promise<void> {
   await sanction(tx, memberId, 'banned', { reason: 'rules', note, caseId, automatic: false });
   for (const other of await unsettledCases(tx, memberId)) {
-    if (other.suspected_minor) continue;
+    if (other.suspected_minor || isDistress(other)) continue;
     await logAction(tx, {
       moderator,
       action: 'settled_by_ban',
@@ -87,43 +85,39 @@ export async function ban(
   }
 }
 
-/** The bottle that began a reported conversation, if its subject wrote it and it could drift again. */
-export async function removableBottleOf(
-  { db }: Scope,
-  { kind, subject_id, evidence: { conversationId } }: Case,
-): Promise<string | undefined> {
-  if (kind !== 'report' || !conversationId) return undefined;
-  const bottle = await db
-    .selectFrom('conversations')
-    .innerJoin('bottles', 'bottles.id', 'bottle_id')
-    .select('bottles.id')
-    .where('conversations.id', '=', conversationId)
-    .where('author_id', '=', subject_id)
-    .where('bottles.state', 'not in', ['expired', 'removed'])
-    .executeTakeFirst();
-  return bottle?.id;
+/** At no further cost to the reporters. What others reported of the same things stays in the queue. */
+async function dismissOtherReports(tx: Tx, found: Case, { moderator }: Ruling): Promise<void> {
+  const reports = await openReportsBy(tx, reportersOf(await reportsOf(tx, found.id)));
+  const onlyReportsBy = reportersOf(reports);
+  for (const caseId of new Set(reports.flatMap(({ case_id }) => case_id ?? []))) {
+    const other = await readCase(tx, caseId);
+    const { subject_id } = other;
+    const memberId = await currentAccountOf(tx, subject_id);
+    await logAction(tx, {
+      moderator,
+      action: 'settled_by_bad_faith',
+      caseId,
+      memberId: subject_id,
+    });
+    await clear(tx, other, memberId, { moderator, action: 'dismiss', note: '', onlyReportsBy });
+    await eraseDeletedParties(tx, memberId);
+  }
 }
 
-async function settle(tx: Tx, found: Case, { action, note }: Ruling): Promise<void> {
-  const { id, kind, evidence } = found;
+async function settle(tx: Tx, found: Case, ruling: Ruling): Promise<void> {
+  const { action, note } = ruling;
+  const { id, kind } = found;
   const cleared = CLEARING.includes(action);
-  if (kind === 'report') await settleReports(tx, found, action);
+  if (kind === 'report') await settleReports(tx, found, ruling);
   await settleCase(tx, id, cleared ? 'dismissed' : 'actioned', note || null);
-  if (found.suspected_minor && evidence.bottleId)
-    await setBottleHidden(tx, evidence.bottleId, false);
+  await updateHeldBottles(tx, found);
 
-  const concerned = await settleFaceCase(tx, id, cleared ? 'pass' : 'fail');
-  if (action !== 'pass' && action !== 'fail') return;
-  for (const accountId of concerned) {
-    await mailDecision(tx, accountId, `${kind === 'photo' ? 'photo' : 'face'}_${action}ed`, note);
-  }
-}
-
-async function takeDown(tx: Tx, { kind, subject_id, evidence }: Case): Promise<void> {
-  const { source, text = '', bottleId } = evidence;
-  if (bottleId) await removeBottle(tx, bottleId);
-  if (kind === 'flag' && source === 'bio') {
-    await clearBio(tx, subject_id, text);
-    tx.tell(subject_id, { type: 'me.changed' });
-  }
+  const isFaceAction = action === 'pass' || action === 'fail' || action === 'new_tries';
+  const concerned = await settleFaceCase(tx, id, isFaceAction ? action : 'fail');
+  if (!isFaceAction) return;
+  const mail =
+    action === 'new_tries'
+      ? action
+      : (`${kind === 'photo' ? 'photo' : 'face'}_${action}ed` as const);
+  for (const accountId of concerned) await mailDecision(tx, accountId, mail, note);
 }

@@ -8,6 +8,7 @@ const OPEN_TO_APPEAL: DecisionMail[] = [
   'report_bad_faith',
   'face_failed',
   'photo_failed',
+  'bottle_removed',
 ];
 
 /** Tells a member of a moderator's decision, with the moderator's own words if there are any. */

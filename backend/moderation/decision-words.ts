@@ -4,7 +4,11 @@ import { TRUST, VERIFICATION_ATTEMPTS as TRIES } from '@bottle/protocol/limits';
 export type DecisionMail =
   | `report_${'upheld' | 'dismissed' | 'bad_faith'}`
   | `${'face' | 'photo'}_${'passed' | 'failed'}`
-  | 'new_tries';
+  | 'new_tries'
+  | 'bottle_removed'
+  | 'rejection_overturned'
+  | 'reversed'
+  | 'appeal_refused';
 
 const COST = -TRUST.badFaithReport;
 
@@ -46,6 +50,22 @@ export const DECISION_WORDS: Record<
       'Your photo was declined',
       'A moderator looked at your photo and couldn’t confirm that it shows you alone. It has been deleted, and you can send another.',
     ],
+    bottle_removed: [
+      'Your bottle was removed',
+      'A moderator found that one of your bottles, or the conversation that it began, broke Bottle’s rules, and took it out of the sea. The reason is in the app, under Your bottles.',
+    ],
+    rejection_overturned: [
+      'We were wrong to refuse your text',
+      'A moderator read a text of yours that our automatic check had refused, and found nothing wrong with it. You have your trust points back, and you can now send that text.',
+    ],
+    reversed: [
+      'We have withdrawn a decision',
+      'A moderator has withdrawn an earlier decision that concerned you. Your trust score and your record are as they would be without it, and the matter will be looked at afresh.',
+    ],
+    appeal_refused: [
+      'We looked at your appeal',
+      'A moderator read your appeal and looked at the decision again. It stands.',
+    ],
   },
   fr: {
     report_upheld: [
@@ -79,6 +99,22 @@ export const DECISION_WORDS: Record<
     photo_failed: [
       'Ta photo a été refusée',
       'La modération a examiné ta photo sans pouvoir confirmer qu’elle ne montre que toi. Elle a été supprimée, et tu peux en envoyer une autre.',
+    ],
+    bottle_removed: [
+      'Ta bouteille a été retirée',
+      'La modération a jugé qu’une de tes bouteilles, ou la conversation qu’elle a ouverte, enfreignait les règles de Bottle, et l’a retirée de la mer. Le motif figure dans l’application, sous Tes bouteilles.',
+    ],
+    rejection_overturned: [
+      'Nous avons refusé ton texte à tort',
+      'La modération a lu un de tes textes que notre contrôle automatique avait refusé, et n’y a rien trouvé à redire. Tes points de confiance te sont rendus, et tu peux maintenant envoyer ce texte.',
+    ],
+    reversed: [
+      'Nous avons annulé une décision',
+      'La modération a annulé une décision qui te concernait. Ton score de confiance et ton dossier n’en tiennent plus compte, et la question sera réexaminée.',
+    ],
+    appeal_refused: [
+      'Nous avons examiné ta contestation',
+      'La modération a lu ta contestation et réexaminé sa décision. Elle est maintenue.',
     ],
   },
   de: {
@@ -114,6 +150,22 @@ export const DECISION_WORDS: Record<
       'Dein Foto wurde abgelehnt',
       'Die Moderation konnte nicht bestätigen, dass dein Foto nur dich zeigt. Es wurde gelöscht, und du kannst ein anderes senden.',
     ],
+    bottle_removed: [
+      'Deine Flasche wurde entfernt',
+      'Eine deiner Flaschen oder das Gespräch, das mit ihr begann, verstösst laut der Moderation gegen die Regeln von Bottle. Die Flasche wurde aus dem Meer genommen. Den Grund findest du in der App unter Deine Flaschen.',
+    ],
+    rejection_overturned: [
+      'Wir haben deinen Text zu Unrecht abgelehnt',
+      'Die Moderation hat einen Text von dir gelesen, den unsere automatische Prüfung abgelehnt hatte, und nichts zu beanstanden. Du hast deine Vertrauenspunkte zurück und kannst den Text jetzt senden.',
+    ],
+    reversed: [
+      'Wir haben eine Entscheidung zurückgenommen',
+      'Die Moderation hat eine Entscheidung zurückgenommen, die dich betraf. Sie zählt nicht mehr für deinen Vertrauenswert und dein Konto, und die Sache wird neu geprüft.',
+    ],
+    appeal_refused: [
+      'Wir haben deinen Einspruch geprüft',
+      'Die Moderation hat deinen Einspruch gelesen und die Entscheidung nochmals geprüft. Sie bleibt bestehen.',
+    ],
   },
   it: {
     report_upheld: [
@@ -147,6 +199,22 @@ export const DECISION_WORDS: Record<
     photo_failed: [
       'La tua foto è stata rifiutata',
       'La moderazione non ha potuto confermare che la foto mostri solo te. È stata eliminata e puoi inviarne un’altra.',
+    ],
+    bottle_removed: [
+      'La tua bottiglia è stata rimossa',
+      'La moderazione ha ritenuto che una tua bottiglia, o la conversazione che ne è nata, violasse le regole di Bottle, e l’ha tolta dal mare. Trovi il motivo nell’app, in Le tue bottiglie.',
+    ],
+    rejection_overturned: [
+      'Abbiamo rifiutato il tuo testo per errore',
+      'La moderazione ha letto un tuo testo che il controllo automatico aveva rifiutato, e non ci ha trovato nulla di male. Hai di nuovo i tuoi punti di fiducia e ora puoi inviare quel testo.',
+    ],
+    reversed: [
+      'Abbiamo annullato una decisione',
+      'La moderazione ha annullato una decisione che ti riguardava. Non conta più per il tuo punteggio di fiducia né per il tuo account, e la questione sarà riesaminata.',
+    ],
+    appeal_refused: [
+      'Abbiamo esaminato il tuo ricorso',
+      'La moderazione ha letto il tuo ricorso e riesaminato la decisione, che resta valida.',
     ],
   },
 };

@@ -1,4 +1,4 @@
-import { findCase, markAgeCheck, type AgeCheckChange } from '../cases/cases';
+import { findCase, markAgeCheck, markChanged, type AgeCheckChange } from '../cases/cases';
 import type { Case, CaseState, Escalation } from '../cases/tables';
 import type { Tx } from '../context/transaction';
 import { currentAccountOf, lockMailboxes } from '../members/mailboxes';
@@ -12,11 +12,13 @@ import {
   NEEDING_NOTE,
   requireNote,
   startsAgeCheck,
+  type Ruling,
 } from './actions';
-import { reportersOf, reportsOf, tellReporters } from './case-reports';
-import { clear, uphold, type Ruling } from './consequences';
+import { openReportsBy, reportersOf, reportsOf, tellReporters } from './case-reports';
+import { clear, uphold } from './consequences';
 import { latestDecision, logAction } from './log';
 import { eraseDeletedParties } from './personal-data';
+import { reverse, tellOfReview } from './reversing';
 
 export interface Decision extends Ruling, Partial<Escalation> {
   /** The state and the revision that the moderator was looking at. */
@@ -36,9 +38,9 @@ export async function decideCase(
   decision: Decision,
 ): Promise<string | null> {
   const { moderator, action, note, formKey } = decision;
-  const found = await lockCase(tx, caseId);
+  const found = await lockCase(tx, caseId, decision);
   if (!found || !isAsSeen(found, decision)) {
-    const latest = await latestDecision(tx, 'case_id', caseId);
+    const latest = await latestDecision(tx, { caseId });
     if (latest?.form_key === formKey) return latest.member_id;
     if (!found) throw notFound();
     return null;
@@ -50,6 +52,8 @@ export async function decideCase(
 
   const memberId = await currentAccountOf(tx, found.subject_id);
   if (action === 'escalate') await escalate(tx, found, decision);
+  else if (action === 'reverse') await reverse(tx, found, decision);
+  else if (action === 'refuse_appeal') await refuseAppeal(tx, found, note);
   else if (startsAgeCheck(found, action)) await holdForAgeCheck(tx, found, { note: note || null });
   else if (CLEARING.includes(action)) await clear(tx, found, memberId, decision);
   else await uphold(tx, found, memberId, decision);
@@ -57,16 +61,28 @@ export async function decideCase(
   return found.subject_id;
 }
 
-/** Whatever changes a case holds its subject, so this also makes moderators take turns. */
-async function lockCase(tx: Tx, caseId: string): Promise<Case | undefined> {
+/** Everything that changes a case locks its subject, so two moderators can't decide it at once. */
+async function lockCase(tx: Tx, caseId: string, { dismissAll }: Ruling): Promise<Case | undefined> {
   const found = await findCase(tx, caseId);
   if (!found) return undefined;
-  await lockMailboxes(tx, [found.subject_id, ...reportersOf(await reportsOf(tx, caseId))]);
+  const reporters = reportersOf(await reportsOf(tx, caseId));
+  const others = dismissAll ? await openReportsBy(tx, reporters) : [];
+  await lockMailboxes(tx, [
+    found.subject_id,
+    ...reporters,
+    ...others.map(({ target_id }) => target_id),
+  ]);
   return findCase(tx, caseId);
 }
 
 function isAsSeen(found: Case, { seen, revision = found.revision }: Decision): boolean {
   return found.state === seen && found.revision === revision;
+}
+
+async function refuseAppeal(tx: Tx, settled: Case, note: string): Promise<void> {
+  await tellOfReview(tx, settled, 'appeal_refused', note);
+  // A double click then finds the case changed, and sends no second mail.
+  await markChanged(tx, settled.id);
 }
 
 async function escalate(tx: Tx, found: Case, { sentTo, sentOn }: Decision): Promise<void> {

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { moderator } from '../back-office/testing/moderator';
+import { openCase } from '../cases/cases';
 import { transact } from '../context/transaction';
 import { joinAs } from '../members/testing/joining';
 import { onBothDatabases } from '../testing/harness';
@@ -29,10 +30,42 @@ onBothDatabases('a moderator’s decision on a face check', (app) => {
       });
     });
     const office = await moderator(app);
-    await office.decideFirst(action, { note: 'We looked twice.' });
+    const [path] = await office.queue();
+    await office.submit(path, action, { note: 'We looked twice.' });
     await app.server.idle();
-    return { member, office };
+    return { member, office, path };
   }
+
+  test.each([
+    ['pass', 'fail', 'failed'],
+    ['pass', 'new_tries', 'none'],
+    ['fail', 'pass', 'passed'],
+    ['fail', 'new_tries', 'none'],
+  ])('a mistaken %s is reversed, and %s follows', async (mistake, action, verification) => {
+    const { member, office, path } = await decided(mistake);
+    await office.submit(path, 'reverse');
+    await app.server.idle();
+    expect((await member.me()).verification).toBe('review');
+    expect(app.subjectsTo(member).at(-1)).toBe('We have withdrawn a decision');
+
+    await office.submit(path, action);
+    expect((await member.me()).verification).toBe(verification);
+    expect(await mayTry(member)).toBe(action === 'new_tries');
+  });
+
+  test('while a reversed pass waits, the member talks to nobody and their bottle can’t be found', async () => {
+    const { author, finder } = await app.pair();
+    await transact(app.server.context, (tx) =>
+      openCase(tx, { kind: 'verification', subjectId: author.id }),
+    );
+    const [office, stranger] = [await moderator(app), await app.member()];
+    const [path] = await office.queue();
+    for (const action of ['pass', 'reverse']) await office.submit(path, action);
+    expect([(await finder.me()).activeConversationId, await stranger.find()]).toEqual([null, null]);
+
+    await office.submit(path, 'pass');
+    expect(await stranger.find()).not.toBeNull();
+  });
 
   test.each([
     ['pass', 'You passed the face check'],
@@ -70,7 +103,7 @@ onBothDatabases('a moderator’s decision on a face check', (app) => {
     async (deletes) => {
       const { member, office } = await decided('fail');
       if (deletes) await member.ok('DELETE', '/me');
-      const again = await joinAs(app, member.email.replace('@', '+2@'));
+      const again = await joinAs(app, deletes ? member.email.replace('@', '+2@') : member.email);
       expect([(await again.me()).verification, await mayTry(again)]).toEqual(['failed', false]);
 
       await office.decide(`/moderation/members/${member.id}`, 'new_tries');

@@ -1,6 +1,23 @@
+import { sql } from 'kysely';
+import { UNSETTLED, type Case } from '../cases/tables';
 import type { Scope } from '../context/transaction';
-import type { Row } from '../database/tables';
-import { CASE_ACTIONS, MEMBER_ACTIONS, type LogAction } from './tables';
+import { accountsOf } from '../members/mailboxes';
+import type { Standing } from '../members/standing';
+import { CLEARING } from './actions';
+import {
+  CASE_ACTIONS,
+  MEMBER_ACTIONS,
+  SETTLED_ALONG,
+  type LogAction,
+  type LogLine,
+} from './tables';
+
+/** In SQL: the case of the row `line` of the log hasn't been reversed or cleared since. */
+const STILL_STANDS = sql<boolean>`not exists (
+  select from moderation_log later
+  where later.case_id = line.case_id and later.id > line.id
+    and later.action = any(${['reverse', ...CLEARING]}::text[])
+)`;
 
 export interface LogEntry {
   moderator: string;
@@ -29,18 +46,69 @@ export async function logAction({ db, now }: Scope, entry: LogEntry): Promise<vo
     .execute();
 }
 
-/** The latest decision on a case or about a member. It outlives the case. */
+/** The latest decision on a case, or about any of a person's accounts. It outlives the case. */
 export function latestDecision(
   { db }: Scope,
-  about: 'case_id' | 'member_id',
-  id: string,
-): Promise<Row<'moderation_log'> | undefined> {
+  about: { caseId: string } | { memberId: string },
+  actions: readonly LogAction[] = [...CASE_ACTIONS, ...MEMBER_ACTIONS, ...SETTLED_ALONG],
+): Promise<LogLine | undefined> {
   return db
     .selectFrom('moderation_log')
     .selectAll()
-    .where(about, '=', id)
-    .where('action', 'in', [...CASE_ACTIONS, ...MEMBER_ACTIONS])
+    .where((line) =>
+      'caseId' in about
+        ? line('case_id', '=', about.caseId)
+        : line('member_id', 'in', accountsOf(about.memberId)),
+    )
+    .where('action', 'in', actions)
     .orderBy('id', 'desc')
     .limit(1)
     .executeTakeFirst();
+}
+
+/**
+ * The other cases that a ban or a ruling of bad faith settled, unless they have been decided again.
+ * Their lines in the log bear the same moderator and instant as the decision's.
+ */
+export function casesSettledBy({ db }: Scope, decision: LogLine): Promise<Case[]> {
+  return db
+    .selectFrom('moderation_log as line')
+    .innerJoin('cases', 'cases.id', 'line.case_id')
+    .selectAll('cases')
+    .where('cases.state', 'not in', UNSETTLED)
+    .where('line.created_at', '=', decision.created_at)
+    .where('line.moderator', '=', decision.moderator)
+    .where(
+      'line.action',
+      '=',
+      decision.action === 'ban' ? 'settled_by_ban' : 'settled_by_bad_faith',
+    )
+    .where(STILL_STANDS)
+    .execute();
+}
+
+/** The suspension or ban that the log still holds against a person, if any. A ban comes first. */
+export async function loggedSanction(
+  scope: Scope,
+  memberId: string,
+): Promise<Standing | undefined> {
+  const { rows } = await sql<{ action: LogAction; caseId: string | null; note: string | null }>`
+    select action, case_id as "caseId", note
+    from moderation_log line left join cases on cases.id = case_id
+    where member_id in ${accountsOf(memberId)} and action in ('suspend', 'ban')
+      and ${STILL_STANDS}
+      and not exists (
+        select from moderation_log
+        where member_id in ${accountsOf(memberId)} and id > line.id
+          and action = 'reinstate' and case_id is null
+      )
+    order by action = 'ban' desc, line.id desc
+    limit 1`.execute(scope.db);
+  if (!rows[0]) return undefined;
+
+  const { action, caseId, note } = rows[0];
+  return {
+    status: action === 'ban' ? 'banned' : 'suspended',
+    sanction: { reason: 'rules', note, automatic: false, caseId: caseId ?? undefined },
+  };
 }

@@ -1,5 +1,8 @@
-import type { Tx } from '../context/transaction';
+import { changeAddress } from '../accounts/address-change';
+import type { Scope, Tx } from '../context/transaction';
 import { currentAccountOf, lockMailboxes } from '../members/mailboxes';
+import { sanction } from '../members/sanctions';
+import { endSessions } from '../members/sessions';
 import { mailboxStanding, readStanding } from '../members/standing';
 import { zurichDay } from '../platform/calendar';
 import { grantPremium, readSubscription } from '../premium/subscriptions';
@@ -10,6 +13,7 @@ import { mailDecision } from './decision-mail';
 import { latestDecision, logAction } from './log';
 import { eraseDeletedParties } from './personal-data';
 import { reinstate } from './reinstating';
+import { reopenSettledBy } from './reversing';
 import type { MemberAction } from './tables';
 
 export interface MemberDecision {
@@ -18,6 +22,10 @@ export interface MemberDecision {
   note: string;
   /** The last day of Premium, as `YYYY-MM-DD`. */
   until?: string;
+  /** The new address. */
+  email?: string;
+  /** The `memberVersion` of the page that the moderator was looking at. */
+  version?: string;
   /** The same for a form that is sent twice. */
   formKey: string;
 }
@@ -27,6 +35,13 @@ const ACTIONS: Record<
   MemberAction,
   (tx: Tx, memberId: string, decision: MemberDecision) => Promise<boolean>
 > = {
+  async suspend(tx, memberId, { note }) {
+    if ((await readStanding(tx, memberId)).status !== 'active') return false;
+    requireNote(note);
+    await sanction(tx, memberId, 'suspended', { reason: 'rules', note, automatic: false });
+    return true;
+  },
+
   async ban(tx, memberId, decision) {
     if ((await readStanding(tx, memberId)).status === 'banned') return false;
     requireNote(decision.note);
@@ -34,9 +49,31 @@ const ACTIONS: Record<
     return true;
   },
 
-  async reinstate(tx, memberId) {
-    if ((await readStanding(tx, memberId)).status === 'active') return false;
+  async reinstate(tx, memberId, { moderator }) {
+    const { status } = await readStanding(tx, memberId);
+    if (status === 'active') return false;
+    // A ban made on this page has no case to be reversed from, so this is what undoes it.
+    const banned = status === 'banned' && (await latestDecision(tx, { memberId }, ['ban']));
+    if (banned && !banned.case_id) await reopenSettledBy(tx, banned, moderator);
     await reinstate(tx, memberId);
+    return true;
+  },
+
+  async refuse_appeal(tx, memberId, { note }) {
+    requireNote(note);
+    await mailDecision(tx, memberId, 'appeal_refused', note);
+    return true;
+  },
+
+  async change_address(tx, memberId, { email }) {
+    if (!email) throw invalidField('email', 'That isn’t an e-mail address.');
+    await requireAccount(tx, memberId);
+    if (await changeAddress(tx, memberId, email, 'moderator')) return true;
+    throw invalidField('email', 'That is the member’s address already.');
+  },
+
+  async end_sessions(tx, memberId) {
+    await endSessions(tx, memberId);
     return true;
   },
 
@@ -58,12 +95,7 @@ const ACTIONS: Record<
     if (!until || until < zurichDay(tx.now).day || until >= '9999') {
       throw invalidField('until', 'Give the last day of Premium: today or later.');
     }
-    await tx.db
-      .selectFrom('users')
-      .select('id')
-      .where('id', '=', memberId)
-      .where('status', '<>', 'deleted')
-      .executeTakeFirstOrThrow(() => invalidField('action', 'This account has been deleted.'));
+    await requireAccount(tx, memberId);
 
     const end = zurichDay(new Date(`${until}T12:00Z`)).nextDay;
     if ((await readSubscription(tx, memberId))?.expiresAt === end.toISOString()) return false;
@@ -72,19 +104,38 @@ const ACTIONS: Record<
   },
 };
 
-/** Decides about a member outside any case, as on appeal. False if somebody else had done it. */
+/**
+ * Decides about a member outside any case, as on appeal. False, with nothing changed, if anything
+ * was decided about them while the moderator had the page open.
+ */
 export async function decideMember(
   tx: Tx,
   subjectId: string,
   decision: MemberDecision,
 ): Promise<boolean> {
-  const { moderator, action, until, formKey } = decision;
+  const { moderator, action, until, formKey, version } = decision;
   await lockMailboxes(tx, [subjectId]);
   const memberId = await currentAccountOf(tx, subjectId);
-  if (!(await ACTIONS[action](tx, memberId, decision))) {
-    return (await latestDecision(tx, 'member_id', memberId))?.form_key === formKey;
+  const isStale = version !== undefined && version !== (await memberVersion(tx, memberId));
+  if (isStale || !(await ACTIONS[action](tx, memberId, decision))) {
+    return (await latestDecision(tx, { memberId }))?.form_key === formKey;
   }
   await logAction(tx, { moderator, action, memberId, until, formKey });
   await eraseDeletedParties(tx, memberId);
   return true;
+}
+
+/** Changes with every decision about a member, and with an automatic suspension. */
+export async function memberVersion(scope: Scope, memberId: string): Promise<string> {
+  const { status } = await readStanding(scope, memberId);
+  return `${status}-${(await latestDecision(scope, { memberId }))?.id ?? 0}`;
+}
+
+async function requireAccount({ db }: Scope, memberId: string): Promise<void> {
+  await db
+    .selectFrom('users')
+    .select('id')
+    .where('id', '=', memberId)
+    .where('status', '<>', 'deleted')
+    .executeTakeFirstOrThrow(() => invalidField('action', 'This account has been deleted.'));
 }

@@ -15,6 +15,8 @@ export async function eraseDeletedParties(tx: Tx, subjectId: string): Promise<vo
     select id from users where status = 'deleted' and id = any(array(
       ${accounts}
       union select other_id from cases where subject_id in ${accounts}
+      union select partner_id from case_messages
+        where case_id in (select id from cases where subject_id in ${accounts}) and partner_id is not null
       union select reporter_id from reports where target_id in ${accounts}
     ))`.execute(tx.db);
   for (const { id } of deleted) {

@@ -114,6 +114,33 @@ onBothDatabases('reports', (app) => {
     });
   });
 
+  test.each(['dismiss', 'confirm'])(
+    'after %s, new words put the same reason back in the queue, and a bare repeat doesn’t',
+    async (action) => {
+      const { author, finder, conversationId } = await app.pair();
+      const report = (text) =>
+        finder.ok('POST', '/reports', { conversationId, reason: 'harassment', text });
+      const preview = () => finder.ok('GET', `/reports/preview?conversationId=${conversationId}`);
+      const office = await moderator(app);
+      const first = await report('He won’t stop');
+      await office.decideFirst(action);
+      for (const text of [undefined, 'he won’t  stop']) expect(await report(text)).toEqual(first);
+      expect([await office.queue(), (await preview()).decidedReasons]).toEqual([
+        [],
+        ['harassment'],
+      ]);
+
+      for (let time = 0; time < 2; time += 1) {
+        expect(await report('He came to my workplace today')).toEqual(first);
+      }
+      const queue = await office.queue();
+      expect([queue.length, (await preview()).decidedReasons]).toEqual([1, []]);
+      expect((await office.visit(queue[0])).html).toMatch(/my workplace.*missed my train/);
+      await office.submit(queue[0], 'confirm');
+      expect((await author.me()).trustScore).toBe(50);
+    },
+  );
+
   test('a bottle has one case and one charge, however many report it, and each is told', async () => {
     const author = await app.member();
     const { id: bottleId } = await author.throw(FLAGGED);

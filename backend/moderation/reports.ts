@@ -9,8 +9,7 @@ import {
 import { markChanged, openCase } from '../cases/cases';
 import { keepIdentity } from '../cases/evidence';
 import type { Scope, Tx } from '../context/transaction';
-import { closeConversation } from '../conversations/closing';
-import { block } from '../members/blocks';
+import { blockAndLeave } from '../conversations/blocking';
 import { lockActiveMember } from '../members/locks';
 import { accountsOf, lockMailboxes } from '../members/mailboxes';
 import { suspendForAgeCheck } from '../members/sanctions';
@@ -54,7 +53,7 @@ export async function fileReport(
     report = await fileNewReport(tx, reporterId, request, { isFirst: !report });
   } else if (saysMore) await addWords(tx, report, words);
 
-  if (request.block) await blockAndLeave(tx, reporterId, targetId);
+  if (request.block) await blockAndLeave(tx, reporterId, targetId, 'reported');
   return { id: (earlier[0] ?? report).id, suspended: report.suspended };
 }
 
@@ -168,16 +167,4 @@ async function maySuspend({ db }: Scope, reporterId: string): Promise<boolean> {
     )
     .execute();
   return counting.length < UNDECIDED_SUSPENSIONS && !counting.some(({ bad_faith }) => bad_faith);
-}
-
-/** The two may be talking again by now, over another bottle or under another account. */
-async function blockAndLeave(tx: Tx, memberId: string, targetId: string): Promise<void> {
-  const talking = await tx.db
-    .selectFrom('active_members')
-    .select('conversation_id as conversationId')
-    .where('user_id', '=', memberId)
-    .where('partner_id', 'in', accountsOf(targetId))
-    .executeTakeFirst();
-  if (talking) await closeConversation(tx, { ...talking, memberId, reason: 'reported' });
-  await block(tx, memberId, targetId);
 }

@@ -13,17 +13,33 @@ export const CASE_ACTIONS = [
   'reinstate',
   'pass',
   'fail',
+  'new_tries',
   'escalate',
+  'reverse',
+  'refuse_appeal',
 ] as const;
 export type CaseAction = (typeof CASE_ACTIONS)[number];
 
-export const MEMBER_ACTIONS = ['ban', 'reinstate', 'pass', 'new_tries', 'grant_premium'] as const;
+export const MEMBER_ACTIONS = [
+  'suspend',
+  'ban',
+  'reinstate',
+  'refuse_appeal',
+  'pass',
+  'new_tries',
+  'grant_premium',
+  'change_address',
+  'end_sessions',
+] as const;
 export type MemberAction = (typeof MEMBER_ACTIONS)[number];
+
+/** Logged on a case that a decision elsewhere settled too. */
+export const SETTLED_ALONG = ['settled_by_ban', 'settled_by_bad_faith'] as const;
 
 export type LogAction =
   | CaseAction
   | MemberAction
-  | 'settled_by_ban'
+  | (typeof SETTLED_ALONG)[number]
   | 'view_conversation'
   | 'view_face'
   | 'view_member'
@@ -51,6 +67,8 @@ declare module '../database/tables' {
       kind: Generated<'warning' | 'note'>;
       rule: ContentRule | null;
       note: string;
+      /** The case whose decision brought it. */
+      case_id: string | null;
       created_at: Date;
       read_at: Date | null;
     };
@@ -68,3 +86,4 @@ declare module '../database/tables' {
 }
 
 export type Report = Row<'reports'>;
+export type LogLine = Row<'moderation_log'>;

@@ -6,11 +6,20 @@ import { notFound } from '../platform/errors';
 export async function warn(
   tx: Tx,
   memberId: string,
-  warning: Pick<Warning, 'kind' | 'rule' | 'note'>,
+  warning: Pick<Warning, 'kind' | 'rule' | 'note'> & { case_id: string },
 ): Promise<void> {
   await tx.db
     .insertInto('warnings')
     .values({ ...warning, user_id: memberId, created_at: tx.now })
+    .execute();
+  tx.tell(memberId, { type: 'me.changed' });
+}
+
+export async function withdrawWarnings(tx: Tx, memberId: string, caseId: string): Promise<void> {
+  await tx.db
+    .deleteFrom('warnings')
+    .where('user_id', '=', memberId)
+    .where('case_id', '=', caseId)
     .execute();
   tx.tell(memberId, { type: 'me.changed' });
 }

@@ -9,12 +9,15 @@ import { changeTrust, changeTrustOfAll } from './score';
 const BATCH = 500;
 const REWARD = { delta: TRUST.cleanWeek, reason: 'clean_week' } as const;
 
-/** In SQL, over `trust_changes fault`. */
+const CHARGES = sql`('rejection', 'confirmed_flag', 'confirmed_report', 'bad_faith_report')`;
+
+/** In SQL: whether the row `fault` of `trust_changes` is a charge that still stands. */
 const SPOILS_WEEK = sql<boolean>`
-  fault.reason in ('rejection', 'confirmed_flag', 'confirmed_report', 'bad_faith_report')
+  fault.reason in ${CHARGES} and not fault.reversed
   and not exists (
     select from trust_changes
-    where user_id = fault.user_id and event_key = ${overturnKeyOf(sql.ref('fault.event_key'))}
+    where user_id = fault.user_id and not reversed
+      and event_key = ${overturnKeyOf(sql.ref('fault.event_key'))}
   )`;
 
 /**
@@ -26,18 +29,14 @@ export async function rewardCleanWeeks(context: Context): Promise<void> {
   while (await transact(context, payBatch));
 }
 
-/** Pays a locked member for the ended weeks that only an overturned charge had spoilt. */
-export async function rewardClearedWeeks(
-  tx: Tx,
-  memberId: string,
-  overturnKey: string,
-): Promise<void> {
+/** Pays a locked member for the ended weeks that only overturned or reversed charges had spoilt. */
+export async function rewardClearedWeeks(tx: Tx, memberId: string, caseId?: string): Promise<void> {
   const weekOfRow = weekOf(sql.ref('created_at'));
   const { rows } = await sql<{ eventKey: string }>`
     select ${weekKeyOf(sql.ref('week'))} as "eventKey"
     from (
       select distinct ${weekOfRow} as week from trust_changes
-      where user_id = ${memberId} and ${overturnKeyOf(sql.ref('event_key'))} = ${overturnKey}
+      where user_id = ${memberId} and reason in ${CHARGES}
     ) as cleared
     where week < ${weekOf(tx.now)}
       and not exists (
@@ -53,7 +52,7 @@ export async function rewardClearedWeeks(
         ))
       )
     order by week`.execute(tx.db);
-  for (const { eventKey } of rows) await changeTrust(tx, { ...REWARD, memberId, eventKey });
+  for (const { eventKey } of rows) await changeTrust(tx, { ...REWARD, memberId, eventKey, caseId });
 }
 
 function weekOf(instant: Date | Expression<unknown>): RawBuilder<Date> {

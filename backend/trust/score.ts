@@ -1,6 +1,7 @@
 import { TRUST } from '@bottle/protocol/limits';
 import type { ChargedText, TrustEntry, TrustReason, TrustRecord } from '@bottle/protocol/trust';
 import { sql } from 'kysely';
+import { randomUUID } from 'node:crypto';
 import { openCase, unsettledCases } from '../cases/cases';
 import { runHook } from '../context/hooks';
 import type { Scope, Tx } from '../context/transaction';
@@ -18,8 +19,10 @@ export interface TrustChange {
   /** Names the event behind the change. A key counts once for each member. */
   eventKey: string;
   text?: ChargedText;
-  /** Set when a moderator's decision causes it, with their words to this member. */
-  decided?: Pick<StoredSanction, 'note' | 'caseId'>;
+  /** The case whose decision causes it. Reversing that decision undoes it. */
+  caseId?: string;
+  /** Set when a moderator decides on a charge, with their words to this member. */
+  decided?: Pick<StoredSanction, 'note'>;
 }
 
 /** Records a change and applies its consequences. Call `lockWithPartners` first. False on a repeat. */
@@ -31,11 +34,12 @@ export async function changeTrust(tx: Tx, change: TrustChange): Promise<boolean>
 export async function changeTrustOfAll(
   tx: Tx,
   memberIds: string[],
-  { delta, reason, eventKey, text, decided }: Omit<TrustChange, 'memberId'>,
+  { delta, reason, eventKey, text, caseId, decided }: Omit<TrustChange, 'memberId'>,
 ): Promise<number> {
   const { rows: recorded } = await sql<{ memberId: string; score: number; moved: boolean }>`
-    insert into trust_changes (user_id, delta, score_after, reason, text, event_key, created_at)
-    select id, score - trust_score, score, ${reason}, ${text ?? null}::jsonb, ${eventKey}, ${tx.now}
+    insert into trust_changes (user_id, delta, score_after, reason, text, event_key, case_id, created_at)
+    select id, score - trust_score, score, ${reason}, ${text ?? null}::jsonb, ${eventKey},
+      ${caseId ?? null}::uuid, ${tx.now}
     from users, least(greatest(trust_score + ${delta}, 0), ${sql.lit(TRUST.max)}) as score
     where id = any(${memberIds}::uuid[])
     on conflict do nothing
@@ -46,16 +50,47 @@ export async function changeTrustOfAll(
   await setTrustScores(tx, moved);
   for (const memberId of movedIds) tx.tell(memberId, { type: 'me.changed' });
   for (const { memberId, score } of recorded) {
-    if (delta < 0 && score < TRUST.suspendedBelow) await suspendForLowTrust(tx, memberId, decided);
+    if (delta >= 0 || score >= TRUST.suspendedBelow) continue;
+    await suspendForLowTrust(tx, memberId, decided && { ...decided, caseId });
   }
   await runHook(tx, 'standingChanged', movedIds);
   return recorded.length;
 }
 
+/**
+ * Undoes whatever a case's decision did to anyone's trust, and gives the members who got points
+ * back. They must all be locked.
+ */
+export async function reverseTrustChanges(tx: Tx, caseId: string): Promise<string[]> {
+  const changed = [...(await trustChangedBy(tx, caseId))];
+  await tx.db
+    .updateTable('trust_changes')
+    .set({ reversed: true })
+    .where('case_id', '=', caseId)
+    .execute();
+  for (const [memberId, delta] of changed) {
+    await changeTrust(tx, {
+      memberId,
+      delta: -delta,
+      reason: 'decision_reversed',
+      eventKey: randomUUID(),
+    });
+  }
+  return changed.filter(([, delta]) => delta < 0).map(([memberId]) => memberId);
+}
+
+/** By how much a case's decision has moved each member's trust. */
+export async function trustChangedBy({ db }: Scope, caseId: string): Promise<Map<string, number>> {
+  const { rows } = await sql<{ user_id: string; delta: number }>`
+    select user_id, sum(delta)::int as delta from trust_changes
+    where case_id = ${caseId} and not reversed group by user_id`.execute(db);
+  return new Map(rows.map(({ user_id, delta }) => [user_id, delta]));
+}
+
 async function suspendForLowTrust(
   tx: Tx,
   memberId: string,
-  decided: TrustChange['decided'],
+  decided?: Pick<StoredSanction, 'note' | 'caseId'>,
 ): Promise<void> {
   const current = await readStanding(tx, memberId);
   if (current.sanction && current.sanction.reason !== 'age_check') return;

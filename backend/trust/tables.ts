@@ -11,6 +11,10 @@ declare module '../database/tables' {
       reason: TrustReason;
       text: ChargedText | null;
       event_key: string;
+      /** The case whose decision caused it. */
+      case_id: string | null;
+      /** That decision was reversed. The change stays in the history, and counts for nothing. */
+      reversed: Generated<boolean>;
       created_at: Date;
     };
     clean_week_progress: { only_row: Generated<boolean>; judged_until: Date };

@@ -2,13 +2,15 @@
 /** @jsxImportSource preact */
 import type { VNode } from 'preact';
 import type { Case } from '../../cases/tables';
-import { actionsOn, CLEARING, NEEDING_NOTE } from '../../moderation/actions';
+import { actionsOn, NEEDING_NOTE } from '../../moderation/actions';
+import type { CaseAction } from '../../moderation/tables';
 import { zurichDay } from '../../platform/calendar';
 import type { CaseDetails } from '../case-details';
 import { CHANNELS } from '../channels';
-import { effectOf, labelOf } from '../choices';
+import { effectOf, labelOf, readerOf } from '../choices';
 import { PATHS } from '../paths';
-import { Field, Form, Problem, type Draft, type Viewer } from './fields';
+import { counted, restsOnEstimate, WEAK_ESTIMATE } from '../words';
+import { Box, Field, Form, Problem, type Draft, type Viewer } from './fields';
 import { Card } from './parts';
 
 const ANY_OF = new Intl.ListFormat('en-GB', { type: 'disjunction' });
@@ -20,14 +22,12 @@ export interface CaseProps {
 }
 
 export function DecisionForm({ viewer, details, draft }: CaseProps): VNode {
-  const { found, canRemoveBottle } = details;
+  const { found, canRemoveBottle, otherReports } = details;
   const actions = actionsOn(found).filter((action) => action !== 'escalate');
-  const needingNote = actions.filter((action) => NEEDING_NOTE.includes(action));
-  const readByMember = actions
-    .filter((action) => action === 'pass' || !CLEARING.includes(action))
-    .map((action) => labelOf(details, action));
+  const isSettled = found.state === 'actioned' || found.state === 'dismissed';
+  const title = isSettled ? 'Mistake or appeal' : 'Decision';
   return (
-    <Card title="Decision">
+    <Card title={title}>
       <Form action={PATHS.case(found.id)} viewer={viewer}>
         <AsSeen found={found} />
         {found.state === 'escalated' && (
@@ -36,7 +36,7 @@ export function DecisionForm({ viewer, details, draft }: CaseProps): VNode {
             authority no longer needs them. To ban before then, use the member’s page.
           </p>
         )}
-        <div role="radiogroup" aria-label="Decision">
+        <div role="radiogroup" aria-label={title}>
           {actions.map((action) => {
             const checked = draft?.values.action === action;
             return (
@@ -49,30 +49,52 @@ export function DecisionForm({ viewer, details, draft }: CaseProps): VNode {
           })}
         </div>
         <Problem draft={draft} field="action" />
-        {canRemoveBottle && needingNote.length > 0 && (
-          <label class="choice">
-            <input
-              type="checkbox"
-              name="removeBottle"
-              checked={Boolean(draft?.values.removeBottle)}
-            />
-            <strong>Also remove their bottle</strong>{' '}
-            <span class="hint">If you uphold the report. Otherwise it may drift again.</span>
-          </label>
+        {canRemoveBottle && actions.includes('ban') && (
+          <Box name="removeBottle" label="Also remove their bottle" draft={draft}>
+            If you uphold the report. Otherwise it may drift again.
+          </Box>
+        )}
+        {otherReports > 0 && actions.includes('bad_faith') && (
+          <Box
+            name="dismissAll"
+            label={`Also dismiss ${counted(otherReports, 'other open report')}`}
+            draft={draft}
+          >
+            If you rule bad faith: every open report by the reporters whom that charges. It ends the
+            suspensions that they caused, and costs no more trust.
+          </Box>
         )}
         <div>
           <Field name="note" label="Reason" type="multiline" draft={draft} />
-          <p class="hint">
-            {needingNote.length > 0 && `Needed to ${ANY_OF.format(needingNote)}. `}
-            It is kept on the case.
-            {readByMember.length > 0 &&
-              ` With ${ANY_OF.format(readByMember)} the member reads it, so don’t point to a reporter.`}
-          </p>
+          <p class="hint">{aboutReason(details, actions)}</p>
         </div>
         <button class="button">Decide</button>
       </Form>
     </Card>
   );
+}
+
+/** When the reason is needed, and who reads it. */
+function aboutReason(details: CaseDetails, actions: CaseAction[]): string {
+  if (actions.includes('reverse')) {
+    const reader = readerOf(details, 'reverse');
+    if (reader === 'reporters') return 'Needed. Whoever reported reads it in a mail.';
+    return reader
+      ? 'Needed. The member reads it in a mail, so don’t point to a reporter.'
+      : 'The member never knew of this case, and isn’t told.';
+  }
+  const needing = actions.filter((action) => NEEDING_NOTE.includes(action));
+  const read = actions
+    .filter((action) => readerOf(details, action))
+    .map((action) => `“${labelOf(details, action)}”`);
+  return [
+    needing.length > 0 && `Needed to ${ANY_OF.format(needing)}.`,
+    'It is kept on the case.',
+    read.length > 0 &&
+      `With ${ANY_OF.format(read)} the member reads it, so don’t point to a reporter.`,
+  ]
+    .filter(Boolean)
+    .join(' ');
 }
 
 export function EscalationForm({ viewer, details, draft }: CaseProps): VNode {
@@ -87,6 +109,7 @@ export function EscalationForm({ viewer, details, draft }: CaseProps): VNode {
       <Form action={PATHS.case(found.id)} viewer={viewer}>
         <AsSeen found={found} />
         <input type="hidden" name="action" value="escalate" />
+        {restsOnEstimate(found) && <p class="notice">{WEAK_ESTIMATE}</p>}
         {channels.map(({ country: name, advice, link }) => (
           <p>
             <strong>{name}.</strong> {advice}{' '}

@@ -13,15 +13,27 @@ import { Layout } from './layout';
 import { Card, Facts, Time } from './parts';
 import { Badges, Decided, LogList, RecordFacts } from './records';
 
-export function CasePage(props: CaseProps & { decided?: MemberRecord }): VNode {
-  const { viewer, details, draft, decided } = props;
+interface CasePageProps extends CaseProps {
+  /** The member whom the moderator has just decided about. */
+  decided?: MemberRecord;
+  /** Another moderator who has this case open. */
+  colleague?: string;
+}
+
+export function CasePage(props: CasePageProps): VNode {
+  const { viewer, details, draft, decided, colleague } = props;
   const { found, subject, reporters, log } = details;
   const actions = actionsOn(found);
   const section = found.state === 'escalated' ? PATHS.escalated : PATHS.queue;
 
   return (
     <Layout title={caseTitle(found)} viewer={viewer} section={section}>
-      {decided && <Decided about={decided}> This is the next case.</Decided>}
+      {decided && <Decided about={decided}> This case is next.</Decided>}
+      {colleague && (
+        <p class="notice">
+          {colleague} has this case open too. <a href={PATHS.next}>Take another</a>
+        </p>
+      )}
       <p class="summary">
         <Badges of={found} />
         <span class="hint">

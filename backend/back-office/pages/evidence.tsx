@@ -1,8 +1,20 @@
 /** @jsxRuntime automatic */
 /** @jsxImportSource preact */
+import { HELP_LINES } from '@bottle/protocol/content';
 import type { VNode } from 'preact';
+import { isDistress } from '../../cases/cases';
+import { MOST_MESSAGES, textsOf } from '../../cases/texts';
 import type { CaseDetails } from '../case-details';
-import { FINDINGS, PICTURES, REPORT_REASONS, shortId } from '../words';
+import {
+  FINDINGS,
+  PICTURES,
+  REPORT_REASONS,
+  restsOnEstimate,
+  RULES,
+  shortId,
+  WEAK_ESTIMATE,
+} from '../words';
+import { Lines } from './conversation';
 import { Card, Facts, Pager, Time } from './parts';
 import { TrustChanges } from './records';
 
@@ -10,7 +22,7 @@ import { TrustChanges } from './records';
 export function Evidence({ details, lines }: { details: CaseDetails; lines: VNode }): VNode {
   const { found, reports, reporters, identity, pictures, messages, rejected, trustChanges } =
     details;
-  const { text, source, finding, estimatedAge } = found.evidence;
+  const { finding, estimatedAge } = found.evidence;
 
   return (
     <>
@@ -23,20 +35,13 @@ export function Evidence({ details, lines }: { details: CaseDetails; lines: VNod
           {report.text && <p class="words">{report.text}</p>}
         </Card>
       ))}
-      {text === '' && (
-        <p class="notice">The {source} went with its author’s account, before the report.</p>
-      )}
-      {text && (
-        <Card title={`The ${source}`}>
-          <p class="words paper">{text}</p>
-          {found.kind === 'rejection' && <p class="hint">No other member saw it.</p>}
-        </Card>
-      )}
+      <Texts details={details} />
       {trustChanges && <TrustChanges changes={trustChanges} />}
-      {finding && (
+      {(finding ?? estimatedAge) && (
         <Card title="What the check found">
-          <p>{FINDINGS[finding]}</p>
+          {finding && <p>{FINDINGS[finding]}</p>}
           <Facts rows={{ 'Estimated age': estimatedAge }} />
+          {restsOnEstimate(found) && <p class="notice">{WEAK_ESTIMATE}</p>}
           <div class="pictures">
             {pictures.map(({ jpeg, label }) => (
               <Picture jpeg={jpeg} caption={PICTURES[label]} />
@@ -71,6 +76,50 @@ export function Evidence({ details, lines }: { details: CaseDetails; lines: VNod
           <Pager of={messages} labels={['Later messages', 'Earlier messages']} />
         </Card>
       )}
+      {details.flagged.map((lines) => (
+        <Card title="The conversation up to then">
+          <ol class="messages">
+            <Lines found={found} messages={lines} rejected={[]} after={-1} upTo={Infinity} />
+          </ol>
+        </Card>
+      ))}
+    </>
+  );
+}
+
+function Texts({ details: { found, flagged } }: { details: CaseDetails }): VNode {
+  const { kind, evidence } = found;
+  const texts = textsOf(evidence);
+  const inContext = flagged
+    .flat()
+    .filter((line) => line.flagged)
+    .map(({ text }) => text);
+  const isFull = texts.filter(({ source }) => source === 'message').length >= MOST_MESSAGES;
+  return (
+    <>
+      {isDistress(found) && (
+        <p class="notice">
+          The app has shown them where to get help: {HELP_LINES.CH} in Switzerland, {HELP_LINES.FR}{' '}
+          in France. If a life is in danger now, call 144 in Switzerland or 15 in France. Their
+          address is on their page.
+        </p>
+      )}
+      {kind === 'report' && evidence.rule && (
+        <p class="notice">The content check flagged this too: {RULES[evidence.rule]}.</p>
+      )}
+      {isFull && <p class="notice">Only the first {MOST_MESSAGES} flagged messages are kept.</p>}
+      {texts
+        .filter(({ source, text = '' }) => source !== 'message' || !inContext.includes(text))
+        .map(({ source, text }) =>
+          text ? (
+            <Card title={`The ${source}`}>
+              <p class="words paper">{text}</p>
+              {kind === 'rejection' && <p class="hint">No other member saw it.</p>}
+            </Card>
+          ) : (
+            <p class="notice">The {source} went with its author’s account, before the report.</p>
+          ),
+        )}
     </>
   );
 }

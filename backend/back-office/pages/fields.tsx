@@ -79,3 +79,19 @@ export function Field(props: FieldProps): VNode {
     </div>
   );
 }
+
+interface BoxProps {
+  name: string;
+  label: string;
+  draft?: Draft;
+  children: ComponentChildren;
+}
+
+export function Box({ name, label, draft, children }: BoxProps): VNode {
+  return (
+    <label class="choice">
+      <input type="checkbox" name={name} checked={Boolean(draft?.values[name])} />
+      <strong>{label}</strong> <span class="hint">{children}</span>
+    </label>
+  );
+}

@@ -1,8 +1,9 @@
 /** @jsxRuntime automatic */
 /** @jsxImportSource preact */
 import type { VNode } from 'preact';
+import type { LogLine } from '../../moderation/tables';
 import type { StatusLine } from '../../status/lines';
-import type { LogLine, Queue, QueueState } from '../lists';
+import type { Queue, QueueState } from '../lists';
 import type { MemberRecord } from '../members';
 import type { Paged } from '../paging';
 import { PATHS } from '../paths';
@@ -33,36 +34,50 @@ interface QueuePageProps {
   status?: StatusLine[];
   /** The member whom the moderator has just decided about. */
   decided?: MemberRecord;
+  /** The colleagues who have a case open, by case. */
+  openWith: Map<string, string>;
 }
 
-export function QueuePage({ viewer, state, queue, status, decided }: QueuePageProps): VNode {
+export function QueuePage(props: QueuePageProps): VNode {
+  const { viewer, state, queue, status = [], decided, openWith } = props;
   const { title, section, about, empty } = QUEUES[state];
   const { total, items } = queue;
+  const alarming = status.filter(({ needsOperator }) => needsOperator);
+  const hasFreeCase = state === 'open' && items.some(({ id }) => !openWith.has(id));
   return (
     <Layout title={title} viewer={viewer} section={section}>
       {decided && <Decided about={decided} />}
-      {status && (
-        <Card title="Status">
-          <Facts
-            rows={Object.fromEntries(
-              status.map(({ label, value, needsOperator }) => [
-                label,
-                needsOperator ? <strong class="problem">{value}</strong> : value,
-              ]),
-            )}
-          />
-        </Card>
-      )}
-      <p class="hint">
-        {total === 0 ? empty : `${total} ${total === 1 ? 'case is' : 'cases are'} ${about}`}
-      </p>
+      {alarming.length > 0 && <Status title="Needs attention" lines={alarming} />}
+      <div class="lead">
+        <p class="hint">
+          {total === 0 ? empty : `${total} ${total === 1 ? 'case is' : 'cases are'} ${about}`}
+        </p>
+        {hasFreeCase && (
+          <a class="button" href={PATHS.next}>
+            Next case
+          </a>
+        )}
+      </div>
       {items.length > 0 && (
         <div class="card">
-          <CaseList cases={items} />
+          <CaseList cases={items} openWith={openWith} />
         </div>
       )}
       <Pager of={queue} />
+      {status.length > 0 && <Status title="Status" lines={status} />}
     </Layout>
+  );
+}
+
+function Status({ title, lines }: { title: string; lines: StatusLine[] }): VNode {
+  const rows = lines.map(({ label, value, needsOperator }) => [
+    label,
+    needsOperator ? <strong class="problem">{value}</strong> : value,
+  ]);
+  return (
+    <Card title={title}>
+      <Facts rows={Object.fromEntries(rows)} />
+    </Card>
   );
 }
 

@@ -5,7 +5,14 @@ import { PATHS } from '../paths';
 import { shortId } from '../words';
 import { Field, Form, Problem, type Draft, type Viewer } from './fields';
 import { Layout } from './layout';
-import { AppealForm, BanForm, FaceCheckForm, PremiumForm, type MemberProps } from './member-forms';
+import {
+  AccountForms,
+  AppealForms,
+  FaceCheckForm,
+  PremiumForm,
+  SanctionForm,
+  type MemberProps,
+} from './member-forms';
 import { Card } from './parts';
 import { CaseList, LogList, RecordFacts, TrustChanges } from './records';
 
@@ -40,9 +47,10 @@ export function MemberPage(props: MemberProps): VNode {
           <TrustChanges changes={trustChanges} />
         </div>
         <div>
-          {record.status !== 'active' && <AppealForm {...props} />}
+          {record.status !== 'active' && <AppealForms {...props} />}
           {record.faceDeclined && <FaceCheckForm {...props} />}
-          {record.status !== 'banned' && <BanForm {...props} />}
+          {record.status !== 'banned' && <SanctionForm {...props} />}
+          {!record.deleted && <AccountForms {...props} />}
           {record.status !== 'banned' && !record.deleted && <PremiumForm {...props} />}
           <Card title="Log">
             <LogList lines={log} />

@@ -2,8 +2,9 @@
 /** @jsxImportSource preact */
 import type { TrustEntry } from '@bottle/protocol/trust';
 import type { ComponentChildren, VNode } from 'preact';
+import { isDistress } from '../../cases/cases';
 import type { Case } from '../../cases/tables';
-import type { LogLine } from '../lists';
+import type { LogLine } from '../../moderation/tables';
 import type { MemberRecord } from '../members';
 import { PATHS } from '../paths';
 import { caseTitle, LOGGED, shortId, standingOf, STATES, tallied, TRUST_REASONS } from '../words';
@@ -13,6 +14,7 @@ export function Badges({ of }: { of: Case }): VNode {
   return (
     <>
       {of.suspected_minor && <span class="badge urgent">Suspected minor</span>}
+      {isDistress(of) && <span class="badge urgent">Distress</span>}
       {of.state !== 'open' && <span class="badge">{STATES[of.state]}</span>}
     </>
   );
@@ -33,8 +35,14 @@ export function Decided({
   );
 }
 
+interface CaseListProps {
+  cases: Case[];
+  /** The colleagues who have any of them open, by case. */
+  openWith?: Map<string, string>;
+}
+
 /** Lists show no member's words: reading those is logged. */
-export function CaseList({ cases }: { cases: Case[] }): VNode {
+export function CaseList({ cases, openWith }: CaseListProps): VNode {
   return (
     <ul class="cases">
       {cases.map((listed) => (
@@ -42,6 +50,9 @@ export function CaseList({ cases }: { cases: Case[] }): VNode {
           <a href={PATHS.case(listed.id)}>
             <strong>{caseTitle(listed)}</strong>
             <Badges of={listed} />
+            {openWith?.has(listed.id) && (
+              <span class="badge">Open with {openWith.get(listed.id)}</span>
+            )}
             <span class="hint">
               Member {shortId(listed.subject_id)} · <Time at={listed.created_at} />
             </span>

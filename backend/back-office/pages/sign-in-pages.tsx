@@ -9,11 +9,19 @@ import { Layout } from './layout';
 interface SignInProps {
   viewer: Viewer;
   draft?: Draft;
+  /** A decision was sent after the session had ended. */
+  unsaved?: boolean;
 }
 
-export function AddressPage({ viewer, draft }: SignInProps): VNode {
+export function AddressPage({ viewer, draft, unsaved }: SignInProps): VNode {
   return (
     <Layout title="Sign in" narrow>
+      {unsaved && (
+        <p class="problem" role="alert">
+          Your session had ended, so nothing was saved. Sign in, and you’ll be back on that page to
+          decide again.
+        </p>
+      )}
       <Form action={PATHS.signIn} viewer={viewer}>
         <Field
           name="email"

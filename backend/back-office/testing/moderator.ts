@@ -28,10 +28,14 @@ export function browser(url: string) {
 
 export async function moderator(app: { url: string; server: LocalServer }, email = MODERATOR) {
   const { cookies, visit } = browser(app.url);
-  await visit('/moderation/sign-in');
-  await visit('/moderation/sign-in', { email });
-  await app.server.idle();
-  await visit('/moderation/sign-in/code', { code: app.server.mailbox.read(email).at(-1)?.subject });
+  async function signIn() {
+    await visit('/moderation/sign-in');
+    await visit('/moderation/sign-in', { email });
+    await app.server.idle();
+    const code = app.server.mailbox.read(email).at(-1)?.subject;
+    return visit('/moderation/sign-in/code', { code });
+  }
+  await signIn();
 
   /** The paths of the open cases, in the queue's order. */
   const queue = async (): Promise<string[]> =>
@@ -43,12 +47,13 @@ export async function moderator(app: { url: string; server: LocalServer }, email
   return {
     cookies,
     visit,
+    signIn,
     queue,
     decide,
-    /** Opens a case and decides it as a browser would, with the page's own hidden fields. */
+    /** Opens a case or a member and decides as a browser would, with the page's own hidden fields. */
     async submit(path: string, action: string, more = {}) {
       const { html } = await visit(path);
-      const hidden = [...html.matchAll(/name="(seen|revision)" value="([^"]+)"/g)];
+      const hidden = [...html.matchAll(/name="(seen|revision|version)" value="([^"]+)"/g)];
       return decide(path, action, {
         ...Object.fromEntries(hidden.map((field) => field.slice(1))),
         ...more,

@@ -18,13 +18,18 @@ alter table cases
       else 4
     end
   ) stored,
-  -- The bottles that its decision took out of the sea, which reversing it puts back.
-  add column removed_bottles uuid[] not null default '{}';
+  -- What its decision took down, which reversing it puts back.
+  add column removed_bottles uuid[] not null default '{}',
+  add column removed_bio text,
+  -- A decision on it has been reversed, so any pictures that it had are gone.
+  add column reopened boolean not null default false;
 create index cases_queue on cases (state, urgency, score desc, created_at, id)
 where state in ('open', 'escalated');
 
 update cases set removed_bottles = array[(evidence ->> 'bottleId')::uuid]
 where state = 'actioned' and evidence ? 'bottleId';
+update cases set removed_bio = evidence ->> 'text'
+where state = 'actioned' and kind = 'flag' and evidence ->> 'source' = 'bio';
 -- Whether a moderator removed a reported conversation's bottle wasn't stored. One that its author
 -- didn't keep out is taken to be the moderator's doing.
 update cases set removed_bottles = array[bottles.id]
@@ -58,9 +63,7 @@ create unique index on trust_changes (user_id, event_key) where not reversed;
 create index on trust_changes (user_id, id);
 create index on trust_changes (case_id) where case_id is not null;
 
-alter table warnings
-  add column case_id uuid,
-  add column bottle_removed boolean not null default false;
+alter table warnings add column case_id uuid;
 
 update trust_changes set case_id = substring(event_key from 'case:(.*)')::uuid
 where event_key like 'case:%' or event_key like 'overturned:case:%';
