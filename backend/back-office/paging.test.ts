@@ -1,9 +1,9 @@
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
+import { openCase } from '../cases/cases';
 import { transact } from '../context/transaction';
 import { logAction } from '../moderation/log';
 import { onBothDatabases } from '../testing/harness';
-import { recordFlag } from '../trust/screening';
 import { moderator, MODERATOR } from './testing/moderator';
 
 const upTo = (count) => Array.from({ length: count }, (_, index) => index + 1);
@@ -17,14 +17,14 @@ onBothDatabases('paging in the back office', (app) => {
       for (const number of upTo(count)) await work(tx, number);
     });
 
-  async function flags(count) {
-    const { id: authorId } = await app.member();
-    const finding = { authorId, source: 'bio', text: 'A doubtful text', rule: 'scam', score: 0.6 };
-    await inTurn(count, (tx) => recordFlag(tx, finding));
+  async function rejections(count) {
+    const { id: subjectId } = await app.member();
+    const evidence = { source: 'bio', text: 'A doubtful text', rule: 'scam' };
+    await inTurn(count, (tx) => openCase(tx, { kind: 'rejection', subjectId, evidence }));
   }
 
   test('the queue shows each case once, 50 to a page, even when they tie', async () => {
-    await flags(101);
+    await rejections(101);
     const office = await moderator(app);
     const pages = await Promise.all(
       upTo(3).map((page) => office.visit(`/moderation?page=${page}`)),
@@ -36,7 +36,7 @@ onBothDatabases('paging in the back office', (app) => {
   });
 
   test('a page that is no number is the first, and so is one that has emptied', async () => {
-    await flags(1);
+    await rejections(1);
     const office = await moderator(app);
     for (const page of ['x', '0', '-1', '1e99', '7']) {
       expect(casesIn(await office.visit(`/moderation?page=${page}`))).toHaveLength(1);
