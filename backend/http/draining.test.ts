@@ -5,14 +5,15 @@ import { createConnection } from 'node:net';
 import { json } from 'node:stream/consumers';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { connect } from '../realtime/testing/socket';
+import { newStorage } from '../server/testing/in-process';
 import { BOTTLE_TEXT, newMember } from '../testing/client';
 import { spawnServer } from '../testing/process';
 
-// Each test creates an embedded database, which is slow on a busy machine.
+// Each test may create an embedded database, which is slow on a busy machine.
 vi.setConfig({ testTimeout: 180_000 });
 
 async function running() {
-  const server = await spawnServer();
+  const server = await spawnServer(await newStorage());
   onTestFinished(() => server.stop('SIGKILL'));
   return { server, member: await newMember(server.url) };
 }

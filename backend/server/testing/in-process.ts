@@ -6,10 +6,17 @@ import { StartupError } from '../../platform/errors';
 import { createLog } from '../../platform/log';
 import { STATUS_PATH, statusToken } from '../../status/command';
 import { httpClient } from '../../testing/client';
+import { scratchFolder } from '../../testing/folder';
+import { TEST_DATABASE_URL } from '../../testing/postgres';
 import { PRODUCTION } from '../../testing/process';
+import { newDatabase } from '../../testing/process-in-test';
 import { startProduction } from '../production';
 
 // Servers of a test's own, which start far sooner in this process than in a new one.
+
+/** PostgreSQL where there is one, since an embedded database takes seconds to create. */
+export const newStorage = async () =>
+  TEST_DATABASE_URL ? { DATABASE_URL: await newDatabase() } : { DATA_DIR: scratchFolder() };
 
 function closedAtTheEnd(server, logs: string[]) {
   let closing;
