@@ -32,7 +32,10 @@ onBothDatabases('finding', (app) => {
     expect(found).toEqual({
       id,
       text: BOTTLE_TEXT,
+      language: 'en',
+      caution: false,
       seenBefore: false,
+      foundAt: expect.stringContaining('T09:00:'),
       heldUntil: expect.stringContaining('T09:10:'),
     });
     expect(await finder.find()).toEqual(found);
@@ -173,6 +176,26 @@ onBothDatabases('finding', (app) => {
     expect((await finder.post(`/bottles/${id}/open`)).code).toBe('conversation_active');
     expect(await pickupsLeft(finder)).toBe(3);
     expect((await (await app.member()).find()).id).toBe(id);
+  });
+
+  test('a bottle that asks for money comes with a caution', async () => {
+    await (await app.member()).throw('Can you send me some money by Western Union?');
+    const finder = await app.member();
+    expect((await finder.find()).caution).toBe(true);
+    expect((await finder.me()).heldBottle.caution).toBe(true);
+  });
+
+  test('finds are purged once the bottle can neither come again nor be reported', async () => {
+    const { finder, id } = await adrift();
+    await finder.throwBack((await finder.find()).id);
+    const pair = await app.pair();
+    const kept = () => app.db.selectFrom('finds').select(['bottle_id', 'outcome']).execute();
+
+    await app.wait(30 * DAY_MS - MINUTE_MS);
+    expect(await kept()).toContainEqual({ bottle_id: id, outcome: 'returned' });
+    await app.wait(2 * DAY_MS);
+    expect(await kept()).toEqual([{ bottle_id: pair.bottleId, outcome: 'opened' }]);
+    expect(await pair.finder.open(pair.bottleId)).toBe(pair.conversationId);
   });
 
   test('the sea shows what this member could find', async () => {

@@ -35,7 +35,11 @@ onBothDatabases('what became of a hold', (app) => {
     const { author, finder, id } = await holding();
     expect((await finder.me()).heldBottle.seenBefore).toBe(false);
     await finder.throwBack(id);
-    expect(await finder.ok('GET', '/ocean')).toEqual({ bottles: 'few', hasNew: false });
+    expect(await finder.ok('GET', '/ocean')).toEqual({
+      bottles: 'few',
+      hasNew: false,
+      onlySkipped: false,
+    });
 
     expect(await finder.find()).toMatchObject({ id, seenBefore: true });
     expect(await finder.me()).toMatchObject({

@@ -16,12 +16,14 @@ const SWISS_GERMAN_WORDS = new Set(
 
 /** The language that a text is written in, or that of its author's app where that is unclear. */
 export async function tellLanguage(text: string, appLanguage: Language): Promise<BottleLanguage> {
+  const words = new Set(text.toLowerCase().match(/\p{L}+/gu));
+  const swissWords = [...words].filter((word) => SWISS_GERMAN_WORDS.has(word));
+  if (swissWords.length > 1) return 'de';
+
   // Loaded at the first throw, since it takes about 0.2 s and 80 MB.
   const { eld } = await import('eld/extrasmall');
   const result = eld.detect(text);
   const scores = result.getScores();
-  const words = new Set(text.toLowerCase().match(/\p{L}+/gu));
-  const swissWords = [...words].filter((word) => SWISS_GERMAN_WORDS.has(word));
   scores.de = (scores.de ?? 0) + swissWords.length * HEAD_START.swissGermanWord;
 
   const rank = (language: string): number =>

@@ -3,9 +3,9 @@ import { randomUUID } from 'node:crypto';
 import { expect, test, vi } from 'vitest';
 import { MINUTE_MS } from '../platform/calendar';
 import { connect } from '../realtime/testing/socket';
-import { BOTTLE_TEXT } from '../testing/client';
 import { onBothDatabases, START } from '../testing/harness';
 import { OceanModel } from './testing/model';
+import { TEXTS } from './testing/texts';
 
 const PREMIUM = [true, true, false, false, false];
 const latestFind = (model, who) => model.finds.findLast((find) => find.who === who);
@@ -13,9 +13,10 @@ const latestFind = (model, who) => model.finds.findLast((find) => find.who === w
 /** Each move calls the server, checks its answer against the model, and advances the model. */
 const MOVES = {
   async throw(model, who, member) {
-    const answer = await member.post('/bottles', { text: BOTTLE_TEXT, clientId: randomUUID() });
+    const language = ['de', 'en', 'fr'][model.bottles.length % 3];
+    const answer = await member.post('/bottles', { text: TEXTS[language], clientId: randomUUID() });
     expect(answer.code).toBe(model.bottlesLeft(who) === 0 ? 'bottle_quota' : undefined);
-    if (!answer.code) model.throw(who, answer.body.id);
+    if (!answer.code) model.throw(who, answer.body.id, language);
   },
 
   async find(model, who, member) {
@@ -28,7 +29,10 @@ const MOVES = {
     if (candidates.length === 0) return expect(body.bottle).toBeNull();
     expect(candidates.map(({ id }) => id)).toContain(body.bottle?.id);
     const bottle = candidates.find(({ id }) => id === body.bottle.id);
-    expect(body.bottle.seenBefore).toBe(model.threwBack(who, bottle));
+    expect(body.bottle).toMatchObject({
+      seenBefore: model.threwBack(who, bottle),
+      language: bottle.language,
+    });
     model.find(who, bottle);
   },
 
@@ -38,6 +42,31 @@ const MOVES = {
     const { code } = await member.post(`/bottles/${find.bottle.id}/return`);
     expect(code).toBe(model.refusal(find));
     if (!code) find.outcome = 'returned';
+  },
+
+  async cannotRead(model, who, member) {
+    const find = latestFind(model, who);
+    if (!find) return;
+    const { code } = await member.post(`/bottles/${find.bottle.id}/return`, { unreadable: true });
+    expect(code).toBe(model.refusal(find));
+    if (!code) model.cannotRead(find);
+  },
+
+  async undoSkips(model, who, member) {
+    await member.ok('PUT', '/me/preferences', { skippedLanguages: [] });
+    for (const language of ['de', 'fr']) model.skipped.delete(`${who}:${language}`);
+  },
+
+  async reveal(model, who, _member, members) {
+    const talk = model.talkOf(who);
+    // Only an author proposes it, which leaves enough conversations to fall silent.
+    if (talk?.bottle.author !== who || talk.revealed) return;
+    const sockets = talk.members.map((one) => members[one].socket);
+    for (const socket of sockets) socket.reveal(talk.id);
+    await sockets[0].next(
+      ({ conversationId, reveal }) => conversationId === talk.id && reveal === 'revealed',
+    );
+    talk.revealed = true;
   },
 
   async open(model, who, member) {
@@ -106,6 +135,9 @@ const move = fc.record({
     'find',
     'find',
     'throwBack',
+    'cannotRead',
+    'undoSkips',
+    'reveal',
     'open',
     'open',
     'leave',
@@ -138,6 +170,8 @@ async function expectSameState(model, members) {
       heldBottle: model.holdOf(who)?.bottle.id,
       watching: model.watching.has(who),
     });
+    const isNew = (bottle) => !model.threwBack(who, bottle);
+    expect((await member.ok('GET', '/ocean')).hasNew).toBe(model.candidates(who).some(isNew));
     const talk = model.talkOf(who);
     if (talk) {
       expect(await member.ok('GET', `/conversations/${talk.id}`)).toMatchObject({
@@ -152,6 +186,7 @@ async function expectSameState(model, members) {
           id: bottle.id,
           state: model.fate(bottle),
           timesFound: model.findersOf(bottle).size,
+          refunded: Boolean(bottle.refunded),
         })),
     );
   };
@@ -160,7 +195,7 @@ async function expectSameState(model, members) {
 
 onBothDatabases('the ocean against its model', (app) => {
   test(
-    'random throws, finds, returns, opens, messages, leaves and clock jumps',
+    'random throws, finds, returns, opens, messages, reveals, skips, leaves and clock jumps',
     { timeout: 240_000 },
     async () => {
       let model = new OceanModel(Date.parse(START), PREMIUM);
@@ -168,6 +203,7 @@ onBothDatabases('the ocean against its model', (app) => {
       vi.spyOn(app.server.clock, 'now').mockImplementation(() => new Date(model.now));
       const talks = [];
       let absences = 0;
+      let skips = 0;
 
       await fc.assert(
         fc.asyncProperty(story, async (steps) => {
@@ -190,6 +226,7 @@ onBothDatabases('the ocean against its model', (app) => {
             }
             if (index % 7 === 6) await expectSameState(model, members);
           }
+          skips += model.finds.filter(({ unreadable }) => unreadable).length;
           talks.push(...model.talks);
           await Promise.all(members.map(({ socket }) => socket.close()));
         }),
@@ -197,11 +234,13 @@ onBothDatabases('the ocean against its model', (app) => {
       );
       expect(talks.length).toBeGreaterThan(5);
       const covered = [
-        talks.some(model.hasTaken),
+        talks.some((talk) => model.isUnderWay(talk) && !talk.revealed),
+        talks.some(({ revealed, active }) => revealed && !active),
+        skips > 0,
         talks.some(({ silent }) => silent),
         absences > 0,
       ];
-      expect(covered).toEqual([true, true, true]);
+      expect(covered).toEqual([true, true, true, true, true]);
     },
   );
 });

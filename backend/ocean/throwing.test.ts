@@ -97,16 +97,28 @@ onBothDatabases('throwing', (app) => {
     expect(await author.bottles()).toEqual([]);
   });
 
-  test('a flagged bottle drifts, and waits for a moderator', async () => {
+  test("a bottle that may be a minor's waits for a moderator, and its author is told", async () => {
     const author = await app.member();
-    const { id } = await author.throw(
+    const [text, clientId] = [
       "Salut, je suis en 3ème et je cherche quelqu'un à qui parler",
-    );
+      randomUUID(),
+    ];
+    const { body } = await attempt(author, text, clientId);
 
+    expect(body.underReview).toBe(true);
+    expect((await attempt(author, text, clientId)).body).toEqual(body);
     expect(await app.db.selectFrom('cases').selectAll().execute()).toMatchObject([
       { kind: 'flag', subject_id: author.id, suspected_minor: true },
     ]);
-    expect((await (await app.member()).find()).id).toBe(id);
+    expect(await author.bottles()).toMatchObject([{ state: 'drifting', waitsFor: 'review' }]);
+    expect(await (await app.member()).find()).toBeNull();
+  });
+
+  test("a bottle that speaks of ending one's life costs nothing, and shows where to get help", async () => {
+    const author = await app.member();
+    expect((await author.throw('je veux mourir, je vais me tuer ce soir')).help).toBe(true);
+    expect(await author.bottles()).toMatchObject([{ help: true }]);
+    expect((await author.me()).trustScore).toBe(70);
   });
 
   test('a bottle thrown during a conversation waits until its author is free', async () => {
@@ -115,7 +127,9 @@ onBothDatabases('throwing', (app) => {
     const stranger = await app.member();
 
     expect(await stranger.find()).toBeNull();
-    expect(await finder.bottles()).toMatchObject([{ state: 'drifting', anchored: true }]);
+    expect(await finder.bottles()).toMatchObject([
+      { state: 'drifting', anchored: true, waitsFor: 'conversation' },
+    ]);
 
     await author.leave(conversationId);
     await author.ok('DELETE', `/bottles/${(await author.bottles())[0].id}`);
@@ -132,6 +146,29 @@ onBothDatabases('throwing', (app) => {
     expect(await author.bottles()).toMatchObject([{ state: 'removed' }]);
     expect((await author.me()).quota.bottlesLeft).toBe(1);
     expect(await stranger.find()).toBeNull();
+  });
+
+  test('the quota comes back once a day, and the list says so before and after', async () => {
+    const author = await app.member({ premium: true });
+    const [first, second, third] = [
+      await author.throw(),
+      await author.throw(),
+      await author.throw(),
+    ];
+    const marks = async () => (await author.bottles()).map((own) => [own.refundable, own.refunded]);
+    expect(await marks()).toEqual(Array(3).fill([true, false]));
+
+    for (const { id } of [first, second]) await author.ok('DELETE', `/bottles/${id}`);
+    expect(await marks()).toEqual([
+      [false, false],
+      [false, false],
+      [false, true],
+    ]);
+    expect((await author.me()).quota.bottlesLeft).toBe(8);
+
+    app.skip(DAY_MS);
+    await author.ok('DELETE', `/bottles/${third.id}`);
+    expect((await author.me()).quota.bottlesLeft).toBe(9);
   });
 
   test("a bottle that somebody found returns no quota, nor does last month's to this month", async () => {

@@ -2,7 +2,7 @@ import type { ReceiptProblem } from '@bottle/protocol/premium';
 import { localReceiptProduct, PREMIUM_MONTHLY } from '@bottle/protocol/products';
 import { addMonths, max } from 'date-fns';
 import type { Tx } from '../context/transaction';
-import { lockMember } from '../members/locks';
+import { lockActiveMember } from '../members/locks';
 import { Refusal } from '../platform/errors';
 import type { Mode } from '../platform/settings';
 import { readSubscription } from './subscriptions';
@@ -16,7 +16,7 @@ const PROBLEMS: Record<ReceiptProblem, string> = {
 /** Adds the month that a receipt paid for. Sending it again, as Restore does, adds nothing. */
 export async function redeemReceipt(tx: Tx, memberId: string, receipt: string): Promise<void> {
   const productId = verify(tx.context.settings.mode, receipt);
-  await lockMember(tx, memberId);
+  await lockActiveMember(tx, memberId);
   if (!(await claim(tx, memberId, receipt, productId))) return;
 
   const current = await readSubscription(tx, memberId);

@@ -9,6 +9,8 @@ export class OceanModel {
   talks = [];
   absent = new Set();
   watching = new Set();
+  /** As `who:language`. Every member's app is in English. */
+  skipped = new Set();
 
   constructor(
     public now: number,
@@ -19,14 +21,18 @@ export class OceanModel {
   isRunning = (find) => find.outcome === 'held' && find.until > this.now;
   holdOf = (who) => this.finds.find((find) => find.who === who && this.isRunning(find));
   expiredInHand = ({ until, bottle }) => until === bottle.expires && until <= this.now;
-  findersOf = (bottle) =>
-    new Set(this.finds.filter((find) => find.bottle === bottle).map(({ who }) => who));
+  findersOf = (bottle) => {
+    const latest = new Map(
+      this.finds.filter((find) => find.bottle === bottle).map((find) => [find.who, find]),
+    );
+    return new Set([...latest.values()].filter((find) => !find.unreadable).map(({ who }) => who));
+  };
   threwBack = (who, bottle) =>
     this.finds.some(
       (find) => find.who === who && find.bottle === bottle && find.outcome === 'returned',
     );
-  hasTaken = ({ members, messages }) =>
-    members.every((member) => messages.filter(({ who }) => who === member).length >= 3);
+  isUnderWay = ({ members, messages, revealed }) =>
+    revealed || members.every((member) => messages.filter(({ who }) => who === member).length >= 3);
   fate = (bottle) =>
     bottle.state === 'drifting' && bottle.expires <= this.now ? 'expired' : bottle.state;
 
@@ -51,6 +57,7 @@ export class OceanModel {
       (bottle) =>
         this.fate(bottle) === 'drifting' &&
         bottle.author !== who &&
+        !this.skipped.has(`${who}:${bottle.language}`) &&
         !this.talkOf(bottle.author) &&
         !this.absent.has(bottle.author) &&
         !this.finds.some((find) => find.bottle === bottle && this.isRunning(find)) &&
@@ -66,14 +73,21 @@ export class OceanModel {
     return find.outcome === 'lost' ? 'bottle_unavailable' : 'hold_lapsed';
   }
 
-  throw(author, id) {
+  throw(author, id, language) {
     const expires = this.now + 30 * 24 * 60 * MINUTE;
-    this.bottles.push({ id, author, state: 'drifting', day: dayOf(this.now), expires });
+    this.bottles.push({ id, author, language, state: 'drifting', day: dayOf(this.now), expires });
   }
 
   find(who, bottle) {
     const until = Math.min(this.now + 10 * MINUTE, bottle.expires);
     this.finds.push({ who, bottle, outcome: 'held', day: dayOf(this.now), until });
+  }
+
+  cannotRead(find) {
+    find.outcome = 'returned';
+    if (find.bottle.language === 'en') return;
+    find.unreadable = true;
+    this.skipped.add(`${find.who}:${find.bottle.language}`);
   }
 
   open(find, id) {
@@ -88,7 +102,6 @@ export class OceanModel {
       opened: this.now,
       messages: [],
     });
-    for (const who of members) this.watching.delete(who);
     this.lose(({ who, bottle }) => members.includes(who) || members.includes(bottle.author));
   }
 
@@ -106,9 +119,11 @@ export class OceanModel {
   }
 
   closesAt(talk) {
-    if (this.hasTaken(talk)) return null;
+    if (this.isUnderWay(talk)) return null;
     const finderWrote = talk.messages.some(({ who }) => who === talk.members[0]);
-    return finderWrote ? this.firstUnanswered(talk).at + 72 * HOUR : talk.opened + 24 * HOUR;
+    return finderWrote
+      ? this.firstUnanswered(talk).at + 72 * HOUR
+      : (talk.messages[0]?.at ?? talk.opened) + 24 * HOUR;
   }
 
   closeSilentTalks() {
@@ -124,14 +139,19 @@ export class OceanModel {
 
   leave(talk) {
     talk.active = false;
-    if (!this.hasTaken(talk)) talk.bottle.state = talk.bottle.keptOut ? 'removed' : 'drifting';
+    if (!talk.revealed) talk.bottle.state = talk.bottle.keptOut ? 'removed' : 'drifting';
   }
 
   takeBack(bottle) {
     bottle.keptOut = true;
     if (bottle.state === 'opened') return;
     bottle.state = 'removed';
-    bottle.refunded = this.findersOf(bottle).size === 0;
+    const today = dayOf(this.now);
+    const hadRefund = this.bottles.some(
+      ({ author, refunded }) => author === bottle.author && refunded === today,
+    );
+    const isThisMonths = bottle.day.slice(0, 7) === today.slice(0, 7);
+    if (this.findersOf(bottle).size === 0 && isThisMonths && !hadRefund) bottle.refunded = today;
     this.lose((find) => find.bottle === bottle);
   }
 
