@@ -19,7 +19,7 @@ test('a bottle goes from a silent finder to a second one', async ({ app, openApp
     await expect(banner).toBeVisible();
     await expect(page.getByText(/No bottles drifting/)).toBeHidden();
     await button(page, 'Your bottles').click();
-    await expect(bottle).toContainText('before you’ve each sent 3 messages, it drifts again');
+    await expect(bottle).toContainText('ends without a reveal, it drifts again');
     await button(page, 'Back').click();
   });
 
@@ -48,22 +48,92 @@ test('a bottle goes from a silent finder to a second one', async ({ app, openApp
     await button(page, 'Back').click();
     await expect(banner).toContainText('Your turn');
   });
+});
 
-  await test.step('three messages each spend it', async () => {
+test('a bottle goes through a mismatch to a reveal with a second finder', async ({
+  app,
+  openApp,
+}) => {
+  const { author, finder: first, conversationId } = await app.pair();
+  const page = await openApp(author);
+  const bottle = page.getByRole('article');
+
+  await test.step('three messages each, and the first finder leaves', async () => {
+    const socket = await connect(first);
     await enterConversation(page);
-    for (const line of ['Noted.', 'Which path?', 'I will bring tea.']) await say(page, line);
-    await say(theirs, 'Through the vines.');
+    for (const [theirs, mine] of [
+      ['Hello', 'Hello to you'],
+      ['Where do you live?', 'Lausanne'],
+      ['I am in Brest. Good luck!', 'You too'],
+    ]) {
+      await socket.say(conversationId, theirs);
+      await say(page, mine);
+    }
     await button(page, 'Back').click();
+    await expect
+      .poll(async () => (await first.ok('GET', `/conversations/${conversationId}`)).messageCount)
+      .toBe(6);
+    await first.leave(conversationId);
+    await expect(button(page, /Your partner left/)).toContainText('Your bottle is drifting again');
+    expect(await first.find()).toBeNull();
+  });
+
+  await test.step('a second finder opens it, and both reveal', async () => {
+    const theirs = await openApp(await app.member({ firstName: 'Noé' }));
+    await button(theirs, 'Find a bottle').click();
+    await button(theirs, 'Open and reply').click();
+    await say(theirs, 'Which lake was it?');
+
+    const { activeConversationId } = await author.me();
+    (await connect(author)).reveal(activeConversationId);
+    await button(theirs, /They asked – accept/).click();
+    await theirs
+      .getByRole('dialog')
+      .getByRole('button', { name: /^(Accept|Reveal)/ })
+      .click();
+    await expect(button(page, /You’re talking with Noé/)).toContainText('They accepted the reveal');
+    await author.leave(activeConversationId);
+  });
+
+  await test.step('the reveal has spent it', async () => {
     await button(page, 'Your bottles').click();
-    await expect(bottle).toContainText('it won’t drift again');
     await expect(bottle).toContainText('Found twice');
     await expect(bottle.getByRole('listitem')).toHaveText([
       /^Thrown/,
       /^Opened/,
-      /^Closed after a silence/,
+      /^Conversation ended/,
+      /^Back in the sea/,
       /^Opened/,
+      /^Revealed/,
+      /^Conversation ended/,
     ]);
+    expect(await (await app.member()).find()).toBeNull();
   });
+});
+
+test('the banner warns of a closing within a day, and offers to leave after five without an answer', async ({
+  app,
+  openApp,
+}) => {
+  const { author, finder, conversationId } = await app.pair();
+  const [mine, theirs] = [await connect(author), await connect(finder)];
+  const page = await openApp(author);
+  const banner = button(page, /You’re talking with/);
+  const inDays = (days: number) => app.setClock(new Date(Date.now() + days * 86_400_000));
+
+  await theirs.say(conversationId, 'Hello');
+  await expect(banner).toContainText('1 new message');
+  await expect(banner).not.toContainText('Closes');
+  await inDays(2.5);
+  await page.reload();
+  await expect(banner).toContainText(/Closes (today|tomorrow) at .* unless you reply/);
+
+  for (const socket of [mine, theirs, mine, theirs, mine])
+    await socket.say(conversationId, 'Go on');
+  await expect(banner).toContainText('Go to the conversation');
+  await inDays(7.6);
+  await page.reload();
+  await expect(banner).toContainText('No answer for 5 days. You can leave.');
 });
 
 test('the banner shows a reveal request, and a goodbye left unread after a restart', async ({
@@ -75,6 +145,11 @@ test('the banner shows a reveal request, and a goodbye left unread after a resta
   const partner = await connect(finder);
 
   partner.send({ type: 'reveal.set', conversationId, requested: true });
+  await expect(button(page, /You’re talking with/)).toContainText('They asked to reveal');
+
+  partner.reveal(conversationId, false);
+  await expect(page.getByText('They asked to reveal')).toBeHidden();
+  partner.reveal(conversationId);
   await expect(button(page, /You’re talking with/)).toContainText('They asked to reveal');
 
   await page.goto('about:blank');

@@ -15,5 +15,5 @@ test.each([
 ])('%s spells out day %i', async (language, day, spelled) => {
   await i18n.changeLanguage(language);
 
-  expect(i18n.t('ocean:own.thrownOn', { date: new Date(2027, 2, day) })).toBe(spelled);
+  expect(i18n.t('ocean:own.journey.thrown', { date: new Date(2027, 2, day) })).toBe(spelled);
 });

@@ -70,3 +70,17 @@ test('a bottle seen before is marked, and so is the last of the day', async () =
   expect(screen.getByText('Seen before')).toBeOnTheScreen();
   expect(screen.getByText('This is your last bottle today')).toBeOnTheScreen();
 });
+
+test('the costs are named, and a bottle in the app’s language has no label', async () => {
+  await renderScreen(FoundBottleScreen, { me: { heldBottle: aHeldBottle() } });
+  expect(screen.getByText('Opening pauses finding. Throwing back is free.')).toBeOnTheScreen();
+  expect(screen.queryByText(/In English|can’t read|never send money/i)).toBeNull();
+});
+
+test('another language is named and marked up, and a request for money gets a caution', async () => {
+  const heldBottle = aHeldBottle({ language: 'de', caution: true });
+  await renderScreen(FoundBottleScreen, { me: { heldBottle } });
+  expect(screen.getByText('In German')).toBeOnTheScreen();
+  expect(screen.getByText(TEXT).props.accessibilityLanguage).toBe('de');
+  expect(screen.getByText(/never send money/i)).toBeOnTheScreen();
+});

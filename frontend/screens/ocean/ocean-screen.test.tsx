@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
-import { refusal } from '../../testing/fake-server';
+import { offline, refusal } from '../../testing/fake-server';
 import { renderScreen } from '../../testing/render';
 import { aMember, settle } from '../../testing/test-app';
 import { OceanScreen } from './ocean-screen';
@@ -158,9 +158,118 @@ test.each([
   [[anOwnBottle({ timesFound: 2 })], 'Your bottle is drifting', 'Found twice · 23 days left'],
   [[anOwnBottle({ anchored: true })], 'Your bottle is waiting', 'Not found yet · 23 days left'],
   [[anOwnBottle(), anOwnBottle({ id: '2' })], '2 of your bottles are drifting', 'See your bottles'],
+  [[anOwnBottle({ anchored: true, waitsFor: 'review' })], /A moderator will look/, /Not found yet/],
+  [
+    [anOwnBottle({ state: 'removed', removedFor: 'hate' })],
+    /A moderator removed/,
+    'See your bottles',
+  ],
   [[anOwnBottle({ state: 'expired' })], 'Your bottle has expired', 'See your bottles'],
 ])('the card sums up the member’s bottles (%#)', async (bottles, title, line) => {
   await renderScreen(OceanScreen, { routes: { ...CALM_SEA, 'GET /bottles/mine': { bottles } } });
   expect(screen.getByText(title)).toBeOnTheScreen();
   expect(screen.getByText(line)).toBeOnTheScreen();
+});
+
+test('a tap puts a prompt on the paper, in place of an earlier one', async () => {
+  await write('My grandfather’s garage.');
+  const paper = () => screen.getByLabelText('Your message').props.value;
+  for (let turn = 0; turn < 2; turn += 1) {
+    await press('Another idea');
+    const chip = screen.getByRole('button', { name: /Put it on the paper/ });
+    const prompt = chip.props.accessibilityLabel.replace(' Put it on the paper', '');
+    fireEvent.press(chip);
+    fireEvent.press(chip);
+    expect(paper()).toBe(`${prompt}\nMy grandfather’s garage.`);
+  }
+});
+
+test.each([
+  [{}, ['Your only bottle this month. ']],
+  [{ isPremium: true }, ['Your last bottle this month. ']],
+  [{ isPremium: true, quota: aQuota({ bottlesLeft: 4 }) }, []],
+])('Write says who may find it, and when it is the only one (%#)', async (me, count) => {
+  await atSea(me);
+  await press('Throw a bottle');
+  expect(
+    screen.getByText(/Anonymous: the finder sees only this paper\. Any adult/),
+  ).toBeOnTheScreen();
+  const counts = screen.queryAllByText(/^Your \w+ bottle this month\.$/);
+  expect(counts.map(({ props }) => props.children.join(''))).toEqual(count);
+});
+
+test.each([
+  [{ underReview: true }, 'A moderator will look at your bottle first'],
+  [{ help: true }, /143/],
+])('after a throw, its author is told what the check found (%#)', async (answer, words) => {
+  await write(TEXT, { 'POST /bottles': answer });
+  await press('Throw');
+  fireEvent.press(screen.getByLabelText('Skip the animation'));
+  expect(await screen.findByText(words)).toBeOnTheScreen();
+});
+
+test.each([
+  [{ refundable: true }, 0, /take this bottle back/],
+  [{ timesFound: 1 }, 0, /draft for next month.*wouldn’t give you another/],
+  [{ timesFound: 1 }, 9, /throw as another bottle/],
+])(
+  'when an earlier text had already left, the advice fits (%#)',
+  async (bottle, bottlesLeft, advice) => {
+    const app = await write(TEXT, { 'POST /bottles': offline });
+    await press('Throw');
+    fireEvent.changeText(screen.getByLabelText('Your message'), `${TEXT} And you?`);
+
+    const { clientId } = app.store.getState().ocean.draft.attempt;
+    app.server.routes['GET /bottles/mine'] = { bottles: [anOwnBottle({ ...bottle, clientId })] };
+    app.server.routes['GET /me'] = aMember({ quota: aQuota({ bottlesLeft }) });
+    await act(async () => app.links.latest().emit({ type: 'bottles.changed' }));
+    expect(await screen.findByText(advice)).toBeOnTheScreen();
+  },
+);
+
+const EMPTY_SEA = { 'GET /ocean': { bottles: 'none', hasNew: false, onlySkipped: false } };
+
+test('How it works stays through a search and a throw, until it is dismissed', async () => {
+  await atSea({}, { ...EMPTY_SEA, 'POST /bottles/pickup': { bottle: null }, 'POST /bottles': {} });
+  await press('Find a bottle');
+  await press('Throw a bottle');
+  fireEvent.changeText(screen.getByLabelText('Your message'), TEXT);
+  await press('Throw');
+  fireEvent.press(screen.getByLabelText('Skip the animation'));
+  await press('Got it');
+  expect(screen.queryByText('How it works')).toBeNull();
+});
+
+test('the watch says how it tells, and offers e-mail when that is off', async () => {
+  const preferences = CALM_SEA['GET /me/preferences'];
+  const app = await atSea(
+    { watching: true },
+    {
+      ...EMPTY_SEA,
+      'GET /me/preferences': { ...preferences, mail: false },
+      'PUT /me/preferences': undefined,
+    },
+  );
+  await press('Got it');
+  expect(screen.getByText('We tell you by e-mail, and yours is off.')).toBeOnTheScreen();
+
+  app.server.routes['GET /me/preferences'] = preferences;
+  await press('Turn e-mail on');
+  expect(app.server.callsTo('PUT /me/preferences').at(-1)).toMatchObject({ body: { mail: true } });
+  expect(await screen.findByText(/We’ll e-mail you when/)).toBeOnTheScreen();
+  expect(button('Invite a friend')).toBeOnTheScreen();
+});
+
+test('a saved view of the sea is not shown as news while the answer is on its way', async () => {
+  const first = await atSea({ watching: true }, EMPTY_SEA);
+  expect(screen.getByText('Nothing new in the sea')).toBeOnTheScreen();
+  screen.unmount();
+  first.sessions.stop();
+
+  let answer = (_: unknown) => {};
+  const slow = new Promise((resolve) => (answer = resolve));
+  await atSea({ watching: true }, { 'GET /ocean': () => slow });
+  expect(screen.getByText('Looking at the sea…')).toBeOnTheScreen();
+  answer(CALM_SEA['GET /ocean']);
+  expect(await screen.findByText('A bottle is drifting by')).toBeOnTheScreen();
 });

@@ -137,3 +137,10 @@ test.each([
   expect(screen.getByText(text)).toBeTruthy();
   expect(screen.queryAllByText(/isn’t available/)).toHaveLength(notices);
 });
+
+test('while everyone has Premium, it says until when and sells nothing', async () => {
+  await open({ me: { isPremium: true, premiumForAllUntil: '2027-03-31' } });
+  expect(screen.getByText('You’re Premium')).toBeTruthy();
+  expect(screen.getByText(/Everyone has Premium until (31 March|March 31)/)).toBeTruthy();
+  expect(screen.queryByText(BUY)).toBeNull();
+});

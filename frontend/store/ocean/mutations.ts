@@ -62,7 +62,7 @@ async function findBottle(tools: Tools): Promise<HeldBottle | null> {
 
 /** Fails only if the bottle may still be held. Otherwise `me.endedHold` says how the hold ended. */
 async function endHold(
-  { id, foundAt }: HeldBottle,
+  { id, foundAt, heldUntil }: HeldBottle,
   outcome: 'opened' | 'returned',
   tools: Tools,
   call: () => Promise<Partial<Me>>,
@@ -74,7 +74,7 @@ async function endHold(
   try {
     const changes = await checkIfLost(call(), isOver);
     // A late answer must not undo what the server has said since.
-    if (changes === true || selectMe(tools.getState())?.heldBottle?.foundAt !== foundAt) return;
+    if (changes === true || selectMe(tools.getState())?.heldBottle?.heldUntil !== heldUntil) return;
     const pickupBack = outcome === 'returned';
     const endedHold = { bottleId: id, outcome, pickupBack, skippedLanguage: null, foundAt };
     tools.dispatch(mePatched({ ...changes, heldBottle: null, endedHold }));

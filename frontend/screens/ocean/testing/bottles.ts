@@ -48,5 +48,6 @@ export const aQuota = (changes: Partial<Quota>): Quota => ({ ...aMember().quota,
 
 export const CALM_SEA = {
   'GET /ocean': { bottles: 'few', hasNew: true, onlySkipped: false },
+  'GET /me/preferences': { language: 'en', mail: true, push: false, skippedLanguages: [] },
   'GET /bottles/mine': { bottles: [] },
 };
