@@ -1,14 +1,16 @@
 import fc from 'fast-check';
 import { randomUUID } from 'node:crypto';
 import { expect, test, vi } from 'vitest';
-import { MINUTE_MS } from '../platform/calendar';
+import { DAY_MS, MINUTE_MS } from '../platform/calendar';
 import { connect } from '../realtime/testing/socket';
 import { onBothDatabases, START } from '../testing/harness';
 import { OceanModel } from './testing/model';
 import { TEXTS } from './testing/texts';
 
 const PREMIUM = [true, true, false, false, false];
-const latestFind = (model, who) => model.finds.findLast((find) => find.who === who);
+/** The server forgets older ones. */
+const latestFind = (model, who) =>
+  model.finds.findLast((find) => find.who === who && model.now < find.until + 30 * DAY_MS);
 
 /** Each move calls the server, checks its answer against the model, and advances the model. */
 const MOVES = {

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../../../components/icon-button';
+import { TapShield } from '../../../components/tap-shield';
 import { Text } from '../../../components/text';
 import { useBackHandler } from '../../../components/use-back-handler';
 import { Fade } from '../../../sea/fade';
@@ -48,7 +49,7 @@ export function Sheet({ title, hidden, children, ...frame }: SheetProps): ReactE
             </Text>
             <IconButton icon="x" label={t('close')} colour="hint" onPress={dismiss} />
           </View>
-          {children}
+          <TapShield>{children}</TapShield>
         </View>
       </SheetFrame>
     </Fade>
