@@ -1,4 +1,5 @@
 import { json } from 'node:stream/consumers';
+import manifest from '../frontend/package.json' with { type: 'json' };
 import { expect, expectAccessible, test } from './support/fixtures';
 
 const button = (page, name) => page.getByRole('button', { name });
@@ -172,4 +173,21 @@ test('a suspended member reads why and where to appeal, and can export and delet
 
   expect(await exported(page)).toMatchObject({ account: { status: 'suspended' } });
   await deleteAccount(page);
+});
+
+test('the licences name every library of the app, and the content check’s data', async ({
+  app,
+  openApp,
+}) => {
+  const { libraries } = await app.client().ok('GET', '/licences.json');
+  const direct = Object.keys(manifest.dependencies).filter((name) => !name.startsWith('@bottle/'));
+  const names = libraries.map(({ name }) => name);
+  expect(names).toEqual(expect.arrayContaining([...direct, 'immer', 'scheduler']));
+  expect(libraries.filter(({ licence }) => !licence)).toEqual([]);
+
+  const page = await inSettings(openApp(await app.member()));
+  await button(page, 'Licences').click();
+  await expect(button(page, /^HateCheck CC BY/)).toBeVisible();
+  await button(page, /^@expo\/vector-icons/).click();
+  await expect(page.getByRole('dialog')).toContainText('Permission is hereby granted');
 });

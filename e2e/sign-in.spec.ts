@@ -37,6 +37,7 @@ test('acceptance 1: a birth date showing age 17 stops onboarding, and no account
   // The address is a stranger again: it starts from the beginning.
   await button(page, 'Close').click();
   await signIn(app, page, 'lea@example.ch');
+  await button(page, 'Create an account').click();
   await expect(ageGate(page)).toBeVisible();
 });
 
@@ -61,7 +62,7 @@ test('an address is one account however it is typed, and a pasted code loses its
 
 test('a wrong code says so, and the right one still works', async ({ app, openApp }) => {
   const page = await openApp();
-  await askForCode(page, 'lea@example.ch');
+  await askForCode(page, 'lea@example.ch', 'Create account');
   const code = await latestCode(app, 'lea@example.ch');
 
   await page.getByLabel('Sign-in code').fill(code === '000000' ? '111111' : '000000');
@@ -76,7 +77,7 @@ test('a reload while reading the mail keeps the code screen, and a late first co
   openApp,
 }) => {
   const page = await openApp();
-  await askForCode(page, 'Léa Muster <lea@example.ch>');
+  await askForCode(page, 'Léa Muster <lea@example.ch>', 'Create account');
   const first = await latestCode(app, 'lea@example.ch');
   await page.reload();
 
@@ -113,7 +114,7 @@ test('a minor whose answer is lost still reads that Bottle is for adults', async
     await route.fetch();
     await route.abort();
   });
-  await signIn(app, page, 'lea@example.ch');
+  await signIn(app, page, 'lea@example.ch', 'Create account');
   await giveBirthDate(page, format(subYears(new Date(), 17), 'yyyy-MM-dd'));
 
   await expect(page.getByRole('heading', { name: 'Bottle is for adults only' })).toBeVisible();
@@ -139,6 +140,8 @@ test('a reinstated member is back in when the app comes to the front', async ({ 
   await finder.ok('POST', '/reports', { conversationId, reason: 'minor', text: '', block: false });
   const page = await openApp(author);
   await expect(page.getByRole('heading', { name: /suspended/ })).toBeVisible();
+  await page.reload();
+  await expect(page.getByText(/a moderator needs to check your age/)).toBeVisible();
   await expect(page.getByText('contact@bottle.example')).toBeVisible();
 
   const { visit } = browser(app.url);
@@ -175,7 +178,7 @@ for (const timezoneId of ['Europe/Zurich', 'America/Los_Angeles']) {
       timezoneId,
       prepare: (page) => page.clock.setSystemTime(now),
     });
-    await signIn(app, page, 'lea@example.ch');
+    await signIn(app, page, 'lea@example.ch', 'Create account');
     await giveBirthDate(page, '2000-03-01');
     await expect(button(page, 'Not now')).toBeVisible();
 
@@ -189,7 +192,7 @@ test('the age gate resumes after a restart, refuses 31 April, and asks before it
   openApp,
 }) => {
   const page = await openApp();
-  await signIn(app, page, 'lea@example.ch');
+  await signIn(app, page, 'lea@example.ch', 'Create account');
   await expect(ageGate(page)).toBeVisible();
   await page.reload();
 
@@ -211,7 +214,7 @@ test('the age gate resumes after a restart, refuses 31 April, and asks before it
 
 test('someone who stops at the face check can delete their account', async ({ app, openApp }) => {
   const page = await openApp();
-  await signIn(app, page, 'lea@example.ch');
+  await signIn(app, page, 'lea@example.ch', 'Create account');
   await giveBirthDate(page, '1996-05-04');
   await button(page, 'Not now').click();
   const joining = app.client(await tokenOf(page));
@@ -230,11 +233,13 @@ test('a passkey added in Settings signs in', async ({ app, openApp }) => {
   const member = await app.member();
   const page = await openApp(member, { prepare: installAuthenticator });
   await page.getByRole('tab', { name: 'Settings' }).click();
+  await button(page, /^Your account/).click();
 
   await button(page, /^Add a passkey/).click();
   await expect(page.getByText('Passkey saved.')).toBeVisible();
   await button(page, /^Add a passkey/).click();
   await expect(page.getByText('This device already has your passkey.')).toBeVisible();
+  await button(page, 'Back').click();
   await signOut(page);
 
   await button(page, 'Sign in').click();
@@ -322,6 +327,45 @@ test('outside Switzerland and France, a production app shows the waiting list', 
 
   await expect(page.getByText('To join the waiting list, write to hello@example.ch')).toBeVisible();
   await expect(page.getByLabel('E-mail address')).toHaveCount(0);
+});
+
+test('a member signs in from London, where a stranger meets the waiting list', async ({
+  app,
+  openApp,
+}) => {
+  const inLondon = () =>
+    openApp(null, {
+      timezoneId: 'Europe/London',
+      prepare: (page) =>
+        page.route('/config', (route) => route.fulfill({ json: { mode: 'production' } })),
+    });
+  const member = await inLondon();
+  await signIn(app, member, (await app.member()).email);
+  await button(member, 'Not now').click();
+  await expect(oceanTab(member)).toBeVisible();
+
+  const stranger = await inLondon();
+  await signIn(app, stranger, 'tom@example.uk');
+  await button(stranger, 'Create an account').click();
+  await expect(stranger.getByText('Not on your shore yet')).toBeVisible();
+});
+
+test('after as many codes as may be sent, the same address leads back to the code screen', async ({
+  app,
+  openApp,
+}) => {
+  const page = await openApp();
+  await askForCode(page, 'lea@example.ch', 'Create account');
+  await expect(async () => {
+    await button(page, 'Send a new code').click();
+    await expect(page.getByRole('alert')).toHaveText(/Too many tries/, { timeout: 200 });
+  }).toPass({ intervals: [0] });
+  await button(page, 'Back').click();
+  await expect(page.getByLabel('E-mail address')).toBeVisible();
+  await page.reload();
+
+  await signIn(app, page, 'lea@example.ch', 'Create account');
+  await expect(ageGate(page)).toBeVisible();
 });
 
 test('the app follows the browser’s language', async ({ openApp }) => {

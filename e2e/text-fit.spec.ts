@@ -94,6 +94,7 @@ for (const { viewport, scale, wordsMayBreak } of PHONES) {
       await page.getByRole('tab', { name: common.tabs.Settings }).click();
       await check(settings.export);
       for (const [label, landmark] of [
+        [de.account.title, de.account.devices.signOut],
         [settings.trust.title, settings.trust.causes],
         [settings.plan.label, premium.restore],
         [pages.terms.title, pages.terms.parts.who.heading],

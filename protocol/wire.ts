@@ -28,3 +28,16 @@ export const PAGE_PATHS = {
 
 /** Every address at which the web app is served. All others are the server's own. */
 export const APP_PATHS: string[] = Object.values({ ...SCREEN_PATHS, ...PAGE_PATHS });
+
+/** The third-party notices: a file of the web build, which the phone apps fetch too. */
+export const LICENCES_PATH = '/licences.json';
+
+export interface Licence {
+  name: string;
+  /** Its short name, such as `MIT`. */
+  licence: string;
+  /** Its full text, or else where to find that. */
+  text: string;
+}
+
+export type Licences = Record<'libraries' | 'data', Licence[]>;

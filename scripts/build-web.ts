@@ -1,3 +1,4 @@
+import { LICENCES_PATH } from '@bottle/protocol/wire';
 import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { readFile, writeFile } from 'node:fs/promises';
@@ -5,6 +6,7 @@ import { join, sep } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
 import { ROOT, run } from './shell';
+import { listLicences } from './web-licences';
 
 const BUILD = join(ROOT, 'frontend/dist');
 const STAMP = join(BUILD, '.sources');
@@ -14,9 +16,11 @@ const TOOLS = [
   'package-lock.json',
   'scripts/build-web.ts',
   'scripts/service-worker.ts',
+  'scripts/web-licences.ts',
+  'backend/content/credits.json',
   'backend/server/web-app.ts',
 ];
-const COMPRESSIBLE = /\.(js|css|html|ttf|ico|svg)$/;
+const COMPRESSIBLE = /\.(js|css|html|ttf|ico|svg|json)$/;
 
 function filesIn(folder: string, skipped?: RegExp): string[] {
   return readdirSync(folder, { withFileTypes: true })
@@ -79,6 +83,7 @@ if (!existsSync(STAMP) || readFileSync(STAMP, 'utf8') !== sources) {
 
   preloadFonts();
   compileEagerly();
+  writeFileSync(join(BUILD, LICENCES_PATH), JSON.stringify(listLicences()));
   // Workbox takes seconds to import, which a start with nothing to build shouldn't wait for.
   await (await import('./service-worker')).writeServiceWorker(BUILD);
 

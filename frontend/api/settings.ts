@@ -1,5 +1,6 @@
 import type { Device, Preferences, PreferencesChange } from '@bottle/protocol/preferences';
 import type { TrustRecord } from '@bottle/protocol/trust';
+import { LICENCES_PATH, type Licences } from '@bottle/protocol/wire';
 import type { Http } from './http';
 
 export const EXPORT_FILE = 'bottle-data.json';
@@ -15,6 +16,8 @@ export const putDevice = (http: Http, device: Device): Promise<void> =>
 export const deleteDevice = (http: Http): Promise<void> => http.delete('/me/device');
 
 export const getTrust = (http: Http): Promise<TrustRecord> => http.get('/me/trust');
+
+export const getLicences = (http: Http): Promise<Licences> => http.get(LICENCES_PATH);
 
 export const getExport = (http: Http): Promise<object> => http.get('/me/export');
 

@@ -1,6 +1,6 @@
 import type { Whereabouts } from '@bottle/protocol/countries';
 import type { TokenAnswer } from '@bottle/protocol/me';
-import type { CodeAnswer } from '@bottle/protocol/sign-in';
+import type { CodeAnswer, PasskeyList, SignInConfirmation } from '@bottle/protocol/sign-in';
 import type * as Passkeys from 'react-native-passkeys';
 import type { Http } from './http';
 
@@ -9,23 +9,24 @@ export type RequestOptions = Parameters<typeof Passkeys.get>[0];
 
 export const postEmailCode = (
   http: Http,
-  body: Whereabouts & { email: string },
+  body: Whereabouts & { email: string; returning?: boolean },
 ): Promise<CodeAnswer> => http.post('/auth/email-code', body);
 
 export const postCodeConfirmation = (
   http: Http,
   token: string,
-  code: string,
-): Promise<TokenAnswer> => http.post('/auth/email-code/confirm', { code }, { token });
+  body: SignInConfirmation,
+): Promise<TokenAnswer> => http.post('/auth/email-code/confirm', body, { token });
 
 export const postPasskeyChallenge = (http: Http): Promise<RequestOptions> =>
   http.post('/auth/passkey/options');
 
+/** Sent without the session's token, which the refusal of an unknown passkey would otherwise end. */
 export const postPasskeyAssertion = (http: Http, assertion: object): Promise<TokenAnswer> =>
-  http.post('/auth/passkey/verify', assertion);
+  http.post('/auth/passkey/verify', assertion, { token: '' });
 
 export const getPasskeyCount = async (http: Http, token?: string): Promise<number> =>
-  (await http.get<{ count: number }>('/me/passkeys', { token })).count;
+  (await http.get<PasskeyList>('/me/passkeys', { token })).count;
 
 export const postNewPasskeyChallenge = (http: Http): Promise<CreationOptions> =>
   http.post('/me/passkeys/options');

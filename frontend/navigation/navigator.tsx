@@ -64,7 +64,10 @@ const FURTHER_SCREENS: Partial<Record<Stage, ReactElement>> = {
         options={{ animation: 'slide_from_bottom' }}
       />
       <Stack.Screen name="EditProfile" component={screens.EditProfile} />
+      <Stack.Screen name="Account" component={screens.Account} />
+      <Stack.Screen name="ChangeAddress" component={screens.ChangeAddress} />
       <Stack.Screen name="Trust" component={screens.Trust} />
+      <Stack.Screen name="Licences" component={screens.Licences} />
     </>
   ),
 };

@@ -5,6 +5,8 @@ export type PremiumReason = 'bottle_quota' | 'pickup_quota' | 'find_limit';
 
 export type PageName = 'rules' | 'safety' | 'privacy' | 'terms' | 'contact';
 
+export type SignInIntent = 'create' | 'return';
+
 export type TabRoutes = {
   Ocean: undefined;
   History: undefined;
@@ -14,8 +16,8 @@ export type TabRoutes = {
 export type Routes = {
   /** `waiting`: a link led here, on its way to a screen that needs an account. */
   Welcome: { waiting: boolean } | undefined;
-  SignIn: { intent: 'create' | 'return' };
-  SignInCode: { email: string; codeToken: string };
+  SignIn: { intent: SignInIntent };
+  SignInCode: { email: string; codeToken: string; intent?: SignInIntent };
   PasskeyOffer: undefined;
   Underage: undefined;
   Sanction: undefined;
@@ -30,7 +32,10 @@ export type Routes = {
   Conversation: { conversationId?: string } | undefined;
   Premium: { reason?: PremiumReason } | undefined;
   EditProfile: undefined;
+  Account: undefined;
+  ChangeAddress: { current: string };
   Trust: undefined;
+  Licences: undefined;
   Page: { page: PageName };
 };
 

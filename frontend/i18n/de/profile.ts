@@ -33,6 +33,7 @@ export const profile: Catalogue<typeof en.profile> = {
     change: 'Foto ändern',
     inReview:
       'Wir konnten dein Foto nicht zuordnen, darum prüft es die Moderation. Du kannst inzwischen ein anderes versuchen.',
+    kept: 'Oben steht dein bisheriges Foto, und es bleibt.',
     problems: {
       not_a_picture: 'Diese Datei können wir nicht als Bild lesen. Wähle ein JPEG, PNG oder WebP.',
       heic: 'Dieses Gerät kann das HEIC-Bild nicht umwandeln. Wähle ein JPEG.',
@@ -62,8 +63,11 @@ export const profile: Catalogue<typeof en.profile> = {
     hidden: 'Verborgen, bis ihr euch beide zeigt. Schon gezeigte Karten bleiben, wie sie waren.',
     save: 'Speichern',
     saved: 'Profil gespeichert',
-    savedInReview: 'Gespeichert. Die Moderation prüft dein Foto.',
+    savedWithOldPhoto: 'Ohne das neue Foto gespeichert. Dein bisheriges bleibt.',
+    savedInReview:
+      'Gespeichert. Dein bisheriges Foto bleibt, während die Moderation das neue prüft.',
     notSaved: 'Noch nicht gespeichert. Prüfe die roten Felder.',
+    photoRefused: 'Das neue Foto wurde abgelehnt. Wähle ein anderes oder speichere ohne.',
     discardTitle: 'Änderungen verwerfen?',
     discardMessage: 'Dein Profil bleibt, wie es war.',
     discardWords:

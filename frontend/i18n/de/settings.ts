@@ -24,11 +24,6 @@ export const settings: Catalogue<typeof en.settings> = {
     other: 'Wähle im Browsermenü «Zum Startbildschirm hinzufügen» oder «Installieren».',
     dismiss: 'Tipp ausblenden',
   },
-  passkey: {
-    label: 'Passkey hinzufügen',
-    detail: 'Ohne Code anmelden',
-    unmade: 'Es wurde kein neuer Passkey erstellt.',
-  },
   push: {
     label: 'Push-Mitteilungen',
     detail: 'Auf diesem Gerät',
@@ -42,6 +37,11 @@ export const settings: Catalogue<typeof en.settings> = {
   notices:
     'Nachrichten, Anfragen zum Zeigen, Erinnerungen, beendete Gespräche und Flaschen, nie mit Namen oder Inhalten. Anmeldecodes und Entscheide zu deinem Konto kommen immer per E-Mail.',
   export: 'Daten exportieren',
+  licences: {
+    title: 'Lizenzen',
+    libraries: 'Bottle ist mit dieser freien Software gebaut.',
+    data: 'Die Inhaltsprüfung hat aus diesen öffentlichen Datensätzen gelernt.',
+  },
   deletion: {
     label: 'Konto löschen',
     title: 'Dein Konto löschen?',

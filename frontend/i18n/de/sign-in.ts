@@ -31,7 +31,15 @@ export const signIn: Catalogue<typeof en.signIn> = {
     resend: 'Neuen Code senden',
     resent: 'Ein neuer Code ist unterwegs.',
     delayed: 'Die E-Mail verspätet sich. Gib ihr eine Minute.',
+    tooMany: 'Vorerst kein neuer Code. Nimm einen, den wir schon gesendet haben.',
     spent: 'Dieser Code gilt nicht mehr. Fordere einen neuen an.',
+  },
+  noAccount: {
+    title: 'Hier gibt es kein Konto',
+    message:
+      '{{email}} hat kein Bottle-Konto. Erstelle eines oder versuch die Adresse, mit der du dich registriert hast.',
+    create: 'Konto erstellen',
+    other: 'Andere Adresse versuchen',
   },
   passkey: {
     use: 'Mit Passkey anmelden',
@@ -54,6 +62,7 @@ export const signIn: Catalogue<typeof en.signIn> = {
     title: 'Noch nicht an deinem Ufer',
     message: 'Bottle gibt es vorerst nur in der Schweiz und in Frankreich.',
     join: 'Für die Warteliste schreib an {{email}} und nenne dein Land.',
+    member: 'Schon Mitglied? Anmelden',
   },
   age: {
     title: 'Wann bist du geboren?',

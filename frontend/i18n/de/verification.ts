@@ -14,7 +14,7 @@ export const verification: Catalogue<typeof en.verification> = {
     deleted: {
       label: 'Nach dem Entscheid gelöscht',
       detail:
-        'Kein Mitglied sieht sie. Die Moderation nur, wenn die Prüfung dich nicht bestätigen kann.',
+        'Kein Mitglied sieht sie. Die Moderation kann sie ansehen, wenn die Prüfung dich nicht bestätigt oder du jünger als {{secondLookAge}} wirkst.',
     },
     template: {
       label: 'Eine verschlüsselte Gesichtsvorlage',
@@ -36,7 +36,12 @@ export const verification: Catalogue<typeof en.verification> = {
     settings: 'Einstellungen öffnen',
     browserTitle: 'Erlaube die Kamera',
     browser:
-      'Wähle das Symbol neben der Adresse dieser Seite, erlaube die Kamera und versuch es nochmals. Prüfe auch, ob eine Kamera angeschlossen ist.',
+      'Wähle das Symbol neben der Adresse dieser Seite, erlaube die Kamera und versuch es nochmals. Prüfe auch, ob eine Kamera angeschlossen ist. Bist du in einer anderen App, öffne die Seite in Safari oder Chrome.',
+  },
+  noCamera: {
+    title: 'Öffne diese Seite in Safari oder Chrome',
+    message:
+      'Dieser Browser hat keinen Kamerazugriff. Melde dich dort mit derselben Adresse an, dann geht es hier weiter.',
   },
   steps: {
     front: { prompt: 'Schau geradeaus', hint: 'Halte dein Gesicht ins Oval, bei gutem Licht.' },

@@ -16,23 +16,27 @@ export const pages = {
       },
       secondChance: {
         heading: 'A bottle’s second chance',
-        body: 'A bottle is spent only once you have each sent {{messagesToTake}} messages. If the conversation closes sooner, it drifts again, unless its author keeps it out of the sea. Its {{driftDays}} days keep running all the while.',
+        body: 'Only a reveal spends a bottle. If the conversation closes without one, the bottle drifts again, unless its author keeps it out of the sea. Its {{driftDays}} days keep running all the while.',
       },
       silence: {
         heading: 'When it goes quiet',
-        body: 'Until you have sent those messages or revealed, silence closes a conversation: after {{finderHours}} hours if the finder writes nothing, or {{replyDays}} days after a message that gets no answer. If you never read that message, your bottles wait until you’re back.',
+        body: 'Until you have each sent {{underWayMessages}} messages or revealed, silence closes a conversation: after {{finderHours}} hours if the finder writes nothing, or {{replyDays}} days after a message that gets no answer. If you never read that message, your bottles wait until you’re back.',
+      },
+      languages: {
+        heading: 'A language you can’t read',
+        body: 'There is one ocean, for every language. Choose “I can’t read this” on a bottle, and that language’s bottles stop coming to you until you undo it in Settings.',
       },
       watch: {
         heading: 'When there’s nothing new',
-        body: 'You can ask to be told when a bottle drifts by, at most once a day. It isn’t kept for you. We stop when you turn it off, start a conversation or stay away {{missedCalls}} times in a row.',
+        body: 'You can ask to be told when a bottle drifts by, at most once a day. It isn’t kept for you. We pause during a conversation, and stop when you turn it off or stay away {{missedCalls}} times in a row.',
       },
       checks: {
         heading: 'How they are upheld',
-        body: 'Software checks every bottle and message, and moderators review what it rejects or flags. Breaking the rules lowers your trust score, and can lead to a warning, a suspension or a ban. You are told why, and where to appeal.',
+        body: 'Software checks every bottle and message, and moderators review what it rejects or flags. Breaking the rules lowers your trust score, and can lead to a warning, a suspension or a ban. You are told why, and where to appeal. Writing that you want to end your life is never penalised: we show you where to get help, and tell a moderator.',
       },
       report: {
-        heading: 'Reporting',
-        body: 'You can report a bottle for {{reportDays}} days after finding it, or a conversation until {{reportDays}} days after it closes. The other person only sees that you left. We tell you once it is decided.',
+        heading: 'Reporting and blocking',
+        body: 'You can report a bottle for {{reportDays}} days after finding it, or a conversation until {{reportDays}} days after it closes. We never tell the other person who reported them, and we tell you once it is decided. A report in bad faith lowers your own trust score. You can block a partner, with or without a report, for as long as the conversation is in your History.',
       },
     },
   },
@@ -41,23 +45,23 @@ export const pages = {
     parts: {
       kept: {
         heading: 'What we keep',
-        body: 'Your e-mail address, birth date, country, language, profile, passkeys, bottles, finds, conversations and how far you have read them, trust score, reports, blocks, subscription and notification choices. There are no ads or trackers, and we never ask where you are. A session ends after {{sessionDays}} days unused.',
+        body: 'Your e-mail address, birth date, country, language, skipped languages, profile, passkeys and their last use, bottles, finds, conversations and how far you have read them, trust score, reports, blocks, subscription and notification choices. There are no ads or trackers. Your country comes from your device’s region or time zone, and we never ask for your location. A session ends after {{sessionDays}} days unused, or when you sign it out in Settings.',
       },
       members: {
         heading: 'What other members see',
-        body: 'Your words, under a new alias in each conversation. Once you both reveal: a card with your photo, first name, age, links and bio. They keep it unless you block them, they are banned or you delete your account. They never see your e-mail address, birth date or trust score, or whether you have read a message.',
+        body: 'Your words and their language, under a new alias in each conversation. Once you both reveal: a card with your photo, first name, age, links and bio. They keep it unless you block them, they are banned or you delete your account. They never see your e-mail address, birth date or trust score, or whether you have read a message.',
       },
       notices: {
         heading: 'E-mails and notifications',
-        body: 'We tell you of what you haven’t seen in the app: a message, a reveal or a request for one, a closing, an expired bottle and, if you asked, a bottle drifting by. When it’s your turn to write, we may remind you once. None of these holds a name, an alias or anyone’s words. You can turn them off in Settings.',
+        body: 'We tell you of what you haven’t seen in the app: a message, a reveal or a request for one, a closing, an expired bottle, your new bottle on the 1st and, if you asked, a bottle drifting by. When it’s your turn to write, we may remind you once. After {{unansweredDays}} days without an answer, we may tell you once that you can leave. None of these holds a name, an alias or anyone’s words. You can turn them off in Settings.',
       },
       face: {
         heading: 'Your face',
-        body: 'The face check runs on our own server, with your consent. Its pictures are deleted once it is decided. We keep an encrypted template, only to match your own profile photo.',
+        body: 'The face check runs on our own server, with your consent. If it can’t confirm you, or you seem under {{secondLookAge}}, a moderator may look at its pictures. They are deleted once it is decided. We keep an encrypted template, only to match your own profile photo.',
       },
       moderators: {
         heading: 'What moderators see',
-        body: 'Messages aren’t end-to-end encrypted: software checks each one. Moderators see a reported bottle or the whole of a reported conversation, a flagged or rejected text with the messages before it, and face checks and photos that need a person. They can’t browse other conversations.\n\nThey also see your e-mail address, age, country, plan, trust history, warnings and number of reports, and your profile if you may be a minor or are reported after a reveal. Each viewing is logged. A suspected minor’s case can go to the police, with the addresses of those involved.',
+        body: 'Messages aren’t end-to-end encrypted: software checks each one. Moderators see a reported bottle or the whole of a reported conversation, a flagged or rejected text with the messages before it, and face checks and photos that need a person. They can’t browse other conversations.\n\nThey also see your e-mail address, age, country, plan, trust history, warnings and number of reports, and your profile if you may be a minor or are reported after a reveal. If you ask, they can change your address or sign you out. Each viewing and action is logged. A suspected minor’s case can go to the police, with the addresses of those involved.',
       },
       deletion: {
         heading: 'Export and deletion',
@@ -69,7 +73,7 @@ export const pages = {
       },
       rejoining: {
         heading: 'If you come back',
-        body: 'We keep a keyed hash of your mailbox, however you spell it, and never the address itself. It holds your quota until the month ends; your trust score, a declined face check and any suspension for {{standingDays}} days; a ban for good; and someone’s block of you for as long as they have an account.',
+        body: 'We keep a keyed hash of your mailbox, however you spell it, and never the address itself. It holds your quota until the month ends; your trust score, former partners, a declined face check and any suspension for {{standingDays}} days; a suspension for as long as its case is unsettled; a ban for good; and someone’s block of you for as long as they have an account. The same goes for a mailbox that you leave by changing your address.',
       },
       complain: {
         heading: 'Where to complain',
@@ -82,7 +86,7 @@ export const pages = {
     parts: {
       adults: {
         heading: 'Adults only',
-        body: 'Bottle is for people aged {{adultAge}} and over. We ask for a birth date and estimate age in the face check. An estimate can be wrong, so your reports matter.',
+        body: 'Bottle is for people aged {{adultAge}} and over. We ask for a birth date and estimate age in the face check. A moderator takes a second look at anyone who seems under {{secondLookAge}}. An estimate is often wrong, so your reports matter.',
       },
       never: {
         heading: 'Never tolerated',
@@ -90,7 +94,7 @@ export const pages = {
       },
       report: {
         heading: 'If someone seems to be a minor',
-        body: 'Report the bottle or conversation, and give that as the reason. The account is suspended, or its bottle hidden, at once, and the case goes to the top of the moderators’ queue. They restore it, or pass the case to the authorities. Stating an age under {{adultAge}} suspends an account too.',
+        body: 'Report the bottle or conversation, and give that as the reason. The case goes to the top of the moderators’ queue, and the account is suspended at once, unless several such reports of yours are undecided or one was in bad faith. Moderators restore the account, or pass the case to the authorities. Plainly stating an age under {{adultAge}} suspends an account too, and a bottle that may be a minor’s waits for a moderator.',
       },
       help: {
         heading: 'If a child is in danger',
@@ -103,7 +107,7 @@ export const pages = {
     parts: {
       who: {
         heading: 'Who may join',
-        body: 'People aged {{adultAge}} and over in Switzerland and France, who pass the face check and follow the rules.',
+        body: 'People aged {{adultAge}} and over in Switzerland and France, who pass the face check and follow the rules. Each mailbox can have one account, and a member can sign in from anywhere.',
       },
       words: {
         heading: 'Your words',
@@ -128,7 +132,7 @@ export const pages = {
     parts: {
       write: {
         heading: 'Write to us',
-        body: 'For questions, appeals, child safety or your data, write from the address that you sign in with.',
+        body: 'For questions, appeals, child safety or your data, write from the address that you sign in with. If you have lost that mailbox, tell us: a moderator can change your address.',
       },
       report: {
         heading: 'About another member',

@@ -29,6 +29,7 @@ export const profile = {
     change: 'Change photo',
     inReview:
       'We couldn’t match your photo, so a moderator will look at it. You can try another meanwhile.',
+    kept: 'The photo above is your earlier one, and it stays.',
     problems: {
       not_a_picture: 'That file isn’t a picture we can read. Choose a JPEG, PNG or WebP.',
       heic: 'This device can’t convert that HEIC picture. Choose a JPEG instead.',
@@ -57,8 +58,10 @@ export const profile = {
     hidden: 'Hidden until you both reveal. Past reveals keep what they showed.',
     save: 'Save',
     saved: 'Profile saved',
-    savedInReview: 'Saved. A moderator will look at your photo.',
+    savedWithOldPhoto: 'Saved without the new photo. Your earlier one stays.',
+    savedInReview: 'Saved. Your earlier photo stays while a moderator looks at the new one.',
     notSaved: 'Not saved yet. Check the fields in red.',
+    photoRefused: 'The new photo was refused. Choose another, or save without it.',
     discardTitle: 'Discard your changes?',
     discardMessage: 'Your profile stays as it was.',
     discardWords:

@@ -21,11 +21,6 @@ export const settings = {
     other: 'In your browser’s menu, choose “Add to Home screen” or “Install”.',
     dismiss: 'Hide this tip',
   },
-  passkey: {
-    label: 'Add a passkey',
-    detail: 'Sign in without a code',
-    unmade: 'No new passkey was made.',
-  },
   push: {
     label: 'Push notifications',
     detail: 'On this device',
@@ -39,6 +34,11 @@ export const settings = {
   notices:
     'Messages, reveals, reminders, closings and bottles, never with a name or anyone’s words. Sign-in codes and decisions about your account are always mailed.',
   export: 'Export my data',
+  licences: {
+    title: 'Licences',
+    libraries: 'Bottle is built with this open-source software.',
+    data: 'Its content check learned from these public data sets.',
+  },
   deletion: {
     label: 'Delete account',
     title: 'Delete your account?',

@@ -29,7 +29,15 @@ export const signIn = {
     resend: 'Send a new code',
     resent: 'A new code is on its way.',
     delayed: 'Mail is slow. Your code may take a minute.',
+    tooMany: 'No new code for now. Use one that we already sent.',
     spent: 'This code no longer works. Ask for a new one.',
+  },
+  noAccount: {
+    title: 'No account here',
+    message:
+      '{{email}} has no Bottle account. Create one, or try the address that you joined with.',
+    create: 'Create an account',
+    other: 'Try another address',
   },
   passkey: {
     use: 'Sign in with a passkey',
@@ -52,6 +60,7 @@ export const signIn = {
     title: 'Not on your shore yet',
     message: 'For now, Bottle is only available in Switzerland and France.',
     join: 'To join the waiting list, write to {{email}} with the name of your country.',
+    member: 'Already a member? Sign in',
   },
   age: {
     title: 'When were you born?',

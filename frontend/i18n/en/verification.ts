@@ -10,7 +10,8 @@ export const verification = {
     },
     deleted: {
       label: 'Deleted once decided',
-      detail: 'No member ever sees them. A moderator does only if the check can’t confirm you.',
+      detail:
+        'No member ever sees them. A moderator may look if the check can’t confirm you, or if you seem under {{secondLookAge}}.',
     },
     template: {
       label: 'One encrypted face template',
@@ -31,7 +32,12 @@ export const verification = {
     settings: 'Open settings',
     browserTitle: 'Allow the camera',
     browser:
-      'Select the icon beside this site’s address, set Camera to Allow, then try again. Check too that a camera is connected.',
+      'Select the icon beside this site’s address, set Camera to Allow, then try again. Check too that a camera is connected. Inside another app, open this page in Safari or Chrome.',
+  },
+  noCamera: {
+    title: 'Open this page in Safari or Chrome',
+    message:
+      'This browser has no camera access. Sign in there with the same address, and you’ll pick up from here.',
   },
   steps: {
     front: { prompt: 'Look straight ahead', hint: 'Fit your face in the oval, in good light.' },

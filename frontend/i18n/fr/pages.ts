@@ -19,23 +19,27 @@ export const pages: Catalogue<typeof en.pages> = {
       },
       secondChance: {
         heading: 'La seconde chance d’une bouteille',
-        body: 'Une bouteille n’a fini son voyage que lorsque vous avez envoyé {{messagesToTake}} messages chacun. Si la conversation se termine avant, elle repart à la dérive, sauf si la personne qui l’a écrite la retire. Ses {{driftDays}} jours continuent de s’écouler pendant ce temps.',
+        body: 'Seul un dévoilement met fin au voyage d’une bouteille. Si la conversation se termine sans, elle repart à la dérive, sauf si la personne qui l’a écrite la retire. Ses {{driftDays}} jours continuent de s’écouler pendant ce temps.',
       },
       silence: {
         heading: 'En cas de silence',
-        body: 'Avant ces messages ou un dévoilement, le silence met fin à la conversation : après {{finderHours}} heures si la personne qui a trouvé la bouteille n’écrit rien, ou {{replyDays}} jours après un message resté sans réponse. Si tu n’as pas lu ce message, tes bouteilles attendent ton retour.',
+        body: 'Avant {{underWayMessages}} messages chacun ou un dévoilement, le silence met fin à la conversation : après {{finderHours}} heures si la personne qui a trouvé la bouteille n’écrit rien, ou {{replyDays}} jours après un message resté sans réponse. Si tu n’as pas lu ce message, tes bouteilles attendent ton retour.',
+      },
+      languages: {
+        heading: 'Une langue que tu ne lis pas',
+        body: 'Il n’y a qu’un océan, pour toutes les langues. Indique sur une bouteille que tu ne peux pas la lire, et celles de cette langue ne t’arrivent plus, jusqu’à ce que tu l’annules dans les réglages.',
       },
       watch: {
         heading: 'S’il n’y a rien de nouveau',
-        body: 'Tu peux nous demander de te prévenir quand une bouteille passe, une fois par jour au plus. Elle ne t’est pas réservée. Nous arrêtons si tu coupes l’alerte, commences une conversation ou ne viens pas {{missedCalls}} fois de suite.',
+        body: 'Tu peux nous demander de te prévenir quand une bouteille passe, une fois par jour au plus. Elle ne t’est pas réservée. L’alerte est en pause pendant une conversation, et s’arrête si tu la coupes ou ne viens pas {{missedCalls}} fois de suite.',
       },
       checks: {
         heading: 'Comment les règles s’appliquent',
-        body: 'Un logiciel vérifie chaque bouteille et chaque message, et la modération revoit ce qu’il refuse ou signale. Enfreindre les règles fait baisser ton score de confiance, et peut mener à un avertissement, une suspension ou un bannissement. Nous te disons pourquoi, et où contester.',
+        body: 'Un logiciel vérifie chaque bouteille et chaque message, et la modération revoit ce qu’il refuse ou signale. Enfreindre les règles fait baisser ton score de confiance, et peut mener à un avertissement, une suspension ou un bannissement. Nous te disons pourquoi, et où contester. Écrire que tu veux mettre fin à tes jours n’est jamais sanctionné : nous t’indiquons où trouver de l’aide, et prévenons la modération.',
       },
       report: {
-        heading: 'Signaler',
-        body: 'Tu peux signaler une bouteille pendant {{reportDays}} jours après l’avoir trouvée, ou une conversation jusqu’à {{reportDays}} jours après sa fin. L’autre personne ne voit que ton départ. Nous te prévenons une fois la décision prise.',
+        heading: 'Signaler et bloquer',
+        body: 'Tu peux signaler une bouteille pendant {{reportDays}} jours après l’avoir trouvée, ou une conversation jusqu’à {{reportDays}} jours après sa fin. Nous ne disons jamais à l’autre personne qui l’a signalée, et te prévenons une fois la décision prise. Un signalement de mauvaise foi fait baisser ton propre score. Tu peux bloquer quelqu’un, avec ou sans signalement, tant que la conversation est dans ton historique.',
       },
     },
   },
@@ -44,23 +48,23 @@ export const pages: Catalogue<typeof en.pages> = {
     parts: {
       kept: {
         heading: 'Ce que nous gardons',
-        body: 'Ton adresse e-mail, ta date de naissance, ton pays, ta langue, ton profil, tes clés d’accès, tes bouteilles lancées et trouvées, tes conversations et jusqu’où tu les as lues, ton score de confiance, tes signalements, tes blocages, ton abonnement et tes choix de notifications. Il n’y a ni publicité ni traceur, et nous ne demandons jamais ta position. Une session prend fin après {{sessionDays}} jours sans usage.',
+        body: 'Ton adresse e-mail, ta date de naissance, ton pays, ta langue et celles que tu écartes, ton profil, tes clés d’accès et leur dernier usage, tes bouteilles lancées et trouvées, tes conversations et jusqu’où tu les as lues, ton score de confiance, tes signalements, tes blocages, ton abonnement et tes choix de notifications. Il n’y a ni publicité ni traceur. Ton pays vient de la région ou du fuseau horaire de ton appareil, et nous ne demandons jamais ta position. Une session prend fin après {{sessionDays}} jours sans usage, ou quand tu la fermes dans les réglages.',
       },
       members: {
         heading: 'Ce que voient les autres membres',
-        body: 'Tes mots, sous un nouvel alias à chaque conversation. Une fois que vous vous êtes dévoilés : une carte avec ta photo, ton prénom, ton âge, tes liens et ta bio. L’autre personne la garde, sauf si tu la bloques, si elle est bannie ou si tu supprimes ton compte. Elle ne voit jamais ton adresse e-mail, ta date de naissance, ton score, ni si tu as lu un message.',
+        body: 'Tes mots et leur langue, sous un nouvel alias à chaque conversation. Une fois que vous vous êtes dévoilés : une carte avec ta photo, ton prénom, ton âge, tes liens et ta bio. L’autre personne la garde, sauf si tu la bloques, si elle est bannie ou si tu supprimes ton compte. Elle ne voit jamais ton adresse e-mail, ta date de naissance, ton score, ni si tu as lu un message.',
       },
       notices: {
         heading: 'E-mails et notifications',
-        body: 'Nous te prévenons de ce que tu n’as pas vu dans l’app : un message, un dévoilement ou sa demande, une conversation terminée, une bouteille expirée et, si tu l’as demandé, une bouteille qui passe. Quand c’est à toi d’écrire, nous pouvons te le rappeler une fois. Ces avis ne contiennent ni nom, ni alias, ni extrait. Tu peux les couper dans les réglages.',
+        body: 'Nous te prévenons de ce que tu n’as pas vu dans l’app : un message, un dévoilement ou sa demande, une conversation terminée, une bouteille expirée, ta nouvelle bouteille le 1er du mois et, si tu l’as demandé, une bouteille qui passe. Quand c’est à toi d’écrire, nous pouvons te le rappeler une fois. Après {{unansweredDays}} jours sans réponse, nous pouvons te dire une fois que tu peux partir. Ces avis ne contiennent ni nom, ni alias, ni extrait. Tu peux les couper dans les réglages.',
       },
       face: {
         heading: 'Ton visage',
-        body: 'La vérification se fait sur notre propre serveur, avec ton accord. Les images sont supprimées dès la décision prise. Nous gardons une empreinte chiffrée, uniquement pour la comparer à ta photo de profil.',
+        body: 'La vérification se fait sur notre propre serveur, avec ton accord. En cas de doute, ou si tu sembles avoir moins de {{secondLookAge}} ans, la modération peut regarder les images. Elles sont supprimées dès la décision prise. Nous gardons une empreinte chiffrée, uniquement pour la comparer à ta photo de profil.',
       },
       moderators: {
         heading: 'Ce que voit la modération',
-        body: 'Les messages ne sont pas chiffrés de bout en bout : un logiciel vérifie chacun d’eux. La modération voit une bouteille signalée, une conversation signalée en entier, un texte douteux ou refusé avec les messages qui le précèdent, et les vérifications et photos qui demandent un avis humain. Elle ne peut pas parcourir les autres conversations.\n\nElle voit aussi ton adresse e-mail, ton âge, ton pays, ton offre, l’historique de ton score, tes avertissements et le nombre de signalements, ainsi que ton profil en cas de doute sur ta majorité ou de signalement après un dévoilement. Chaque consultation est consignée. Le dossier d’un mineur présumé peut être transmis à la police, avec les adresses des personnes concernées.',
+        body: 'Les messages ne sont pas chiffrés de bout en bout : un logiciel vérifie chacun d’eux. La modération voit une bouteille signalée, une conversation signalée en entier, un texte douteux ou refusé avec les messages qui le précèdent, et les vérifications et photos qui demandent un avis humain. Elle ne peut pas parcourir les autres conversations.\n\nElle voit aussi ton adresse e-mail, ton âge, ton pays, ton offre, l’historique de ton score, tes avertissements et le nombre de signalements, ainsi que ton profil en cas de doute sur ta majorité ou de signalement après un dévoilement. À ta demande, elle peut changer ton adresse ou te déconnecter. Chaque consultation et chaque action est consignée. Le dossier d’un mineur présumé peut être transmis à la police, avec les adresses des personnes concernées.',
       },
       deletion: {
         heading: 'Export et suppression',
@@ -72,7 +76,7 @@ export const pages: Catalogue<typeof en.pages> = {
       },
       rejoining: {
         heading: 'Si tu reviens',
-        body: 'Nous gardons une empreinte illisible de ta boîte e-mail (un hachage à clé), quelle qu’en soit la graphie, et jamais l’adresse elle-même. Elle conserve ton quota jusqu’à la fin du mois ; ton score, une vérification refusée et une suspension pendant {{standingDays}} jours ; un bannissement pour toujours ; et un blocage tant que la personne qui l’a décidé a un compte.',
+        body: 'Nous gardons une empreinte illisible de ta boîte e-mail (un hachage à clé), quelle qu’en soit la graphie, et jamais l’adresse elle-même. Elle conserve ton quota jusqu’à la fin du mois ; ton score, tes anciens partenaires, une vérification refusée et une suspension pendant {{standingDays}} jours ; une suspension tant que son dossier n’est pas réglé ; un bannissement pour toujours ; et un blocage tant que la personne qui l’a décidé a un compte. Il en va de même pour une boîte que tu quittes en changeant d’adresse.',
       },
       complain: {
         heading: 'Où te plaindre',
@@ -85,7 +89,7 @@ export const pages: Catalogue<typeof en.pages> = {
     parts: {
       adults: {
         heading: 'Réservé aux adultes',
-        body: 'Bottle s’adresse aux personnes de {{adultAge}} ans et plus. Nous demandons une date de naissance et estimons l’âge lors de la vérification du visage. Une estimation peut se tromper : tes signalements comptent.',
+        body: 'Bottle s’adresse aux personnes de {{adultAge}} ans et plus. Nous demandons une date de naissance et estimons l’âge lors de la vérification du visage. La modération revoit toute personne qui semble avoir moins de {{secondLookAge}} ans. Une estimation se trompe souvent : tes signalements comptent.',
       },
       never: {
         heading: 'Jamais toléré',
@@ -93,7 +97,7 @@ export const pages: Catalogue<typeof en.pages> = {
       },
       report: {
         heading: 'Si quelqu’un semble mineur',
-        body: 'Signale la bouteille ou la conversation en donnant ce motif. Le compte est aussitôt suspendu, ou sa bouteille cachée, et le dossier passe en tête de la file de modération, qui rétablit le compte ou saisit les autorités. Dire qu’on a moins de {{adultAge}} ans suspend aussi le compte.',
+        body: 'Signale la bouteille ou la conversation en donnant ce motif. Le dossier passe en tête de la file de modération, et le compte est aussitôt suspendu, sauf si plusieurs de tes signalements de ce type sont en attente ou si l’un était de mauvaise foi. La modération rétablit le compte ou saisit les autorités. Dire clairement qu’on a moins de {{adultAge}} ans suspend aussi le compte, et une bouteille qui pourrait venir d’un mineur attend la modération.',
       },
       help: {
         heading: 'Si un enfant est en danger',
@@ -106,7 +110,7 @@ export const pages: Catalogue<typeof en.pages> = {
     parts: {
       who: {
         heading: 'Qui peut s’inscrire',
-        body: 'Les personnes de {{adultAge}} ans et plus, en Suisse et en France, qui passent la vérification du visage et respectent les règles.',
+        body: 'Les personnes de {{adultAge}} ans et plus, en Suisse et en France, qui passent la vérification du visage et respectent les règles. Chaque boîte e-mail donne droit à un compte, et un membre peut se connecter de partout.',
       },
       words: {
         heading: 'Tes mots',
@@ -131,7 +135,7 @@ export const pages: Catalogue<typeof en.pages> = {
     parts: {
       write: {
         heading: 'Écris-nous',
-        body: 'Pour une question, une contestation, la protection des mineurs ou tes données, écris depuis l’adresse avec laquelle tu te connectes.',
+        body: 'Pour une question, une contestation, la protection des mineurs ou tes données, écris depuis l’adresse avec laquelle tu te connectes. Si tu n’y as plus accès, dis-le-nous : la modération peut changer ton adresse.',
       },
       report: {
         heading: 'À propos d’un autre membre',

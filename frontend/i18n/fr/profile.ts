@@ -33,6 +33,7 @@ export const profile: Catalogue<typeof en.profile> = {
     change: 'Changer de photo',
     inReview:
       'Nous n’avons pas pu te reconnaître : la modération va examiner ta photo. En attendant, tu peux en essayer une autre.',
+    kept: 'La photo ci-dessus est l’ancienne, et elle reste.',
     problems: {
       not_a_picture: 'Ce fichier n’est pas une image lisible. Choisis un JPEG, un PNG ou un WebP.',
       heic: 'Cet appareil ne peut pas convertir cette image HEIC. Choisis plutôt un JPEG.',
@@ -63,8 +64,11 @@ export const profile: Catalogue<typeof en.profile> = {
     hidden: 'Caché tant que tu restes anonyme. Ce qui a déjà été dévoilé ne change pas.',
     save: 'Enregistrer',
     saved: 'Profil enregistré',
-    savedInReview: 'Enregistré. La modération va examiner ta photo.',
+    savedWithOldPhoto: 'Enregistré sans la nouvelle photo. L’ancienne reste.',
+    savedInReview:
+      'Enregistré. L’ancienne photo reste pendant que la modération examine la nouvelle.',
     notSaved: 'Pas encore enregistré. Vérifie les champs en rouge.',
+    photoRefused: 'La nouvelle photo est refusée. Choisis-en une autre, ou enregistre sans elle.',
     discardTitle: 'Abandonner tes modifications ?',
     discardMessage: 'Ton profil restera comme avant.',
     discardWords:

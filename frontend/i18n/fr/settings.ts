@@ -24,11 +24,6 @@ export const settings: Catalogue<typeof en.settings> = {
     other: 'Dans le menu du navigateur, choisis « Ajouter à l’écran d’accueil » ou « Installer ».',
     dismiss: 'Masquer ce conseil',
   },
-  passkey: {
-    label: 'Ajouter une clé d’accès',
-    detail: 'Pour te connecter sans code',
-    unmade: 'Aucune nouvelle clé d’accès n’a été créée.',
-  },
   push: {
     label: 'Notifications push',
     detail: 'Sur cet appareil',
@@ -42,6 +37,11 @@ export const settings: Catalogue<typeof en.settings> = {
   notices:
     'Messages, dévoilements, rappels, fins de conversation et bouteilles, sans nom ni extrait. Les codes de connexion et les décisions sur ton compte arrivent toujours par e-mail.',
   export: 'Exporter mes données',
+  licences: {
+    title: 'Licences',
+    libraries: 'Bottle est construit avec ces logiciels libres.',
+    data: 'Son filtre de contenu a appris de ces jeux de données publics.',
+  },
   deletion: {
     label: 'Supprimer le compte',
     title: 'Supprimer ton compte ?',

@@ -35,7 +35,15 @@ export const signIn: Catalogue<typeof en.signIn> = {
     resend: 'Envoyer un nouveau code',
     resent: 'Un nouveau code est en route.',
     delayed: 'L’e-mail tarde un peu. Patiente une minute.',
+    tooMany: 'Pas de nouveau code pour l’instant. Utilise un de ceux déjà envoyés.',
     spent: 'Ce code n’est plus valable. Demandes-en un nouveau.',
+  },
+  noAccount: {
+    title: 'Aucun compte ici',
+    message:
+      '{{email}} n’a pas de compte Bottle. Crées-en un, ou essaie l’adresse de ton inscription.',
+    create: 'Créer un compte',
+    other: 'Essayer une autre adresse',
   },
   passkey: {
     use: 'Utiliser une clé d’accès',
@@ -59,6 +67,7 @@ export const signIn: Catalogue<typeof en.signIn> = {
     title: 'Pas encore sur ton rivage',
     message: 'Pour l’instant, Bottle n’est disponible qu’en Suisse et en France.',
     join: 'Pour rejoindre la liste d’attente, écris à {{email}} en indiquant ton pays.',
+    member: 'Déjà membre ? Connecte-toi',
   },
   age: {
     title: 'Ta date de naissance ?',

@@ -13,7 +13,8 @@ export const verification: Catalogue<typeof en.verification> = {
     },
     deleted: {
       label: 'Effacés après la décision',
-      detail: 'Aucun membre ne les voit. La modération ne les regarde qu’en cas de doute.',
+      detail:
+        'Aucun membre ne les voit. La modération peut les regarder en cas de doute, ou si tu sembles avoir moins de {{secondLookAge}} ans.',
     },
     template: {
       label: 'Une empreinte chiffrée',
@@ -34,7 +35,12 @@ export const verification: Catalogue<typeof en.verification> = {
     settings: 'Ouvrir les réglages',
     browserTitle: 'Autoriser la caméra',
     browser:
-      'Clique sur l’icône à côté de l’adresse du site, autorise la caméra, puis réessaie. Vérifie aussi qu’une caméra est branchée.',
+      'Clique sur l’icône à côté de l’adresse du site, autorise la caméra, puis réessaie. Vérifie aussi qu’une caméra est branchée. Dans une autre app, ouvre plutôt cette page dans Safari ou Chrome.',
+  },
+  noCamera: {
+    title: 'Ouvre cette page dans Safari ou Chrome',
+    message:
+      'Ce navigateur n’a pas accès à la caméra. Connecte-toi là-bas avec la même adresse, et tu reprendras ici.',
   },
   steps: {
     front: { prompt: 'Regarde devant toi', hint: 'Place ton visage dans l’ovale, bien éclairé.' },

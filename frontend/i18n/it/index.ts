@@ -1,3 +1,4 @@
+export { account } from './account';
 export { common } from './common';
 export { conversation } from './conversation';
 export { ocean } from './ocean';

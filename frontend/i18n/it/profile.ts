@@ -33,6 +33,7 @@ export const profile: Catalogue<typeof en.profile> = {
     change: 'Cambia foto',
     inReview:
       'Non ti abbiamo riconosciuto nella foto: la guarderà la moderazione. Intanto puoi provarne un’altra.',
+    kept: 'La foto qui sopra è quella di prima, e resta.',
     problems: {
       not_a_picture: 'Non riusciamo a leggere questo file. Scegli un JPEG, PNG o WebP.',
       heic: 'Questo dispositivo non converte l’immagine HEIC. Scegli un JPEG.',
@@ -61,8 +62,10 @@ export const profile: Catalogue<typeof en.profile> = {
     hidden: 'Nascosto finché non vi svelate. Le schede già svelate non cambiano.',
     save: 'Salva',
     saved: 'Profilo salvato',
-    savedInReview: 'Salvato. La moderazione guarderà la tua foto.',
+    savedWithOldPhoto: 'Salvato senza la nuova foto. Resta quella di prima.',
+    savedInReview: 'Salvato. La foto di prima resta mentre la moderazione guarda la nuova.',
     notSaved: 'Non ancora salvato. Controlla i campi in rosso.',
+    photoRefused: 'La nuova foto è stata rifiutata. Scegline un’altra, o salva senza.',
     discardTitle: 'Scartare le modifiche?',
     discardMessage: 'Il tuo profilo resta com’era.',
     discardWords:

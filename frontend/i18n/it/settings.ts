@@ -24,11 +24,6 @@ export const settings: Catalogue<typeof en.settings> = {
     other: 'Nel menu del browser scegli «Aggiungi a schermata Home» o «Installa».',
     dismiss: 'Nascondi il consiglio',
   },
-  passkey: {
-    label: 'Aggiungi una passkey',
-    detail: 'Accedi senza codice',
-    unmade: 'Nessuna nuova passkey creata.',
-  },
   push: {
     label: 'Notifiche push',
     detail: 'Su questo dispositivo',
@@ -42,6 +37,11 @@ export const settings: Catalogue<typeof en.settings> = {
   notices:
     'Messaggi, svelamenti, promemoria, chiusure e bottiglie, mai con nomi o testi. I codici di accesso e le decisioni sul tuo account arrivano sempre per e-mail.',
   export: 'Esporta i miei dati',
+  licences: {
+    title: 'Licenze',
+    libraries: 'Bottle è realizzato con questi software liberi.',
+    data: 'Il controllo dei contenuti ha imparato da questi dati pubblici.',
+  },
   deletion: {
     label: 'Elimina account',
     title: 'Eliminare l’account?',

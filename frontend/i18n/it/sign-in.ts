@@ -30,7 +30,15 @@ export const signIn: Catalogue<typeof en.signIn> = {
     resend: 'Invia un nuovo codice',
     resent: 'Un nuovo codice è in arrivo.',
     delayed: 'L’e-mail tarda un po’. Aspetta un minuto.',
+    tooMany: 'Nessun nuovo codice per ora. Usane uno già inviato.',
     spent: 'Questo codice non vale più. Chiedine uno nuovo.',
+  },
+  noAccount: {
+    title: 'Nessun account qui',
+    message:
+      '{{email}} non ha un account Bottle. Creane uno, o prova l’indirizzo della tua iscrizione.',
+    create: 'Crea un account',
+    other: 'Prova un altro indirizzo',
   },
   passkey: {
     use: 'Usa una passkey',
@@ -54,6 +62,7 @@ export const signIn: Catalogue<typeof en.signIn> = {
     title: 'Non ancora sulla tua riva',
     message: 'Per ora Bottle è disponibile solo in Svizzera e in Francia.',
     join: 'Per la lista d’attesa, scrivi a {{email}} indicando il tuo paese.',
+    member: 'Hai già un account? Accedi',
   },
   age: {
     title: 'La tua data di nascita?',

@@ -13,7 +13,8 @@ export const verification: Catalogue<typeof en.verification> = {
     },
     deleted: {
       label: 'Eliminati dopo la decisione',
-      detail: 'Nessun membro li vede. La moderazione li guarda solo in caso di dubbio.',
+      detail:
+        'Nessun membro li vede. La moderazione può guardarli in caso di dubbio, o se dimostri meno di {{secondLookAge}} anni.',
     },
     template: {
       label: 'Un’impronta del volto cifrata',
@@ -34,7 +35,12 @@ export const verification: Catalogue<typeof en.verification> = {
     settings: 'Apri le impostazioni',
     browserTitle: 'Consenti la fotocamera',
     browser:
-      'Seleziona l’icona accanto all’indirizzo del sito, consenti la fotocamera e riprova. Controlla anche che sia collegata.',
+      'Seleziona l’icona accanto all’indirizzo del sito, consenti la fotocamera e riprova. Controlla anche che sia collegata. Dentro un’altra app, apri questa pagina in Safari o Chrome.',
+  },
+  noCamera: {
+    title: 'Apri questa pagina in Safari o Chrome',
+    message:
+      'Questo browser non ha accesso alla fotocamera. Accedi lì con lo stesso indirizzo e riprenderai da qui.',
   },
   steps: {
     front: {

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/button';
 import { ConfirmWindow } from '../../components/confirm-window';
 import { ErrorText } from '../../components/error-text';
+import { HelpLines } from '../../components/help-lines';
 import { Notice } from '../../components/notice';
 import { Screen } from '../../components/screen';
 import { TopBar } from '../../components/top-bar';
@@ -51,21 +52,27 @@ function EditForm({ profile }: { profile: OwnProfile }): ReactElement {
     const outcome = photo.chosen && (await photo.save(photo.chosen));
     if (outcome === 'failed') return;
     if (outcome) setPhotoSent(true);
-    if (form.changed && !(await form.save(PROFILE_FIELDS))) return;
-    dispatch(toastShown(t(outcome === 'in_review' ? 'edit.savedInReview' : 'edit.saved')));
-    setSaved(true);
+    const words = form.changed ? await form.save(PROFILE_FIELDS) : { help: false };
+    if (!words) return;
+    const plainly = photo.refused ? 'edit.savedWithOldPhoto' : 'edit.saved';
+    dispatch(toastShown(t(outcome === 'in_review' ? 'edit.savedInReview' : plainly)));
+    // Someone who may need help stays, to read where to get it.
+    setSaved(!words.help);
   }
 
   // The field at fault may be scrolled out of view.
   const { firstName, bio, socialLinks } = form.errors;
-  const hasErrors = [photo.error, firstName, bio, ...socialLinks].some(Boolean);
+  const faults = [!photo.refused && photo.error, firstName, bio, ...socialLinks];
+  const summary = faults.some(Boolean)
+    ? t('edit.notSaved')
+    : (form.failure ?? (photo.refused ? t('edit.photoRefused') : null));
 
   return (
     <Screen
       header={<Header />}
       footer={
         <>
-          <ErrorText centred error={hasErrors ? t('edit.notSaved') : form.failure} />
+          <ErrorText centred error={summary} />
           <Button
             label={t('edit.save')}
             busy={form.busy || photo.busy}
@@ -78,6 +85,7 @@ function EditForm({ profile }: { profile: OwnProfile }): ReactElement {
       <PhotoField profile={profile} photo={photo} onChoose={() => void photo.choose()} />
       <NameField form={form} />
       <BioField form={form} />
+      {form.help && <HelpLines />}
       <LinkFields form={form} />
       {leaving && (
         <ConfirmWindow

@@ -8,6 +8,7 @@ import { ErrorText } from '../../components/error-text';
 import { Icon } from '../../components/icon';
 import { MemberImage } from '../../components/member-image';
 import { Notice } from '../../components/notice';
+import { Text } from '../../components/text';
 import { RADIUS, SPACE } from '../../theme/measures';
 import { themedStyles } from '../../theme/theme';
 import type { Photo } from './use-photo';
@@ -42,6 +43,11 @@ export function PhotoField({ profile, photo, onChoose }: PhotoFieldProps): React
         </View>
       )}
       <ErrorText centred error={photo.error} />
+      {profile.photoUrl && !photo.chosen && (photo.refused || profile.photoInReview) && (
+        <Text variant="small" centred>
+          {t('photo.kept')}
+        </Text>
+      )}
       {profile.photoInReview && <Notice icon="clock" message={t('photo.inReview')} />}
       <Button
         variant={profile.photoUrl ? 'outline' : 'brand'}

@@ -1,15 +1,24 @@
 import type { OwnProfile } from '@bottle/protocol/profile';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/button';
 import { ErrorText } from '../../components/error-text';
+import { HelpLines } from '../../components/help-lines';
 import { Question } from '../../components/question';
 import { Screen } from '../../components/screen';
 import { EmptyState } from '../../components/states';
 import { StepBar } from '../../components/step-bar';
 import { StopJoiningLink } from '../../components/stop-joining-link';
 import { useBackHandler } from '../../components/use-back-handler';
-import { useSaveSetupStepMutation, useSetupStepQuery } from '../../store/account/profile';
+import { useDoubleTapGuard } from '../../components/use-double-tap-guard';
+import {
+  saveSetupProgress,
+  useSetupProgressQuery,
+  type SetupProgress,
+} from '../../store/account/profile';
+import { useAppDispatch } from '../../store/hooks';
+import { SPACE } from '../../theme/measures';
 import { PhotoField } from './photo-field';
 import { BioField, LinkFields, NameField } from './profile-fields';
 import { usePhoto } from './use-photo';
@@ -21,44 +30,64 @@ const QUESTIONS = [...PROFILE_FIELDS, 'photo'] as const;
 const FIELDS = { firstName: NameField, socialLinks: LinkFields, bio: BioField };
 
 export function ProfileSetupScreen(): ReactElement | null {
-  const { data: reached, isLoading } = useSetupStepQuery();
+  const { data: progress, isLoading } = useSetupProgressQuery();
   if (isLoading) return null;
   return (
     <WithProfile footer={<StopJoiningLink />}>
-      {(profile) => <Setup profile={profile} reached={reached ?? -1} />}
+      {(profile) => <Setup profile={profile} progress={progress} />}
     </WithProfile>
   );
 }
 
-function Setup({ profile, reached }: { profile: OwnProfile; reached: number }): ReactElement {
+function Setup({
+  profile,
+  progress,
+}: {
+  profile: OwnProfile;
+  progress?: SetupProgress;
+}): ReactElement {
   const { t } = useTranslation(['profile', 'common']);
-  const form = useProfileForm(profile);
+  const form = useProfileForm(profile, progress?.typed);
   const photo = usePhoto(profile);
-  const [saveStep] = useSaveSetupStepMutation();
-  const [index, setIndex] = useState(() => Math.max(reached, resumeAt(profile)));
+  const dispatch = useAppDispatch();
+  const { justTapped, noteTap } = useDoubleTapGuard();
+  const [index, setIndex] = useState(() => progress?.step ?? resumeAt(profile));
   const question = QUESTIONS[index];
   const back = (): void => setIndex(index - 1);
   useBackHandler(question !== undefined, back);
+  useEffect(() => {
+    if (index >= 0) void dispatch(saveSetupProgress({ step: index, typed: form.typed }));
+  }, [dispatch, index, form.typed]);
+
+  async function next(): Promise<void> {
+    if (question === 'photo' || (question && !(await form.save([question])))) return;
+    setIndex(index + 1);
+  }
+
+  // Each step has its button in the same place, where the second tap of a double tap would land.
+  const footer = (
+    <View style={[styles.footer, justTapped && styles.untouchable]}>
+      <ErrorText centred error={form.failure} />
+      {question !== 'photo' && (
+        <Button
+          label={t('common:continue')}
+          busy={form.busy}
+          onPress={() => {
+            noteTap();
+            void next();
+          }}
+        />
+      )}
+      {(!question || question === 'photo') && <StopJoiningLink />}
+    </View>
+  );
 
   if (!question) {
     return (
-      <Screen
-        footer={
-          <>
-            <Button label={t('common:continue')} onPress={() => setIndex(0)} />
-            <StopJoiningLink />
-          </>
-        }
-      >
+      <Screen footer={footer}>
         <EmptyState icon="check" title={t('verified.title')} message={t('verified.message')} />
       </Screen>
     );
-  }
-
-  async function next(): Promise<void> {
-    if (!question || question === 'photo' || !(await form.save([question]))) return;
-    await saveStep(index + 1);
-    setIndex(index + 1);
   }
 
   async function choosePhoto(): Promise<void> {
@@ -71,17 +100,9 @@ function Setup({ profile, reached }: { profile: OwnProfile; reached: number }): 
     <Screen
       key={question}
       header={<StepBar step={index + 1} count={QUESTIONS.length} onBack={back} />}
-      footer={
-        Fields ? (
-          <>
-            <ErrorText centred error={form.failure} />
-            <Button label={t('common:continue')} busy={form.busy} onPress={() => void next()} />
-          </>
-        ) : (
-          <StopJoiningLink />
-        )
-      }
+      footer={footer}
     >
+      {form.help && <HelpLines />}
       <Question title={t(`${question}.question`)} message={t(`${question}.hint`)} />
       {Fields ? (
         <Fields form={form} autoFocus onSubmit={() => void next()} />
@@ -92,9 +113,14 @@ function Setup({ profile, reached }: { profile: OwnProfile; reached: number }): 
   );
 }
 
-/** Each answer is saved as it is given. Before the first comes the news that the face check passed. */
+/** On a device that has no progress of its own. Step -1 says that the face check passed. */
 function resumeAt(profile: OwnProfile): number {
   if (profile.firstName === '') return -1;
   if (profile.bio !== '' || profile.photoInReview) return QUESTIONS.indexOf('photo');
   return QUESTIONS.indexOf(profile.socialLinks.length > 0 ? 'bio' : 'socialLinks');
 }
+
+const styles = StyleSheet.create({
+  footer: { gap: SPACE.m },
+  untouchable: { pointerEvents: 'none' },
+});

@@ -24,20 +24,32 @@ jest.mock('expo-image-picker', () => ({
 const EMPTY = { firstName: '', bio: '', socialLinks: [], photoUrl: null, photoInReview: false };
 const LEA = { ...EMPTY, firstName: 'Léa', bio: 'Night trains.' };
 
-const open = (Screen: typeof EditProfileScreen, profile: object) =>
-  renderScreen(Screen, {
+const wait = (ms: number) => act(() => settle().then(() => jest.advanceTimersByTimeAsync(ms)));
+
+async function open(Screen: typeof EditProfileScreen, profile: object) {
+  const app = await renderScreen(Screen, {
     routes: {
       'GET /me/profile': profile,
       'PUT /me/profile': undefined,
       'PUT /me/photo': undefined,
     },
   });
+  // Set-up reads the device first, and then the profile.
+  await wait(50);
+  await wait(50);
+  return app;
+}
+
 const type = (label: string, text: string) =>
   fireEvent.changeText(screen.getByLabelText(label), text);
 
-async function press(name: string) {
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+async function press(name: string, pauseMs = 1000) {
   fireEvent.press(screen.getByRole('button', { name }));
-  await act(settle);
+  await wait(0);
+  await wait(pauseMs);
 }
 
 test('set-up asks one question at a time and saves each answer', async () => {
@@ -79,7 +91,7 @@ test('set-up resumes at the photo, which is sent as a small JPEG and may be refu
 
   server.routes['GET /me/profile'] = LEA;
   act(() => links.latest().emit({ type: 'ready' }));
-  await act(settle);
+  await wait(50);
   expect(screen.queryByText(/a moderator will look at it/)).toBeNull();
 });
 
@@ -192,4 +204,79 @@ test('Android’s Back goes to the question before, and keeps what was typed', a
   expect(screen.getByLabelText('First name')).toHaveDisplayValue('Léa');
   await press('Continue');
   expect(screen.getByLabelText('Link 1')).toHaveDisplayValue('instagram.com/lea');
+});
+
+test('a double tap on Continue skips no question', async () => {
+  await open(ProfileSetupScreen, EMPTY);
+  await press('Continue');
+  type('First name', 'Léa');
+  await press('Continue', 200);
+  await press('Continue');
+
+  expect(screen.getByText('Where can they find you?')).toBeVisible();
+});
+
+test('a restart at the bio keeps its text', async () => {
+  const named = { ...EMPTY, firstName: 'Léa' };
+  const { sessions } = await open(ProfileSetupScreen, named);
+  await press('Continue');
+  type('Bio', 'Half a thought');
+  await act(settle);
+  screen.unmount();
+  sessions.stop();
+
+  await open(ProfileSetupScreen, named);
+  expect(screen.getByLabelText('Bio')).toHaveDisplayValue('Half a thought');
+});
+
+test('after a refused photo, the screen and the next Save say which photo stands', async () => {
+  const { server, store } = await open(EditProfileScreen, { ...LEA, photoUrl: '/me/photo?v=1' });
+  server.routes['PUT /me/photo'] = refusal('photo_mismatch', { cause: 'other_face' });
+  await press('Change photo');
+  await press('Save');
+  expect(screen.getByText('The photo above is your earlier one, and it stays.')).toBeVisible();
+  expect(screen.getByText(/Choose another, or save without it/)).toBeVisible();
+
+  await press('Save');
+  expect(store.getState().toast.message).toBe(
+    'Saved without the new photo. Your earlier one stays.',
+  );
+});
+
+describe('a bio that speaks of ending one’s life', () => {
+  const bio = 'I want to end my life.';
+  const savesWithHelp = (server) => {
+    server.routes['PUT /me/profile'] = ({ body }) => {
+      server.routes['GET /me/profile'] = { ...EMPTY, ...body, help: body.bio === bio };
+    };
+  };
+
+  test('is saved, and the editor stays open on where to get help', async () => {
+    const { server, currentRoute } = await open(EditProfileScreen, LEA);
+    savesWithHelp(server);
+    type('Bio', bio);
+    await press('Save');
+    expect(screen.getByText(/3114/)).toBeVisible();
+    expect(currentRoute()?.name).toBe('Subject');
+
+    await press('Back');
+    expect(currentRoute()?.name).toBe('Tabs');
+  });
+
+  test('shows help during set-up', async () => {
+    const { server } = await open(ProfileSetupScreen, { ...EMPTY, firstName: 'Léa' });
+    savesWithHelp(server);
+    await press('Continue');
+    type('Bio', bio);
+    await press('Continue');
+    expect(screen.getByText(/3114/)).toBeVisible();
+  });
+
+  test('shows help when it is refused for something else', async () => {
+    const { server } = await open(EditProfileScreen, LEA);
+    server.routes['PUT /me/profile'] = refusal('contact_details', { field: 'bio', help: true });
+    type('Bio', bio);
+    await press('Save');
+    expect(screen.getByText(/3114/)).toBeVisible();
+  });
 });

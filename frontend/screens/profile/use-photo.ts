@@ -17,6 +17,8 @@ export interface Photo {
   chosen: string | null;
   busy: boolean;
   error: string | Failure | null;
+  /** The last picture was turned down, so the saved photo, if any, is the one that stands. */
+  refused: boolean;
   /** Opens the picker. Null when nothing was picked. */
   choose: () => Promise<string | null>;
   save: (uri: string) => Promise<'saved' | 'in_review' | 'failed'>;
@@ -36,10 +38,12 @@ export function usePhoto({ photoUrl }: OwnProfile): Photo {
     return failure.cause ? t(`photo.problems.${failure.cause as PhotoProblem}`) : failure;
   }
 
+  const error = describe(failureOf(saving.error));
   return {
     chosen,
     busy: picker === 'reading' || saving.isLoading,
-    error: describe(failureOf(saving.error)),
+    error,
+    refused: error !== null && chosen === null,
     async choose() {
       const picked = await launchImageLibraryAsync({ mediaTypes: 'images' }).catch(() => null);
       const original = picked?.assets?.[0];

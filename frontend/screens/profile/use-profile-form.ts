@@ -1,5 +1,5 @@
 import { BIO_LENGTH, FIRST_NAME_LENGTH, MAX_SOCIAL_LINKS } from '@bottle/protocol/limits';
-import type { ProfileRequest } from '@bottle/protocol/profile';
+import type { OwnProfile, ProfileRequest } from '@bottle/protocol/profile';
 import { checkSocialLink } from '@bottle/protocol/social-links';
 import { checkText, measureText } from '@bottle/protocol/text';
 import { useState } from 'react';
@@ -19,27 +19,35 @@ export interface ProfileForm {
   errors: { firstName: FieldError; bio: FieldError; socialLinks: FieldError[] };
   /** A failure that no one field is to blame for. */
   failure: Failure | null;
+  /** The saved or refused bio speaks of ending one's life. */
+  help: boolean;
   busy: boolean;
   changed: boolean;
   change: (changes: Partial<ProfileRequest>) => void;
   /** Shows what is wrong with these fields. True when nothing is. */
   check: (fields: readonly ProfileField[]) => boolean;
-  /** Saves these fields and leaves the others as they are. False when that didn't work. */
-  save: (fields: readonly ProfileField[]) => Promise<boolean>;
+  /** Saves these fields and leaves the others as they are. Null when that didn't work. */
+  save: (fields: readonly ProfileField[]) => Promise<{ help: boolean } | null>;
 }
 
-export function useProfileForm(initial: ProfileRequest): ProfileForm {
+export function useProfileForm(initial: OwnProfile, draft?: ProfileRequest | null): ProfileForm {
   const { t } = useTranslation('profile');
   const [saveProfile, { isLoading: busy, error, reset }] = useSaveProfileMutation();
   const failure = failureOf(error);
   // The next step may be saved before the cache has caught up with this one.
-  const [saved, setSaved] = useState(initial);
+  const [saved, setSaved] = useState<ProfileRequest>(initial);
   const [tried, setTried] = useState<readonly ProfileField[]>([]);
-  const [typed, setTyped] = useState<ProfileRequest>(() => ({
-    firstName: saved.firstName,
-    bio: saved.bio,
-    socialLinks: Array.from({ length: MAX_SOCIAL_LINKS }, (_, at) => saved.socialLinks[at] ?? ''),
-  }));
+  const [typed, setTyped] = useState<ProfileRequest>(
+    () =>
+      draft ?? {
+        firstName: saved.firstName,
+        bio: saved.bio,
+        socialLinks: Array.from(
+          { length: MAX_SOCIAL_LINKS },
+          (_, at) => saved.socialLinks[at] ?? '',
+        ),
+      },
+  );
 
   const name = checkText(typed.firstName, FIRST_NAME_LENGTH);
   const bio = checkText(typed.bio, BIO_LENGTH);
@@ -79,6 +87,7 @@ export function useProfileForm(initial: ProfileRequest): ProfileForm {
       ),
     },
     failure: failure?.field ? null : failure,
+    help: Boolean(initial.help || failure?.help),
     busy,
     changed: PROFILE_FIELDS.some(
       (field) => invalid[field] || JSON.stringify(clean[field]) !== JSON.stringify(saved[field]),
@@ -89,7 +98,7 @@ export function useProfileForm(initial: ProfileRequest): ProfileForm {
     },
     check,
     async save(fields) {
-      if (busy || !check(fields)) return false;
+      if (busy || !check(fields)) return null;
       const from = (field: ProfileField): ProfileRequest =>
         fields.includes(field) ? clean : saved;
       const profile = {
@@ -97,9 +106,9 @@ export function useProfileForm(initial: ProfileRequest): ProfileForm {
         bio: from('bio').bio,
         socialLinks: from('socialLinks').socialLinks,
       };
-      const outcome = await saveProfile(profile);
-      if (!outcome.error) setSaved(profile);
-      return !outcome.error;
+      const { data: outcome } = await saveProfile(profile);
+      if (outcome) setSaved(profile);
+      return outcome ?? null;
     },
   };
 }

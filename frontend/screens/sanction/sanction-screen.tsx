@@ -45,7 +45,7 @@ export function SanctionScreen({ navigation }: ScreenProps<'Sanction'>): ReactEl
       <DataSection />
       <View>
         <Button
-          label={t('common:close')}
+          label={t('common:signOut')}
           variant="outline"
           onPress={() => void dispatch(signOut())}
         />

@@ -32,7 +32,7 @@ test.each([
       expect(
         screen.getByText(RegExp(`Flaschenpost & Co SA Rue du Lac 1.*${country}`)),
       ).toBeVisible();
-      expect(screen.getByText(/6.* 2027$/)).toBeVisible();
+      expect(screen.getByText(/10.* 2027$/)).toBeVisible();
       expect(screen.getByText(where)).toBeVisible();
     }
   },
@@ -43,12 +43,21 @@ test.each([
     'privacy',
     [
       /alias for 30 days/,
-      /suspension for 90 days; a ban for good; .*block.* have an account/,
+      /former partners.*suspension for 90 days; .*unsettled; a ban for good; .*block.* have an account/,
+      /seem under 23, a moderator may look/,
       /how far you have read/,
       /whole of a reported conversation/,
     ],
   ],
-  ['rules', [/each sent 3 messages.*30 days/, /after 24 hours.* 3 days after/, /2 times in a row/]],
+  [
+    'rules',
+    [
+      /Only a reveal spends a bottle.*30 days/,
+      /each sent 3 messages or revealed/,
+      /after 24 hours.* 3 days after/,
+      /2 times in a row/,
+    ],
+  ],
   ['safety', [/an age under 18 suspends/]],
 ])('%s quotes the limits that the server applies', async (page, facts) => {
   await open(page);

@@ -1,13 +1,15 @@
 import {
   ADULT_AGE,
   DRIFT_DAYS,
-  MESSAGES_TO_TAKE,
   REPORT_WINDOW_DAYS,
   SESSION_IDLE_DAYS,
   SILENCE_HOURS,
+  UNANSWERED_DAYS,
+  UNDER_WAY_MESSAGES,
   WATCH,
 } from '@bottle/protocol/limits';
 import { MESSAGES_KEPT_DAYS, STANDING_KEPT_DAYS } from '@bottle/protocol/retention';
+import { SECOND_LOOK_AGE } from '@bottle/protocol/second-look';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/screen';
@@ -17,14 +19,16 @@ import type { ScreenProps } from '../../routes/routes';
 import { Operator } from './operator';
 import { PagePart } from './page-part';
 
-/** Move it on whenever the meaning of a page in `i18n/` changes. Without a zone, it is local time. */
-const LAST_CHANGED = new Date('2027-01-06T12:00');
+/** Update it whenever the meaning of a page in `i18n/` changes. Without a zone, it is local time. */
+const LAST_CHANGED = new Date('2027-01-10T12:00');
 
 /** The pages quote the code's own limits, so that they can't drift apart. */
 const FIGURES = {
   adultAge: ADULT_AGE,
   driftDays: DRIFT_DAYS,
-  messagesToTake: MESSAGES_TO_TAKE,
+  secondLookAge: SECOND_LOOK_AGE,
+  underWayMessages: UNDER_WAY_MESSAGES,
+  unansweredDays: UNANSWERED_DAYS,
   finderHours: SILENCE_HOURS.finder.close,
   replyDays: SILENCE_HOURS.reply.close / 24,
   missedCalls: WATCH.missedCalls,

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
 import { chooseLanguage } from '../../i18n/language';
 import { offline } from '../../testing/fake-server';
 import { renderScreen } from '../../testing/render';
@@ -114,4 +115,26 @@ test('a language chosen without a connection reaches the server once, later', as
     });
   }
   expect(received.mock.calls).toMatchObject([[{ body: { language: 'fr' } }]]);
+});
+
+test('after a restart offline, the switches show what they last were', async () => {
+  const { sessions } = await open();
+  await press('switch', /^Push/);
+  screen.unmount();
+  sessions.stop();
+
+  await open({ 'GET /me': offline, 'GET /config': offline, 'GET /me/preferences': offline });
+  expect(screen.getByRole('switch', { name: /^E-mail/, checked: true })).toBeTruthy();
+  expect(screen.getByRole('switch', { name: /^Push/, checked: true })).toBeTruthy();
+});
+
+test('an invitation shares the plain address, and spells it out if sharing fails', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValueOnce({ action: 'sharedAction' });
+  await open();
+  await press('button', 'Invite a friend');
+  expect(share.mock.lastCall[0].message).toMatch(/^Meet someone .* http:\/\/localhost:8080\/$/);
+
+  share.mockRejectedValueOnce(new Error('No share sheet'));
+  await press('button', 'Invite a friend');
+  expect(screen.getByText('http://localhost:8080/')).toBeVisible();
 });

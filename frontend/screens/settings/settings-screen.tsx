@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/button';
 import { ConfirmWindow } from '../../components/confirm-window';
 import type { IconName } from '../../components/icon';
+import { InviteRow } from '../../components/invite-link';
 import { Row } from '../../components/row';
 import { Screen } from '../../components/screen';
 import { TopBar } from '../../components/top-bar';
@@ -11,10 +12,11 @@ import type { PageName } from '../../routes/routes';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectMe } from '../../store/session/me';
 import { signOut } from '../../store/session/slice';
+import { HowItWorksRow } from '../ocean/how-it-works';
+import { SkippedLanguagesRow } from '../ocean/skipped-languages';
 import { DataSection } from './data-section';
 import { LanguageRow } from './language-row';
 import { NotificationsSection } from './notifications-section';
-import { PasskeyRow } from './passkey-row';
 import { Section } from './section';
 
 const PAGES: [PageName, IconName][] = [
@@ -26,7 +28,7 @@ const PAGES: [PageName, IconName][] = [
 ];
 
 export function SettingsScreen(): ReactElement {
-  const { t } = useTranslation(['settings', 'common', 'pages']);
+  const { t } = useTranslation(['settings', 'account', 'common', 'pages']);
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const me = useAppSelector(selectMe);
@@ -43,6 +45,13 @@ export function SettingsScreen(): ReactElement {
         />
         <Row
           divided
+          icon="key"
+          label={t('account:title')}
+          detail={t('account:detail')}
+          onPress={() => navigation.navigate('Account')}
+        />
+        <Row
+          divided
           icon="shield"
           label={t('trust.title')}
           value={me?.trustScore.toString()}
@@ -56,21 +65,29 @@ export function SettingsScreen(): ReactElement {
           onPress={() => navigation.navigate('Premium')}
         />
         <LanguageRow />
-        <PasskeyRow />
+        <SkippedLanguagesRow />
       </Section>
 
       <NotificationsSection />
 
       <Section title={t('sections.about')}>
-        {PAGES.map(([page, icon], index) => (
+        <InviteRow />
+        <HowItWorksRow divided />
+        {PAGES.map(([page, icon]) => (
           <Row
             key={page}
-            divided={index > 0}
+            divided
             icon={icon}
             label={t(`pages:${page}.title`)}
             onPress={() => navigation.navigate('Page', { page })}
           />
         ))}
+        <Row
+          divided
+          icon="code"
+          label={t('licences.title')}
+          onPress={() => navigation.navigate('Licences')}
+        />
       </Section>
 
       <DataSection />

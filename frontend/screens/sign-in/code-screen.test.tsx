@@ -13,10 +13,10 @@ jest.mock('../../passkeys/available');
 
 const CONFIRM = 'POST /auth/email-code/confirm';
 
-const open = (routes) =>
+const open = (routes, intent = 'create') =>
   renderScreen(CodeScreen, {
     me: null,
-    params: { email: 'lea@example.ch', codeToken: 'first' },
+    params: { email: 'lea@example.ch', codeToken: 'first', intent },
     routes,
   });
 
@@ -85,4 +85,43 @@ test.each([
 ])('%s mode mentions the terminal %i times', async (mode, times) => {
   await open({ 'GET /config': { mode, contactEmail: null } });
   expect(screen.queryAllByText(/in the terminal/)).toHaveLength(times);
+});
+
+describe('signing in with an address that has no account', () => {
+  async function reachTheChoice(creating) {
+    const noAccount = refusal('not_found', { cause: 'no_account' });
+    const app = await open(
+      { [CONFIRM]: ({ body }) => (body.create ? creating() : noAccount()) },
+      'return',
+    );
+    await type('012345');
+    expect(screen.getByText(/lea@example.ch has no Bottle account/)).toBeVisible();
+    return app;
+  }
+
+  async function press(name) {
+    fireEvent.press(screen.getByRole('button', { name }));
+    await act(settle);
+  }
+
+  test('makes one only when asked to', async () => {
+    const { sessions } = await reachTheChoice(() => ({ token: 'session' }));
+    expect(sessions.current().store.getState().session.token).toBeNull();
+    await press('Create an account');
+    expect(sessions.current().store.getState().session.token).toBe('session');
+  });
+
+  test('abroad, leads to the waiting list and back', async () => {
+    const { currentRoute } = await reachTheChoice(refusal('country_unavailable'));
+    await press('Create an account');
+    expect(screen.getByText('Not on your shore yet')).toBeVisible();
+    await press('Try another address');
+    expect(currentRoute().name).toBe('Tabs');
+  });
+
+  test('offers a new code if this one has expired meanwhile', async () => {
+    await reachTheChoice(refusal('unauthenticated'));
+    await press('Create an account');
+    expect(screen.getByRole('button', { name: 'Send a new code' })).toBeVisible();
+  });
 });

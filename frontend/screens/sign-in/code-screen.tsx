@@ -1,90 +1,93 @@
-import { SIGN_IN_CODE } from '@bottle/protocol/limits';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Failure } from '../../api/failure';
 import { Button } from '../../components/button';
 import { ErrorText } from '../../components/error-text';
-import { LinkButton } from '../../components/link-button';
-import { Notice } from '../../components/notice';
-import { Question } from '../../components/question';
 import { Screen } from '../../components/screen';
+import { EmptyState } from '../../components/states';
 import { TopBar } from '../../components/top-bar';
 import type { ScreenProps } from '../../routes/routes';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectConfig, selectIsLocal } from '../../store/session/me';
-import { failureOf } from '../../store/server';
 import { useConfirmCodeMutation, useRequestCodeMutation } from '../../store/account/sign-in';
 import { forgetAwaitedCode } from '../../store/account/sign-in-code';
+import { useAppDispatch } from '../../store/hooks';
+import { failureOf } from '../../store/server';
 import { toastShown } from '../../store/toast';
-import { CodeInput } from './code-input';
-
-const { digits, minutes } = SIGN_IN_CODE;
+import { CodeForm } from './code-form';
+import { WaitingList } from './waiting-list';
 
 export function CodeScreen({ navigation, route }: ScreenProps<'SignInCode'>): ReactElement {
-  const { t } = useTranslation(['signIn', 'common']);
-  const { email, codeToken } = route.params;
+  const { t } = useTranslation('signIn');
+  const { email, codeToken, intent = 'create' } = route.params;
   const dispatch = useAppDispatch();
-  const isLocal = useAppSelector(selectIsLocal);
-  const config = useAppSelector(selectConfig);
   const [confirmCode, confirming] = useConfirmCodeMutation();
-  const [requestCode, resending] = useRequestCodeMutation();
-  const [code, setCode] = useState('');
+  const [requestCode] = useRequestCodeMutation();
+  /** The right code, for an address that has no account. It stays good until one is created. */
+  const [unusedCode, setUnusedCode] = useState<string | null>(null);
 
   useEffect(
     () => navigation.addListener('beforeRemove', () => void dispatch(forgetAwaitedCode())),
     [dispatch, navigation],
   );
 
-  async function confirm(whole: string): Promise<void> {
-    const { error } = await confirmCode({ codeToken, code: whole });
-    if (error?.code === 'wrong_code') setCode('');
+  async function confirm(code: string): Promise<Failure | null> {
+    const { error } = await confirmCode({ codeToken, code, create: intent === 'create' });
+    const failure = failureOf(error);
+    if (failure?.cause === 'no_account') setUnusedCode(code);
+    return failure;
   }
 
-  function type(next: string): void {
-    if (confirming.isLoading || next === code) return;
-    setCode(next);
-    confirming.reset();
-    if (resending.isError) resending.reset();
-    if (next.length === digits) void confirm(next);
+  async function resend(): Promise<Failure | null> {
+    const { data: sent, error } = await requestCode({ email, intent });
+    if (sent) {
+      navigation.setParams({ codeToken: sent.token });
+      dispatch(toastShown(t(sent.delayed ? 'code.delayed' : 'code.resent')));
+    }
+    return failureOf(error);
   }
 
-  async function resend(): Promise<void> {
-    if (confirming.isError) confirming.reset();
-    setCode('');
-    const { data: sent } = await requestCode({ email, config });
-    if (!sent) return;
-    navigation.setParams({ codeToken: sent.token });
-    dispatch(toastShown(t(sent.delayed ? 'code.delayed' : 'code.resent')));
+  async function create(code: string): Promise<void> {
+    const { error } = await confirmCode({ codeToken, code, create: true });
+    if (error?.code !== 'unauthenticated') return;
+    setUnusedCode(null);
+    dispatch(toastShown(t('code.spent')));
+  }
+
+  if (unusedCode === null) {
+    return (
+      <CodeForm email={email} onConfirm={confirm} onResend={resend} onBack={navigation.goBack} />
+    );
   }
 
   const failure = failureOf(confirming.error);
-  const spent = failure?.code === 'unauthenticated';
-
+  const abroad = failure?.code === 'country_unavailable';
   return (
     <Screen
       header={<TopBar onBack={navigation.goBack} />}
       footer={
-        <Button
-          label={t('common:continue')}
-          disabled={code.length < digits}
-          busy={confirming.isLoading}
-          onPress={() => void confirm(code)}
-        />
+        <>
+          {!abroad && (
+            <>
+              <ErrorText centred error={failure?.cause === 'no_account' ? null : failure} />
+              <Button
+                label={t('noAccount.create')}
+                busy={confirming.isLoading}
+                onPress={() => void create(unusedCode)}
+              />
+            </>
+          )}
+          <Button variant="outline" label={t('noAccount.other')} onPress={navigation.goBack} />
+        </>
       }
     >
-      <Question title={t('code.title')} message={t('code.message', { email, digits, minutes })} />
-      <CodeInput
-        label={t('code.label')}
-        code={code}
-        invalid={spent || failure?.code === 'wrong_code'}
-        onChange={type}
-      />
-      <ErrorText error={spent ? t('code.spent') : (failure ?? failureOf(resending.error))} />
-      {isLocal && <Notice icon="terminal" message={t('code.localHint')} />}
-      <LinkButton
-        label={t('code.resend')}
-        disabled={resending.isLoading}
-        onPress={() => void resend()}
-      />
+      {abroad ? (
+        <WaitingList />
+      ) : (
+        <EmptyState
+          icon="user-x"
+          title={t('noAccount.title')}
+          message={t('noAccount.message', { email })}
+        />
+      )}
     </Screen>
   );
 }

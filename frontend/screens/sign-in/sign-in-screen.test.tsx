@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getCalendars, getLocales } from 'expo-localization';
 import { get } from 'react-native-passkeys';
 import { passkeysAvailable } from '../../passkeys/available';
+import { navigationRef } from '../../routes/navigation-ref';
 import { offline, refusal } from '../../testing/fake-server';
 import { renderScreen } from '../../testing/render';
 import { settle } from '../../testing/test-app';
@@ -130,4 +131,41 @@ test('a dismissed passkey prompt points to the code, and can be tried again', as
     token: 'session',
     offerPasskey: false,
   });
+});
+
+test('abroad, a member still gets a code, also by way of the waiting list', async () => {
+  const { server, currentRoute } = await open({
+    ...PRODUCTION,
+    'POST /auth/email-code': { token: 'for-a-code' },
+  });
+  await press('Already a member? Sign in');
+  await askForCode('lea@example.ch');
+
+  expect(server.callsTo('POST /auth/email-code')).toMatchObject([{ body: { returning: true } }]);
+  expect(currentRoute()).toMatchObject({ name: 'SignInCode', params: { intent: 'return' } });
+});
+
+test.each([
+  'Indian/Reunion',
+  'America/Martinique',
+  'America/Guadeloupe',
+  'America/Cayenne',
+  'Indian/Mayotte',
+])('a phone with no region in %s may join', async (timeZone) => {
+  phoneIn(null, timeZone);
+  await open(PRODUCTION);
+  expect(screen.getByLabelText('E-mail address')).toBeOnTheScreen();
+});
+
+test('with no more codes to be had, only an address that has a live one reaches the code screen', async () => {
+  const { server, currentRoute } = await open({ 'POST /auth/email-code': { token: 'for-lea' } });
+  await askForCode('lea@example.ch');
+  act(() => navigationRef.goBack());
+
+  server.routes['POST /auth/email-code'] = refusal('rate_limited');
+  await askForCode('max@example.ch');
+  expect(screen.getByRole('alert')).toHaveTextContent('Too many tries.');
+
+  await askForCode('Lea@example.ch');
+  expect(currentRoute()).toMatchObject({ name: 'SignInCode', params: { codeToken: 'for-lea' } });
 });

@@ -1,9 +1,8 @@
 import { readEmail } from '@bottle/protocol/credentials';
-import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/button';
-import { Field } from '../../components/field';
+import { LinkButton } from '../../components/link-button';
 import { Question } from '../../components/question';
 import { Screen } from '../../components/screen';
 import { Text } from '../../components/text';
@@ -14,17 +13,19 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectConfig } from '../../store/session/me';
 import { failureOf } from '../../store/server';
 import { useInCountryQuery, useRequestCodeMutation } from '../../store/account/sign-in';
+import { readCodeToken } from '../../store/account/sign-in-code';
 import { toastShown } from '../../store/toast';
+import { EmailField } from './email-field';
 import { LegalLinks } from './legal-links';
 import { PasskeyButton } from './passkey-button';
 import { WaitingList } from './waiting-list';
 
 export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): ReactElement {
-  const { t } = useTranslation('signIn');
+  const { t } = useTranslation(['signIn', 'welcome']);
   const { intent } = route.params;
   const dispatch = useAppDispatch();
   const config = useAppSelector(selectConfig);
-  const { data: inCountry } = useInCountryQuery(config ?? skipToken);
+  const { data: inCountry } = useInCountryQuery(undefined, { skip: !config });
   const [requestCode, sending] = useRequestCodeMutation();
   const [typed, setTyped] = useState('');
   const [malformed, setMalformed] = useState(false);
@@ -37,17 +38,31 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): Reac
     const email = readEmail(typed);
     setMalformed(email === null);
     if (email === null || sending.isLoading) return;
-    const { data: sent } = await requestCode({ email, config });
-    if (!sent) return;
-    navigation.navigate('SignInCode', { email, codeToken: sent.token });
-    if (sent.delayed) dispatch(toastShown(t('code.delayed')));
+    const { data: sent, error } = await requestCode({ email, intent });
+    // When no more codes may be sent, those that already have been are still good.
+    const earlier = error?.code === 'rate_limited' && (await dispatch(readCodeToken(email)));
+    const codeToken = sent?.token ?? earlier;
+    if (!codeToken) return;
+
+    sending.reset();
+    navigation.navigate('SignInCode', { email, intent, codeToken });
+    if (sent?.delayed) dispatch(toastShown(t('code.delayed')));
+    if (earlier) dispatch(toastShown(t('code.tooMany')));
   }
 
   const header = <TopBar onBack={navigation.goBack} />;
 
-  if (inCountry === false || failure?.code === 'country_unavailable') {
+  // A member signs in from anywhere.
+  if (intent === 'create' && (inCountry === false || failure?.code === 'country_unavailable')) {
+    const signIn = (): void => {
+      sending.reset();
+      navigation.setParams({ intent: 'return' });
+    };
     return (
-      <Screen header={header} footer={passkeyFirst && <PasskeyButton />}>
+      <Screen
+        header={header}
+        footer={<LinkButton label={t('waitingList.member')} onPress={signIn} />}
+      >
         <WaitingList />
       </Screen>
     );
@@ -74,17 +89,11 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): Reac
           </Text>
         </>
       )}
-      <Field
+      <EmailField
         label={t('email.label')}
-        placeholder={t('email.placeholder')}
         value={typed}
         error={malformed ? t('email.malformed') : unsent}
         autoFocus={!passkeyFirst}
-        inputMode="email"
-        autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-        enterKeyHint="send"
         onChangeText={(text) => {
           setTyped(text);
           setMalformed(false);
@@ -92,7 +101,12 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): Reac
         }}
         onSubmitEditing={() => void send()}
       />
-      {/* Either way in makes an account for a new address, and nothing may tell which are new. */}
+      {intent === 'create' && (
+        <Text variant="small" colour="hint">
+          {t('welcome:joining')}
+        </Text>
+      )}
+      {/* Signing in can lead to a new account too. */}
       <LegalLinks />
     </Screen>
   );

@@ -1,9 +1,12 @@
 import { useCameraPermissions } from 'expo-camera';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
+import { serverUrl } from '../../api/server-url';
 import { Button } from '../../components/button';
 import { EmptyState, LoadingState } from '../../components/states';
+import { Text } from '../../components/text';
+import { canUseCamera } from '../../pictures/camera-support';
 import { Page } from './page';
 import { SettingsButton } from './settings-button';
 
@@ -15,27 +18,40 @@ interface CameraAccessProps {
 /** Shows its children once the camera may be used. There is no way past a refusal. */
 export function CameraAccess({ children, onBack }: CameraAccessProps): ReactElement {
   const { t } = useTranslation(['verification', 'common']);
-  const [permission, request, recheck] = useCameraPermissions();
+  const [permission, request, check] = useCameraPermissions({ get: false });
+  // A browser without `navigator.permissions` can't say. It can still be asked for the camera.
+  const [checkFailed, setCheckFailed] = useState(false);
   const granted = permission?.granted;
 
-  // Coming back from the system's settings raises no event of its own.
   useEffect(() => {
     if (granted) return;
-    const watch = AppState.addEventListener('change', (state) => {
-      if (state === 'active') void recheck();
-    });
+    const tryCheck = (): void => void check().catch(() => setCheckFailed(true));
+    tryCheck();
+    // Coming back from the system's settings raises no event of its own.
+    const watch = AppState.addEventListener('change', (state) => state === 'active' && tryCheck());
     return () => watch.remove();
-  }, [granted, recheck]);
+  }, [granted, check]);
 
+  if (!canUseCamera()) {
+    return (
+      <Page onBack={onBack}>
+        <EmptyState icon="camera-off" title={t('noCamera.title')} message={t('noCamera.message')}>
+          <Text selectable bold centred>
+            {serverUrl('/')}
+          </Text>
+        </EmptyState>
+      </Page>
+    );
+  }
   if (granted) return children;
-  if (!permission) {
+  if (!permission && !checkFailed) {
     return (
       <Page onBack={onBack}>
         <LoadingState />
       </Page>
     );
   }
-  if (permission.status === 'undetermined') {
+  if (!permission || permission.status === 'undetermined') {
     return (
       <Page
         onBack={onBack}

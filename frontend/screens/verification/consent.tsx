@@ -1,3 +1,4 @@
+import { SECOND_LOOK_AGE } from '@bottle/protocol/second-look';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -47,7 +48,7 @@ export function Consent({ onStart }: StartProps): ReactElement {
             key={fact}
             icon={icon}
             label={t(`consent.${fact}.label`)}
-            detail={t(`consent.${fact}.detail`)}
+            detail={t(`consent.${fact}.detail`, { secondLookAge: SECOND_LOOK_AGE })}
             divided={index > 0}
           />
         ))}

@@ -16,6 +16,7 @@ const CAMERA = {
   exposure: Promise.resolve(),
 };
 const mockCamera = { ...CAMERA, writeToCache };
+const mockCheck = async () => {};
 
 jest.mock(
   'expo-image-manipulator',
@@ -26,7 +27,11 @@ jest.mock('expo-camera', () => {
   return {
     useCameraPermissions() {
       const [status, setStatus] = useState(mockCamera.before);
-      return [{ status, granted: status === 'granted' }, () => setStatus(mockCamera.answer)];
+      return [
+        { status, granted: status === 'granted' },
+        () => setStatus(mockCamera.answer),
+        mockCheck,
+      ];
     },
     CameraView({ ref, ...events }: { ref: unknown; onCameraReady(): void; onMountError(): void }) {
       // As in the library: the device is opened once, and the web says "ready" even after a failure.
@@ -69,6 +74,7 @@ async function consent(routes = {}) {
     routes: { 'POST /me/verification': { steps: ['left', 'front', 'right', 'front'] }, ...routes },
   });
   expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
+  expect(screen.getByText(/A moderator may look .* if you seem under 23/)).toBeVisible();
   await press('I agree to this use of my biometric data', 'checkbox');
   await press('Continue');
   return app;

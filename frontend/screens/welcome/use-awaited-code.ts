@@ -11,7 +11,7 @@ export function useAwaitedCode(navigation: ScreenProps<'Welcome'>['navigation'])
     async function resume(): Promise<void> {
       const awaited = await dispatch(readAwaitedCode());
       if (!awaited || !navigation.isFocused()) return;
-      navigation.navigate('SignIn', { intent: 'create' });
+      navigation.navigate('SignIn', { intent: awaited.intent ?? 'create' });
       navigation.navigate('SignInCode', awaited);
     }
     resume().catch(console.error);

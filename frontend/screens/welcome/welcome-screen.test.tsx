@@ -33,6 +33,15 @@ test('production offers no sample members', async () => {
   expect(currentRoute()).toMatchObject({ name: 'SignIn', params: { intent: 'create' } });
 });
 
+test('it says how Bottle works, with a sample bottle, and what joining takes', async () => {
+  await renderScreen(WelcomeScreen, { me: null });
+
+  for (const words of [/You talk anonymously/, /A sample bottle/, /a face check and a photo/]) {
+    expect(screen.getByText(words)).toBeVisible();
+  }
+  expect(screen.queryByText(/No photos/)).toBeNull();
+});
+
 describe('after a restart', () => {
   const awaited = { email: 'lea@example.ch', codeToken: 'for-a-code' };
 
@@ -51,6 +60,7 @@ describe('after a restart', () => {
   test('one that has expired is forgotten, with its address', async () => {
     const { currentRoute } = await restartAfter(10);
     expect(currentRoute().name).toBe('Subject');
-    expect(await AsyncStorage.getAllKeys()).toEqual([]);
+    const stored = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+    expect(JSON.stringify(stored)).not.toContain('lea@');
   });
 });

@@ -1,3 +1,5 @@
+import type { OwnPasskey } from '@bottle/protocol/sign-in';
+import { deletePasskey, getPasskeys, postRenewal } from '../../api/account';
 import { checkIfLost } from '../../api/lost-answer';
 import {
   getPasskeyCount,
@@ -9,15 +11,24 @@ import {
 import { choosePasskey, createPasskey, type NoPasskey } from '../../passkeys/prompts';
 import { server } from '../server';
 
-export const { useAddPasskeyMutation, useSignInWithPasskeyMutation } = server.injectEndpoints({
+export const {
+  useAddPasskeyMutation,
+  usePasskeysQuery,
+  useRemovePasskeyMutation,
+  useSignInWithPasskeyMutation,
+} = server.injectEndpoints({
   endpoints: (build) => ({
+    passkeys: build.query<OwnPasskey[], void>({ query: () => getPasskeys, providesTags: ['Me'] }),
+
+    /** For a member who is signed in already, this renews their session. */
     signInWithPasskey: build.mutation<NoPasskey | null, void>({
       query:
         () =>
-        async (http, { account }) => {
+        async (http, { account, getState }) => {
           const assertion = await choosePasskey(await postPasskeyChallenge(http));
           if (typeof assertion === 'string') return assertion;
-          return account.begin((await postPasskeyAssertion(http, assertion)).token);
+          const { token } = await postPasskeyAssertion(http, assertion);
+          return getState().session.token ? postRenewal(http, token) : account.begin(token);
         },
     }),
 
@@ -34,6 +45,15 @@ export const { useAddPasskeyMutation, useSignInWithPasskeyMutation } = server.in
         );
         return 'saved';
       },
+      invalidatesTags: ['Me'],
+    }),
+
+    removePasskey: build.mutation<null, string>({
+      query: (id) => (http) =>
+        checkIfLost(deletePasskey(http, id), async () =>
+          (await getPasskeys(http)).every((passkey) => passkey.id !== id),
+        ),
+      invalidatesTags: ['Me'],
     }),
   }),
 });

@@ -2,9 +2,16 @@ import type { OwnProfile, ProfileRequest } from '@bottle/protocol/profile';
 import { checkIfLost } from '../../api/lost-answer';
 import { getProfile, putPhoto, putProfile } from '../../api/profile';
 import { server } from '../server';
+import type { AppThunk } from '../store';
 
-/** The server can't tell a question that was skipped from one not yet asked, so the device does. */
+/** What the server can't know: which questions were skipped, and what is typed but not yet saved. */
+export interface SetupProgress {
+  step: number | null;
+  typed: ProfileRequest | null;
+}
+
 const SETUP_STEP = 'profile-step';
+const SETUP_DRAFT = 'profile-draft';
 
 const textsOf = ({ firstName, bio, socialLinks }: ProfileRequest): string =>
   JSON.stringify([firstName, bio, socialLinks]);
@@ -13,17 +20,20 @@ export const {
   useProfileQuery,
   useSaveProfileMutation,
   useSavePhotoMutation,
-  useSetupStepQuery,
-  useSaveSetupStepMutation,
+  useSetupProgressQuery,
 } = server.injectEndpoints({
   endpoints: (build) => ({
     profile: build.query<OwnProfile, void>({ query: () => getProfile, providesTags: ['Me'] }),
-    saveProfile: build.mutation<null, ProfileRequest>({
-      query: (profile) => (http) =>
-        checkIfLost(
+    /** `help`: the bio speaks of ending one's life. Only the saved profile says so. */
+    saveProfile: build.mutation<{ help: boolean }, ProfileRequest>({
+      query: (profile) => async (http) => {
+        await checkIfLost(
           putProfile(http, profile),
           async () => textsOf(await getProfile(http)) === textsOf(profile),
-        ),
+        );
+        const saved = profile.bio === '' ? null : await getProfile(http).catch(() => null);
+        return { help: saved?.help ?? false };
+      },
       invalidatesTags: ['Me'],
     }),
     savePhoto: build.mutation<null, { uri: string; replaces: OwnProfile['photoUrl'] }>({
@@ -37,17 +47,22 @@ export const {
       // An accepted photo may end set-up, and a refused one may have gone to a moderator.
       invalidatesTags: ['Me'],
     }),
-    setupStep: build.query<number | null, void>({
+    setupProgress: build.query<SetupProgress, void>({
       query:
         () =>
-        (_, { storage }) =>
-          storage.get(SETUP_STEP),
-    }),
-    saveSetupStep: build.mutation<null, number>({
-      query:
-        (step) =>
-        (_, { storage }) =>
-          storage.set(SETUP_STEP, step),
+        async (_, { storage }) => ({
+          step: await storage.get(SETUP_STEP),
+          typed: await storage.get(SETUP_DRAFT),
+        }),
+      keepUnusedDataFor: 0,
     }),
   }),
 });
+
+export const saveSetupProgress =
+  ({ step, typed }: SetupProgress): AppThunk =>
+  async (_dispatch, _getState, { storage }) => {
+    await Promise.all([storage.set(SETUP_STEP, step), storage.set(SETUP_DRAFT, typed)]).catch(
+      console.error,
+    );
+  };

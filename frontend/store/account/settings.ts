@@ -1,9 +1,11 @@
 import type { DevicePlatform, Preferences } from '@bottle/protocol/preferences';
 import type { TrustRecord } from '@bottle/protocol/trust';
+import type { Licences } from '@bottle/protocol/wire';
 import { Platform } from 'react-native';
 import { checkIfLost } from '../../api/lost-answer';
 import {
   deleteDevice,
+  getLicences,
   getPreferences,
   getTrust,
   putDevice,
@@ -42,8 +44,14 @@ export const settingsApi = server.injectEndpoints({
       invalidatesTags: ['Preferences'],
     }),
     trust: build.query<TrustRecord, void>({ query: () => getTrust, providesTags: ['Me'] }),
+    licences: build.query<Licences, void>({ query: () => getLicences }),
   }),
 });
 
-export const { usePreferencesQuery, useSwitchMailMutation, useSwitchPushMutation, useTrustQuery } =
-  settingsApi;
+export const {
+  useLicencesQuery,
+  usePreferencesQuery,
+  useSwitchMailMutation,
+  useSwitchPushMutation,
+  useTrustQuery,
+} = settingsApi;

@@ -1,7 +1,7 @@
 import { memberCountry, type Whereabouts } from '@bottle/protocol/countries';
-import type { ServerConfig } from '@bottle/protocol/me';
 import type { CodeAnswer } from '@bottle/protocol/sign-in';
 import { getCalendars, getLocales } from 'expo-localization';
+import { postRenewal } from '../../api/account';
 import { checkIfLost } from '../../api/lost-answer';
 import { getConfig } from '../../api/session';
 import {
@@ -13,16 +13,17 @@ import {
 import { createBilling } from '../../billing/billing';
 import { i18n } from '../../i18n/i18n';
 import { passkeysAvailable } from '../../passkeys/available';
-import { mePatched, refreshMe } from '../session/me';
+import type { SignInIntent } from '../../routes/routes';
+import { mePatched, refreshMe, selectConfig } from '../session/me';
 import { server } from '../server';
-import type { Services } from '../services';
+import type { Tools } from '../services';
 import { saveAwaitedCode } from './sign-in-code';
 
-async function locate(services: Services, config: ServerConfig | null): Promise<Whereabouts> {
-  const { mode } = config ?? (await getConfig(services.http));
+async function locate(tools: Tools): Promise<Whereabouts> {
+  const { mode } = selectConfig(tools.getState()) ?? (await getConfig(tools.http));
   const [{ regionCode }] = getLocales();
   return {
-    storeRegion: await createBilling(mode, services).storeRegion(),
+    storeRegion: await createBilling(mode, tools).storeRegion(),
     // The app's language, for the e-mail, with the phone's region, for the country.
     locale: regionCode ? `${i18n.language}-${regionCode}` : i18n.language,
     timeZone: getCalendars()[0].timeZone ?? undefined,
@@ -37,26 +38,28 @@ export const {
 } = server.injectEndpoints({
   endpoints: (build) => ({
     /** Whether Bottle is open in this phone's country. The server checks again. */
-    inCountry: build.query<boolean, ServerConfig>({
-      query: (config) => async (_, services) =>
-        memberCountry(await locate(services, config)) !== null,
+    inCountry: build.query<boolean, void>({
+      query: () => async (_, tools) => memberCountry(await locate(tools)) !== null,
     }),
 
-    requestCode: build.mutation<CodeAnswer, { email: string; config: ServerConfig | null }>({
+    requestCode: build.mutation<CodeAnswer, { email: string; intent: SignInIntent }>({
       query:
-        ({ email, config }) =>
-        async (http, services) => {
-          const answer = await postEmailCode(http, { email, ...(await locate(services, config)) });
-          await saveAwaitedCode(services.storage, { email, codeToken: answer.token });
+        ({ email, intent }) =>
+        async (http, tools) => {
+          const returning = intent === 'return' || undefined;
+          const answer = await postEmailCode(http, { email, returning, ...(await locate(tools)) });
+          await saveAwaitedCode(tools.storage, { email, intent, codeToken: answer.token });
           return answer;
         },
     }),
 
-    confirmCode: build.mutation<null, { codeToken: string; code: string }>({
+    /** For a member who is signed in already, this renews their session. */
+    confirmCode: build.mutation<null, { codeToken: string; code: string; create: boolean }>({
       query:
-        ({ codeToken, code }) =>
-        async (http, { account }) => {
-          const { token } = await postCodeConfirmation(http, codeToken, code);
+        ({ codeToken, ...confirmation }) =>
+        async (http, { account, getState }) => {
+          const { token } = await postCodeConfirmation(http, codeToken, confirmation);
+          if (getState().session.token) return postRenewal(http, token);
           // Passkeys sync between devices, and no system tells an app which ones it holds.
           const offerPasskey =
             passkeysAvailable() && (await getPasskeyCount(http, token).catch(() => null)) === 0;
