@@ -26,6 +26,8 @@ Settings, as environment variables (* needed in production)
                         Production's default is this machine and private networks.
   APP_ID, APPLE_TEAM_ID, ANDROID_CERTIFICATES
                         Let the phone apps use passkeys.
+  CONFIRM_DATE, REPLACE_LOST_KEY
+                        Only when the server asks, after a jump of the clock or a new key.
   LOG_LEVEL             debug, info, warn, error or silent.
   RATE_LIMITS=off       For benchmarks. Production ignores it.`;
 
