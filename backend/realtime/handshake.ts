@@ -9,7 +9,7 @@ import { TryLater, type Refusal } from '../platform/errors';
 
 /**
  * Node hands every request with an `Upgrade` header to the socket's listener, even an ordinary call
- * that merely offers HTTP/2. It goes by this property. Node 20 has no `shouldUpgradeCallback`.
+ * that merely offers HTTP/2. It goes by this property. Early Node 22 has no `shouldUpgradeCallback`.
  */
 export class RequestOrHandshake extends IncomingMessage {
   // Only declared, because Node's constructor sets it before a field would be initialised.
