@@ -26,17 +26,11 @@ alter table cases
 create index cases_queue on cases (state, urgency, score desc, created_at, id)
 where state in ('open', 'escalated');
 
+-- Whether a reported conversation's bottle was removed wasn't stored, so that one stays as it is.
 update cases set removed_bottles = array[(evidence ->> 'bottleId')::uuid]
 where state = 'actioned' and evidence ? 'bottleId';
 update cases set removed_bio = evidence ->> 'text'
 where state = 'actioned' and kind = 'flag' and evidence ->> 'source' = 'bio';
--- Whether a moderator removed a reported conversation's bottle wasn't stored. One that its author
--- didn't keep out is taken to be the moderator's doing.
-update cases set removed_bottles = array[bottles.id]
-from conversations join bottles on bottles.id = bottle_id
-where kind = 'report' and cases.state = 'actioned'
-  and conversations.id = (evidence ->> 'conversationId')::uuid
-  and author_id = subject_id and bottles.state = 'removed' and not kept_out;
 
 -- A case of flags can hold lines of several conversations, told apart by the partner. It is null
 -- for the one conversation of any other case.
