@@ -76,6 +76,12 @@ onBothDatabases('a message is read with those before it', (app) => {
     expect(await burst()).toMatchObject([ACCEPTED, ACCEPTED, CONTACT]);
   });
 
+  test('and after a flagged line in the same burst', async () => {
+    const { id, b } = await chatting(app);
+    const burst = [`${MONEY} 079 123`, '45 67'].map((text) => b.say(id, text));
+    expect(await Promise.all(burst)).toMatchObject([ACCEPTED, CONTACT]);
+  });
+
   test.each([
     ['knows nothing of the conversation', []],
     ['has missed a message', ['Hello']],

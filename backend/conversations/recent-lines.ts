@@ -53,15 +53,19 @@ export class RecentLines {
     const lines = this.cache.peek(conversationId) ?? [];
     const last = lines.at(-1);
     if (!last || line.seq <= last.seq) return;
-    if (line.seq > last.seq + 1) this.cache.delete(conversationId);
+    if (line.seq > last.seq + 1) this.forget(conversationId);
     else this.cache.set(conversationId, withLine(lines, line));
+  }
+
+  forget(conversationId: string): void {
+    this.cache.delete(conversationId);
   }
 
   /** Follows what other nodes store. */
   hear(delivery: Delivery): void {
     if (!('event' in delivery)) return;
     const { to: senderId, event } = delivery;
-    if (event.type === 'conversation.closed') this.cache.delete(event.conversationId);
+    if (event.type === 'conversation.closed') this.forget(event.conversationId);
     if (event.type !== 'message.accepted') return;
     const { seq, text } = event.message;
     this.add(event.conversationId, { seq, senderId, clientId: event.clientId, text });

@@ -38,9 +38,12 @@ export function createSender(context: Context, recent: RecentLines): SendNext {
     }
     // Nobody is charged or suspended on the strength of lines that may lag behind.
     if (!first.hasFreshLines) return false;
-    return despiteRacingRepeat(() =>
+    const isAnswered = await despiteRacingRepeat(() =>
       transact(context, (tx) => submitSuspect(tx, first, first.screening)),
     );
+    // The next message must be read with this one, which the bus may not have announced yet.
+    recent.forget(first.conversationId);
+    return isAnswered;
   }
 
   return async (senderId, queue) => {
