@@ -66,7 +66,7 @@ async function chooseWords(
   if (notice.kind === 'closed' || notice.kind === 'closed_for_silence') {
     // An opening isn't notified, so this author may never have known of the conversation.
     if (bottle && messageCount === 0 && reveal !== 'revealed') notice.wording = 'nobody_wrote';
-    else if (notice.isEarlier) notice.wording = `earlier_${notice.kind}`;
+    else if (notice.isEarlier) notice.wording = 'earlier_closed';
     if (bottle?.fate === 'drifts') notice.remarks.push(...(await whereBottleIs(tx, bottle.id)));
     if (isFree) notice.remarks.push('free');
   }

@@ -4,8 +4,7 @@ import { ZONE } from '../platform/calendar';
 import type { NoticeKind } from './tables';
 
 /** A notice has its kind's words, unless another wording fits what is true as it goes out. */
-export type Wording =
-  NoticeKind | 'closing_soon' | 'nobody_wrote' | 'earlier_closed' | 'earlier_closed_for_silence';
+export type Wording = NoticeKind | 'closing_soon' | 'nobody_wrote' | 'earlier_closed';
 
 /** A sentence that a mail adds only while it is true. */
 export type Remark = 'free' | 'bottleDrifts' | 'bottleWaits' | 'bottleWouldDrift';
@@ -63,11 +62,7 @@ export const WORDS: Record<Language, Words> = {
     },
     earlier_closed: {
       title: 'An earlier conversation has closed',
-      body: 'Your partner in an earlier conversation left. You can still read it in History.',
-    },
-    earlier_closed_for_silence: {
-      title: 'An earlier conversation has closed',
-      body: 'An earlier conversation went quiet, so it closed by itself.',
+      body: 'An earlier conversation of yours has closed. You can still read it in History.',
     },
     nobody_wrote: {
       title: 'Your bottle was opened, but nobody wrote',
@@ -134,11 +129,7 @@ export const WORDS: Record<Language, Words> = {
     },
     earlier_closed: {
       title: 'Une conversation précédente est terminée',
-      body: 'L’autre personne a quitté une de tes conversations précédentes. Tu peux encore la relire dans l’historique.',
-    },
-    earlier_closed_for_silence: {
-      title: 'Une conversation précédente est terminée',
-      body: 'Une conversation précédente est restée silencieuse et s’est fermée d’elle-même.',
+      body: 'Une de tes conversations précédentes est terminée. Tu peux encore la relire dans l’historique.',
     },
     nobody_wrote: {
       title: 'Ta bouteille a été ouverte, mais personne n’a écrit',
@@ -205,11 +196,7 @@ export const WORDS: Record<Language, Words> = {
     },
     earlier_closed: {
       title: 'Ein früheres Gespräch ist beendet',
-      body: 'Dein Gegenüber aus einem früheren Gespräch ist gegangen. Du kannst es im Verlauf noch lesen.',
-    },
-    earlier_closed_for_silence: {
-      title: 'Ein früheres Gespräch ist beendet',
-      body: 'In einem früheren Gespräch blieb es still, darum hat es sich geschlossen.',
+      body: 'Eines deiner früheren Gespräche ist beendet. Du kannst es im Verlauf noch lesen.',
     },
     nobody_wrote: {
       title: 'Deine Flasche wurde geöffnet, aber niemand hat geschrieben',
@@ -276,11 +263,7 @@ export const WORDS: Record<Language, Words> = {
     },
     earlier_closed: {
       title: 'Una conversazione precedente si è chiusa',
-      body: 'L’altra persona ha lasciato una tua conversazione precedente. Puoi ancora rileggerla nella cronologia.',
-    },
-    earlier_closed_for_silence: {
-      title: 'Una conversazione precedente si è chiusa',
-      body: 'Una conversazione precedente è rimasta in silenzio e si è chiusa da sola.',
+      body: 'Una tua conversazione precedente si è chiusa. Puoi ancora rileggerla nella cronologia.',
     },
     nobody_wrote: {
       title: 'La tua bottiglia è stata aperta, ma nessuno ha scritto',
