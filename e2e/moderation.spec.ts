@@ -5,7 +5,7 @@ import { enterBackOffice } from './support/moderation';
 const DESK = { viewport: { width: 1200, height: 800 } };
 const MARKUP = `<img src=x onerror=alert(1)> '; -- =1+1`;
 
-test('a report goes through the back office to a warning and a lower score', async ({
+test('a report goes through the back office to a warning and a lower score, and is reversed', async ({
   app,
   openApp,
 }) => {
@@ -28,6 +28,14 @@ test('a report goes through the back office to a warning and a lower score', asy
   await phone.getByRole('button', { name: 'I understand' }).click();
   await phone.getByRole('tab', { name: 'Settings' }).click();
   await expect(phone.getByRole('button', { name: /Trust.*50/ })).toBeVisible();
+
+  await desk.getByRole('status').getByRole('link').click();
+  await expectAccessible(desk);
+  await desk.getByRole('link', { name: /Reported conversation: harassment/ }).click();
+  await desk.getByRole('radio', { name: /^Reverse/ }).check();
+  await desk.getByRole('textbox', { name: 'Reason' }).fill('Our mistake.');
+  await desk.getByRole('button', { name: 'Decide' }).click();
+  await expect(phone.getByRole('button', { name: /Trust.*70/ })).toBeVisible();
 });
 
 test('members’ text stays text on a case’s page and in its case file', async ({ app, openApp }) => {

@@ -12,7 +12,7 @@ import type { Tx } from '../context/transaction';
 import type { Row } from '../database/tables';
 import { actionsOn } from '../moderation/actions';
 import { openReportsBy, reportersOf, reportsOf } from '../moderation/case-reports';
-import { chargeFor, refundFor, type Charge } from '../moderation/charges';
+import { chargeFor, type Charge } from '../moderation/charges';
 import { logAction } from '../moderation/log';
 import type { LogAction, LogLine, Report } from '../moderation/tables';
 import { removableBottleOf } from '../moderation/take-down';
@@ -43,9 +43,9 @@ export interface CaseDetails {
   otherReports: number;
   /** What its decision did to each account's trust. */
   trustChanged: Map<string, number>;
-  /** What upholding the case would cost the member, and what clearing it would give back. */
+  /** What upholding the case would cost the member. */
   charge: Charge | null;
-  refund: Charge | null;
+  
   /** The member wrote the reported conversation's bottle, which could drift again. */
   canRemoveBottle: boolean;
   /** What led to a suspension for low trust. */
@@ -58,7 +58,7 @@ export interface CaseFileContents extends CaseDetails {
   otherEmail: string | null;
 }
 
-// These two are the only ways to a conversation or a face, and both log before they show.
+// A moderator sees a conversation or a face only through these two functions, which log it first.
 
 export async function viewCase(
   tx: Tx,
@@ -132,7 +132,7 @@ async function assemble(tx: Tx, { moderator, found, page, size }: Viewing): Prom
     ).length,
     trustChanged: await trustChangedBy(tx, caseId),
     charge: await chargeFor(tx, found),
-    refund: refundFor(found),
+    
     canRemoveBottle: (await removableBottleOf(tx, found)) !== undefined,
     trustChanges: found.kind === 'low_trust' ? (await readTrust(tx, memberId)).changes : undefined,
     log: (await readLog(tx, 1, { caseId })).items,

@@ -12,10 +12,10 @@ import { CaseFile } from './pages/case-file';
 import { Lines } from './pages/conversation';
 import { renderPage } from './replies';
 
-/** A part ends at whichever comes first. No single message is as large. */
+/** A part ends at whichever limit it reaches first. Any one message is smaller than a part. */
 const PART = { messages: 250, bytes: 512 * 1024 };
 
-/** Members' text is escaped, so it can't hold this. */
+/** Marks where the messages go in the page. Members' text is escaped, so it can't imitate this. */
 const LINES_GO_HERE = <template id="lines" />;
 
 /** A case file, piece by piece. No connection is held between two pieces, however slow the reader. */
@@ -42,7 +42,7 @@ export async function* caseFileParts(
     yield renderToString(<Lines {...{ found, messages, rejected, after, upTo }} />);
     after = upTo;
   }
-  // If the case was erased meanwhile the download fails, rather than pass for the whole.
+  // If the case was erased meanwhile the download fails, so that a part isn't taken for the whole.
   await readCase(reading(context), found.id);
   yield tail;
 }

@@ -1,5 +1,6 @@
 import type { Country } from '@bottle/protocol/countries';
-export interface Channel {
+
+interface Channel {
   country: string;
   /** Who receives the case file. */
   recipient: string;

@@ -1,8 +1,9 @@
 import { TRUST } from '@bottle/protocol/limits';
 import { isDistress } from '../cases/cases';
 import { bottlesIn, textsOf } from '../cases/texts';
-import { CLEARING, isFaceCheck, isPhotoGone, startsAgeCheck } from '../moderation/actions';
+import { CLEARING, isFaceCheck, startsAgeCheck } from '../moderation/actions';
 import { reportersOf, reportsDecidedBy } from '../moderation/case-reports';
+import { refundFor } from '../moderation/charges';
 import { whoIsTold } from '../moderation/reversing';
 import type { CaseAction } from '../moderation/tables';
 import type { CaseDetails } from './case-details';
@@ -19,7 +20,7 @@ const LABELS: Record<CaseAction, string> = {
   reinstate: 'Reinstate',
   pass: 'Pass',
   fail: 'Fail',
-  new_tries: 'Ask for a new face check',
+  
   escalate: 'Escalate',
   reverse: 'Reverse the decision',
   refuse_appeal: 'Refuse an appeal',
@@ -34,7 +35,7 @@ export function labelOf({ found }: CaseDetails, action: CaseAction): string {
   if (startsAgeCheck(found, action)) return 'Confirm: this may be a minor';
   if (action !== 'dismiss' && action !== 'pass') return LABELS[action];
   if (found.suspends === 'age_check') return 'Restore: this is an adult';
-  if (isDistress(found) || isPhotoGone(found)) return 'Close';
+  if (isDistress(found)) return 'Close';
   return found.kind === 'rejection' ? 'Overturn' : LABELS[action];
 }
 
@@ -46,9 +47,8 @@ export function effectOf(details: CaseDetails, action: CaseAction): string {
   }
   if (action === 'refuse_appeal') return 'The decision stands. The log notes the appeal.';
   if (isDistress(details.found)) return 'No rule is broken, and nothing happens to the member.';
-  if (isPhotoGone(details.found) && action === 'dismiss') {
-    return 'The photo is gone, and the member may send another.';
-  }
+  if (details.found.kind === 'photo' && details.pictures.length === 0 && (action === 'pass' || action === 'fail')) {
+ return 'The photo is gone, so this only closes the case. The member may send another.'; }
   const describe =
     action === 'reverse' ? reversing : CLEARING.includes(action) ? clearing : upholding;
   const sentences = describe(details, action);
@@ -73,11 +73,12 @@ export function reinstatingEffect(
   forLowTrust = sanction?.reason === 'low_trust',
 ): string {
   const after = Math.max(trustScore, forLowTrust ? TRUST.hiddenBelow : TRUST.suspendedBelow);
-  return `Ends the sanction, unless another case justifies one. Trust ${move(trustScore, after)}.`;
+  return `Reinstating ends the sanction, unless another case justifies one. Trust ${move(trustScore, after)}.`;
 }
 
 function clearing(details: CaseDetails, action: CaseAction): Sentences {
-  const { found, subject, reports, reporters, refund } = details;
+  const { found, subject, reports, reporters } = details;
+  const refund = refundFor(found);
   if (found.kind === 'low_trust') return [reinstatingEffect(subject, true)];
   const decided = reportsDecidedBy(found, { action }, reports);
   const charged = action === 'bad_faith' ? reportersOf(decided) : [];
@@ -85,9 +86,7 @@ function clearing(details: CaseDetails, action: CaseAction): Sentences {
     found.kind === 'photo' && 'It becomes the profile photo.',
     found.kind === 'second_look' && 'The member stays in, and the frames are deleted.',
     isFaceCheck(found) &&
-      (action === 'pass'
-        ? 'The face check is passed, and its frames are deleted.'
-        : 'The member takes the face check again.'),
+      'The face check is passed, and its frames are deleted.',
     found.suspends &&
       'Ends this case’s sanction, and reopens a conversation with a third person that the age check closed.',
     refund &&

@@ -9,7 +9,7 @@ import type { MemberDecision } from '../moderation/member-decisions';
 import { CASE_ACTIONS, MEMBER_ACTIONS } from '../moderation/tables';
 import { Refusal } from '../platform/errors';
 
-export type FormValues = Record<string, string>;
+type FormValues = Record<string, string>;
 
 const NOTE_LENGTH: LengthLimit = { min: 0, max: 500 };
 const RECIPIENT_LENGTH: LengthLimit = { min: 0, max: 200 };
@@ -31,7 +31,7 @@ export function addressIn(form: FormValues): string {
   throw new Refusal('invalid', 'That isn’t an e-mail address.', { field: 'email' });
 }
 
-/** Checked before it is tried, so that a slip of the finger spends no try. */
+/** The length is checked first, so that a missing digit doesn't use up one of the tries. */
 export function codeIn(form: FormValues): string {
   const code = readCode(form.code ?? '');
   if (code.length === SIGN_IN_CODE.digits) return code;

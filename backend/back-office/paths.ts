@@ -10,7 +10,7 @@ export const PATHS = {
   code: `${ROOT}/sign-in/code`,
   signOut: `${ROOT}/sign-out`,
   style: `${ROOT}/style.css`,
-  /** A page, headed by what a decision has just made of a member. */
+  /** A page with a notice of the member's status and trust after a decision. */
   decided: (page: string, memberId: string): string => `${page}?decided=${memberId}`,
   case: (id: string): string => `${ROOT}/cases/${id}`,
   caseFile: (id: string): string => `${ROOT}/cases/${id}/file`,

@@ -19,7 +19,7 @@ export function sendPage(reply: FastifyReply, page: VNode): FastifyReply {
   return reply.type(HTML).send(renderPage(page));
 }
 
-/** Turns a refusal into the form as it was typed, with the cause beside a field. Faults pass on. */
+/** Turns a refusal into the form as it was typed, with the cause beside a field. Other errors are rethrown. */
 export function draftAfter(error: unknown, reply: FastifyReply, field: string): Draft {
   if (!(error instanceof Refusal) || error.code === 'not_found') throw error;
   if (error instanceof TryLater) reply.header('retry-after', error.seconds);

@@ -20,7 +20,7 @@ export function isModerator({ settings }: Context, email: string): boolean {
   return settings.moderatorEmails.includes(email);
 }
 
-/** The list is read at every request, so a session ends with its owner's place on it. */
+/** The list is read at every request, so taking a moderator off it ends their session. */
 export async function findModerator(context: Context, token: string): Promise<string | null> {
   const { db, now } = reading(context);
   const session = await db

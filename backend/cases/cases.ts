@@ -143,7 +143,7 @@ function alertTime({ now }: Scope): Date {
 }
 
 /** What is still to be decided of a case that is being settled in part. */
-export type Remainder = Pick<Case, 'kind' | 'evidence' | 'suspected_minor' | 'suspends'>;
+type Remainder = Pick<Case, 'kind' | 'evidence' | 'suspected_minor' | 'suspends'>;
 
 /** Opens a case for the remainder, with the same evidence and the same place in the queue. */
 export async function openFollowUp(tx: Tx, settled: Case, remainder: Remainder): Promise<string> {
@@ -205,12 +205,12 @@ export async function settleCase(
 /** Puts a settled case back where it was before its decision, and gives it as it is now. */
 export async function reopenCase(tx: Tx, { id, escalation }: Case): Promise<Case> {
   const state = escalation ? 'escalated' : 'open';
-  const reopened = await changeCase(tx, id, { state, note: null, reopened: true });
+  const reopened = await changeCase(tx, id, { state, note: null });
   if (reopened.suspected_minor) await keepIdentity(tx, reopened);
   return reopened;
 }
 
-export type Removed = Pick<Case, 'removed_bottles' | 'removed_bio'>;
+type Removed = Pick<Case, 'removed_bottles' | 'removed_bio'>;
 
 export async function recordRemoved(tx: Tx, caseId: string, removed: Removed): Promise<void> {
   await changeCase(tx, caseId, removed);

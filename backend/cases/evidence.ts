@@ -76,7 +76,7 @@ export async function copyEvidence({ db }: Tx, fromId: string, toId: string): Pr
     select ${toId}::uuid, ${IDENTITY} from case_identities where case_id = ${fromId}`.execute(db);
 }
 
-/** Gives these cases their own copy of what they read in place, before some of it is erased. */
+/** Gives these cases their own copy of the reported conversation, before some of it is erased. */
 export async function copyReportedMessages(
   { db }: Tx,
   caseIds: Expression<{ id: string }>,

@@ -54,7 +54,7 @@ export const personalData: PersonalData = {
 
   erase: eraseSettledCases,
 
-  // Lower floors purge first, so the messages are still there to copy.
+  // This runs before the conversations are purged, so the messages are still there to copy.
   purge: (tx, memberId) =>
     copyReportedMessages(
       tx,

@@ -20,7 +20,7 @@ export async function keepRejectedMessage(
     .execute();
 }
 
-/** A respelled repeat costs no trust, so nothing else bounds their number. */
+/** Resending a text with other spacing or capitals costs no trust, so there can be any number. */
 const MOST_SHOWN = 200;
 
 /** What a reported member tried to send in the reported conversation, oldest first. */

@@ -64,8 +64,7 @@ declare module '../database/tables' {
       /** What its decision took down, which reversing it puts back. */
       removed_bottles: Generated<string[]>;
       removed_bio: string | null;
-      /** A decision on it has been reversed, so any pictures that it had are gone. */
-      reopened: Generated<boolean>;
+      
       revision: Generated<number>;
       alert_at: Date | null;
       created_at: Date;

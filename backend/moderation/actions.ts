@@ -31,7 +31,7 @@ const WHILE_OPEN: Record<CaseKind, CaseAction[]> = {
 };
 
 /** The actions that find in the member's favour. */
-export const CLEARING: CaseAction[] = ['dismiss', 'bad_faith', 'pass', 'new_tries', 'reinstate'];
+export const CLEARING: CaseAction[] = ['dismiss', 'bad_faith', 'pass', 'reinstate'];
 
 /** The actions that the member is told of, with the moderator's reason. */
 export const NEEDING_NOTE: CaseAction[] = ['warn', 'suspend', 'ban'];
@@ -41,7 +41,7 @@ export const NEEDING_NOTE: CaseAction[] = ['warn', 'suspend', 'ban'];
  * suspected minor can still be escalated after any other outcome.
  */
 export function actionsOn(found: Case): CaseAction[] {
-  const open = actionsWhileOpen(found);
+  const open: CaseAction[] = isDistress(found) ? ['dismiss'] : WHILE_OPEN[found.kind];
   const clearing = open.filter((action) => CLEARING.includes(action));
   if (found.state === 'open') {
     return found.suspends === 'age_check' ? [...clearing, 'escalate'] : open;
@@ -49,21 +49,10 @@ export function actionsOn(found: Case): CaseAction[] {
   if (found.state === 'escalated') return [...clearing, 'suspend', 'ban'];
 
   const settled: CaseAction[] =
-    isPhotoGone(found) && found.state === 'dismissed' ? [] : ['reverse'];
+    ['reverse'];
   if (found.state === 'actioned' || found.kind === 'report') settled.push('refuse_appeal');
   if (found.suspected_minor) settled.push('escalate');
   return settled;
-}
-
-function actionsWhileOpen(found: Case): CaseAction[] {
-  if (isDistress(found) || isPhotoGone(found)) return ['dismiss'];
-  const actions = WHILE_OPEN[found.kind];
-  return found.reopened && isFaceCheck(found) ? ['new_tries', ...actions] : actions;
-}
-
-/** The first decision deleted the photo, so nothing is left to decide. The member sends another. */
-export function isPhotoGone({ kind, reopened }: Case): boolean {
-  return kind === 'photo' && reopened;
 }
 
 /** A face check that keeps its member from joining until a moderator decides. */

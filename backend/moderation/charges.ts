@@ -14,7 +14,7 @@ export type Charge = Omit<TrustChange, 'memberId'>;
 export async function chargeFor(scope: Scope, found: Case): Promise<Charge | null> {
   const eventKey = caseKey(found.id);
   if (found.kind === 'report' && !(await wasUpheldBefore(scope, found))) {
-    // It names no text, which would point to the reporter.
+    // The entry quotes no text, since that would show the member who reported them.
     return { delta: TRUST.confirmedReport, reason: 'confirmed_report', eventKey };
   }
   if (found.kind === 'flag' && (await hasUnchargedText(scope, found))) {

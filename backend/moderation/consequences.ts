@@ -112,12 +112,8 @@ async function settle(tx: Tx, found: Case, ruling: Ruling): Promise<void> {
   await settleCase(tx, id, cleared ? 'dismissed' : 'actioned', note || null);
   await updateHeldBottles(tx, found);
 
-  const isFaceAction = action === 'pass' || action === 'fail' || action === 'new_tries';
-  const concerned = await settleFaceCase(tx, id, isFaceAction ? action : 'fail');
-  if (!isFaceAction) return;
-  const mail =
-    action === 'new_tries'
-      ? action
-      : (`${kind === 'photo' ? 'photo' : 'face'}_${action}ed` as const);
+  const concerned = await settleFaceCase(tx, id, cleared ? 'pass' : 'fail');
+  if (action !== 'pass' && action !== 'fail') return;
+  const mail = `${kind === 'photo' ? 'photo' : 'face'}_${action}ed` as const;
   for (const accountId of concerned) await mailDecision(tx, accountId, mail, note);
 }

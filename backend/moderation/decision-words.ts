@@ -52,7 +52,7 @@ export const DECISION_WORDS: Record<
     ],
     bottle_removed: [
       'Your bottle was removed',
-      'A moderator found that one of your bottles, or the conversation that it began, broke Bottle’s rules, and took it out of the sea. The reason is in the app, under Your bottles.',
+      'A moderator found that one of your bottles, or the conversation that it began, broke Bottle’s rules, and took it out of the sea.',
     ],
     rejection_overturned: [
       'We were wrong to refuse your text',
@@ -102,7 +102,7 @@ export const DECISION_WORDS: Record<
     ],
     bottle_removed: [
       'Ta bouteille a été retirée',
-      'La modération a jugé qu’une de tes bouteilles, ou la conversation qu’elle a ouverte, enfreignait les règles de Bottle, et l’a retirée de la mer. Le motif figure dans l’application, sous Tes bouteilles.',
+      'La modération a jugé qu’une de tes bouteilles, ou la conversation qu’elle a ouverte, enfreignait les règles de Bottle, et l’a retirée de la mer.',
     ],
     rejection_overturned: [
       'Nous avons refusé ton texte à tort',
@@ -152,7 +152,7 @@ export const DECISION_WORDS: Record<
     ],
     bottle_removed: [
       'Deine Flasche wurde entfernt',
-      'Eine deiner Flaschen oder das Gespräch, das mit ihr begann, verstösst laut der Moderation gegen die Regeln von Bottle. Die Flasche wurde aus dem Meer genommen. Den Grund findest du in der App unter Deine Flaschen.',
+      'Eine deiner Flaschen oder das Gespräch, das mit ihr begann, verstösst laut der Moderation gegen die Regeln von Bottle. Die Flasche wurde aus dem Meer genommen.',
     ],
     rejection_overturned: [
       'Wir haben deinen Text zu Unrecht abgelehnt',
@@ -202,7 +202,7 @@ export const DECISION_WORDS: Record<
     ],
     bottle_removed: [
       'La tua bottiglia è stata rimossa',
-      'La moderazione ha ritenuto che una tua bottiglia, o la conversazione che ne è nata, violasse le regole di Bottle, e l’ha tolta dal mare. Trovi il motivo nell’app, in Le tue bottiglie.',
+      'La moderazione ha ritenuto che una tua bottiglia, o la conversazione che ne è nata, violasse le regole di Bottle, e l’ha tolta dal mare.',
     ],
     rejection_overturned: [
       'Abbiamo rifiutato il tuo testo per errore',

@@ -8,7 +8,7 @@ import { setFaceDeclined } from '../members/standing';
 import { setVerification } from '../members/users';
 import { removePhoto, settlePhotoReview } from '../profiles/photo';
 import { dropCasePictures, readCasePictures } from '../verification/case-pictures';
-import { declineFace, grantNewTries, passFace } from '../verification/review';
+import { declineFace, passFace } from '../verification/review';
 import { isFaceCheck } from './actions';
 
 /**
@@ -18,7 +18,7 @@ import { isFaceCheck } from './actions';
 export async function settleFaceCase(
   tx: Tx,
   caseId: string,
-  outcome: 'pass' | 'fail' | 'new_tries',
+  outcome: 'pass' | 'fail',
 ): Promise<string[]> {
   const found = await readCase(tx, caseId);
   const { subject_id: memberId } = found;
@@ -31,17 +31,14 @@ export async function settleFaceCase(
     return (await settlePhotoReview(tx, caseId, approved)) ? [memberId] : [];
   }
   if (!isFaceCheck(found)) return [];
+  // A case without frames is one that was reversed, or has been decided already.
   if (!first && (await verificationOf(tx, memberId)) !== 'review') return [];
 
-  if (outcome === 'pass') {
-    await passFace(tx, memberId);
-    // After a reversal, they may have bottles that waited meanwhile.
-    await runHook(tx, 'standingChanged', [memberId]);
-    return [memberId];
-  }
-  const declined = await declineFace(tx, memberId);
-  if (outcome === 'new_tries') await grantNewTries(tx, memberId);
-  return declined;
+  if (outcome === 'fail') return declineFace(tx, memberId);
+  await passFace(tx, memberId);
+  // After a reversal, they may have bottles that waited meanwhile.
+  await runHook(tx, 'standingChanged', [memberId]);
+  return [memberId];
 }
 
 /** Undoes the decision on a face check or a photo. The pictures went with it, and don't come back. */

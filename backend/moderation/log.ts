@@ -19,7 +19,7 @@ const STILL_STANDS = sql<boolean>`not exists (
     and later.action = any(${['reverse', ...CLEARING]}::text[])
 )`;
 
-export interface LogEntry {
+interface LogEntry {
   moderator: string;
   action: LogAction;
   memberId: string;

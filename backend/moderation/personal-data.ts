@@ -8,7 +8,7 @@ import { accountsOf } from '../members/mailboxes';
 import { eraseTrustChanges } from '../trust/personal-data';
 import { listWarnings } from './warnings';
 
-/** What was kept of deleted members for the sake of this person's cases goes as those are settled. */
+/** After a decision, erases the data of deleted members that was kept only for this person's cases. */
 export async function eraseDeletedParties(tx: Tx, subjectId: string): Promise<void> {
   const accounts = accountsOf(subjectId);
   const { rows: deleted } = await sql<{ id: string }>`

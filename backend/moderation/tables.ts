@@ -13,7 +13,6 @@ export const CASE_ACTIONS = [
   'reinstate',
   'pass',
   'fail',
-  'new_tries',
   'escalate',
   'reverse',
   'refuse_appeal',

@@ -22,7 +22,7 @@ const SPOILS_WEEK = sql<boolean>`
 
 /**
  * Pays for every clean week that has ended, Monday to Sunday in Zurich. Activity is read once a
- * week and queued, then paid in short transactions, so any other minute costs two index probes.
+ * week and queued, then paid in short transactions, so the job costs almost nothing at other times.
  */
 export async function rewardCleanWeeks(context: Context): Promise<void> {
   await transact(context, queueEndedWeeks);

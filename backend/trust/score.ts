@@ -102,7 +102,7 @@ async function suspendForLowTrust(
     });
   }
 
-  // The case has a moderator look at it, and keeps a passed age check from lifting it.
+  // With a case of its own, the suspension gets a moderator's look, and outlasts a passed age check.
   if ((await unsettledCases(tx, memberId)).some(({ kind }) => kind === 'low_trust')) return;
   await openCase(tx, { kind: 'low_trust', subjectId: memberId, suspends: 'low_trust' });
   await sanction(tx, memberId, 'suspended', { reason: 'low_trust', note: null, automatic: true });

@@ -23,7 +23,7 @@ interface CasePageProps extends CaseProps {
 export function CasePage(props: CasePageProps): VNode {
   const { viewer, details, draft, decided, colleague } = props;
   const { found, subject, reporters, log } = details;
-  const actions = actionsOn(found);
+  
   const section = found.state === 'escalated' ? PATHS.escalated : PATHS.queue;
 
   return (
@@ -52,13 +52,14 @@ export function CasePage(props: CasePageProps): VNode {
           </div>
         </div>
         <div>
-          {actions.some((action) => action !== 'escalate') && <DecisionForm {...props} />}
+          
           {found.note && (
             <Card title="The moderator’s reason">
               <p class="words">{found.note}</p>
             </Card>
           )}
-          {found.escalation && (
+          <DecisionForm {...props} />
+{found.escalation && (
             <Card title="Escalation">
               <Facts
                 rows={{ 'Sent to': found.escalation.sentTo, 'Sent on': found.escalation.sentOn }}
@@ -66,7 +67,7 @@ export function CasePage(props: CasePageProps): VNode {
               {found.state === 'escalated' && <Download caseId={found.id} />}
             </Card>
           )}
-          {actions.includes('escalate') && <EscalationForm {...props} />}
+          {actionsOn(found).includes('escalate') && <EscalationForm {...props} />}
           <Card title="Log">
             <LogList lines={log} />
           </Card>

@@ -12,7 +12,7 @@ interface LinesProps {
   found: Case;
   messages: CaseMessage[];
   rejected: RejectedMessage[];
-  /** The stretch of the conversation that these messages stand for. */
+  /** The range of `seq` that these messages cover. */
   after: number;
   upTo: number;
 }

@@ -20,9 +20,7 @@ alter table cases
   ) stored,
   -- What its decision took down, which reversing it puts back.
   add column removed_bottles uuid[] not null default '{}',
-  add column removed_bio text,
-  -- A decision on it has been reversed, so any pictures that it had are gone.
-  add column reopened boolean not null default false;
+  add column removed_bio text;
 create index cases_queue on cases (state, urgency, score desc, created_at, id)
 where state in ('open', 'escalated');
 
