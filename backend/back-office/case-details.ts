@@ -45,7 +45,7 @@ export interface CaseDetails {
   trustChanged: Map<string, number>;
   /** What upholding the case would cost the member. */
   charge: Charge | null;
-  
+
   /** The member wrote the reported conversation's bottle, which could drift again. */
   canRemoveBottle: boolean;
   /** What led to a suspension for low trust. */
@@ -132,7 +132,7 @@ async function assemble(tx: Tx, { moderator, found, page, size }: Viewing): Prom
     ).length,
     trustChanged: await trustChangedBy(tx, caseId),
     charge: await chargeFor(tx, found),
-    
+
     canRemoveBottle: (await removableBottleOf(tx, found)) !== undefined,
     trustChanges: found.kind === 'low_trust' ? (await readTrust(tx, memberId)).changes : undefined,
     log: (await readLog(tx, 1, { caseId })).items,

@@ -20,7 +20,7 @@ const LABELS: Record<CaseAction, string> = {
   reinstate: 'Reinstate',
   pass: 'Pass',
   fail: 'Fail',
-  
+
   escalate: 'Escalate',
   reverse: 'Reverse the decision',
   refuse_appeal: 'Refuse an appeal',
@@ -47,8 +47,13 @@ export function effectOf(details: CaseDetails, action: CaseAction): string {
   }
   if (action === 'refuse_appeal') return 'The decision stands. The log notes the appeal.';
   if (isDistress(details.found)) return 'No rule is broken, and nothing happens to the member.';
-  if (details.found.kind === 'photo' && details.pictures.length === 0 && (action === 'pass' || action === 'fail')) {
- return 'The photo is gone, so this only closes the case. The member may send another.'; }
+  if (
+    details.found.kind === 'photo' &&
+    details.pictures.length === 0 &&
+    (action === 'pass' || action === 'fail')
+  ) {
+    return 'The photo is gone, so this only closes the case. The member may send another.';
+  }
   const describe =
     action === 'reverse' ? reversing : CLEARING.includes(action) ? clearing : upholding;
   const sentences = describe(details, action);
@@ -85,8 +90,7 @@ function clearing(details: CaseDetails, action: CaseAction): Sentences {
   return [
     found.kind === 'photo' && 'It becomes the profile photo.',
     found.kind === 'second_look' && 'The member stays in, and the frames are deleted.',
-    isFaceCheck(found) &&
-      'The face check is passed, and its frames are deleted.',
+    isFaceCheck(found) && 'The face check is passed, and its frames are deleted.',
     found.suspends &&
       'Ends this case’s sanction, and reopens a conversation with a third person that the age check closed.',
     refund &&

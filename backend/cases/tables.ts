@@ -64,7 +64,7 @@ declare module '../database/tables' {
       /** What its decision took down, which reversing it puts back. */
       removed_bottles: Generated<string[]>;
       removed_bio: string | null;
-      
+
       revision: Generated<number>;
       alert_at: Date | null;
       created_at: Date;

@@ -48,8 +48,7 @@ export function actionsOn(found: Case): CaseAction[] {
   }
   if (found.state === 'escalated') return [...clearing, 'suspend', 'ban'];
 
-  const settled: CaseAction[] =
-    ['reverse'];
+  const settled: CaseAction[] = ['reverse'];
   if (found.state === 'actioned' || found.kind === 'report') settled.push('refuse_appeal');
   if (found.suspected_minor) settled.push('escalate');
   return settled;

@@ -38,9 +38,8 @@ onBothDatabases('a moderator’s decision on a face check', (app) => {
 
   test.each([
     ['pass', 'fail', 'failed'],
-    
+
     ['fail', 'pass', 'passed'],
-    
   ])('a mistaken %s is reversed, and %s follows', async (mistake, action, verification) => {
     const { member, office, path } = await decided(mistake);
     await office.submit(path, 'reverse');

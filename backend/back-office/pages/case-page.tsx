@@ -23,7 +23,7 @@ interface CasePageProps extends CaseProps {
 export function CasePage(props: CasePageProps): VNode {
   const { viewer, details, draft, decided, colleague } = props;
   const { found, subject, reporters, log } = details;
-  
+
   const section = found.state === 'escalated' ? PATHS.escalated : PATHS.queue;
 
   return (
@@ -52,14 +52,13 @@ export function CasePage(props: CasePageProps): VNode {
           </div>
         </div>
         <div>
-          
           {found.note && (
             <Card title="The moderator’s reason">
               <p class="words">{found.note}</p>
             </Card>
           )}
           <DecisionForm {...props} />
-{found.escalation && (
+          {found.escalation && (
             <Card title="Escalation">
               <Facts
                 rows={{ 'Sent to': found.escalation.sentTo, 'Sent on': found.escalation.sentOn }}
