@@ -77,6 +77,14 @@ onBothDatabases('the profile', (app) => {
     expect(await casesOf(app)).toMatchObject([{ kind: 'flag', suspected_minor: true }]);
   });
 
+  test('a bio that speaks of suicide is saved at no cost, and its writer is offered help', async () => {
+    const member = await app.member();
+    expect((await profileOf(member)).help).toBe(false);
+    await member.ok('PUT', '/me/profile', { ...LEA, bio: 'je veux mourir, je vais me tuer ce soir' });
+    expect((await profileOf(member)).help).toBe(true);
+    expect((await member.me()).trustScore).toBe(70);
+  });
+
   test('ordinary first names never reach the moderators, and an insult is refused', async () => {
     const member = await app.member();
     for (const firstName of ['Léa', 'Sarah', 'Fanny', 'Mohamed', 'Jean-Pierre']) {

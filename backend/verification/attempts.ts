@@ -12,8 +12,8 @@ import { ModelsBusy } from './models/model-thread';
 import { pickSteps } from './steps';
 
 const STEPS_MINUTES = 15;
-/** Across all nodes: under two minutes of work for one of them. */
-export const MAX_WAITING_ATTEMPTS = 100;
+/** Across all nodes. One of them decides this many in about 20 minutes, before any is given up. */
+export const MAX_WAITING_ATTEMPTS = 1000;
 
 export async function attemptsLeft({ db }: Scope, memberId: string): Promise<number> {
   const check = await db

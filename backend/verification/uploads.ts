@@ -3,6 +3,7 @@ import { MAX_PICTURE_BYTES, MAX_PICTURE_PIXELS } from '@bottle/protocol/limits';
 import type { PictureCause } from '@bottle/protocol/verification';
 import multipart from '@fastify/multipart';
 import type { FastifyRequest } from 'fastify';
+import { setTimeout } from 'node:timers/promises';
 import pLimit from 'p-limit';
 import { RateLimiterMemory, type RateLimiterRes } from 'rate-limiter-flexible';
 import type { Context } from '../context/context';
@@ -15,9 +16,13 @@ const UPLOADS = { points: 60, duration: 10 * 60 };
 /** Room for a form's boundaries and headers. */
 const FORM_OVERHEAD = 64 * 1024;
 
-/** Larger uploads wait their turn unread. What the app has shrunk never waits behind them. */
+// Uploads wait their turn unread, so that a burst takes neither the memory nor the main thread from
+// chat. What the app has shrunk is small, and never waits behind a large one.
 const SMALL_UPLOAD = 1024 * 1024;
+const smallUploads = pLimit(2);
 const largeUploads = pLimit(2);
+/** A small upload's turn passes on after this long, so that a slow phone holds nobody up. */
+const TURN_MS = 250;
 
 const REFUSALS: Record<PictureCause, [ErrorCode, string]> = {
   not_a_picture: ['invalid', 'That file is not a picture. Send a JPEG, PNG or WebP.'],
@@ -83,10 +88,16 @@ export async function pictureReader(
     }
     const read = (): Promise<Buffer[]> => readFiles(request, form).then(cleanAll);
     const isLarge = sizeOf(request, form) > SMALL_UPLOAD;
-    const [first, ...others] = await (isLarge ? largeUploads(read) : read());
+    const [first, ...others] = await (isLarge ? largeUploads(read) : inShortTurn(read));
     if (!first || others.length + 1 !== form.count) throw malformed(form);
     return [first, ...others];
   };
+}
+
+function inShortTurn<T>(work: () => Promise<T>): Promise<T> {
+  return new Promise((resolve, reject) => {
+    void smallUploads(() => Promise.race([work().then(resolve, reject), setTimeout(TURN_MS)]));
+  });
 }
 
 /** The bytes that a request declares, or else the most that it may hold. */

@@ -65,11 +65,10 @@ onBothDatabases('face verification', (app) => {
     }
   });
 
-  test('a full queue asks to come back, and costs nothing', async () => {
-    const member = await newcomer(app);
-    const steps = await member.begin();
+  async function fillQueue(length) {
+    const steps = ['front', 'left', 'front', 'right'];
     const now = app.server.clock.now();
-    const users = Array(MAX_WAITING_ATTEMPTS).fill({ trust_score: 70, created_at: now });
+    const users = Array(length).fill({ trust_score: 70, created_at: now });
     const ids = await app.db.insertInto('users').values(users).returning('id as user_id').execute();
     const rows = (more) => ids.map((id) => ({ ...id, ...more }));
     await app.db
@@ -80,6 +79,23 @@ onBothDatabases('face verification', (app) => {
       .insertInto('face_attempts')
       .values(rows({ steps, created_at: now }))
       .execute();
+  }
+
+  test('a burst is taken whole, though 500 checks already wait', async () => {
+    const members = await Promise.all(Array.from({ length: 12 }, () => newcomer(app)));
+    const frames = await Promise.all(members.map(async (m) => Promise.all(posing('a', await m.begin()))));
+    await fillQueue(500);
+
+    const answers = await Promise.all(members.map((member, at) => member.send(frames[at])));
+    expect(new Set(answers.map(({ status }) => status))).toEqual(new Set([202]));
+    await app.server.idle();
+    for (const member of members) expect((await member.me()).verification).toBe('passed');
+  });
+
+  test('a full queue asks to come back, and costs nothing', async () => {
+    const member = await newcomer(app);
+    await member.begin();
+    await fillQueue(MAX_WAITING_ATTEMPTS);
 
     const answer = await member.send(blanks);
     expect([answer.code, answer.headers.get('retry-after')]).toEqual(['unavailable', '10']);

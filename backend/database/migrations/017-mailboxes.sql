@@ -45,3 +45,6 @@ alter table sign_in_attempts add column mailbox text;
 create index on sign_in_attempts (mailbox);
 
 alter table passkeys add column last_used_at timestamptz;
+
+-- Encrypted pictures don't compress, so trying only costs time.
+alter table face_frames alter column picture set storage external;
