@@ -152,7 +152,12 @@ onBothDatabases("a member's address and sessions", (app) => {
     const again = await joinAs(app, 'max@example.ch');
     expect((await again.me()).trustScore).toBe(40);
     expect(await again.find()).toBeNull();
-    await ban(again);
+
+    await app.db.updateTable('users').set({ trust_score: 25 }).where('id', '=', again.id).execute();
+    await again.ok('DELETE', '/me');
+    const third = await joinAs(app, 'max@example.ch');
+    expect((await third.me()).trustScore).toBe(25);
+    await ban(third);
     expect((await max.get('/me')).code).toBe('banned');
   });
 

@@ -11,7 +11,7 @@ interface Subjects {
   mailbox?: string;
 }
 
-export interface Limit {
+interface Limit {
   by: (keyof Subjects)[];
   allowed: number;
   minutes: number;

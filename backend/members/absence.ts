@@ -1,11 +1,11 @@
 import { runHook } from '../context/hooks';
 import type { Tx } from '../context/transaction';
 
-/** A locked member's bottles wait until their next signed-in call. */
+/** Keeps a member's bottles from being found until their next signed-in call. Lock them first. */
 export async function markAbsent(tx: Tx, memberId: string): Promise<void> {
   await tx.db
     .updateTable('users')
-    .set({ absent: true, awaited: true })
+    .set({ absent: true, awaiting_return: true })
     .where('id', '=', memberId)
     .execute();
   await runHook(tx, 'standingChanged', [memberId]);
@@ -13,13 +13,13 @@ export async function markAbsent(tx: Tx, memberId: string): Promise<void> {
 
 /** The next signed-in call of this locked member will run the `memberReturned` hook. */
 export async function awaitReturn({ db }: Tx, memberId: string): Promise<void> {
-  await db.updateTable('users').set({ awaited: true }).where('id', '=', memberId).execute();
+  await db.updateTable('users').set({ awaiting_return: true }).where('id', '=', memberId).execute();
 }
 
 export async function markReturned(tx: Tx, memberId: string): Promise<void> {
   await tx.db
     .updateTable('users')
-    .set({ absent: false, awaited: false })
+    .set({ absent: false, awaiting_return: false })
     .where('id', '=', memberId)
     .execute();
   await runHook(tx, 'standingChanged', [memberId]);

@@ -28,7 +28,7 @@ export async function admit(
     throw new TryLater('unavailable', "The server's clock is being checked. Try again later.", 60);
   }
   if (!caller || caller.status === 'deleted') throw notSignedIn();
-  if (caller.awaited) await transact(context, (tx) => markReturned(tx, caller.id));
+  if (caller.awaitingReturn) await transact(context, (tx) => markReturned(tx, caller.id));
   if (access === 'signed_in') return caller;
 
   refuseUnlessActive(context.settings, caller);

@@ -51,19 +51,19 @@ export async function restoreStanding(tx: Tx, memberId: string, email: string): 
     .where(isRecent(tx.now))
     .orderBy('left_at', 'desc')
     .executeTakeFirst();
-  const previous = await tx.db
-    .selectFrom('users')
-    .select('trust_score')
-    .where('id', 'in', accountsOf(memberId))
-    .where('id', '<>', memberId)
-    .orderBy('deleted_at', (order) => order.desc().nullsFirst())
-    .orderBy('trust_score')
-    .executeTakeFirst();
+  // The last account to be deleted has the score, unless one that moved away has a lower one.
+  const accounts = accountsOf(memberId);
+  const score = sql<number>`(
+    select min(trust_score) from users
+    where id in ${accounts} and id <> ${memberId} and (
+      deleted_at is null or deleted_at = (select max(deleted_at) from users where id in ${accounts})
+    )
+  )`;
   await tx.db
     .updateTable('users')
     .set({
       ...standing,
-      trust_score: recent && previous?.trust_score,
+      trust_score: recent && score,
       verification: standing.face_declined ? 'failed' : undefined,
     })
     .where('id', '=', memberId)

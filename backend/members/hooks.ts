@@ -17,7 +17,7 @@ declare module '../context/hooks' {
     memberBlocked: { blockerId: string; blockedId: string };
     /** This locked account was banned, and has been shut out. */
     memberBanned: string;
-    /** A member who was awaited has made a signed-in call. They are locked. */
+    /** The first signed-in call since `markAbsent` or `awaitReturn`. The member is locked. */
     memberReturned: string;
     /** A new account has the mailbox of an earlier one. */
     memberRejoined: { memberId: string; quota: KeptQuota | null };

@@ -42,8 +42,8 @@ export function accountsOf(memberId: string): RawBuilder<string> {
 }
 
 /**
- * The account that answers for a member today: their own, or else the oldest live one, so that a
- * throwaway can't take its place, or else the last to be deleted.
+ * The account that a decision about this one applies to: itself if it is live, or else the same
+ * person's oldest live account, or else the last that they deleted.
  */
 export async function currentAccountOf({ db }: Scope, memberId: string): Promise<string> {
   const { rows } = await sql<{ id: string }>`
@@ -53,7 +53,7 @@ export async function currentAccountOf({ db }: Scope, memberId: string): Promise
   return rows[0]?.id ?? memberId;
 }
 
-/** As `lockWithPartners`, for every account of these members. A new one waits for the commit. */
+/** As `lockWithPartners`, for every account of these members. Rejoining has to wait for it too. */
 export async function lockMailboxes(tx: Tx, memberIds: string[]): Promise<void> {
   const { rows } = await sql<{ id: string }>`
     select id from users

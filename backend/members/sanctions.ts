@@ -35,7 +35,7 @@ export function suspendForAgeCheck(tx: Tx, memberId: string): Promise<void> {
   return sanction(tx, memberId, 'suspended', { reason: 'age_check', note: null, automatic: true });
 }
 
-/** Gives a standing to each account of a mailbox whose present one it `replaces`, and tells them. */
+/** Sets the standing of each of a person's accounts for which `replaces` is true, and mails them. */
 export async function changeStanding(
   tx: Tx,
   memberId: string,

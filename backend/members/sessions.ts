@@ -18,7 +18,7 @@ export interface Caller {
   status: MemberStatus;
   sanction: StoredSanction | null;
   onboarding: OnboardingStep;
-  awaited: boolean;
+  awaitingReturn: boolean;
 }
 
 export async function startSession({ db, now }: Scope, memberId: string): Promise<string> {
@@ -84,7 +84,7 @@ export async function findCallers(
   tokens: string[],
 ): Promise<Map<string | undefined, Caller>> {
   const { rows } = await sql<Caller & { lastUsedAt: Date; place: number }>`
-    select u.id, s.id as "sessionId", u.status, u.sanction, u.awaited,
+    select u.id, s.id as "sessionId", u.status, u.sanction, u.awaiting_return as "awaitingReturn",
       s.last_used_at as "lastUsedAt", place,
       case
         when u.birth_date is null then 'birth_date'

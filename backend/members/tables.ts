@@ -39,7 +39,8 @@ declare module '../database/tables' {
       age_check_since: Date | null;
       mail_notifications: Generated<boolean>;
       absent: Generated<boolean>;
-      awaited: Generated<boolean>;
+      /** Their next signed-in call runs the `memberReturned` hook. */
+      awaiting_return: Generated<boolean>;
       is_sample: Generated<boolean>;
       created_at: Date;
       deleted_at: Date | null;

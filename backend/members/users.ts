@@ -109,7 +109,7 @@ export async function emptyAccount({ db, now }: Tx, memberId: string): Promise<v
       age_check_since: null,
       mail_notifications: false,
       absent: false,
-      awaited: false,
+      awaiting_return: false,
       is_sample: false,
       created_at: now,
       deleted_at: now,

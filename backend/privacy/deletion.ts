@@ -20,7 +20,7 @@ export async function deleteMember(
     .executeTakeFirstOrThrow();
   if (status === 'deleted' || email === null) return;
 
-  // Before the member's hold ends, whose refund would hand a pickup to their next account.
+  // This comes first: ending the member's hold refunds a pickup, which their next account would get.
   await keepStanding(tx, memberId, email);
   await emptyAccount(tx, memberId);
   await shutOut(tx, { memberId, cause: 'deletion' });

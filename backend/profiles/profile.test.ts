@@ -80,7 +80,10 @@ onBothDatabases('the profile', (app) => {
   test('a bio that speaks of suicide is saved at no cost, and its writer is offered help', async () => {
     const member = await app.member();
     expect((await profileOf(member)).help).toBe(false);
-    await member.ok('PUT', '/me/profile', { ...LEA, bio: 'je veux mourir, je vais me tuer ce soir' });
+    await member.ok('PUT', '/me/profile', {
+      ...LEA,
+      bio: 'je veux mourir, je vais me tuer ce soir',
+    });
     expect((await profileOf(member)).help).toBe(true);
     expect((await member.me()).trustScore).toBe(70);
   });

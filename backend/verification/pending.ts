@@ -1,3 +1,4 @@
+import pLimit, { type LimitFunction } from 'p-limit';
 import type { Context } from '../context/context';
 import { transact } from '../context/transaction';
 import { minutesAfter } from '../platform/calendar';
@@ -7,25 +8,23 @@ import { ModelsBusy, modelsOf } from './models/model-thread';
 import { recordDecision, type Attempt } from './outcome';
 import { pixelsOf } from './pictures';
 
-/** An attempt this old may be what keeps bringing its node down, so it isn't measured again. */
+/** An attempt this old may be one that crashes every node that measures it, so it is given up. */
 export const GIVE_UP_MINUTES = 30;
 
 const INTERRUPTED: Decision = { finding: 'retake', reason: 'interrupted' };
 
-/** A node's own turn-taking. Frames stay in the database until their turn, so a photo can cut in. */
-const lines = new WeakMap<Context, { waiting: Set<string>; last: Promise<unknown> }>();
+/** A node decides one attempt at a time, so a profile photo never waits behind the whole queue. */
+const queues = new WeakMap<Context, { waiting: Set<string>; inTurn: LimitFunction }>();
 
 export function decideSoon(context: Context, attemptId: string): void {
-  const line = lines.get(context) ?? { waiting: new Set(), last: Promise.resolve() };
-  lines.set(context, line);
-  if (line.waiting.has(attemptId)) return;
+  const queue = queues.get(context) ?? { waiting: new Set(), inTurn: pLimit(1) };
+  queues.set(context, queue);
+  if (queue.waiting.has(attemptId)) return;
 
-  line.waiting.add(attemptId);
-  const turn = line.last
-    .then(() => decideAttempt(context, attemptId))
-    .finally(() => line.waiting.delete(attemptId));
-  line.last = turn.catch(() => undefined);
-  context.inBackground('face check', () => turn);
+  queue.waiting.add(attemptId);
+  context.inBackground('face check', () =>
+    queue.inTurn(decideAttempt, context, attemptId).finally(() => queue.waiting.delete(attemptId)),
+  );
 }
 
 /**

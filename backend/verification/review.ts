@@ -19,7 +19,7 @@ export async function passFace(tx: Tx, memberId: string): Promise<void> {
   if (status !== 'deleted') await setVerification(tx, memberId, 'passed');
 }
 
-/** Keeps a mailbox out, and gives its accounts. The template stays, so that it can still be passed. */
+/** Declines a person's face check, and returns the accounts changed. The template stays, for an appeal. */
 export async function declineFace(tx: Tx, memberId: string): Promise<string[]> {
   const declined = await setFaceDeclined(tx, memberId, true);
   for (const id of declined) {

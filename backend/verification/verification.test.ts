@@ -83,7 +83,9 @@ onBothDatabases('face verification', (app) => {
 
   test('a burst is taken whole, though 500 checks already wait', async () => {
     const members = await Promise.all(Array.from({ length: 12 }, () => newcomer(app)));
-    const frames = await Promise.all(members.map(async (m) => Promise.all(posing('a', await m.begin()))));
+    const frames = await Promise.all(
+      members.map(async (m) => Promise.all(posing('a', await m.begin()))),
+    );
     await fillQueue(500);
 
     const answers = await Promise.all(members.map((member, at) => member.send(frames[at])));
@@ -208,7 +210,7 @@ onBothDatabases('face verification', (app) => {
       ]);
       expect(await storedPictures(app)).toHaveLength(4);
 
-      await (await moderator(app)).submit(`/moderation/cases/${found.id}`, 'dismiss');
+      await (await moderator(app)).submit(`/moderation/cases/${found.id}`, 'pass');
       expect(await storedPictures(app)).toEqual([]);
       expect((await young.sendPhoto(await drawFace('a'))).status).toBe(204);
     });

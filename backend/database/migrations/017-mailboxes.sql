@@ -28,6 +28,7 @@ where exists (
   )
 );
 alter table users drop column sanction_waits;
+alter table users rename column awaited to awaiting_return;
 
 alter table sign_in_codes
   drop constraint sign_in_codes_audience_check,

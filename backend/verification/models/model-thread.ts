@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { Worker } from 'node:worker_threads';
+import pLimit from 'p-limit';
 import type { Context } from '../../context/context';
 import { TryLater } from '../../platform/errors';
 import type {
@@ -29,8 +30,7 @@ export class ModelThread {
   readonly #options: Required<ModelThreadOptions>;
   readonly #closing = new AbortController();
   #worker: Worker | null = null;
-  #queue: Promise<unknown> = Promise.resolve();
-  #queued = 0;
+  readonly #inTurn = pLimit(1);
 
   constructor({
     capacity = 24,
@@ -42,7 +42,7 @@ export class ModelThread {
 
   /** How many more tasks it would take now. */
   get room(): number {
-    return this.#options.capacity - this.#queued;
+    return this.#options.capacity - this.#inTurn.activeCount - this.#inTurn.pendingCount;
   }
 
   get closed(): boolean {
@@ -60,16 +60,12 @@ export class ModelThread {
   /** Fails the tasks in hand and refuses later ones. */
   async close(): Promise<void> {
     this.#closing.abort();
-    await this.#queue;
-    await this.#worker?.terminate();
+    await this.#inTurn(() => this.#worker?.terminate());
   }
 
   async #enqueue<T extends ModelTask>(task: T): Promise<ModelResults[T['kind']]> {
-    if (this.#queued >= this.#options.capacity) throw new ModelsBusy();
-    this.#queued += 1;
-    const result = this.#queue.then(() => this.#run(task)).finally(() => (this.#queued -= 1));
-    this.#queue = result.catch(() => undefined);
-    return result;
+    if (this.room <= 0) throw new ModelsBusy();
+    return this.#inTurn(() => this.#run(task));
   }
 
   async #run<T extends ModelTask>(task: T): Promise<ModelResults[T['kind']]> {
