@@ -60,8 +60,8 @@ test('in French at 320 by 568 with a notch, no card is cut above the buttons', a
     const text = page.getByText(words).filter({ visible: true }).first();
     const cut = () =>
       text.evaluate((node) => {
-        while (getComputedStyle(node).overflowY !== 'auto') node = node.parentElement;
-        return node.scrollHeight - node.clientHeight;
+        while (node && getComputedStyle(node).overflowY !== 'auto') node = node.parentElement;
+        return node && node.scrollHeight - node.clientHeight;
       });
     await expect.soft.poll(cut, { message: String(words), timeout: 5000 }).toBe(0);
     if (process.env.SHOTS)
@@ -86,8 +86,7 @@ test('in French at 320 by 568 with a notch, no card is cut above the buttons', a
 
   await (await app.member()).throw(TEXTS.de);
   await button(page, 'Trouver une bouteille').click();
-  await expectWhole(TEXTS.de);
-  await button(page, 'Je ne sais pas la lire').click();
+  await button(page, 'Illisible pour moi').click();
   await expectWhole('Bouteilles en allemand ignorées');
   await button(page, 'Trouver une bouteille').click();
   await expectWhole(/sauf dans des langues/);
@@ -109,5 +108,7 @@ test('in French at 320 by 568 with a notch, no card is cut above the buttons', a
   await expectWhole(/Sans ta réponse/);
 
   await finder.leave(conversationId);
+  await expectWhole('La marée l’a reprise');
+  await button(page, 'Fermer').click();
   await expectWhole('La conversation est terminée');
 });

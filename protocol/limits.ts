@@ -26,7 +26,6 @@ export const DRIFT_DAYS = 30;
 
 /** A conversation is under way, and never closes by itself, once each side has sent this many. */
 export const UNDER_WAY_MESSAGES = 3;
-export const MESSAGES_TO_TAKE = UNDER_WAY_MESSAGES;
 
 /** In a conversation under way, whoever has waited this long for an answer is offered Leave. */
 export const UNANSWERED_DAYS = 5;

@@ -139,6 +139,8 @@ const move = fc.record({
     'cannotRead',
     'undoSkips',
     'reveal',
+    'reveal',
+    'leave',
     'open',
     'open',
     'find',

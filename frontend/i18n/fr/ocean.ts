@@ -59,13 +59,13 @@ export const ocean: Catalogue<typeof en.ocean> = {
     wait: 'Réessaie dans {{wait}}.',
   },
   banner: {
-    title: 'Tu discutes avec {{name}}',
+    title: 'Avec {{name}}',
     untitled: 'Tu as une conversation en cours',
     open: 'Aller à la conversation',
     unread_one: '{{count}} nouveau message',
     unread_other: '{{count}} nouveaux messages',
     myTurn: 'À toi d’écrire',
-    asked: 'On te propose de vous dévoiler',
+    asked: 'Dévoilement proposé',
     closed: {
       partner_left: 'La conversation est terminée',
       silence: 'Conversation close après un silence',
@@ -246,7 +246,7 @@ export const ocean: Catalogue<typeof en.ocean> = {
   languages,
   language: {
     label: 'En {{language}}',
-    unreadable: 'Je ne sais pas la lire',
+    unreadable: 'Illisible pour moi',
     skipped: 'Bouteilles en {{language}} ignorées',
     undo: 'Annuler',
     title: 'Langues ignorées',

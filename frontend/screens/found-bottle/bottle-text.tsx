@@ -77,7 +77,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: SPACE.s,
-    marginTop: -SPACE.xl,
+    marginTop: -SPACE.l,
   },
   // As tall as the page's margin, so it fades text only where more is to come.
   more: {

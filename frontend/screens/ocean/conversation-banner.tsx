@@ -63,8 +63,9 @@ export function ConversationBanner(props: ConversationBannerProps): ReactElement
   }
 
   const reveal = askedToReveal ? t('banner.asked') : news === 'revealed' && t('banner.revealed');
-  const waiting = [reveal, messages].filter(Boolean).join('\n');
   const note = timeNote();
+  // Three lines wouldn't fit a small phone, and the tab's badge counts the messages too.
+  const waiting = [reveal, !(reveal && note) && messages].filter(Boolean).join('\n');
   return (
     <Card rows>
       <Touchable onPress={props.onOpen} style={styles.conversation}>

@@ -6,7 +6,7 @@ import { Card } from '../../components/card';
 import { Text } from '../../components/text';
 import { useWait } from '../../components/time-left';
 import { SPACE } from '../../theme/measures';
-import { useIsShort } from './use-is-short';
+import { useCardRoom } from './use-card-room';
 
 export function Counters({ quota }: { quota: Quota }): ReactElement {
   // A pickup is of no use once the day's finds are spent.
@@ -31,7 +31,7 @@ function Counter({ name, left, refillAt }: CounterProps): ReactElement {
   const flexBasis = 130 * useWindowDimensions().fontScale;
   const label = t(`counters.${name}`);
   const refill = t('counters.refill', { wait: useWait(refillAt, { short: true }) });
-  const isShort = useIsShort();
+  const isShort = useCardRoom() < 3;
 
   return (
     <Card

@@ -17,7 +17,7 @@ import { HowItWorksCard } from './how-it-works';
 import type { OceanNotice } from './notice';
 import { OceanNoticeCard } from './ocean-notice-card';
 import { OwnBottlesCard } from './own-bottles-card';
-import { useIsShort } from './use-is-short';
+import { useCardRoom } from './use-card-room';
 import { WatchCard } from './watch-card';
 
 export interface OceanCardsProps {
@@ -30,67 +30,70 @@ export interface OceanCardsProps {
   onWrite: () => void;
 }
 
-/** What floats above the two buttons. The sea stays in view, so only what matters now is shown. */
+/** What floats above the two buttons: as many cards as fit whole, the most urgent first. */
 export function OceanCards(props: OceanCardsProps): ReactElement {
   const { me, notice, introduced, hasNew, conversation, onWrite } = props;
-  const own = props.own ?? [];
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const room = useIsShort() ? 1 : 2;
+  const room = useCardRoom();
   const searched = useAppSelector(({ ocean }) => ocean.search === 'empty');
   const throwing = useAppSelector(({ ocean }) => ocean.thrown !== null);
   const [reportedId, setReportedId] = useState<string | null>(null);
-  const { heldBottle } = me;
+  const { heldBottle, watching } = me;
 
-  const urgent = [notice, heldBottle, conversation].filter(Boolean).length;
-  const maySearch = !heldBottle && !me.activeConversationId && notice?.kind !== 'failure';
-  const offerWatch =
-    hasNew === false && notice?.kind !== 'limit' && (introduced || searched || room > 1);
-  const watch = maySearch && (me.watching || offerWatch);
-  const intro = !introduced && urgent === 0 && Number(watch) < room;
-  const shown = urgent + Number(intro) + Number(watch);
   // A closed conversation's banner says where its own bottle is.
   const toldId = conversation?.closed && conversation.bottle?.id;
-  const onlyAdrift = toldId || (conversation && room === 1);
-  const bottles = onlyAdrift
-    ? own.filter(({ id, state }) => id !== toldId && state === 'drifting')
-    : own;
-
-  const lesserCards = (
-    <>
-      {intro && <HowItWorksCard onDismiss={() => dispatch(introDismissed())} />}
-      {watch && <WatchCard me={me} hasNew={hasNew ?? false} brief={shown > room} />}
-      {shown <= room && (
-        <OwnBottlesCard
-          bottles={bottles}
-          brief={shown === room}
-          onPress={() => navigation.navigate('MyBottles')}
-        />
-      )}
-    </>
+  const own = (props.own ?? []).filter(
+    ({ id, state }) => !toldId || (id !== toldId && state === 'drifting'),
   );
+  const maySearch = !heldBottle && !me.activeConversationId && notice?.kind !== 'failure';
+  const showsWatch = maySearch && (watching || (hasNew === false && notice?.kind !== 'limit'));
 
+  const banner = conversation && (
+    <ConversationBanner
+      key="conversation"
+      conversation={conversation}
+      onOpen={() =>
+        navigation.navigate('Conversation', { conversationId: conversation.conversationId })
+      }
+      onWrite={onWrite}
+    />
+  );
+  const watch = showsWatch && <WatchCard key="watch" me={me} hasNew={hasNew ?? false} />;
+  const urgent = [
+    !conversation?.closed && banner,
+    heldBottle && (
+      <HoldCard
+        key="hold"
+        until={heldBottle.heldUntil}
+        onPress={() => navigation.navigate('FoundBottle')}
+      />
+    ),
+    notice && (
+      <OceanNoticeCard key="notice" notice={notice} quota={me.quota} onReport={setReportedId} />
+    ),
+    searched && watch,
+    conversation?.closed && banner,
+  ].filter(Boolean);
+  const cards = [
+    ...urgent,
+    !introduced && <HowItWorksCard key="intro" onDismiss={() => dispatch(introDismissed())} />,
+    !searched && watching && watch,
+    own.length > 0 && (
+      <OwnBottlesCard key="own" bottles={own} onPress={() => navigation.navigate('MyBottles')} />
+    ),
+    !searched && !watching && watch,
+  ].filter(Boolean);
+
+  // The hint shows once in each browser. It then takes the last place, from any card that had it.
+  const mayHint = own.length > 0 && !throwing && urgent.length < room;
+  const last = cards[room - 1];
   return (
     <>
-      {conversation && (
-        <ConversationBanner
-          conversation={conversation}
-          onOpen={() =>
-            navigation.navigate('Conversation', { conversationId: conversation.conversationId })
-          }
-          onWrite={onWrite}
-        />
-      )}
-      {notice && <OceanNoticeCard notice={notice} quota={me.quota} onReport={setReportedId} />}
-      {heldBottle && (
-        <HoldCard until={heldBottle.heldUntil} onPress={() => navigation.navigate('FoundBottle')} />
-      )}
-      {own.length > 0 && urgent === 0 && !searched && !throwing ? (
-        // It shows once, and its children only where it doesn't.
-        <HomeScreenHint>{lesserCards}</HomeScreenHint>
-      ) : (
-        lesserCards
-      )}
+      {[
+        ...cards.slice(0, room - 1),
+        mayHint ? <HomeScreenHint key="hint">{last}</HomeScreenHint> : last,
+      ]}
       {reportedId && (
         <ReportWindow
           target={{ bottleId: reportedId }}

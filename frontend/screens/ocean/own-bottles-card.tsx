@@ -10,17 +10,11 @@ import { CardLink } from './card-link';
 interface OwnBottlesCardProps {
   /** Newest first. */
   bottles: OwnBottle[];
-  /** The title alone. */
-  brief: boolean;
   onPress: () => void;
 }
 
 /** Speaks of the bottles that are still out there, or else of the last one thrown. */
-export function OwnBottlesCard({
-  bottles,
-  brief,
-  onPress,
-}: OwnBottlesCardProps): ReactElement | null {
+export function OwnBottlesCard({ bottles, onPress }: OwnBottlesCardProps): ReactElement | null {
   const { t } = useTranslation('ocean');
   const adrift = bottles.filter(({ state }) => state === 'drifting');
   const latest = adrift[0] ?? bottles[0];
@@ -35,14 +29,13 @@ export function OwnBottlesCard({
   return (
     <Card onPress={onPress}>
       <CardLink title={title}>
-        {!brief &&
-          (adrift.length === 1 ? (
-            <BottleSummary bottle={latest} />
-          ) : (
-            <Text variant="small" colour="hint">
-              {t('own.summary.more')}
-            </Text>
-          ))}
+        {adrift.length === 1 ? (
+          <BottleSummary bottle={latest} />
+        ) : (
+          <Text variant="small" colour="hint">
+            {t('own.summary.more')}
+          </Text>
+        )}
       </CardLink>
     </Card>
   );

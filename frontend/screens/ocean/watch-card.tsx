@@ -11,15 +11,8 @@ import { ActionLink } from './action-link';
 import { NoticeCard } from './notice-card';
 import { SkippedLanguagesWindow } from './skipped-languages';
 
-interface WatchCardProps {
-  me: Me;
-  hasNew: boolean;
-  /** Leaves out the middle line and the invitation. */
-  brief: boolean;
-}
-
 /** Says that the sea has nothing new, offers the watch, and shows it for as long as it is on. */
-export function WatchCard({ me, hasNew, brief }: WatchCardProps): ReactElement {
+export function WatchCard({ me, hasNew }: { me: Me; hasNew: boolean }): ReactElement {
   const { t } = useTranslation('ocean');
   const searched = useAppSelector(({ ocean }) => ocean.search === 'empty');
   const looking = useAppSelector(selectIsLooking) && !searched;
@@ -39,7 +32,7 @@ export function WatchCard({ me, hasNew, brief }: WatchCardProps): ReactElement {
 
   function advice(): string | undefined {
     if (unreachable) return t('watch.unreachable');
-    if (brief || looking) return undefined;
+    if (looking) return undefined;
     if (!watching) return searched && me.quota.bottlesLeft > 0 ? t('empty.suggestion') : undefined;
     if (hasNew) return t('watch.stillOn');
     return preferences && t(preferences.mail ? 'watch.mail' : 'watch.push');
@@ -53,7 +46,7 @@ export function WatchCard({ me, hasNew, brief }: WatchCardProps): ReactElement {
         <LinkButton label={t('language.title')} centred={false} onPress={() => setChoosing(true)} />
       );
     }
-    return brief || looking || hasNew ? null : <InviteLink centred={false} />;
+    return looking || hasNew ? null : <InviteLink centred={false} />;
   }
 
   return (
