@@ -31,7 +31,7 @@ function Counter({ name, left, refillAt }: CounterProps): ReactElement {
   const flexBasis = 130 * useWindowDimensions().fontScale;
   const label = t(`counters.${name}`);
   const refill = t('counters.refill', { wait: useWait(refillAt, { short: true }) });
-  const isShort = useCardRoom() < 3;
+  const isShort = useCardRoom() === 1;
 
   return (
     <Card

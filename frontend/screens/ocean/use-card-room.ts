@@ -5,5 +5,5 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 export function useCardRoom(): 1 | 2 | 3 {
   const { top, bottom } = useSafeAreaInsets();
   const height = useWindowDimensions().height - top - bottom;
-  return height < 640 ? 1 : height < 800 ? 2 : 3;
+  return height < 660 ? 1 : height < 800 ? 2 : 3;
 }
