@@ -116,7 +116,7 @@ for (const colorScheme of ['light', 'dark'] as const) {
     await check('See Premium', 'Write a draft for later');
     await button(page, 'Close').click();
 
-    await button(page, /Your bottle is drifting/).click();
+    await button(page, 'Your bottles').click();
     await check('Take it back');
     await button(page, 'Back').click();
 

@@ -241,7 +241,7 @@ test('with nothing new, a bottle is marked as seen before and the watch is offer
   await button(page, 'Throw back').click();
 
   await button(page, 'Tell me when a bottle drifts by').click();
-  await expect(page.getByText('We’ll tell you when a bottle drifts by.')).toBeVisible();
+  await expect(page.getByText('We’ll e-mail you when a bottle drifts by.')).toBeVisible();
   await (await app.member()).throw();
   await page.reload();
   await expect(page.getByText('A bottle is drifting by')).toBeVisible();

@@ -64,10 +64,6 @@ test('in French at 320 by 568 with a notch, no card is cut above the buttons', a
         return node && node.scrollHeight - node.clientHeight;
       });
     await expect.soft.poll(cut, { message: String(words), timeout: 5000 }).toBe(0);
-    if (process.env.SHOTS)
-      await page.screenshot({
-        path: `${process.env.SHOTS}/fr-${String(words).replace(/\W/g, '')}.png`,
-      });
   }
 
   await expectWhole('Mode d’emploi');
