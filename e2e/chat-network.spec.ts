@@ -63,3 +63,10 @@ test('queued messages keep their order across a restart', async ({ chat }) => {
   await expect(exactly(flaky, 'sent')).toBeVisible({ timeout: 40_000 });
   for (const page of [steady, flaky]) await expect(bubbles(page)).toHaveText(['1', '2', '3', '4']);
 });
+
+test('a network that closes every socket while HTTP works is named as the cause', async ({
+  chat,
+}) => {
+  await chat.link.cut();
+  await expect(chat.flaky.getByText(/network blocks live chat/)).toBeVisible({ timeout: 20_000 });
+});

@@ -68,3 +68,44 @@ test('a swipe deletes from one’s own History, and so does the keyboard', async
   await dialogButton(typist, 'Delete').press('Enter');
   await expect(typist.getByText('Nothing here yet')).toBeVisible();
 });
+
+test('a block from History takes an open card from the partner within seconds', async ({
+  app,
+  openApp,
+}) => {
+  const { author, finder, conversationId } = await app.pair({ firstName: 'Léa' });
+  const sockets = await Promise.all([connect(author), connect(finder)]);
+  sockets.forEach((socket) => socket.reveal(conversationId));
+  await sockets[1].next((frame) => frame.reveal === 'revealed');
+  await Promise.all(sockets.map((socket) => socket.close()));
+  await finder.leave(conversationId);
+
+  const blocked = await openApp(finder, { path: '/conversation' });
+  await button(blocked, /Revealed/).click();
+  await expect(blocked.getByRole('img', { name: 'Photo of Léa' })).toBeVisible();
+
+  const blocker = await openApp(author, { path: '/history' });
+  await button(blocker, /^Options for/).click();
+  await dialogButton(blocker, 'Block').click();
+  await expect(blocker.getByText(/They lose your card/)).toBeVisible();
+  await dialogButton(blocker, 'Block').click();
+  await expect(blocked.getByText(/Léa/)).toHaveCount(0, { timeout: 5000 });
+});
+
+test('no window takes the tap that opened it', async ({ app, openApp }) => {
+  const member = await app.member();
+  const page = await openApp(member, { path: '/settings', viewport: { width: 375, height: 667 } });
+  const row = button(page, 'Delete account');
+  await row.click();
+  const confirm = page.getByRole('dialog').getByRole('button', { name: /^Delete/ });
+  const { x, y, width, height } = await confirm.boundingBox();
+  await dialogButton(page, 'Cancel').click();
+
+  // The second tap lands on the button, and a third beside the window, wherever the row stood.
+  await row.click();
+  await confirm.waitFor();
+  await page.mouse.click(x + width / 2, y + height / 2);
+  await page.mouse.click(4, 4);
+  await dialogButton(page, 'Cancel').click();
+  expect((await member.get('/me')).status).toBe(200);
+});

@@ -35,11 +35,12 @@ export async function askToReveal(page: Page) {
 }
 
 /** A conversation in which the author, still connected as `partner`, has written 130 lines. */
-export async function longConversation(app) {
+export async function longConversation(app, { unread = 0 } = {}) {
   const { author, finder, conversationId } = await app.pair();
   const partner = await connect(author);
   const lines = Array.from({ length: 130 }, (_, index) => `Line ${index + 1}`);
   await Promise.all(lines.map((line) => partner.say(conversationId, line)));
+  await finder.read(conversationId, lines.length - unread);
   return { finder, partner, conversationId, lines };
 }
 

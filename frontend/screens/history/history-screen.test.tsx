@@ -17,8 +17,11 @@ const listing = (...conversations: Conversation[]) => ({
 });
 
 async function press(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await act(settle);
+  const button = await screen.findByRole('button', { name });
+  await act(async () => {
+    fireEvent.press(button);
+    await settle();
+  });
   await act(() => jest.advanceTimersByTimeAsync(20));
 }
 
