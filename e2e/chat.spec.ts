@@ -171,10 +171,10 @@ test('older pages load on scrolling, without moving what is being read', async (
   app,
   openApp,
 }) => {
-  const { finder, partner, conversationId, lines } = await longConversation(app);
+  const { finder, partner, conversationId, lines } = await longConversation(app, { unread: 3 });
 
   const page = await openApp(finder, { viewport: { width: 320, height: 568 } });
-  await expect(page.getByText('130 new messages')).toBeVisible();
+  await expect(page.getByText('3 new messages')).toBeVisible();
   await enterConversation(page);
   await expect(bubbles(page)).toHaveCount(100);
   await expect(exactly(page, 'Line 130')).toBeInViewport();

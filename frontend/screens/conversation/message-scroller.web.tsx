@@ -57,12 +57,8 @@ export function MessageScroller({
     scrollToEnd: () => scroller.current?.scrollTo({ y: 0, animated: false }),
   }));
 
-  const firstDrawn = whole
-    ? 0
-    : Math.max(
-        0,
-        Math.min(rows.length - FIRST_ROWS, firstUnreadRow < 0 ? Infinity : firstUnreadRow),
-      );
+  const [drawnAtOnce] = useState(Math.max(FIRST_ROWS, firstUnreadRow < 0 ? 0 : rows.length - firstUnreadRow));
+  const firstDrawn = whole ? 0 : Math.max(0, rows.length - drawnAtOnce);
 
   // Only when rows arrive: the member is free to scroll past what they haven't read.
   const keepUnreadInView = useEffectEvent(() => {
