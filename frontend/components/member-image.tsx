@@ -17,6 +17,8 @@ interface MemberImageProps {
   /** Empty for a picture that only decorates the name beside it. */
   label: string;
   style?: StyleProp<ViewStyle>;
+  /** The server may not serve it yet. A refusal is then no failure, and is retried once this ends. */
+  early?: boolean;
   /** For a picture too small to say so in words. */
   onFailedChange?: (failed: boolean) => void;
 }
@@ -29,24 +31,31 @@ export function MemberImage(props: MemberImageProps): ReactElement {
   return <OneImage key={props.path} {...props} />;
 }
 
-function OneImage({ path, label, style, onFailedChange }: MemberImageProps): ReactElement {
+function OneImage({
+  path,
+  label,
+  style,
+  early = false,
+  onFailedChange,
+}: MemberImageProps): ReactElement {
   const { t } = useTranslation('conversation');
   const styles = useStyles();
   const token = useAppSelector((state) => state.session.token);
   const [loaded, setLoaded] = useState(false);
   const [failures, setFailures] = useState(0);
   const [retries, setRetries] = useState(0);
-  const failed = failures > 0 && !loaded;
+  const [freeTries] = useState(Number(early));
+  const failed = failures > freeTries && !loaded;
   const source = useMemo(
     () => ({ uri: serverUrl(path), headers: token ? bearer(token) : undefined }),
     [path, token],
   );
 
   useEffect(() => {
-    if (failures === 0) return;
-    const timer = setTimeout(() => setRetries(failures), retryDelay(failures));
+    if (failures === 0 || early) return;
+    const timer = setTimeout(() => setRetries(failures), failed ? retryDelay(failures) : 0);
     return () => clearTimeout(timer);
-  }, [failures]);
+  }, [early, failed, failures]);
 
   useEffect(() => {
     if (!failed) return;

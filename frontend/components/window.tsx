@@ -48,7 +48,7 @@ function HostedWindow({
 
   return (
     <NavigationContext value={navigation}>
-      <TapShield key={title}>
+      <TapShield step={title}>
         <KeyboardAvoider style={styles.scrim}>
           <SafeAreaView style={styles.stage}>
             {/* It takes the first focus itself, or a second Enter would press its first button unread. */}

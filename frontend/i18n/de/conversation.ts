@@ -69,6 +69,7 @@ export const conversation: Catalogue<typeof en.conversation> = {
     beforeAccepting: 'Dein Gegenüber hat zugestimmt. Es geschieht sofort und ist endgültig.',
     ask: 'Anfragen',
     accept: 'Annehmen und zeigen',
+    underWay: 'Gleich seht ihr euch …',
     notNow: 'Nicht jetzt',
   },
   card: {

@@ -64,6 +64,7 @@ export const conversation = {
     beforeAccepting: 'They have agreed, so it happens at once and can’t be undone.',
     ask: 'Ask',
     accept: 'Accept and reveal',
+    underWay: 'Revealing…',
     notNow: 'Not now',
   },
   card: {

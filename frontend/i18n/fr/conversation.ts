@@ -68,6 +68,7 @@ export const conversation: Catalogue<typeof en.conversation> = {
     beforeAccepting: 'L’autre a déjà dit oui : c’est immédiat et définitif.',
     ask: 'Proposer',
     accept: 'Accepter et me dévoiler',
+    underWay: 'Vous vous dévoilez…',
     notNow: 'Pas maintenant',
   },
   card: {

@@ -68,6 +68,7 @@ export const conversation: Catalogue<typeof en.conversation> = {
     beforeAccepting: 'Ha già detto sì: è immediato e definitivo.',
     ask: 'Proponi',
     accept: 'Accetta e svelati',
+    underWay: 'Vi state svelando…',
     notNow: 'Non ora',
   },
   card: {

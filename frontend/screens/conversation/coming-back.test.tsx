@@ -106,6 +106,19 @@ test('the card says what is possible now, and links and numbers can be tapped fr
   ]);
 });
 
+test('the card opens on the tap that accepts, and closes again if no answer comes', async () => {
+  const { chat } = await open();
+  await happen(() => chat.partner.setReveal(true));
+  await press('They asked – accept');
+  chat.network.silence();
+  await press('Accept and reveal');
+  expect(screen.getByText('Revealing…')).toBeOnTheScreen();
+
+  await wait(20_000);
+  expect(screen.queryByText('Revealing…')).toBeNull();
+  expect(button('They asked – accept')).toBeEnabled();
+});
+
 test('before the reveal, nothing in a message can be tapped', async () => {
   const { chat } = await open();
   await happen(() => chat.partner.write('example.ch'));

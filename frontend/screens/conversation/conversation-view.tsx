@@ -52,6 +52,9 @@ export const ConversationView = memo(function ConversationView({
   const canReveal = active && conversation.reveal !== 'revealed';
   if ((open === 'reveal' && !canReveal) || (open === 'card' && !card)) setOpen(null);
 
+  const accepting = reveal.asking && conversation.reveal === 'asked';
+  const showsCard = active && (card ? !thread.cardSeen : accepting);
+
   function pressReveal(): void {
     if (conversation.reveal === 'revealed') setOpen('card');
     else if (conversation.reveal === 'waiting') reveal.set(false);
@@ -117,7 +120,7 @@ export const ConversationView = memo(function ConversationView({
       </Column>
       <ConversationWindows
         conversation={conversation}
-        open={open ?? (active && card && !thread.cardSeen ? 'card' : null)}
+        open={open ?? (showsCard ? 'card' : null)}
         onOpen={setOpen}
         onReveal={() => reveal.set(true)}
         onDone={onDone}

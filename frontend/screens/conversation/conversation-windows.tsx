@@ -32,7 +32,7 @@ export function ConversationWindows({
 }: ConversationWindowsProps): ReactElement | null {
   const { t } = useTranslation('conversation');
   const dispatch = useAppDispatch();
-  const { id, card, reveal } = conversation;
+  const { id, reveal } = conversation;
   const active = conversation.state === 'active';
 
   const bottle = useAppSelector(selectOwnBottles)?.find(
@@ -85,11 +85,10 @@ export function ConversationWindows({
     );
   }
 
-  if (open === 'card' && card) {
+  if (open === 'card') {
     return (
       <RevealCardWindow
-        card={card}
-        canWrite={active}
+        conversation={conversation}
         onClose={() => {
           close();
           dispatch(cardSeen(id));

@@ -1,5 +1,6 @@
 import type { Conversation } from '@bottle/protocol/conversations';
 import {
+  memo,
   useCallback,
   useEffect,
   useMemo,
@@ -36,13 +37,14 @@ interface MessageListProps {
   input: RefObject<TextInput | null>;
 }
 
-export function MessageList({
+export const MessageList = memo(function MessageList({
   conversation,
   thread,
   covered,
   input,
 }: MessageListProps): ReactElement {
   const { id, readSeq } = conversation;
+  const isActive = conversation.state === 'active';
   const { t } = useTranslation(['conversation', 'common']);
   const { colours } = useTheme();
   const owner = useConversationOwner();
@@ -84,6 +86,10 @@ export function MessageList({
     [id, input, owner],
   );
 
+  // A reveal redraws every row, which waits until its card has been looked at.
+  const revealed = conversation.reveal === 'revealed' && (thread.cardSeen || !isActive);
+  const partner = revealed ? partnerName(conversation) : conversation.alias;
+
   function renderRow(row: TimelineRow): ReactElement {
     if (row.kind === 'day') return <DayDivider at={row.at} />;
     if (row.kind === 'new') return <NewMessagesLine />;
@@ -91,9 +97,9 @@ export function MessageList({
     return (
       <Bubble
         {...message}
-        partner={partnerName(conversation)}
-        hasLinks={conversation.reveal === 'revealed'}
-        onEdit={conversation.state === 'active' ? edit : undefined}
+        partner={partner}
+        hasLinks={revealed}
+        onEdit={isActive ? edit : undefined}
         onRemove={remove}
       />
     );
@@ -137,7 +143,7 @@ export function MessageList({
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   list: { flex: 1 },

@@ -57,7 +57,9 @@ export function MessageScroller({
     scrollToEnd: () => scroller.current?.scrollTo({ y: 0, animated: false }),
   }));
 
-  const [drawnAtOnce] = useState(Math.max(FIRST_ROWS, firstUnreadRow < 0 ? 0 : rows.length - firstUnreadRow));
+  const [drawnAtOnce] = useState(
+    Math.max(FIRST_ROWS, firstUnreadRow < 0 ? 0 : rows.length - firstUnreadRow),
+  );
   const firstDrawn = whole ? 0 : Math.max(0, rows.length - drawnAtOnce);
 
   // Only when rows arrive: the member is free to scroll past what they haven't read.

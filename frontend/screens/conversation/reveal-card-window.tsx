@@ -1,4 +1,4 @@
-import type { RevealCard } from '@bottle/protocol/conversations';
+import type { Conversation } from '@bottle/protocol/conversations';
 import { checkSocialLink } from '@bottle/protocol/social-links';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,23 +14,22 @@ import { RADIUS, SPACE, TOUCH_TARGET } from '../../theme/measures';
 import { themedStyles } from '../../theme/theme';
 
 interface RevealCardWindowProps {
-  card: RevealCard;
-  /** The conversation is still open. */
-  canWrite: boolean;
+  conversation: Conversation;
   onClose: () => void;
 }
 
 /** Of the window's height, so that a small phone still shows what follows the photo. */
 const PHOTO_SHARE = 0.38;
 
-export function RevealCardWindow({ card, canWrite, onClose }: RevealCardWindowProps): ReactElement {
+/** It opens on the tap that accepts, before there is a card, so that the photo is already on its way. */
+export function RevealCardWindow({ conversation, onClose }: RevealCardWindowProps): ReactElement {
   const { t } = useTranslation(['conversation', 'common']);
   const styles = useStyles();
   const { height } = useWindowDimensions();
   const [linkFailed, setLinkFailed] = useState(false);
-  const { firstName, age } = card;
+  const { id, card, state } = conversation;
   // Another member typed these, so nothing but an https address is handed to the system.
-  const links = new Set(card.socialLinks.flatMap((typed) => checkSocialLink(typed).link ?? []));
+  const links = new Set(card?.socialLinks.flatMap((typed) => checkSocialLink(typed).link ?? []));
 
   function openLink(link: string): void {
     setLinkFailed(false);
@@ -39,16 +38,17 @@ export function RevealCardWindow({ card, canWrite, onClose }: RevealCardWindowPr
 
   return (
     <Window
-      title={t('card.title', { firstName, age })}
-      onClose={onClose}
-      actions={<Button label={t('common:close')} onPress={onClose} />}
+      title={card ? t('card.title', { ...card }) : t('reveal.underWay')}
+      onClose={card ? onClose : undefined}
+      actions={<Button label={t('common:close')} busy={!card} onPress={onClose} />}
     >
       <MemberImage
-        path={card.photoUrl}
-        label={t('card.photo', { firstName })}
+        path={card?.photoUrl ?? `/conversations/${id}/photo`}
+        early={!card}
+        label={card ? t('card.photo', { ...card }) : ''}
         style={[styles.photo, { width: height * PHOTO_SHARE }]}
       />
-      {card.bio !== '' && <Text centred>{card.bio}</Text>}
+      {card && card.bio !== '' && <Text centred>{card.bio}</Text>}
       {[...links].map((link) => (
         <Touchable key={link} role="link" onPress={() => openLink(link)} style={styles.link}>
           <Text variant="small" bold colour="accent" style={styles.address}>
@@ -57,7 +57,7 @@ export function RevealCardWindow({ card, canWrite, onClose }: RevealCardWindowPr
           <Icon name="external-link" size={18} colour="accent" />
         </Touchable>
       ))}
-      {canWrite && (
+      {card && state === 'active' && (
         <Text variant="small" colour="hint" centred>
           {t('card.next')}
         </Text>

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDoubleTapGuard } from '../../components/use-double-tap-guard';
 import { describeFailure } from '../../i18n/describe-failure';
@@ -9,6 +10,8 @@ import { toastShown } from '../../store/toast';
 
 interface Reveal {
   busy: boolean;
+  /** A request or an acceptance awaits its answer. */
+  asking: boolean;
   set: (requested: boolean) => void;
 }
 
@@ -16,14 +19,17 @@ export function useReveal(conversationId: string): Reveal {
   const { t } = useTranslation('conversation');
   const blocked = useAppSelector(selectSocketIsBlocked);
   const dispatch = useAppDispatch();
-  const [setReveal, { isLoading }] = useSetRevealMutation();
+  const [setReveal] = useSetRevealMutation();
+  const [sent, setSent] = useState<boolean | null>(null);
   const { justTapped, noteTap } = useDoubleTapGuard();
 
   async function set(requested: boolean): Promise<void> {
     noteTap();
+    setSent(requested);
     const failure = failureOf((await setReveal({ conversationId, requested })).error);
+    setSent(null);
     if (failure) dispatch(toastShown(blocked ? t('socketBlocked') : describeFailure(failure)));
   }
 
-  return { busy: isLoading || justTapped, set };
+  return { busy: sent !== null || justTapped, asking: sent === true, set };
 }
