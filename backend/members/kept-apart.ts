@@ -6,26 +6,27 @@ import { sql, type Expression, type RawBuilder } from 'kysely';
  * anyone whom they have blocked, been blocked by or talked with, under any of their own accounts.
  */
 export function keptApartFrom(member: string | Expression<unknown>): RawBuilder<string> {
-  // Each step looks up an array of ids, so that no plan can choose to scan `users` instead.
+  // `offset 0` and the array keep each step an index look-up, so that no plan scans `users`.
   return sql`(
     select apart.id
     from users self,
-      unnest(array(select id from users where mailbox_id = self.mailbox_id)) as own (id),
+      lateral (
+        select id, ${keepsPartners('self', 'former')} as counts
+        from users former where mailbox_id = self.mailbox_id offset 0
+      ) as own,
       lateral (
         select own.id, false as talked
         union all select blocked_id, false from blocks where blocker_id = own.id
         union all select blocker_id, false from blocks where blocked_id = own.id
-        union all select user_b, true from conversations where user_a = own.id
-        union all select user_a, true from conversations where user_b = own.id
+        union all select user_b, true from conversations where user_a = own.id and own.counts
+        union all select user_a, true from conversations where user_b = own.id and own.counts
       ) as met,
       unnest(array(
         select successor.id
         from users other join users successor using (mailbox_id)
         where other.id = met.id and (not met.talked or ${keepsPartners('successor', 'other')})
       )) as apart (id)
-    where self.id = ${member} and (not met.talked or exists (
-      select from users former where former.id = own.id and ${keepsPartners('self', 'former')}
-    ))
+    where self.id = ${member}
   )`;
 }
 
