@@ -17,7 +17,7 @@ export async function keepStanding(tx: Tx, memberId: string, email: string): Pro
   const { month, nextMonth } = zurichDay(now);
   const quota = await db
     .selectFrom('quotas')
-    .select(['month', 'bottles_used', 'pickups_day', 'pickups_used', 'finds_used'])
+    .select(['month', 'bottles_used', 'pickups_day', 'pickups_used', 'finds_used', 'refund_day'])
     .where('user_id', '=', memberId)
     .where('month', '=', month)
     .executeTakeFirst();

@@ -19,6 +19,7 @@ export interface KeptQuota {
   pickups_day: string | null;
   pickups_used: number;
   finds_used: number;
+  refund_day?: string | null;
 }
 
 declare module '../database/tables' {
