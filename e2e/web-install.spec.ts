@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
-import { LOCALES, weighFirstScreen } from '../bench/first-screen';
+import { weighFirstScreen } from '../bench/first-screen';
 import { button, exactly, faultyLink, input, say } from './support/chat';
 import { expect, expectAccessible, test } from './support/fixtures';
 import { write } from './support/ocean';
@@ -146,8 +146,8 @@ test('the first screen’s JavaScript is under 400 KB in every language', async 
   app,
   browser,
 }) => {
-  for (const locale of LOCALES) {
-    const [script] = await weighFirstScreen(browser, app.url, locale);
+  for (const locale of ['en-GB', 'fr-CH', 'de-CH', 'it-CH']) {
+    const script = await weighFirstScreen(browser, app.url, locale);
     expect(script, locale).toBeGreaterThan(100);
     expect(script, locale).toBeLessThan(400);
   }

@@ -62,7 +62,7 @@ function compileEagerly(): void {
   }
 }
 
-/** Once here, so that the server spends nothing on it. */
+/** Files are compressed at build time, so that the server doesn't have to. */
 async function compress(path: string): Promise<void> {
   const bytes = await readFile(path);
   await writeFile(`${path}.br`, await promisify(brotliCompress)(bytes));

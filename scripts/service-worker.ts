@@ -24,6 +24,6 @@ export async function writeServiceWorker(build: string): Promise<void> {
     mode: 'production',
     sourcemap: false,
   });
-  // Such as a script too large to cache, without which the app can't start offline.
+  // A warning may mean a script too large to cache, without which the app can't start offline.
   if (warnings.length > 0) throw new Error(warnings.join('\n'));
 }

@@ -46,7 +46,9 @@ function libraries(): Licence[] {
       .filter((entry) => entry.isFile() && /^(licen[cs]e|copying|notice)/i.test(entry.name))
       .map((entry) => readFileSync(join(folder, entry.name), 'utf8').trim());
     const text = texts.join('\n\n') || homepage || `https://www.npmjs.com/package/${name}`;
-    found.set(name, { name, licence: license ?? '', text });
+    // The files are wrapped for a terminal, which is wider than a phone.
+    const unwrapped = text.replace(/(?<=\S)[ \r]*\n *(?=\S)/g, ' ');
+    found.set(name, { name, licence: license ?? '', text: unwrapped });
   }
   return [...found.values()].sort((one, other) => one.name.localeCompare(other.name));
 }

@@ -39,7 +39,7 @@ function showCaret(): void {
   const field = document.activeElement;
   if (!(field instanceof HTMLInputElement || field instanceof HTMLTextAreaElement)) return;
   field.scrollIntoView({ block: 'nearest' });
-  // Browsers don't say where the caret is drawn. Its share of the text is close, and exact at the ends.
+  // Browsers don't say where the caret is drawn, so it is estimated from its position in the text.
   const share = (field.selectionEnd ?? 0) / Math.max(1, field.value.length);
   field.scrollTop = share * field.scrollHeight - field.clientHeight / 2;
 }

@@ -1,5 +1,3 @@
 // A phone has the app's files already.
 
 export function useServiceWorker(_firstScreenShown: boolean): void {}
-
-export async function removeServiceWorker(): Promise<void> {}

@@ -23,7 +23,7 @@ export function Field({ label, hint, error, counter, style, ...input }: FieldPro
   const styles = useStyles();
   const [focused, setFocused] = useState(false);
 
-  // In a window, `value` comes one commit after the key. A phone would undo the key meanwhile.
+  // Inside a window, `value` arrives one render late, and a phone would undo the keystroke meanwhile.
   const [justTyped, setJustTyped] = useState<string>();
   // eslint-disable-next-line react-hooks/set-state-in-effect
   useLayoutEffect(() => setJustTyped(undefined), [justTyped]);

@@ -1,7 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { homeScreenSteps, type HomeScreenSteps } from '../browser/home-screen';
+import { Platform, StyleSheet } from 'react-native';
 import { deviceStorage } from '../storage/storage';
 import { SPACE } from '../theme/measures';
 import { Card } from './card';
@@ -10,9 +9,14 @@ import { Text } from './text';
 
 const SHOWN = 'homeScreenHintShown';
 
-async function stepsToShow(): Promise<HomeScreenSteps | null> {
-  const steps = homeScreenSteps();
-  return steps && !(await deviceStorage.get(SHOWN)) ? steps : null;
+type Steps = 'safari' | 'other';
+
+async function stepsToShow(): Promise<Steps | null> {
+  if (Platform.OS !== 'web' || (await deviceStorage.get(SHOWN))) return null;
+  if (matchMedia('(display-mode: standalone)').matches) return null;
+  // Only Safari has this property, which is true on the home screen.
+  if ('standalone' in navigator) return navigator.standalone ? null : 'safari';
+  return /iPhone|iPad/.test(navigator.userAgent) ? 'safari' : 'other';
 }
 
 /**
@@ -22,7 +26,7 @@ async function stepsToShow(): Promise<HomeScreenSteps | null> {
  */
 export function HomeScreenHint({ children }: { children?: ReactNode }): ReactNode {
   const { t } = useTranslation('settings');
-  const [steps, setSteps] = useState<HomeScreenSteps | null>(null);
+  const [steps, setSteps] = useState<Steps | null>(null);
 
   useEffect(() => {
     stepsToShow().then((found) => found && setSteps(found), console.error);

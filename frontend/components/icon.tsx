@@ -1,4 +1,4 @@
-// The set's font and names only. Its component brings buttons and touchables that nothing here uses.
+// Only the icon set's font and names are imported. Its component would add unused code to the bundle.
 import feather from '@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Feather.ttf';
 import GLYPHS from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Feather.json';
 import type { ReactElement } from 'react';

@@ -6,7 +6,7 @@ import { DeleteAccountWindow } from './delete-account-window';
 import { LinkButton } from './link-button';
 import { MenuWindow } from './menu-window';
 
-/** The ways out of onboarding, which has no Settings: for now, or for good. */
+/** Offers to sign out or to delete the account during onboarding, which has no Settings. */
 export function StopJoiningLink(): ReactElement {
   const { t } = useTranslation(['settings', 'common']);
   const dispatch = useAppDispatch();

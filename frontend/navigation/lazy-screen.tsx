@@ -14,7 +14,7 @@ async function fetchScreens(): Promise<MemberScreens> {
 
 /** If this fails, the first screen to open tries again. */
 export function prefetchMemberScreens(): void {
-  // Naming the Ocean runs its modules, while the server is still being asked who this is.
+  // Reading the export runs the Ocean's modules now, while `GET /me` is still on its way.
   fetchScreens()
     .then((screens) => screens.OceanScreen)
     .catch(() => undefined);

@@ -1,6 +1,6 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- An import can't say when it runs. */
 
-/** Those that take long to run, each after the ones that it needs. */
+/** The libraries that are slow to start, each listed after those that it depends on. */
 const LIBRARIES = [
   () => require('react-native-reanimated').default.View,
   () => require('react-native-gesture-handler').GestureDetector,
@@ -21,6 +21,6 @@ export async function warmUp(screens: object): Promise<void> {
     await afterNextFrame();
     run();
   }
-  // The field that needs it asks again.
+  // If this fails, the first text field that needs it imports it again.
   await import('@bottle/protocol/contact-details').catch(() => undefined);
 }

@@ -5,7 +5,7 @@ import type { CreationOptions, RequestOptions } from '../api/sign-in';
 // eslint-disable-next-line @typescript-eslint/no-require-imports
 const library = (): typeof Passkeys => require('react-native-passkeys');
 
-// It answers an extension that a browser lacks with `alert`, and the server needs none.
+// The library calls `alert` when a browser lacks an extension, and the server needs no extensions.
 const NO_EXTENSIONS = { extensions: undefined };
 
 /** Why a prompt gave no passkey. For privacy's sake, finding none looks like being dismissed. */

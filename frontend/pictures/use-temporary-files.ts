@@ -1,7 +1,7 @@
 import { useEffect, useRef } from 'react';
 import { discard } from './discard';
 
-/** Gives a function that has a picture discarded with the component, or at once if that is gone. */
+/** Returns a function that marks pictures to delete on unmount, or deletes them at once after it. */
 export function useTemporaryFiles(): (...uris: string[]) => void {
   const files = useRef<string[] | null>(null);
 

@@ -33,7 +33,7 @@ export function addressOf(stack: Stack): string {
 
   const tabs = find('Tabs')?.state;
   const tab = tabs?.routes[tabs.index ?? 0]?.name;
-  // No address holds an id, so after a reload `/conversation` would be another than History's.
+  // A conversation opened from History keeps `/history`: reloading `/conversation` would show the latest.
   if (tab === 'History') return SCREEN_PATHS.history;
   if (find('Conversation')) return SCREEN_PATHS.conversation;
   if (find('MyBottles')) return SCREEN_PATHS.myBottles;

@@ -25,7 +25,7 @@ const SCRIPT = `{
   }
   for (const type of ['pointerdown', 'click']) {
     addEventListener(type, ({ target }) => {
-      if (!target.matches('.welcome button')) return;
+      if (!target.matches?.('.welcome button')) return;
       for (const button of document.querySelectorAll('.welcome button')) {
         button.setAttribute('aria-busy', button === target);
       }

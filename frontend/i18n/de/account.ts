@@ -21,7 +21,7 @@ export const account: Catalogue<typeof en.account> = {
   signInAgain: {
     title: 'Melde dich zuerst neu an',
     message:
-      'So kann niemand, der dein Handy ausleiht, dein Konto übernehmen. Ein Code ginge an {{email}}.',
+      'So kann niemand, der dein Handy ausleiht, dein Konto übernehmen. Codes gehen an {{email}}.',
     otherPasskey: 'Dieser Passkey gehört zu einem anderen Konto.',
     refused: 'Diese Adresse nimmt keine E-Mails mehr an.',
     lost: 'Postfach verloren? Schreib uns',

@@ -24,6 +24,7 @@ export const profile: Catalogue<typeof en.profile> = {
     hint: 'Freiwillig und verborgen, bis ihr euch beide zeigt.',
     label: 'Bio',
   },
+  help: 'Du bist nicht allein',
   photo: {
     question: 'Füge dein Foto hinzu',
     hint: 'Nur du, mit sichtbarem Gesicht. Verborgen, bis ihr euch beide zeigt.',

@@ -40,7 +40,7 @@ export const settings: Catalogue<typeof en.settings> = {
   licences: {
     title: 'Lizenzen',
     libraries: 'Bottle ist mit dieser freien Software gebaut.',
-    data: 'Die Inhaltsprüfung hat aus diesen öffentlichen Datensätzen gelernt.',
+    data: 'Die Inhaltsprüfung von Bottle hat aus diesen öffentlichen Datensätzen gelernt.',
   },
   deletion: {
     label: 'Konto löschen',

@@ -41,7 +41,7 @@ export const verification: Catalogue<typeof en.verification> = {
   noCamera: {
     title: 'Öffne diese Seite in Safari oder Chrome',
     message:
-      'Dieser Browser hat keinen Kamerazugriff. Melde dich dort mit derselben Adresse an, dann geht es hier weiter.',
+      'Dieser Browser hat keinen Kamerazugriff. Melde dich dort mit derselben E-Mail-Adresse an, dann geht es hier weiter.',
   },
   steps: {
     front: { prompt: 'Schau geradeaus', hint: 'Halte dein Gesicht ins Oval, bei gutem Licht.' },

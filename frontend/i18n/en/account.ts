@@ -17,7 +17,7 @@ export const account = {
   signInAgain: {
     title: 'First, sign in again',
     message:
-      'That keeps someone who borrows your phone from taking your account. A code would go to {{email}}.',
+      'That keeps someone who borrows your phone from taking your account. Codes go to {{email}}.',
     otherPasskey: 'That passkey belongs to another account.',
     refused: 'That address no longer takes mail.',
     lost: 'Lost that mailbox? Contact us',

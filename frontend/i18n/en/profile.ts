@@ -20,6 +20,7 @@ export const profile = {
     hint: 'Optional, and hidden until you both reveal.',
     label: 'Bio',
   },
+  help: 'You’re not alone',
   photo: {
     question: 'Add your photo',
     hint: 'Just you, with your face in view. Hidden until you both reveal.',

@@ -37,7 +37,7 @@ export const settings = {
   licences: {
     title: 'Licences',
     libraries: 'Bottle is built with this open-source software.',
-    data: 'Its content check learned from these public data sets.',
+    data: 'Bottle’s content check learned from these public data sets.',
   },
   deletion: {
     label: 'Delete account',

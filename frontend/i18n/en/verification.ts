@@ -37,7 +37,7 @@ export const verification = {
   noCamera: {
     title: 'Open this page in Safari or Chrome',
     message:
-      'This browser has no camera access. Sign in there with the same address, and you’ll pick up from here.',
+      'This browser has no camera access. Sign in there with the same e-mail address, and you’ll pick up from here.',
   },
   steps: {
     front: { prompt: 'Look straight ahead', hint: 'Fit your face in the oval, in good light.' },

@@ -21,7 +21,7 @@ export const account: Catalogue<typeof en.account> = {
   signInAgain: {
     title: 'Reconnecte-toi d’abord',
     message:
-      'Ainsi, quelqu’un qui emprunte ton téléphone ne peut pas prendre ton compte. Le code irait à {{email}}.',
+      'Ainsi, quelqu’un qui emprunte ton téléphone ne peut pas prendre ton compte. Les codes vont à {{email}}.',
     otherPasskey: 'Cette clé d’accès appartient à un autre compte.',
     refused: 'Cette adresse ne reçoit plus d’e-mails.',
     lost: 'Boîte perdue ? Écris-nous',

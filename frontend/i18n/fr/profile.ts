@@ -24,6 +24,7 @@ export const profile: Catalogue<typeof en.profile> = {
     hint: 'Facultatif, et caché tant que tu restes anonyme.',
     label: 'Bio',
   },
+  help: 'Quelqu’un peut t’aider',
   photo: {
     question: 'Ajoute ta photo',
     hint: 'Rien que toi, le visage bien visible. Cachée tant que tu restes anonyme.',

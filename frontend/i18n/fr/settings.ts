@@ -40,7 +40,7 @@ export const settings: Catalogue<typeof en.settings> = {
   licences: {
     title: 'Licences',
     libraries: 'Bottle est construit avec ces logiciels libres.',
-    data: 'Son filtre de contenu a appris de ces jeux de données publics.',
+    data: 'Le filtre de contenu de Bottle a appris de ces jeux de données publics.',
   },
   deletion: {
     label: 'Supprimer le compte',

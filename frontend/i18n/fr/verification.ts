@@ -40,7 +40,7 @@ export const verification: Catalogue<typeof en.verification> = {
   noCamera: {
     title: 'Ouvre cette page dans Safari ou Chrome',
     message:
-      'Ce navigateur n’a pas accès à la caméra. Connecte-toi là-bas avec la même adresse, et tu reprendras ici.',
+      'Ce navigateur n’a pas accès à la caméra. Connecte-toi là-bas avec la même adresse e-mail, et tu reprendras ici.',
   },
   steps: {
     front: { prompt: 'Regarde devant toi', hint: 'Place ton visage dans l’ovale, bien éclairé.' },

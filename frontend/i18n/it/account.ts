@@ -21,7 +21,7 @@ export const account: Catalogue<typeof en.account> = {
   signInAgain: {
     title: 'Prima accedi di nuovo',
     message:
-      'Così chi prende in prestito il tuo telefono non può prenderti l’account. Il codice andrebbe a {{email}}.',
+      'Così chi prende in prestito il tuo telefono non può prenderti l’account. I codici vanno a {{email}}.',
     otherPasskey: 'Questa passkey appartiene a un altro account.',
     refused: 'Questo indirizzo non riceve più e-mail.',
     lost: 'Casella persa? Scrivici',

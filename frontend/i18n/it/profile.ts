@@ -24,6 +24,7 @@ export const profile: Catalogue<typeof en.profile> = {
     hint: 'Facoltativa, e nascosta finché non vi svelate.',
     label: 'Bio',
   },
+  help: 'Qualcuno può aiutarti',
   photo: {
     question: 'Aggiungi la tua foto',
     hint: 'Solo tu, a volto scoperto. Nascosta finché non vi svelate.',

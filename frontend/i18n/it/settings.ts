@@ -40,7 +40,7 @@ export const settings: Catalogue<typeof en.settings> = {
   licences: {
     title: 'Licenze',
     libraries: 'Bottle è realizzato con questi software liberi.',
-    data: 'Il controllo dei contenuti ha imparato da questi dati pubblici.',
+    data: 'Il controllo dei contenuti di Bottle ha imparato da questi dati pubblici.',
   },
   deletion: {
     label: 'Elimina account',

@@ -40,7 +40,7 @@ export const verification: Catalogue<typeof en.verification> = {
   noCamera: {
     title: 'Apri questa pagina in Safari o Chrome',
     message:
-      'Questo browser non ha accesso alla fotocamera. Accedi lì con lo stesso indirizzo e riprenderai da qui.',
+      'Questo browser non ha accesso alla fotocamera. Accedi lì con lo stesso indirizzo e-mail e riprenderai da qui.',
   },
   steps: {
     front: {

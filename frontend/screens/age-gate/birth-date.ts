@@ -35,7 +35,7 @@ export interface BirthDateInputProps {
   onSubmit: () => void;
 }
 
-/** Only to explain a deleted account whose explanation was lost. The server decides. */
+/** The server decides. The app needs this only to explain the deletion if the answer is lost. */
 export function looksUnderage(birthDate: Day, today: Day): boolean {
   return birthDate.replace(/^\d+/, (year) => String(Number(year) + ADULT_AGE)) > today;
 }

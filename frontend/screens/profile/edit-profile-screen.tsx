@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/button';
 import { ConfirmWindow } from '../../components/confirm-window';
 import { ErrorText } from '../../components/error-text';
-import { HelpLines } from '../../components/help-lines';
 import { Notice } from '../../components/notice';
 import { Screen } from '../../components/screen';
 import { TopBar } from '../../components/top-bar';
 import { useAppDispatch } from '../../store/hooks';
 import { toastShown } from '../../store/toast';
+import { HelpWindow } from './help-window';
 import { PhotoField } from './photo-field';
 import { BioField, LinkFields, NameField } from './profile-fields';
 import { usePhoto } from './use-photo';
@@ -85,7 +85,7 @@ function EditForm({ profile }: { profile: OwnProfile }): ReactElement {
       <PhotoField profile={profile} photo={photo} onChoose={() => void photo.choose()} />
       <NameField form={form} />
       <BioField form={form} />
-      {form.help && <HelpLines />}
+      {form.help && <HelpWindow onClose={form.closeHelp} />}
       <LinkFields form={form} />
       {leaving && (
         <ConfirmWindow

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/button';
 import { ErrorText } from '../../components/error-text';
-import { HelpLines } from '../../components/help-lines';
 import { Question } from '../../components/question';
 import { Screen } from '../../components/screen';
 import { EmptyState } from '../../components/states';
@@ -19,6 +18,7 @@ import {
 } from '../../store/account/profile';
 import { useAppDispatch } from '../../store/hooks';
 import { SPACE } from '../../theme/measures';
+import { HelpWindow } from './help-window';
 import { PhotoField } from './photo-field';
 import { BioField, LinkFields, NameField } from './profile-fields';
 import { usePhoto } from './use-photo';
@@ -102,7 +102,7 @@ function Setup({
       header={<StepBar step={index + 1} count={QUESTIONS.length} onBack={back} />}
       footer={footer}
     >
-      {form.help && <HelpLines />}
+      {form.help && <HelpWindow onClose={form.closeHelp} />}
       <Question title={t(`${question}.question`)} message={t(`${question}.hint`)} />
       {Fields ? (
         <Fields form={form} autoFocus onSubmit={() => void next()} />
@@ -113,7 +113,7 @@ function Setup({
   );
 }
 
-/** On a device that has no progress of its own. Step -1 says that the face check passed. */
+/** Where to start on a device that has saved no progress. Step -1 says that the face check passed. */
 function resumeAt(profile: OwnProfile): number {
   if (profile.firstName === '') return -1;
   if (profile.bio !== '' || profile.photoInReview) return QUESTIONS.indexOf('photo');

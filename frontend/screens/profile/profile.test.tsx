@@ -259,6 +259,7 @@ describe('a bio that speaks of ending one’s life', () => {
     expect(screen.getByText(/3114/)).toBeVisible();
     expect(currentRoute()?.name).toBe('Subject');
 
+    await press('Close');
     await press('Back');
     expect(currentRoute()?.name).toBe('Tabs');
   });

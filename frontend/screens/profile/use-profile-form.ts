@@ -1,5 +1,5 @@
 import { BIO_LENGTH, FIRST_NAME_LENGTH, MAX_SOCIAL_LINKS } from '@bottle/protocol/limits';
-import type { OwnProfile, ProfileRequest } from '@bottle/protocol/profile';
+import type { ProfileRequest } from '@bottle/protocol/profile';
 import { checkSocialLink } from '@bottle/protocol/social-links';
 import { checkText, measureText } from '@bottle/protocol/text';
 import { useState } from 'react';
@@ -19,8 +19,9 @@ export interface ProfileForm {
   errors: { firstName: FieldError; bio: FieldError; socialLinks: FieldError[] };
   /** A failure that no one field is to blame for. */
   failure: Failure | null;
-  /** The saved or refused bio speaks of ending one's life. */
+  /** The bio that was just sent speaks of ending one's life. */
   help: boolean;
+  closeHelp: () => void;
   busy: boolean;
   changed: boolean;
   change: (changes: Partial<ProfileRequest>) => void;
@@ -30,12 +31,16 @@ export interface ProfileForm {
   save: (fields: readonly ProfileField[]) => Promise<{ help: boolean } | null>;
 }
 
-export function useProfileForm(initial: OwnProfile, draft?: ProfileRequest | null): ProfileForm {
+export function useProfileForm(
+  initial: ProfileRequest,
+  draft?: ProfileRequest | null,
+): ProfileForm {
   const { t } = useTranslation('profile');
   const [saveProfile, { isLoading: busy, error, reset }] = useSaveProfileMutation();
   const failure = failureOf(error);
   // The next step may be saved before the cache has caught up with this one.
-  const [saved, setSaved] = useState<ProfileRequest>(initial);
+  const [saved, setSaved] = useState(initial);
+  const [help, setHelp] = useState(false);
   const [tried, setTried] = useState<readonly ProfileField[]>([]);
   const [typed, setTyped] = useState<ProfileRequest>(
     () =>
@@ -87,7 +92,8 @@ export function useProfileForm(initial: OwnProfile, draft?: ProfileRequest | nul
       ),
     },
     failure: failure?.field ? null : failure,
-    help: Boolean(initial.help || failure?.help),
+    help,
+    closeHelp: () => setHelp(false),
     busy,
     changed: PROFILE_FIELDS.some(
       (field) => invalid[field] || JSON.stringify(clean[field]) !== JSON.stringify(saved[field]),
@@ -106,7 +112,8 @@ export function useProfileForm(initial: OwnProfile, draft?: ProfileRequest | nul
         bio: from('bio').bio,
         socialLinks: from('socialLinks').socialLinks,
       };
-      const { data: outcome } = await saveProfile(profile);
+      const { data: outcome, error: refusal } = await saveProfile(profile);
+      setHelp(fields.includes('bio') && Boolean(outcome?.help ?? failureOf(refusal)?.help));
       if (outcome) setSaved(profile);
       return outcome ?? null;
     },

@@ -26,7 +26,7 @@ export function NotificationsSection(): ReactElement {
   const [switchPush, pushing] = useSwitchPushMutation();
   const [switchMail, mailing] = useSwitchMailMutation();
 
-  // The page that a mail links to changes these too.
+  // A mail's unsubscribe page can change these too.
   useFocusEffect(useCallback(() => void refetch(), [refetch]));
 
   const isStuck = !preferences && error !== undefined;

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/button';
 import { ConfirmWindow } from '../../components/confirm-window';
 import type { IconName } from '../../components/icon';
-import { InviteRow } from '../../components/invite-link';
+import { useInvitation } from '../../components/invite-link';
 import { Row } from '../../components/row';
 import { Screen } from '../../components/screen';
 import { TopBar } from '../../components/top-bar';
@@ -32,6 +32,7 @@ export function SettingsScreen(): ReactElement {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const me = useAppSelector(selectMe);
+  const invitation = useInvitation();
   const [leaving, setLeaving] = useState(false);
 
   return (
@@ -71,7 +72,7 @@ export function SettingsScreen(): ReactElement {
       <NotificationsSection />
 
       <Section title={t('sections.about')}>
-        <InviteRow />
+        <Row {...invitation} icon="user-plus" right={null} />
         <HowItWorksRow divided />
         {PAGES.map(([page, icon]) => (
           <Row

@@ -15,7 +15,7 @@ import { CodeInput } from './code-input';
 
 interface CodeFormProps {
   email: string;
-  /** By default, those of signing in. */
+  /** Replaces the wording, which is that of signing in by default. */
   words?: { title: string; message: string; label: string };
   /** Each gives what went wrong, or null. */
   onConfirm: (code: string) => Promise<Failure | null>;

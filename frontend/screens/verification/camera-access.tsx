@@ -1,12 +1,11 @@
 import { useCameraPermissions } from 'expo-camera';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { serverUrl } from '../../api/server-url';
 import { Button } from '../../components/button';
 import { EmptyState, LoadingState } from '../../components/states';
 import { Text } from '../../components/text';
-import { canUseCamera } from '../../pictures/camera-support';
 import { Page } from './page';
 import { SettingsButton } from './settings-button';
 
@@ -32,7 +31,8 @@ export function CameraAccess({ children, onBack }: CameraAccessProps): ReactElem
     return () => watch.remove();
   }, [granted, check]);
 
-  if (!canUseCamera()) {
+  // Some browsers inside other apps have no camera API.
+  if (Platform.OS === 'web' && !navigator.mediaDevices?.getUserMedia) {
     return (
       <Page onBack={onBack}>
         <EmptyState icon="camera-off" title={t('noCamera.title')} message={t('noCamera.message')}>

@@ -28,7 +28,7 @@ const RETAKE_ICONS: Record<RetakeReason, IconName> = {
 export function Pending(): ReactElement {
   const { t } = useTranslation(['verification', 'common']);
   const { colours } = useTheme();
-  // The socket brings the decision. Asking as well keeps a member whose socket is down moving.
+  // The socket brings the decision. Polling covers a member whose socket is down.
   const { error } = meApi.useMeQuery(undefined, { pollingInterval: POLL_MS });
   return (
     <Page actions={<ErrorText centred error={failureOf(error)} />}>
@@ -95,7 +95,7 @@ export function InReview(): ReactElement {
   );
 }
 
-/** It arrives with no tap, so a screen reader has to be told. */
+/** A result appears without a tap, so it is announced to screen readers. */
 function Result(props: ComponentProps<typeof EmptyState>): ReactElement {
   useAnnouncement(props.title);
   return <EmptyState {...props} />;

@@ -32,7 +32,7 @@ export function followAccount(tools: Tools): void {
     from: selectHasJoined,
   });
 
-  // In turn, so that each finds what the one before has sent.
+  // One call at a time, so that each sees which language the previous one sent.
   let sent = sendLanguage(tools);
   const sendInTurn = (): void => void (sent = sent.then(() => sendLanguage(tools)));
   socket.onEvent(({ type }) => type === 'ready' && sendInTurn());

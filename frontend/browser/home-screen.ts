@@ -1,4 +1,0 @@
-export type HomeScreenSteps = 'safari' | 'other';
-
-/** The phone app is on the home screen already. */
-export const homeScreenSteps = (): HomeScreenSteps | null => null;
