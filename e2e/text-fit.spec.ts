@@ -64,7 +64,9 @@ for (const { viewport, scale, wordsMayBreak } of PHONES) {
       await fill(ocean.write.label, BOTTLE_TEXT);
       await check(ocean.write.title);
       await dialogButton(page, ocean.write.submit).click();
-      await press(ocean.own.summary.drifting_one);
+      await check(settings.homeScreen.title);
+      await press(settings.homeScreen.dismiss);
+      await press(ocean.own.title);
       await check(ocean.own.takeBack);
       await press(common.back);
       await press(ocean.find);

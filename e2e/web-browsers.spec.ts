@@ -36,7 +36,7 @@ test('one with no camera API points to Safari or Chrome', async ({ app, openApp 
   });
   await consentToFaceCheck(app, page);
   await expect(page.getByText('Open this page in Safari or Chrome')).toBeVisible();
-  await expect(page.getByText(`${app.url}/`)).toBeVisible();
+  await expect(page.getByText(app.url)).toBeVisible();
 });
 
 test('in forced colours, switches show their state and buttons their outline', async ({
@@ -90,6 +90,7 @@ test.describe('the way to the home screen', () => {
     const page = await openApp(await app.member(), { userAgent: IPHONE });
     await throwBottle(page);
     await expect(hint(page)).toBeInViewport();
+    await expect(button(page, /Your bottle is drifting/)).toBeVisible();
     await expectAccessible(page);
 
     await page.reload();

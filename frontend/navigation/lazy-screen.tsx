@@ -1,7 +1,9 @@
+import { SCREEN_PATHS } from '@bottle/protocol/wire';
 import { useEffect, useState, type ComponentType, type ReactElement } from 'react';
 import { reloadIfUpgraded } from '../browser/upgrade';
 import { Screen } from '../components/screen';
 import { ErrorState, LoadingState } from '../components/states';
+import { currentAddress } from './address';
 
 type MemberScreens = typeof import('./member-screens');
 
@@ -14,9 +16,13 @@ async function fetchScreens(): Promise<MemberScreens> {
 
 /** If this fails, the first screen to open tries again. */
 export function prefetchMemberScreens(): void {
-  // Reading the export runs the Ocean's modules now, while `GET /me` is still on its way.
+  // Reading the export runs the first screen's modules now, while `GET /me` is still on its way.
   fetchScreens()
-    .then((screens) => screens.OceanScreen)
+    .then((screens) =>
+      currentAddress() === SCREEN_PATHS.conversation
+        ? screens.ConversationScreen
+        : screens.OceanScreen,
+    )
     .catch(() => undefined);
 }
 

@@ -2,7 +2,6 @@ import { useCameraPermissions } from 'expo-camera';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState, Platform } from 'react-native';
-import { serverUrl } from '../../api/server-url';
 import { Button } from '../../components/button';
 import { EmptyState, LoadingState } from '../../components/states';
 import { Text } from '../../components/text';
@@ -37,7 +36,7 @@ export function CameraAccess({ children, onBack }: CameraAccessProps): ReactElem
       <Page onBack={onBack}>
         <EmptyState icon="camera-off" title={t('noCamera.title')} message={t('noCamera.message')}>
           <Text selectable bold centred>
-            {serverUrl('/')}
+            {location.origin}
           </Text>
         </EmptyState>
       </Page>
