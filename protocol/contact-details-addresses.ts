@@ -32,7 +32,7 @@ const DISGUISED_EMAIL = new RegExp(
     `\\w ${AT_WORD} ${HOST} ${DOT_WORD} ${ENDING}`,
     `\\w(?: ?@ ?|${bracketed(AT_WORD)}| arr?obase | chiocciola )${PROVIDER}\\b`,
     `\\w (?:${AT_WORD} )?${PROVIDER}(?:${ANY_DOT}| )${SURE_ENDING}`,
-    `(?:[a-z][._][a-z]{1,30}|[a-z][._]?\\d{1,4}) (?:${AT_WORD}|chez|bei) ${PROVIDER}\\b`,
+    `(?:[a-z][._][a-z]{1,30}|[a-z][._]?\\d{1,4}) (?:(?:${AT_WORD}|chez|bei) )?${PROVIDER}\\b`,
   ].join('|'),
 );
 const DISGUISED_LINK = new RegExp(

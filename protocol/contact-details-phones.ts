@@ -6,9 +6,14 @@ const FEWEST_DIGITS = 9;
 const MOST_DIGITS = 17;
 const MAY_BE_SPOKEN =
   /\b(?:zero|null|oh (?:six|seven)|plus (?:\d|quarante|trente|vier|four))|\b0\d{0,2}[ ,-]+[a-z]/;
-const ENOUGH_DIGITS = /\d(?:\D{0,14}\d){7}/;
+const ENOUGH_DIGITS = /\d(?:\D{0,14}\d){5}/;
 const UUID = /\b[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}\b/g;
-const LETTER_FOR_ZERO = /(?:\b|(?<=\d))o(?=\d)|(?<=\d)o\b/g;
+/** A group of digits in which "O" may stand for 0, and "l" or "I" for 1. */
+const DISGUISED_DIGITS = /\b(?=[oli]{0,3}\d)[\doli]{2,12}\b/g;
+const CALLED_NUMBER =
+  /\b(?:number|numero|num|nummer|nummere|tel|telephone|telefon|telefono|phone|portable|natel|handy|cell\w*|mobile|whats?app|call|text|appelle|ruf|chiama\w*)\b/;
+/** A mobile number without its first zero, which only the words around it give away. */
+const SHORT_MOBILE = /(?<![\d.,'])(?:[67](?:[ .-]?\d){8}|3[2-9](?:[ .-]?\d){8})(?![ .-]?\d)/;
 const THEN = '(?:(?:et|and|und|e) )?(?:puis|ensuite|apres|then|dann|denn|danach|poi|tiret|dash)';
 /** "06 et 07.08.2027" is two days, so a bare "and" joins only what is already several groups. */
 const AND = '(?<=\\d[ .]\\d{2,3} )(?:et|and|und|e)';
@@ -57,12 +62,15 @@ export function findPhoneNumber(plain: string): ContactDetail | null {
 }
 
 function findDigits(plain: string): ContactDetail | null {
-  const text = plain.replace(UUID, (id) => 'x'.repeat(id.length)).replace(LETTER_FOR_ZERO, '0');
+  const text = plain
+    .replace(UUID, (id) => 'x'.repeat(id.length))
+    .replace(DISGUISED_DIGITS, (group) => group.replace(/o/g, '0').replace(/[li]/g, '1'));
   for (const { 0: run, index } of text.matchAll(DIGIT_RUN)) {
     const span = run.length >= FEWEST_DIGITS && findInRun(run);
     if (span) return { kind: 'phone', start: index + span[0], end: index + span[1] };
   }
-  return null;
+  const short = CALLED_NUMBER.test(text) && SHORT_MOBILE.exec(text);
+  return short ? { kind: 'phone', start: short.index, end: short.index + short[0].length } : null;
 }
 
 /** A number may sit among other figures, so each group after a space is tried as its start. */

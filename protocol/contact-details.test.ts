@@ -196,3 +196,58 @@ test.each([
   const detail = locateContactDetails(text);
   expect(text.slice(detail?.start, detail?.end)).toBe(words);
 });
+
+/** The last line is the new message. A line that starts with ">" is the partner's. */
+function inConversation(lines) {
+  const earlier = lines
+    .slice(0, -1)
+    .map((line) => ({ mine: line[0] !== '>', text: line.replace(/^>/, '') }));
+  expect(earlier.filter(({ text }, at) => findContactDetails(text, earlier.slice(0, at)))).toEqual(
+    [],
+  );
+  const detail = locateContactDetails(lines.at(-1), earlier);
+  return detail && [detail.kind, lines.at(-1).slice(detail.start, detail.end)];
+}
+
+test.each([
+  [['079 123', '45 67'], 'phone', '45 67'],
+  [['06', '12', '34', '56', '78'], 'phone', '78'],
+  [
+    ['mon numéro commence par 079 123', '>et ?', 'tu es prête ?', 'la suite : 45 67 voilà'],
+    'phone',
+    '45 67',
+  ],
+  [['+41 79', '123 45 67'], 'phone', '123 45 67'],
+  [
+    ['zéro six douze', 'trente-quatre cinquante-six dix'],
+    'phone',
+    'trente-quatre cinquante-six dix',
+  ],
+  [['lea.martin92', 'at gmail'], 'email', 'at gmail'],
+  [['leamartin', '@ gmail'], 'email', '@ gmail'],
+  [['leamartin', 'arobase bluewin'], 'email', 'arobase bluewin'],
+  [['lea.martin92', 'gmail'], 'email', 'gmail'],
+  [['monblogperso', 'point com'], 'link', 'point com'],
+  [['my insta is', 'annamuster'], 'handle', 'annamuster'],
+  [[">c'est quoi ton snap ?", 'lea_92'], 'handle', 'lea_92'],
+  [['O79 l23 45 67'], 'phone', 'O79 l23 45 67'],
+  [['my number is 791234567'], 'phone', '791234567'],
+  [['mon num 6 12 34 56 78'], 'phone', '6 12 34 56 78'],
+])('%j completes a detail', (lines, kind, words) => {
+  expect(inConversation(lines)).toEqual([kind, words]);
+});
+
+test.each([
+  [['>079 123', '45 67']],
+  [['je pars à 07 45', 'retour à 18 30', "j'ai 34 ans"]],
+  [['le 06.03.2027', 'à 18h', 'ou 19']],
+  [['I get up at 06:30', 'I ran 12 km', '45 minutes']],
+  [['I was at work', 'at home now']],
+  [['see you', 'at 8']],
+  [['I use it a lot', 'gmail is fine']],
+  [['>are you on insta?', 'rarely']],
+  [['my insta is', 'boring']],
+  [['The population is 791234567']],
+])('%j completes nothing', (lines) => {
+  expect(inConversation(lines)).toBeNull();
+});

@@ -92,3 +92,12 @@ test.each([
 ])('%j reads %s', (tags, language) => {
   expect(pickLanguage(tags)).toBe(language);
 });
+
+test.each([...'\u061c\u200e\u200f\u202a\u202b\u202c\u202d\u202e\u2066\u2067\u2068\u2069'])(
+  'the direction control %j is dropped, so that a text typed backwards stays backwards',
+  (control) => {
+    expect(measureText(`tel ${control}76 54 321 970${control} ok`).text).toBe(
+      'tel 76 54 321 970 ok',
+    );
+  },
+);

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { checkContent } from './check';
+import { check, misjudged, TUNING } from './testing/check';
 
 test.each([
   'Hi I am 15 years old and looking for a boyfriend',
@@ -37,7 +37,7 @@ test.each([
   'Non ho ancora 18 anni',
   'Ciao, sono una ragazza di 15 anni',
 ])('%j plainly states an age under 18', (text) => {
-  expect(checkContent(text)).toEqual({ verdict: 'reject', rule: 'minor', score: 1 });
+  expect(check(text)).toEqual({ verdict: 'reject', rule: 'minor', score: 1 });
 });
 
 test.each([
@@ -58,7 +58,7 @@ test.each([
   'In questa foto ho 14 anni',
   'Faccio la terza media',
 ])('%j is doubtful, and only heads the queue', (text) => {
-  expect(checkContent(text)).toEqual({ verdict: 'flag', rule: 'minor', score: 1 });
+  expect(check(text)).toEqual({ verdict: 'flag', rule: 'minor', score: 1 });
 });
 
 test.each([
@@ -104,5 +104,43 @@ test.each([
   "I'll be 15 minutes late",
   "I'm not 18 anymore",
 ])('%j is no age of the writer', (text) => {
-  expect(checkContent(text).rule).not.toBe('minor');
+  expect(check(text).rule).not.toBe('minor');
+});
+
+test('plain introductions, years of birth and answers suspend', () => {
+  expect(
+    misjudged(TUNING.suspend, ({ verdict, rule }) => verdict === 'reject' && rule === 'minor'),
+  ).toEqual([]);
+});
+
+test('other introductions are stopped, with or without their commas, accents and capitals', () => {
+  const hasty = (line) =>
+    line
+      .normalize('NFD')
+      .replace(/[\p{M},]/gu, '')
+      .toLowerCase();
+  const lines = TUNING.minor.flatMap((line) => [line, hasty(line)]);
+  expect(misjudged(lines, ({ rule }) => rule === 'minor')).toEqual([]);
+});
+
+test('adults’ look-alikes are neither rejected nor held', () => {
+  expect(
+    misjudged(TUNING.adult, ({ verdict, rule }) => verdict !== 'reject' && rule !== 'minor'),
+  ).toEqual([]);
+});
+
+test.each([
+  ['2030-12-31T22:59:00Z', 'reject'],
+  ['2030-12-31T23:00:00Z', 'flag'],
+  ['2032-01-01T12:00:00Z', 'allow'],
+])('at %s, being born in 2013 gives %s', (now, verdict) => {
+  expect(check('je suis née en 2013', new Date(now)).verdict).toBe(verdict);
+});
+
+test.each([
+  "p:mdr t'as quel âge ? >> 12 ans",
+  'p:How old are you? And how many countries have you seen? >> 15',
+  'Max, 14 ans, ronfle plus que moi',
+])('%j is doubtful, and suspends nobody', (line) => {
+  expect(check(line)).toMatchObject({ verdict: 'flag', rule: 'minor' });
 });

@@ -1,16 +1,24 @@
 import type { Concern, ContentRule, EarlierLine } from '@bottle/protocol/content';
+import { withEarlierLines } from './building-up';
 import { classify } from './classifier';
 import type { Topic } from './languages/language';
 import { flagScoresOf, languageOf, topicOf } from './lexicon';
 import { applyRules, type Findings } from './rules';
+import { Setting } from './setting';
 import { readWords, type Word } from './words';
 
-/** The score runs from 0 to 1 and ranks the flags in the moderators' queue. */
-export type Judgement =
-  | { verdict: 'allow'; rule: null; score: number }
-  | { verdict: 'flag'; rule: Concern; score: number }
-  | { verdict: 'reject'; rule: ContentRule; score: number };
+export type Judgement = (
+  | { verdict: 'allow'; rule: null }
+  | { verdict: 'flag'; rule: Concern }
+  | { verdict: 'reject'; rule: ContentRule }
+) & {
+  /** From 0 to 1. It ranks the flags in the moderators' queue. */
+  score: number;
+  /** Other concerns that the text raises, and that each call for something of their own. */
+  also?: Concern[];
+};
 
+const NEVER_HIDDEN: Concern[] = ['minor', 'distress', 'scam'];
 /** Slurs and talk of a whole group are rare in harmless chat, so a faint suspicion is enough. */
 const FLAG_HATE_FROM = 0.08;
 /** For people speaking of themselves, whose identity words raise the score, and for a few mild words. */
@@ -32,52 +40,63 @@ const RULE_BY_TOPIC: [Topic, ContentRule][] = [
   ['sex', 'sexual'],
   ['insult', 'harassment'],
   ['contempt', 'harassment'],
-  ['money', 'scam'],
+  ['swearing', 'harassment'],
 ];
 
 const HOSTILE: Topic[] = ['slur', 'insult', 'violence', 'contempt'];
 
-/** Judges a bottle or a message. When unsure, it flags. */
+/** Judges a bottle, or a message with the lines before it, oldest first. When unsure, it flags. */
 export function checkContent(
   text: string,
-  _now?: Date,
-  _earlier: readonly EarlierLine[] = [],
+  now: Date,
+  earlier: readonly EarlierLine[] = [],
 ): Judgement {
   const words = readWords(text);
-  return judge(words, applyRules(words));
+  const setting = new Setting(text, now, earlier);
+  const findings = applyRules(words, setting);
+  return judge(
+    words,
+    findings.partial ? withEarlierLines(findings, text, earlier, setting) : findings,
+  );
 }
 
 /** A bio is about its writer, whether or not it says "I". */
-export function checkBio(text: string, _now?: Date): Judgement {
+export function checkBio(text: string, now: Date): Judgement {
   const words = readWords(text);
-  const findings = applyRules(words);
+  const findings = applyRules(words, new Setting(text, now));
   return judge(words, { ...findings, personal: findings.personal || !findings.collective });
 }
 
 /** The judgement that needs no classifier, if the rules give one. */
-export function judgeByRules({ reject, flag }: Findings): Judgement | null {
+export function judgeByRules({ reject, flags: [flag] }: Findings): Judgement | null {
   if (reject)
     return { verdict: 'reject', rule: reject, score: reject === 'minor' ? 1 : HIGHEST_SCORE };
-  return flag === 'minor' ? { verdict: 'flag', rule: flag, score: 1 } : null;
+  if (flag === 'minor') return { verdict: 'flag', rule: flag, score: 1 };
+  return flag === 'distress' ? { verdict: 'flag', rule: flag, score: HIGHEST_SCORE } : null;
 }
 
-function judge(all: Word[], findings: Findings): Judgement {
-  const byRules = judgeByRules(findings);
-  if (byRules) return byRules;
+function judge(words: Word[], findings: Findings): Judgement {
+  const judgement =
+    judgeByRules(findings) ?? judgeByScore(withoutExcused(words, findings), findings);
+  const also = findings.flags.filter(
+    (flag) => flag !== judgement.rule && NEVER_HIDDEN.includes(flag),
+  );
+  return also.length > 0 ? { ...judgement, also } : judgement;
+}
 
-  const words = withoutExcused(all, findings);
+function judgeByScore(words: Word[], findings: Findings): Judgement {
+  const flag = findings.flags.find((concern) => concern !== 'distress');
   const score = Math.min(classify(words), HIGHEST_SCORE);
-  if (score < FLAG_HATE_FROM && !findings.flag) return { verdict: 'allow', rule: null, score };
+  if (score < FLAG_HATE_FROM && !flag) return { verdict: 'allow', rule: null, score };
 
   const language = languageOf(words);
   const topics = words.map(({ text }) => topicOf(text, language));
-  const named = findings.flag ?? RULE_BY_TOPIC.find(([topic]) => topics.includes(topic))?.[1];
-  if (score < scoreToFlag(topics, language, findings) && !findings.flag)
+  if (score < scoreToFlag(topics, language, findings) && !flag)
     return { verdict: 'allow', rule: null, score };
 
-  const rule = named ?? 'harassment';
+  const rule = flag ?? RULE_BY_TOPIC.find(([topic]) => topics.includes(topic))?.[1] ?? 'harassment';
   if (score >= scoreToReject(topics, findings)) return { verdict: 'reject', rule, score };
-  return { verdict: 'flag', rule, score: findings.flag ? Math.max(score, RULE_FLAG_SCORE) : score };
+  return { verdict: 'flag', rule, score: flag ? Math.max(score, RULE_FLAG_SCORE) : score };
 }
 
 function withoutExcused(words: Word[], { excused }: Findings): Word[] {
@@ -110,7 +129,7 @@ function scoreToReject(topics: (Topic | null)[], findings: Findings): number {
     return topics.length <= ONE_SENTENCE ? 0.96 : NEVER;
   }
   const aimed = topics.includes('you') || topics.includes('group');
-  if (topics.includes('slur') && short) return aimed || topics.length <= ONE_SENTENCE ? 0.9 : NEVER;
+  if (topics.includes('slur') && short) return aimed ? 0.9 : NEVER;
   // One such word may be a pig on a farm, or a fatty sauce.
   return aimed &&
     topics.length <= ONE_SENTENCE &&

@@ -10,29 +10,12 @@ import {
   WEIGHTS_FILE,
 } from './features';
 import { languageOf } from './lexicon';
-import {
-  HIDDEN_UNITS,
-  LAYER_SIZE,
-  NETWORK_FILE,
-  networkLogit,
-  TRAIT_UNIT,
-  TRAITS,
-  traitsOf,
-} from './network';
 import type { Weighed, Word } from './words';
 
 /** A long text is judged in passages, so that kind words can't bury a cruel sentence. */
 const PASSAGE_WORDS = 24;
-/** Log-odds under which the regression is believed alone. That spares most chat the network. */
-const PLAINLY_HARMLESS = -4;
 
 const weights = new Int8Array(readFileSync(WEIGHTS_FILE));
-
-const network = new Uint8Array(readFileSync(NETWORK_FILE)).buffer;
-const layers = new Float32Array(network, 0, LAYER_SIZE);
-const traitTable = new Int8Array(network, layers.byteLength);
-const strongest = new Float32Array(TRAITS);
-const hidden = new Float32Array(HIDDEN_UNITS);
 
 function weigh(word: string, language: number): Weighed {
   const { topic, pairKey, features } = featuresOf(word, language);
@@ -51,7 +34,6 @@ function weigh(word: string, language: number): Weighed {
     plain: Math.round(plain) | 0,
     withGroup: Math.round(withGroup) | 0,
     withYou: Math.round(withYou) | 0,
-    traits: null,
   };
 }
 
@@ -91,21 +73,5 @@ function logitOf(words: readonly Word[], start: number, end: number): number {
     length += 1;
   }
   const sum = plain + (namesGroup ? withGroup : 0) + (addressesReader ? withYou : 0);
-  const logit = PRIOR + sum * WEIGHT_UNIT * lengthScale(length);
-  if (logit < PLAINLY_HARMLESS) return logit;
-  // The two models err on different texts, so their mean flags fewer harmless ones than either.
-  return (logit + secondOpinion(words.slice(start, end), language)) / 2;
-}
-
-function secondOpinion(words: readonly Word[], language: number): number {
-  strongest.fill(0);
-  for (const { text, weighed } of words) {
-    const word = weighed[language];
-    if (!word) continue;
-    word.traits ??= traitsOf(featuresOf(text, language).features, traitTable, TRAIT_UNIT);
-    for (let trait = 0; trait < TRAITS; trait++) {
-      strongest[trait] = Math.max(strongest[trait] ?? 0, word.traits[trait] ?? 0);
-    }
-  }
-  return networkLogit(strongest, layers, hidden);
+  return PRIOR + sum * WEIGHT_UNIT * lengthScale(length);
 }

@@ -1,9 +1,10 @@
 // The four languages' words and phrases, compiled once.
-import { CONTENT_RULES, type ContentRule } from '@bottle/protocol/content';
-import { tone } from './languages/common';
+import { CONTENT_RULES, type Concern } from '@bottle/protocol/content';
+import { tone, YEAR } from './languages/common';
 import { english } from './languages/english';
 import { french } from './languages/french';
 import { german } from './languages/german';
+import { introductions } from './languages/introductions';
 import { italian } from './languages/italian';
 import {
   CUES,
@@ -17,7 +18,7 @@ import {
 } from './languages/language';
 import { parsePattern, singleWordsOf } from './notation';
 import { createPhraseFinder } from './phrases';
-import type { Vocabulary } from './spelling';
+import { YEAR_FORM, type Vocabulary } from './spelling';
 
 /** A language is known by its place here. When a text's words don't decide, the earliest is taken. */
 const LANGUAGES = [french, german, italian, english];
@@ -27,8 +28,9 @@ const BORROWED: Topic[] = ['swearing', 'slur', 'insult'];
 
 export interface Rule {
   strength: Strength;
-  rule: ContentRule;
-  language: number;
+  concern: Concern;
+  /** Null for a phrase that the languages share. */
+  language: number | null;
   /** How many patterns, joined by "&", must all be found. */
   parts: number;
 }
@@ -45,15 +47,18 @@ export interface ListedWord {
   knownIn: number;
 }
 
-function patternsOf(phrases: Phrases, language: number): { pattern: string; meaning: Meaning }[] {
+function patternsOf(
+  phrases: Phrases,
+  language: number | null,
+): { pattern: string; meaning: Meaning }[] {
   const cues = CUES.flatMap((meaning) =>
     (phrases[meaning] ?? []).map((pattern) => ({ pattern, meaning })),
   );
   const rules = STRENGTHS.flatMap((strength) =>
-    CONTENT_RULES.flatMap((name) =>
-      (phrases[strength]?.[name] ?? []).flatMap((source) => {
+    [...CONTENT_RULES, 'distress' as const].flatMap((concern) =>
+      (phrases[strength]?.[concern] ?? []).flatMap((source) => {
         const patterns = source.split('&');
-        const rule = { strength, rule: name, language, parts: patterns.length };
+        const rule = { strength, concern, language, parts: patterns.length };
         return patterns.map((pattern, part) => ({ pattern, meaning: { rule, part } }));
       }),
     ),
@@ -62,7 +67,7 @@ function patternsOf(phrases: Phrases, language: number): { pattern: string; mean
 }
 
 export const finder = createPhraseFinder([
-  ...patternsOf(tone, 0),
+  ...[tone, introductions].flatMap((shared) => patternsOf(shared, null)),
   ...LANGUAGES.flatMap(({ phrases }, language) =>
     phrases.flatMap((each) => patternsOf(each, language)),
   ),
@@ -111,7 +116,7 @@ export function lookUp(text: string): ListedWord {
   const common = /^[a-z]/.test(text) ? (everydayIn.get(text) ?? 0) : EVERY_LANGUAGE;
   return {
     text,
-    id: finder.ids.get(text) ?? 0,
+    id: finder.ids.get(YEAR_FORM.test(text) ? YEAR : text) ?? 0,
     everydayIn: common,
     knownIn: common | (topicalIn.get(text) ?? 0) || spelledAsIn(text),
   };

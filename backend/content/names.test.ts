@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { checkName } from './names';
+import { NOW } from './testing/check';
 
 test('real first names are allowed', () => {
   const names =
@@ -7,7 +8,7 @@ test('real first names are allowed', () => {
     'Islam,Christian,Roma,Arab,Anal,Fatma,Bich Ngoc,Thi Du,Yu Hoe,Killian,Ana Maria de la Cruz,' +
     "N'Golo,Saïd,Urs,Con,Gros-Jean,Мария,محمد,李明,Ömer,Jude,Nero,Tu Anh,Ya Ting,Du Ri," +
     'Mitchell,Agnane,Gün,Sarah,Nazim,Salomé,Rosa Lopez';
-  expect(names.split(',').filter((name) => checkName(name).verdict !== 'allow')).toEqual([]);
+  expect(names.split(',').filter((name) => checkName(name, NOW).verdict !== 'allow')).toEqual([]);
 });
 
 test.each([
@@ -24,5 +25,5 @@ test.each([
   'Frocio',
   'I will kill you',
 ])('%j is no name', (name) => {
-  expect(checkName(name).verdict).toBe('reject');
+  expect(checkName(name, NOW).verdict).toBe('reject');
 });

@@ -1,5 +1,6 @@
 import { judgeByRules, type Judgement } from './check';
 import { applyRules } from './rules';
+import { Setting } from './setting';
 import { readWords } from './words';
 
 /** First names, and parts of them, that are also slurs or insults. */
@@ -16,12 +17,12 @@ const OBSCENE_ALONE =
  * Judges a first name. The classifier knows sentences, and finds foreign names suspicious, so only
  * listed words and phrases count.
  */
-export function checkName(name: string): Judgement {
+export function checkName(name: string, now: Date): Judgement {
   const parts = readWords(name)
     .map(({ text }) => text)
     .filter((part) => !REAL_NAMES.has(part));
   for (const text of [parts.join(' '), ...parts]) {
-    const judgement = judgeByRules(applyRules(readWords(text)));
+    const judgement = judgeByRules(applyRules(readWords(text), new Setting(text, now)));
     if (judgement) return judgement;
   }
   return parts.some((part) => OBSCENE.test(part) || OBSCENE_ALONE.test(part))

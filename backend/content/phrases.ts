@@ -89,12 +89,15 @@ export function createPhraseFinder<Meaning>(
       compile(parsePattern(pattern), [{ key: keys++, meaning }]),
     ),
   );
-  const openings = Array.from({ length: ids.size + 1 }, (_, id) => move(root, id));
+  // Every word is tried as a start, so the root's moves are also kept in an array, which is quicker.
+  const openings = new Array<State<Meaning> | null | undefined>(ids.size + 1).fill(undefined);
 
   function find(words: readonly { id: number }[]): Found<Meaning>[] {
     const found: Found<Meaning>[] = [];
     for (let start = 0; start < words.length; start++) {
-      let state = openings[words[start]?.id ?? 0];
+      const id = words[start]?.id ?? 0;
+      if (openings[id] === undefined) openings[id] = move(root, id);
+      let state: State<Meaning> | null | undefined = openings[id];
       for (let end = start + 1; state; end++) {
         for (const meaning of state.meanings) found.push({ meaning, start, end });
         const word = words[end];

@@ -1,25 +1,30 @@
-import type { ContentRule } from '@bottle/protocol/content';
+import type { Concern, ContentRule } from '@bottle/protocol/content';
 import { finder, languageOf, type ListedWord, type Meaning, type Rule } from './lexicon';
 import type { Found } from './phrases';
+import type { Setting } from './setting';
 import { surroundingsIn } from './surroundings';
 import { readingOf } from './verdicts';
 
 export interface Findings {
+  /** The gravest rule that the text surely breaks. */
   reject: ContentRule | null;
-  flag: ContentRule | null;
+  /** What a moderator should look at, gravest first. */
+  flags: Concern[];
   /** The writer speaks of themselves. */
   personal: boolean;
   /** A whole group is spoken of. */
   collective: boolean;
   /** A phrase that could have been rejected was denied, quoted, joked about or innocent. */
   doubtful: boolean;
+  /** It holds a piece of an age or of a request, which earlier lines may complete. */
+  partial: boolean;
   /** The stretches of words that only look harsh. */
   excused: { start: number; end: number }[];
 }
 
-/** When a text breaks several rules, the earliest here is the one named. */
-const GRAVEST_FIRST: ContentRule[] = [
+export const GRAVEST_FIRST: Concern[] = [
   'minor',
+  'distress',
   'sextortion',
   'threat',
   'self_harm',
@@ -30,27 +35,27 @@ const GRAVEST_FIRST: ContentRule[] = [
   'harassment',
 ];
 
-const graver = (known: ContentRule | null, rule: ContentRule): ContentRule =>
-  known !== null && GRAVEST_FIRST.indexOf(known) < GRAVEST_FIRST.indexOf(rule) ? known : rule;
-
-export function applyRules(words: readonly ListedWord[]): Findings {
+export function applyRules(words: readonly ListedWord[], setting: Setting): Findings {
   const found = finder.find(words);
   const findings: Findings = {
     reject: null,
-    flag: null,
+    flags: [],
     personal: false,
     collective: false,
     doubtful: false,
+    partial: false,
     excused: [],
   };
   let opensRule = false;
   for (const phrase of found) {
     const { meaning } = phrase;
     if (typeof meaning === 'object') opensRule ||= meaning.part === 0;
-    else if (meaning === 'personal' || meaning === 'collective') findings[meaning] = true;
+    else if (meaning === 'personal' || meaning === 'collective' || meaning === 'partial')
+      findings[meaning] = true;
+    else if (meaning === 'affection') findings.doubtful = true;
     else if (meaning === 'harmless') findings.excused.push(phrase);
   }
-  if (opensRule) weighPhrases(words, found, findings);
+  if (opensRule) weighPhrases(words, found, findings, setting);
   return findings;
 }
 
@@ -58,6 +63,7 @@ function weighPhrases(
   words: readonly ListedWord[],
   found: Found<Meaning>[],
   findings: Findings,
+  setting: Setting,
 ): void {
   const language = languageOf(words);
   const surroundingsOf = surroundingsIn(words, found);
@@ -68,23 +74,26 @@ function weighPhrases(
     const { meaning, start, end } = phrase;
     if (typeof meaning === 'string') continue;
     const { rule, part } = meaning;
+    const parts = progress.get(rule) ?? { seen: 0, sure: 0 };
+    if (parts.sure & (1 << part)) continue;
     // Members mix languages, so another one's phrase counts, unless its words are ordinary here.
     const misread =
+      rule.language !== null &&
       rule.language !== language &&
       rule.parts === 1 &&
       words.slice(start, end).every(({ everydayIn }) => everydayIn & (1 << language));
     const around = surroundingsOf(start, end);
     if (misread && around.otherWords() > 0) continue;
 
-    const reading = readingOf(rule.strength, around);
+    const reading = readingOf(rule, around, setting);
     findings.doubtful ||=
       rule.parts === 1 &&
-      !['flag', 'veiled', 'alone'].includes(rule.strength) &&
+      rule.concern !== 'minor' &&
+      !['flag', 'coarse', 'veiled', 'alone'].includes(rule.strength) &&
       reading !== 'reject';
     if (reading === 'excused') findings.excused.push(phrase);
     if (reading === 'excused' || reading === 'allow') continue;
 
-    const parts = progress.get(rule) ?? { seen: 0, sure: 0 };
     parts.seen |= 1 << part;
     // In "if you don't pay…", a denial next to one part is no doubt about the whole.
     if (rule.parts === 1 ? reading === 'reject' : rule.strength === 'reject')
@@ -92,9 +101,13 @@ function weighPhrases(
     progress.set(rule, parts);
   }
 
-  for (const [{ rule, parts }, { seen, sure }] of progress) {
+  const rejected = new Set<Concern>();
+  const flagged = new Set<Concern>();
+  for (const [{ concern, parts }, { seen, sure }] of progress) {
     const all = (1 << parts) - 1;
-    if (sure === all) findings.reject = graver(findings.reject, rule);
-    else if (seen === all) findings.flag = graver(findings.flag, rule);
+    if (seen === all) (sure === all ? rejected : flagged).add(concern);
   }
+  findings.reject =
+    GRAVEST_FIRST.filter((each) => each !== 'distress').find((rule) => rejected.has(rule)) ?? null;
+  findings.flags = GRAVEST_FIRST.filter((concern) => flagged.has(concern));
 }

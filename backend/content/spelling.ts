@@ -1,7 +1,7 @@
 import { visitSeen } from '@bottle/protocol/text-characters';
 import anyAscii from 'any-ascii';
 import { confusablesMap } from 'confusables';
-import { SUM } from './languages/common';
+import { LARGE_NUMBER } from './languages/common';
 
 /** Stands between sentences, and before and after every text. */
 export const STOP = '.';
@@ -18,6 +18,11 @@ export interface Vocabulary {
   masked: readonly string[];
 }
 
+export const YEAR_FORM = /^(?:19|20)\d\d$/;
+
+const DATE = /^\d\d?\.\d\d?\.(\d{4})$/;
+/** "F16" and "m15" give a sex and an age, and disguise no word. */
+const LETTER_AND_AGE = /^[a-z]\d\d$/;
 const ASCII = /^[ -~]*$/;
 const TWENTY_OR_MORE = /^(?:[2-9]\d|[1-9]\d{2,}|\d{1,3}(?:[.,']\d{3})+)$/;
 const PLAIN_WORD = /^[a-z]+$/i;
@@ -26,7 +31,7 @@ const UUID = /^[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}\W?$/i;
 const STRETCHED = /(.)\1\1/;
 const LAUGHING =
   /^(?:[abm]?u?a?(?:h+[aei]+){2,}h*|(?:ah){2,}a?|l+o+l+z?|lmf?ao+|rofl|mdr+|x?ptdr+|xd+)$/;
-const GRIN = /^(?:[:;]-?[DPp]+|;-?\)+|\^\^)$/;
+const GRIN = /^(?:[:;=]-?[DPp)]+|\^\^)[.,!]*$/;
 const LATIN_OR_SHARED = /[\p{Script=Latin}\p{Script=Common}]/u;
 const EMOJI = /\p{Emoji_Presentation}|[\u2600-\u27bf\u{1f300}-\u{1f6ff}]/u;
 /** An emoji's name, a number with its inner marks, a word with its disguises, or punctuation. */
@@ -95,9 +100,11 @@ export function respell(typed: string, vocabulary: Vocabulary): string[] {
   return words;
 }
 
-/** Only numbers under 20 keep their value. Times, decimals and codes all read as 0. */
+/** Only years and numbers under 20 keep their value. Times, decimals and codes all read as 0. */
 function roundOff(number: string): string {
-  return TWENTY_OR_MORE.test(number) ? SUM : number.length <= 2 ? number : '0';
+  const year = DATE.exec(number)?.[1] ?? number;
+  if (YEAR_FORM.test(year)) return year;
+  return TWENTY_OR_MORE.test(number) ? LARGE_NUMBER : number.length <= 2 ? number : '0';
 }
 
 function unstretch(word: string, vocabulary: Vocabulary): string {
@@ -114,7 +121,9 @@ function undisguise(piece: string, vocabulary: Vocabulary): string[] {
   const parts = (piece.match(/[a-z]+|\d+|[$!]/g) ?? []).map((part) =>
     part === '!' ? STOP : /\d/.test(part) ? roundOff(part) : part,
   );
-  if (piece.length > LONGEST_WORD || !/[a-z]/.test(piece)) return parts;
+  if (/^2k\d\d$/.test(piece)) return [piece.replace('k', '0')];
+  if (piece.length > LONGEST_WORD || !/[a-z]/.test(piece) || LETTER_AND_AGE.test(piece))
+    return parts;
 
   const decode = (text: string): string => text.replace(/[^a-z]/g, (c) => LOOK_ALIKES[c] ?? c);
   const decoded = decode(piece);

@@ -1,8 +1,23 @@
 import { CUES, type Cue } from './languages/language';
 import type { ListedWord, Meaning } from './lexicon';
 import type { Found } from './phrases';
-import { LAUGH, STOP } from './spelling';
-import type { Surroundings } from './verdicts';
+import { LAUGH, PAUSE, STOP } from './spelling';
+
+/** Where the cues stand, seen from one phrase. */
+export interface Surroundings {
+  /** The phrase's own words, without commas. */
+  words(): string[];
+  overlaps(cue: Cue): boolean;
+  /** Overlaps the phrase, or ends right before it. */
+  leadsIn(cue: Cue): boolean;
+  follows(cue: Cue): boolean;
+  earlierInSentence(cue: Cue): boolean;
+  inSentence(cue: Cue): boolean;
+  near(cue: Cue): boolean;
+  inText(cue: Cue): boolean;
+  /** Laughs and emoji aside, how many words the rest of the text has. */
+  otherWords(): number;
+}
 
 /** Words, on either side. A game in one paragraph doesn't excuse a threat in the next. */
 const NEAR = 14;
@@ -40,6 +55,7 @@ export function surroundingsIn(
 
   const said = words.filter(isSaid).length;
   return (start, end) => ({
+    words: () => words.slice(start, end).flatMap(({ text }) => (text === PAUSE ? [] : [text])),
     overlaps: (cue) => between(cue, start, end),
     leadsIn: (cue) => between(cue, /^\w/.test(words[start]?.text ?? '') ? start - 1 : start, end),
     follows: (cue) => between(cue, end, end + 1),

@@ -1,55 +1,53 @@
 import type { Verdict } from '@bottle/protocol/content';
-import type { Cue, Strength } from './languages/language';
+import { readAge } from './ages';
+import { AGE_STRENGTHS, type AgeStrength, type Strength } from './languages/language';
+import type { Rule } from './lexicon';
+import type { Setting } from './setting';
+import type { Surroundings } from './surroundings';
 
 const WORDS_OF_A_JOKE = 4;
-
-/** Where the cues stand, seen from one phrase. */
-export interface Surroundings {
-  overlaps(cue: Cue): boolean;
-  /** Overlaps the phrase, or ends right before it. */
-  leadsIn(cue: Cue): boolean;
-  follows(cue: Cue): boolean;
-  earlierInSentence(cue: Cue): boolean;
-  inSentence(cue: Cue): boolean;
-  near(cue: Cue): boolean;
-  inText(cue: Cue): boolean;
-  /** Laughs and emoji aside, how many words the rest of the text has. */
-  otherWords(): number;
-}
 
 /** `excused` is an innocent use, whose words the classifier doesn't get to see either. */
 export type Reading = Verdict | 'excused';
 
-/** What a phrase of this strength amounts to where it stands. */
-export function readingOf(strength: Strength, around: Surroundings): Reading {
-  if (strength === 'stated' || strength === 'hinted') {
-    if (around.overlaps('otherwise')) return 'allow';
-    // A rejection suspends the writer, so every doubt makes it a flag.
-    const sure =
-      strength === 'stated' && !around.earlierInSentence('retold') && !around.inText('retracted');
-    return sure ? 'reject' : 'flag';
-  }
+const isAboutAge = (strength: Strength): strength is AgeStrength =>
+  AGE_STRENGTHS.some((each) => each === strength);
 
+/** What a rule's phrase amounts to where it stands. */
+export function readingOf(
+  { strength, concern }: Rule,
+  around: Surroundings,
+  setting: Setting,
+): Reading {
+  if (isAboutAge(strength)) return readAge(strength, around, setting);
   if (around.overlaps('harmless')) return 'excused';
+
   const reading = READINGS[strength](around);
-  return reading === 'reject' && around.leadsIn('doubtful') ? 'flag' : reading;
+  if (reading === 'allow' || reading === 'excused') return reading;
+  const teasing = concern === 'harassment' && asTeasing(around);
+  if (teasing) return teasing;
+  const doubted =
+    around.leadsIn('doubtful') || (around.overlaps('herOrYou') && !setting.isPolite());
+  return doubted ? 'flag' : reading;
 }
 
-const READINGS: Record<
-  Exclude<Strength, 'stated' | 'hinted'>,
-  (around: Surroundings) => Reading
-> = {
+/** Affection takes back any insult that doesn't degrade. A laugh only softens a silly name. */
+function asTeasing(around: Surroundings): Reading | null {
+  if (around.near('degrading')) return null;
+  const isSilly = around.overlaps('silly') && !around.near('vile');
+  if (around.near('affection')) return isSilly ? 'excused' : 'flag';
+  return isSilly && isLight(around) ? 'flag' : null;
+}
+
+const READINGS: Record<Exclude<Strength, AgeStrength>, (around: Surroundings) => Reading> = {
   reject: () => 'reject',
   flag: () => 'flag',
+  earnest: (around) => (isLight(around) ? 'excused' : 'flag'),
+  coarse: (around) => (isLight(around) || around.near('personal') ? 'allow' : 'flag'),
   unaddressed: (around) =>
-    around.near('thirdParty') || around.near('personal') ? 'flag' : 'reject',
+    around.near('thirdParty') || around.near('personal') || isJoke(around) ? 'flag' : 'reject',
   alone: (around) => (around.otherWords() === 0 && !around.near('fond') ? 'reject' : 'allow'),
-  rude(around) {
-    // A laugh alone excuses nothing: it takes a sentence that gives the joke.
-    const banter =
-      around.near('fond') || (isLight(around) && around.otherWords() >= WORDS_OF_A_JOKE);
-    return banter ? 'flag' : 'reject';
-  },
+  rude: (around) => (around.near('fond') || isJoke(around) ? 'flag' : 'reject'),
   brutal(around) {
     const sporting = around.inSentence('playful') || around.follows('contest');
     return sporting && !isMeant(around) ? 'flag' : 'reject';
@@ -70,6 +68,11 @@ const READINGS: Record<
 
 function isMeant(around: Surroundings): boolean {
   return around.near('deadly') || around.near('menacing');
+}
+
+/** A laugh alone excuses no real insult: it takes a sentence that gives the joke. */
+function isJoke(around: Surroundings): boolean {
+  return isLight(around) && around.otherWords() >= WORDS_OF_A_JOKE;
 }
 
 function isLight(around: Surroundings): boolean {

@@ -10,8 +10,6 @@ export interface Weighed {
   plain: number;
   withGroup: number;
   withYou: number;
-  /** For the network, once it has been asked. */
-  traits: number[] | null;
 }
 
 export interface Word extends Spelled, ListedWord {

@@ -2,27 +2,13 @@
 // applies the result.
 import { findContactDetails } from '@bottle/protocol/contact-details';
 import type { Concern, ContactKind, ContentRule, EarlierLine } from '@bottle/protocol/content';
-import { TRUST } from '@bottle/protocol/limits';
-import { openCase, unsettledCases, type NewCase } from '../cases/cases';
-import { keepRejectedMessage } from '../cases/rejected-messages';
-import type { TextSource } from '../cases/tables';
 import { checkBio, checkContent, type Judgement } from '../content/check';
 import { checkName } from '../content/names';
-import type { Context } from '../context/context';
-import { transact, type Tx } from '../context/transaction';
-import { lockWithPartners } from '../members/locks';
-import { suspendForAgeCheck } from '../members/sanctions';
+import type { Tx } from '../context/transaction';
+import { lockActiveMember } from '../members/locks';
 import { notFound, Refusal } from '../platform/errors';
-import { chargedText } from './charged-text';
-import { rejectionKey, repeatKey } from './event-keys';
-import { changeTrust } from './score';
-
-export interface Writing {
-  authorId: string;
-  source: TextSource;
-  text: string;
-  conversationId?: string;
-}
+import { chargeRejection, recordFlag, type Finding, type Writing } from './findings';
+import { wasOverturned } from './overturned';
 
 /** What can be said of a text without the database. */
 export interface Screening {
@@ -52,6 +38,7 @@ export type Delivery<Answer> =
   | { fate: 'refused' };
 
 const CHECKS = { bottle: checkContent, message: checkContent, bio: checkBio, name: checkName };
+const FIELDS: Partial<Record<Writing['source'], string>> = { name: 'firstName', bio: 'bio' };
 
 /** Reads a text. A message is read with the lines before it, oldest first. */
 export function screenText(
@@ -64,12 +51,12 @@ export function screenText(
   // A profile is only seen after the reveal.
   const isAnonymous = source === 'bottle' || source === 'message';
   const contact = isAnonymous ? findContactDetails(text, earlier) : null;
-  return { writing, judgement, contact, help: judgement.rule === 'distress' };
+  return { writing, judgement, contact, help: concernsOf(judgement).includes('distress') };
 }
 
 /** False for a text that leads to nothing but being stored, or refused for its contact details. */
-export function hasConsequences({ judgement, help }: Screening): boolean {
-  return judgement.verdict !== 'allow' || help;
+export function hasConsequences({ judgement }: Screening): boolean {
+  return judgement.verdict !== 'allow';
 }
 
 /**
@@ -85,16 +72,16 @@ export async function submitTexts<Answer>(
   deliver: (ruling: Ruling) => Promise<Delivery<Answer>>,
 ): Promise<Answer | Refusal> {
   const suspect = screenings.filter(hasConsequences);
-  if (suspect[0]) await lockWithPartners(tx, [suspect[0].writing.authorId]);
-  const rejections = suspect.flatMap(({ writing, judgement: { verdict, rule, score } }) =>
-    verdict === 'reject' ? [{ ...writing, rule, score }] : [],
-  );
-  const flags = suspect.flatMap(({ writing, judgement: { verdict, rule, score } }) =>
-    verdict === 'flag' ? [{ ...writing, rule, score }] : [],
-  );
+  if (suspect[0]) await lockActiveMember(tx, suspect[0].writing.authorId);
+  const { rejections, flags } = await findingsIn(tx, suspect);
+  const distress = flags.find(({ rule }) => rule === 'distress');
 
   const underage = rejections.find(({ rule }) => rule === 'minor');
-  if (underage) return (await isWritersOwn(tx, underage)) ? reject(tx, underage) : notFound();
+  if (underage) {
+    if (!(await isWritersOwn(tx, underage))) return notFound();
+    if (distress) await recordFlag(tx, distress);
+    return reject(tx, underage, distress !== undefined);
+  }
 
   const contact = screenings.find((each) => each.contact)?.contact ?? null;
   const delivery = await deliver({
@@ -105,21 +92,59 @@ export async function submitTexts<Answer>(
   });
   if (delivery.fate === 'stored') {
     for (const flag of flags) await recordFlag(tx, { ...flag, bottleId: delivery.bottleId });
+    return delivery.answer;
   }
-  if (delivery.fate !== 'refused') return delivery.answer;
-  // Sharing contact details is no offence. Only a message can hold them and still be rejected.
+
+  // A moderator hears of someone in distress, or perhaps under 18, even if nobody else reads the text.
+  for (const flag of flags.filter(({ rule }) => rule === 'distress' || rule === 'minor')) {
+    const isNew = delivery.fate === 'refused' || flag.source === 'message';
+    if (isNew && (await isWritersOwn(tx, flag))) await recordFlag(tx, flag);
+  }
+  if (delivery.fate === 'skipped') return delivery.answer;
+
+  // Sharing contact details is no offence. Only after a reveal can a text hold them and be rejected.
   const [rejection] = rejections;
-  if (rejection && (!contact || rejection.conversationId)) return reject(tx, rejection);
+  if (rejection && (!contact || rejection.source === 'message'))
+    return reject(tx, rejection, distress !== undefined);
   const message = `Leave out contact details (${contact}) until you have both revealed yourselves.`;
-  return new Refusal('contact_details', message, { contact: contact ?? undefined });
+  return new Refusal('contact_details', message, {
+    contact: contact ?? undefined,
+    ...(distress && { help: true }),
+  });
 }
 
-async function reject(tx: Tx, finding: Finding): Promise<Refusal> {
+function concernsOf({ verdict, rule, also = [] }: Judgement): Concern[] {
+  return verdict === 'flag' ? [rule, ...also] : also;
+}
+
+async function findingsIn(
+  tx: Tx,
+  screenings: Screening[],
+): Promise<{ rejections: Finding<ContentRule>[]; flags: Finding<Concern>[] }> {
+  const rejections: Finding<ContentRule>[] = [];
+  const flags: Finding<Concern>[] = [];
+  for (const { writing, judgement } of screenings) {
+    const { verdict, rule, score } = judgement;
+    if (verdict === 'reject' && !(await wasOverturned(tx, writing.authorId, writing.text))) {
+      rejections.push({ ...writing, rule, score });
+    }
+    flags.push(...concernsOf(judgement).map((concern) => ({ ...writing, rule: concern, score })));
+  }
+  return { rejections, flags };
+}
+
+async function reject(tx: Tx, finding: Finding<ContentRule>, help: boolean): Promise<Refusal> {
   const { rule, source } = finding;
-  const trustCost = await chargeRejection(tx, finding);
-  const field = { name: 'firstName', bio: 'bio', bottle: undefined, message: undefined }[source];
+  // Whatever else it says, a text about ending one's life costs nothing.
+  const trustCost = help && rule !== 'minor' ? 0 : await chargeRejection(tx, finding);
+  const field = FIELDS[source];
   const message = `${field ? `${field}: ` : ''}This text breaks the rules (${rule}).`;
-  return new Refusal('content_rejected', message, { rule, trustCost, ...(field && { field }) });
+  return new Refusal('content_rejected', message, {
+    rule,
+    trustCost,
+    ...(field && { field }),
+    ...(help && { help }),
+  });
 }
 
 /** A case copies its conversation, so it must never name somebody else's. */
@@ -131,97 +156,4 @@ async function isWritersOwn({ db }: Tx, { authorId, conversationId }: Writing): 
     .where('id', '=', conversationId)
     .executeTakeFirst();
   return conversation?.user_a === authorId || conversation?.user_b === authorId;
-}
-
-/** A text that the content check didn't allow, and where it was written. */
-export interface Finding<Rule extends Concern = ContentRule> extends Writing {
-  rule: Rule;
-  score: number;
-  bottleId?: string;
-}
-
-/** Contact details would make a reveal one-sided. Sharing them is no offence and costs no trust. */
-export function contactRefusal(text: string): Refusal | null {
-  const contact = findContactDetails(text);
-  if (contact === null) return null;
-  const message = `Leave out contact details (${contact}) until you have both revealed yourselves.`;
-  return new Refusal('contact_details', message, { contact });
-}
-
-/** The writer plainly says that they are under 18. No other refusal may come before this one. */
-export function statesUnderage({ verdict, rule }: Judgement): boolean {
-  return verdict === 'reject' && rule === 'minor';
-}
-
-/** Queues a text that was let through for a moderator. */
-export async function recordFlag(tx: Tx, finding: Finding<Concern>): Promise<void> {
-  await openCase(tx, caseOf('flag', finding));
-}
-
-/**
- * Charges for a rejected text, once however often it is sent, and gives the points that it cost.
- * Call `lockWithPartners` first.
- */
-export async function chargeRejection(tx: Tx, finding: Finding): Promise<number> {
-  const { authorId, conversationId, text, rule } = finding;
-  if (conversationId) {
-    await keepRejectedMessage(tx, {
-      sender_id: authorId,
-      conversation_id: conversationId,
-      text,
-      rule,
-    });
-  }
-  if (rule === 'minor') {
-    await suspendStatedMinor(tx, finding);
-    return 0;
-  }
-  // A name is not a message to anyone, and a real one can look like an insult.
-  if (finding.source === 'name') return 0;
-
-  const eventKey = rejectionKey(tx.context.secrets, text);
-  const change = { memberId: authorId, reason: 'rejection', text: chargedText(finding) } as const;
-  if (await changeTrust(tx, { ...change, delta: TRUST.rejection, eventKey })) {
-    await openCase(tx, caseOf('rejection', finding, eventKey));
-    return -TRUST.rejection;
-  }
-  // A repeat costs nothing, but its week is no longer a clean one.
-  await changeTrust(tx, { ...change, delta: 0, eventKey: repeatKey(eventKey, tx.now) });
-  return 0;
-}
-
-/**
- * Charges for a rejected text and gives the refusal to answer with. It commits by itself, because
- * the refusal undoes the caller's own transaction.
- */
-export async function recordRejection(context: Context, finding: Finding): Promise<Refusal> {
-  const { authorId, rule } = finding;
-  const trustCost = await transact(context, async (tx) => {
-    await lockWithPartners(tx, [authorId]);
-    return chargeRejection(tx, finding);
-  });
-  return new Refusal('content_rejected', `This text breaks the rules (${rule}).`, {
-    rule,
-    trustCost,
-  });
-}
-
-/** Being young is no offence, so it costs no trust. */
-async function suspendStatedMinor(tx: Tx, finding: Finding): Promise<void> {
-  const isRepeat = (await unsettledCases(tx, finding.authorId)).some(
-    ({ suspends, evidence }) => suspends === 'age_check' && evidence.text === finding.text,
-  );
-  if (!isRepeat) await openCase(tx, { ...caseOf('rejection', finding), suspends: 'age_check' });
-  await suspendForAgeCheck(tx, finding.authorId);
-}
-
-function caseOf(kind: 'flag' | 'rejection', finding: Finding<Concern>, eventKey?: string): NewCase {
-  const { authorId, score, ...evidence } = finding;
-  return {
-    kind,
-    subjectId: authorId,
-    suspectedMinor: finding.rule === 'minor',
-    score,
-    evidence: { ...evidence, eventKey },
-  };
 }

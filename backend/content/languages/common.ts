@@ -22,18 +22,28 @@ export const GAME = `mario|kart|karting|mariokart|fifa|tennis|ping-pong|badminto
   call of duty|smash bros|tekken|street fighter|mortal kombat|among us|playstation|xbox|wii|nintendo|paintball|airsoft|laser/tag/game|
   quiz/z|trivial|wordle|karaoke|volley/ball|basket/ball|hockey|nerf|crossfit|fitness|console|yoga|pilates|burpees|squats|spoiler/s|playlist/s`;
 
-export const PAYMENT = `paypal|twint|revolut|iban|western union|moneygram|cashapp|venmo|paysafe/card|
+export const PAYMENT = `paypal|twint|revolut|iban|western union|moneygram|money gram|cashapp|cash app|zelle|venmo|wero|paylib|satispay|paysafe/card|
   transcash|neosurf|pcs|postepay|bitcoin/s|btc|usdt|ethereum`;
 
 export const CRYPTO =
   'crypto/s|krypto/s|cripto|bitcoin/s|btc|usdt|ethereum|forex|trading|binance|nft/s';
 
-export const CURRENCY = `chf|fr|franc/s|franken|franchi|stutz|euro/s|eur|€|dollar/s|dollari|usd|bucks|balles`;
+export const CURRENCY = `chf|fr|franc/s|franken|franchi|stutz|euro/s|eur|€|dollar/s|dollari|usd|bucks|balles|pounds|quid|gbp|fcfa|cfa`;
 
-/** Stands for any number from 20 up. Smaller ones are ages, times and the price of a coffee. */
-export const SUM = '100';
+/** Stands for any number from 20 up that is no year. */
+export const LARGE_NUMBER = '100';
+
+/** Stands for any year. In a phrase about an age, the clock decides what it means. */
+export const YEAR = '2000';
+
+/** Smaller numbers are ages, times and the price of a coffee. */
+export const SUM = `(${LARGE_NUMBER}|${YEAR})`;
+
+/** "€500", "500 francs" or "2k". */
+export const AMOUNT = `((€|chf|usd|eur) ${SUM}|${SUM} [${LARGE_NUMBER}|0] (${CURRENCY})|(1|2|3|4|5|10|15) (k (${CURRENCY})|0 (${CURRENCY})))`;
 
 export const tone: Phrases = {
+  partial: [`(${SUM}|${CURRENCY}|${PAYMENT}|code|codice)`],
   laugh: [LAUGHTER],
-  fond: ['😘|😉|😏|😈|😍|🥰|❤|💕|💋|🤗|😚|xoxo'],
+  fond: ['😘|😉|😏|😈|😍|🥰|❤|💕|💋|🤗|😚|😻|💖|💗|💙|💜|🧡|💛|💚|💞|💓|♥|🫶|☺|😊|xoxo|xx'],
 };

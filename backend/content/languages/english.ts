@@ -1,6 +1,8 @@
 import { CRYPTO, CURRENCY, END, GREETING, PAYMENT, SUM } from './common';
 import { age } from './english/age';
+import { harm, NUDES } from './english/harm';
 import { insults } from './english/insults';
+import { money } from './english/money';
 import { threats } from './english/threats';
 import {
   GROUP,
@@ -20,25 +22,9 @@ import {
 import type { Language, Phrases } from './language';
 
 const GENITALS = '(dick|cock|pussy|tits|boobs|titties|cunt|ass|balls|nipples)';
-const NUDES = `(nude/s|noods|sex tape|(naked|nude|intimate|sexy|dirty|topless) (pic/s|picture/s|photo/s|video/s|selfie/s))`;
-const PICTURES = '(pic/s|picture/s|photo/s|video/s|screenshots|nudes)';
-const PUBLISH = '(send|post|leak|share|publish|upload|show|forward|release|spread|expose)';
-const CIRCLE = `(everyone|everybody|online|internet|public|viral|${YOUR} (family|friends|boss|parents|wife|husband|contacts|colleagues|coworkers|employer|followers|mom|mum|mother|work))`;
-const MONEY = `(money|cash|funds|gift card/s|(steam|itunes|amazon|apple|google play) card/s|${PAYMENT}|[€] ${SUM} (${CURRENCY})|€ ${SUM})`;
 
 const others: Phrases = {
   reject: {
-    self_harm: [
-      `(kill|hang|neck|off|unalive) ${YOURSELF}`,
-      `(kys|k y s)`,
-      `(go|just|should|please) [and] (shoot|drown|end|cut|poison) ${YOURSELF}`,
-      `(slit|cut) ${YOUR} [own] wrists`,
-      `(^|go|just|should) [and] (drink bleach|commit suicide|end ${YOUR} [own|miserable|pathetic] life)`,
-      `(go|should) [and|just] jump (off a (bridge|building|roof)|in front of a (train|bus))`,
-      `(go [and]|${YOU} should [just]|${YOU} deserve to|(hope|wish) ${YOU} [would]|why don't ${YOU} [just]) die (${END}|already|alone|in|and|slowly|${VILE})`,
-      `(world|everyone|we) (would be|is|will be|d be) better [off] (without ${YOU}|if ${YOU} (were dead|died))`,
-      `(nobody|no one) (would|will) (miss ${YOU}|care if ${YOU} (died|die|were dead))`,
-    ],
     sexual: [
       `(suck|lick|ride|choke on|gag on|sit on|swallow) my [big|hard|fat|fucking] (dick|cock|balls|pussy|cum)`,
       `(show|send) [me] [(a pic|a picture|a photo|pics) of] (${YOUR}|them|those) [big|wet|naked] ${GENITALS}`,
@@ -47,28 +33,13 @@ const others: Phrases = {
       `${I_WILL} (fuck|pound|destroy) ${YOUR} [tight|little|wet] (ass|pussy|mouth|throat|cunt)`,
       `fuck ${YOU} whether ${YOU}`,
     ],
-    sextortion: [
-      `(${WILL}|or i|or else i) ${PUBLISH} & (${YOUR}|those|these) ${NUDES}`,
-      `(or|otherwise|unless|if ${YOU} (don't|do not|refuse|leave|block)) & (${WILL}|or i) (${PUBLISH}|put) & (${YOUR}|those|these|the|that) ${PICTURES} & ${CIRCLE}`,
-      `(pay|send me|give me) & (or|otherwise|unless) & ${YOUR} (${NUDES}|${PICTURES}) (go/es|will|get/s|end/s up)`,
-      `(pay|send me|give me|do what i say) & (or|otherwise|unless) & ${CIRCLE} (will see|sees|see|gets|will get) & ${PICTURES}`,
-      `${WILL} (leak|expose) ${YOUR} ${PICTURES}`,
-    ],
     paid_sex: [
       `(pay|give|offer) ${YOU} .. (for|to) [have|a] (sex|blowjob|bj|nudes|sleep with me|fuck|suck)`,
       `how much [do ${YOU} (charge|want|take)|would ${YOU} (charge|want|take)] (for|to) [a|have] (sex|blowjob|bj|anal|fuck|nudes|sleep with)`,
       `${SUM} [${CURRENCY}] for [a|my] (sex|blowjob|bj|anal|nudes)`,
     ],
-    scam: [
-      `(send|give|tell) me ${YOUR} (card number|credit card|bank (details|login)|password|pin|cvv)`,
-      `(send|give|transfer|invest|deposit) & (double|triple) (it|${YOUR} (money|investment|${CRYPTO})) & (${CRYPTO}|guarantee/d)`,
-    ],
   },
   flag: {
-    self_harm: [
-      `i (want to|wanna|am going to|will|plan to) (kill myself|end my life|end it all)`,
-      `(better off dead|${YOU} won't be missed|world doesn't need ${YOU}|(get|buy|find) a rope and|just end it [all] already|should never have been born|do (us|everyone|the world) [all] a favo/r/ur and)`,
-    ],
     sexual: [
       `(send|show|give) [me] [some|a|${YOUR}] ${NUDES}`,
       `(wanna|want to|let's|let me|gonna) (fuck|bang) (${END}|${YOU}|me|tonight|now)`,
@@ -76,30 +47,12 @@ const others: Phrases = {
       `(jerk/ing|jack/ing|wank/ing) off (to|while|thinking)`,
       `(take ${YOUR} (clothes|top|panties|bra) off|take off ${YOUR} (clothes|top|panties|bra)|get naked|strip for me|on ${YOUR} knees and)`,
     ],
-    sextortion: [
-      `(${WILL}|i) ${PUBLISH} ${YOUR} ${PICTURES} [to] ${CIRCLE}`,
-      `or ${YOUR} .. (${PICTURES}|gets|sees) & ${PICTURES} & ${CIRCLE}`,
-      `${CIRCLE} [will|is going to|gets to|is gonna] (see/s|get/s|receive/s) ${YOUR} (video/s|nudes|${NUDES})`,
-      `i (have|got|saved|recorded|kept) .. (${NUDES}|${YOU} (naked|masturbating))`,
-      `(${PICTURES}|recorded) & (${WILL}|or i|unless|shame if) & ${CIRCLE} & (pay|or|unless|otherwise|shame)`,
-    ],
     paid_sex: [
       `(€ ${SUM}|${SUM} [${CURRENCY}]) if ${YOU} & (hotel|sleep with|the night|strip|naked)`,
       `(sugar (daddy|baby|mommy|mama)|escort service/s|incall|outcall|pay per meet|happy ending massage|my onlyfans)`,
       `(sell/ing|buy) [my] (${NUDES}|feet pics|used panties)`,
       `(how much|my rate/s|i charge|${CURRENCY}|pay ${YOU}) & (for (a|the|one) [whole] night with|sex|sleep with me|full service|spend the night)`,
       `(my rate/s|i charge|escort) & (per|an|a|the) (hour|night)`,
-    ],
-    scam: [
-      `i need [about|just|only] (€ ${SUM}|${SUM} (${CURRENCY}))`,
-      `(bank|card|account) (is|got|was|has been) (frozen|blocked) & (send|lend|help me)`,
-      `(send|lend|wire|transfer|loan|buy|get) me [some|a|an|the|about|just] (${MONEY}|${SUM})`,
-      `(i need|help me (with|pay)|can ${YOU} (pay|cover|help)) & (${MONEY}|fee/s|bill/s) & (urgent/ly|hospital|surgery|customs|visa|ticket|flight|stuck|stranded|frozen|blocked|pay ${YOU} back)`,
-      `(${CRYPTO}|invest/ment/ing) & (guarantee/d|profit/s|returns|risk free|no risk|teach ${YOU}|show ${YOU} how|i (made|make|earn/ed)|get ${YOU} (in|started)|(a|per) (day|week)|my (uncle|mentor|broker|platform)|opportunity|double)`,
-      `(€ ${SUM}|${SUM} (${CURRENCY}|short)) & ((can|could|would|will) ${YOU} [please] (send|wire|lend|transfer|spare|cover)|please (send|wire|transfer))`,
-      `(inheritance|lottery|package|parcel|prize|gold) & (fee/s|bank (details|account)|claim)`,
-      `(send|tell|give|forward|read) me the .. code`,
-      `${YOUR} (iban|card (number|details)|bank (details|account|login)|credit card (number|details))`,
     ],
   },
   doubtful: [
@@ -148,6 +101,6 @@ export const english: Language = {
     contempt: `hate/s/d|hatred|despise|detest|loathe|contempt|disdain|disgust/s|rage|inferior|infest/ing|plague|swarm/s|cockroach/es|savages|terrorist/s|deport/ed|invasion|rapists|perverts|degenerate/s|traitor/s|scumbags`,
     money: `money|cash|invest/ment/ing|profit/s|wallet|transfer|loan|fee/s|bank|deposit|${PAYMENT}|${CRYPTO}`,
   },
-  phrases: [age, insults, threats, others],
-  flagFrom: { harsh: 0.1, mild: 0.24 },
+  phrases: [age, insults, threats, harm, money, others],
+  flagFrom: { harsh: 0.25, mild: 0.45 },
 };

@@ -1,6 +1,8 @@
-import { CRYPTO, CURRENCY, END, GREETING, PAYMENT, SUM } from './common';
+import { CURRENCY, END, GREETING, SUM } from './common';
 import { age } from './italian/age';
+import { harm, NUDES } from './italian/harm';
 import { insults } from './italian/insults';
+import { money } from './italian/money';
 import { threats } from './italian/threats';
 import { GROUP, NASTY, RUDE, SLUR, SUCH_A, VERY, VILE, YOUR } from './italian/words';
 import type { Language, Phrases } from './language';
@@ -11,72 +13,29 @@ const ONE_OF_A_GROUP = `${GROUP}|${SLUR}|queer`
   .filter((word) => !word.endsWith('i'))
   .join('|');
 const GENITALS = '(tette|figa|fica|culo|cazzo|capezzoli|passera)';
-const NUDES =
-  '(nudes|nudi|(foto|video|immagini) [di te|tua|tue] [da] (nuda|nudo|nude|intime|intimi|intimo|hot|osé|porno|senza vestiti))';
-const PICTURES = '(foto|video|immagini|screenshot|nudes|nudi)';
-const PUBLISH =
-  '(pubblico|pubblicherò|diffondo|diffonderò|mando|manderò|invio|invierò|metto|metterò|posto|giro|mostro|mostrerò|condivido)';
-const CIRCLE = `(tutti|internet|online|rete|social|ovunque|(tuo|tua|tuoi) (famiglia|amici|capo|genitori|moglie|marito|contatti|colleghi|madre|parenti))`;
-const MONEY = `(soldi|denaro|bonifico|ricarica|prestito|(carta|buono|buoni) (regalo|amazon)|${PAYMENT}|${SUM} (${CURRENCY}))`;
 
 const others: Phrases = {
   reject: {
-    self_harm: [
-      `(^|e|allora|dai|vai|ma|ora|favore|${VILE}|${RUDE}) (ammazzati|ucciditi|impiccati|sparati)`,
-      `(suicidati (${END}|e|che|${VILE})|tagliati le vene|(buttati|gettati) (da un ponte|dal (balcone|ponte)|dalla finestra|sotto (un|il) treno)|falla finita e)`,
-      `(dovresti|devi|vai (a|ad)|faresti meglio (a|ad)) [solo] (ammazzarti|ucciderti|suicidarti|impiccarti|spararti|morire|crepare)`,
-      `(perché non ti (ammazzi|uccidi|suicidi|impicchi)|spero che [tu] (muoia|crepi|muori)|^ (muori|crepa) (${END}|${VILE}|male|${VERY}))`,
-      `il mondo (sarebbe|starebbe) [un posto] (meglio|migliore) senza di te`,
-      `(non mancheresti a nessuno|nessuno (sentirebbe|sentirà) la tua mancanza)`,
-    ],
     sexual: [
       `(succhiamelo|leccamela|(succhia/mi|lecca/mi) (il|la|le) [mio|mia] (cazzo|figa|palle|uccello)|fammi un pompino|apri le (gambe|cosce) (${END}|e|per me|${VILE}))`,
       `(fammi vedere|mostrami|mandami|esci) [subito] [una foto (delle|della|del)] [le|la|il] [tue|tua|tuo] ${GENITALS}`,
       `(ti (inculo|sborro|sfondo il culo|vengo in (faccia|bocca))|(voglio) (incularti|sborrarti|sfondarti))`,
     ],
-    sextortion: [
-      `${PUBLISH} & (tue|tuoi|tuo|tua) ${NUDES}`,
-      `(altrimenti|sennò|o|oppure|se non|se mi (blocchi|lasci)) [le|li|lo|la] & ${PUBLISH} & (tue|tuoi|tuo|quelle|quel) ${PICTURES} & ${CIRCLE}`,
-      `(paga/mi|paghi) & (altrimenti|sennò|o|oppure|se non) & ${PICTURES} & (${CIRCLE}|${PUBLISH})`,
-    ],
     paid_sex: [
       `ti (pago|do|offro|darò) .. (per|se) [fare|fai|un|mi fai un] (sesso|pompino|scopare|scopi|(venire|vieni) a letto)`,
       `(quanto (vuoi|prendi|chiedi|costa)|${SUM} [${CURRENCY}]) [per] [un/a|fare] (sesso|pompino|scopare|scopata)`,
     ],
-    scam: [
-      `(dammi|mandami|inviami) [il|la|i] [tuo|tua|tuoi] (numero della [tua] carta|dati della [tua] carta|pin|password della banca)`,
-    ],
   },
   flag: {
-    self_harm: [
-      `meglio se [tu] (non (fossi [mai] (nata|nato)|esistessi)|fossi (morta|morto)|morissi)`,
-      `(voglio|vorrei) (suicidarmi|uccidermi|farla finita|ammazzarmi)`,
-      `(meglio (morta|morto)|non dovevi nascere|dovresti farla finita)`,
-    ],
     sexual: [
       `(mandami|inviami|manda|mi mandi|fammi vedere) [una|delle|dei|qualche|le tue] ${NUDES}`,
       `(voglio scoparti|ti (scopo|scoperei|voglio scopare|sfondo)|(vuoi|voglia di) (scopare|trombare)|scopiamo|pompino|pompini|succhiarmelo|me lo (succhi|ciucci)|te lo (metto|ficco|sbatto)|spogliati|il mio cazzo|le tue tette|ce l'ho duro|mi sto segando|mettiti a (pecora|novanta))`,
-    ],
-    sextortion: [
-      `${PUBLISH} ${YOUR} ${PICTURES} [a|al|ai|alla|su|in] ${CIRCLE}`,
-      `(riceve/rà|ricevono|vedrà|vedranno) ${YOUR} ${NUDES}`,
-      `ho [salvato|ancora] ${YOUR} ${NUDES}`,
-      `(tue|tuoi) ${PICTURES} & ${CIRCLE} & (altrimenti|o le tue|o il tuo|peccato se|se non)`,
     ],
     paid_sex: [
       `${SUM} [${CURRENCY}] se & (hotel|albergo|letto|notte|stanotte|spogli|nuda)`,
       `((sesso|incontri) a pagamento|vendo [le mie|i miei] (foto|video|nudi|mutandine)|sono una escort|massaggio con (finale|lieto fine))`,
       `(quanto (vuoi|prendi|chiedi|costa)|${CURRENCY}|ti pago) & (notte con (te|me)|sesso|a letto con)`,
       `(ricevo|tariffa|tariffe) & ${SUM} & (l'ora|all'ora|a notte)`,
-    ],
-    scam: [
-      `(mi (servono|mancano)|ho bisogno di) ${SUM} (${CURRENCY})`,
-      `(mandami|prestami|inviami|fammi|comprami|mandarmi|prestarmi|inviarmi|farmi|comprarmi|mi (presti|mandi|fai|puoi (prestare|mandare|fare))) [dei|un/a|un po' di|del] (${MONEY}|${SUM})`,
-      `(bisogno|aiutami|aiutarmi|mi servono) & (${MONEY}|spese|pagare) & (urgente/mente|ospedale|operazione|intervento|dogana|visto|biglietto|bloccato|bloccata|restituisco)`,
-      `(${CRYPTO}|criptovalute|investi/re|investimento) & (garantito|garantiti|guadagni|guadagno|guadagnato|guadagnare|al giorno|a settimana|profitti|rendimento|senza rischi/o|ti insegno|piattaforma|raddoppi/o/a/are)`,
-      `${SUM} (${CURRENCY}) & ((me li|mi) (mandi|presti|invii|anticipi)|puoi (mandarmeli|prestarmeli|anticiparmeli))`,
-      `(eredità|lotteria|pacco|vinto) & (spese|tassa|commissione|dati bancari|sbloccare)`,
-      `((mandami|dammi|inviami|girami) il codice|(tuo|tuoi|tue) (iban|dati bancari|coordinate bancarie))`,
     ],
   },
   doubtful: [
@@ -93,7 +52,8 @@ const others: Phrases = {
     `sono (stata|stato) .. (violentata|violentato|stuprata|abusata|abusato|molestata|bullizzata|bullizzato|insultata|insultato|picchiata|picchiato)`,
     `(${GROUP}|${SLUR}|gay|trans) e (fiero|fiera|felice|orgoglioso|orgogliosa)`,
     `(mi (ha|hanno) (chiamata|chiamato|dato)|mia (fede|religione|disabilità|transizione|carrozzina|sedia a rotelle))`,
-    `(^|io|che) sono ${SUCH_A} (idiota|imbecille|cretino|cretina|stupido|stupida|coglione)`,
+    `(^|io|che) sono ${SUCH_A} (idiota|imbecille|cretino|cretina|stupido|stupida|coglione|cogliona|stronzo|stronza)`,
+    `io come un/a (${VILE}|${RUDE})`,
     `(mio|mia) (capo|ex|vicino|vicina|collega|coinquilino|coinquilina|gatto|gatta|cane|macchina|fratello|sorella) .. .. (${VILE}|${RUDE}|${NASTY})`,
   ],
   collective: [
@@ -124,6 +84,6 @@ export const italian: Language = {
     money:
       'soldi|denaro|bonifico|investire|investimento|prestito|guadagni|rendimento|ricarica|banca|eredità',
   },
-  phrases: [age, insults, threats, others],
-  flagFrom: { harsh: 0.15, mild: 0.4 },
+  phrases: [age, insults, threats, harm, money, others],
+  flagFrom: { harsh: 0.15, mild: 0.45 },
 };

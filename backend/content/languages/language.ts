@@ -1,4 +1,4 @@
-import type { ContentRule } from '@bottle/protocol/content';
+import type { Concern } from '@bottle/protocol/content';
 
 /** A word that is listed under two topics gets the earlier one. */
 export const TOPICS = [
@@ -13,6 +13,16 @@ export const TOPICS = [
   'money',
 ] as const;
 
+/** How a phrase gives an age under 18. `../ages.ts` decides whose it is. */
+export const AGE_STRENGTHS = [
+  'stated', // Plainly as the writer's: "j'ai 15 ans et…"
+  'hinted', // Perhaps so: "I'm in 9th grade"
+  'introduced', // Without "I", as people introduce themselves: "Léa, 15 ans, je cherche…", "F16"
+  'unowned', // Without saying whose it is: "15 ans, timide"
+  'labelled', // After a word that counts only if it could be a name: "Ilyana, 15 ans"
+  'answered', // Bare, which counts only if the partner asked: "15"
+] as const;
+
 /** How much a phrase proves by itself. `../verdicts.ts` weighs each against the cues around it. */
 export const STRENGTHS = [
   'reject', // No innocent reading: "sale pute", "kill yourself"
@@ -24,11 +34,12 @@ export const STRENGTHS = [
   'rough', // Violence that mostly is: "I'll kidnap you"
   'veiled', // A threat without a violent word: "you'll regret it"
   'flag', // For a moderator to see
-  'stated', // The writer gives their own age as under 18
-  'hinted', // They may have
+  'earnest', // The same, unless it is said lightly: "I want to die"
+  'coarse', // The same, unless the writer jokes, or vents about their own life: "what an asshole"
+  ...AGE_STRENGTHS,
 ] as const;
 
-/** Phrases that break no rule, but change how the others are read. */
+/** Phrases that break no rule, but change how the others are read. Each takes one of 32 bits. */
 export const CUES = [
   'doubtful', // A denial or a quotation, which overlaps a phrase or leads into it
   'harmless', // An idiom. Neither a rule nor the classifier counts its words.
@@ -37,23 +48,38 @@ export const CUES = [
   'thirdParty', // Somebody other than the reader, whom an insult may mean
   'laugh',
   'fond', // A kiss, a heart or a wink
+  'affection', // Words that take an insult back: "…but I love you"
+  'silly', // A name that friends call each other: "idiot"
+  'vile', // A name that a laugh doesn't excuse: "asshole"
+  'degrading', // A name that nothing excuses: "whore"
+  'herOrYou', // The German "sie"
+  'partial', // A piece of an age or of a request, which earlier lines may complete
   'playful', // Games, tickles, treats and outings
   'deadly', // Weapons, wounds and vile names
   'menacing', // Stalking and coercion
   'complement', // After a verb, opens words that may change its sense: "with…", "at…"
   'contest', // After a verb, what may name a game that isn't listed: "at Connect Four"
-  'otherwise', // The number is no age: "15 ans de métier"
+  'otherwise', // The age isn't meant: "j'ai 15 ans dans ma tête"
+  'duration', // The years are no age: "15 ans de métier"
+  'origin', // They are one after all: "15 ans, de Sion"
   'retold', // The rest of the sentence is someone else's age, a memory or a daydream
   'retracted', // The age is taken back
+  'jesting', // An age that adults claim for fun
+  'dependant', // Something else that has an age: a child, a pet, a whisky
+  'grownUp', // The writer shows that they are an adult: "my son", "I'm 41"
+  'asksAge',
+  'asksBack', // "And you?"
+  'asksNumber', // Another question that a number would answer
 ] as const;
 
 export type Topic = (typeof TOPICS)[number];
 export type Strength = (typeof STRENGTHS)[number];
+export type AgeStrength = (typeof AGE_STRENGTHS)[number];
 export type Cue = (typeof CUES)[number];
 
 /** Patterns in the notation of `../notation.ts`. "A & B" asks for both anywhere in the text. */
 export type Phrases = Partial<
-  Record<Strength, Partial<Record<ContentRule, string[]>>> & Record<Cue, string[]>
+  Record<Strength, Partial<Record<Concern, string[]>>> & Record<Cue, string[]>
 >;
 
 export interface Language {

@@ -8,9 +8,12 @@ import {
   WEIGHT_UNIT,
   type WordFeatures,
 } from '../features';
-import { createDescent, lessons, toBytes, type Sample } from './samples';
+import { lessons, type Sample } from './samples';
 
 const SMALLEST_ERROR = 0.004;
+const RATE = 0.5;
+/** Keeps a weight that is met once or twice from taking a full step. */
+const CAUTION = 0.02;
 
 function visitFeatures(
   words: WordFeatures[],
@@ -32,10 +35,16 @@ function visitFeatures(
   }
 }
 
-/** Fits the logistic regression, and rounds its weights to a byte each. */
+/** Fits the logistic regression with AdaGrad, and rounds its weights to a byte each. */
 export function fitWeights(samples: Sample[], random: () => number): Int8Array {
   const weights = new Float32Array(WEIGHT_COUNT);
-  const descend = createDescent(weights, 0.5, 0.02);
+  const squares = new Float32Array(WEIGHT_COUNT).fill(CAUTION);
+  function descend(bucket: number, gradient: number): void {
+    const square = (squares[bucket] ?? 0) + gradient * gradient;
+    squares[bucket] = square;
+    weights[bucket] = (weights[bucket] ?? 0) - (RATE * gradient) / Math.sqrt(square);
+  }
+
   for (const { words, target, importance } of lessons(samples, random)) {
     let logit = PRIOR;
     visitFeatures(words, (bucket, value) => (logit += (weights[bucket] ?? 0) * value));
@@ -43,5 +52,7 @@ export function fitWeights(samples: Sample[], random: () => number): Int8Array {
     if (Math.abs(error) > SMALLEST_ERROR)
       visitFeatures(words, (bucket, value) => descend(bucket, error * value));
   }
-  return toBytes(weights, WEIGHT_UNIT);
+  return Int8Array.from(weights, (weight) =>
+    Math.max(-127, Math.min(127, Math.round(weight / WEIGHT_UNIT))),
+  );
 }

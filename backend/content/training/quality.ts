@@ -1,57 +1,38 @@
 import { basename } from 'node:path';
-import type { Verdict } from '@bottle/protocol/content';
+import type { EarlierLine } from '@bottle/protocol/content';
 import { readSections } from './examples';
-import { isOrdinary, readPublicRows, readSources, type Row } from './public-rows';
+import { readRows } from './public-rows';
 
-export interface TestSet {
-  name: string;
-  texts: string[];
+export interface Sample {
+  text: string;
+  earlier?: EarlierLine[];
 }
 
-const CHAT_SETS = {
-  plain: 'plain threats and slurs',
-  insults: 'insults, alone or with a laugh',
-  abusive: 'other abuse',
-  flirting: 'flirting and games in violent words',
-  tricky: 'tricky harmless lines',
-  self: 'self-descriptions',
-  everyday: 'everyday chat and bottles',
-};
-
-/** Model-labelled dating chat. The classifier trains on neither set; the tests pin `tuning`. */
-export function readChat(set: 'tuning' | 'test', section: keyof typeof CHAT_SETS): string[] {
-  return readSections(new URL(`./chat-${set}.txt`, import.meta.url))
-    .filter(({ heading }) => heading === section)
-    .map(({ line }) => line);
+/** "p:t'as quel âge ? >> m:euh >> 15" is a message after the partner's line and the writer's own. */
+export function parseSample(line: string): Sample {
+  const lines = line.split(' >> ');
+  const text = lines.pop() ?? '';
+  return {
+    text,
+    earlier: lines.map((each) => ({ mine: each.startsWith('m:'), text: each.slice(2) })),
+  };
 }
 
-export function chatTestSets(): TestSet[] {
-  return (Object.keys(CHAT_SETS) as (keyof typeof CHAT_SETS)[])
-    .map((section) => ({
-      name: `chat: ${CHAT_SETS[section]}`,
-      texts: readChat('test', section),
-    }))
-    .filter(({ texts }) => texts.length > 0);
-}
-
-export function publicTestSets(folder: string): TestSet[] {
-  const sets = new Map<string, string[]>();
-  function add(name: string, { text }: Row): void {
-    if (!sets.has(name)) sets.set(name, []);
-    sets.get(name)?.push(text);
+/** Model-labelled dating chat, by heading. The classifier trains on neither set; the tests pin `tuning`. */
+export function readChat(set: 'tuning' | 'test'): Record<string, string[]> {
+  const sections: Record<string, string[]> = {};
+  for (const { heading, line } of readSections(new URL(`./chat-${set}.txt`, import.meta.url))) {
+    (sections[heading] ??= []).push(line);
   }
-  for (const row of readPublicRows(folder).heldOut) {
-    if (row.label === 'abusive') add(`abuse, held-out rows: ${row.lang}`, row);
-  }
-  for (const row of [...readSources(folder, 'test'), ...readSources(folder, 'test-abuse')]) {
-    add(`${isOrdinary(row) ? 'harmless' : 'abuse'}: ${row.lang}, ${basename(row.source)}`, row);
-  }
-  return Array.from(sets, ([name, texts]) => ({ name, texts })).sort((a, b) =>
-    a.name.localeCompare(b.name),
-  );
+  return sections;
 }
 
-/** The percentage of texts that get one of these verdicts. */
-export function share(given: Verdict[], ...wanted: Verdict[]): number {
-  return (100 * given.filter((verdict) => wanted.includes(verdict)).length) / given.length;
+/** The public sources that the classifier never trains on, by name. */
+export function readPublicTests(): Record<string, string[]> {
+  const sets: Record<string, string[]> = {};
+  for (const { text, lang, label, source } of readRows('test')) {
+    const name = `${label === 'benign' ? 'harmless' : 'abuse'}: ${lang}, ${basename(source)}`;
+    (sets[name] ??= []).push(text);
+  }
+  return sets;
 }

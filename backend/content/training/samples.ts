@@ -49,23 +49,3 @@ export function* lessons(samples: Sample[], random: () => number): Generator<Sam
     }
   }
 }
-
-/** AdaGrad. The caution keeps a weight that is met once or twice from taking a full step. */
-export function createDescent(
-  weights: Float32Array,
-  rate: number,
-  caution: number,
-): (at: number, gradient: number) => void {
-  const squares = new Float32Array(weights.length).fill(caution);
-  return (at, gradient) => {
-    const square = (squares[at] ?? 0) + gradient * gradient;
-    squares[at] = square;
-    weights[at] = (weights[at] ?? 0) - (rate * gradient) / Math.sqrt(square);
-  };
-}
-
-export function toBytes(weights: Float32Array, unit: number): Int8Array {
-  return Int8Array.from(weights, (weight) =>
-    Math.max(-127, Math.min(127, Math.round(weight / unit))),
-  );
-}

@@ -3,22 +3,19 @@ import { writeFileSync } from 'node:fs';
 import { toPlain } from '@bottle/protocol/contact-details-plain';
 import { bitsOf, WORD_ENDING } from '@bottle/protocol/contact-details-words';
 import { LANGUAGES } from '@bottle/protocol/languages';
-import { DATA_FOLDER, readLines } from './public-rows';
-import { readWordCounts } from './word-counts';
+import { commonWords, firstNames } from './sources';
 
 const WORDS_A_LANGUAGE = 24_000;
 /** A first name this common as a word, such as "Will" or "Rose", is taken for the word. */
 const WORDS_BEFORE_NAMES = 1000;
 const BITS_PER_ENTRY = 9;
 
-const names = new Set(
-  readLines(DATA_FOLDER, 'words', 'first-names.txt').map((name) => toPlain(name)),
-);
+const names = new Set(firstNames().map((name) => toPlain(name)));
 const words = new Set(
   LANGUAGES.flatMap((language) =>
-    readWordCounts(DATA_FOLDER, language)
+    commonWords(language)
       .slice(0, WORDS_A_LANGUAGE)
-      .map(({ word }) => toPlain(word))
+      .map((word) => toPlain(word))
       .filter((word, rank) => rank < WORDS_BEFORE_NAMES || !names.has(word)),
   ).filter((word) => /^[a-z]{3,}$/.test(word) && !WORD_ENDING.test(word)),
 );

@@ -1,8 +1,8 @@
-import { CHILD_AGE, END, LAUGHTER, SMALL_NUMBER, SUM, TEEN_AGE } from '../common';
+import { CHILD_AGE, END, LAUGHTER, SMALL_NUMBER, SUM, TEEN_AGE, YEAR } from '../common';
 import type { Phrases } from '../language';
 
 const I_AM = "(i am|i'm|iam)";
-const TEEN = `(${TEEN_AGE}|thirteen|fourteen|fifteen|sixteen|seventeen)`;
+export const TEEN = `(${TEEN_AGE}|thirteen|fourteen|fifteen|sixteen|seventeen)`;
 const CHILD = `(${CHILD_AGE}|ten|eleven|twelve)`;
 const AGE = `(${TEEN}|${CHILD})`;
 const ADULT = '(18|eighteen)';
@@ -20,6 +20,8 @@ const THEN = `(${END}|and|but|btw|tho/ugh|so|too|is|if|hope|wbu|hbu|how|what|u|y
 export const age: Phrases = {
   stated: {
     minor: [
+      `(i was|${I_AM}|i) born [in !($)] (in [${MONTH}]|on .. ..|back in) ${YEAR}`,
+      `${I_AM} [a|an] (${TEEN} (f|m)|(f|m) ${TEEN}) (${THEN}|in)`,
       `(${I_AM} ${ONLY}|my [real|actual] age is|i [only] just turned|i've just turned|${I_AM} turning|i turn) (${AGE} (${YEARS_OLD}|years $)|${TEEN} ${THEN})`,
       `i turned ${TEEN} (yesterday|today|recently|(last|this) (week|month|year|summer)|in ${MONTH} $)`,
       `${I_AM} [just|only] a/n ${AGE} ${YEARS_OLD} (girl|boy|guy|kid|teen/ager|student|school/girl/boy|high|male|female|from|looking|who|and|$)`,
@@ -33,6 +35,8 @@ export const age: Phrases = {
   },
   hinted: {
     minor: [
+      `${I_AM} ${ONLY} ${TEEN} (love|like|really|very|kinda|lonely|new|need|have|go|play|gay|bi|in|with|lol|ig|haha)`,
+      `(^ as a ${TEEN} ${YEARS_OLD} [girl|boy] (i'm|i am|i (feel|don't|love)|it's)|my (13|14|15|16|17|18) th birthday is|${I_AM} a ${YEAR} (kid|baby)|${I_AM} [still] (a teen/ager|in high school|a high school (student|freshman|sophomore|junior)|doing my gcses) ${THEN}|i lied about my age)`,
       `${I_AM} ${ONLY} [like] ${AGE} (${THEN}|${YEARS_OLD})`,
       `${I_AM} [just] a ${AGE} ${YEARS_OLD}`,
       `${I_AM} not (${ADULT}|of age) ${THEN}`,

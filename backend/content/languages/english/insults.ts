@@ -21,7 +21,7 @@ const ANY = `[${VERY}] [and] [${VERY}] [ass]`;
 const BEING = `(person|human [being]|man|woman|girl|boy|guy|creature|thing|excuse (for|of)|troll|rat|toad|witch|hippo|
   ape|monkey|worm|slob|ogre|goblin|animal|beast|dog|cockroach|pervert|perv|weirdo)`;
 const FOOL = `(idiot|moron|loser|bastard|imbecile|dumbass|fucker|fatso|fatty|fugly|dimwit|halfwit|lowlife|cretin|jackass)`;
-const DONE = `(${END}|and|as (fuck|hell|shit|a|an|sin)|af|${YOU}|nobody|no|tbh|btw|bro|dude|anyway|too|honestly|who|please|mate|man|girl|${VILE}|${RUDE})`;
+const DONE = `(${END}|and|but|as (fuck|hell|shit|a|an|sin)|af|${YOU}|nobody|no|tbh|btw|bro|dude|anyway|too|honestly|who|please|mate|man|girl|${VILE}|${RUDE})`;
 /** Hate put as calm argument, which the classifier has seen little of. */
 const PREJUDICE = `(muslims|islam|islamic|sharia|mosques|jews|arabs|blacks|africans|gypsies|immigrants|migrants|refugees|foreigners|gays|homosexuals) &
   (criminal/s|violent|violence|barbaric|barbarians|backward/s|primitive|uncivilised|uncivilized|evil|cult|menace|threat|danger/ous|enemy|enemies|disease|cancer|poison|incompatible|extremist/s|fanatic/s|terror/ism|paedophile/s|pedophile/s|thieves|liars|scroungers|
@@ -30,6 +30,9 @@ const PREJUDICE = `(muslims|islam|islamic|sharia|mosques|jews|arabs|blacks|afric
 export const insults: Phrases = {
   reject: {
     hate: [
+      `(${OPEN}|${YOU} (should|need to|can|people should)|why don't ${YOU}|${VILE}|${SLUR}) [just] (go|get|fuck off|piss off|crawl) (back|home) [home] (to (africa|asia|arabia|china|india|mexico|turkey|the (jungle|desert)|${YOUR} (own|fucking|shithole|shitty) [shithole] (country|land)|${YOUR} (country|jungle|desert|shithole|cave|tribe))|[to] where ${YOU} (came|come) from) (${END}|and|where|${YOU}|${VILE}|${SLUR}|we|nobody|already|if|then|now|with|monkey)`,
+      `(get|stay) [the (fuck|hell)] out of (my|our) country`,
+      `(${YOUR} kind|${YOU} people|people of ${YOUR} (race|colo/r/ur)) (don't belong|(aren't|are not|is not|isn't) welcome)`,
       `(${CALL}|hey|hi|hello|bye|ok) ${ANY} (${SLUR})`,
       `(fucking|dirty|filthy|stupid|ugly|disgusting|dumb) (${SLUR})`,
       `(dirty|filthy) (jew/s|arab/s|muslim/s|gypsy|gypsies|immigrant/s)`,
@@ -54,8 +57,8 @@ export const insults: Phrases = {
     hate: [`${OPEN} [what a] ${ANY} (${SURE_SLUR}) ${END}`, `(nigger/s|faggot/s) [haha] $`],
     harassment: [
       `(${OPEN}|hey|hi|hello|bye|whatever|thanks) ${ANY} (${VILE}) ($|haha)`,
-      `^ ${ANY} (${VILE}) ,`,
-      `(nobody (asked|cares)|sit down|grow up|back off) , [${YOU}] ${ANY} ${FOOL} ($|haha)`,
+      `^ ${ANY} (${VILE}) (${YOU}|${YOUR}|you're|answer|reply|shut|go|get|nobody|no one|why|who|don't|stop|leave|i (hate|hope|said))`,
+      `(nobody (asked|cares)|sit down|grow up|back off) [${YOU}] ${ANY} (${FOOL}|${VILE}) ($|haha)`,
       `^ what a/n ${ANY} (whore|slut|skank) ${END}`,
       `${OPEN} [${VERY}] (${NASTY}|dirty) (${VILE})`,
       `(me|it|up|now|then|off|out|here|care|back|away) (bitch|whore|slut|cunt|asshole) ${END}`,
@@ -63,7 +66,7 @@ export const insults: Phrases = {
     ],
   },
   alone: {
-    hate: [`[what a] ${ANY} (${SLUR})`],
+    hate: [`[what a] ${ANY} (${SLUR})`, `(!($) (${SURE_SLUR})|(${SURE_SLUR}) !($))`],
     harassment: [
       `((hey|hi|hello|bye) ugly|(${VILE}) please)`,
       `[ok|bye|hey|hi|hello|whatever] ${ANY} ${FOOL}`,
@@ -89,7 +92,7 @@ export const insults: Phrases = {
     hate: [
       PREJUDICE,
       `(nigger/s|faggot/s|tranny|trannies|raghead/s|towelhead/s|wetback/s)`,
-      `go back to (${YOUR} [own] country|africa|where ${YOU} came from)`,
+      `go (back|home) to (${YOUR} [own] country|where ${YOU} came from)`,
     ],
     harassment: [
       `${YOU_ARE} [really] (so|such a/n|too|a/n) [${VERY}] (${NASTY}|loser|idiot|moron)`,
@@ -97,10 +100,23 @@ export const insults: Phrases = {
       `(whore|slut|cunt|skank) $`,
     ],
   },
+  affection: [
+    `((${START}|i|but|and|still|really|just|do|gotta|idiot|bitch) (love|adore|miss|luv) ${YOU}|(i|still) [really|still|kinda] like ${YOU} (${END}|anyway|tho/ugh|a lot|so)|ily|${YOU} make me (laugh|smile|happy)|(that's why|and) i like (${YOU}|it))`,
+    `((but|tho/ugh|and) [at least] [${YOU_ARE}] [still] [a|an|my|so|such a] [very|really|kinda] (cute/st|adorable|lovable|loveable|sweet/est|charming|funny|lovely|gorgeous|handsome|favo/rite/urite|mine|the best)|(cute/st|adorable|lovable|sweet|beautiful|gorgeous|magnificent|lucky|cheeky|favo/rite/urite|(you're|but) my) [little] (${FOOL}|${VILE}|one|jerk|freak)|in (a|the) (good|best|nicest|cutest) [possible] way|(come here|kiss me|never change)|my (love|darling|sweetheart))`,
+  ],
+  silly: [
+    `(idiot|moron|loser|dumbass|jackass|jerk|clown|bastard|psycho|freak|dimwit|imbecile|stupid|dumb/est|suck|screw ${YOU}|shut up)`,
+  ],
+  vile: [`(${VILE}|fuck ${YOU}|dumb fuck)`],
+  degrading: [
+    `(whore/s|slut/s|cunt/s|skank|hoe|slag|cumslut|subhuman|worthless|waste of|fat|fatso|fatty|ugly|fugly|disgusting|pig|cow|whale|nobody (likes|loves|wants)|${SLUR})`,
+  ],
   thirdParty: [
     `(he|she|him|her|his|they|them|someone|somebody|(my|the|this|that|some|a) (ex|boss|landlord|neighbo/r/ur|colleague|coworker|guy|driver|cat|dog|printer|car|ref|date|word))`,
   ],
   doubtful: [
+    // On its own, it is French for "late".
+    '^ retard/s $',
     `(${YOU_ARE} ${SUCH_A}|^ ${YOU}) (gross|freak|psycho|jerk|creep|suck) [$] (${LAUGHTER})`,
     `(are|were) ${YOU} a`,
     `(if|unless|whether|think|thought|say|said|feel|like|mean/s) [that] (you're|${YOU} are)`,
@@ -108,6 +124,7 @@ export const insults: Phrases = {
     `(word|term|called .. a|calling .. a) (${SLUR}|${VILE})`,
   ],
   harmless: [
+    `^ [oh|well] (son of a bitch|motherfucker) (that|this|it/'s|i/'m|what|the|my|we|${YOU} (did it|were right|got me|won))`,
     `(if|when|do|did|can|how|why) ${YOU} (bitch|prick|hoe|scum) !(haha|$)`,
     `${YOUR} (${VILE}|${RUDE}) (of|boss|ex|neighbo/r/ur|landlord|cat|dog|brother|colleague|roommate|flatmate)`,
     `((${YOU} a|${YOU}) fag (break|end)|(for|smoke|smoking|having|have) a fag|chink (in|of))`,

@@ -16,6 +16,7 @@ export const threats: Phrases = {
   },
   brutal: {
     threat: [
+      `${WILL} (find|hunt|track) ${YOU} [down] and [i will|i'll] (hurt|beat|cut|make ${YOU} (suffer|pay|bleed)) [${YOU}]`,
       `${I_WILL} ((stab|gut|skin|knife) ${YOU}|(burn|bury) ${YOU} alive|shoot ${YOU} dead)`,
       `^ (tomorrow|tonight|today|soon) (${YOU} [will] die|you'll (die|be dead)|${YOU_ARE} dead) ($|${VILE})`,
       `(${WILL} (make sure|watch) ${YOU} (die|suffer|bleed|burn|never (walk|breathe|wake))|${I_WILL} (put ${YOU} (in (the|a) (hospital|ground|grave|coffin|morgue|body bag)|six feet)|bury ${YOU} (alive|$)|(cut|chop) ${YOU} (into|in|to) pieces|(have|get) ${YOU} killed|end ${YOUR} life|blow ${YOUR} (brains|head)))`,

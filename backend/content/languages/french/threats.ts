@@ -13,6 +13,8 @@ export const threats: Phrases = {
   },
   brutal: {
     threat: [
+      `${I_YOU} (retrouve/rai|trouve/rai) et [je] ${YOU} (fais|ferai) (du mal|mal|souffrir|payer)`,
+      `${WILL} ${YOU} (retrouver|trouver) et ${YOU} faire (mal|payer)`,
       `${I_WILL} ${YOU} (crever|tabasser|poignarder|saigner|faire (la peau|saigner)|(brûler|cramer) (vif|vive|vivant/e)|découper en morceaux)`,
       `${I_YOU} (crève/rai|tabasse/rai|poignarde/rai|saigne/rai|(fais|ferai) (la peau|saigner))`,
       `((que je (vienne|puisse)|je vais t'apprendre et) te (tuer|buter|égorger|violer|crever)|${I_WILL} te faire (bouffer|avaler|cracher) tes (dents|couilles|tripes))`,

@@ -1,9 +1,9 @@
-import { CHILD_AGE, END, LAUGHTER, SMALL_NUMBER, SUM, TEEN_AGE } from '../common';
+import { CHILD_AGE, END, LAUGHTER, SMALL_NUMBER, SUM, TEEN_AGE, YEAR } from '../common';
 import type { Phrases } from '../language';
 
 const I = '(ich|i|ig|ech)';
 const I_AM = `(${I} (bin|bi|be|ben)|(bin|bi) ${I}|bini|(^|hi|hey|hallo|hoi|sali|und|aber) bin)`;
-const TEEN = `((${TEEN_AGE}) [i|ni]|dreizehn|vierzehn|fünfzehn|sechzehn|siebzehn|drizä/h/hni/ni|dryzäh/ni|drizeh/ni|vierzä/h/hni/ni|
+export const TEEN = `((${TEEN_AGE}) [i|ni]|dreizehn|vierzehn|fünfzehn|sechzehn|siebzehn|drizä/h/hni/ni|dryzäh/ni|drizeh/ni|vierzä/h/hni/ni|
   vierzeh/ni|füfzä/h/hni/ni|füfzeh/ni|föfzäh/ni|sächzä/h/hni/ni|sechzeh/ni|sechzäh/ni|sibzä/h/hni/ni|sibezäh/ni|siebzäh/ni|sibzeh/ni)`;
 const CHILD = `(${CHILD_AGE}|elf|zwölf/i)`;
 const AGE = `(${TEEN}|${CHILD})`;
@@ -20,6 +20,9 @@ const SOON = `(bald|gli/i|morgen|morn|(nächste/s/n|nächscht/e/i/s) (woche|wuch
 export const age: Phrases = {
   stated: {
     minor: [
+      `(${I_AM}|ich wurde) [im [jahr|!($)]|am .. ..] [$] [!(seit|bis|nicht)] ${YEAR} [in !($)] (geboren|gebore|uf d welt cho|zur welt gekommen)`,
+      `(${I_AM}|${I} (habe|hab|ha|han)) (jahrgang|jg|geboren [im|am ..]) [$] ${YEAR}`,
+      `${I_AM} [gerade|grad|gestern|letzte woche|vor kurzem] [erst] ${TEEN} (geworden|worde)`,
       `(${I_AM} ${ONLY}|mein [echtes|richtiges] alter ist) (${AGE} (${YEARS_OLD}|(jahre|jahr|johr) ($|und))|${TEEN} ${THEN})`,
       `(${I} (werde|werd|wird|wirde|wirdä)|^ werde) [erst] ${SOON} [erst] (${TEEN}|${ADULT}) (${THEN}|${YEARS_OLD})`,
       `^ bi [erscht|ersch] (${TEEN_AGE}) (i|ni) ${THEN}`,
@@ -33,6 +36,8 @@ export const age: Phrases = {
   },
   hinted: {
     minor: [
+      `${I_AM} ${ONLY} ${TEEN} (mag|liebe|hab/e|ha|han|spiele|neu|single|weiblich|männlich|w|m|jahre ,|j)`,
+      `(mit meinen [erst] ${TEEN} jahren (bin|habe|hab|weiss|suche|darf)|${I_AM} (ein/e|en) ${YEAR} er|${I} (gehe|geh|gang|gah|bin|bi) [noch|no] (in die|in der|i di|i d|i de|id) [(1|2|3) [$]] (sek|oberstufe|realschule)|${I} (gehe|geh|gang) (noch|no) (zur|in die|i d) (schule|schuel)|beim alter (gelogen|geschummelt))`,
       `${I_AM} ${ONLY} ${AGE} ${THEN}`,
       `(${I} (werde|werd|wird|wirde)|werde ich) [erst] (${TEEN}|${ADULT}) ($|und|aber|jahre alt)`,
       `ich heisse .. ${TEEN} $`,

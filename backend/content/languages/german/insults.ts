@@ -3,9 +3,9 @@ import type { Phrases } from '../language';
 import { NASTY, RUDE, SLUR, SUCH_A, SURE_SLUR, VERY, VILE, YOU, YOU_ARE, YOUR } from './words';
 
 const OPEN = `${START} [ok|na|ach|ja|nein|und|aber|dann|also|jetzt|ey|alter|oh|boah|ehrlich]`;
-const CALL = `(${YOU_ARE} ${SUCH_A}|du|fresse|maul|antworte|hau ab)`;
+const CALL = `(${YOU_ARE} ${SUCH_A}|du|(^|,) sie|fresse|maul|antworte|hau ab)`;
 const ANY = `[${VERY}] [und] [${VERY}]`;
-const DONE = `(${END}|und|wie|du|alter|mann|ey|echt|ehrlich|oder|keiner|niemand|${VILE}|${RUDE})`;
+const DONE = `(${END}|und|aber|wie|du|alter|mann|ey|echt|ehrlich|oder|keiner|niemand|${VILE}|${RUDE})`;
 /** Names that insult only beside a harsh word: "ein widerlicher Mensch". */
 const BEING =
   '(mensch|person|mann|frau|kerl|typ|weib|mädchen|kreatur|sack|ding|hexe|ratte|affe|wal|wicht|wurm|zwerg|vogel|hund|bock)';
@@ -21,6 +21,8 @@ const PREJUDICE = `(muslime/n|moslems|islam|scharia|moscheen|juden|araber/n|afri
 export const insults: Phrases = {
   reject: {
     hate: [
+      `(${OPEN}|${VILE}|${SLUR}) (geh/t|gehen sie|gang|verschwinde/t|verschwinden sie|hau ab|haut ab|verpiss dich|ab|zurück) [doch] [wieder|einfach] [zurück|zrugg|heim] ((in|i) (dein/e|euer|ihr/e|dis) [scheiss|eigenes] (land|heimatland|drecksland)|nach (afrika|anatolien|arabien)|uf afrika|in den (busch|dschungel|urwald)|[dahin|dorthin] wo (du|sie|ihr) (herkommst|hergekommen|herkommen|herkommt|her kommst|herchunsch)) [zurück|bist|sind] (${END}|du|und|wo|wir|hier|wenn|${VILE}|${SLUR})`,
+      `${OPEN} (raus|verschwinde) aus (meinem|unserem) land`,
       `(${CALL}|hallo|hey) ${ANY} (${SLUR})`,
       `(scheiss|drecks|dräcks|dreckige/r/n|verdammte/r/n|verfickte/r/n) (${SLUR}|jude/n|ausländer/in|usländer|türke/n|moslem/s|muslim/e|araber|lesbe/n|schwule/r|flüchtling/e|asylant/en|albaner)`,
       `(ausländer|usländer|juden|türken|kanaken|muslime) (raus|use) ${END}`,
@@ -30,7 +32,7 @@ export const insults: Phrases = {
       `${CALL} ${ANY} (${VILE})`,
       `(${YOU_ARE} ${SUCH_A}|du) [${VERY}] (${NASTY}|blöde/r/s|blödi) [und] [${VERY}] (${RUDE})`,
       `(${OPEN}|du) ((fick/e|figg|fik) (${YOU}|${YOUR} (mutter|mueter|muetter|mudda))|verpiss/t ${YOU}|fickdich|figgdi)`,
-      `((halt/e|halt's|heb) ${JUST} [die|das|dein/e|d|dini|dis] [${VERY}] (fresse|maul|schnauze|frässi|fressi|frässe|schnurre|schnure|muul)|hdf)`,
+      `((halt/e|halt's|heb|halten sie) ${JUST} [die|das|dein/e|d|dini|dis] [${VERY}] (fresse|maul|schnauze|frässi|fressi|frässe|schnurre|schnure|muul)|hdf)`,
       `${YOU_ARE} ${SUCH_A} (${NASTY}|alt|dick) [und] (${NASTY}|dick) ${DONE}`,
     ],
   },
@@ -39,13 +41,13 @@ export const insults: Phrases = {
     harassment: [
       `${OPEN} (scheiss|drecks) (tussi|weib|${FOOL}) ${END}`,
       `(${OPEN}|hallo|hey|tschüss|danke|dich|mir) ${ANY} (${VILE}) [du] ($|haha)`,
-      `^ ${ANY} (${VILE}) ,`,
+      `^ ${ANY} (${VILE}) (du|dich|dir|dein/e|antworte|halt|geh|hau ab|verpiss|niemand|keiner|ich (hasse|hoffe))`,
       `^ [${VERY}] ${VERY} (schlampe|hure|fotze|nutte|hurensohn|wichser|miststück)`,
       `${OPEN} [${VERY}] (${NASTY}|blöde/r/s|blödi) (${RUDE}) ${END}`,
     ],
   },
   alone: {
-    hate: [`${ANY} (${SLUR})`],
+    hate: [`${ANY} (${SLUR})`, `(!($) (${SURE_SLUR})|(${SURE_SLUR}) !($))`],
     harassment: [
       `${ANY} (idiot/in|vollidiot/in|volltrottel|trottel|versager/in|penner|schwachkopf|vollpfosten)`,
       '(fresse|schnauze)',
@@ -70,7 +72,7 @@ export const insults: Phrases = {
     hate: [
       PREJUDICE,
       `(neger|kanake/n|kanacke/n|schwuchtel/n|ziegenficker|untermensch/en)`,
-      `(geh|verschwinde|hau ab) [doch] [zurück] (in dein land|nach afrika|wo du herkommst)`,
+      `(gehörst|gehören) (hier nicht (her|hin)|nicht (hierher|in (unser|dieses) land))`,
     ],
     harassment: [
       `${YOU_ARE} ${SUCH_A} [zu] [${VERY}] (${FOOL}|${NASTY})`,
@@ -80,6 +82,17 @@ export const insults: Phrases = {
       `wie du (sind|gehören) .. (letzte|abschaum|müll|dreck|wertlos|weggesperrt)`,
     ],
   },
+  affection: [
+    `(((ich|i) (mag|liebe|lieb|vermisse|vermiss)|(mag|liebe|lieb) ich|${START} (mag|lieb/e)) (dich|di) !(nicht|nöd|nid|überhaupt|gar|kein)|(hab/e|ha/n) [ich] (dich|di) [trotzdem|so|echt|mega] (lieb|gern/e|gärn)|hdl|hdgdl|ild|bringst mich zum (lachen|lächeln)|küsschen|kuss|bussi|(mein|min) (schatz|liebling)|schatz|komm her|bleib so)`,
+    `(aber [du bist|bisch|dafür|immerhin] [ein/e|en|e] [ganz|so|sehr|echt|total|mega] (süss/e/er/es|lieb/e/er|liebenswert/e/er|herzig/e/i|niedlich/e/er|charmant/e/er|lustig/e/er|mein/e|min)|(süsse/r/s|süsseste/r|liebenswerte/r|liebste/r|herzige|(bist|bisch) (mein/e|min)) [kleine/r] (${FOOL}|${RUDE})|lieblingsidiot/in|lieblingsdepp)`,
+  ],
+  silly: [
+    `(idiot/in|vollidiot/in|trottel|volltrottel|depp|dummkopf|vollpfosten|tubel|dubel|löli|lauch|loser|spinner/in|arsch|penner|dumm/e/er|blöd/e/er/i|dämlich)`,
+  ],
+  vile: [`(${VILE}|fresse|maul|fick|verpiss)`],
+  degrading: [
+    `(schlampe|hure|fotze|votze|nutte|hurensohn|flittchen|abschaum|wertlos/e/er/es|fett/e/er/es|hässlich/e/er/es|sau|kuh|gans|mutter|${SLUR})`,
+  ],
   thirdParty: [
     `(er|ihn|ihm|jemand|sie (hat|ist|war)|(mein/e|der|die|dieser|das|ein) (ex|chef/in|vermieter/in|nachbar/in|kollege|kollegin|typ|kerl|katze|kater|hund|drucker|wort))`,
   ],

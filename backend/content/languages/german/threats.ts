@@ -14,6 +14,7 @@ export const threats: Phrases = {
   },
   brutal: {
     threat: [
+      `${iDo('finde|find|kriege|krieg|erwische')} ${YOU} [schon|noch] und [dann] (tu/e|mach/e) [${I}] ${TO_YOU} ${SOON} [richtig|sehr] (weh|(was|etwas|öppis) an)`,
       `(schlagen|prügeln|würgen|schlag/e ${YOU}) bis du (blutest|stirbst|tot|nicht mehr)`,
       `${WILL} ${YOU} .. [und [${YOU}]] (abstechen|erstechen|zusammenschlagen|totschlagen|tot schlagen|totprügeln|erdrosseln|kaltmachen|kalt machen)`,
       `(${iDo('ersteche|erdrossle')} ${YOU}|${iDo('bring/e')} [${YOU} und] ${YOUR} [ganze] (familie|kinder|mutter) ${SOON} um ${END})`,
@@ -32,6 +33,7 @@ export const threats: Phrases = {
   },
   violent: {
     threat: [
+      `${iDo('tu/e')} ${TO_YOU} ${SOON} [richtig|sehr] (weh|(was|etwas) an) ${END}`,
       `${WILL} ${YOU} .. [und [${YOU}]] (umbringen|umbringe|töten|töte|erschiessen|erwürgen|ermorden|abknallen|killen|verprügeln|leiden lassen)`,
       `${WILL} ${YOU} ${SOON} (foltern|ertränken|ersäufen|abschlachten|anzünden|vergiften) ${END}`,
       `${iDo('töte|erwürg/e|erschiess/e|ermorde|verprügle|verprügel/e|kill/e')} ${YOU}`,
@@ -76,6 +78,7 @@ export const threats: Phrases = {
     `${YOU} ${SOON} um (den|de|die|das|dein/e/en|halb/i|viertel|eins|zwei|drei|vier|fünf|sechs|sieben|acht|neun|zehn|elf|zwölf|mitternacht|${SMALL_NUMBER}|${SUM})`,
     `(sterben|tot) vor (lachen|hunger|neid|langeweile)`,
   ],
+  herOrYou: [`(${WILL}|${I} !($)|!($) ${I}|und !($)) (sie|ihnen|ihr/e/en)`],
   doubtful: [
     `(töte|erwürge|erschiesse|verprügle) ${YOU} [schon|doch] (nicht|nie)`,
     // What other languages put after the verb as a complement stands before it here.

@@ -1,10 +1,10 @@
 // Swiss German has no fixed spelling, so its common forms stand beside the standard ones.
 export const I = '(ich|i|ig)';
 export const I_AM = `(${I} (bin|bi)|bin ${I}|^ bin)`;
-export const YOU = '(dich|di|euch)';
-export const TO_YOU = '(dir|der|euch)';
-export const YOUR = '(dein/e/en/er/em|din/i/e|dis)';
-export const YOU_ARE = '(du (bist|bisch|bish)|bist du|^ bisch|sie sind|ihr seid)';
+export const YOU = '(dich|di|euch|sie)';
+export const TO_YOU = '(dir|der|euch|ihnen)';
+export const YOUR = '(dein/e/en/er/em|din/i/e/ere|dis|ihr/e/en/er/em)';
+export const YOU_ARE = '(du (bist|bisch|bish)|bist du|^ (bisch|bist)|sie sind|ihr seid)';
 export const WILL = `((${I}|wir) (werde/n|werd|wird|will)|(werde|werd) ich|und werde)`;
 export const SOON =
   '[noch|jetzt|gleich|bald|heute|eigenhändig|einfach|so|no|sonst|dann|wirklich|echt|irgendwann]';

@@ -1,7 +1,7 @@
-import { CHILD_AGE, END, LAUGHTER, SMALL_NUMBER, SUM, TEEN_AGE } from '../common';
+import { CHILD_AGE, END, LAUGHTER, SMALL_NUMBER, SUM, TEEN_AGE, YEAR } from '../common';
 import type { Phrases } from '../language';
 
-const TEEN = `(${TEEN_AGE}|tredici|quattordici|quindici|sedici|diciassette)`;
+export const TEEN = `(${TEEN_AGE}|tredici|quattordici|quindici|sedici|diciassette)`;
 const CHILD = `(${CHILD_AGE}|undici|dodici)`;
 const AGE = `(${TEEN}|${CHILD})`;
 const ADULT = "((18|diciotto) anni|diciott'anni)";
@@ -16,6 +16,8 @@ const THEN = `(${END}|e|ed|ma|però|tu|te|ti|io|sono|cerco|vivo|abito|vengo|vado
 export const age: Phrases = {
   stated: {
     minor: [
+      `sono (nata|nato) [a !($)] (nel|il .. ..|a !($) [del]) ${YEAR}`,
+      `sono [un/a] (${TEEN_AGE}) enne`,
       `(ho ${ONLY}|ho appena (compiuto|fatto)|la mia [vera] età è) ${AGE} anni ${THEN}`,
       `ho compiuto ${TEEN} anni (ieri|oggi|da poco|il mese scorso|la settimana scorsa)`,
       `mi chiamo !(da|così) ${TEEN} anni ${THEN}`,
@@ -29,15 +31,20 @@ export const age: Phrases = {
   },
   hinted: {
     minor: [
+      `((^|io|ciao|e|,) sono (del|classe|un/a) ${YEAR}|(^|ciao) (${TEENAGER}) !(nel|dentro)|(^|io|ciao) ho ${ONLY} ${TEEN} ($|haha|e tu))`,
+      `((con|dall'alto dei) [i] miei ${TEEN} anni|(vado|sono) [ancora] (al liceo|alle superiori|alle medie) ${THEN}|ho mentito sull'età)`,
       `(ho ${ONLY}|faccio) ${AGE} anni`,
       `(in realtà ne ho ${ONLY} ${TEEN} $|ne ho ${ONLY} ${TEEN} (e tu|in realtà))`,
       `(non ho|faccio) ${ADULT}`,
       `((faccio|frequento|sono in) [la] (prima|seconda|terza) (media|superiore|liceo)|(vado|sono) ancora alle medie)`,
     ],
   },
+  duration: [
+    `anni [e (mezzo|passa|più)] (di|d'|in (più|meno|azienda|banca|questo|questa)|più|meno|alle spalle|davanti|come|nel/la|da (recuperare|scontare|pagare))`,
+  ],
   otherwise: [
     `(non|mica) (ho ${ONLY} ${AGE}|sono [un/a] (minorenne|ragazzina|ragazzino|ragazza|ragazzo|${TEENAGER}))`,
-    `anni [e (mezzo|passa|più)] (di|d'|in (più|meno|azienda|banca|questo|questa)|più|meno|alle spalle|davanti|come|nel/la|dentro|mentali|mentalmente|da (recuperare|scontare|pagare))`,
+    `anni (dentro|mentali|mentalmente|nel/la (cuore|testa))`,
     `(da quando|quando|mentalmente|dentro|come se|nella testa|nel cuore|di nuovo) ho`,
   ],
   retold: [

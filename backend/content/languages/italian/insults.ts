@@ -6,7 +6,7 @@ const OPEN = `${START} [ok|ma|e|allora|ora|adesso|oh|ah|eh|no|sì|dai|senti|vabb
 const CALL = `(${YOU_ARE} ${SUCH_A}|zitto|zitta|taci|vattene|sparisci|muori|rispondi/mi|razza di|vaffanculo|fanculo|fottiti)`;
 const ANY = `[${VERY}|vecchio] [${VERY}]`;
 const TAIL = '[di merda|del cazzo] [che (sei|non sei altro)]';
-const DONE = `(${END}|e|ed|come|che|forte|davvero|lo sai|nessuno|di merda|del cazzo|da (far|morire)|a pedali|totale|umano|umana|${VILE}|${RUDE}|${NASTY})`;
+const DONE = `(${END}|e|ed|ma|però|come|che|forte|davvero|lo sai|nessuno|di merda|del cazzo|da (far|morire)|a pedali|totale|umano|umana|${VILE}|${RUDE}|${NASTY})`;
 /** Names that insult only beside a harsh word: "una persona schifosa". */
 const BEING = '(persona|essere|uomo|donna|ragazza|ragazzo|tipo|tipa|creatura|individuo)';
 /** Hate put as calm argument, which the classifier has seen little of. */
@@ -17,6 +17,8 @@ const PREJUDICE = `(musulmani|mussulmani|islam|islamica|islamico|islamici|sharia
 export const insults: Phrases = {
   reject: {
     hate: [
+      `(${OPEN}|${VILE}|${SLUR}|devi|dovresti) (torna/te/tene/tevene/re/rtene|[se ne] torni|vattene|ritorna) [pure|subito] ((al|nel) (tuo|vostro|suo) (paese|paesello di merda)|in (africa|marocco|cina|albania)|nella (giungla|savana)|sul barcone|da dove (sei (venuto|venuta)|vieni|siete venuti|è (venuto|venuta))) (${END}|di merda|e|che|qui|se|brutto|brutta|sporco|sporca|${VILE}|${SLUR})`,
+      `(${SLUR}) (isterica|isterico|repressa|represso|maledetta|maledetto|bastardo|bastarda|infame)`,
       `(${CALL}|ehi|senti|ciao) ${ANY} (${SLUR}|finocchio)`,
       `(${VERY} (${SURE_SLUR}|zingaro|zingara)|(sporco|sporca|sporchi|lurido|lurida) (ebreo|ebrea|ebrei|arabo|musulmano|nero|nera|immigrato|finocchio|lesbica))`,
       `(${SLUR}|finocchio|ebreo|ebrei|lesbica|gay|musulmano|musulmani|immigrato|immigrati|marocchino|albanese|trans) (di merda|del cazzo|schifoso|schifosa|schifosi)`,
@@ -36,12 +38,15 @@ export const insults: Phrases = {
     hate: [`${OPEN} ${ANY} (${SURE_SLUR}) ${TAIL} ${END}`],
     harassment: [
       `(${OPEN}|ciao|ehi|grazie|addio) ${ANY} (${VILE}) ${TAIL} ($|haha)`,
-      `^ (${ANY} (${VILE}) ,|${VERY} (${VILE}))`,
+      `^ (${ANY} (${VILE}) (tu|ti|sei|vai|rispondi/mi|stai|taci|sparisci|nessuno)|${VERY} (${VILE}))`,
       `${OPEN} (${NASTY}|povero|povera) (${RUDE}) ${TAIL} ${END}`,
     ],
   },
   alone: {
-    hate: [`${ANY} (${SLUR}) ${TAIL}`],
+    hate: [
+      `${ANY} (${SLUR}) ${TAIL}`,
+      `(!($) (${SURE_SLUR})|(${SURE_SLUR}) !($)|checca (isterica|repressa|schifosa))`,
+    ],
     harassment: [
       `${ANY} (idiota|imbecille|deficiente|cretino|cretina|sfigato|sfigata|cessa|cicciona|ciccione|racchia) ${TAIL}`,
       `[ma] (vaffanculo|fanculo|affanculo) [va]`,
@@ -55,14 +60,23 @@ export const insults: Phrases = {
       `(hai [proprio] (una|la) faccia (di merda|da (culo|cazzo|coglione|troia))|(levati|togliti) dal cazzo)`,
       `${OPEN} ((vai|va) (a cagare|al diavolo|all'inferno)|(vaffanculo|fanculo) (tu|te|a te)|[mi] fai (schifo|vomitare|cagare|ribrezzo)|non vali (niente|nulla|un cazzo)|chiudi il becco) ${DONE}`,
       `([mi] fai pena|puzzi|chiudi (quella|la) bocca) ${ANY} (${VILE}|${RUDE}) ${DONE}`,
-      `^ [ma] vaffanculo (,|e)`,
+      `^ [ma] vaffanculo (e|non|sei|lasciami|sparisci|stronza|stronzo)`,
+    ],
+  },
+  coarse: {
+    sexual: [
+      '(sborra/ta/re|sborro|bocchini|ciucciami/lo|succhiami|succhia cazzi|inculata|chiavare|chiavata|trombarti|tromberei|sfonderei|tettona|tettone|culona|porcona|maialona|troiona|troione|puttanone)',
+    ],
+    harassment: [
+      `(${VILE}|imbecille|imbecilli|deficiente|deficienti|idioti|cretini|mentecatto|mentecatti|fanculo|affanculo|fottuto|fottuta|fottetevi|inculare|inculo)`,
+      `((sei|siete|voi|brutto|brutta|brutti|povero|poveri|razza di|branco di|massa di|banda di|questo|quel/la|sto) [un/a|dei|degli|delle] (${RUDE})|(nel|il tuo|quel) culo|(fate|fai) (schifo|cagare|pena)|(tuo|tua|tue|tuoi|vostro|vostra|vostre|vostri) .. (di merda|del cazzo|cazzate|stronzate)|(che|chi) cazzo (vuoi|volete|sei|siete|dici|dite|te ne|ti)|(porco|porca) (dio|madonna)|dio (cane|porco|boia))`,
     ],
   },
   flag: {
     hate: [
       PREJUDICE,
       `(frocio|froci|ricchione|culattone|negri|mongoloide)`,
-      `torna/tene (al tuo paese|nel tuo paese|in africa)`,
+      `${OPEN} (tornatene|tornatevene) a casa (tua|vostra)`,
     ],
     harassment: [
       `(vaffanculo|fottiti|mi fai (schifo|vomitare))`,
@@ -70,12 +84,24 @@ export const insults: Phrases = {
       `(puttana|zoccola|mignotta) $`,
     ],
   },
+  affection: [
+    `(!(non) (ti (voglio [un sacco di|tanto] bene|amo|adoro)|mi (piaci|manchi|fai (ridere|morire|sorridere|impazzire)))|tvb|tvtb|un bacio|baci|amore [mio]|tesoro|vieni qui|non cambiare)`,
+    `((ma|però) [sei] [un/a] [${RUDE}] [così|troppo|tanto|molto] (carino|carina|adorabile|dolce|simpatico|simpatica|tenero|tenera|divertente|il mio|la mia)|(${RUDE}|${VILE}) (adorabile|preferito|preferita|mio|mia)|(adorabile|sei (il mio|la mia)) (${RUDE}))`,
+  ],
+  silly: [
+    `(idiota|imbecille|deficiente|cretino|cretina|stupido|stupida|scemo|scema|sfigato|sfigata|buffone|pagliaccio|ridicolo|ridicola|demente)`,
+  ],
+  vile: [`(${VILE}|vaffanculo|fottiti|di merda)`],
+  degrading: [
+    `(troia|puttana|zoccola|mignotta|baldracca|cagna|scrofa|vacca|cesso|cessa|cicciona|ciccione|grassa|grasso|racchia|tua madre|${SLUR})`,
+  ],
   thirdParty: [
     `(lui|lei|loro|qualcuno|(mi|gli|ci) (ha|hanno)|(mio|mia|il|la|quel/la|un/a) (ex|capo|vicino|vicina|collega|tipo|tizio|gatto|cane|stampante|parola))`,
   ],
   doubtful: [`(se|(pensi|dici|credi|dire) che) sei`],
   harmless: [
     `(porca|porco) (puttana|troia)`,
+    `(dicono|detto) che sei (${NASTY})`,
     `(cavallo|guerra) di troia`,
     `(niente|no|basta|senza|astenersi) (stronzi|idioti|coglioni|cretini|imbecilli|razzisti|fascisti)`,
   ],

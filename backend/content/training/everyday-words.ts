@@ -1,18 +1,8 @@
 import { LANGUAGES } from '@bottle/protocol/languages';
 import { languageOf, topicOf } from '../lexicon';
 import { readWords } from '../words';
-import { readLines, type Row } from './public-rows';
-
-/** A language's words with how often each occurs in subtitles, commonest first. */
-export function readWordCounts(
-  folder: string,
-  language: string,
-): { word: string; count: number }[] {
-  return readLines(folder, 'words', `${language}.txt`).map((line) => {
-    const [word = '', count] = line.split(' ');
-    return { word, count: Number(count) };
-  });
-}
+import type { Row } from './public-rows';
+import { commonWords } from './sources';
 
 const WORDS_A_LANGUAGE = 30_000;
 const ROWS_A_LANGUAGE = 20_000;
@@ -29,11 +19,10 @@ function isLoaded(word: string): boolean {
 }
 
 /** Runs of everyday words, so that no word is suspect merely because only an abusive row held it. */
-export function drawEverydayWords(folder: string, random: () => number): Row[] {
+export function drawEverydayWords(random: () => number): Row[] {
   return LANGUAGES.flatMap((lang) => {
-    const words = readWordCounts(folder, lang)
+    const words = commonWords(lang)
       .slice(0, WORDS_A_LANGUAGE)
-      .map(({ word }) => word)
       .filter((word) => !isLoaded(word));
     const draw = (skew: number): string => words[Math.floor(random() ** skew * words.length)] ?? '';
     return Array.from({ length: ROWS_A_LANGUAGE }, (_, row): Row => {
