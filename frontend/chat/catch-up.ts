@@ -25,13 +25,13 @@ export async function catchUp(http: Http, id: string, thread: Thread): Promise<P
     messages,
     replaces: thread.messages.filter(({ seq }) => seq >= from).map((message) => message.id),
     checkedSeq: messages.at(-1)?.seq ?? 0,
-    ...(!missed && { hasOlder: hasOlder(messages) }),
+    ...(!missed && { hasOlder: messages.length === MESSAGE_PAGE }),
   };
 }
 
 export async function olderPage(http: Http, id: string, thread: Thread): Promise<Page> {
   const { messages } = await getMessages(http, id, { before: thread.messages[0]?.seq });
-  return { messages, hasOlder: hasOlder(messages) };
+  return { messages, hasOlder: messages.length === MESSAGE_PAGE };
 }
 
 async function messagesFrom(http: Http, id: string, first: Message): Promise<Message[] | null> {
@@ -42,8 +42,4 @@ async function messagesFrom(http: Http, id: string, first: Message): Promise<Mes
     if (all[0]?.id !== first.id) return null;
     if (messages.length < MESSAGE_PAGE) return all;
   }
-}
-
-function hasOlder(page: Message[]): boolean {
-  return page.length === MESSAGE_PAGE && page[0]?.seq !== 1;
 }

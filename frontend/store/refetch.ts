@@ -3,7 +3,7 @@ import type { AppDispatch } from './store';
 
 export type Refetch<Answer> = (dispatch: AppDispatch) => Promise<Answer | null>;
 
-/** Gives what the server says from now on, or null if it can't be asked. */
+/** Fetches a query afresh and gives its answer, or null if that fails. It joins no earlier request. */
 export function refetch<Answer>(query: Query<Answer>): Refetch<Answer> {
   return async (dispatch) => {
     // An answer that is already under way may be stale.

@@ -122,6 +122,7 @@ export const conversation: Catalogue<typeof en.conversation> = {
     emptyTitle: 'Noch nichts hier',
     empty: 'Wenn ein Gespräch endet, kannst du es hier nachlesen.',
     toOcean: 'Zum Meer',
+    closed: 'Beendet',
     details: '{{day}} · {{messages}}',
     options: 'Optionen für {{name}}',
     delete: 'Löschen',

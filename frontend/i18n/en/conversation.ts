@@ -115,6 +115,7 @@ export const conversation = {
     emptyTitle: 'Nothing here yet',
     empty: 'When a conversation ends, you can reread it here.',
     toOcean: 'Go to the Ocean',
+    closed: 'Has closed',
     details: '{{day}} · {{messages}}',
     options: 'Options for {{name}}',
     delete: 'Delete',

@@ -121,6 +121,7 @@ export const conversation: Catalogue<typeof en.conversation> = {
     emptyTitle: 'Rien pour l’instant',
     empty: 'Quand une conversation se termine, tu peux la relire ici.',
     toOcean: 'Aller à l’océan',
+    closed: 'Terminée',
     details: '{{day}} · {{messages}}',
     options: 'Options pour {{name}}',
     delete: 'Supprimer',

@@ -120,6 +120,7 @@ export const conversation: Catalogue<typeof en.conversation> = {
     emptyTitle: 'Ancora niente',
     empty: 'Quando una conversazione finisce, puoi rileggerla qui.',
     toOcean: 'Vai all’Oceano',
+    closed: 'Chiusa',
     details: '{{day}} · {{messages}}',
     options: 'Opzioni per {{name}}',
     delete: 'Elimina',

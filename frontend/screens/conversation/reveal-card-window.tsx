@@ -18,8 +18,8 @@ interface RevealCardWindowProps {
   onClose: () => void;
 }
 
-/** Of the window's height, so that a small phone still shows what follows the photo. */
-const PHOTO_SHARE = 0.38;
+/** A small phone still shows what follows the photo. */
+const photoSize = (windowHeight: number) => Math.max(120, Math.min(windowHeight - 400, 320));
 
 /** It opens on the tap that accepts, before there is a card, so that the photo is already on its way. */
 export function RevealCardWindow({ conversation, onClose }: RevealCardWindowProps): ReactElement {
@@ -46,7 +46,7 @@ export function RevealCardWindow({ conversation, onClose }: RevealCardWindowProp
         path={card?.photoUrl ?? `/conversations/${id}/photo`}
         early={!card}
         label={card ? t('card.photo', { ...card }) : ''}
-        style={[styles.photo, { width: height * PHOTO_SHARE }]}
+        style={[styles.photo, { width: photoSize(height) }]}
       />
       {card && card.bio !== '' && <Text centred>{card.bio}</Text>}
       {[...links].map((link) => (

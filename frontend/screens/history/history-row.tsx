@@ -40,10 +40,7 @@ export const HistoryRow = memo(function HistoryRow({
   const [photoFailed, setPhotoFailed] = useState(false);
   const { id, card, bottleText, messageCount, closedAt, createdAt } = conversation;
   const { unread, news } = conversation;
-  const unseen =
-    unread > 0
-      ? t('unread', { count: unread })
-      : news && t(conversation.closedForSilence ? 'closed.silence' : 'closed.partnerLeft');
+  const unseen = unread > 0 ? t('unread', { count: unread }) : news && t('history.closed');
   const line = photoFailed ? t('card.photoFailed') : bottleText;
   const name = partnerName(conversation);
   const day = describeDay(closedAt ?? createdAt, useMinute());

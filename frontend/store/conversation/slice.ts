@@ -15,7 +15,7 @@ export interface Draft {
   text: string;
 }
 
-export type ConversationEvent = ServerEvent & { conversationId: string };
+type ConversationEvent = ServerEvent & { conversationId: string };
 
 interface ConversationState {
   /** The active conversation, or one that closed unasked and whose view the member has yet to close. */
@@ -87,6 +87,7 @@ export const conversationSlice = createSlice({
       const replaced = new Set(replaces);
       const kept = thread.messages.filter((message) => !replaced.has(message.id));
       Object.assign(thread, learnt, { messages: mergeMessages(kept, messages) });
+      if (thread.messages[0]?.seq === 1) thread.hasOlder = false;
     },
     catchUpFailed(state, { payload }: PayloadAction<{ id: string; failure: Failure }>) {
       threadOf(state, payload.id).failure = payload.failure;

@@ -49,7 +49,11 @@ const EXPECTED_END = 'expectedEnd';
 export async function startSessions({ fetch, transport }: Network): Promise<SessionManager> {
   const clock = createServerClock();
   const client = { fetch, clock, language: () => i18n.language };
-  const signOuts = createSignOuts(createHttp({ ...client, token: null, onRefused() {} }));
+  const app = new AbortController();
+  const signOuts = createSignOuts(
+    createHttp({ ...client, token: null, onRefused() {} }),
+    app.signal,
+  );
   const listeners = new Set<() => void>();
   let runtime: Runtime | undefined;
   let lifetime: AbortController;
@@ -162,7 +166,7 @@ export async function startSessions({ fetch, transport }: Network): Promise<Sess
     },
     stop() {
       lifetime.abort();
-      signOuts.stop();
+      app.abort();
     },
   };
 }

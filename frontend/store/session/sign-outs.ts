@@ -1,6 +1,7 @@
 import { toFailure } from '../../api/failure';
 import type { Http } from '../../api/http';
 import { postSignOut } from '../../api/session';
+import { createTimer } from '../../chat/timer';
 import { dropRetiredToken, readRetiredTokens, retireToken } from '../../storage/token';
 
 const RETRY_MS = 30_000;
@@ -10,13 +11,11 @@ export interface SignOuts {
   add(token: string): Promise<void>;
   /** Ends on the server every session that this device has left, and with it its pushes. */
   send(): Promise<void>;
-  stop(): void;
 }
 
 /** `http` belongs to no session, so that no answer here can end the present one. */
-export function createSignOuts(http: Http): SignOuts {
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  let stopped = false;
+export function createSignOuts(http: Http, lifetime: AbortSignal): SignOuts {
+  const timer = createTimer(lifetime);
 
   async function end(token: string): Promise<void> {
     await postSignOut(http, token).catch((error: unknown) => {
@@ -29,8 +28,7 @@ export function createSignOuts(http: Http): SignOuts {
     try {
       for (const token of await readRetiredTokens()) await end(token);
     } catch {
-      clearTimeout(timer);
-      if (!stopped) timer = setTimeout(send, RETRY_MS);
+      timer.set(RETRY_MS, send);
     }
   }
 
@@ -42,9 +40,5 @@ export function createSignOuts(http: Http): SignOuts {
         () => void end(token).catch(console.error),
       ),
     send,
-    stop() {
-      stopped = true;
-      clearTimeout(timer);
-    },
   };
 }
