@@ -38,6 +38,14 @@ onBothDatabases('reading and leaving conversations', (app) => {
     expect((await finder.me()).activeConversationId).toBeNull();
   });
 
+  test('a deleted conversation takes its messages with it', async () => {
+    const [gone, kept] = [await chatting(app), await chatting(app)];
+    for (const chat of [gone, kept]) await chat.exchange(1);
+    await app.db.deleteFrom('conversations').where('id', '=', gone.id).execute();
+    const left = await app.db.selectFrom('messages').select('conversation_id as id').execute();
+    expect(left).toEqual([{ id: kept.id }, { id: kept.id }]);
+  });
+
   test('a closed conversation can be reported for 30 days', async () => {
     const { author, id, path } = await chatting(app);
     await author.leave(id);

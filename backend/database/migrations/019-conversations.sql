@@ -38,3 +38,16 @@ alter table messages add column caution boolean, add column help boolean;
 delete from notices where kind = 'first_word';
 -- A reminder's words are chosen as it goes out.
 update notices set kind = 'reminder' where kind = 'closing_soon';
+
+-- Checking this key took a fifth of the time of storing a message, and can't fail: messages are only
+-- inserted under their conversation's lock. The trigger keeps what the key did on deletion.
+alter table messages drop constraint messages_conversation_id_fkey;
+
+create function delete_messages() returns trigger language plpgsql as $$
+begin
+  delete from messages where conversation_id = old.id;
+  return null;
+end $$;
+
+create trigger delete_messages after delete on conversations
+for each row execute function delete_messages();
