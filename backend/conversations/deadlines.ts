@@ -14,22 +14,27 @@ export function isUnderWay(row: ConversationRow): boolean {
 /** When silence closes a conversation, if it ever would. After an outage, never before `notBefore`. */
 export function closesAt(row: ConversationRow, notBefore: Date | null): Date | null {
   if (row.state === 'closed' || isUnderWay(row)) return null;
-  const deadline = hoursAfter(row.turn_since, silenceHours(row).close);
-  return notBefore && notBefore > deadline ? notBefore : deadline;
+  return latest(hoursAfter(row.turn_since, silenceHours(row).close), notBefore);
 }
 
 /** When the side that owes the next message is reminded, if it is still to be. */
 export function remindsAt(row: ConversationRow): Date | null {
   const hasRead = row[`read_${row.turn}`] >= row.message_count;
   if (row.state === 'closed' || row.reminded || (hasRead && isUnderWay(row))) return null;
-  const since = max([row.turn_since, row.remind_from ?? row.turn_since]);
-  return hoursAfter(since, silenceHours(row).remind);
+  return hoursAfter(latest(row.turn_since, row.remind_from), silenceHours(row).remind);
 }
 
-/** When the side that waits for an answer is offered Leave, in one that won't close by itself. */
+/**
+ * When the side that waits for an answer is offered Leave, in one that won't close by itself. The
+ * other's request to reveal, or the reveal, starts the wait again.
+ */
 export function offersLeaveAt(row: ConversationRow): Date | null {
   if (row.state === 'closed' || !isUnderWay(row)) return null;
-  return daysAfter(row.turn_since, UNANSWERED_DAYS);
+  return daysAfter(latest(row.turn_since, row.turn_asked_at, row.revealed_at), UNANSWERED_DAYS);
+}
+
+function latest(...instants: [Date, ...(Date | null)[]]): Date {
+  return max(instants.filter((instant) => instant !== null));
 }
 
 function silenceHours({ sent_b }: ConversationRow): { remind: number; close: number } {

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { expect, onTestFinished, test, vi } from 'vitest';
+import { moderator } from '../back-office/testing/moderator';
 import { startStandIn } from '../local/start';
-import { chatting } from '../realtime/testing/chat';
+import { chatting, THREAT } from '../realtime/testing/chat';
 import { connect } from '../realtime/testing/socket';
 import { onBothDatabases } from '../testing/harness';
 import { storeMessages } from './store-messages';
@@ -123,6 +124,14 @@ onBothDatabases('a message is read with those before it', (app) => {
 
     await author.leave(id);
     expect(await b.say(id, DISTRESS)).toMatchObject({ code: 'conversation_closed', help: true });
+    expect((await finder.me()).trustScore).toBe(70);
+  });
+
+  test('a text that a moderator has overturned is then delivered, at no cost', async () => {
+    const { finder, id, b } = await chatting(app);
+    expect(await b.say(id, THREAT)).toMatchObject({ code: 'content_rejected' });
+    await (await moderator(app)).decideFirst('dismiss');
+    expect(await b.say(id, THREAT)).toMatchObject(ACCEPTED);
     expect((await finder.me()).trustScore).toBe(70);
   });
 

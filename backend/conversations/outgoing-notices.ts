@@ -28,7 +28,7 @@ export async function updateOutgoingNotices(
 }
 
 function isStillTrue({ kind, afterSeq }: Outgoing, conversation: Conversation, now: Date): boolean {
-  const { state, readSeq, unread, myTurn, closesAt } = conversation;
+  const { state, readSeq, unread, myTurn, closesAt, offerLeaveAt } = conversation;
   if (afterSeq !== null && afterSeq < readSeq) return false;
   switch (kind) {
     case 'reopened':
@@ -43,7 +43,7 @@ function isStillTrue({ kind, afterSeq }: Outgoing, conversation: Conversation, n
     case 'reminder':
       return myTurn && (closesAt ? new Date(closesAt) > now : unread > 0);
     case 'unanswered':
-      return conversation.offerLeaveAt !== null && conversation.reveal !== 'revealed';
+      return offerLeaveAt !== null && new Date(offerLeaveAt) <= now;
     default:
       return true;
   }

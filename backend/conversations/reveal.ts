@@ -36,6 +36,7 @@ export async function setReveal(tx: Tx, request: RevealRequest): Promise<void> {
     .set(`news_${mine}`, null)
     .set(`news_${theirs}`, isMutual ? 'revealed' : requested ? 'asked' : null)
     .set('revealed_at', isMutual ? tx.now : null)
+    .$if(requested && before.turn === mine, (update) => update.set('turn_asked_at', tx.now))
     .where('id', '=', conversationId)
     .returningAll()
     .executeTakeFirstOrThrow();

@@ -39,6 +39,7 @@ declare module '../database/tables' {
       turn: Generated<Side>;
       turn_seq: Generated<number>;
       turn_since: Generated<Date>;
+      turn_asked_at: Date | null;
       remind_from: Date | null;
       unanswered_told_seq: Generated<number>;
       reminded: Generated<boolean>;

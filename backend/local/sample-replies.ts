@@ -66,7 +66,9 @@ export async function replyAsSamples(context: Context): Promise<void> {
       const sent = row[`sent_${sides.mine}`];
       const text = script[Math.min(sent, script.length - 1)] ?? '';
       const message = { conversationId, senderId: memberId, clientId: `script-${sent}`, text };
-      await storeMessages(reading(context), [{ ...message, contact: null, breaksRules: false }]);
+      await storeMessages(reading(context), [
+        { ...message, contact: null, breaksRules: false, expectedCount: row.message_count },
+      ]);
     }
     if (revealSeenBy(row, sides) === 'asked') {
       await transact(context, (tx) => setReveal(tx, { conversationId, memberId, requested: true }));

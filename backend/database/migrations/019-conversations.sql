@@ -7,6 +7,8 @@ alter table conversations
   add column blocked_b boolean not null default false,
   -- The reminder counts from here, where that is later than `turn_since`.
   add column remind_from timestamptz,
+  -- When the side that owed the next message last asked for the reveal, which is a sign of life.
+  add column turn_asked_at timestamptz,
   -- The `turn_seq` of the last message whose writer was told that it has no answer.
   add column unanswered_told_seq int not null default 0;
 
