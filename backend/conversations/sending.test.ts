@@ -1,12 +1,11 @@
 import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { chatting, THREAT } from '../realtime/testing/chat';
+import { chatting, FLAGGED, THREAT } from '../realtime/testing/chat';
 import { connect } from '../realtime/testing/socket';
 import { introduce } from '../testing/client';
 import { onBothDatabases } from '../testing/harness';
 
-const FLAGGED = "I'm in 9th grade";
 const PHONE = 'Call me on +41 79 123 45 67';
 const numbers = (count: number) => Array.from({ length: count }, (_, index) => index + 1);
 
@@ -157,6 +156,15 @@ onBothDatabases('sending', (app) => {
     expect(await texts(author, path)).toEqual([]);
     expect([(await finder.me()).trustScore, (await stranger.me()).trustScore]).toEqual([70, 70]);
     expect(await cases()).toEqual([]);
+  });
+
+  test('a doubtful age reaches a moderator after closing, but not from a stranger', async () => {
+    const { author, id, b } = await chatting(app);
+    await author.leave(id);
+    await (await connect(await app.member())).say(id, "I'm in 9th grade");
+    expect(await cases()).toEqual([]);
+    expect(await b.say(id, "I'm in 9th grade")).toMatchObject({ code: 'conversation_closed' });
+    expect(await cases()).toEqual([{ kind: 'flag' }]);
   });
 
   test("bad messages harm nobody else's in the same commit", async () => {
