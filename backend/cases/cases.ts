@@ -63,7 +63,7 @@ async function insertCase(tx: Tx, newCase: NewCase): Promise<Case> {
     })
     .returningAll()
     .executeTakeFirstOrThrow();
-  if (evidence.conversationId) await keepConversation(tx, opened, evidence.conversationId);
+  await keepConversation(tx, opened, evidence);
   return opened;
 }
 
@@ -74,7 +74,7 @@ async function addFlag(tx: Tx, flag: NewCase): Promise<Case> {
 
   const evidence = addText(earlier.evidence, text);
   if (!evidence) return earlier;
-  if (conversationId) await keepConversation(tx, earlier, conversationId);
+  await keepConversation(tx, earlier, { ...text, conversationId });
   return changeCase(tx, earlier.id, { evidence, score: Math.max(earlier.score, score) });
 }
 

@@ -1,7 +1,7 @@
 import { sql, type Expression, type SelectQueryBuilder } from 'kysely';
 import type { Scope, Tx } from '../context/transaction';
 import type { Row, Tables } from '../database/tables';
-import type { Case } from './tables';
+import type { Case, Evidence } from './tables';
 
 export type CaseMessage = Omit<Row<'case_messages'>, 'case_id' | 'partner_id'>;
 
@@ -17,8 +17,9 @@ const IDENTITY = sql`email, birth_date, country, first_name, bio, social_links, 
 export async function keepConversation(
   tx: Tx,
   { id: caseId, subject_id: subjectId, kind }: Case,
-  conversationId: string,
+  { conversationId, text }: Evidence,
 ): Promise<void> {
+  if (!conversationId) return;
   const inPlace = kind === 'report';
   const isFlag = kind === 'flag';
 
@@ -43,7 +44,9 @@ export async function keepConversation(
     )
     insert into case_messages (case_id, partner_id, seq, by_subject, flagged, text, created_at)
     select ${caseId}::uuid, case when ${isFlag} then partner_id end, seq, sender_id = ${subjectId},
-      ${isFlag} and seq > 0 and seq = message_count, lines.text, lines.created_at
+      -- A flagged text that was refused isn't among the lines.
+      ${isFlag} and seq = message_count and sender_id = ${subjectId} and lines.text = ${text ?? ''},
+      lines.text, lines.created_at
     from lines, talk
     on conflict do nothing`.execute(tx.db);
 }

@@ -87,6 +87,17 @@ onBothDatabases('one member’s flags', (app) => {
     expect(drifting).toMatchObject([{ id: bottleId }]);
   });
 
+  test('a flagged text that wasn’t delivered is shown apart, and marks no other line', async () => {
+    const { finder, id, a, b } = await chatting(app);
+    await b.say(id, 'I keep bees');
+    await finder.leave(id);
+    await a.say(id, DISTRESS);
+    const office = await moderator(app);
+    const { html } = await office.visit((await office.queue())[0]);
+    expect(html).toMatch(/The message.*me tuer.*keep bees/);
+    expect(html).not.toContain('>Flagged<');
+  });
+
   test('distress is mailed to the moderators, and nothing they click penalises it', async () => {
     const { author, id, a } = await chatting(app);
     await a.say(id, DISTRESS);
