@@ -58,7 +58,7 @@ export const conversation: Catalogue<typeof en.conversation> = {
   reveal: {
     none: 'Uns zeigen?',
     waiting: 'Antwort offen',
-    asked: 'Dein Gegenüber fragt: Uns zeigen?',
+    asked: 'Anfrage, euch zu zeigen – annehmen',
     revealed: 'Gezeigt',
     withdraw: 'Zurückziehen',
     seeCard: 'Karte ansehen',

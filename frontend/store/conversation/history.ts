@@ -23,7 +23,7 @@ interface HistoryPage {
 
 const { summariesListed } = conversationSlice.actions;
 
-export const historyApi = server.injectEndpoints({
+const historyApi = server.injectEndpoints({
   endpoints: (build) => ({
     history: build.infiniteQuery<HistoryPage, void, string>({
       infiniteQueryOptions: { initialPageParam: '', getNextPageParam: (page) => page.nextCursor },
