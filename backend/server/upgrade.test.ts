@@ -86,9 +86,9 @@ describe.each(
           .toMatchObject(underTodaysRules(released, name, answer));
       }
       const { token, code } = released.pendingCode;
-      const confirmed = await httpClient(url, token).post('/auth/email-code/confirm', { code });
+      const halfWay = await httpClient(url, token).post('/auth/email-code/confirm', { code });
       // Version 0.1 hashed its codes another way, so a member who is half-way asks for a new one.
-      expect(confirmed.status).toBe(version === '0.1.0' ? 401 : 200);
+      expect(halfWay.status).toBe(version === '0.1.0' ? 401 : 200);
 
       const pages = await casePages(released, server);
       for (const words of ['Evidence that stays', 'Homework calls', 'Fedpol', 'Western Union']) {
