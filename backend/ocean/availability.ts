@@ -21,8 +21,8 @@ export async function lockBottlesOf(tx: Tx, memberIds: string[]): Promise<string
 /**
  * Brings the ocean in line with these members' standing: anchors or frees their bottles, and ends,
  * with a refund, every hold that can no longer lead to a conversation. Call it, with the members
- * locked, after any change to their status, trust, blocks or conversation. `at` is when the change
- * fell due, if that was before a job came to it.
+ * locked, after any change to their status, trust, blocks or conversation. A job that runs late
+ * passes the time of the change as `at`, so that watchers aren't told later still.
  */
 export async function settleBottles(tx: Tx, memberIds: string[], at = tx.now): Promise<void> {
   const bottleIds = await lockBottlesOf(tx, memberIds);

@@ -18,7 +18,7 @@ import { NOT_CALLED } from './watches';
 const BOTTLES_A_RUN = 100;
 const WATCHERS_A_RUN = 500;
 
-/** For a bottle that had nobody to tell. */
+/** How soon a bottle that had no watcher to tell is tried again. */
 const RETRY_MINUTES = 5;
 
 const WATCHER = sql.ref('w.user_id');

@@ -60,7 +60,7 @@ function endingOf(find: Row<'finds'>, now: Date): EndedHold['outcome'] | null {
   return minutesAfter(find.found_at, HOLD_MINUTES) <= now ? 'lapsed' : null;
 }
 
-/** A bottle that this member has found at some time. Any other is none of their business. */
+/** A bottle that this member has found at some time. Any other is `not_found`. */
 export async function readFind(
   { db }: Scope,
   { bottleId, finderId }: Hold,
@@ -121,9 +121,9 @@ function whyNotHeld(outcome: FindOutcome): Refusal {
     : new Refusal('hold_lapsed', 'You no longer hold this bottle.');
 }
 
-/** Sends bottles whose hold has run out back to drifting, in the rows as the clock already has. */
+/** Clears holds that have run out. Queries already treat them as over, so this only updates the rows. */
 export async function releaseLapsedHolds({ db, now }: Scope, finderId?: string): Promise<void> {
-  // The sweep passes over busy rows. A finder's own must go before they can hold another.
+  // The job skips locked rows. A finder waits for theirs, since they can't hold two bottles.
   const among = finderId
     ? sql`held_by = ${finderId} for no key update`
     : sql`held_by is not null for no key update skip locked`;

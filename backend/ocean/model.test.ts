@@ -84,6 +84,17 @@ const MOVES = {
     if (!code) model.open(find, body.conversationId);
   },
 
+  // These two make conversations and skips common enough to meet every other move.
+  async findAndOpen(...step) {
+    await MOVES.find(...step);
+    await MOVES.open(...step);
+  },
+
+  async findAndSkip(...step) {
+    await MOVES.find(...step);
+    await MOVES.cannotRead(...step);
+  },
+
   async leave(model, who, member) {
     const talk = model.talkOf(who);
     if (!talk) return;
@@ -100,7 +111,7 @@ const MOVES = {
 
   async chat(model, who, _member, members) {
     const pair = (model.talkOf(who) ?? model.talks.find(({ active }) => active))?.members ?? [];
-    for (const one of [...pair, ...pair]) await MOVES.write(model, one, members[one]);
+    for (const one of [...pair, ...pair, ...pair]) await MOVES.write(model, one, members[one]);
   },
 
   async read(model, who, member) {
@@ -140,16 +151,18 @@ const move = fc.record({
     'undoSkips',
     'reveal',
     'reveal',
+    'undoSkips',
     'leave',
-    'open',
-    'open',
-    'find',
+    'findAndOpen',
+    'findAndOpen',
+    'findAndOpen',
+    'findAndSkip',
+    'throw',
     'open',
     'leave',
     'takeBack',
     'write',
     'write',
-    'chat',
     'chat',
     'read',
     'watch',

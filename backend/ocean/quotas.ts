@@ -26,7 +26,7 @@ interface Usage {
 
 const readUsage = sharedRead<Usage>((now, member) => {
   const { day, month, start } = zurichDay(now);
-  // Their pickups come back by the clock, with no job to wait for.
+  // A bottle that expires while it is held gives its pickup back, and no job records that.
   const expiredInHand = sql`(
     select count(*) from finds
     where finder_id = ${member} and found_at >= ${start} and outcome = 'held' and expires_at <= ${now}

@@ -5,7 +5,7 @@ import type { Scope, Tx } from '../context/transaction';
 import { daysAfter, zurichDay } from '../platform/calendar';
 import type { Settings } from '../platform/settings';
 
-/** Out of reach of any jump of the local clock. */
+/** So far ahead that moving the local clock never ends it. */
 const FOR_GOOD = new Date('9999-01-01T00:00:00Z');
 
 /** A gift has no payment to wait for, and so no days of grace. */
@@ -63,7 +63,7 @@ export async function grantPremium(tx: Tx, memberId: string, until: Date): Promi
   return granted !== undefined;
 }
 
-/** Records the state that the clock has reached, and tells open apps. */
+/** Moves subscriptions whose date has passed to `grace` or `expired`, and tells open apps. */
 export async function ageSubscriptions(tx: Tx): Promise<void> {
   const { rows } = await sql<{ user_id: string }>`
     update subscriptions set state = ${stateAt(tx.now)}

@@ -12,7 +12,7 @@ export function useHoldOutcome(bottle: HeldBottle): HoldOutcome {
 
   return useAppSelector((state) => {
     const me = selectMe(state);
-    // With neither, the answer was read in the very instant of the change, and another follows.
+    // An answer with no hold, running or ended, was read just as the hold changed. Another follows.
     const latestId = me?.heldBottle?.id ?? me?.endedHold?.bottleId ?? bottle.id;
     if (!me || latestId !== bottle.id) return 'over';
     if (!me.endedHold) return timeIsUp && selectMeFailure(state) ? 'timeUp' : 'held';

@@ -14,7 +14,7 @@ export type OceanNotice =
 
 const HOUR = 3_600_000;
 
-/** These say what `GET /me` says too, and it stays true for longer. */
+/** These refusals are shown from `GET /me` instead, which also says when they stop applying. */
 const TOLD_BY_ME: Failure['code'][] = ['pickup_quota', 'find_limit', 'conversation_active'];
 
 /** The one thing that the Ocean most needs to say, read from the latest answers. */
@@ -35,7 +35,7 @@ export function selectNotice(state: RootState, now: number): OceanNotice | null 
   const talking = me.activeConversationId !== null;
   const ending = endingOf(me);
   if (hold && ending && hold.foundAt !== endingSeen) {
-    // The member's own throw back is no news for long, nor beside a conversation or a limit.
+    // The member's own throw back is shown for an hour, and not beside a conversation or a limit.
     const ownDoing = ending === 'returned';
     const shownFor = ownDoing ? HOUR : REPORT_WINDOW_DAYS * 24 * HOUR;
     const outdone = ownDoing && (talking || quota.findsLeft === 0);

@@ -60,7 +60,7 @@ export function OceanScreen(): ReactElement {
     setPaperFrame(null);
   }, []);
 
-  // Taking the sheet down is dear, so it doesn't share a frame with the end of the scene.
+  // Unmounting the sheet is slow, so it happens before the scene ends and not in the same frame.
   useEffect(() => {
     if (!throwing) return;
     const timer = setTimeout(() => startTransition(() => setWriting(false)), SHEET_GONE_MS);

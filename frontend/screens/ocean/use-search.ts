@@ -13,7 +13,7 @@ export function useSearch(mayInterrupt: boolean): { start: () => void; busy: boo
   const navigation = useNavigation();
   const [findBottle, { isLoading: busy }] = useFindBottleMutation();
   const premiumHelps = usePremiumHelps();
-  // The hold of a member who was saved on the device may be long over.
+  // A hold in the copy saved on the device may be long over, so wait for the server.
   const held = useAppSelector((state) => state.ocean.answered && selectMe(state)?.heldBottle);
   const lastShown = useRef<string>(undefined);
 

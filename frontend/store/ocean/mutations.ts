@@ -43,7 +43,7 @@ async function findBottle(tools: Tools): Promise<HeldBottle | null> {
     return held ? { bottle: held } : false;
   }).catch(async (error: unknown) => {
     const failure = toFailure(error);
-    // A limit is put into words from the member's counters.
+    // The notice about a limit is drawn from the counters, so they must be fresh first.
     if (!isAnswerLost(failure)) await dispatch(refreshMe());
     dispatch(searchChanged(failure));
     throw error;

@@ -5,7 +5,7 @@ import { meApi } from '../session/me';
 import { oceanApi } from './queries';
 
 /** A throw that isn't confirmed. Every later try repeats its `clientId`, so only one can land. */
-export interface ThrowAttempt extends ThrowRequest {
+interface ThrowAttempt extends ThrowRequest {
   /** The draft that `text` was tidied from. */
   typed?: string;
   /** Another text was tried before, and may be the one that landed. */
@@ -36,9 +36,9 @@ interface OceanState extends SavedOcean {
   arriving: string | null;
   /** Why the last search gave no bottle, until a newer answer outdates it. */
   search: 'empty' | Failure | null;
-  /** False while the member is only the one that was saved on the device. */
+  /** False until `GET /me` has answered. Before that, the app shows the copy saved on the device. */
   answered: boolean;
-  /** The same for the view of the ocean. */
+  /** The same for `GET /ocean`. */
   looked: boolean;
 }
 
@@ -53,7 +53,7 @@ const initialState: OceanState = {
   looked: false,
 };
 
-/** Whichever word of a throw comes first counts: its own answer, or the list of bottles. */
+/** A throw is confirmed by its own answer or by the list of bottles, whichever comes first. */
 function confirmThrow(state: OceanState, confirmation: Confirmation): void {
   const { clientId, text } = confirmation;
   const { text: typed, attempt } = state.draft;
