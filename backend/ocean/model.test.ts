@@ -88,6 +88,7 @@ const MOVES = {
   async findAndOpen(...step) {
     await MOVES.find(...step);
     await MOVES.open(...step);
+    if (step[1] % 2 === 0) await MOVES.write(...step);
   },
 
   async findAndSkip(...step) {
@@ -177,6 +178,18 @@ const story = fc.array(fc.oneof({ arbitrary: move, weight: 8 }, { arbitrary: jum
   maxLength: 105,
 });
 
+/** The draw is random, so only a story with a single bottle is sure to reach every ending. */
+const ONE_BOTTLE = [
+  { who: 0, name: 'throw' },
+  { who: 1, name: 'findAndSkip' },
+  { who: 2, name: 'findAndOpen' },
+  { minutes: 3 * 24 * 60, runJobs: true },
+  { who: 0, name: 'read' },
+  ...['findAndOpen', 'chat', 'leave'].map((name) => ({ who: 3, name })),
+  ...['findAndOpen', 'reveal', 'leave'].map((name) => ({ who: 4, name })),
+  ...['undoSkips', 'find', 'find'].map((name) => ({ who: 1, name })),
+];
+
 async function expectSameState(model, members) {
   const check = async (member, who) => {
     // Looking would count as their return.
@@ -248,7 +261,7 @@ onBothDatabases('the ocean against its model', (app) => {
           talks.push(...model.talks);
           await Promise.all(members.map(({ socket }) => socket.close()));
         }),
-        { seed: 2027, numRuns: 10, endOnFailure: true },
+        { seed: 2027, numRuns: 10, examples: [[ONE_BOTTLE]], endOnFailure: true },
       );
       expect(talks.length).toBeGreaterThan(5);
       const covered = [

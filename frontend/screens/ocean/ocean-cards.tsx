@@ -75,16 +75,14 @@ export function OceanCards(props: OceanCardsProps): ReactElement {
     searched && watch,
     conversation?.closed && banner,
   ].filter(Boolean);
-  // Where only one card fits, the mere offer of a watch comes last.
-  const watchLeads = watching || room > 1;
   const cards = [
     ...urgent,
-    !searched && watchLeads && watch,
+    !searched && watching && watch,
     !introduced && <HowItWorksCard key="intro" onDismiss={() => dispatch(introDismissed())} />,
     own.length > 0 && (
       <OwnBottlesCard key="own" bottles={own} onPress={() => navigation.navigate('MyBottles')} />
     ),
-    !searched && !watchLeads && watch,
+    !searched && !watching && watch,
   ].filter(Boolean);
 
   // The hint shows once in each browser. It then takes the last place, from any card that had it.
