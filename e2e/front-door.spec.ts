@@ -42,7 +42,8 @@ const metaOf = (html: string, name: string) =>
 test('a shared link has a preview in the visitor’s language, with absolute addresses', async ({
   app,
 }) => {
-  const visit = (path, language) => fetch(app.url + path, { headers: { 'accept-language': language } });
+  const visit = (path, language) =>
+    fetch(app.url + path, { headers: { 'accept-language': language } });
   for (const [accepted, language, headline] of [
     ['fr-CH,fr;q=0.9,en;q=0.8', 'fr', 'Une rencontre, par hasard'],
     ['gsw', 'de', 'Triff jemanden durch Zufall'],
@@ -57,6 +58,7 @@ test('a shared link has a preview in the visitor’s language, with absolute add
     expect(html).toContain(`<title>Bottle – ${headline}</title>`);
     expect(metaOf(html, 'og:title')).toBe(`Bottle – ${headline}`);
     expect(metaOf(html, 'description')).toMatch(/anonym|anonim/);
+    expect(html.includes('as="script"'), 'the translation is preloaded').toBe(language !== 'en');
     expect(metaOf(html, 'og:url')).toBe(`${app.url}/`);
   }
 
@@ -93,7 +95,11 @@ for (const [locale, width, height, path] of [
   test(`Welcome is read before the script has come, and stays in place: ${locale}, ${width} px, ${path}`, async ({
     openApp,
   }) => {
-    const { page, start } = await openSlowly(openApp, { locale, path, viewport: { width, height } });
+    const { page, start } = await openSlowly(openApp, {
+      locale,
+      path,
+      viewport: { width, height },
+    });
     await expect(page.getByRole('heading')).toBeVisible();
     const served = await layoutOf(page);
 
@@ -140,12 +146,17 @@ test('a member never sees Welcome, nor does someone who chose another language',
   await expect(button(page, 'Konto erstellen')).toBeVisible();
 });
 
-test('a mail’s link leads with Sign in, which a plain sign-out doesn’t', async ({ app, openApp }) => {
+test('a mail’s link leads with Sign in, which a plain sign-out doesn’t', async ({
+  app,
+  openApp,
+}) => {
   const { page, start } = await openSlowly(openApp, { path: '/conversation' });
   for (const step of [() => null, start]) {
     await step();
     await expect(page.getByRole('heading')).toHaveText('Something is waiting for you');
-    await expect(page.getByRole('button', { name: /Sign in|Create/ }).first()).toHaveText('Sign in');
+    await expect(page.getByRole('button', { name: /Sign in|Create/ }).first()).toHaveText(
+      'Sign in',
+    );
   }
 
   const member = await openApp(await app.member(), { path: '/settings' });

@@ -175,6 +175,14 @@ test('a suspended member reads why and where to appeal, and can export and delet
   await deleteAccount(page);
 });
 
+test('a bio that speaks of ending one’s life shows where to get help', async ({ app, openApp }) => {
+  const page = await inSettings(openApp(await app.member()));
+  await button(page, /^Edit profile/).click();
+  await page.getByLabel('Bio').fill('je veux mourir, je vais me tuer ce soir');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('dialog')).toContainText(/143.*3114/);
+});
+
 test('the licences name every library of the app, and the content check’s data', async ({
   app,
   openApp,

@@ -24,7 +24,8 @@ for (const { viewport, scale, wordsMayBreak } of PHONES) {
     let page = await openApp(null, phone);
 
     // A row's name goes on with its value or its details.
-    const row = (label: string) => button(page, new RegExp(`^${label}( |$)`)).last();
+    const row = (label: string) =>
+      button(page, new RegExp(`^${label.replaceAll('?', '\\?')}( |$)`)).last();
     const press = (label: string) => row(label).click();
     const fill = (name: string, text: string) => page.getByRole('textbox', { name }).fill(text);
     async function check(landmark: string) {

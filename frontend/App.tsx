@@ -30,13 +30,18 @@ void SplashScreen.preventAutoHideAsync();
 const PATIENCE_MS = 5000;
 
 async function start(): Promise<SessionManager> {
-  if (Platform.OS === 'web' && (await readToken().catch(() => null))) prefetchMemberScreens();
+  const onWeb = Platform.OS === 'web';
+  const isVisitor = onWeb && !(await readToken().catch(() => null));
+  if (onWeb && !isVisitor) prefetchMemberScreens();
+  // Welcome has no icons, so a visitor doesn't wait for their font to download.
+  const icons = loadFonts(ICON_FONT).catch(console.warn);
   const [sessions] = await Promise.all([
     startSessions({ fetch: (url, init) => fetch(url, init), transport: webSocketTransport }),
     // The app is usable without its fonts, its language or its link, so none of them may stop it.
     Promise.race([
       Promise.allSettled([
-        loadFonts({ ...FONT_FILES, ...ICON_FONT }),
+        loadFonts(FONT_FILES),
+        isVisitor || icons,
         restoreLanguage(),
         readLaunchAddress(),
       ]),

@@ -40,15 +40,15 @@ function hashSources(): string {
   return hash.digest('hex');
 }
 
-function fontAddresses(): string[] {
+function addressesOf(extension: string): string[] {
   return filesIn(BUILD)
-    .filter((path) => /\.(woff2|ttf)$/.test(path))
+    .filter((path) => path.endsWith(extension))
     .map((path) => path.slice(BUILD.length).replaceAll(sep, '/'));
 }
 
-/** Otherwise the browser would learn of the fonts only once the app's script has run. */
+/** Otherwise the browser would learn of the text fonts only once the app's script has run. */
 function preloadFonts(): void {
-  const links = fontAddresses().map(
+  const links = addressesOf('.woff2').map(
     (href) => `<link rel="preload" as="font" href="${href}" crossorigin />`,
   );
   const page = join(BUILD, 'index.html');
@@ -90,6 +90,8 @@ if (!existsSync(STAMP) || readFileSync(STAMP, 'utf8') !== sources) {
   const compressible = filesIn(BUILD).filter((path) => COMPRESSIBLE.test(path));
   await Promise.all(compressible.map(compress));
   // Last, since the server fills the pages in: they are neither precompressed nor kept offline.
-  await (await import('./welcome/pages')).writePages(BUILD, fontAddresses());
+  await (
+    await import('./welcome/pages')
+  ).writePages(BUILD, addressesOf('.woff2'), addressesOf('.js'));
   writeFileSync(STAMP, sources);
 }
