@@ -52,6 +52,8 @@ test('a draft survives dismissal, no connection and a restart', async ({ app, op
   const page = await openApp(await app.member());
   await write(page, '');
   await page.keyboard.type(TEXT);
+  // A script that is cut off on its way would make the app reload itself.
+  await page.waitForLoadState('networkidle');
 
   await page.context().setOffline(true);
   await button(page, 'Throw').click();

@@ -44,7 +44,11 @@ export const endedHold = z.object({
 });
 export type EndedHold = z.infer<typeof endedHold>;
 
-export const pickupAnswer = z.object({ bottle: heldBottle.nullable() });
+export const pickupAnswer = z.object({
+  bottle: heldBottle.nullable(),
+  /** There is no bottle, but some drift in a language that the caller skips. */
+  onlySkipped: z.literal(true).optional(),
+});
 export type PickupAnswer = z.infer<typeof pickupAnswer>;
 
 export const openAnswer = z.object({ conversationId: id });

@@ -1,5 +1,5 @@
 import { HOLD_MINUTES } from '@bottle/protocol/limits';
-import type { HeldBottle } from '@bottle/protocol/ocean';
+import type { HeldBottle, PickupAnswer } from '@bottle/protocol/ocean';
 import { sql } from 'kysely';
 import type { Tx } from '../context/transaction';
 import { activeConversationId } from '../members/active-conversation';
@@ -10,19 +10,21 @@ import { Refusal, TryLater } from '../platform/errors';
 import { drawBottle, type Drawn } from './draw';
 import { currentHold, endHold, releaseLapsedHolds, type Hold } from './holds';
 import { readQuota, spendPickup } from './quotas';
+import { viewOcean } from './view';
 
-export async function pickUpBottle(tx: Tx, finderId: string): Promise<HeldBottle | null> {
+export async function pickUpBottle(tx: Tx, finderId: string): Promise<PickupAnswer> {
   await lockActiveMember(tx, finderId);
   await refuseIfTalking(tx, finderId);
   const held = await currentHold(tx, finderId);
-  if (held) return held;
+  if (held) return { bottle: held };
 
   await refuseIfSpent(tx, finderId);
   await releaseLapsedHolds(tx, finderId);
   await dropNotices(tx, [finderId], ['bottle_adrift']);
 
   const bottle = await drawBottle(tx, finderId);
-  return bottle ? startHold(tx, finderId, bottle) : null;
+  if (bottle) return { bottle: await startHold(tx, finderId, bottle) };
+  return { bottle: null, onlySkipped: (await viewOcean(tx, finderId)).onlySkipped || undefined };
 }
 
 async function startHold(tx: Tx, finderId: string, bottle: Drawn): Promise<HeldBottle> {

@@ -74,9 +74,7 @@ export const ocean: Topic = {
     api.post(
       '/bottles/pickup',
       { schema: { summary: 'Find a random bottle and hold it', response: { 200: pickupAnswer } } },
-      async ({ caller }) => ({
-        bottle: await transact(context, (tx) => pickUpBottle(tx, caller.id)),
-      }),
+      ({ caller }) => transact(context, (tx) => pickUpBottle(tx, caller.id)),
     );
 
     api.post(

@@ -1,6 +1,6 @@
 import type { BottleLanguage } from '@bottle/protocol/languages';
 import type { Me } from '@bottle/protocol/me';
-import type { HeldBottle } from '@bottle/protocol/ocean';
+import type { HeldBottle, PickupAnswer } from '@bottle/protocol/ocean';
 import { randomUUID } from 'expo-crypto';
 import { isAnswerLost, RequestError, toFailure } from '../../api/failure';
 import { checkIfLost } from '../../api/lost-answer';
@@ -38,10 +38,13 @@ async function findBottle(tools: Tools): Promise<HeldBottle | null> {
   if (endedHold) dispatch(endingShown(endedHold.foundAt));
   dispatch(searchChanged(null));
 
-  const { bottle } = await checkIfLost(calls.postPickup(http), async () => {
-    const held = (await dispatch(refreshMe()))?.heldBottle;
-    return held ? { bottle: held } : false;
-  }).catch(async (error: unknown) => {
+  const { bottle, onlySkipped = false } = await checkIfLost<PickupAnswer, PickupAnswer>(
+    calls.postPickup(http),
+    async () => {
+      const held = (await dispatch(refreshMe()))?.heldBottle;
+      return held ? { bottle: held } : false;
+    },
+  ).catch(async (error: unknown) => {
     const failure = toFailure(error);
     // The notice about a limit is drawn from the counters, so they must be fresh first.
     if (!isAnswerLost(failure)) await dispatch(refreshMe());
@@ -53,8 +56,8 @@ async function findBottle(tools: Tools): Promise<HeldBottle | null> {
     dispatch(bottleFound(bottle.id));
     dispatch(mePatched({ heldBottle: bottle, endedHold: null }));
   } else {
-    const empty = { bottles: 'none', hasNew: false } as const;
-    dispatch(oceanApi.util.updateQueryData('ocean', undefined, (view) => ({ ...view, ...empty })));
+    const empty = { bottles: 'none', hasNew: false, onlySkipped } as const;
+    dispatch(oceanApi.util.updateQueryData('ocean', undefined, () => empty));
     dispatch(searchChanged('empty'));
   }
   return bottle;
