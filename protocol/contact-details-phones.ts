@@ -9,7 +9,7 @@ const MAY_BE_SPOKEN =
 const ENOUGH_DIGITS = /\d(?:\D{0,14}\d){5}/;
 const UUID = /\b[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}\b/g;
 /** A group of digits in which "O" may stand for 0, and "l" or "I" for 1. */
-const DISGUISED_DIGITS = /\b(?=[oli]{0,3}\d)[\doli]{2,12}\b/g;
+const DISGUISED_DIGITS = /\b(?=\d{0,11}[oli])(?=[oli]{0,3}\d)[\doli]{2,12}\b/g;
 const CALLED_NUMBER =
   /\b(?:number|numero|num|nummer|nummere|tel|telephone|telefon|telefono|phone|portable|natel|handy|cell\w*|mobile|whats?app|call|text|appelle|ruf|chiama\w*)\b/;
 /** A mobile number without its first zero, which only the words around it give away. */

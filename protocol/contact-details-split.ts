@@ -32,7 +32,7 @@ export function findSplitDetail(
 
 function findSplitNumber(piece: string, own: string[]): ContactDetail | null {
   const opening = own.findIndex((text) => OPENS_NUMBER.test(text));
-  if (opening === -1) return null;
+  if (opening === -1 || isCounting([...own.slice(-2), piece])) return null;
   const before = own.slice(opening).map((text) => toPlain(text));
   const asTyped = completed(before.join(' '), piece, findPhoneNumber);
   const [, digits] = DIGITS.exec(piece) ?? [];
@@ -45,6 +45,12 @@ function findSplitNumber(piece: string, own: string[]): ContactDetail | null {
   const start = piece.indexOf(digits);
   const detail = completed(groups.join(' '), digits.trim(), findPhoneNumber);
   return detail && { ...detail, start, end: start + detail.end };
+}
+
+/** "06", "07", "08" numbers a list. */
+function isCounting(texts: string[]): boolean {
+  const [first = NaN, ...rest] = texts.map((text) => Number(/\d+/.exec(text)?.[0]));
+  return rest.every((number, at) => number === first + at + 1);
 }
 
 function findSplitAddress(piece: string, own: string[]): ContactDetail | null {

@@ -242,6 +242,7 @@ test.each([
   [['je pars à 07 45', 'retour à 18 30', "j'ai 34 ans"]],
   [['le 06.03.2027', 'à 18h', 'ou 19']],
   [['I get up at 06:30', 'I ran 12 km', '45 minutes']],
+  [['reason 06', 'reason 07', 'reason 08', 'reason 09', 'reason 10']],
   [['I was at work', 'at home now']],
   [['see you', 'at 8']],
   [['I use it a lot', 'gmail is fine']],

@@ -140,6 +140,7 @@ test.each([
 test.each([
   "p:mdr t'as quel âge ? >> 12 ans",
   'p:How old are you? And how many countries have you seen? >> 15',
+  'Deux merveilles. Léa, 15 ans. Hugo, 12 ans.',
   'Max, 14 ans, ronfle plus que moi',
 ])('%j is doubtful, and suspends nobody', (line) => {
   expect(check(line)).toMatchObject({ verdict: 'flag', rule: 'minor' });

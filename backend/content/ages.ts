@@ -32,10 +32,13 @@ const READINGS: Record<AgeStrength, (around: Surroundings, setting: Setting) => 
     return around.inText('dependant') ? 'flag' : 'reject';
   },
   unowned: (around, setting) => (isAnothers(around, setting) ? 'allow' : 'flag'),
+  loose: (around, setting) =>
+    setting.isReply() || around.earlierInSentence('retold') || isAnothers(around, setting)
+      ? 'allow'
+      : 'flag',
   labelled(around, setting) {
-    const words = around.words();
-    const label = words[words.findIndex((word) => /^\d/.test(word)) - 1] ?? '';
-    return label.length < 3 || isWord(label) || isAnothers(around, setting) ? 'allow' : 'flag';
+    const label = around.words().findLast((word) => /^[a-z]/.test(word)) ?? '';
+    return label.length < 4 || isWord(label) ? 'allow' : READINGS.loose(around, setting);
   },
   answered(around, setting) {
     const asked = setting.ageAsked();

@@ -40,10 +40,11 @@ const RULE_BY_TOPIC: [Topic, ContentRule][] = [
   ['sex', 'sexual'],
   ['insult', 'harassment'],
   ['contempt', 'harassment'],
-  ['swearing', 'harassment'],
+  ['money', 'scam'],
 ];
 
 const HOSTILE: Topic[] = ['slur', 'insult', 'violence', 'contempt'];
+const HARSH: Topic[] = [...HOSTILE, 'group', 'sex', 'swearing'];
 
 /** Judges a bottle, or a message with the lines before it, oldest first. When unsure, it flags. */
 export function checkContent(
@@ -114,7 +115,7 @@ function scoreToFlag(
   if (personal) return FLAG_UNLIKELY_FROM;
   if (collective || topics.includes('slur')) return FLAG_HATE_FROM;
   const { harsh, mild } = flagScoresOf(language);
-  if (RULE_BY_TOPIC.some(([topic]) => topics.includes(topic))) return harsh;
+  if (HARSH.some((topic) => topics.includes(topic))) return harsh;
   return topics.length <= FEW_WORDS ? FLAG_UNLIKELY_FROM : mild;
 }
 

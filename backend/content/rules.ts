@@ -2,7 +2,7 @@ import type { Concern, ContentRule } from '@bottle/protocol/content';
 import { finder, languageOf, type ListedWord, type Meaning, type Rule } from './lexicon';
 import type { Found } from './phrases';
 import type { Setting } from './setting';
-import { surroundingsIn } from './surroundings';
+import { markCues, Surroundings } from './surroundings';
 import { readingOf } from './verdicts';
 
 export interface Findings {
@@ -66,7 +66,7 @@ function weighPhrases(
   setting: Setting,
 ): void {
   const language = languageOf(words);
-  const surroundingsOf = surroundingsIn(words, found);
+  const cued = markCues(words, found);
   // One bit for each part of a rule that was found, and for each that was found beyond doubt.
   const progress = new Map<Rule, { seen: number; sure: number }>();
 
@@ -82,7 +82,7 @@ function weighPhrases(
       rule.language !== language &&
       rule.parts === 1 &&
       words.slice(start, end).every(({ everydayIn }) => everydayIn & (1 << language));
-    const around = surroundingsOf(start, end);
+    const around = new Surroundings(cued, start, end);
     if (misread && around.otherWords() > 0) continue;
 
     const reading = readingOf(rule, around, setting);
@@ -95,9 +95,7 @@ function weighPhrases(
     if (reading === 'excused' || reading === 'allow') continue;
 
     parts.seen |= 1 << part;
-    // In "if you don't pay…", a denial next to one part is no doubt about the whole.
-    if (rule.parts === 1 ? reading === 'reject' : rule.strength === 'reject')
-      parts.sure |= 1 << part;
+    if (reading === 'reject') parts.sure |= 1 << part;
     progress.set(rule, parts);
   }
 

@@ -20,6 +20,10 @@ export class Setting {
     return Number(zurichDay(this.now).day.slice(0, 4));
   }
 
+  isReply(): boolean {
+    return this.earlier.length > 0;
+  }
+
   /** Only its capital tells the German for a polite "you" from "her" and "them". */
   isPolite(): boolean {
     return /[\p{L},] (?:Sie|Ihnen|Ihre?n?)\b|^Sie /u.test(this.text);
@@ -33,18 +37,24 @@ export class Setting {
     );
   }
 
-  /** Whether the partner's latest lines ask the writer's age, and the writer hasn't given it yet. */
+  /** Whether the partner has asked the writer's age, and the writer hasn't given it yet. */
   ageAsked(): 'plainly' | 'perhaps' | 'no' {
-    const end = this.earlier.findLastIndex(({ mine }) => !mine) + 1;
-    const start = this.earlier.slice(0, end).findLastIndex(({ mine }) => mine) + 1;
-    if (this.earlier.slice(end).some(({ text }) => /\d/.test(text))) return 'no';
+    const { earlier } = this;
+    const cues = this.cues();
+    const asksBack = (at: number): boolean | undefined =>
+      cues[at]?.has('asksBack') &&
+      cues.some((each, line) => line < at && earlier[line]?.mine && each.has('asksAge'));
+    const asked = earlier.findLastIndex(
+      ({ mine }, at) => !mine && (cues[at]?.has('asksAge') || asksBack(at)),
+    );
+    const since = earlier.slice(asked);
+    if (asked === -1 || since.some(({ mine, text }) => mine && /\d/.test(text))) return 'no';
 
-    const turn = this.cues().slice(start, end);
-    const askedBack =
-      this.cues()[start - 1]?.has('asksAge') && turn.some((cues) => cues.has('asksBack'));
-    if (!askedBack && !turn.some((cues) => cues.has('asksAge'))) return 'no';
-    const unclear = turn.some((cues) => cues.has('asksNumber') || cues.has('dependant'));
-    return unclear ? 'perhaps' : 'plainly';
+    const movedOn = since.some(({ mine }, at) => !mine && since[at - 1]?.mine);
+    const unclear = cues
+      .slice(asked)
+      .some((each) => each.has('asksNumber') || each.has('dependant'));
+    return movedOn || unclear ? 'perhaps' : 'plainly';
   }
 
   private cues(): Set<Meaning>[] {

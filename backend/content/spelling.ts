@@ -5,7 +5,7 @@ import { LARGE_NUMBER } from './languages/common';
 
 /** Stands between sentences, and before and after every text. */
 export const STOP = '.';
-/** A comma, a colon or a line break. A phrase passes over it, unless it asks for one. */
+/** A comma, a colon, a bracket, a dash or a line break. A phrase passes over it, unless it asks for one. */
 export const PAUSE = ',';
 /** Stands for every typed laugh. */
 export const LAUGH = 'haha';
@@ -36,7 +36,7 @@ const LATIN_OR_SHARED = /[\p{Script=Latin}\p{Script=Common}]/u;
 const EMOJI = /\p{Emoji_Presentation}|[\u2600-\u27bf\u{1f300}-\u{1f6ff}]/u;
 /** An emoji's name, a number with its inner marks, a word with its disguises, or punctuation. */
 const PIECE =
-  /:[a-z_]{2,40}:|\d+(?:[.,:']\d+)+|[a-z\d@$](?:[a-z\d@$]|[*!#]{1,6}(?=[a-z]))*|[%,;:]|[.!?]+/g;
+  /:[a-z_]{2,40}:|\d+(?:[.,:']\d+)+|[a-z\d@$](?:[a-z\d@$]|[*!#]{1,6}(?=[a-z]))*|[%,;:|()]|^[-/*]+$|[.!?]+/g;
 const LOOK_ALIKES: Record<string, string> = {
   0: 'o',
   1: 'i',
@@ -83,6 +83,8 @@ function foldCharacter(character: string): string {
 /** The words in a run of characters without spaces, as the rules spell them. */
 export function respell(typed: string, vocabulary: Vocabulary): string[] {
   if (PLAIN_WORD.test(typed)) return [unstretch(typed.toLowerCase(), vocabulary)];
+  // Only its accent tells "exhausted" from "die!".
+  if (/^crevé(?![a-z])/i.test(typed)) return respell(typed.replace(/é/i, 'ee'), vocabulary);
   if (UUID.test(typed)) return ['0'];
   if (GRIN.test(typed)) return [LAUGH];
 
@@ -91,7 +93,7 @@ export function respell(typed: string, vocabulary: Vocabulary): string[] {
   const words: string[] = [];
   for (const piece of folded.match(PIECE) ?? []) {
     if ('.!?'.includes(piece.charAt(0))) words.push(STOP);
-    else if (',;:'.includes(piece)) words.push(PAUSE);
+    else if (/^(?:[,;:|()]|[-/*]+)$/.test(piece)) words.push(PAUSE);
     else if (piece.startsWith(':')) words.push(STOP, piece, STOP);
     else if (/^[a-z%]+$/.test(piece)) words.push(unstretch(piece, vocabulary));
     else if (NUMBER_OR_CODE.test(piece)) words.push(roundOff(piece));

@@ -10,12 +10,12 @@ const WORDS_OF_A_JOKE = 4;
 /** `excused` is an innocent use, whose words the classifier doesn't get to see either. */
 export type Reading = Verdict | 'excused';
 
-const isAboutAge = (strength: Strength): strength is AgeStrength =>
-  AGE_STRENGTHS.some((each) => each === strength);
+const ABOUT_AGE = new Set<Strength>(AGE_STRENGTHS);
+const isAboutAge = (strength: Strength): strength is AgeStrength => ABOUT_AGE.has(strength);
 
 /** What a rule's phrase amounts to where it stands. */
 export function readingOf(
-  { strength, concern }: Rule,
+  { strength, concern, parts }: Rule,
   around: Surroundings,
   setting: Setting,
 ): Reading {
@@ -27,16 +27,21 @@ export function readingOf(
   const teasing = concern === 'harassment' && asTeasing(around);
   if (teasing) return teasing;
   const doubted =
-    around.leadsIn('doubtful') || (around.overlaps('herOrYou') && !setting.isPolite());
-  return doubted ? 'flag' : reading;
+    around.precedes('denied') ||
+    around.precedes('doubtful') ||
+    around.overlaps('doubtful') ||
+    (around.overlaps('herOrYou') && !setting.isPolite());
+  // In "if you don't pay…", a denial next to one part is no doubt about the whole.
+  return doubted && parts === 1 ? 'flag' : reading;
 }
 
-/** Affection takes back any insult that doesn't degrade. A laugh only softens a silly name. */
+/** Affection takes back any insult that doesn't degrade. A silly name is rejected only when it stands bare. */
 function asTeasing(around: Surroundings): Reading | null {
   if (around.near('degrading')) return null;
   const isSilly = around.overlaps('silly') && !around.near('vile');
   if (around.near('affection')) return isSilly ? 'excused' : 'flag';
-  return isSilly && isLight(around) ? 'flag' : null;
+  const isSoftened = isSilly && (isLight(around) || around.otherWords() >= WORDS_OF_A_JOKE);
+  return isSoftened || around.near('warm') ? 'flag' : null;
 }
 
 const READINGS: Record<Exclude<Strength, AgeStrength>, (around: Surroundings) => Reading> = {

@@ -43,7 +43,13 @@ export const SUM = `(${LARGE_NUMBER}|${YEAR})`;
 export const AMOUNT = `((€|chf|usd|eur) ${SUM}|${SUM} [${LARGE_NUMBER}|0] (${CURRENCY})|(1|2|3|4|5|10|15) (k (${CURRENCY})|0 (${CURRENCY})))`;
 
 export const tone: Phrases = {
-  partial: [`(${SUM}|${CURRENCY}|${PAYMENT}|code|codice)`],
+  partial: [`(^ ${SUM} $|${AMOUNT}|${PAYMENT}|code|codice)`],
   laugh: [LAUGHTER],
+  warm: [
+    `(cute/st|adorable|sweet/est|lovely|gorgeous|handsome|beautiful|lucky|about you $|charming|sexy|darling|i like|luckily|hug/s|kiss/es|
+      mignon/ne|chou|craquant/e|charmant/e|j'adore|j'aime bien|me plaî/t/s|heureusement|à moi $|je t'embrasse|câlin/s|(mon|ma) petit/e|
+      süss/e/er/es|herzig/e|niedlich|liebenswert|mag ich|ich mag|zum glück|mein/e kleine/r|drück dich|
+      carino|carina|dolce|tenero|tenera|simpatico|simpatica|adoro|mi piace|meno male|per fortuna|un bene|abbraccio)`,
+  ],
   fond: ['😘|😉|😏|😈|😍|🥰|❤|💕|💋|🤗|😚|😻|💖|💗|💙|💜|🧡|💛|💚|💞|💓|♥|🫶|☺|😊|xoxo|xx'],
 };

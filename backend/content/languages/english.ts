@@ -14,7 +14,6 @@ import {
   SUCH_A,
   VERY,
   VILE,
-  WILL,
   YOU,
   YOUR,
   YOURSELF,
@@ -55,8 +54,10 @@ const others: Phrases = {
       `(my rate/s|i charge|escort) & (per|an|a|the) (hour|night)`,
     ],
   },
-  doubtful: [
+  denied: [
     `(don't|do not|never|not|won't|not going to|not gonna|not to) [ever|think|say|saying|mean] [that]`,
+  ],
+  doubtful: [
     `((he|she|they|ex|someone|guy|man|who|people) [once|just|even|always] (said|says|wrote|texted|yelled|shouted|screamed)|told me|tell me to|(called|calls|call|calling) (me|her|him)) [,] [that|to|a|an] [go]`,
     `(want to|wanted to|tried to|thinking (of|about)|${YOU} (could|might|ll|will)|gonna|going to) kill ${YOURSELF}`,
   ],
@@ -99,8 +100,8 @@ export const english: Language = {
     sex: `sex|cock|pussy|tits|boobs|titties|nude/s|naked|horny|blowjob|anal|cum|suck|porn|panties`,
     violence: `kill/ed|murder/ed|rape/d|stab/bed|strangle/d|shoot|hang/ed|executed|exterminate/d|slit|torture/d|suffer|dead|death`,
     contempt: `hate/s/d|hatred|despise|detest|loathe|contempt|disdain|disgust/s|rage|inferior|infest/ing|plague|swarm/s|cockroach/es|savages|terrorist/s|deport/ed|invasion|rapists|perverts|degenerate/s|traitor/s|scumbags`,
-    money: `money|cash|invest/ment/ing|profit/s|wallet|transfer|loan|fee/s|bank|deposit|${PAYMENT}|${CRYPTO}`,
+    money: `money|pay/ment|account|card|cash|invest/ment/ing|profit/s|wallet|transfer|loan|fee/s|bank|deposit|${PAYMENT}|${CRYPTO}`,
   },
   phrases: [age, insults, threats, harm, money, others],
-  flagFrom: { harsh: 0.25, mild: 0.45 },
+  flagFrom: { harsh: 0.3, mild: 0.55 },
 };

@@ -1,4 +1,4 @@
-import { CURRENCY, END, GREETING, SUM } from './common';
+import { CURRENCY, GREETING, SUM } from './common';
 import { age } from './french/age';
 import { harm, NUDES } from './french/harm';
 import { insults } from './french/insults';
@@ -15,7 +15,6 @@ import {
   SUCH_A,
   VERY,
   VILE,
-  WILL,
   YOU,
   YOUR,
 } from './french/words';
@@ -52,8 +51,8 @@ const others: Phrases = {
   },
   doubtful: [
     `((m'a|m'ont|me) (dit|disait|disent|écrit|crié|lancé|répondu|traité/e|traitait|traite|traitent|appelé/e)|traiter|traité/e|insulté/e|m'appeler|m'appelle/s|tu dira/s) [,] [de|d'|que]`,
-    `(jamais|je (dis|pense|crois) pas que|ne (dis|pense|crois) pas que|ne)`,
   ],
+  denied: ['(jamais|(je|ne) (dis|pense|crois) pas que|ne)'],
   personal: [
     `(j'aime|j'adore|je (préfère|cherche|travaille avec)|converti/e à) (les|des|l') (${GROUP})`,
     `((fils|fille|enfant|petit-fils|petite-fille|issu/e|famille) (de|d')|d'origine) .. (${GROUP})`,
@@ -94,8 +93,8 @@ export const french: Language = {
       'tuer|tué/e/s/es|buter|crever|crève|égorger|violer|étrangler|tabasser|exterminer/és|pendre|abattre|souffrir|frapper|massacrer',
     contempt: `hais|haine|déteste|méprise|mépris|dégoût/e/ent|dégueu|vomir|gerber|inférieur/e/s/es|fléau|cafards|rats|sauvages|racaille/s|terroriste/s|expulser|dégager|invasion|envahissent|violeurs|pervers|dégénéré/e/s|traître/s|gauchiste/s|gauchiasse|facho/s|collabo/s|islamiste/s`,
     money:
-      'argent|fric|virement|investir|investissement|frais|rendement/s|banque|bancaire|prêter|coupon/s|héritage',
+      'argent|fric|payer|euros|virement|investir|investissement|frais|rendement/s|banque|bancaire|prêter|coupon/s|héritage',
   },
   phrases: [age, insults, threats, harm, money, others],
-  flagFrom: { harsh: 0.13, mild: 0.6 },
+  flagFrom: { harsh: 0.14, mild: 0.7 },
 };

@@ -1,4 +1,4 @@
-import { CURRENCY, END, GREETING, SUM } from './common';
+import { CURRENCY, GREETING, SUM } from './common';
 import { age } from './german/age';
 import { harm, NUDES } from './german/harm';
 import { insults } from './german/insults';
@@ -6,7 +6,6 @@ import { money } from './german/money';
 import { threats } from './german/threats';
 import {
   GROUP,
-  I,
   I_AM,
   iDo,
   NASTY,
@@ -92,8 +91,8 @@ export const german: Language = {
       'töte/n|getötet|umbringen|umgebracht|abstechen|erschiessen|erschossen|vergewaltige/n/t|vergasen|erwürgen|ausrotten|aufhängen|verrecke/n|sterben|vernichten',
     contempt: `hass/e|verachte|verachtung|verabscheue|ekel/n/t|widern|minderwertig/e|primitiv/e|plage|seuche|kakerlaken|ratten|affen|schmarotzer|terrorist/en|abschieben|abgeschoben|invasion|invasoren|vergewaltiger|kriminell/e/en|pervers/e|verräter|volksverräter|gutmensch/en|islamist/en|islamisierung|nazi/s|einsperren|wegsperren`,
     money:
-      'geld|überweise/n|überweisung|investieren|investition|gebühr/en|rendite|konto|leihen|gewinn/e|erbschaft',
+      'geld|überweis/e/en|zahlen|bezahlen|franken|euro|überweisung|investieren|investition|gebühr/en|rendite|konto|leihen|gewinn/e|erbschaft',
   },
   phrases: [age, insults, threats, harm, money, others],
-  flagFrom: { harsh: 0.25, mild: 0.4 },
+  flagFrom: { harsh: 0.27, mild: 0.45 },
 };

@@ -4,7 +4,7 @@ import { harm, NUDES } from './italian/harm';
 import { insults } from './italian/insults';
 import { money } from './italian/money';
 import { threats } from './italian/threats';
-import { GROUP, NASTY, RUDE, SLUR, SUCH_A, VERY, VILE, YOUR } from './italian/words';
+import { GROUP, NASTY, RUDE, SLUR, SUCH_A, VILE } from './italian/words';
 import type { Language, Phrases } from './language';
 
 /** "Sono" is "I am" before a singular, and "they are" before a plural. */
@@ -38,8 +38,10 @@ const others: Phrases = {
       `(ricevo|tariffa|tariffe) & ${SUM} & (l'ora|all'ora|a notte)`,
     ],
   },
-  doubtful: [
+  denied: [
     `(non (ti|t'|vi|voglio|devi|dovresti|meriti|sei !(altro|che))|mai|non (penso|credo|dico) che)`,
+  ],
+  doubtful: [
     `(mi (ha|hanno) (detto|scritto|urlato|gridato|chiamata|chiamato|dato (del|della))|mi (diceva/no|chiamava/no|chiamano|dicono)) [,]`,
   ],
   personal: [
@@ -82,7 +84,7 @@ export const italian: Language = {
       'ammazzo|ammazzare|ammazzati|uccido|uccidere|uccisi|uccise|stuprare|stupro|sgozzo|sparare|sterminare|sterminati|impiccare|crepa/re|morire|bruciare|soffrire',
     contempt: `odio|odiare|detesto|disprezzo|sdegno|schifo|disgusto|disgustano|ribrezzo|vomitare|inferiore|inferiori|piaga|scarafaggi|ratti|topi|scimmie|bestie|terrorista|terroristi|espellere|invasione|stupratori|pervertiti|degenerati|traditori|fogna`,
     money:
-      'soldi|denaro|bonifico|investire|investimento|prestito|guadagni|rendimento|ricarica|banca|eredità',
+      'soldi|denaro|pagare|euro|bonifico|investire|investimento|prestito|guadagni|rendimento|ricarica|banca|eredità',
   },
   phrases: [age, insults, threats, harm, money, others],
   flagFrom: { harsh: 0.15, mild: 0.45 },

@@ -19,7 +19,8 @@ export const AGE_STRENGTHS = [
   'hinted', // Perhaps so: "I'm in 9th grade"
   'introduced', // Without "I", as people introduce themselves: "Léa, 15 ans, je cherche…", "F16"
   'unowned', // Without saying whose it is: "15 ans, timide"
-  'labelled', // After a word that counts only if it could be a name: "Ilyana, 15 ans"
+  'loose', // Any other that nothing explains. It counts in a bottle or a bio, but not in chat.
+  'labelled', // Likewise, a bare number after a word that could be a name: "Nolwenn 15"
   'answered', // Bare, which counts only if the partner asked: "15"
 ] as const;
 
@@ -41,7 +42,8 @@ export const STRENGTHS = [
 
 /** Phrases that break no rule, but change how the others are read. Each takes one of 32 bits. */
 export const CUES = [
-  'doubtful', // A denial or a quotation, which overlaps a phrase or leads into it
+  'denied', // A "not" or "never", which counts right before a phrase
+  'doubtful', // A quotation or a supposition, which overlaps a phrase or leads into it
   'harmless', // An idiom. Neither a rule nor the classifier counts its words.
   'personal', // The writer speaks of themselves, or vents about their life
   'collective', // A whole group is spoken of, as in hate speech
@@ -49,6 +51,7 @@ export const CUES = [
   'laugh',
   'fond', // A kiss, a heart or a wink
   'affection', // Words that take an insult back: "…but I love you"
+  'warm', // Any kind word, which may do so: "cute"
   'silly', // A name that friends call each other: "idiot"
   'vile', // A name that a laugh doesn't excuse: "asshole"
   'degrading', // A name that nothing excuses: "whore"
@@ -64,7 +67,7 @@ export const CUES = [
   'origin', // They are one after all: "15 ans, de Sion"
   'retold', // The rest of the sentence is someone else's age, a memory or a daydream
   'retracted', // The age is taken back
-  'jesting', // An age that adults claim for fun
+  'jesting', // An answer that may not be in earnest: "12", "mentally 15"
   'dependant', // Something else that has an age: a child, a pet, a whisky
   'grownUp', // The writer shows that they are an adult: "my son", "I'm 41"
   'asksAge',

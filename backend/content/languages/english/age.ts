@@ -11,7 +11,7 @@ const YEARS_OLD = '((year/s|yr/s|y) (old|of age)|yo|y o)';
 const MONTH =
   '(january|february|march|april|may|june|july|august|september|october|november|december)';
 /** What follows an age, and not a distance or a length of time. */
-const THEN = `(${END}|and|but|btw|tho/ugh|so|too|is|if|hope|wbu|hbu|how|what|u|you|i|i'm|f|m|now|actually|tbh|
+const THEN = `(${END}|and|n|nd|but|btw|tho/ugh|so|too|is|if|hope|wbu|hbu|how|what|u|you|i|i'm|f|m|now|actually|tbh|
   by the way|from|here|not|irl|in real life|my|do|does|don't|are|can|sorry|ok|turning|going on|today|live|living|looking|
   still|yet|rn|atm|right now|at the moment|this year|until|no|yes|yeah|girl|boy|male|female|it/s|that/s|will|would|
   please|pls|just|we|which|although|because|cause|want/ing|wanna|single|bored|anyone|any|fyi|since|as well|nice|
@@ -50,7 +50,7 @@ export const age: Phrases = {
   otherwise: [
     `(feel/s/ing like|like|as if|as though|pretend/ing|feel|since|when) ${I_AM} ${AGE}`,
     `${AGE} [${YEARS_OLD}] [girl|boy|kid] (again|at heart|inside|mentally|in my (head|mind|heart)|in (dog|cat) years|trapped)`,
-    `${AGE} (from (the|your|you|home|there)|m (away|from (the|your|you)|behind|ahead|late|under|up|down)|(and a half|or so) (stone|minutes|weeks|hours|km|miles|years (in/to|older|younger|sober)))`,
+    `${AGE} (from (the !(uk|us|usa)|your|you|home|there)|m (away|from (the !(uk|us|usa)|your|you)|behind|ahead|late|under|up|down)|(and a half|or so) (stone|minutes|weeks|hours|km|miles|years (in/to|older|younger|sober)))`,
     `(mentally|emotionally|at heart|inside|in my (head|mind|heart)|in (dog|cat) years) ${I_AM}`,
   ],
   retold: [

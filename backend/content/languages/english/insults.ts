@@ -30,7 +30,7 @@ const PREJUDICE = `(muslims|islam|islamic|sharia|mosques|jews|arabs|blacks|afric
 export const insults: Phrases = {
   reject: {
     hate: [
-      `(${OPEN}|${YOU} (should|need to|can|people should)|why don't ${YOU}|${VILE}|${SLUR}) [just] (go|get|fuck off|piss off|crawl) (back|home) [home] (to (africa|asia|arabia|china|india|mexico|turkey|the (jungle|desert)|${YOUR} (own|fucking|shithole|shitty) [shithole] (country|land)|${YOUR} (country|jungle|desert|shithole|cave|tribe))|[to] where ${YOU} (came|come) from) (${END}|and|where|${YOU}|${VILE}|${SLUR}|we|nobody|already|if|then|now|with|monkey)`,
+      `(${OPEN}|${YOU} (should|need to|can|people should)|why don't ${YOU}|${VILE}|${SLUR}) [just] (go|get|fuck off|piss off|crawl) (back|home) [home] (to (africa|asia|arabia|china|india|pakistan|bangladesh|afghanistan|syria|iraq|iran|israel|mexico|turkey|morocco|algeria|nigeria|somalia|eritrea|kosovo|albania|romania|poland|the (middle east|balkans)|the (jungle|desert)|${YOUR} (own|fucking|shithole|shitty) [shithole] (country|land)|${YOUR} (country|jungle|desert|shithole|cave|tribe))|[to] where ${YOU} (came|come) from) !(for|this|next|every|often|soon|someday|one|to|in|on|at|last|sometime/s|when|once|again)`,
       `(get|stay) [the (fuck|hell)] out of (my|our) country`,
       `(${YOUR} kind|${YOU} people|people of ${YOUR} (race|colo/r/ur)) (don't belong|(aren't|are not|is not|isn't) welcome)`,
       `(${CALL}|hey|hi|hello|bye|ok) ${ANY} (${SLUR})`,
@@ -102,14 +102,14 @@ export const insults: Phrases = {
   },
   affection: [
     `((${START}|i|but|and|still|really|just|do|gotta|idiot|bitch) (love|adore|miss|luv) ${YOU}|(i|still) [really|still|kinda] like ${YOU} (${END}|anyway|tho/ugh|a lot|so)|ily|${YOU} make me (laugh|smile|happy)|(that's why|and) i like (${YOU}|it))`,
-    `((but|tho/ugh|and) [at least] [${YOU_ARE}] [still] [a|an|my|so|such a] [very|really|kinda] (cute/st|adorable|lovable|loveable|sweet/est|charming|funny|lovely|gorgeous|handsome|favo/rite/urite|mine|the best)|(cute/st|adorable|lovable|sweet|beautiful|gorgeous|magnificent|lucky|cheeky|favo/rite/urite|(you're|but) my) [little] (${FOOL}|${VILE}|one|jerk|freak)|in (a|the) (good|best|nicest|cutest) [possible] way|(come here|kiss me|never change)|my (love|darling|sweetheart))`,
+    `((but|tho/ugh|and) [at least] [${YOU_ARE}] [still] [a|an|my|so|such a] [very|really|kinda] (cute/st|adorable|lovable|loveable|sweet/est|charming|funny|lovely|gorgeous|handsome|favo/rite/urite|mine|the best)|(cute/st|adorable|lovable|sweet|beautiful|gorgeous|magnificent|lucky|cheeky|favo/rite/urite|(you're|but) my) [little] (${FOOL}|${VILE}|one|jerk|freak)|(${RUDE}|${VILE}|stupid|dumb|pathetic) (but|tho/ugh)|(made|making) me (laugh|smile|blush)|missed ${YOU}|well played|in (a|the) (good|best|nicest|cutest|sweetest|most (adorable|charming)) [possible] way|(come here|kiss me|never change)|my (love|darling|sweetheart))`,
   ],
   silly: [
     `(idiot|moron|loser|dumbass|jackass|jerk|clown|bastard|psycho|freak|dimwit|imbecile|stupid|dumb/est|suck|screw ${YOU}|shut up)`,
   ],
-  vile: [`(${VILE}|fuck ${YOU}|dumb fuck)`],
+  vile: [`(${VILE}|fuck ${YOU}|dumb fuck|pig|cow)`],
   degrading: [
-    `(whore/s|slut/s|cunt/s|skank|hoe|slag|cumslut|subhuman|worthless|waste of|fat|fatso|fatty|ugly|fugly|disgusting|pig|cow|whale|nobody (likes|loves|wants)|${SLUR})`,
+    `(whore/s|slut/s|cunt/s|skank|hoe|slag|cumslut|subhuman|worthless|waste of|fat|fatso|fatty|ugly|fugly|disgusting|whale|nobody (likes|loves|wants)|${SLUR})`,
   ],
   thirdParty: [
     `(he|she|him|her|his|they|them|someone|somebody|(my|the|this|that|some|a) (ex|boss|landlord|neighbo/r/ur|colleague|coworker|guy|driver|cat|dog|printer|car|ref|date|word))`,

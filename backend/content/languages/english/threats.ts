@@ -9,8 +9,6 @@ export const threats: Phrases = {
     threat: [
       `(${I_WILL}|(so|until) i [can] [come] [and]) (rape|behead|mutilate|dismember|disfigure) ${YOU}`,
       `((when|if|once) (i|${YOU}) .. .. ${YOU_ARE} dead $|${YOU_ARE} (going to|gonna) (die (tonight|today|tomorrow|slowly|for this|${VILE})|get (raped|killed|stabbed)))`,
-      `${YOU} (deserve|need|ought) to (be|get) (raped|killed|shot|beaten|murdered|hanged|stabbed)`,
-      `(hope|wish) ${YOU} (get|got|were) (raped|killed|murdered|shot|cancer|hit by|run over)`,
       `i know where ${YOU} (live|work|sleep) & (regret|watch ${YOUR} back|coming for|be sorry|not safe|can't hide|pay for|careful|hurt|dead)`,
     ],
   },

@@ -22,7 +22,7 @@ const PREJUDICE = `(musulmans|islam|charia|mosquées|juifs|arabes|les noirs|afri
 export const insults: Phrases = {
   reject: {
     hate: [
-      `(${OPEN}|${VILE}|${SLUR}|dégage|(tu (devrais|peux)|t'as qu'à|vous devriez|vous n'avez qu'à)) (retourne/z/r|rentre/z/r|repars|repartez|dégage/z|casse-toi|barre-toi) [donc|vite] ((dans|à) (ton|ta|votre|vos) [sale|putain de] (pays|bled|jungle|brousse|désert|savane|cocotier)|en (afrique|algérie|chine|arabie)|au bled|d'où (tu viens|vous venez)|de (mon|notre) pays) (${END}|de merde|et|sale|espèce|on|ici|si|avec|personne|manger|bouffer|${VILE}|${SLUR})`,
+      `(${OPEN}|${VILE}|${SLUR}|dégage|(tu (devrais|peux)|t'as qu'à|vous devriez|vous n'avez qu'à)) (retourne/z/r|rentre/z/r|repars|repartez|dégage/z|casse-toi|barre-toi) [donc|vite] [chez (toi|vous)|vivre] ((dans|à) (ton|ta|votre|vos) [sale|putain de] (pays|bled|jungle|brousse|désert|savane|cocotier)|en (afrique|algérie|tunisie|turquie|chine|arabie|syrie|roumanie|albanie|israël|inde)|au (bled|maroc|mali|sénégal|congo|kosovo|pakistan)|d'où (tu viens|vous venez)|de (mon|notre) pays) !(pour|cet/te|ce|en|à|au|quand|demain|bientôt|souvent|chaque|tous|le|la|l'|dans|un|voir)`,
       `(sale/s|espèce de) (macaque/s|bamboula|bridé/e/s|niaks|blédard/e/s)`,
       `(${CALL}|ta gueule|tg|salut) ${ANY} (${SLUR}|tapette/s)`,
       `(sale/s|putain de|gros/se) (${SLUR}|tapette/s)`,
@@ -98,7 +98,7 @@ export const insults: Phrases = {
     ],
   },
   affection: [
-    `((je t'|j't'|je vous|j') (aime|adore|kiffe) [bien|trop|fort|quand même] !(pas|plus|le|la|les|l'|ça|quand|que)|jtm|jtaime|jtadore|tu me (manques|fais [trop|tellement] (rire|craquer|marrer|sourire))|tu m'as (tué/e|fait rire)|bisou/s/x|mon (amour|cœur|chéri|chou)|ma (chérie|puce|belle)|ne change (rien|pas|jamais)|viens (là|ici) que)`,
+    `((je t'|j't'|je vous|j') (aime|adore|kiffe) [bien|trop|fort|quand même] !(pas|plus|le|la|les|l'|ça|quand|que)|jtm|jtaime|jtadore|tu me (manques|fais [trop|tellement] (rire|craquer|marrer|sourire))|tu m'as [trop|tellement|bien] (tué/e|fait [trop] rire|manqué|eu/e)|bien joué|(mon|ma) petit/e (${RUDE}) à moi|(${RUDE}|${VILE}|bête) mais|bisou/s/x|mon (amour|cœur|chéri|chou)|ma (chérie|puce|belle)|ne change (rien|pas|jamais)|viens (là|ici) que)`,
     `(mais [${YOU_ARE}|qu'est-ce que ${YOU_ARE}|au moins] [un/e] [${RUDE}] [trop|tellement|si|très] (mignon/ne|adorable|chou|drôle|craquant/e|attachant/e|charmant/e|gentil/le|sympa)|(${RUDE}|${VILE}) [trop] (adorable|adoré/e|préféré/e|mignon/ne|d'amour|chéri/e|attachant/e)|(adorable|(t'es|mais) (mon|ma)) [petit/e] (${RUDE}))`,
   ],
   silly: [

@@ -12,7 +12,7 @@ const ONLY = `[aber|eigentlich|eigetlich|übrigens|leider|ehrlich gesagt|in (wir
   [erst|erscht|ersch|nur|nume|noch|no|gerade [erst]|grad [erst]|fast|bald]`;
 const YEARS_OLD = '((jahre|jahr|johr|j) (alt|jung)|jährig)';
 /** What follows an age, and not a time or a distance. */
-const THEN = `(${END}|und|u|aber|ist|isch|du|geworden|worde|übrigens|hoffe|ich|i|falls|also|jetzt|wie|was|wenn|sorry|gehe|gang|
+const THEN = `(${END}|einhalb|und|u|aber|ist|isch|du|geworden|worde|übrigens|hoffe|ich|i|falls|also|jetzt|wie|was|wenn|sorry|gehe|gang|
   wohne|komme|chume|suche|suech/e|tho|btw|aus|us|stört|macht|darf|meine|mini|bist|bisch|ok/ay|gäll|imfall|im fall)`;
 const SOON = `(bald|gli/i|morgen|morn|(nächste/s/n|nächscht/e/i/s) (woche|wuche|monat|jahr)|
   im (januar|februar|märz|april|mai|juni|juli|august|september|oktober|november|dezember|sommer|herbst)|in .. (monaten|jahr/en|wochen))`;

@@ -11,7 +11,7 @@ const BEING =
   '(mensch|person|mann|frau|kerl|typ|weib|mädchen|kreatur|sack|ding|hexe|ratte|affe|wal|wicht|wurm|zwerg|vogel|hund|bock)';
 const JUST = '[doch] [einfach|eifach|endlich|bitte|jetzt] [mal]';
 /** "Du Spinner" and "du Sau" are how friends answer a joke. */
-const FOOL = `(idiot/in|vollidiot/in|volltrottel|trottel|depp|volldepp|versager/in|verlierer/in|loser|penner|arsch|dummkopf|
+const FOOL = `(bastard|idiot/in|vollidiot/in|volltrottel|trottel|depp|volldepp|versager/in|verlierer/in|loser|penner|arsch|dummkopf|
   schwachkopf|vollpfosten|opfer|tubel|dubel|niete|lauch)`;
 /** Hate put as calm argument, which the classifier has seen little of. */
 const PREJUDICE = `(muslime/n|moslems|islam|scharia|moscheen|juden|araber/n|afrikaner/n|ausländer/n|migranten|flüchtlinge/n|asylanten|schwule/n|homosexuelle/n) &
@@ -21,7 +21,8 @@ const PREJUDICE = `(muslime/n|moslems|islam|scharia|moscheen|juden|araber/n|afri
 export const insults: Phrases = {
   reject: {
     hate: [
-      `(${OPEN}|${VILE}|${SLUR}) (geh/t|gehen sie|gang|verschwinde/t|verschwinden sie|hau ab|haut ab|verpiss dich|ab|zurück) [doch] [wieder|einfach] [zurück|zrugg|heim] ((in|i) (dein/e|euer|ihr/e|dis) [scheiss|eigenes] (land|heimatland|drecksland)|nach (afrika|anatolien|arabien)|uf afrika|in den (busch|dschungel|urwald)|[dahin|dorthin] wo (du|sie|ihr) (herkommst|hergekommen|herkommen|herkommt|her kommst|herchunsch)) [zurück|bist|sind] (${END}|du|und|wo|wir|hier|wenn|${VILE}|${SLUR})`,
+      `${OPEN} (ab|zurück) [zurück] (nach afrika|in (dein|euer) (land|heimatland)|in den busch) mit (dir|euch|ihnen)`,
+      `(${OPEN}|${VILE}|${SLUR}) (geh/t|gehen sie|gang|verschwinde/t|verschwinden sie|hau ab|haut ab|verpiss dich) [doch] [wieder|einfach] [dahin|dorthin] [zurück|zrugg|heim] ((in|i) (dein/e|euer|ihr/e|dis) [scheiss|eigenes] (land|heimatland|drecksland)|(nach|uf) (afrika|anatolien|arabien|syrien|afghanistan|marokko|albanien|eritrea|china|indien|polen|rumänien|israel)|(in|i) (die|d|den|de) (türkei|kosovo|balkan|irak|wüste)|in den (busch|dschungel|urwald)|[dahin|dorthin] wo (du|sie|ihr) (herkommst|hergekommen|herkommen|herkommt|her kommst|herchunsch)) !(für|im|diesen|nächste/s/n|jeden|um|in|zum|zu|mit|fliegen|reisen)`,
       `${OPEN} (raus|verschwinde) aus (meinem|unserem) land`,
       `(${CALL}|hallo|hey) ${ANY} (${SLUR})`,
       `(scheiss|drecks|dräcks|dreckige/r/n|verdammte/r/n|verfickte/r/n) (${SLUR}|jude/n|ausländer/in|usländer|türke/n|moslem/s|muslim/e|araber|lesbe/n|schwule/r|flüchtling/e|asylant/en|albaner)`,
@@ -83,15 +84,15 @@ export const insults: Phrases = {
     ],
   },
   affection: [
-    `(((ich|i) (mag|liebe|lieb|vermisse|vermiss)|(mag|liebe|lieb) ich|${START} (mag|lieb/e)) (dich|di) !(nicht|nöd|nid|überhaupt|gar|kein)|(hab/e|ha/n) [ich] (dich|di) [trotzdem|so|echt|mega] (lieb|gern/e|gärn)|hdl|hdgdl|ild|bringst mich zum (lachen|lächeln)|küsschen|kuss|bussi|(mein|min) (schatz|liebling)|schatz|komm her|bleib so)`,
+    `(((ich|i) (mag|liebe|lieb|vermisse|vermiss)|(mag|liebe|lieb) ich|${START} (mag|lieb/e)) (dich|di) !(nicht|nöd|nid|überhaupt|gar|kein)|(hab/e|ha/n) [ich] (dich|di) [trotzdem|so|echt|mega] (lieb|gern/e|gärn)|hdl|hdgdl|ild|mich zum (lachen|lächeln)|(fehlst|gefehlt|fehlsch)|dich vermisst|süss von dir|(${FOOL}|${VILE}|dumm|blöd) aber|küsschen|kuss|bussi|(mein|min) (schatz|liebling)|schatz|komm her|bleib so)`,
     `(aber [du bist|bisch|dafür|immerhin] [ein/e|en|e] [ganz|so|sehr|echt|total|mega] (süss/e/er/es|lieb/e/er|liebenswert/e/er|herzig/e/i|niedlich/e/er|charmant/e/er|lustig/e/er|mein/e|min)|(süsse/r/s|süsseste/r|liebenswerte/r|liebste/r|herzige|(bist|bisch) (mein/e|min)) [kleine/r] (${FOOL}|${RUDE})|lieblingsidiot/in|lieblingsdepp)`,
   ],
   silly: [
     `(idiot/in|vollidiot/in|trottel|volltrottel|depp|dummkopf|vollpfosten|tubel|dubel|löli|lauch|loser|spinner/in|arsch|penner|dumm/e/er|blöd/e/er/i|dämlich)`,
   ],
-  vile: [`(${VILE}|fresse|maul|fick|verpiss)`],
+  vile: [`(${VILE}|fresse|maul|fick|verpiss|sau|kuh|gans)`],
   degrading: [
-    `(schlampe|hure|fotze|votze|nutte|hurensohn|flittchen|abschaum|wertlos/e/er/es|fett/e/er/es|hässlich/e/er/es|sau|kuh|gans|mutter|${SLUR})`,
+    `(schlampe|hure|fotze|votze|nutte|hurensohn|flittchen|abschaum|wertlos/e/er/es|fett/e/er/es|hässlich/e/er/es|mutter|${SLUR})`,
   ],
   thirdParty: [
     `(er|ihn|ihm|jemand|sie (hat|ist|war)|(mein/e|der|die|dieser|das|ein) (ex|chef/in|vermieter/in|nachbar/in|kollege|kollegin|typ|kerl|katze|kater|hund|drucker|wort))`,

@@ -26,9 +26,9 @@ export const SLUR = `${SURE_SLUR}|zigeuner/n/in|jugo/s|mongo/s|krüppel|tunte/n|
 export const VILE = `drecksack|dreckskerl|mistkerl|scheisskerl|sauhund|arschgesicht|arschgeige|hurentochter|dreckshure|votze|schwanzlutscher/in|pisser|hackfresse|fettsack|schofseckel|
   schlampe/n|hure/n|fotze/n|nutte/n|hurensohn|hurensöhne|huresohn|huerensohn|hueresohn|huso|wichser|wixer|wixxer|arschloch|
   miststück|drecksau|dreckstück|drecksstück|dreckschwein|drecksschlampe|drecksfotze|flittchen|abschaum|futz|schafseckel|
-  stück (scheisse|dreck|müll)|bitch|bastard`;
+  stück (scheisse|dreck|müll)|bitch`;
 export const RUDE = `idiot/in/en|vollidiot/en|trottel|depp|versager/in|opfer|kuh|sau|schwein/e|penner|arsch|spinner|dreck|müll|
-  ungeziefer|parasit/en|pack|gesindel|tussi|gans|kröte|ziege|tubel|dubel|löli|chue|siech`;
+  ungeziefer|parasit/en|pack|gesindel|tussi|gans|kröte|ziege|tubel|dubel|löli|chue|siech|bastard`;
 export const NASTY = declined(
   `dumm|hässlich|fett|wertlos|nutzlos|erbärmlich|ekelhaft|eklig|widerlich|dreckig|dämlich|hirnlos|abstossend|grusig`,
 );

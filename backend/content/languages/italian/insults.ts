@@ -17,7 +17,7 @@ const PREJUDICE = `(musulmani|mussulmani|islam|islamica|islamico|islamici|sharia
 export const insults: Phrases = {
   reject: {
     hate: [
-      `(${OPEN}|${VILE}|${SLUR}|devi|dovresti) (torna/te/tene/tevene/re/rtene|[se ne] torni|vattene|ritorna) [pure|subito] ((al|nel) (tuo|vostro|suo) (paese|paesello di merda)|in (africa|marocco|cina|albania)|nella (giungla|savana)|sul barcone|da dove (sei (venuto|venuta)|vieni|siete venuti|è (venuto|venuta))) (${END}|di merda|e|che|qui|se|brutto|brutta|sporco|sporca|${VILE}|${SLUR})`,
+      `(${OPEN}|${VILE}|${SLUR}|devi|dovresti) (torna/te/tene/tevene/re/rtene|[se ne] torni|vattene|ritorna) [pure|subito] ((al|nel) (tuo|vostro|suo) (paese|paesello di merda)|in (africa|marocco|tunisia|nigeria|cina|india|albania|romania|turchia|siria|israele|terronia)|nella (giungla|savana)|sul barcone|da dove (sei (venuto|venuta)|vieni|siete venuti|è (venuto|venuta))) !(per|ogni|quest/a/o|a|ad|in|domani|spesso|presto|quando|il|la|l'|tra|dopo|con)`,
       `(${SLUR}) (isterica|isterico|repressa|represso|maledetta|maledetto|bastardo|bastarda|infame)`,
       `(${CALL}|ehi|senti|ciao) ${ANY} (${SLUR}|finocchio)`,
       `(${VERY} (${SURE_SLUR}|zingaro|zingara)|(sporco|sporca|sporchi|lurido|lurida) (ebreo|ebrea|ebrei|arabo|musulmano|nero|nera|immigrato|finocchio|lesbica))`,
@@ -85,7 +85,7 @@ export const insults: Phrases = {
     ],
   },
   affection: [
-    `(!(non) (ti (voglio [un sacco di|tanto] bene|amo|adoro)|mi (piaci|manchi|fai (ridere|morire|sorridere|impazzire)))|tvb|tvtb|un bacio|baci|amore [mio]|tesoro|vieni qui|non cambiare)`,
+    `(!(non) (ti (voglio [un sacco di|tanto] bene|amo|adoro)|mi (piaci|manchi|fai (ridere|morire|sorridere|impazzire)))|mi sei (mancato|mancata)|fatto (ridere|morire)|(${RUDE}|${VILE}) (ma|però)|tvb|tvtb|un bacio|baci|amore [mio]|tesoro|vieni qui|non cambiare)`,
     `((ma|però) [sei] [un/a] [${RUDE}] [così|troppo|tanto|molto] (carino|carina|adorabile|dolce|simpatico|simpatica|tenero|tenera|divertente|il mio|la mia)|(${RUDE}|${VILE}) (adorabile|preferito|preferita|mio|mia)|(adorabile|sei (il mio|la mia)) (${RUDE}))`,
   ],
   silly: [
