@@ -3,7 +3,7 @@ import { findAddress } from './contact-details-addresses';
 import { findHandle } from './contact-details-handles';
 import { findPhoneNumber } from './contact-details-phones';
 import { toPlain } from './contact-details-plain';
-import { LINES_READ_BACK, type ContactDetail, type EarlierLine } from './content';
+import type { ContactDetail, EarlierLine } from './content';
 
 /** A piece is short, or stands where two messages meet. */
 const PIECE_LENGTH = 48;
@@ -22,11 +22,12 @@ export function findSplitDetail(
   plain: string,
   earlier: readonly EarlierLine[],
 ): ContactDetail | null {
-  const recent = earlier.slice(-LINES_READ_BACK);
-  const own = recent.filter(({ mine }) => mine).map(({ text }) => text.slice(-PIECE_LENGTH));
+  const own = earlier.filter(({ mine }) => mine).map(({ text }) => text.slice(-PIECE_LENGTH));
   const piece = plain.slice(0, PIECE_LENGTH);
   return (
-    findSplitNumber(piece, own) ?? findSplitAddress(piece, own) ?? findSplitHandle(piece, recent)
+    findSplitNumber(piece, own) ??
+    findSplitAddress(piece, own) ??
+    findSplitHandle(piece, earlier.at(-1))
   );
 }
 
@@ -61,12 +62,11 @@ function findSplitAddress(piece: string, own: string[]): ContactDetail | null {
 }
 
 /** "My insta is", or the partner's "what's your snap?", and then a name on its own. */
-function findSplitHandle(piece: string, recent: EarlierLine[]): ContactDetail | null {
-  const last = recent.at(-1)?.text.slice(-PIECE_LENGTH) ?? '';
-  if (!LONE_NAME.test(piece) || !NAMES_NETWORK.test(last)) return null;
-  const announced = recent.at(-1)?.mine
-    ? completed(toPlain(last), piece, (text) => findHandle(text, text))
-    : null;
+function findSplitHandle(piece: string, last: EarlierLine | undefined): ContactDetail | null {
+  if (!last || !LONE_NAME.test(piece)) return null;
+  const before = toPlain(last.text.slice(-PIECE_LENGTH));
+  if (!NAMES_NETWORK.test(before)) return null;
+  const announced = last.mine ? completed(before, piece, (text) => findHandle(text, text)) : null;
   const looksLikeName = /[a-z][._][a-z\d]|[a-z]{2}\d/.test(piece);
   return announced ?? (looksLikeName ? { kind: 'handle', start: 0, end: piece.length } : null);
 }

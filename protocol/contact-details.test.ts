@@ -217,6 +217,7 @@ test.each([
     'phone',
     '45 67',
   ],
+  [['06', '>et', '12', '>et', '34', '>et', '56', '>et', '78'], 'phone', '78'],
   [['+41 79', '123 45 67'], 'phone', '123 45 67'],
   [
     ['zéro six douze', 'trente-quatre cinquante-six dix'],

@@ -22,7 +22,7 @@ export type Concern = ContentRule | 'distress';
 /** The free lines, open day and night, that a writer in distress is shown. */
 export const HELP_LINES = { CH: '143', FR: '3114' } as const;
 
-/** How many of a conversation's latest messages, from both sides, a new one is read with. */
+/** How many of each side's latest messages a new one is read with. */
 export const LINES_READ_BACK = 6;
 
 /** An earlier message, as the writer of the new one sees it. */

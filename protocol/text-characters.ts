@@ -7,7 +7,11 @@ export const BLANK = 2;
 export const MARK = 4;
 export const EMOJI = 8;
 export const UNSTORABLE = 16;
-const LOOKED_UP = 32;
+export const DIRECTION = 32;
+const LOOKED_UP = 64;
+
+/** These reorder what follows them, so a text typed backwards would pass the checks and read normally. */
+export const DIRECTION_CONTROL = /[\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069]/;
 
 const PROPERTIES: [number, RegExp][] = [
   [SPACE, /\p{White_Space}/u],
@@ -16,6 +20,7 @@ const PROPERTIES: [number, RegExp][] = [
   // U+FF9E and U+FF9F sit on a letter too, and become marks in NFKD.
   [MARK, /[\p{M}\p{Emoji_Modifier}\uff9e\uff9f]/u],
   [EMOJI, /\p{Extended_Pictographic}/u],
+  [DIRECTION, DIRECTION_CONTROL],
   [UNSTORABLE, /[\0\p{Surrogate}]/u],
 ];
 const JOINER = 0x200d;

@@ -1,6 +1,15 @@
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 import { MAX_TEXT_BYTES, MESSAGE_LENGTH, type LengthLimit } from './limits';
-import { BLANK, MARK, propertiesOf, SPACE, unitsOf, UNSTORABLE } from './text-characters';
+import {
+  BLANK,
+  DIRECTION,
+  DIRECTION_CONTROL,
+  MARK,
+  propertiesOf,
+  SPACE,
+  unitsOf,
+  UNSTORABLE,
+} from './text-characters';
 
 /** The marks that one letter may carry, or the parts that one emoji may be joined to. */
 export const MAX_MARKS = 30;
@@ -10,8 +19,6 @@ const COUNTED_EXACTLY = 2 * MESSAGE_LENGTH.max;
 /** Latin text, which is in NFC already and in which each UTF-16 unit is one character. */
 const PLAIN = /^[\n -~\xa1-\xac\xae-\u024f\u2010-\u2027€]*$/;
 const LINE_BREAK = /\r\n?|[\v\f\x85\u2028\u2029]/g;
-/** These reorder what follows them, so a text typed backwards would pass the checks and read normally. */
-const DIRECTION_CONTROLS = /[\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
 const BLANK_LINES = /\n\s*\n/g;
 const SPACES = /\s{2,}/g;
 /** No script needs three invisible characters in a row. */
@@ -65,7 +72,7 @@ function read(typed: string): Counted | null {
     return { text, length: text.length, repeatedSpaces };
   }
 
-  const tidy = withoutPadding(typed.replace(DIRECTION_CONTROLS, '').replace(LINE_BREAK, '\n'));
+  const tidy = withoutPadding(typed.replace(LINE_BREAK, '\n'));
   return tidy === null ? null : count(tidy.trim().replace(BLANK_LINES, '\n\n').normalize('NFC'));
 }
 
@@ -75,10 +82,12 @@ function withoutPadding(text: string): string | null {
   let copied = 0;
   let blanksFrom = 0;
   let marks = 0;
+  let seen = 0;
   // A letter is imagined after the end, to close the last run of blanks.
   for (let at = 0, code = 0; at <= text.length; at += unitsOf(code)) {
     code = at < text.length ? (text.codePointAt(at) ?? 0) : 0x61;
     const properties = propertiesOf(code);
+    seen |= properties;
     if (properties & UNSTORABLE) return null;
     if (properties & BLANK) continue;
 
@@ -90,7 +99,8 @@ function withoutPadding(text: string): string | null {
     }
     blanksFrom = at + unitsOf(code);
   }
-  return tidy + text.slice(copied);
+  tidy += text.slice(copied);
+  return seen & DIRECTION ? tidy.split(DIRECTION_CONTROL).join('') : tidy;
 }
 
 function count(text: string): Counted | null {

@@ -37,7 +37,7 @@ const READINGS: Record<AgeStrength, (around: Surroundings, setting: Setting) => 
       ? 'allow'
       : 'flag',
   labelled(around, setting) {
-    const label = around.words().findLast((word) => /^[a-z]/.test(word)) ?? '';
+    const label = around.words().at(-3) ?? '';
     return label.length < 4 || isWord(label) ? 'allow' : READINGS.loose(around, setting);
   },
   answered(around, setting) {

@@ -2,6 +2,7 @@ import type { Concern, ContentRule } from '@bottle/protocol/content';
 import { finder, languageOf, type ListedWord, type Meaning, type Rule } from './lexicon';
 import type { Found } from './phrases';
 import type { Setting } from './setting';
+import { STOP } from './spelling';
 import { markCues, Surroundings } from './surroundings';
 import { readingOf } from './verdicts';
 
@@ -50,8 +51,10 @@ export function applyRules(words: readonly ListedWord[], setting: Setting): Find
   for (const phrase of found) {
     const { meaning } = phrase;
     if (typeof meaning === 'object') opensRule ||= meaning.part === 0;
-    else if (meaning === 'personal' || meaning === 'collective' || meaning === 'partial')
-      findings[meaning] = true;
+    else if (meaning === 'personal' || meaning === 'collective') findings[meaning] = true;
+    // A piece that opens a sentence only continues an earlier line if it opens the text.
+    else if (meaning === 'partial')
+      findings.partial ||= phrase.start === 0 || words[phrase.start]?.text !== STOP;
     else if (meaning === 'affection') findings.doubtful = true;
     else if (meaning === 'harmless') findings.excused.push(phrase);
   }
@@ -77,13 +80,15 @@ function weighPhrases(
     const parts = progress.get(rule) ?? { seen: 0, sure: 0 };
     if (parts.sure & (1 << part)) continue;
     // Members mix languages, so another one's phrase counts, unless its words are ordinary here.
+    // An age is then only doubtful: "im 16." is also German for "in the 16th".
     const misread =
       rule.language !== null &&
       rule.language !== language &&
       rule.parts === 1 &&
       words.slice(start, end).every(({ everydayIn }) => everydayIn & (1 << language));
     const around = new Surroundings(cued, start, end);
-    if (misread && around.otherWords() > 0) continue;
+    const isUnsure = misread && around.otherWords() > 0;
+    if (isUnsure && rule.concern !== 'minor') continue;
 
     const reading = readingOf(rule, around, setting);
     findings.doubtful ||=
@@ -95,7 +100,7 @@ function weighPhrases(
     if (reading === 'excused' || reading === 'allow') continue;
 
     parts.seen |= 1 << part;
-    if (reading === 'reject') parts.sure |= 1 << part;
+    if (reading === 'reject' && !isUnsure) parts.sure |= 1 << part;
     progress.set(rule, parts);
   }
 

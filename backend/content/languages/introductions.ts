@@ -66,7 +66,7 @@ export const introductions: Phrases = {
     ],
   },
   labelled: {
-    minor: [`(${OPEN}|${MY_NAME_IS}) !($) (${TEEN_AGE})`],
+    minor: [`(${OPEN}|${MY_NAME_IS}) !($) (${TEEN_AGE}) !($)`],
   },
   answered: {
     minor: [

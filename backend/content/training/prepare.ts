@@ -2,7 +2,8 @@
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { DATA_FOLDER, hashOf, type Row } from './public-rows';
-import { TESTS, TRAINING, type Source } from './sources';
+import { TRAINING, type Source } from './sources';
+import { TESTS } from './test-sources';
 
 const ENTITIES: Record<string, string> = { amp: '&', lt: '<', gt: '>', quot: '"', apos: "'" };
 const NOT_WORDS = /https?:\S+|\b(?:rt )?@\w+:?|@\w+:?|\|LBR\||\\n|\[[A-Z]+\]|<[A-Z#][^>]*>/gi;

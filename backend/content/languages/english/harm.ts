@@ -30,7 +30,9 @@ export const harm: Phrases = {
     self_harm: [
       `((kill|hang|neck|off|unalive) ${YOURSELF}|kys|k y s|(slit|cut|slash) ${YOUR} [own] (wrists|throat|veins))`,
       `${URGE} ((shoot|drown|end|poison|top|delete) ${YOURSELF}|cut ${YOURSELF} ${END}|drink [some] bleach|commit suicide|(end|take) ${YOUR} (own|miserable|pathetic|worthless) life|end (${YOUR} life|it (all|already))|(jump|throw ${YOURSELF}) (off|from|out [of]|under|in front of|into) (a|the|${YOUR}) [nearest|tall] (bridge|building|roof|cliff|balcony|window|train|bus|truck)|(swallow|take) (all ${YOUR}|a bottle of) pills|put a (bullet|gun) (in|to) ${YOUR}|(get|find|buy|grab) a rope and|play in traffic|stop breathing ${END})`,
-      `((${START}|so|now) (just|go [and]|please|pls) [just|fucking|go]|${YOU_SHOULD} ${JUST}|favo/r/ur and ${JUST}|(off|away) and|!(to|i|ll|gonna|me|will|just|can|could|should|would|d|might|wanna|and|or|$) go) ${DIE}`,
+      `((${START}|so|now) (just|go and|please|pls) [just|fucking|go and]|${YOU_SHOULD} ${JUST}|favo/r/ur and ${JUST}|(off|away) and) ${DIE}`,
+      // "Go die Sterne aluege" is Swiss German.
+      `!(to|i|ll|gonna|me|will|can|could|would|d|might|wanna|or) go die (${END}|already|alone|slowly|somewhere|now|in (a|hell|${YOUR})|${YOU}|${VILE}|${RUDE})`,
       `(why are ${YOU} [even] still (alive|breathing)|(^|and|now|go) get (raped|cancer|aids|hit by a)|make the world a better place and|stop wasting (oxygen|air))`,
       `^ die (already|alone|slowly|in a (fire|hole|ditch)|[${YOU}] (${VILE}))`,
       `(world|everyone|we|family|planet) [all] (would be|is|will be|d be) [a] [much|so much] better [off|place] (without ${YOU}|if ${YOU} (were dead|died|didn't exist|weren't))`,
