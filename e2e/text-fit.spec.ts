@@ -88,9 +88,9 @@ for (const { viewport, scale, wordsMayBreak } of PHONES) {
       await check(report.block);
       await press(common.cancel);
       await press(common.back);
-      await check(ocean.own.summary.anchored_one);
+      await check(ocean.banner.writeForLater);
       if (scale === 1)
-        await expect(row(ocean.own.summary.anchored_one)).toBeInViewport({ ratio: 0.99 });
+        await expect(row(ocean.banner.writeForLater)).toBeInViewport({ ratio: 0.99 });
     });
 
     await test.step('settings', async () => {
