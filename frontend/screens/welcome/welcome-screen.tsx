@@ -21,13 +21,18 @@ import { SamplePicker } from './sample-picker';
 import { useAwaitedCode } from './use-awaited-code';
 
 /** `scripts/welcome/` draws this screen as plain HTML too. A browser test keeps the two aligned. */
-export function WelcomeScreen({ navigation, route }: ScreenProps<'Welcome'>): ReactElement {
+export function WelcomeScreen({ navigation, route }: ScreenProps<'Welcome'>): ReactElement | null {
   const { t } = useTranslation('welcome');
   const { colours } = useTheme();
   const focused = useIsFocused();
   const isLocal = useAppSelector(selectIsLocal);
   const [picking, setPicking] = useState(false);
   useAwaitedCode(navigation);
+
+  // A screen that opened on top of this one shouldn't wait for it to be drawn.
+  const [seen, setSeen] = useState(focused);
+  if (focused && !seen) setSeen(true);
+  if (!seen) return null;
 
   const waiting = route.params?.waiting ?? false;
   const intents = waiting ? (['return', 'create'] as const) : (['create', 'return'] as const);
