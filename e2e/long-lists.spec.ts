@@ -1,7 +1,7 @@
 import type { Locator, Page, Route } from '@playwright/test';
 import { connect } from '../backend/realtime/testing/socket';
 import { introduce } from '../backend/testing/client';
-import { bubbles, button, enterConversation, exactly, longConversation } from './support/chat';
+import { bubbles, button, enterConversation, exactly, longConversation, say } from './support/chat';
 import { expect, test } from './support/fixtures';
 
 const DAY_MS = 86_400_000;
@@ -97,4 +97,24 @@ test('a row of History never shows another partner’s photo, and a photo that f
   await Promise.all(held.map((route) => route.continue()));
   await expect(oldest.locator('img')).toBeVisible();
   await expect(oldest).not.toContainText('Photo didn’t load');
+});
+
+test('scrolling far back leaves undrawn what is far out of view, until the member returns to it', async ({
+  app,
+  openApp,
+}) => {
+  const { finder, partner } = await longConversation(app, { length: 290 });
+  await partner.close();
+  const page = await enterConversation(await openApp(finder));
+  for (const line of [191, 91]) {
+    await exactly(page, `Line ${line}`).scrollIntoViewIfNeeded();
+    await expect(exactly(page, `Line ${line - 1}`)).toBeAttached();
+    await expect(exactly(page, `Line ${line}`)).toBeInViewport();
+  }
+
+  await say(page, 'Back at the end');
+  await expect(exactly(page, 'Back at the end')).toBeInViewport();
+  await expect(exactly(page, 'Line 60')).toHaveCount(0);
+  await page.getByRole('log').evaluate((log) => (log.scrollTop = -log.scrollHeight));
+  await expect(exactly(page, 'Line 1')).toBeInViewport();
 });

@@ -34,11 +34,11 @@ export async function askToReveal(page: Page) {
   await expect(button(page, /Waiting for them/)).toBeVisible();
 }
 
-/** A conversation in which the author, still connected as `partner`, has written 130 lines. */
-export async function longConversation(app, { unread = 0 } = {}) {
+/** A conversation in which the author, still connected as `partner`, has written many lines. */
+export async function longConversation(app, { unread = 0, length = 130 } = {}) {
   const { author, finder, conversationId } = await app.pair();
   const partner = await connect(author);
-  const lines = Array.from({ length: 130 }, (_, index) => `Line ${index + 1}`);
+  const lines = Array.from({ length }, (_, index) => `Line ${index + 1}`);
   await Promise.all(lines.map((line) => partner.say(conversationId, line)));
   await finder.read(conversationId, lines.length - unread);
   return { finder, partner, conversationId, lines };

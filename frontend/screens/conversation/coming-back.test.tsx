@@ -195,8 +195,9 @@ test('a request for money gets a line of caution, and words of despair where to 
 });
 
 test('the second half of a split number is held back before it is sent', async () => {
-  await open();
+  const { chat } = await open();
   await send('079 123');
+  await happen(() => [...'abcdefg'].forEach(chat.partner.write));
   await type('45 67');
 
   expect(screen.getByText(/Phone numbers stay hidden/)).toBeOnTheScreen();

@@ -1,5 +1,4 @@
 import {
-  Fragment,
   startTransition,
   useDeferredValue,
   useEffect,
@@ -13,6 +12,7 @@ import {
 import { ScrollView, StyleSheet, View, type NativeScrollEvent, type ViewStyle } from 'react-native';
 import { useScreenFocus } from '../../components/use-screen-focus';
 import type { MessageScrollerProps } from './message-scroller';
+import { elementOfRow, lastRowAbove, RowBlocks } from './row-blocks.web';
 
 /** Else the browser holds the header still as an older page loads, and not the messages. */
 const NO_ANCHOR = { overflowAnchor: 'none' } as ViewStyle;
@@ -65,8 +65,7 @@ export function MessageScroller({
   // Only when rows arrive: the member is free to scroll past what they haven't read.
   const keepUnreadInView = useEffectEvent(() => {
     const frame: HTMLElement | undefined = scroller.current?.getScrollableNode();
-    const row =
-      firstUnreadRow >= 0 && frame?.firstElementChild?.children[1 + firstUnreadRow - firstDrawn];
+    const row = frame && elementOfRow(frame, firstUnreadRow);
     if (!frame || !row) return;
     const hidden = frame.getBoundingClientRect().top - row.getBoundingClientRect().top;
     if (hidden > 0) frame.scrollTop -= hidden;
@@ -76,13 +75,9 @@ export function MessageScroller({
   function findLowestRow(): void {
     const frame: HTMLElement | undefined = scroller.current?.getScrollableNode();
     if (!frame?.clientHeight) return;
-    const edge = frame.getBoundingClientRect().bottom + FOOT;
-    let below = 0;
-    let row = frame.firstElementChild?.lastElementChild;
-    for (; row && row.getBoundingClientRect().bottom > edge; below++)
-      row = row.previousElementSibling;
-    onLowestRow(rows.length - 1 - below);
-    onScrolledUp(below > 0);
+    const lowest = lastRowAbove(frame, frame.getBoundingClientRect().bottom + FOOT);
+    onLowestRow(lowest);
+    onScrolledUp(lowest < rows.length - 1);
   }
   useEffect(findLowestRow);
 
@@ -109,9 +104,7 @@ export function MessageScroller({
       contentContainerStyle={IN_FLOW}
     >
       <View style={NO_ANCHOR}>{firstDrawn === 0 && header}</View>
-      {rows.slice(firstDrawn).map((row) => (
-        <Fragment key={row.key}>{renderRow(row)}</Fragment>
-      ))}
+      <RowBlocks rows={rows} from={firstDrawn} renderRow={renderRow} />
     </ScrollView>
   );
 }

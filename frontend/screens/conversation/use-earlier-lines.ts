@@ -14,6 +14,9 @@ export function useEarlierLines({ id, bottleText, bottleIsMine }: Conversation):
       .filter(({ conversationId, state }) => conversationId === id && state === 'sending')
       .map(({ text }) => ({ mine: true, text }));
     const bottle = { mine: bottleIsMine, text: bottleText };
-    return [bottle, ...messages.slice(-LINES_READ_BACK), ...queued].slice(-LINES_READ_BACK);
+    const lines = [bottle, ...messages, ...queued];
+    const lastOf = (mine: boolean) => lines.filter((line) => line.mine === mine).slice(-LINES_READ_BACK);
+    const kept = new Set([...lastOf(true), ...lastOf(false)]);
+    return lines.filter((line) => kept.has(line));
   }, [bottleIsMine, bottleText, id, messages, outbox]);
 }

@@ -33,7 +33,7 @@ test('lists closed conversations only, by name once revealed, and opens one', as
 
   expect(screen.queryByText('Wave #4821')).toBeNull();
   expect(screen.getByText('Wave #1')).toBeOnTheScreen();
-  fireEvent.press(screen.getByText('Léa'));
+  await press(/^Léa/);
   expect(currentRoute()).toMatchObject({ name: 'Conversation', params: { conversationId: '2' } });
 });
 
