@@ -106,8 +106,10 @@ test('scrolling far back leaves undrawn what is far out of view, until the membe
   const { finder, partner } = await longConversation(app, { length: 290 });
   await partner.close();
   const page = await enterConversation(await openApp(finder));
+  const toTop = () => page.getByRole('log').evaluate((log) => (log.scrollTop = -log.scrollHeight));
+  await expect(exactly(page, 'Line 191')).toBeAttached();
   for (const line of [191, 91]) {
-    await exactly(page, `Line ${line}`).scrollIntoViewIfNeeded();
+    await toTop();
     await expect(exactly(page, `Line ${line - 1}`)).toBeAttached();
     await expect(exactly(page, `Line ${line}`)).toBeInViewport();
   }
@@ -115,6 +117,6 @@ test('scrolling far back leaves undrawn what is far out of view, until the membe
   await say(page, 'Back at the end');
   await expect(exactly(page, 'Back at the end')).toBeInViewport();
   await expect(exactly(page, 'Line 60')).toHaveCount(0);
-  await page.getByRole('log').evaluate((log) => (log.scrollTop = -log.scrollHeight));
+  await toTop();
   await expect(exactly(page, 'Line 1')).toBeInViewport();
 });

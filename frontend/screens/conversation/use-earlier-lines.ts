@@ -15,7 +15,8 @@ export function useEarlierLines({ id, bottleText, bottleIsMine }: Conversation):
       .map(({ text }) => ({ mine: true, text }));
     const bottle = { mine: bottleIsMine, text: bottleText };
     const lines = [bottle, ...messages, ...queued];
-    const lastOf = (mine: boolean) => lines.filter((line) => line.mine === mine).slice(-LINES_READ_BACK);
+    const lastOf = (mine: boolean) =>
+      lines.filter((line) => line.mine === mine).slice(-LINES_READ_BACK);
     const kept = new Set([...lastOf(true), ...lastOf(false)]);
     return lines.filter((line) => kept.has(line));
   }, [bottleIsMine, bottleText, id, messages, outbox]);
