@@ -3,8 +3,6 @@ import { sql } from 'kysely';
 import type { Context } from '../context/context';
 import { transact, type Tx } from '../context/transaction';
 import { addNotices, dropSeenNotices, type Notice } from '../notices/notices';
-import { callWatchers } from '../ocean/call-watchers';
-import { minutesAfter } from '../platform/calendar';
 import { noClosingUntil } from '../uptime/outages';
 import { closeForSilence } from './closing';
 import { closesAt, isUnderWay, offersLeaveAt, remindsAt } from './deadlines';
@@ -23,19 +21,15 @@ interface Checked {
 
 /** Brings up to date each conversation that has new messages, or has reached a deadline. */
 export async function checkDueConversations(context: Context): Promise<void> {
-  let hasClosedLate = false;
   for (let count = BATCH; count === BATCH;) {
     const batch = await transact(context, checkBatch);
     for (const { row, closing } of batch) {
       if (!closing || closing > context.clock.now()) continue;
       // A transaction of its own, because members are locked before their conversation.
       await transact(context, (tx) => closeForSilence(tx, row));
-      hasClosedLate ||= minutesAfter(closing, 1) < context.clock.now();
     }
     count = batch.length;
   }
-  // When the jobs are catching up, the watch's job has already run without these bottles.
-  if (hasClosedLate) await callWatchers(context);
 }
 
 async function checkBatch(tx: Tx): Promise<Checked[]> {
@@ -45,8 +39,9 @@ async function checkBatch(tx: Tx): Promise<Checked[]> {
     for no key update skip locked`.execute(tx.db);
   if (rows.length === 0) return [];
 
+  // Once the hours after an outage are over, `check_at` still says until when they ran.
   const notBefore = await noClosingUntil(tx);
-  const batch = rows.map((row) => check(row, closesAt(row, notBefore), tx.now));
+  const batch = rows.map((row) => check(row, closesAt(row, notBefore ?? row.check_at), tx.now));
   const changes = batch.map((checked) => ({ ...checked.row, check_at: nextCheck(checked) }));
 
   await dropSeenNotices(tx, rows.flatMap(readPositions));

@@ -111,6 +111,15 @@ onBothDatabases("a bottle's second chance", (app) => {
     ]);
   });
 
+  test('a closing that the job comes to late is dated at its deadline', async () => {
+    const { author, path } = await chatting(app);
+    const { closesAt } = await author.ok('GET', path);
+    await app.wait(40 * DAY_MS);
+    expect(await author.bottles()).toMatchObject([
+      { state: 'expired', openings: [{ closedAt: closesAt, driftedAgain: true }] },
+    ]);
+  });
+
   test('a finder who writes nothing has 24 hours from the author’s first message', async () => {
     const { author, finder, bottleId, id, path, a, b, settle } = await chatting(app);
     await app.wait(20 * HOUR_MS);
@@ -198,9 +207,13 @@ onBothDatabases("a bottle's second chance", (app) => {
     expect((await silent.finder.ok('GET', silent.path)).state).toBe('active');
     expect(await app.db.selectFrom('users').where('absent', '=', true).execute()).toEqual([]);
     await answered.a.say(answered.id, 'Here I am');
+    const { closesAt } = await silent.finder.ok('GET', silent.path);
 
     await app.wait(MINUTE_MS);
-    expect((await silent.finder.ok('GET', silent.path)).closedForSilence).toBe(true);
+    expect(await silent.finder.ok('GET', silent.path)).toMatchObject({
+      closedForSilence: true,
+      closedAt: closesAt,
+    });
     expect(await hoursLeft(answered.finder, answered.path)).toBe(72);
   });
 });

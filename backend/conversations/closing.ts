@@ -8,7 +8,7 @@ import { addNotices, dropNotices, dropSeenNotices, REMINDERS } from '../notices/
 import { refloatBottle, settleBottles } from '../ocean/availability';
 import { noClosingUntil } from '../uptime/outages';
 import { closesAt } from './deadlines';
-import { noticeTo, pastTheEnd, readPositions, SIDES, unreadNotice } from './notices';
+import { noticeTo, seenEverything, readPositions, SIDES, unreadNotice } from './notices';
 import { lockConversation, type ConversationRow } from './sides';
 import type { CloseReason } from './tables';
 import { tellSummary } from './views';
@@ -37,7 +37,7 @@ export async function closeConversation(tx: Tx, closing: Closing): Promise<void>
       state: 'closed',
       closed_by: memberId,
       close_reason: reason,
-      closed_at: tx.now,
+      closed_at: dueAt ?? tx.now,
       reveal_a: dropPending('reveal_a'),
       reveal_b: dropPending('reveal_b'),
       news_a: sql`case when user_a is distinct from ${memberId} then 'closed' end`,
@@ -72,7 +72,7 @@ async function noticeClosing(tx: Tx, row: ConversationRow, at?: Date): Promise<v
   ]);
   await dropSeenNotices(tx, [
     ...readPositions(row),
-    ...leaving.map((side) => pastTheEnd(row, side)),
+    ...leaving.map((side) => seenEverything(row, side)),
   ]);
 }
 
@@ -90,7 +90,7 @@ export async function closeForSilence(
 ): Promise<void> {
   await lockWithPartners(tx, [user_a, user_b]);
   const row = await lockConversation(tx, { conversationId: id, memberId: user_a });
-  const dueAt = closesAt(row, await noClosingUntil(tx));
+  const dueAt = closesAt(row, (await noClosingUntil(tx)) ?? row.check_at);
   if (!dueAt || dueAt > tx.now) return;
 
   await closeConversation(tx, { conversationId: id, memberId: null, reason: 'silence', dueAt });

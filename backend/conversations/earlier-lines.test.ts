@@ -77,6 +77,23 @@ onBothDatabases('a message is read with those before it', (app) => {
     expect(await burst()).toMatchObject([ACCEPTED, ACCEPTED, CONTACT]);
   });
 
+  test.each([false, true])('and with replies between its pieces (read anew: %s)', async (anew) => {
+    const { author, id, a, b } = await chatting(app);
+    for (const piece of ['06', '12', '34', '56']) {
+      expect(await b.say(id, piece)).toMatchObject(ACCEPTED);
+      for (const text of ['go on', 'yes']) await a.say(id, text);
+    }
+    if (anew) await storeUnheard(id, author, 'and then');
+    expect(await b.say(id, '78')).toMatchObject(CONTACT);
+  });
+
+  test('a question of age that was answered long ago gives no meaning to a number', async () => {
+    const { author, id, a, b } = await chatting(app);
+    await b.say(id, HOW_OLD);
+    for (const text of ['32', ...Array(6).fill('Il fait beau'), '15']) await a.say(id, text);
+    expect(await isSuspended(author)).toBe(false);
+  });
+
   test('and after a flagged line in the same burst', async () => {
     const { id, b } = await chatting(app);
     const burst = [`${MONEY} 079 123`, '45 67'].map((text) => b.say(id, text));

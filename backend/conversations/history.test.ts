@@ -38,6 +38,13 @@ onBothDatabases('reading and leaving conversations', (app) => {
     expect((await finder.me()).activeConversationId).toBeNull();
   });
 
+  test("the bottle's language is null where it was never told", async () => {
+    const { finder, path } = await chatting(app);
+    expect((await finder.ok('GET', path)).bottleLanguage).toBe('en');
+    await app.db.updateTable('bottles').set({ language: 'und' }).execute();
+    expect((await finder.ok('GET', path)).bottleLanguage).toBeNull();
+  });
+
   test('a deleted conversation takes its messages with it', async () => {
     const [gone, kept] = [await chatting(app), await chatting(app)];
     for (const chat of [gone, kept]) await chat.exchange(1);

@@ -3,7 +3,7 @@ import { lockActiveMember } from '../members/locks';
 import { dropSeenNotices } from '../notices/notices';
 import { Refusal } from '../platform/errors';
 import { closeConversation } from './closing';
-import { pastTheEnd } from './notices';
+import { seenEverything } from './notices';
 import { ownConversation, type Participant } from './sides';
 
 export async function leaveConversation(tx: Tx, participant: Participant): Promise<void> {
@@ -25,5 +25,5 @@ export async function hideConversation(tx: Tx, participant: Participant): Promis
     .set(`hidden_${mine}`, true)
     .where('id', '=', id)
     .execute();
-  await dropSeenNotices(tx, [pastTheEnd(row, mine)]);
+  await dropSeenNotices(tx, [seenEverything(row, mine)]);
 }

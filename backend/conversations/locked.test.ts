@@ -27,8 +27,16 @@ onPostgres("while one conversation's row is locked", (app) => {
       stuck.a.say(stuck.id, 'Two', 'two'),
     ].map((answer) => answer.finally(() => (answered += 1)));
 
+    const calls = [...Array(30).fill('read'), ...Array(10).fill('block')].map((action) =>
+      stuck.finder.post(`${stuck.path}/${action}`, { seq: 0 }).finally(() => (answered += 1)),
+    );
+
     await other.exchange(5);
+    await other.author.read(other.id, 1);
     expect(answered).toBe(0);
+    for (const { status } of await Promise.all(calls)) expect(status).toBe(503);
+    // The one call that reached the database timed out there.
+    app.logs.length = 0;
     for (const answer of await Promise.all(waiting)) expect(answer.code).toBe('unavailable');
     expect(await app.db.selectFrom('cases').execute()).toEqual([]);
 

@@ -31,8 +31,8 @@ export function readPositions(row: ConversationRow): ReadPosition[] {
   return SIDES.map((side) => positionOf(row, side, row[`read_${side}`]));
 }
 
-/** A position past everything that has happened, which drops all of that side's notices. */
-export function pastTheEnd(row: ConversationRow, side: Side): ReadPosition {
+/** The read position of a side that has seen all messages and all news. It drops all their notices. */
+export function seenEverything(row: ConversationRow, side: Side): ReadPosition {
   return positionOf(row, side, row.message_count + 1);
 }
 

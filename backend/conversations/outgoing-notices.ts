@@ -4,6 +4,7 @@ import type { Tx } from '../context/transaction';
 import { activeConversationId } from '../members/active-conversation';
 import type { Outgoing } from '../notices/outgoing';
 import type { Remark } from '../notices/words';
+import { listOwnBottles } from '../ocean/own-bottles';
 import { findConversation, listConversations } from './views';
 
 /** Checks each notice of a conversation against how things stand now, and chooses its words. */
@@ -22,7 +23,7 @@ export async function updateOutgoingNotices(
       notice.stale = !conversation || !isStillTrue(notice, conversation, tx.now);
       if (!conversation || notice.stale) continue;
       notice.isEarlier = conversationId !== currentId;
-      await chooseWords(tx, notice, conversation, activeId === null);
+      await chooseWords(tx, memberId, notice, conversation, activeId === null);
     }
   }
 }
@@ -51,13 +52,14 @@ function isStillTrue({ kind, afterSeq }: Outgoing, conversation: Conversation, n
 
 async function chooseWords(
   tx: Tx,
+  memberId: string,
   notice: Outgoing,
   conversation: Conversation,
   isFree: boolean,
 ): Promise<void> {
   const { closesAt, bottle, messageCount, reveal } = conversation;
   if (notice.kind === 'reminder' && closesAt) {
-    notice.wording = 'closing_soon';
+    notice.wording = messageCount === 0 ? 'first_word' : 'closing_soon';
     notice.deadline = new Date(closesAt);
   }
   if (notice.kind === 'unanswered' && bottle?.fate === 'drifts') {
@@ -67,19 +69,15 @@ async function chooseWords(
     // An opening isn't notified, so this author may never have known of the conversation.
     if (bottle && messageCount === 0 && reveal !== 'revealed') notice.wording = 'nobody_wrote';
     else if (notice.isEarlier) notice.wording = 'earlier_closed';
-    if (bottle?.fate === 'drifts') notice.remarks.push(...(await whereBottleIs(tx, bottle.id)));
+    if (bottle?.fate === 'drifts')
+      notice.remarks.push(...(await whereBottleIs(tx, memberId, bottle.id)));
     if (isFree) notice.remarks.push('free');
   }
 }
 
 /** Nothing is said of a bottle that waits for another reason than its author's absence. */
-async function whereBottleIs({ db }: Tx, bottleId: string): Promise<Remark[]> {
-  const { anchored, absent } = await db
-    .selectFrom('bottles')
-    .innerJoin('users', 'users.id', 'author_id')
-    .select(['anchored', 'absent'])
-    .where('bottles.id', '=', bottleId)
-    .executeTakeFirstOrThrow();
-  if (!anchored) return ['bottleDrifts'];
-  return absent ? ['bottleWaits'] : [];
+async function whereBottleIs(tx: Tx, authorId: string, bottleId: string): Promise<Remark[]> {
+  const bottle = (await listOwnBottles(tx, authorId)).find(({ id }) => id === bottleId);
+  if (!bottle || bottle.waitsFor) return [];
+  return [bottle.anchored ? 'bottleWaits' : 'bottleDrifts'];
 }

@@ -2,7 +2,7 @@ import type { ReadRequest } from '@bottle/protocol/conversations';
 import type { Tx } from '../context/transaction';
 import { lockActiveMember } from '../members/locks';
 import { dropSeenNotices } from '../notices/notices';
-import { MESSAGE_NOTICES, pastTheEnd } from './notices';
+import { MESSAGE_NOTICES, seenEverything } from './notices';
 import { lockConversation, type Participant } from './sides';
 
 /**
@@ -21,7 +21,7 @@ export async function markRead(tx: Tx, participant: Participant, read: ReadReque
   const news = sawAll ? null : unseen;
   if (!hasMoved && !sawAll) return;
 
-  const position = sawAll ? pastTheEnd(row, mine) : { ...participant, seq };
+  const position = sawAll ? seenEverything(row, mine) : { ...participant, seq };
   const dropped = await dropSeenNotices(tx, [position]);
   if (!hasMoved && !unseen) return;
 

@@ -1,4 +1,5 @@
-import { LINES_READ_BACK } from '@bottle/protocol/content';
+import { LINES_READ_BACK, type EarlierLine } from '@bottle/protocol/content';
+import { MESSAGE_PAGE } from '@bottle/protocol/limits';
 import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { sharedRead } from '../context/shared-read';
@@ -19,16 +20,22 @@ const LINE_OVERHEAD = 200;
 
 const readLines = sharedRead<Line>(
   (_now, conversation) => sql`
-    (select seq, sender_id as "senderId", client_id as "clientId", text from messages
-      where conversation_id = ${conversation} order by seq desc limit ${sql.lit(LINES_READ_BACK)})
+    select seq, sender_id as "senderId", client_id as "clientId", text from (
+      select *, row_number() over (partition by sender_id order by seq desc) as place from (
+        select * from messages where conversation_id = ${conversation}
+        order by seq desc limit ${sql.lit(MESSAGE_PAGE)}
+      ) as latest
+    ) as ranked
+    where place <= ${sql.lit(LINES_READ_BACK)}
     union all
     select 0, user_a, '', text from conversations c join bottles b on b.id = bottle_id
     where c.id = ${conversation}`,
 );
 
 /**
- * The latest lines of the conversations that are written through this node, so that reading a
- * message with those before it takes no query. They may lag behind: see `expectedCount`.
+ * Each side's latest lines in the conversations that are written through this node, so that reading
+ * a message with those before it takes no query. A message that another node has just stored may be
+ * missing. `storeMessages` notices that by the message count, and the lines are then read again.
  */
 export class RecentLines {
   private readonly cache = new LRUCache<string, Line[]>({
@@ -43,7 +50,7 @@ export class RecentLines {
 
   async read(scope: Scope, conversationId: string): Promise<Line[]> {
     const found = await readLines(scope, conversationId);
-    const lines = found.sort((a, b) => a.seq - b.seq).slice(-LINES_READ_BACK);
+    const lines = found.sort((a, b) => a.seq - b.seq).reduce<Line[]>(withLine, []);
     if (lines.length > 0) this.cache.set(conversationId, lines);
     return lines;
   }
@@ -72,6 +79,17 @@ export class RecentLines {
   }
 }
 
-export function withLine<Kept>(lines: Kept[], line: Kept): Kept[] {
-  return [...lines.slice(1 - LINES_READ_BACK), line];
+/** Each side keeps its own last few, so that a partner's replies can't push a writer's lines out. */
+export function withLine<Kept extends Pick<Line, 'senderId'>>(lines: Kept[], line: Kept): Kept[] {
+  const own = lines.filter(({ senderId }) => senderId === line.senderId);
+  const oldest = own.length < LINES_READ_BACK ? undefined : own[0];
+  return [...lines.filter((each) => each !== oldest), line];
+}
+
+/** The lines as their next writer sees them. */
+export function seenByWriter(lines: Omit<Line, 'seq'>[], writerId: string): EarlierLine[] {
+  const earlier = lines.map(({ senderId, text }) => ({ mine: senderId === writerId, text }));
+  // Where the writer's answer may have been dropped, an old question must not look unanswered.
+  const isFull = earlier.filter(({ mine }) => mine).length === LINES_READ_BACK;
+  return isFull ? earlier.slice(earlier.findIndex(({ mine }) => mine)) : earlier;
 }

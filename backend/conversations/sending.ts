@@ -1,13 +1,13 @@
 import { SOCKET_LIMITS } from '@bottle/protocol/socket';
 import { setTimeout } from 'node:timers/promises';
 import type { Context } from '../context/context';
-import { reading, transact } from '../context/transaction';
+import { reading } from '../context/transaction';
 import { inBatches } from '../platform/batches';
-import { Refusal } from '../platform/errors';
 import { hasConsequences, screenText, type Screening } from '../trust/screening';
-import { withLine, type Line, type RecentLines } from './recent-lines';
+import { seenByWriter, withLine, type Line, type RecentLines } from './recent-lines';
 import { storeMessages, type NewMessage } from './store-messages';
 import { submitSuspect } from './suspect-messages';
+import { conversationBusy, transactInTurn } from './turns';
 
 export type SentMessage = Pick<NewMessage, 'conversationId' | 'clientId' | 'text'>;
 
@@ -36,10 +36,10 @@ export function createSender(context: Context, recent: RecentLines): SendNext {
     if (!hasConsequences(first.screening)) {
       return !(await storeTogether(run)).some((deferred) => isSameSide(deferred, first));
     }
-    // Nobody is charged or suspended on the strength of lines that may lag behind.
+    // Nobody is charged or suspended by remembered lines, since one could be missing.
     if (!first.hasFreshLines) return false;
     const isAnswered = await despiteRacingRepeat(() =>
-      transact(context, (tx) => submitSuspect(tx, first, first.screening)),
+      transactInTurn(context, first.senderId, (tx) => submitSuspect(tx, first, first.screening)),
     );
     // The next message must be read with this one, which the bus may not have announced yet.
     recent.forget(first.conversationId);
@@ -50,16 +50,18 @@ export function createSender(context: Context, recent: RecentLines): SendNext {
     const conversationId = queue[0]?.conversationId ?? '';
     const giveUpAt = performance.now() + SOCKET_LIMITS.lockedMs;
     for (let attempt = 0; ; attempt += 1) {
-      const remembered = attempt === 0 ? recent.get(conversationId) : undefined;
-      const lines = remembered ?? (await recent.read(reading(context), conversationId));
-      const run = screenRun(senderId, queue, { lines, areFresh: !remembered }, context.clock.now());
+      const hasFreshLines = attempt > 0 || !recent.get(conversationId);
+      const lines = hasFreshLines
+        ? await recent.read(reading(context), conversationId)
+        : recent.get(conversationId);
+      const run = screenRun({ senderId, hasFreshLines }, queue, lines ?? [], context.clock.now());
       if (await store(run)) return run.length;
-      if (remembered) continue;
+      if (!hasFreshLines) continue;
 
       // The conversation is locked. Waiting here holds up no batch and takes no connection.
       if (performance.now() > giveUpAt) {
         context.log.warn({ conversationId }, 'conversation stays locked');
-        throw new Refusal('unavailable', 'This conversation is busy. Send the message again.');
+        throw conversationBusy();
       }
       await setTimeout(Math.min(2 ** attempt, LONGEST_PAUSE_MS));
     }
@@ -68,18 +70,16 @@ export function createSender(context: Context, recent: RecentLines): SendNext {
 
 /** The harmless messages to one conversation at the head of the queue, or else its first alone. */
 function screenRun(
-  senderId: string,
+  { senderId, hasFreshLines }: Pick<ScreenedMessage, 'senderId' | 'hasFreshLines'>,
   queue: SentMessage[],
-  known: { lines: Omit<Line, 'seq'>[]; areFresh: boolean },
+  lines: Omit<Line, 'seq'>[],
   now: Date,
 ): ScreenedMessage[] {
   const run: ScreenedMessage[] = [];
-  let { lines } = known;
   for (const { conversationId, clientId, text } of queue) {
     if (conversationId !== queue[0]?.conversationId) break;
-    const earlier = lines.map((line) => ({ mine: line.senderId === senderId, text: line.text }));
     const writing = { authorId: senderId, source: 'message', conversationId, text } as const;
-    const screening = screenText(writing, now, earlier);
+    const screening = screenText(writing, now, seenByWriter(lines, senderId));
     const message = {
       senderId,
       conversationId,
@@ -88,7 +88,7 @@ function screenRun(
       contact: screening.contact,
       breaksRules: false,
       screening,
-      hasFreshLines: known.areFresh,
+      hasFreshLines,
     };
     if (hasConsequences(screening)) return run.length > 0 ? run : [message];
 

@@ -9,7 +9,8 @@ import {
 } from '@bottle/protocol/conversations';
 import { idParams } from '@bottle/protocol/fields';
 import { openAnswer } from '@bottle/protocol/ocean';
-import { reading, transact } from '../context/transaction';
+import type { FastifyReply } from 'fastify';
+import { reading, transact, type Tx } from '../context/transaction';
 import type { Topic } from '../http/topic';
 import type { Caller } from '../members/sessions';
 import { applyBlock, blockPartner } from './blocking';
@@ -24,20 +25,27 @@ import { updateOutgoingNotices } from './outgoing-notices';
 import { personalData } from './personal-data';
 import { markRead } from './reading';
 import type { Participant } from './sides';
+import { transactInTurn } from './turns';
 import { listConversations, viewConversation } from './views';
 
-function participantOf({
-  caller,
-  params,
-}: {
-  caller: Caller;
-  params: { id: string };
-}): Participant {
+type OwnRequest = { caller: Caller; params: { id: string } };
+
+function participantOf({ caller, params }: OwnRequest): Participant {
   return { conversationId: params.id, memberId: caller.id };
 }
 
 export const conversations: Topic = {
   routes(api, context) {
+    /** Changes one of the caller's conversations, and answers 204. */
+    async function act(
+      request: OwnRequest,
+      reply: FastifyReply,
+      change: (tx: Tx, participant: Participant) => Promise<void>,
+    ): Promise<FastifyReply> {
+      await transactInTurn(context, request.caller.id, (tx) => change(tx, participantOf(request)));
+      return reply.code(204).send();
+    }
+
     api.post(
       '/bottles/:id/open',
       {
@@ -117,37 +125,25 @@ export const conversations: Topic = {
           body: readRequest,
         },
       },
-      async (request, reply) => {
-        await transact(context, (tx) => markRead(tx, participantOf(request), request.body));
-        return reply.code(204).send();
-      },
+      (request, reply) => act(request, reply, (tx, who) => markRead(tx, who, request.body)),
     );
 
     api.post(
       '/conversations/:id/leave',
       { schema: { summary: 'Close a conversation for both', params: idParams } },
-      async (request, reply) => {
-        await transact(context, (tx) => leaveConversation(tx, participantOf(request)));
-        return reply.code(204).send();
-      },
+      (request, reply) => act(request, reply, leaveConversation),
     );
 
     api.post(
       '/conversations/:id/block',
       { schema: { summary: 'Block the partner, and close it if it is active', params: idParams } },
-      async (request, reply) => {
-        await transact(context, (tx) => blockPartner(tx, participantOf(request)));
-        return reply.code(204).send();
-      },
+      (request, reply) => act(request, reply, blockPartner),
     );
 
     api.delete(
       '/conversations/:id',
       { schema: { summary: 'Hide a closed conversation from the caller', params: idParams } },
-      async (request, reply) => {
-        await transact(context, (tx) => hideConversation(tx, participantOf(request)));
-        return reply.code(204).send();
-      },
+      (request, reply) => act(request, reply, hideConversation),
     );
   },
   frequentJobs: { checkDueConversations },

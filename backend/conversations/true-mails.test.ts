@@ -46,6 +46,37 @@ onBothDatabases('a mail is true when it is sent', (app) => {
     expect(lastText(finder)).not.toContain('Your bottle');
   });
 
+  test('an absent author with low trust is promised no drifting', async () => {
+    const { author, id, b } = await chatting(app);
+    await b.say(id, 'Hello');
+    await app.db
+      .updateTable('users')
+      .set({ trust_score: 27 })
+      .where('id', '=', author.id)
+      .execute();
+    await app.wait(3 * DAY_MS + 3 * MINUTE_MS);
+    expect(lastText(author)).toContain('closed by itself');
+    expect(lastText(author)).not.toContain('drifts');
+  });
+
+  test('a wordless finder is not told that anybody waits', async () => {
+    const { finder } = await chatting(app);
+    await app.wait(12 * HOUR_MS);
+    expect(lastText(finder)).toMatch(/^You opened a bottle, and nobody has written yet/);
+  });
+
+  test('two closings in one mail say nothing twice', async () => {
+    const { author, finder, id, bottleId } = await chatting(app);
+    await finder.leave(id);
+    const next = await app.member();
+    await next.find();
+    await next.leave(await next.open(bottleId));
+    await app.wait(3 * MINUTE_MS);
+    const lines = lastText(author).split('\n').filter(Boolean);
+    expect(lines).toEqual([...new Set(lines)]);
+    expect(lastText(author)).toContain(DRIFTS);
+  });
+
   test('someone who is talking again is not told that they are free', async () => {
     const { author, finder, id, exchange } = await chatting(app);
     await author.ok('PUT', '/me/device', { pushToken: 'phone', platform: 'ios' });

@@ -104,7 +104,8 @@ function newest(
   return sql`
     select *, ${noClosingUntilSql(now)} as no_closing_until, (
       select to_json(bottle) from (
-        select id, text, language, state, kept_out, spent, expires_at from bottles where id = bottle_id
+        select id, text, nullif(language, 'und') as language, state, kept_out, spent, expires_at
+        from bottles where id = bottle_id
       ) as bottle
     ) as bottle
     from (${onSide('a')} union all ${onSide('b')}) as own

@@ -49,7 +49,7 @@ export async function composeNoticeMail(
   };
 }
 
-/** A paragraph for each screen, with its link. */
+/** A paragraph for each screen, with its link. Nothing is said twice. */
 function writeMail(context: Context, member: Recipient, notices: Outgoing[]): Mail | null {
   const { language } = member;
   const rank = ({ kind, isEarlier }: Outgoing): number =>
@@ -57,9 +57,12 @@ function writeMail(context: Context, member: Recipient, notices: Outgoing[]): Ma
   const ranked = notices.toSorted((a, b) => rank(a) - rank(b));
   if (!ranked[0]) return null;
 
-  const paragraphs = [...new Set(ranked.map(screenOf))].map((path) => {
+  const said = new Set<string>();
+  const paragraphs = [...new Set(ranked.map(screenOf))].flatMap((path) => {
     const here = ranked.filter((notice) => screenOf(notice) === path);
-    return [...sentencesOf(here, language), context.publicUrl() + path].join('\n');
+    const sentences = [...sentencesOf(here, language)].filter((sentence) => !said.has(sentence));
+    for (const sentence of sentences) said.add(sentence);
+    return sentences.length > 0 ? [...sentences, context.publicUrl() + path].join('\n') : [];
   });
   const link = unsubscribeLink(context, member.id);
   return {

@@ -4,7 +4,8 @@ import { ZONE } from '../platform/calendar';
 import type { NoticeKind } from './tables';
 
 /** A notice has its kind's words, unless another wording fits what is true as it goes out. */
-export type Wording = NoticeKind | 'closing_soon' | 'nobody_wrote' | 'earlier_closed';
+export type Wording =
+  NoticeKind | 'closing_soon' | 'first_word' | 'nobody_wrote' | 'earlier_closed';
 
 /** A sentence that a mail adds only while it is true. */
 export type Remark = 'free' | 'bottleDrifts' | 'bottleWaits' | 'bottleWouldDrift';
@@ -47,6 +48,10 @@ export const WORDS: Record<Language, Words> = {
     closing_soon: {
       title: 'It’s your turn to write',
       body: 'Your partner is waiting for a word from you.',
+    },
+    first_word: {
+      title: 'It’s your turn to write',
+      body: 'You opened a bottle, and nobody has written yet. The first word is yours.',
     },
     reminder: {
       title: 'A message is still waiting',
@@ -115,6 +120,10 @@ export const WORDS: Record<Language, Words> = {
       title: 'À toi d’écrire',
       body: 'L’autre personne attend un mot de toi.',
     },
+    first_word: {
+      title: 'À toi d’écrire',
+      body: 'Tu as ouvert une bouteille, et personne n’a encore écrit. À toi le premier mot.',
+    },
     reminder: {
       title: 'Un message t’attend toujours',
       body: 'Le dernier message de votre conversation t’attend toujours.',
@@ -182,6 +191,10 @@ export const WORDS: Record<Language, Words> = {
       title: 'Du bist dran',
       body: 'Dein Gegenüber wartet auf ein Wort von dir.',
     },
+    first_word: {
+      title: 'Du bist dran',
+      body: 'Du hast eine Flasche geöffnet, und noch hat niemand geschrieben. Schreib du das erste Wort.',
+    },
     reminder: {
       title: 'Eine Nachricht wartet noch',
       body: 'Die letzte Nachricht deines Gegenübers wartet noch auf dich.',
@@ -248,6 +261,10 @@ export const WORDS: Record<Language, Words> = {
     closing_soon: {
       title: 'Tocca a te scrivere',
       body: 'L’altra persona aspetta una tua parola.',
+    },
+    first_word: {
+      title: 'Tocca a te scrivere',
+      body: 'Hai aperto una bottiglia e nessuno ha ancora scritto. Scrivi tu la prima parola.',
     },
     reminder: {
       title: 'Un messaggio ti aspetta ancora',

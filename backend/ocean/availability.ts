@@ -58,16 +58,12 @@ export async function spendBottle(tx: Tx, bottleId: string): Promise<void> {
 }
 
 /**
- * For a conversation that closes: sends its bottle back out with its first expiry date. Gives the
- * bottle's new state, or null if it was spent or already gone. Follow it with `settleBottles`.
+ * For a conversation that closed at `at`: sends its bottle back out with its first expiry date.
+ * Follow it with `settleBottles`.
  */
-export async function refloatBottle(
-  tx: Tx,
-  bottleId: string,
-  at = tx.now,
-): Promise<'drifting' | 'expired' | 'removed' | null> {
+export async function refloatBottle(tx: Tx, bottleId: string, at = tx.now): Promise<void> {
   const bottle = await lockBottle(tx, bottleId);
-  if (bottle?.state !== 'opened' || bottle.spent) return null;
+  if (bottle?.state !== 'opened' || bottle.spent) return;
 
   const { author_id: memberId, expires_at, kept_out } = bottle;
   const state = kept_out ? 'removed' : expires_at <= tx.now ? 'expired' : 'drifting';
@@ -76,7 +72,8 @@ export async function refloatBottle(
     .set({
       state,
       announce_at: max([bottle.announce_at, at]),
-      returned_at: state === 'drifting' ? sql`returned_at || ${tx.now}::timestamptz` : undefined,
+      returned_at:
+        !kept_out && at < expires_at ? sql`returned_at || ${at}::timestamptz` : undefined,
     })
     .where('id', '=', bottleId)
     .execute();
@@ -85,7 +82,6 @@ export async function refloatBottle(
   if (state === 'expired') {
     await addNotices(tx, [{ memberId, kind: 'bottle_expired', at: max([at, expires_at]) }]);
   }
-  return state;
 }
 
 /** Undoes `refloatBottle`, for a conversation that opens again. */

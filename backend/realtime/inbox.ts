@@ -1,8 +1,8 @@
 import { SOCKET_LIMITS, type ServerEvent } from '@bottle/protocol/socket';
 import { setImmediate } from 'node:timers/promises';
-import { transact } from '../context/transaction';
 import { setReveal } from '../conversations/reveal';
 import type { SentMessage } from '../conversations/sending';
+import { transactInTurn } from '../conversations/turns';
 import { Refusal } from '../platform/errors';
 import type { Connection } from './connection';
 import { isPing, overLimit, parseFrame, readFrame, type Frame, type MessageName } from './frames';
@@ -130,7 +130,7 @@ export class Inbox {
     const { context } = this.services;
     const request = { conversationId, memberId: this.connection.memberId, requested };
     try {
-      await transact(context, (tx) => setReveal(tx, request));
+      await transactInTurn(context, request.memberId, (tx) => setReveal(tx, request));
       this.answersOnBus = true;
       return null;
     } catch (err) {
