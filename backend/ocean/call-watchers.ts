@@ -1,5 +1,6 @@
 import { WATCH } from '@bottle/protocol/limits';
-import { max } from 'date-fns';
+import { max } from 'date-fns/max';
+import { min } from 'date-fns/min';
 import { sql, type RawBuilder } from 'kysely';
 import type { Context } from '../context/context';
 import type { Hooks } from '../context/hooks';
@@ -65,11 +66,14 @@ async function announce(tx: Tx, bottleId: string, shuffled: string[]): Promise<s
     .executeTakeFirst();
   if (!bottle) return [];
 
-  // A call sets `next_call_at` a day ahead, so it also tells when the call was.
+  // A call sets `next_call_at` 24 hours ahead, so over 23 hours ahead means a call in the last hour.
   const calledThisHour = hoursAfter(now, 23);
-  const { rows: chosen } = await sql<{ user_id: string; next_call_at: Date }>`
+  const { rows: chosen } = await sql<{ user_id: string; callable_since: Date }>`
     select watcher.* from unnest(${shuffled}::uuid[]) as candidate, lateral (
-      select w.user_id, w.next_call_at from watches w, users member, bottles b
+      select w.user_id, greatest(w.next_call_at, (
+        select max(closed_at) from conversations where user_a = candidate or user_b = candidate
+      )) as callable_since
+      from watches w, users member, bottles b
       where w.user_id = candidate and member.id = candidate and b.id = ${bottleId}
         and ${isCallable(now)} and ${findableBy(WATCHER, now)} and not ${thrownBackBy(WATCHER)}
       for no key update of member, w skip locked
@@ -77,35 +81,42 @@ async function announce(tx: Tx, bottleId: string, shuffled: string[]): Promise<s
     limit greatest(0, ${sql.lit(WATCH.callsPerBottleHour)} - (
       select count(*) from watches where called_for = ${bottleId} and next_call_at > ${calledThisHour}
     ))`.execute(db);
-  for (const { user_id, next_call_at } of chosen) {
-    await call(tx, user_id, bottleId, max([bottle.announce_at, next_call_at]));
+  let hasCalled = false;
+  for (const { user_id, callable_since } of chosen) {
+    if (await call(tx, user_id, bottleId, max([bottle.announce_at, callable_since])))
+      hasCalled = true;
   }
 
   await db
     .updateTable('bottles')
-    .set({ announce_at: minutesAfter(now, chosen.length > 0 ? 60 : RETRY_MINUTES) })
+    .set({ announce_at: minutesAfter(now, hasCalled ? 60 : RETRY_MINUTES) })
     .where('id', '=', bottleId)
     .execute();
   return chosen.map(({ user_id }) => user_id);
 }
 
-/** Someone with no pickup left couldn't find the bottle, so their turn waits for the refill. */
-async function call(tx: Tx, memberId: string, bottleId: string, at: Date): Promise<void> {
+/** False for someone with no pickup left. They may get one back, so they are tried again in an hour. */
+async function call(tx: Tx, memberId: string, bottleId: string, at: Date): Promise<boolean> {
   const watch = tx.db.updateTable('watches').where('user_id', '=', memberId);
   const { pickupsLeft, findsLeft, pickupsRefillAt } = await readQuota(tx, memberId);
   if (pickupsLeft === 0 || findsLeft === 0) {
-    await watch.set({ next_call_at: pickupsRefillAt, called_for: null }).execute();
-    return;
+    const next_call_at = min([pickupsRefillAt, hoursAfter(tx.now, 1)]);
+    await watch.set({ next_call_at, called_for: null }).execute();
+    return false;
   }
   await watch
     .set({
       next_call_at: daysAfter(tx.now, 1),
       called_for: bottleId,
-      missed_calls: sql`missed_calls + 1`,
+      // While the last call hasn't gone out, this one only joins it.
+      missed_calls: sql`missed_calls + (not exists (
+        select from notices where user_id = ${memberId} and kind = 'bottle_adrift'
+      ))::int`,
     })
     .execute();
   await awaitReturn(tx, memberId);
   await addNotices(tx, [{ memberId, kind: 'bottle_adrift', at }]);
+  return true;
 }
 
 /**

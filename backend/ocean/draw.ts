@@ -65,7 +65,7 @@ function slotsOf(language: RawBuilder<unknown>): RawBuilder<unknown> {
       order by b.language desc, slot desc limit 1) as last`;
 }
 
-async function lockFirst(
+export async function lockFirst(
   { db, now }: Tx,
   finderId: string,
   among: RawBuilder<boolean>,

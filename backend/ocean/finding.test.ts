@@ -193,7 +193,10 @@ onBothDatabases('finding', (app) => {
 
     await app.wait(30 * DAY_MS - MINUTE_MS);
     expect(await kept()).toContainEqual({ bottle_id: id, outcome: 'returned' });
-    await app.wait(2 * DAY_MS);
+    await app.wait(15 * DAY_MS);
+    const late = await finder.post('/reports', { bottleId: id, reason: 'other' });
+    expect(late.body.error.cause).toBe('too_late');
+    await app.wait(16 * DAY_MS);
     expect(await kept()).toEqual([{ bottle_id: pair.bottleId, outcome: 'opened' }]);
     expect(await pair.finder.open(pair.bottleId)).toBe(pair.conversationId);
   });

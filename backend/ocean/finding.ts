@@ -20,14 +20,15 @@ export async function pickUpBottle(tx: Tx, finderId: string): Promise<PickupAnsw
 
   await refuseIfSpent(tx, finderId);
   await releaseLapsedHolds(tx, finderId);
-  await dropNotices(tx, [finderId], ['bottle_adrift']);
 
   const bottle = await drawBottle(tx, finderId);
+  // A call that led to nothing new is left to `recheckCall`, which gives the watcher their turn back.
+  if (bottle && !bottle.thrownBack) await dropNotices(tx, [finderId], ['bottle_adrift']);
   if (bottle) return { bottle: await startHold(tx, finderId, bottle) };
   return { bottle: null, onlySkipped: (await viewOcean(tx, finderId)).onlySkipped || undefined };
 }
 
-async function startHold(tx: Tx, finderId: string, bottle: Drawn): Promise<HeldBottle> {
+export async function startHold(tx: Tx, finderId: string, bottle: Drawn): Promise<HeldBottle> {
   const { authorId, expiresAt, thrownBack: seenBefore, counted, ...shown } = bottle;
   const fullHold = minutesAfter(tx.now, HOLD_MINUTES);
   // A hold never outlives its bottle, so the countdown that the finder sees is true.

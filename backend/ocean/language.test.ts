@@ -10,6 +10,8 @@ test.each([
   ['fr', 'SALUT !!! qui veut papoter ce soir ? 😀'],
   ['de', 'Hoi zäme, ich wohne z Züri und gah gern go wandere'],
   ['de', 'I bi vo Bärn u ha gärn Bärge'],
+  ['de', 'Sali, i bi dr Tom us Bärn u ha gärn Bärge'],
+  ['fr', 'Mon chat fait le guet pendant que je regarde mes films en VO, et toi ?'],
   ['pt', 'Moro na Suíça há três anos e tenho saudades do mar'],
   ['sq', 'Përshëndetje, kërkoj dikë për të biseduar'],
   ['ru', 'Привет, ищу с кем поговорить'],

@@ -9,9 +9,9 @@ const CLEAR_FROM = 0.5;
 
 /** The detector doesn't know Swiss German, and takes a short line of it for Swedish or Dutch. */
 const SWISS_GERMAN_WORDS = new Set(
-  `bisch chasch chli chunsch chunt chöme dänk eifach gah gärn gha grüezi gsi guet guete
-  händ häsch hend hesch hüt isch lueg mues muess nöd nüt öpper öppis scho uf vo wott zäme
-  ziit`.split(/\s+/),
+  `bärn bisch chasch chli chunnt chunsch chunt chöme dänk echli eifach gäll gärn gha grüezi
+  gsi guete händ häsch hend hesch hoi hüt isch lueg machsch mues muess nöd nüt öppe öpper öppis
+  scho tschou uf wott zäme ziit züri`.split(/\s+/),
 );
 
 /** The language that a text is written in, or that of its author's app where that is unclear. */
@@ -30,7 +30,8 @@ export async function tellLanguage(text: string, appLanguage: Language): Promise
     (scores[language] ?? 0) +
     (LANGUAGES.includes(language as Language) ? HEAD_START.offered : 0) +
     (language === appLanguage ? HEAD_START.authors : 0);
-  const candidates = result.isReliable() ? [result.language, ...LANGUAGES] : LANGUAGES;
+  const mayBeForeign = result.isReliable() && swissWords.length === 0;
+  const candidates = mayBeForeign ? [result.language, ...LANGUAGES] : LANGUAGES;
   const best = candidates.reduce((one, other) => (rank(other) > rank(one) ? other : one));
   return (scores[best] ?? 0) >= CLEAR_FROM ? (best as BottleLanguage) : appLanguage;
 }

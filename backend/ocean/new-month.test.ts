@@ -32,6 +32,13 @@ onBothDatabases('a new month', (app) => {
     expect(await app.db.selectFrom('quotas').select('month').execute()).toEqual([]);
   });
 
+  test('a member whose conversation was due to close is told, however late the jobs run', async () => {
+    const { author } = await app.pair();
+    await app.setClock(firstAt(12));
+    await app.wait(2 * HOUR_MS);
+    expect(told(author)).toBe(1);
+  });
+
   test('nobody is told who has already thrown it, or once the day is over', async () => {
     const [early, late] = [await thrower(), await thrower()];
     await app.setClock(firstAt(7));

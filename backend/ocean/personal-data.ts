@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { deleteRowsOf, type PersonalData } from '../context/personal-data';
 import { iso } from '../database/instants';
 import { releaseLapsedHolds, UNHELD } from './holds';
@@ -31,13 +32,13 @@ export const personalData: PersonalData = {
       .execute(),
   }),
 
-  // A bottle that somebody found stays as an empty row, so that they are told it is out of reach.
+  // A bottle that somebody has seen stays as an empty row, so that they can still report it.
   async erase(tx, memberId) {
-    await tx.db
-      .deleteFrom('bottles')
-      .where('author_id', '=', memberId)
-      .where('times_found', '=', 0)
-      .execute();
+    await sql`
+      delete from bottles b where author_id = ${memberId}
+        and times_found = 0 and not exists (select from finds where bottle_id = b.id)`.execute(
+      tx.db,
+    );
     await tx.db
       .updateTable('bottles')
       .set({ text: '', state: 'removed', removed_for: null, ...UNHELD })

@@ -1,4 +1,3 @@
-import { DRIFT_DAYS, REPORT_WINDOW_DAYS } from '@bottle/protocol/limits';
 import { sql } from 'kysely';
 import type { Context } from '../context/context';
 import { transact, type Tx } from '../context/transaction';
@@ -9,6 +8,8 @@ import { ADRIFT } from './eligibility';
 // No rule waits for these. They keep the tables small, and tell authors that their bottle expired.
 
 const BATCH = 1000;
+/** A month longer than a bottle can be reported, so that a late report is told that it is late. */
+const FINDS_KEPT_DAYS = 60;
 
 export async function sweepExpiredBottles(context: Context): Promise<void> {
   while ((await transact(context, expireBatch)) === BATCH);
@@ -35,7 +36,7 @@ async function expireBatch(tx: Tx): Promise<number> {
  * conversation stays, because opening it again must give the same answer.
  */
 export async function purgeOldFinds({ db, clock }: Context): Promise<void> {
-  const before = daysAfter(clock.now(), -Math.max(DRIFT_DAYS, REPORT_WINDOW_DAYS) - 1);
+  const before = daysAfter(clock.now(), -FINDS_KEPT_DAYS);
   const purge = sql`
     delete from finds where (finder_id, bottle_id) in (
       select finder_id, bottle_id from finds where outcome <> 'opened' and found_at < ${before}

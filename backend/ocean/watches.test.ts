@@ -214,4 +214,50 @@ onBothDatabases('the watch', (app) => {
     await app.wait(10 * MINUTE_MS);
     expect(calls(member)).toBe(1);
   });
+
+  test('two calls that go out as one mail are one missed call', async () => {
+    const member = await watcher();
+    await throwOne();
+    await app.wait(MINUTE_MS);
+    for (let day = 0; day < 3; day += 1) await app.wait(DAY_MS + MINUTE_MS);
+    expect(calls(member)).toBe(2);
+  });
+
+  test("a call doesn't count if the watcher looks and finds nothing", async () => {
+    const [member, author] = [await watcher(), await app.member()];
+    const { id } = await author.throw();
+    await app.wait(MINUTE_MS / 2);
+    await author.ok('DELETE', `/bottles/${id}`);
+    expect(await member.find()).toBeNull();
+    await app.wait(5 * MINUTE_MS);
+    await throwOne();
+    await app.wait(HOUR_MS);
+    expect(calls(member)).toBe(1);
+  });
+
+  test('a watcher who gets their last pickup back is called that day', async () => {
+    const member = await watcher();
+    await throwOne();
+    for (let pickup = 0; pickup < 3; pickup += 1) {
+      app.skip(11 * MINUTE_MS);
+      await member.find();
+    }
+    await throwOne();
+    await app.wait(MINUTE_MS);
+    await member.throwBack((await member.find()).id);
+    await app.wait(3 * HOUR_MS);
+    expect(calls(member)).toBe(1);
+  });
+
+  test('the mail waits 2 minutes after a watcher leaves a conversation', async () => {
+    const member = await watcher();
+    const { conversationId } = await introduce(await app.member(), member);
+    await throwOne();
+    await app.wait(HOUR_MS);
+    await member.leave(conversationId);
+    await app.wait(MINUTE_MS);
+    expect(calls(member)).toBe(0);
+    await app.wait(2 * MINUTE_MS);
+    expect(calls(member)).toBe(1);
+  });
 });

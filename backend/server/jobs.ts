@@ -30,13 +30,15 @@ export function createJobs(context: Context, topics: Topic[], heartbeat: Heartbe
     return () => (latest = latest.then(run));
   }
 
-  // From the top floor down, so that the notices and mail that a job leaves go out in the same run.
-  const runnersOf = (pace: 'jobs' | 'frequentJobs'): Run[] =>
-    topics
-      .toReversed()
-      .flatMap((topic) => Object.entries(topic[pace] ?? {}))
-      .map(([name, job]) => runnerOf(name, job));
-  const [minutely, frequent] = [runnersOf('jobs'), runnersOf('frequentJobs')];
+  const runnersOf = (jobs: Topic['jobs'] = {}): Run[] =>
+    Object.entries(jobs).map(([name, job]) => runnerOf(name, job));
+  // From the top floor down, so that one run also does what a job leaves to the floors below: a
+  // closing frees a bottle, which calls a watcher, whose mail goes out.
+  const floors = topics
+    .toReversed()
+    .map((topic) => ({ minutely: runnersOf(topic.jobs), frequent: runnersOf(topic.frequentJobs) }));
+  const minutely = floors.flatMap((floor) => floor.minutely);
+  const frequent = floors.flatMap((floor) => floor.frequent);
   const loops: Cron[] = [];
 
   /** A turn is left out while the one before is still running. */
@@ -48,7 +50,8 @@ export function createJobs(context: Context, topics: Topic[], heartbeat: Heartbe
 
   return {
     async runAll() {
-      for (const run of [...minutely, ...frequent]) await run();
+      for (const run of floors.flatMap((floor) => [...floor.minutely, ...floor.frequent]))
+        await run();
       if (!context.warnings.clockJump) await finishSending(context);
     },
     schedule() {
