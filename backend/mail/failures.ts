@@ -16,6 +16,9 @@ const CAUSES: Record<string, string> = {
   ETLS: 'failed to set up TLS, which SMTP_URL needs unless it has ?requireTLS=false',
 };
 
+/** The status codes x.2.x are about the reader's mailbox (RFC 3463). */
+const ABOUT_MAILBOX = /^\d{3}[ -][45]\.2\./;
+
 type Recorder = Pick<Context, 'db' | 'clock' | 'log'>;
 
 /**
@@ -48,8 +51,9 @@ async function recordFailure(
     (isBadAddress ? 'refused an address' : "didn't take a mail");
   const cause = `the mail server ${what}${responseCode ? ` (${responseCode})` : ''}`;
   const now = clock.now();
-  // One mail that fails again and again, while others go out, begins no outage.
-  const downSince = isBadAddress || isRetry ? null : now;
+  // Neither one full mailbox begins an outage, nor one mail that fails again while others go out.
+  const downSince =
+    isBadAddress || ABOUT_MAILBOX.test(error.response ?? '') || isRetry ? null : now;
   await sql`
     insert into last_mail_failure as last (failed_at, cause, down_since)
     values (${now}, ${cause}, ${downSince})

@@ -35,6 +35,21 @@ onBothDatabases(
       expect(await queued()).toEqual([]);
     });
 
+    test("a mail that is refused for its content holds up none of its reader's later mail", async () => {
+      await queue({ ...greeting(), text: 'You sent spam.example' });
+      await queue({ ...greeting(), subject: 'Later' });
+      await after(HOUR_MS);
+      expect([smtp.subjectsTo('lea@example.ch'), (await queued()).length]).toEqual([['Later'], 1]);
+    });
+
+    test('one full mailbox is no outage', async () => {
+      smtp.mood = 'has a full mailbox';
+      await queue(greeting());
+      await after(2 * HOUR_MS);
+      const failure = await app.db.selectFrom('last_mail_failure').selectAll().executeTakeFirst();
+      expect([failure.down_since, (await queued()).length]).toEqual([null, 1]);
+    });
+
     test.each(['refuses', 'relays nothing', 'never greets', 'never answers'])(
       'a server that %s fails no call, and gets the mail once when it recovers',
       async (mood) => {

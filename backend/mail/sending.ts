@@ -4,14 +4,14 @@ import type { ComposedMail, Context } from '../context/context';
 import { transact } from '../context/transaction';
 import type { Row } from '../database/tables';
 import { MINUTE_MS } from '../platform/calendar';
-import { isAddressRefused } from '../platform/mailer';
+import { isAddressRefused, type SmtpError } from '../platform/mailer';
 import { markAddressDead } from './dead-addresses';
 
 type Queued = Row<'mail_queue'>;
 
-/** Finished mail (alerts, sanctions) has senders of its own, so it never waits behind notices. */
+/** Mail that was written when it was queued (alerts, sanctions) has senders of its own, so it never waits behind notices. */
 interface Lane {
-  isFinishedMail: boolean;
+  isPrewritten: boolean;
   limit: LimitFunction;
   underWay: Set<Promise<unknown>>;
 }
@@ -24,8 +24,8 @@ const lanesByContext = new WeakMap<Context, Lane[]>();
 
 function lanesOf(context: Context): Lane[] {
   const lanes = lanesByContext.get(context) ?? [
-    { isFinishedMail: true, limit: pLimit(2), underWay: new Set() },
-    { isFinishedMail: false, limit: pLimit(3), underWay: new Set() },
+    { isPrewritten: true, limit: pLimit(2), underWay: new Set() },
+    { isPrewritten: false, limit: pLimit(3), underWay: new Set() },
   ];
   lanesByContext.set(context, lanes);
   return lanes;
@@ -64,11 +64,12 @@ async function claimNext({ db, clock }: Context, lane: Lane): Promise<Queued | u
     set attempts = attempts + 1, claimed_until = clock_timestamp() + interval '5 minutes'
     where id = (
       select id from mail_queue mail
-      where (composer is null) = ${sql.lit(lane.isFinishedMail)} and due_at <= ${clock.now()}
+      where (composer is null) = ${sql.lit(lane.isPrewritten)} and due_at <= ${clock.now()}
         and (claimed_until is null or claimed_until < clock_timestamp())
         and (composer is not null or not exists (
           select from mail_queue
           where recipient = mail.recipient and composer is null and id < mail.id
+            and not content_refused
         ))
       order by due_at limit 1
       for update skip locked
@@ -110,9 +111,14 @@ async function compose(context: Context, queued: Queued): Promise<ComposedMail> 
 async function retryLater(context: Context, { id, attempts }: Queued, err: unknown): Promise<void> {
   context.log.warn({ err, attempts }, 'mail failed, and will be retried');
   const wait = Math.min(FIRST_WAIT_MS * 4 ** (attempts - 1), LONGEST_WAIT_MS);
+  const { command, responseCode = 0 } = err as SmtpError;
   await context.db
     .updateTable('mail_queue')
-    .set({ due_at: new Date(context.clock.now().getTime() + wait), claimed_until: null })
+    .set({
+      due_at: new Date(context.clock.now().getTime() + wait),
+      claimed_until: null,
+      content_refused: command === 'DATA' && responseCode >= 500,
+    })
     .where('id', '=', id)
     .execute();
 }

@@ -11,6 +11,7 @@ declare module '../database/tables' {
       text: string | null;
       headers: Record<string, string> | null;
       attempts: Generated<number>;
+      content_refused: Generated<boolean>;
       due_at: Date;
       claimed_until: Date | null;
     };

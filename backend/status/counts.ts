@@ -20,6 +20,7 @@ export interface Waiting {
   minors: number;
   oldestCaseAt: Date | null;
   mail: number;
+  refusedMail: number;
 }
 
 /** Totals read whole tables. From this many rows on, they are counted once a minute at most. */
@@ -64,6 +65,7 @@ export function countWaiting({ db }: Scope): Promise<Waiting> {
       sql<number>`count(*) filter (where suspected_minor)`.as('minors'),
       sql<Date | null>`min(created_at)`.as('oldestCaseAt'),
       count(sql`mail_queue`).as('mail'),
+      count(sql`mail_queue where content_refused`).as('refusedMail'),
     ])
     .where(sql<boolean>`state = 'open'`)
     .executeTakeFirstOrThrow();

@@ -27,7 +27,7 @@ export async function statusLines(scope: Scope): Promise<StatusLine[]> {
     line('Bottles whose conversation took', share(totals.underWay, totals.bottles)),
     line('Bottles that led to a reveal', share(totals.revealed, totals.bottles)),
     ...caseLines(waiting, scope.now),
-    line('Waiting mail', waiting.mail),
+    waitingMailLine(waiting),
     mailFailureLine(mailFailure, scope.now),
   ];
 }
@@ -47,6 +47,11 @@ function caseLines({ cases, minors, oldestCaseAt }: Waiting, now: Date): StatusL
     line('Open cases', minors ? `${cases} (${minors} about a suspected minor)` : cases, minors > 0),
     line('Oldest open case', age, isOverdue),
   ];
+}
+
+function waitingMailLine({ mail, refusedMail }: Waiting): StatusLine {
+  const value = refusedMail ? `${mail} (${refusedMail} refused for their content)` : mail;
+  return line('Waiting mail', value, refusedMail > 0);
 }
 
 function mailFailureLine(failure: Row<'last_mail_failure'> | undefined, now: Date): StatusLine {

@@ -24,6 +24,8 @@ alter table last_mail_failure drop column ongoing;
 -- A row holds either a finished mail, or the name of the function that writes it as it is sent.
 alter table mail_queue
   add column composer text,
+  -- The mail server refused what this mail says, so its reader's later mail doesn't wait for it.
+  add column content_refused boolean not null default false,
   alter column subject drop not null,
   alter column text drop not null,
   alter column headers drop not null,

@@ -3,6 +3,7 @@ import { SMTPServer } from 'smtp-server';
 
 const REFUSALS = {
   refuses: [451, '4.3.0 Try again later'],
+  'has a full mailbox': [452, '4.2.2 Mailbox full'],
   'knows nobody': [550, '5.1.1 No such mailbox'],
   'relays nothing': [550, '5.7.1 Relaying denied'],
   'rejects the sender': [550, '5.1.0 Sender address rejected'],
@@ -57,6 +58,9 @@ export async function startSmtp({
     },
     async onData(stream, { envelope, secure }, done) {
       const source = await text(stream);
+      if (source.includes('spam.example')) {
+        return done(Object.assign(new Error('5.7.1 Rejected as spam'), { responseCode: 554 }));
+      }
       smtp.received.push({ to: envelope.rcptTo.map(({ address }) => address), source, secure });
       done();
     },
