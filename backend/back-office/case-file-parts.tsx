@@ -7,6 +7,7 @@ import { caseMessages, type CaseMessage } from '../cases/evidence';
 import type { Case } from '../cases/tables';
 import type { Context } from '../context/context';
 import { reading, type Scope } from '../context/transaction';
+import { notFound } from '../platform/errors';
 import type { CaseFileContents } from './case-details';
 import { CaseFile } from './pages/case-file';
 import { Lines } from './pages/conversation';
@@ -42,8 +43,9 @@ export async function* caseFileParts(
     yield renderToString(<Lines {...{ found, messages, rejected, after, upTo }} />);
     after = upTo;
   }
-  // If the case was erased meanwhile the download fails, so that a part isn't taken for the whole.
-  await readCase(reading(context), found.id);
+  // If its words were erased meanwhile the download fails, so that a part isn't taken for the whole.
+  const { evidence } = await readCase(reading(context), found.id);
+  if (evidence.conversationId !== found.evidence.conversationId) throw notFound();
   yield tail;
 }
 

@@ -2,19 +2,31 @@ import { sql } from 'kysely';
 import type { PersonalData } from '../context/personal-data';
 import type { Tx } from '../context/transaction';
 import { CREATED_AT } from '../database/instants';
+import { isForgotten } from '../members/forgotten';
 import { copyReportedMessages } from './evidence';
 import { UNSETTLED } from './tables';
 
-/** Erases all but what an unsettled case needs. Settling that case calls this again. */
+/**
+ * Erases all but what an unsettled case needs. Settling that case calls this again. For as long as
+ * the member's trust is remembered, a settled case stays without its words, so it can be reversed.
+ */
 export async function eraseSettledCases(tx: Tx, memberId: string): Promise<void> {
-  const { db } = tx;
+  const { db, now } = tx;
   const settled = db.selectFrom('cases').select('id').where('state', 'not in', UNSETTLED);
   const aboutOthers = settled.where('other_id', '=', memberId);
+  const own = settled.where('subject_id', '=', memberId);
 
-  await db
-    .deleteFrom('cases')
-    .where('id', 'in', settled.where('subject_id', '=', memberId))
-    .execute();
+  await sql`
+    with lines as (delete from case_messages where case_id in ${own})
+    update cases
+    set evidence = evidence - 'text' - 'laterTexts' - 'conversationId',
+      note = null, conversation_id = null,
+      removed_bottles = '{}', removed_bio = null
+    where id in ${own}`.execute(db);
+  await sql`
+    delete from cases where id in ${own}
+      and (kind not in ('report', 'flag', 'rejection', 'low_trust') or ${isForgotten(memberId, now)})
+  `.execute(db);
   await sql`
     delete from rejected_messages rejected
     where sender_id = ${memberId} and not exists (

@@ -65,10 +65,12 @@ export async function settleReports(tx: Tx, found: Case, ruling: Ruling): Promis
     .where('case_id', '=', found.id)
     .execute();
 
-  // The ruling of bad faith has told them, once for all.
+  // The reporter already got one mail, about the ruling of bad faith.
   if (onlyReportsBy) return;
+  // Whoever gave another reason too hears once that is decided.
+  const done = decided.filter(({ reporter_id }) => !reportersOf(waiting).includes(reporter_id));
   if (action === 'bad_faith') await chargeBadFaith(tx, found, decided);
-  else if (state === 'dismissed') await tellReporters(tx, decided, 'report_dismissed');
+  else if (state === 'dismissed') await tellReporters(tx, done, 'report_dismissed');
   // If the case was escalated, they were told then.
   else if (found.state === 'open') await tellReporters(tx, decided, 'report_upheld');
 }

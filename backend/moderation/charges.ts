@@ -14,8 +14,12 @@ export type Charge = Omit<TrustChange, 'memberId'>;
 export async function chargeFor(scope: Scope, found: Case): Promise<Charge | null> {
   const eventKey = caseKey(found.id);
   if (found.kind === 'report' && !(await wasUpheldBefore(scope, found))) {
+    const bottle = await reportedBottle(scope, found);
+    // Someone who writes of ending their life is never penalised for it.
+    if (bottle?.help) return null;
+    const delta = TRUST.confirmedReport - (bottle?.flagUpheld ? TRUST.rejection : 0);
     // The entry quotes no text, since that would show the member who reported them.
-    return { delta: TRUST.confirmedReport, reason: 'confirmed_report', eventKey };
+    return { delta, reason: 'confirmed_report', eventKey };
   }
   if (found.kind === 'flag' && (await hasUnchargedText(scope, found))) {
     const text = chargedText(found.evidence);
@@ -33,6 +37,20 @@ export function refundFor({ evidence }: Case): Charge | null {
     text: chargedText(evidence),
     eventKey: overturnKey(evidence.eventKey),
   };
+}
+
+async function reportedBottle(
+  { db }: Scope,
+  { subject_id, evidence: { bottleId } }: Case,
+): Promise<{ help: boolean; flagUpheld: boolean } | undefined> {
+  const { rows } = await sql<{ help: boolean; flagUpheld: boolean }>`
+    select help, exists (
+      select from cases
+      where subject_id = ${subject_id} and kind = 'flag' and state = 'actioned'
+        and bottles.id = any(removed_bottles)
+    ) as "flagUpheld"
+    from bottles where id = ${bottleId ?? null}`.execute(db);
+  return rows[0];
 }
 
 async function wasUpheldBefore(

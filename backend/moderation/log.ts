@@ -1,3 +1,4 @@
+import { STANDING_KEPT_DAYS } from '@bottle/protocol/retention';
 import { sql } from 'kysely';
 import { UNSETTLED, type Case } from '../cases/tables';
 import type { Scope } from '../context/transaction';
@@ -97,6 +98,12 @@ export async function loggedSanction(
     from moderation_log line left join cases on cases.id = case_id
     where member_id in ${accountsOf(memberId)} and action in ('suspend', 'ban')
       and ${STILL_STANDS}
+      -- A suspension lapsed if its member deleted the account, and stayed away for long enough.
+      and (action = 'ban' or exists (
+        select from users former, users current where former.id = member_id and current.id = ${memberId}
+          and (former.deleted_at is null
+            or current.created_at < former.deleted_at + ${sql.lit(STANDING_KEPT_DAYS)} * interval '1 day')
+      ))
       and not exists (
         select from moderation_log
         where member_id in ${accountsOf(memberId)} and id > line.id

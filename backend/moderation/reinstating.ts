@@ -83,7 +83,7 @@ export async function withdrawSanction(
     (before) => before.sanction?.caseId === caseId || !isSameSanction(before, after),
   );
 
-  // A ban has taken the cards, so its conversation stays closed.
+  // A reversed suspension reopens the conversation. A ban doesn't, because its cards are gone.
   const decision = await latestDecision(tx, { caseId }, [
     'confirm',
     'warn',

@@ -21,6 +21,8 @@ import type { Report } from './tables';
 
 /** Anyone can find many bottles and open many conversations, so one reporter's power is bounded. */
 const UNDECIDED_SUSPENSIONS = 3;
+/** Each addition sends a moderator back to read the case, so without a limit none could decide it. */
+const MOST_ADDITIONS = 5;
 
 /** An escalated report counts as decided, though its case is unsettled. */
 type EarlierReport = Report & { decided: boolean };
@@ -47,7 +49,7 @@ export async function fileReport(
 
   const earlier = await withThisReason();
   const words = request.text ?? '';
-  const saysMore = !earlier.some(({ text }) => comparable(text).includes(comparable(words)));
+  const saysMore = words !== '' && !earlier.some(({ text }) => hasParagraphs(text, words));
   let report: Report | undefined = earlier.at(-1);
   if (!report || (saysMore && earlier.at(-1)?.decided)) {
     report = await fileNewReport(tx, reporterId, request, { isFirst: !report });
@@ -145,11 +147,18 @@ function earlierReports(
     .execute();
 }
 
-async function addWords(tx: Tx, { id, text, case_id }: Report, words: string): Promise<void> {
-  if (text.length > MAX_TEXT_BYTES) throw invalidField('text', 'This report has no room for more.');
+/** Whether these very words were sent before, and not only as part of a longer sentence. */
+function hasParagraphs(text: string, words: string): boolean {
+  const framed = (whole: string): string => `\n${whole.split('\n\n').map(comparable).join('\n')}\n`;
+  return framed(text).includes(framed(words));
+}
+
+async function addWords(tx: Tx, report: Report, words: string): Promise<void> {
+  const { id, text, case_id, additions } = report;
+  if (additions >= MOST_ADDITIONS) throw invalidField('text', 'This report has no room for more.');
   await tx.db
     .updateTable('reports')
-    .set({ text: `${text}\n\n${words}`.trim() })
+    .set({ text: `${text}\n\n${words}`.trim(), additions: additions + 1 })
     .where('id', '=', id)
     .execute();
   if (case_id) await markChanged(tx, case_id);

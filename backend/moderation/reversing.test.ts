@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { moderator, SENT } from '../back-office/testing/moderator';
+import { joinAs } from '../members/testing/joining';
 import { DAY_MS } from '../platform/calendar';
 import { FLAGGED, THREAT } from '../realtime/testing/chat';
 import { introduce } from '../testing/client';
@@ -218,5 +219,57 @@ onBothDatabases('reversing a decision', (app) => {
     expect(await mailsTo(author)).toMatch(/It stands.*We read it again/s);
     expect((await office.visit(path)).html).toContain('Refused an appeal');
     expect((await errorOf(author)).code).toBe('suspended');
+  });
+
+  async function rejoin(member) {
+    await member.ok('DELETE', '/me');
+    return joinAs(app, member.email);
+  }
+
+  test('bad faith can be reversed after the reported member and the reporter have deleted their accounts', async () => {
+    const { author, reporter, office, path } = await reported();
+    await office.submit(path, 'bad_faith');
+    await author.ok('DELETE', '/me');
+    const back = await rejoin(reporter);
+    expect(await trustOf(back)).toBe(50);
+    await office.submit(path, 'reverse', SORRY);
+    expect([await trustOf(back), await office.queue()]).toEqual([70, [path]]);
+  });
+
+  test("a deleted member's ban can be reversed for 90 days, though the case has lost its words", async () => {
+    const { author, office, path } = await reported();
+    await office.submit(path, 'ban');
+    await author.ok('DELETE', '/me');
+    expect((await office.visit(path)).html).not.toContain('missed my train');
+    for (const action of ['reverse', 'dismiss']) await office.submit(path, action, SORRY);
+    expect(await trustOf(await joinAs(app, author.email))).toBe(70);
+
+    await app.wait(91 * DAY_MS);
+    expect((await (await moderator(app)).visit(path)).status).toBe(404);
+  });
+
+  test('an overturned text passes, though its author has rejoined since', async () => {
+    const member = await app.member();
+    await offend(member);
+    const back = await rejoin(member);
+    await (await moderator(app)).decideFirst('dismiss');
+    expect([(await offend(back)).status, await trustOf(back)]).toEqual([200, 70]);
+  });
+
+  test('reversing a suspension brings back none that has lapsed', async () => {
+    const { author, office, path } = await reported();
+    await office.submit(path, 'suspend');
+    await author.ok('DELETE', '/me');
+    await app.wait(100 * DAY_MS);
+    const {
+      author: back,
+      finder,
+      conversationId,
+    } = await introduce(await joinAs(app, author.email), await app.member());
+    await finder.ok('POST', '/reports', { conversationId, reason: 'scam' });
+    const later = await moderator(app);
+    const [newer] = await later.queue();
+    for (const action of ['suspend', 'reverse']) await later.submit(newer, action, SORRY);
+    expect(await trustOf(back)).toBe(70);
   });
 });

@@ -58,6 +58,7 @@ declare module '../database/tables' {
       state: Generated<'open' | 'actioned' | 'dismissed'>;
       bad_faith: Generated<boolean>;
       suspended: Generated<boolean>;
+      additions: Generated<number>;
       created_at: Date;
     };
     warnings: {

@@ -28,13 +28,19 @@ onBothDatabases('deleting an account', (app) => {
     expect(await holding(...identity, ...bottles, LEA.rejected)).toEqual([]);
     await expect
       .poll(() => holding(lea.id))
-      .toEqual(['bottles', 'conversations', 'erasures', 'messages', 'standings', 'users']);
+      .toEqual(['bottles', 'cases', 'conversations', 'erasures', 'messages', 'standings', 'users']);
 
     await after(30 * DAY_MS - MINUTE_MS);
     expect(await holding(LEA.message)).toEqual(['messages']);
     await after(MINUTE_MS);
     expect(await holding(LEA.message)).toEqual([]);
-    expect(await holding(lea.id)).toEqual(['conversations', 'erasures', 'standings', 'users']);
+    expect(await holding(lea.id)).toEqual([
+      'cases',
+      'conversations',
+      'erasures',
+      'standings',
+      'users',
+    ]);
     expect([await holding(hash), await trust()]).toEqual([['standings'], [{ trust_score: 65 }]]);
 
     await after(60 * DAY_MS);

@@ -56,9 +56,9 @@ onBothDatabases('clean weeks', (app) => {
         await author.throw();
       }
       await offendAndThrow();
-      await (await moderator(app)).decideFirst(action);
       await app.setClock(MONDAY);
       await offendAndThrow();
+      await (await moderator(app)).decideFirst(action);
       await app.setClock('2027-03-22T09:00:00Z');
       expect(await scores(author)).toEqual([score]);
     },

@@ -1,10 +1,10 @@
-import type { Scope } from '../context/transaction';
+import type { Tx } from '../context/transaction';
 import { accountsOf } from '../members/mailboxes';
-import { comparable } from './event-keys';
+import { comparable, rejectionKey } from './event-keys';
 
 /** Whether a moderator has overturned the rejection of this text by this author. It then passes. */
 export async function wasOverturned(
-  { db }: Scope,
+  { db, context }: Tx,
   authorId: string,
   text: string,
 ): Promise<boolean> {
@@ -15,5 +15,10 @@ export async function wasOverturned(
     .where('kind', '=', 'rejection')
     .where('state', '=', 'dismissed')
     .execute();
-  return overturned.some(({ evidence }) => comparable(evidence.text ?? '') === comparable(text));
+  // The key outlasts a deleted account's text. A stated age cost no trust, and so has no key.
+  const key = rejectionKey(context.secrets, text);
+  return overturned.some(
+    ({ evidence }) =>
+      evidence.eventKey === key || comparable(evidence.text ?? '') === comparable(text),
+  );
 }

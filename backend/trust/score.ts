@@ -5,6 +5,7 @@ import { randomUUID } from 'node:crypto';
 import { openCase, unsettledCases } from '../cases/cases';
 import { runHook } from '../context/hooks';
 import type { Scope, Tx } from '../context/transaction';
+import { currentAccountOf } from '../members/mailboxes';
 import { sanction } from '../members/sanctions';
 import { readStanding } from '../members/standing';
 import type { StoredSanction } from '../members/tables';
@@ -79,12 +80,17 @@ export async function reverseTrustChanges(tx: Tx, caseId: string): Promise<strin
   return changed.filter(([, delta]) => delta < 0).map(([memberId]) => memberId);
 }
 
-/** By how much a case's decision has moved each member's trust. */
-export async function trustChangedBy({ db }: Scope, caseId: string): Promise<Map<string, number>> {
+/** By how much a case's decision has moved each person's trust, under the account they have now. */
+export async function trustChangedBy(scope: Scope, caseId: string): Promise<Map<string, number>> {
   const { rows } = await sql<{ user_id: string; delta: number }>`
     select user_id, sum(delta)::int as delta from trust_changes
-    where case_id = ${caseId} and not reversed group by user_id`.execute(db);
-  return new Map(rows.map(({ user_id, delta }) => [user_id, delta]));
+    where case_id = ${caseId} and not reversed group by user_id`.execute(scope.db);
+  const changed = new Map<string, number>();
+  for (const { user_id, delta } of rows) {
+    const memberId = await currentAccountOf(scope, user_id);
+    changed.set(memberId, (changed.get(memberId) ?? 0) + delta);
+  }
+  return changed;
 }
 
 async function suspendForLowTrust(

@@ -41,6 +41,8 @@ where flags.id = case_id;
 
 -- A reason can be reported again after a decision.
 alter table reports
+  -- How often its author has added words to it.
+  add column additions int not null default 0,
   drop constraint reports_reporter_id_conversation_id_reason_key,
   drop constraint reports_reporter_id_bottle_id_reason_key;
 create index on reports (reporter_id);
