@@ -3,12 +3,12 @@ import { transact } from '../context/transaction';
 import { chatting } from '../realtime/testing/chat';
 import { connect } from '../realtime/testing/socket';
 import { onBothDatabases } from '../testing/harness';
-import { replyAsSamples } from './sample-replies';
+import { playSamples, sampleReplies } from './sample-replies';
 import { stockSamples } from './samples';
 
 onBothDatabases('sample members', (app) => {
   const stock = () => transact(app.server.context, stockSamples);
-  const reply = () => replyAsSamples(app.server.context);
+  const reply = () => playSamples(app.server.context);
 
   async function openSample(language) {
     await stock();
@@ -72,5 +72,31 @@ onBothDatabases('sample members', (app) => {
     await b.settle();
     await reply();
     expect(await finder.ok('GET', path)).toMatchObject({ messageCount: 1, reveal: 'waiting' });
+  });
+
+  test("open a bottle from the app after a minute and write first, but not a script's", async () => {
+    await stock();
+    const [visitor, scripted] = [await app.member({ sample: true }), await app.member()];
+    await visitor.throw('Stasera provo a fare il risotto di mia nonna, e tu che cosa cucini?');
+    await scripted.throw();
+    await reply();
+    expect((await visitor.me()).activeConversationId).toBeNull();
+
+    app.skip(61_000);
+    await reply();
+    const path = `/conversations/${(await visitor.me()).activeConversationId}/messages`;
+    expect((await visitor.ok('GET', path)).messages).toMatchObject([
+      { text: expect.stringContaining('membro di esempio') },
+    ]);
+    expect(await app.db.selectFrom('conversations').execute()).toHaveLength(1);
+  });
+
+  test('throw new bottles once theirs have expired', async () => {
+    await stock();
+    app.skip(31 * 24 * 3_600_000);
+    const member = await app.member();
+    expect(await member.find()).toBeNull();
+    await sampleReplies.jobs.restockSamples(app.server.context);
+    expect(await member.find()).not.toBeNull();
   });
 });

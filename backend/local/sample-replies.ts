@@ -1,12 +1,17 @@
 import { pickLanguage, type Language } from '@bottle/protocol/languages';
 import { sql } from 'kysely';
 import type { Context } from '../context/context';
-import { reading, transact } from '../context/transaction';
+import { reading, transact, type Tx } from '../context/transaction';
+import { openBottle } from '../conversations/opening';
 import { setReveal } from '../conversations/reveal';
 import { revealSeenBy, sidesOf, type ConversationRow } from '../conversations/sides';
 import { storeMessages } from '../conversations/store-messages';
 import type { Topic } from '../http/topic';
-import { stockedSamples } from './samples';
+import { lockFirst } from '../ocean/draw';
+import { isFree } from '../ocean/eligibility';
+import { startHold } from '../ocean/finding';
+import { minutesAfter } from '../platform/calendar';
+import { BOTTLES, restockSamples, unattendedSamples } from './samples';
 
 /** One line for each turn. The last is repeated. */
 const SCRIPTS: Record<Language, string[]> = {
@@ -37,25 +42,41 @@ const SCRIPTS: Record<Language, string[]> = {
 };
 
 /** Plays the sample members whom nobody is signed in as, so that one window shows the whole app. */
-export const sampleReplies: Topic = { frequentJobs: { replyAsSamples } };
+export const sampleReplies: Topic = {
+  frequentJobs: { playSamples },
+  jobs: { restockSamples: (context) => transact(context, restockSamples) },
+};
 
-export async function replyAsSamples(context: Context): Promise<void> {
-  const sampleIds = [...(await stockedSamples(reading(context))).values()];
-  // The session that a sample is made with is given to nobody. Two samples would chat for ever.
+export async function playSamples(context: Context): Promise<void> {
+  const sampleIds = await unattendedSamples(reading(context));
+  for (const id of sampleIds) await transact(context, (tx) => openWaitingBottle(tx, id, sampleIds));
+  await reply(context, sampleIds);
+}
+
+/**
+ * Opens a bottle that somebody wrote in the app, once they have had a minute to watch it drift. The
+ * bottles of plain members from `POST /local/members` are left to the script that made them.
+ */
+async function openWaitingBottle(tx: Tx, finderId: string, sampleIds: string[]): Promise<void> {
+  const isWaiting = sql<boolean>`${isFree(finderId)} and b.created_at <= ${minutesAfter(tx.now, -1)}
+    and b.text <> all(${Object.values(BOTTLES)}::text[]) and b.author_id <> all(${sampleIds}::uuid[])
+    and (select is_sample or email not like 'member-%@bottle.example' from users where id = b.author_id)`;
+  const bottle = await lockFirst(tx, finderId, isWaiting, sql`b.created_at`);
+  if (!bottle) return;
+  await startHold(tx, finderId, bottle);
+  await openBottle(tx, { bottleId: bottle.id, finderId });
+}
+
+async function reply(context: Context, sampleIds: string[]): Promise<void> {
+  // Two samples would answer each other for ever.
   const { rows } = await sql<ConversationRow & { sample_id: string; languages: string[] }>`
-    with unattended as (
-      select id from users where id = any(${sampleIds}::uuid[]) and not exists (
-        select from sessions where user_id = users.id and sessions.created_at <> users.created_at
-      )
-    )
-    select c.*, sample.id as sample_id,
-      array_remove(array[b.language, partner.language], null) as languages
-    from unattended sample
-    join active_members active on active.user_id = sample.id
+    select c.*, active.user_id as sample_id,
+      array[coalesce(b.language, 'und'), partner.language] as languages
+    from active_members active
     join users partner on partner.id = active.partner_id
     join conversations c on c.id = active.conversation_id
     left join bottles b on b.id = c.bottle_id
-    where partner.id not in (select id from unattended)
+    where active.user_id = any(${sampleIds}::uuid[]) and partner.id <> all(${sampleIds}::uuid[])
   `.execute(context.db);
 
   for (const row of rows) {

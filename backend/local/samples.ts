@@ -1,13 +1,14 @@
+import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import type { Scope, Tx } from '../context/transaction';
 import { lockMember } from '../members/locks';
 import { listOwnBottles } from '../ocean/own-bottles';
 import { setAdrift } from '../ocean/throwing';
 import { notFound } from '../platform/errors';
-import type { Creature } from './avatars';
+import { CREATURES, type Creature } from './avatars';
 import { createLocalMember } from './members';
 
-const BOTTLES: Record<Creature, string> = {
+export const BOTTLES: Record<Creature, string> = {
   Whale:
     'Every Sunday I take the first train that leaves and get off where the name sounds best. So far the winner is Cully. Where should I end up next?',
   Starfish:
@@ -21,31 +22,45 @@ const BOTTLES: Record<Creature, string> = {
 
 const LISTED = 12;
 
-/** Makes the samples that are missing, and gives each a bottle adrift, outside their quota. */
+/** Makes the samples that are missing, and gives each a bottle. */
 export async function stockSamples(tx: Tx): Promise<void> {
   const stocked = await stockedSamples(tx);
-  for (const [firstName, text] of Object.entries(BOTTLES)) {
-    const id =
-      stocked.get(firstName) ?? (await createLocalMember(tx, { firstName, sample: true })).userId;
+  for (const firstName of CREATURES.filter((name) => !stocked.has(name))) {
+    await createLocalMember(tx, { firstName, sample: true });
+  }
+  await restockSamples(tx);
+}
 
+/** Gives a new bottle, outside their quota, to each sample whose last is spent or has expired. */
+export async function restockSamples(tx: Tx): Promise<void> {
+  for (const [firstName, id] of await stockedSamples(tx)) {
     await lockMember(tx, id);
-    const bottles = await listOwnBottles(tx, id);
-    if (
-      !bottles.some(({ state, spent }) => state === 'drifting' || (state === 'opened' && !spent))
-    ) {
-      await setAdrift(tx, id, { text, clientId: randomUUID() });
-    }
+    const hasOne = (await listOwnBottles(tx, id)).some(
+      ({ state, spent }) => state === 'drifting' || (state === 'opened' && !spent),
+    );
+    if (!hasOne) await setAdrift(tx, id, { text: BOTTLES[firstName], clientId: randomUUID() });
   }
 }
 
 /** The ids of the samples above, by name. A namesake from `POST /local/members` is younger. */
-export async function stockedSamples(scope: Scope): Promise<Map<string | null, string>> {
+async function stockedSamples(scope: Scope): Promise<Map<Creature, string>> {
   const rows = await samples(scope)
     .select(['u.id', 'p.first_name'])
-    .where('p.first_name', 'in', Object.keys(BOTTLES))
+    .where('p.first_name', 'in', CREATURES)
     .orderBy('u.created_at', 'desc')
+    .$narrowType<{ first_name: Creature }>()
     .execute();
   return new Map(rows.map(({ id, first_name }) => [first_name, id]));
+}
+
+/** Those whom nobody is signed in as. The session that a sample is made with is given to nobody. */
+export async function unattendedSamples(scope: Scope): Promise<string[]> {
+  const ids = [...(await stockedSamples(scope)).values()];
+  const { rows } = await sql<{ id: string }>`
+    select id from users where id = any(${ids}::uuid[]) and not exists (
+      select from sessions where user_id = users.id and sessions.created_at <> users.created_at
+    )`.execute(scope.db);
+  return rows.map(({ id }) => id);
 }
 
 export async function listSamples(scope: Scope): Promise<{ id: string; firstName: string }[]> {

@@ -7,6 +7,7 @@ import {
   unreadWarnings,
 } from '@bottle/protocol/reports';
 import { reading, transact } from '../context/transaction';
+import { transactInTurn } from '../conversations/turns';
 import type { Topic } from '../http/topic';
 import { personalData } from './personal-data';
 import { fileReport, previewReport } from './reports';
@@ -23,7 +24,8 @@ export const moderation: Topic = {
           response: { 200: reportAnswer },
         },
       },
-      ({ caller, body }) => transact(context, (tx) => fileReport(tx, caller.id, body)),
+      ({ caller, body }) =>
+        transactInTurn(context, caller.id, (tx) => fileReport(tx, caller.id, body)),
     );
 
     api.get(
