@@ -48,6 +48,19 @@ onBothDatabases("a member's address and sessions", (app) => {
     expect(await tablesHolding(app.db, OLD)).toEqual([]);
     expect(await idOf(await signIn(app.url, NEW))).toBe(lea.id);
     expect(await idOf(await signIn(app.url, OLD))).not.toBe(lea.id);
+  });
+
+  test('confirming again after a lost answer succeeds, but undoes no later change', async () => {
+    const lea = await joinAs(app, OLD);
+    await move(lea);
+    const code = codeAt(NEW);
+    await app.server.idle();
+    app.server.mailbox.clear();
+    expect((await confirm(lea, code)).status).toBe(204);
+    await app.server.idle();
+    expect(app.server.mailbox.read()).toEqual([]);
+
+    await moveByModerator(lea, OLD);
     expect((await confirm(lea, code)).body.error).toMatchObject({
       code: 'wrong_code',
       cause: 'code_expired',

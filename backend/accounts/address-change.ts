@@ -4,7 +4,7 @@ import type { Context } from '../context/context';
 import { transact, type Scope, type Tx } from '../context/transaction';
 import { forgetDeadAddress } from '../mail/dead-addresses';
 import { mailMember } from '../members/account-mail';
-import { accountsAt, joinMailbox, keepStanding } from '../members/former-accounts';
+import { accountsAt, linkToFormerAccounts, keepStanding } from '../members/former-accounts';
 import { lockActiveMember } from '../members/locks';
 import { accountAt, lockAddress, lockMailboxes, mailboxOf } from '../members/mailboxes';
 import { requireRecentSignIn, type Caller } from '../members/sessions';
@@ -13,7 +13,7 @@ import { setEmail } from '../members/users';
 import { Refusal } from '../platform/errors';
 import { addressChangedMail, addressTakenMail } from './address-mail';
 import { issueCode, waitForMail } from './codes';
-import { codeExpired, redeemCode } from './guesses';
+import { codeExpired, hashCode, spendCode } from './guesses';
 
 export function readAddress(
   { db }: Scope,
@@ -72,10 +72,15 @@ export async function confirmNewAddress(
     .orderBy('expires_at', 'desc')
     .executeTakeFirstOrThrow(() => codeExpired('new_address'));
 
-  await redeemCode(context, { audience: 'new_address', tokenHash, code }, async (tx, { email }) => {
+  await spendCode(context, { audience: 'new_address', tokenHash, code }, async (tx, asked) => {
     await lockMailboxes(tx, [caller.id]);
     await lockActiveMember(tx, caller.id);
-    await changeAddress(tx, caller.id, email, 'member');
+    await changeAddress(tx, caller.id, asked.email, 'member');
+    // The code is put back, so that a repeat after a lost answer succeeds and changes nothing.
+    await tx.db
+      .insertInto('sign_in_codes')
+      .values({ ...asked, code_hash: hashCode(tx, tokenHash, code) })
+      .execute();
   });
 }
 
@@ -95,12 +100,23 @@ export async function changeAddress(
 
   // Moving is no way to make the old mailbox a fresh start. But one that a moderator moves a member
   // from may be in other hands, whose conduct must not count as the member's.
-  const isLost = by === 'moderator' && (await mailboxStanding(tx, memberId)).status === 'active';
-  if (!isLost && !(await isSameMailbox(tx, old, email))) await keepStanding(tx, memberId, old);
+  const forgetOldMailbox =
+    by === 'moderator' && (await mailboxStanding(tx, memberId)).status === 'active';
+  if (!forgetOldMailbox && !(await isSameMailbox(tx, old, email)))
+    await keepStanding(tx, memberId, old);
   await mailMember(tx, memberId, (language, contact) => addressChangedMail(language, by, contact));
-  await joinMailbox(tx, memberId, email);
+  await linkToFormerAccounts(tx, memberId, email);
   await setEmail(tx, memberId, email);
   await forgetDeadAddress(tx, memberId);
+  // No code for another address may undo this change.
+  await tx.db
+    .deleteFrom('sign_in_codes')
+    .where(
+      'session_id',
+      'in',
+      tx.db.selectFrom('sessions').select('id').where('user_id', '=', memberId),
+    )
+    .execute();
   return true;
 }
 

@@ -12,7 +12,7 @@ import { isAddressRefused, type Mail } from '../platform/mailer';
 import { hashToken, newToken } from '../platform/secrets';
 import { countAttempts, refundAttempts, type Attempt, type LimitName } from './attempts';
 import { codeMail } from './code-mail';
-import { hashCode, redeemCode } from './guesses';
+import { hashCode, spendCode } from './guesses';
 import type { Audience } from './tables';
 
 /** The app must have its answer before it gives up, or the code would come with nowhere to type it. */
@@ -122,5 +122,5 @@ export function confirmCode(
   code: string,
 ): Promise<{ email: string }> {
   const guess = { audience, tokenHash: hashToken(token), code };
-  return redeemCode(context, guess, async (_tx, { email }) => ({ email }));
+  return spendCode(context, guess, async (_tx, { email }) => ({ email }));
 }

@@ -139,6 +139,16 @@ onBothDatabases('signing in by e-mail', (app) => {
     expect(app.server.mailbox.read('max@example.de')).toEqual([]);
   });
 
+  test('signing in with the app in a skipped language stops skipping it', async () => {
+    const lea = await app.member();
+    await lea.ok('PUT', '/me/preferences', { language: 'fr', skippedLanguages: ['de'] });
+    await signIn(app.url, lea.email, { locale: 'de-CH' });
+    expect(await lea.ok('GET', '/me/preferences')).toMatchObject({
+      language: 'de',
+      skippedLanguages: [],
+    });
+  });
+
   test('a member signs in from anywhere, and keeps their country', async () => {
     await signIn(app.url, LEA);
     expect((await (await signIn(app.url, LEA, LONDON)).get('/me')).status).toBe(200);

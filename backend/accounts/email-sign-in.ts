@@ -12,11 +12,12 @@ import type { Tx } from '../context/transaction';
 import { restoreStanding } from '../members/former-accounts';
 import { accountAt, lockAddress } from '../members/mailboxes';
 import { startSession } from '../members/sessions';
-import { createUser, setPreferences } from '../members/users';
+import { createUser } from '../members/users';
+import { changePreferences } from '../notices/preferences';
 import { Refusal } from '../platform/errors';
 import { hashToken } from '../platform/secrets';
 import { issueCode, waitForMail } from './codes';
-import { codeExpired, redeemCode, type StoredCode } from './guesses';
+import { codeExpired, spendCode, type StoredCode } from './guesses';
 
 export interface Origin {
   network: string | null;
@@ -52,7 +53,7 @@ export function signInWithCode(
   { code, create = true }: SignInConfirmation,
 ): Promise<string> {
   const guess = { audience: 'member', tokenHash: hashToken(token), code } as const;
-  return redeemCode(context, guess, async (tx, asked) => {
+  return spendCode(context, guess, async (tx, asked) => {
     await lockAddress(tx, asked.email);
     const account = await accountAt(tx.db, asked.email).forNoKeyUpdate().executeTakeFirst();
     if (!account) return startSession(tx, await join(tx, asked, create));
@@ -60,7 +61,7 @@ export function signInWithCode(
     // Another spelling joined after this code was sent. Two at once share their draft, but an
     // account that has been lived in opens only to a code sent to its own address.
     if (account.email !== asked.email && account.birth_date) throw codeExpired('member');
-    await setPreferences(tx, account.id, { language: asked.language });
+    await changePreferences(tx, account.id, { language: asked.language });
     return startSession(tx, account.id);
   });
 }

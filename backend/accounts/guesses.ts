@@ -22,7 +22,7 @@ export interface Guess {
  * only a spare try, so a stranger's guesses can't use up the owner's, while an owner whose phone
  * changed network before "send again" can still type the first code.
  */
-export async function redeemCode<T>(
+export async function spendCode<T>(
   context: Context,
   guess: Guess,
   use: (tx: Tx, asked: StoredCode) => Promise<T>,

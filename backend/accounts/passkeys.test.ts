@@ -1,6 +1,8 @@
 import { expect, test } from 'vitest';
+import { transact } from '../context/transaction';
 import { MINUTE_MS } from '../platform/calendar';
 import { onBothDatabases } from '../testing/harness';
+import { endSessionsAndPasskeys } from './passkeys';
 import { authenticator } from './testing/authenticator';
 
 const CERTIFICATE = Array(32).fill('AB').join(':');
@@ -62,6 +64,19 @@ onBothDatabases(
 
       app.skip(4.5 * MINUTE_MS);
       expect((await verify(device.get(getting, app.url))).status).toBe(200);
+    });
+
+    test('an old session can add no passkey, and so cannot make itself a fresh one', async () => {
+      const member = await app.member();
+      app.skip(10 * MINUTE_MS);
+      expect((await member.post('/me/passkeys/options')).code).toBe('sign_in_again');
+    });
+
+    test('an account in the wrong hands loses its passkeys with its sessions', async () => {
+      const { member, device } = await enrolled();
+      await transact(app.server.context, (tx) => endSessionsAndPasskeys(tx, member.id));
+      expect((await member.get('/me')).status).toBe(401);
+      expect((await verify(device.get(await challenge(), app.url))).status).toBe(401);
     });
 
     test('the Android app is an origin, and another site is not', async () => {

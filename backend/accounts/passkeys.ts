@@ -8,10 +8,10 @@ import {
 import { decodeClientDataJSON } from '@simplewebauthn/server/helpers';
 import { sql } from 'kysely';
 import type { Context } from '../context/context';
-import { reading, transact, type Scope } from '../context/transaction';
+import { reading, transact, type Scope, type Tx } from '../context/transaction';
 import { CREATED_AT, iso } from '../database/instants';
 import { lockActiveMember } from '../members/locks';
-import { startSession } from '../members/sessions';
+import { endSessions, requireRecentSignIn, startSession, type Caller } from '../members/sessions';
 import { MINUTE_MS, minutesAfter } from '../platform/calendar';
 import { notFound, Refusal } from '../platform/errors';
 import { readAddress } from './address-change';
@@ -46,7 +46,16 @@ export async function removePasskey({ db }: Scope, memberId: string, id: string)
     .executeTakeFirstOrThrow(notFound);
 }
 
-export async function newPasskeyOptions(context: Context, memberId: string): Promise<object> {
+/** For an account in the wrong hands. Passkeys go too, since its taker may have added one. */
+export async function endSessionsAndPasskeys(tx: Tx, memberId: string): Promise<void> {
+  await tx.db.deleteFrom('passkeys').where('user_id', '=', memberId).execute();
+  await endSessions(tx, memberId);
+}
+
+/** Takes a recent sign-in, or a stolen session could add a passkey and sign in afresh with it. */
+export async function newPasskeyOptions(context: Context, caller: Caller): Promise<object> {
+  const memberId = caller.id;
+  await requireRecentSignIn(reading(context), caller);
   const { email } = await readAddress(reading(context), memberId);
   const excludeCredentials = await context.db
     .selectFrom('passkeys')

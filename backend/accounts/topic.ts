@@ -101,7 +101,7 @@ function passkeyRoutes(api: Api, context: Context): void {
   api.post(
     '/me/passkeys/options',
     { config: JOINING, schema: { summary: 'WebAuthn options for adding a passkey' } },
-    ({ caller }) => newPasskeyOptions(context, caller.id),
+    ({ caller }) => newPasskeyOptions(context, caller),
   );
 
   api.post(

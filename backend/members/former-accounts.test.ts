@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { signIn } from '../accounts/testing/sign-in';
+import { moderator } from '../back-office/testing/moderator';
 import { reading, transact } from '../context/transaction';
 import { DAY_MS } from '../platform/calendar';
 import { tracesOf } from '../privacy/testing/traces';
@@ -38,6 +39,24 @@ onBothDatabases('rejoining after a deletion', (app) => {
     const young = await (await rejoin(member)).put('/me/birth-date', { birthDate: '2015-01-01' });
     expect(young.code).toBe('underage');
     expect((await meAgain(member)).body).toMatchObject(SPENT);
+  });
+
+  test.each([
+    ['signing out', (draft) => draft.post('/auth/sign-out')],
+    ['the age gate', (draft) => draft.put('/me/birth-date', { birthDate: '2015-01-01' })],
+  ])('a charge that lands on the next draft outlasts %s', async (_, drop) => {
+    const { author, finder, conversationId } = await app.pair();
+    await finder.ok('POST', '/reports', { conversationId, reason: 'scam' });
+    await author.ok('DELETE', '/me');
+    const draft = await rejoin(author);
+    const office = await moderator(app);
+    await office.submit((await office.queue())[0], 'confirm');
+    await app.server.idle();
+    await drop(draft);
+
+    expect((await draft.get('/me')).status).toBe(401);
+    expect(await tracesOf(app, author.email)).toEqual([]);
+    expect((await meAgain(author)).body.trustScore).toBe(50);
   });
 
   test('a new month brings a new quota, and 90 days a new score', async () => {

@@ -28,7 +28,8 @@ export async function keepStanding(tx: Tx, memberId: string, email: string): Pro
     check_at: quota ? nextMonth : daysAfter(now, STANDING_KEPT_DAYS),
   };
 
-  // An earlier row keeps its account, since a draft's rows go with it at the age gate.
+  // An existing row keeps its `user_id`. This account may be a draft that fails the age gate, and
+  // deleting it would take the row along.
   await db
     .insertInto('standings')
     .values({ ...kept, address_hash: hashOf(tx, await mailboxOf(tx, email)), user_id: memberId })
@@ -41,7 +42,7 @@ export async function keepStanding(tx: Tx, memberId: string, email: string): Pro
  * trust score and the quota. The row stays, or failing the age gate would wipe the slate.
  */
 export async function restoreStanding(tx: Tx, memberId: string, email: string): Promise<void> {
-  if (!(await joinMailbox(tx, memberId, email))) return;
+  if (!(await linkToFormerAccounts(tx, memberId, email))) return;
 
   const standing = await mailboxStanding(tx, memberId);
   const recent = await tx.db
@@ -85,7 +86,11 @@ export async function accountsAt(tx: Tx, email: string): Promise<string[]> {
 }
 
 /** Makes an account one person with those that left this mailbox. False if there are none. */
-export async function joinMailbox(tx: Tx, memberId: string, email: string): Promise<boolean> {
+export async function linkToFormerAccounts(
+  tx: Tx,
+  memberId: string,
+  email: string,
+): Promise<boolean> {
   const others = (await accountsAt(tx, email)).filter((id) => id !== memberId);
   if (others.length === 0) return false;
 
@@ -99,7 +104,7 @@ export async function joinMailbox(tx: Tx, memberId: string, email: string): Prom
 }
 
 /** Links each live account to the deleted ones of its mailbox, which version 0.1 kept apart. */
-export async function linkFormerAccounts(tx: Tx): Promise<void> {
+export async function linkAllToFormerAccounts(tx: Tx): Promise<void> {
   const standings = await tx.db.selectFrom('standings').select('address_hash').execute();
   const kept = new Set(standings.map(({ address_hash }) => address_hash));
   if (kept.size === 0) return;
@@ -111,7 +116,7 @@ export async function linkFormerAccounts(tx: Tx): Promise<void> {
       where email > ${after} order by email limit ${BATCH}`.execute(tx.db);
     for (const { id, email, mailbox } of rows) {
       if (hashesOf(tx, email, mailbox).some((hash) => kept.has(hash))) {
-        await joinMailbox(tx, id, email);
+        await linkToFormerAccounts(tx, id, email);
       }
       after = email;
     }

@@ -4,7 +4,7 @@ import type { Context } from '../context/context';
 import { transact, type Tx } from '../context/transaction';
 import { daysAfter, zurichDay } from '../platform/calendar';
 import { accountsOf, lockMailboxes } from './mailboxes';
-import { GOOD_STANDING, mailboxStanding, SANCTION_OUTLASTS } from './standing';
+import { GOOD_STANDING, mailboxStanding, SANCTION_HOLDS_PAST_90_DAYS } from './standing';
 
 /** Forgets what members left behind at a mailbox, each part when its time is up. */
 export async function dropLapsedStandings(context: Context): Promise<void> {
@@ -25,7 +25,7 @@ async function dropLapsedParts(tx: Tx, hash: string, memberId: string): Promise<
   await lockMailboxes(tx, [memberId]);
   const kept = await tx.db
     .selectFrom('standings')
-    .select(['quota', 'left_at', SANCTION_OUTLASTS.as('sanctioned')])
+    .select(['quota', 'left_at', SANCTION_HOLDS_PAST_90_DAYS.as('sanctioned')])
     .where('address_hash', '=', hash)
     .executeTakeFirst();
   if (!kept) return;

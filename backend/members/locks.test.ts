@@ -8,7 +8,7 @@ import { drawFace } from '../verification/testing/stand-in-models';
 import { formOf } from '../verification/testing/joining';
 import { lockActiveMember } from './locks';
 import { lockMailboxes } from './mailboxes';
-import { sanction } from './sanctions';
+import { sanction, suspendForAgeCheck, suspendForModeratorsAgeCheck } from './sanctions';
 import { emptyAccount } from './users';
 
 const WHY = { reason: 'rules', note: 'Threats', automatic: false };
@@ -35,6 +35,16 @@ onBothDatabases('a sanctioned or deleted member', (app) => {
     await expect(act(suspended)).rejects.toMatchObject({ code: 'suspended' });
     await expect(act(deleted)).rejects.toMatchObject({ code: 'unauthenticated' });
     await expect(act({ id: randomUUID() })).rejects.toMatchObject({ code: 'unauthenticated' });
+  });
+
+  test('is no longer promised a look once a moderator has looked, and gets no second mail', async () => {
+    const member = await app.member();
+    await transact(app.server.context, (tx) => suspendForAgeCheck(tx, member.id));
+    await transact(app.server.context, (tx) => suspendForModeratorsAgeCheck(tx, member.id, null));
+    await app.server.idle();
+
+    expect((await member.get('/me')).body.error.sanction.automatic).toBe(false);
+    expect(app.subjectsTo(member)).toHaveLength(1);
   });
 
   test('reads the reason and where to appeal each time the app opens', async () => {

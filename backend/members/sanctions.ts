@@ -35,6 +35,25 @@ export function suspendForAgeCheck(tx: Tx, memberId: string): Promise<void> {
   return sanction(tx, memberId, 'suspended', { reason: 'age_check', note: null, automatic: true });
 }
 
+/** A moderator's age check. Someone who was suspended automatically needs no second mail. */
+export async function suspendForModeratorsAgeCheck(
+  tx: Tx,
+  memberId: string,
+  note: string | null,
+): Promise<void> {
+  const held = {
+    status: 'suspended',
+    sanction: { reason: 'age_check', note, automatic: false },
+  } as const;
+  await changeStanding(tx, memberId, held, ({ status }) => status === 'active');
+  await changeStandingWithoutMail(
+    tx,
+    memberId,
+    held,
+    ({ sanction }) => sanction?.reason === 'age_check' && sanction.automatic,
+  );
+}
+
 /** Sets the standing of each of a person's accounts for which `replaces` is true, and mails them. */
 export async function changeStanding(
   tx: Tx,
@@ -42,15 +61,14 @@ export async function changeStanding(
   after: Standing,
   replaces: (before: Standing) => boolean,
 ): Promise<ChangedAccount[]> {
-  const changed = await applyStanding(tx, memberId, after, replaces);
+  const changed = await changeStandingWithoutMail(tx, memberId, after, replaces);
   for (const { id } of changed) {
     await mailMember(tx, id, (language, appealTo) => describeStanding(after, language, appealTo));
   }
   return changed;
 }
 
-/** As `changeStanding`, without the mail. */
-export async function applyStanding(
+export async function changeStandingWithoutMail(
   tx: Tx,
   memberId: string,
   after: Standing,

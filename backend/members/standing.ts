@@ -19,7 +19,7 @@ export function isRecent(now: Date): RawBuilder<boolean> {
 }
 
 /** In SQL: whether its sanction counts after that. A suspension does while its case is unsettled. */
-export const SANCTION_OUTLASTS = sql<boolean>`(
+export const SANCTION_HOLDS_PAST_90_DAYS = sql<boolean>`(
   standings.status = 'banned' or standings.status = 'suspended' and exists (
     select from users former
     join users subject using (mailbox_id)
@@ -54,7 +54,7 @@ export async function mailboxStanding(
       where id in ${accountsOf(memberId)} and status <> 'deleted'
       union all
       select status, sanction, face_declined and ${isRecent(now)} from standings
-      where user_id in ${accountsOf(memberId)} and (${isRecent(now)} or ${SANCTION_OUTLASTS})
+      where user_id in ${accountsOf(memberId)} and (${isRecent(now)} or ${SANCTION_HOLDS_PAST_90_DAYS})
     ) as held
     order by status = 'banned' desc, status = 'suspended' desc
     limit 1`.execute(db);

@@ -3,6 +3,7 @@ import { TRUST } from '@bottle/protocol/limits';
 import type { VerificationState } from '@bottle/protocol/me';
 import type { RetakeReason } from '@bottle/protocol/verification';
 import { sql, type Insertable } from 'kysely';
+import { runHook } from '../context/hooks';
 import type { Scope, Tx } from '../context/transaction';
 import type { Tables } from '../database/tables';
 import { dropBlocksBy } from './blocks';
@@ -75,8 +76,12 @@ export async function setTrustScores(
     where id = any(${ids}::uuid[])`.execute(db);
 }
 
-/** Removes an account that never passed the age gate, and so has nothing that others point to. */
+/** Removes an account that never passed the age gate. */
 export async function dropDraftAccount(tx: Tx, memberId: string): Promise<void> {
+  // A decision about a former account lands on the draft, and must still count after it has gone.
+  const { rows } = await sql`select from trust_changes where user_id = ${memberId}`.execute(tx.db);
+  if (rows.length > 0) return runHook(tx, 'draftNeedsDeletion', memberId);
+
   await dropBlocksBy(tx, memberId);
   await tx.db.deleteFrom('users').where('id', '=', memberId).execute();
   tx.disconnect(memberId);

@@ -32,6 +32,7 @@ export const privacy = (owners: PersonalData[]): Topic => ({
       },
     );
   },
+  hooks: { draftNeedsDeletion: (tx, memberId) => deleteMember(tx, owners, memberId) },
   jobs: { purgeDeleted: (context) => purgeDeleted(context, owners) },
   personalData: { tables: { erasures: 'kept' } },
 });

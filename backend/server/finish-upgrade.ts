@@ -2,10 +2,10 @@ import { sql } from 'kysely';
 import { checkContent } from '../content/check';
 import type { Context } from '../context/context';
 import { transact, type Tx } from '../context/transaction';
-import { linkFormerAccounts } from '../members/former-accounts';
+import { linkAllToFormerAccounts } from '../members/former-accounts';
 import { lockMember } from '../members/locks';
 import { lockMailboxes } from '../members/mailboxes';
-import { applyStanding } from '../members/sanctions';
+import { changeStandingWithoutMail } from '../members/sanctions';
 import { mailboxStanding, type Standing } from '../members/standing';
 import { setBottleHidden } from '../ocean/availability';
 import { declineFace } from '../verification/review';
@@ -24,7 +24,7 @@ export function finishUpgrade(context: Context): Promise<void> {
       .executeTakeFirst();
     if (!pending) return;
 
-    await linkFormerAccounts(tx);
+    await linkAllToFormerAccounts(tx);
     for (const memberId of await sharedMailboxes(tx)) await alignMailbox(tx, memberId);
     await hideMinorsBottles(tx);
   });
@@ -44,7 +44,7 @@ async function alignMailbox(tx: Tx, memberId: string): Promise<void> {
   if (face_declined) await declineFace(tx, memberId);
   const isMilder = ({ status }: Standing): boolean =>
     status !== worst.status && status !== 'banned';
-  if (worst.status !== 'active') await applyStanding(tx, memberId, worst, isMilder);
+  if (worst.status !== 'active') await changeStandingWithoutMail(tx, memberId, worst, isMilder);
 }
 
 /** Version 0.1 only flagged a stated age. Deciding the case frees or removes the bottle. */

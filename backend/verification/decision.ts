@@ -15,12 +15,12 @@ export const THRESHOLDS = {
 
 export type Finding = 'passed' | 'underage' | 'different_faces' | 'steps_not_followed';
 
-export type Decision =
+export type FaceDecision =
   | { finding: 'retake'; reason: RetakeReason }
   | { finding: Finding; estimatedAge: number; template: number[] };
 
 /** Decides a face check from one measurement a step. */
-export function decide(steps: VerificationStep[], measurements: Measurement[]): Decision {
+export function decide(steps: VerificationStep[], measurements: Measurement[]): FaceDecision {
   const reason = measurements.map(flawOf).find((flaw) => flaw !== null);
   if (reason) return { finding: 'retake', reason };
 
@@ -30,7 +30,7 @@ export function decide(steps: VerificationStep[], measurements: Measurement[]): 
   if (!reference || faces.length !== steps.length) throw new Error('Each step needs one frame');
 
   const estimatedAge = median(faces.map(({ age }) => age));
-  const found = (finding: Finding): Decision => ({
+  const found = (finding: Finding): FaceDecision => ({
     finding,
     estimatedAge,
     template: reference.embedding,

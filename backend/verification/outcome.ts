@@ -7,10 +7,10 @@ import { suspendForAgeCheck } from '../members/sanctions';
 import { setVerification } from '../members/users';
 import { frameHash } from './attempts';
 import { openPictureCase } from './case-pictures';
-import type { Decision } from './decision';
+import type { FaceDecision } from './decision';
 import { sealTemplate } from './encryption';
 
-export interface Attempt {
+export interface FaceAttempt {
   id: string;
   memberId: string;
   steps: VerificationStep[];
@@ -18,7 +18,11 @@ export interface Attempt {
 }
 
 /** Acts on a decision. Of two nodes that decide one attempt, the second changes nothing. */
-export async function recordDecision(tx: Tx, attempt: Attempt, decision: Decision): Promise<void> {
+export async function recordDecision(
+  tx: Tx,
+  attempt: FaceAttempt,
+  decision: FaceDecision,
+): Promise<void> {
   const { memberId, steps, frames } = attempt;
   const { secrets } = tx.context;
   await lockWithPartners(tx, [memberId]);

@@ -2,16 +2,16 @@ import pLimit, { type LimitFunction } from 'p-limit';
 import type { Context } from '../context/context';
 import { transact } from '../context/transaction';
 import { minutesAfter } from '../platform/calendar';
-import { decide, type Decision } from './decision';
+import { decide, type FaceDecision } from './decision';
 import { unseal } from './encryption';
 import { ModelsBusy, modelsOf } from './models/model-thread';
-import { recordDecision, type Attempt } from './outcome';
+import { recordDecision, type FaceAttempt } from './outcome';
 import { pixelsOf } from './pictures';
 
 /** An attempt this old may be one that crashes every node that measures it, so it is given up. */
 export const GIVE_UP_MINUTES = 30;
 
-const INTERRUPTED: Decision = { finding: 'retake', reason: 'interrupted' };
+const INTERRUPTED: FaceDecision = { finding: 'retake', reason: 'interrupted' };
 
 /** A node decides one attempt at a time, so a profile photo never waits behind the whole queue. */
 const queues = new WeakMap<Context, { waiting: Set<string>; inTurn: LimitFunction }>();
@@ -52,7 +52,7 @@ async function decideAttempt(context: Context, id: string): Promise<void> {
     .execute();
   if (!rows[0]) return;
 
-  const attempt: Attempt = { id, memberId: rows[0].user_id, steps: rows[0].steps, frames: [] };
+  const attempt: FaceAttempt = { id, memberId: rows[0].user_id, steps: rows[0].steps, frames: [] };
   let decision = INTERRUPTED;
   try {
     if (context.clock.now() < minutesAfter(rows[0].created_at, GIVE_UP_MINUTES)) {
