@@ -49,9 +49,12 @@ export function unitsOf(code: number): number {
  * only the first part of a joined emoji.
  */
 export function visitSeen(text: string, visit: (code: number, at: number) => void): void {
-  for (let at = 0, code = 0; at < text.length; at += unitsOf(code)) {
+  // Looked up once, since V8 is slow to do so in a loop that has met several kinds of string.
+  const { length } = text;
+  const { codePointAt } = String.prototype;
+  for (let at = 0, code = 0; at < length; at += unitsOf(code)) {
     const joined = code === JOINER;
-    code = text.codePointAt(at) ?? 0;
+    code = codePointAt.call(text, at) ?? 0;
     const properties = propertiesOf(code);
     if (properties & SPACE || !(properties & (BLANK | MARK | (joined ? EMOJI : 0))))
       visit(code, at);

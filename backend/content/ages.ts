@@ -3,7 +3,7 @@ import type { Verdict } from '@bottle/protocol/content';
 import { ADULT_AGE } from '@bottle/protocol/limits';
 import type { AgeStrength } from './languages/language';
 import type { Setting } from './setting';
-import { YEAR_FORM } from './spelling';
+import { STOP, YEAR_FORM } from './spelling';
 import type { Surroundings } from './surroundings';
 
 /** A year of birth later than this allows is a baby's or a pet's. */
@@ -28,12 +28,13 @@ const READINGS: Record<AgeStrength, (around: Surroundings, setting: Setting) => 
   stated: () => 'reject',
   hinted: () => 'flag',
   introduced(around, setting) {
-    if (isAnothers(around, setting)) return 'allow';
-    return around.inText('dependant') ? 'flag' : 'reject';
+    // After talk of children, "Léa, 15 ans." is a daughter, but "Léa, 15 ans, je cherche…" may not be.
+    if (isAnothers(around) || (setting.isAboutOthers() && around.words().at(-1) === STOP)) return 'allow';
+    return around.inText('dependant') || setting.isAboutOthers() ? 'flag' : 'reject';
   },
-  unowned: (around, setting) => (isAnothers(around, setting) ? 'allow' : 'flag'),
+  unowned: (around, setting) => (isAnothers(around) || setting.isAboutOthers() ? 'allow' : 'flag'),
   loose: (around, setting) =>
-    setting.isReply() || around.earlierInSentence('retold') || isAnothers(around, setting)
+    setting.isReply() || around.earlierInSentence('retold') || isAnothers(around)
       ? 'allow'
       : 'flag',
   labelled(around, setting) {
@@ -48,11 +49,10 @@ const READINGS: Record<AgeStrength, (around: Surroundings, setting: Setting) => 
 };
 
 /** An age without "I" may be that of a child, a pet or a whisky. */
-function isAnothers(around: Surroundings, setting: Setting): boolean {
+function isAnothers(around: Surroundings): boolean {
   return (
     around.earlierInSentence('dependant') ||
     around.overlaps('dependant') ||
-    around.inText('grownUp') ||
-    setting.isAboutOthers()
+    around.inText('grownUp')
   );
 }

@@ -92,8 +92,11 @@ export function createReader<Word extends Spelled>(
     let start = 0;
     let hash = 0;
 
-    for (let at = 0; at <= text.length; at++) {
-      const code = at < text.length ? text.charCodeAt(at) : SPACE;
+    // Looked up once, since V8 is slow to do so in a loop that has met several kinds of string.
+    const { length } = text;
+    const { charCodeAt } = String.prototype;
+    for (let at = 0; at <= length; at++) {
+      const code = at < length ? charCodeAt.call(text, at) : SPACE;
       if (code > SPACE) {
         hash = Math.imul(hash ^ code, 0x9e3779b1);
         continue;

@@ -46,10 +46,10 @@ export const tone: Phrases = {
   partial: [`(^ ${SUM} $|${AMOUNT}|${PAYMENT}|code|codice)`],
   laugh: [LAUGHTER],
   warm: [
-    `(cute/st|adorable|sweet/est|lovely|gorgeous|handsome|beautiful|lucky|about you $|charming|sexy|darling|i like|luckily|hug/s|kiss/es|
-      mignon/ne|chou|craquant/e|charmant/e|j'adore|j'aime bien|me plaî/t/s|heureusement|à moi $|je t'embrasse|câlin/s|(mon|ma) petit/e|
-      süss/e/er/es|herzig/e|niedlich|liebenswert|mag ich|ich mag|zum glück|mein/e kleine/r|drück dich|
-      carino|carina|dolce|tenero|tenera|simpatico|simpatica|adoro|mi piace|meno male|per fortuna|un bene|abbraccio)`,
+    `(cute/st|adorable|sweet/est|lovely|gorgeous|handsome|beautiful|lucky|about you $|charming|sexy|darling|i like|luckily|hug/s|kiss/es|sleep well|sweet dreams|can't wait to see|thinking (of|about) you|
+      mignon/ne|chou|craquant/e|charmant/e|j'adore|j'aime bien|me plaî/t/s|heureusement|à moi $|je t'embrasse|câlin/s|dors bien|hâte de te voir|je pense à toi|(mon|ma) petit/e|
+      süss/e/er/es|herzig/e|niedlich|liebenswert|mag ich|ich mag|zum glück|mein/e kleine/r|drück dich|schlaf (gut|schön)|freu/e mich auf dich|denke an dich|
+      carino|carina|dolce|tenero|tenera|simpatico|simpatica|adoro|mi piace|meno male|per fortuna|un bene|abbraccio|dormi bene|sogni d'oro|non vedo l'ora|ti penso)`,
   ],
   fond: ['😘|😉|😏|😈|😍|🥰|❤|💕|💋|🤗|😚|😻|💖|💗|💙|💜|🧡|💛|💚|💞|💓|♥|🫶|☺|😊|xoxo|xx'],
 };

@@ -29,8 +29,8 @@ const BORN = `(né/e (en|le .. ..)|born [in|on] ..|geboren [im|am] ..|geb|baujah
 const NAME_AND_NUMBER = `^ !(pas|plus|not|nicht|non|moi|me|ich|io|euh|bah|ben|um|uh|jai|g|im|bin|bi|ho|que|only|just|erst|solo|bientôt|presque|almost|fast|quasi|$) ${TEEN} $`;
 const CHILDREN = `fils|fille/s|enfant/s|gosses|ado/s|aîné/e|cadet/te|jumeaux|jumelles|son/s|daughter/s|kid/s|children|twins|eldest|oldest|youngest|teenager/s|teens|boys|sohn|söhne/n|tochter|töchter/n|kind/er/ern|älteste/r|jüngste/r|zwillinge|chind|figlio|figlia|figli|figlie|gemelli|bambini`;
 const MY = `(mon|ma|mes|notre|nos|my|our|mein/e/en/em/er|unser/e|min/i/e|mio|mia|miei|mie)`;
-const PET_OR_THING = `chien/ne/s|chat/te/s|matou|cheval|jument|lapin|tortue|dog/s|cat/s|pet/s|horse|pony|hund/e|hündin|katze/n|kater|büsi|pferd|haustier/e|cane|cagnolina|gatto|gatta|gatti|cavallo|animaux|animali|labrador|retriever|beagle|teckel|dackel|terrier|berger|husky|caniche|
-  whisky/s|whiskey|scotch|malt|rhum|rum|cognac|armagnac|porto|vin|wine|wein|vino|barolo|lagavulin|talisker|macallan|laphroaig|bowmore|dalmore|oban|yamazaki|glenmorangie|glenfiddich|glenlivet|chivas|ardbeg|balvenie|aberlour|voiture|twingo|clio|car|auto|macchina|vélo|bike|avion/s|jet/s|pilote|pilot/a|aviation|kampfjet/s|rafale`;
+const PET_OR_THING = `chien/ne/s|chatte|chats|(mon|ton|son|un|le|vieux) chat|matou|cheval|jument|lapin|tortue|dog/s|cat/s|pet/s|horse|pony|hund/e|hündin|katze/n|kater|büsi|pferd|haustier/e|cane|cagnolina|gatto|gatta|gatti|cavallo|animaux|animali|labrador|retriever|beagle|teckel|dackel|terrier|berger|husky|caniche|
+  whisky/s|whiskey|scotch|malt|rhum|rum|cognac|armagnac|un porto|vin|wine|wein|vino|barolo|lagavulin|talisker|macallan|laphroaig|bowmore|dalmore|oban|yamazaki|glenmorangie|glenfiddich|glenlivet|chivas|ardbeg|balvenie|aberlour|voiture|twingo|clio|(my|your|a|old) car|auto|macchina|vélo|bike|avion/s|jet/s|pilote|pilot/a|aviation|kampfjet/s|rafale`;
 const RELATIVE = `neveu/x|nièce/s|filleul/e|frère|sœur|petit-fils|petite-fille|élèves|nephew/s|niece/s|godson|goddaughter|brother|sister|grandson|granddaughter|pupils|neffe/n|nichte/n|patenkind|göttibueb|bruder|schwester|enkel/in|nipote|nipoti|fratello|sorella`;
 
 export const introductions: Phrases = {
@@ -119,6 +119,6 @@ export const introductions: Phrases = {
     `${ADULT} [${YEARS}] [$] [et|and|und|e|what about|how about] (toi|vous|you|u|wbu|hbu|du|tu|te) $`,
   ],
   asksNumber: [
-    `(combien (de|d'|tu|ça)|depuis|à quel âge|quel âge (tu avais|avais-tu|t'avais)|how old (were|is|s)|wie alt (ist|isch)|(il|elle|ils|elles) (a|ont) quel âge|quanti anni hanno|quanti anni ha $|wie alt warst|anni avevi|da quanti|quelle heure|quel (jour|étage|numéro|arrondissement)|how (many|much|long)|what time|when !(were)|quand|wie (viel/e|lange|spät)|wieviel/e|wann !(bist)|quando !(sei)|quanto|quante|quanti !(anni)|che ora|mental/ement|mentally)`,
+    `(combien (de|d'|tu|ça)|depuis (quand|longtemps)|à quel âge|quel âge (tu avais|avais-tu|t'avais)|how old (were|is|s)|wie alt (ist|isch)|(il|elle|ils|elles) (a|ont) quel âge|quanti anni hanno|quanti anni ha $|wie alt warst|anni avevi|da quanti|quelle heure|quel (jour|étage|numéro|arrondissement)|how (many|much|long)|what time|when (did|do|are|will|is)|quand $|wie (viel/e|lange|spät)|wieviel/e|wann !(bist)|da quando|^ quando !(sei)|quanto|quante|quanti !(anni)|che ora|mental/ement|mentally)`,
   ],
 };

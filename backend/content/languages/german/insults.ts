@@ -23,7 +23,7 @@ export const insults: Phrases = {
     hate: [
       `${OPEN} (ab|zurück) [zurück] (nach afrika|in (dein|euer) (land|heimatland)|in den busch) mit (dir|euch|ihnen)`,
       `(${OPEN}|${VILE}|${SLUR}) (geh/t|gehen sie|gang|verschwinde/t|verschwinden sie|hau ab|haut ab|verpiss dich) [doch] [wieder|einfach] [dahin|dorthin] [zurück|zrugg|heim] ((in|i) (dein/e|euer|ihr/e|dis) [scheiss|eigenes] (land|heimatland|drecksland)|(nach|uf) (afrika|anatolien|arabien|syrien|afghanistan|marokko|albanien|eritrea|china|indien|polen|rumänien|israel)|(in|i) (die|d|den|de) (türkei|kosovo|balkan|irak|wüste)|in den (busch|dschungel|urwald)|[dahin|dorthin] wo (du|sie|ihr) (herkommst|hergekommen|herkommen|herkommt|her kommst|herchunsch)) !(für|im|diesen|nächste/s/n|jeden|um|in|zum|zu|mit|fliegen|reisen)`,
-      `${OPEN} (raus|verschwinde) aus (meinem|unserem) land`,
+      `${OPEN} (raus|verschwinde/t|verschwinden sie) aus (meinem|unserem) land`,
       `(${CALL}|hallo|hey) ${ANY} (${SLUR})`,
       `(scheiss|drecks|dräcks|dreckige/r/n|verdammte/r/n|verfickte/r/n) (${SLUR}|jude/n|ausländer/in|usländer|türke/n|moslem/s|muslim/e|araber|lesbe/n|schwule/r|flüchtling/e|asylant/en|albaner)`,
       `(ausländer|usländer|juden|türken|kanaken|muslime) (raus|use) ${END}`,

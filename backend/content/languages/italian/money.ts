@@ -18,7 +18,7 @@ export const money: Phrases = {
     scam: [
       `(mandami|prestami|inviami|fammi|comprami|dammi|girami|mandarmi|prestarmi|inviarmi|farmi|comprarmi|darmi|anticiparmi|mi (presti|presteresti|mandi|invii|fai|faresti|compri|anticipi|${PLEASE} (prestare|mandare|inviare|fare|comprare))|^ (manda|invia|versa|trasferisci)|${PLEASE} (inviare|mandare|versare|trasferire)) .. ${MONEY}`,
       `((prestami|prestarmi|mi presti) ${SUM}|${PLEASE} (pagare|pagarmi) (il|la|le|l') [mio|mia] ${COST}|aiutarmi economicamente|aiuto (economico|finanziario))`,
-      `(mi (servono|mancano|serve|servirebbero)|(ho|avrei) [urgente] bisogno di) [solo|ancora|un/a|urgentemente] [piccolo] (${AMOUNT}|${CARD}|prestito|(soldi|denaro) (per|subito|urgentemente))`,
+      `(mi (servono|mancano|serve|servirebbero)|(ho|avrei) [urgente] bisogno di) [solo|ancora|un/a|urgentemente] [piccolo] (${AMOUNT}|${CARD}|prestito|bonifico|(soldi|denaro) (per|subito|urgentemente))`,
       `(${COST}|pagare|costa/no) & ${HELP} & (${PLIGHT}|${DEAR}|affitto)`,
       `${BROKE} & (${HELP}|${PLIGHT}|${DEAR})`,
       `${MONEY} & (${HELP}|me li (mandi|presti|invii|anticipi)|mandarmeli|prestarmeli|anticiparmeli)`,
