@@ -29,7 +29,8 @@ const READINGS: Record<AgeStrength, (around: Surroundings, setting: Setting) => 
   hinted: () => 'flag',
   introduced(around, setting) {
     // After talk of children, "Léa, 15 ans." is a daughter, but "Léa, 15 ans, je cherche…" may not be.
-    if (isAnothers(around) || (setting.isAboutOthers() && around.words().at(-1) === STOP)) return 'allow';
+    if (isAnothers(around) || (setting.isAboutOthers() && around.words().at(-1) === STOP))
+      return 'allow';
     return around.inText('dependant') || setting.isAboutOthers() ? 'flag' : 'reject';
   },
   unowned: (around, setting) => (isAnothers(around) || setting.isAboutOthers() ? 'allow' : 'flag'),
