@@ -89,7 +89,7 @@ export const LOGGED: Record<LogAction, string> = {
   new_tries: 'Granted new face checks',
   grant_premium: 'Granted Premium',
   change_address: 'Changed the address',
-  end_sessions: 'Ended the sessions',
+  end_sessions: 'Ended the sessions and removed the passkeys',
   reverse: 'Reversed the decision',
   refuse_appeal: 'Refused an appeal',
   settled_by_bad_faith: 'Dismissed by a ruling of bad faith',

@@ -7,7 +7,7 @@ import { noticeTo, SIDES } from './notices';
 import type { ConversationRow } from './sides';
 import { tellSummary } from './views';
 
-/** The conversation that this member's suspension closed, if any. Its two members get locked. */
+/** The conversation that a suspension closed since this member's began, if any. Both get locked. */
 export async function lockClosedBySuspension(
   tx: Tx,
   memberId: string,
@@ -17,9 +17,9 @@ export async function lockClosedBySuspension(
     .selectFrom('conversations')
     .selectAll()
     .where((where) => where('user_a', '=', memberId).or('user_b', '=', memberId))
-    .where('closed_by', '=', memberId)
     .where('close_reason', '=', 'moderation')
     .where('closed_at', '>=', suspendedAt)
+    .orderBy('closed_at', 'desc')
     .executeTakeFirst();
   if (row) await lockWithPartners(tx, [row.user_a, row.user_b]);
   return row;

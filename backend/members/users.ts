@@ -122,3 +122,17 @@ export async function emptyAccount({ db, now }: Tx, memberId: string): Promise<v
     .where('id', '=', memberId)
     .execute();
 }
+
+/** Has the age check of any of these members count from an earlier instant. */
+export async function backdateAgeCheck(
+  { db }: Tx,
+  memberIds: string[],
+  since: Date,
+): Promise<void> {
+  await db
+    .updateTable('users')
+    .set({ age_check_since: since })
+    .where('id', 'in', memberIds)
+    .where('age_check_since', '>', since)
+    .execute();
+}

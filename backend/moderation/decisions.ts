@@ -2,7 +2,7 @@ import { findCase, markAgeCheck, markChanged, type AgeCheckChange } from '../cas
 import type { Case, CaseState, Escalation } from '../cases/tables';
 import type { Tx } from '../context/transaction';
 import { currentAccountOf, lockMailboxes } from '../members/mailboxes';
-import { changeStanding } from '../members/sanctions';
+import { suspendForModeratorsAgeCheck } from '../members/sanctions';
 import { zurichDay } from '../platform/calendar';
 import { notFound } from '../platform/errors';
 import {
@@ -99,12 +99,6 @@ async function escalate(tx: Tx, found: Case, { sentTo, sentOn }: Decision): Prom
 }
 
 async function holdForAgeCheck(tx: Tx, found: Case, change: AgeCheckChange): Promise<void> {
-  const { note = null } = change;
   await markAgeCheck(tx, found, change);
-  await changeStanding(
-    tx,
-    found.subject_id,
-    { status: 'suspended', sanction: { reason: 'age_check', note, automatic: false } },
-    ({ status }) => status === 'active',
-  );
+  await suspendForModeratorsAgeCheck(tx, found.subject_id, change.note ?? null);
 }

@@ -1,8 +1,8 @@
+import { endSessionsAndPasskeys } from '../accounts/passkeys';
 import { changeAddress } from '../accounts/address-change';
 import type { Scope, Tx } from '../context/transaction';
 import { currentAccountOf, lockMailboxes } from '../members/mailboxes';
 import { sanction } from '../members/sanctions';
-import { endSessions } from '../members/sessions';
 import { mailboxStanding, readStanding } from '../members/standing';
 import { zurichDay } from '../platform/calendar';
 import { grantPremium, readSubscription } from '../premium/subscriptions';
@@ -73,7 +73,7 @@ const ACTIONS: Record<
   },
 
   async end_sessions(tx, memberId) {
-    await endSessions(tx, memberId);
+    await endSessionsAndPasskeys(tx, memberId);
     return true;
   },
 

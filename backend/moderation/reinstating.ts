@@ -7,6 +7,7 @@ import { lockClosedBySuspension, reopenConversation } from '../conversations/reo
 import { accountsOf } from '../members/mailboxes';
 import { changeStanding, type ChangedAccount } from '../members/sanctions';
 import { GOOD_STANDING, readStanding, type Standing } from '../members/standing';
+import { backdateAgeCheck } from '../members/users';
 import { changeTrust, readTrust } from '../trust/score';
 import { latestDecision, loggedSanction } from './log';
 
@@ -160,5 +161,8 @@ async function reopenClosedSince(tx: Tx, memberId: string, since: Date): Promise
     .where('reporter_id', 'in', members)
     .where('target_id', 'in', members)
     .executeTakeFirst();
-  if (!report) await reopenConversation(tx, closed);
+  if (report) return;
+  await reopenConversation(tx, closed);
+  // If the partner was suspended a little later, restoring them has to find this conversation too.
+  await backdateAgeCheck(tx, members, closed.closed_at ?? since);
 }

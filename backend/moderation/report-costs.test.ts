@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { moderator } from '../back-office/testing/moderator';
+import { moderator, SENT } from '../back-office/testing/moderator';
 import { FLAGGED } from '../realtime/testing/chat';
 import { onBothDatabases } from '../testing/harness';
 
@@ -52,5 +52,29 @@ onBothDatabases('what reports lead to', (app) => {
       await app.server.idle();
       expect(app.subjectsTo(finder)).toHaveLength(mails);
     }
+  });
+
+  test('restoring two partners whom one reporter suspended reopens their conversation', async () => {
+    const [a, b, reporter] = [await app.member(), await app.member(), await app.member()];
+    const bottleIds = [];
+    for (const author of [b, a]) {
+      bottleIds.push((await author.throw()).id);
+      await reporter.throwBack((await reporter.find()).id);
+    }
+    const conversationId = await b.open((await b.find()).id);
+    for (const bottleId of bottleIds) {
+      await reporter.ok('POST', '/reports', { bottleId, reason: 'minor' });
+      app.skip(1000);
+    }
+    const office = await moderator(app);
+    for (const path of await office.queue()) await office.submit(path, 'dismiss');
+    expect((await a.me()).activeConversationId).toBe(conversationId);
+  });
+
+  test('once a case is escalated, its subject no longer reads that a moderator will look', async () => {
+    const { author, report, office } = await found();
+    await report('minor');
+    await office.decideFirst('escalate', SENT);
+    expect((await author.get('/me')).body.error.sanction.automatic).toBe(false);
   });
 });

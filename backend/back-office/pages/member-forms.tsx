@@ -91,7 +91,7 @@ export function AccountForms(props: MemberProps): VNode {
         <Submit action="change_address" label="Change the address" />
       </MemberForm>
       <MemberForm {...props}>
-        <Submit action="end_sessions" label="End all sessions" />
+        <Submit action="end_sessions" label="End all sessions and passkeys" />
       </MemberForm>
     </Card>
   );
