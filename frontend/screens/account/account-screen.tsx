@@ -14,6 +14,7 @@ import { failureOf } from '../../store/server';
 import { toastShown } from '../../store/toast';
 import { Section } from '../settings/section';
 import { PasskeysSection } from './passkeys-section';
+import { SignInAgain } from './sign-in-again';
 
 /** Another device may have changed either since the screen was last open. */
 const FRESH = { refetchOnMountOrArgChange: true };
@@ -23,6 +24,7 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactElem
   const address = useAddressQuery(undefined, FRESH);
   const passkeys = usePasskeysQuery(undefined, FRESH);
   const [signingOut, setSigningOut] = useState(false);
+  const [signingIn, setSigningIn] = useState(false);
   const header = <TopBar title={t('title')} onBack={navigation.goBack} />;
 
   const current = address.data;
@@ -34,6 +36,11 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactElem
         {failure ? <ErrorState failure={failure} onRetry={retry} /> : <LoadingState />}
       </Screen>
     );
+  }
+
+  if (signingIn) {
+    const close = (): void => setSigningIn(false);
+    return <SignInAgain email={current} onDone={async () => close()} onBack={close} />;
   }
 
   return (
@@ -48,7 +55,7 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactElem
         />
       </Section>
 
-      <PasskeysSection passkeys={passkeys.data} />
+      <PasskeysSection passkeys={passkeys.data} onSignInNeeded={() => setSigningIn(true)} />
 
       <Section
         title={t('devices.title')}

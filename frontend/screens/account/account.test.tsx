@@ -148,6 +148,19 @@ describe('when the last sign-in is too long ago', () => {
     expect(screen.getByLabelText('Confirmation code')).toHaveDisplayValue('');
   }
 
+  test('adding a passkey asks for a sign-in first, and comes back to the list', async () => {
+    await open(AccountScreen, {
+      'POST /me/passkeys/options': refusal('sign_in_again'),
+      'POST /auth/email-code': { token: 'for-a-code' },
+      'POST /auth/email-code/confirm': { token: 'fresh' },
+      'POST /auth/renew': undefined,
+    });
+    await press(/^Add a passkey/);
+    await press('Send me a code');
+    await type('Sign-in code', '012345');
+    expect(screen.getByRole('button', { name: /^Add a passkey/ })).toBeVisible();
+  });
+
   test('a code to the old address renews the session, from any country', async () => {
     const app = await beAskedToSignIn();
     await press('Send me a code');

@@ -13,8 +13,14 @@ import { toastShown } from '../../store/toast';
 import { Section } from '../settings/section';
 import { TaskRow } from '../settings/task-row';
 
+interface PasskeysProps {
+  passkeys: OwnPasskey[];
+  /** Adding a passkey takes a recent sign-in. */
+  onSignInNeeded: () => void;
+}
+
 /** A passkey doesn't say which device holds it, so its dates are what tells one from another. */
-export function PasskeysSection({ passkeys }: { passkeys: OwnPasskey[] }): ReactElement {
+export function PasskeysSection({ passkeys, onSignInNeeded }: PasskeysProps): ReactElement {
   const { t } = useTranslation('account');
   const [removing, setRemoving] = useState<string | null>(null);
 
@@ -41,13 +47,13 @@ export function PasskeysSection({ passkeys }: { passkeys: OwnPasskey[] }): React
           }
         />
       ))}
-      {passkeysAvailable() && <AddRow />}
+      {passkeysAvailable() && <AddRow onSignInNeeded={onSignInNeeded} />}
       {removing && <RemoveWindow id={removing} onClose={() => setRemoving(null)} />}
     </Section>
   );
 }
 
-function AddRow(): ReactElement {
+function AddRow({ onSignInNeeded }: Pick<PasskeysProps, 'onSignInNeeded'>): ReactElement {
   const { t } = useTranslation(['account', 'signIn']);
   const dispatch = useAppDispatch();
   const [addPasskey, { isLoading }] = useAddPasskeyMutation();
@@ -55,6 +61,7 @@ function AddRow(): ReactElement {
   async function add(): Promise<void> {
     const { data: outcome, error } = await addPasskey();
     const failure = failureOf(error);
+    if (failure?.code === 'sign_in_again') return onSignInNeeded();
     if (failure) dispatch(toastShown(describeFailure(failure)));
     if (outcome) dispatch(toastShown(t(`signIn:passkey.${outcome}`)));
   }

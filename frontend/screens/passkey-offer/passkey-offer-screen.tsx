@@ -18,7 +18,9 @@ export function PasskeyOfferScreen(): ReactElement {
   const unmade = data === 'dismissed' || data === 'failed' ? t(`passkey.${data}`) : null;
 
   async function add(): Promise<void> {
-    const { data: outcome } = await addPasskey();
+    const { data: outcome, error: refusal } = await addPasskey();
+    // The sign-in is too long ago by now. Settings can ask for another, and add a passkey then.
+    if (failureOf(refusal)?.code === 'sign_in_again') return void dispatch(passkeyOfferClosed());
     if (outcome !== 'saved' && outcome !== 'exists') return;
     dispatch(passkeyOfferClosed());
     dispatch(toastShown(t(`passkey.${outcome}`)));
