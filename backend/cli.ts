@@ -38,7 +38,7 @@ const COMMANDS: Record<string, () => Promise<void>> = {
     const [moderator] = server.context.settings.moderatorEmails;
     console.log(`
 Bottle is running in local mode at ${server.url}
-  Open it in two windows and choose "Try as a sample member" in each.
+  Choose "Try as a sample member". The other samples answer by themselves.
   Back office: ${server.url}/moderation, as ${moderator}
   Sign-in codes appear here, unless SMTP_URL is set. Ctrl-C stops the server.
 `);

@@ -106,5 +106,5 @@ test('in French at 320 by 568 with a notch, no card is cut above the buttons', a
   await finder.leave(conversationId);
   await expectWhole('La marée l’a reprise');
   await button(page, 'Fermer').click();
-  await expectWhole('La conversation est terminée');
+  await expectWhole('L’autre personne est partie');
 });

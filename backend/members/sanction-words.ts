@@ -66,7 +66,7 @@ const WORDING: Record<Language, Wording> = {
     automatic: 'Das geschah automatisch, und die Moderation wird es prüfen.',
     decided: 'Das hat die Moderation entschieden.',
     note: 'Die Moderation schreibt:',
-    appeal: (address) => `Für einen Einspruch schreib von dieser Adresse aus an ${address}.`,
+    appeal: (address) => `Für eine Einsprache schreib von dieser Adresse aus an ${address}.`,
     data: 'Du kannst deine Daten weiterhin in der App exportieren oder löschen.',
     welcome: 'Die Moderation hat dein Konto freigeschaltet. Du kannst dich wieder anmelden.',
   },

@@ -163,8 +163,8 @@ export const DECISION_WORDS: Record<
       'Die Moderation hat eine Entscheidung zurückgenommen, die dich betraf. Sie zählt nicht mehr für deinen Vertrauenswert und dein Konto, und die Sache wird neu geprüft.',
     ],
     appeal_refused: [
-      'Wir haben deinen Einspruch geprüft',
-      'Die Moderation hat deinen Einspruch gelesen und die Entscheidung nochmals geprüft. Sie bleibt bestehen.',
+      'Wir haben deine Einsprache geprüft',
+      'Die Moderation hat deine Einsprache gelesen und die Entscheidung nochmals geprüft. Sie bleibt bestehen.',
     ],
   },
   it: {

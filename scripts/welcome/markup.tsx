@@ -108,6 +108,7 @@ export function Welcome({ strings, waiting }: { strings: Strings; waiting: boole
               </li>
             ))}
           </ol>
+          <p>{welcome.joining}</p>
           <figure class="narrow row">
             <div class="paper stack">
               <p class="label">{welcome.bottle.label}</p>
@@ -115,7 +116,6 @@ export function Welcome({ strings, waiting }: { strings: Strings; waiting: boole
             </div>
             {bottle}
           </figure>
-          <p class="joining">{welcome.joining}</p>
         </div>
       </main>
       <footer class="column stack">

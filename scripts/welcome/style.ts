@@ -82,7 +82,7 @@ export function welcomeStyle(fonts: string[]): string {
     flex: none; display: grid; place-items: center; width: ${WELCOME.numberSize}px; height: ${WELCOME.numberSize}px;
     border-radius: 50%; color: ${colours.brand}; background: ${colours.white}; ${text('caption', 700)}
   }
-  .welcome .joining { margin-bottom: ${TOUCH_TARGET}px }
+  .welcome figure { margin-bottom: ${TOUCH_TARGET}px }
   .welcome footer.stack { gap: ${SPACE.m}px; padding-block: ${SPACE.s}px ${SPACE.l}px; ${text('caption')} }
   .welcome button {
     height: ${CONTROL_HEIGHT}px; border: 1px solid transparent; border-radius: ${CONTROL_HEIGHT / 2}px; cursor: pointer;

@@ -8,7 +8,7 @@ export const account: Catalogue<typeof en.account> = {
     title: 'E-Mail-Adresse',
     change: 'Adresse ändern',
     question: 'Deine neue Adresse?',
-    explanation: 'Wir senden ihr einen Code und informieren die alte, sobald sie geändert ist.',
+    explanation: 'Wir senden einen Code dorthin und melden die Änderung an deine alte Adresse.',
     label: 'Neue E-Mail-Adresse',
     same: 'Das ist schon deine Adresse.',
     taken: 'Diese Adresse geht für dein Konto nicht. Wähle eine andere.',

@@ -44,8 +44,8 @@ export const ocean: Catalogue<typeof en.ocean> = {
     start: 'Sag mir, wenn eine kommt',
     arrived: 'Eine Flasche treibt vorbei',
     stop: 'Nicht mehr informieren',
-    mail: 'Wir schreiben dir eine E-Mail, wenn eine kommt.',
-    push: 'Wir senden dir eine Mitteilung, wenn eine kommt.',
+    mail: 'Kommt eine Flasche, mailen wir dir.',
+    push: 'Kommt eine Flasche, senden wir eine Mitteilung.',
     stillOn: 'Wir melden uns auch bei der nächsten.',
     unreachable: 'Wir melden uns per E-Mail, doch die hast du ausgeschaltet.',
     turnOnMail: 'E-Mails einschalten',
@@ -128,7 +128,7 @@ export const ocean: Catalogue<typeof en.ocean> = {
     open: 'Öffnen und antworten',
     throwBack: 'Zurückwerfen',
     leave: 'Zurück zum Meer',
-    costs: 'Öffnen pausiert das Finden. Zurückwerfen kostet nichts.',
+    costs: 'Im Gespräch pausiert die Suche. Zurückwerfen kostet nichts.',
   },
   ended: {
     returned: {
@@ -215,7 +215,7 @@ export const ocean: Catalogue<typeof en.ocean> = {
       review:
         'Niemand findet sie, bis die Moderation sie angesehen hat. Ihre {{days}} Tage laufen derweil.',
       brokeRules: 'Die Moderation sieht darin einen Regelverstoss.',
-      appeal: 'Für einen Einspruch schreib an {{address}}.',
+      appeal: 'Für eine Einsprache schreib an {{address}}.',
     },
     keepOut: {
       action: 'An Land behalten',
@@ -243,7 +243,7 @@ export const ocean: Catalogue<typeof en.ocean> = {
   language: {
     label: 'Auf {{language}}',
     unreadable: 'Kann ich nicht lesen',
-    skipped: 'Keine Flaschen mehr auf {{language}}',
+    skipped: 'Du lässt Flaschen auf {{language}} aus',
     undo: 'Rückgängig',
     title: 'Ausgelassene Sprachen',
     explanation: 'Flaschen in diesen Sprachen kommen nicht zu dir.',

@@ -14,8 +14,8 @@ export const welcome: Catalogue<typeof en.welcome> = {
   },
   steps: {
     throw: 'Wirf eine Nachricht ins Meer.',
-    talk: 'Jemand findet sie. Ihr schreibt anonym.',
-    reveal: 'Ihr zeigt euch nur, wenn beide wollen.',
+    talk: 'Jemand antwortet, anonym.',
+    reveal: 'Zeigt euch, wenn beide wollen.',
   },
   joining:
     'Zum Mitmachen braucht es eine Gesichtsprüfung und ein Foto. Es bleibt verborgen, bis ihr euch zeigt.',
@@ -32,7 +32,7 @@ export const welcome: Catalogue<typeof en.welcome> = {
     open: 'Mit Testprofil ausprobieren',
     title: 'Testprofile',
     intro:
-      'Diese Mitglieder sind erfunden und leben nur auf diesem Rechner. Wähle in einem zweiten Fenster ein anderes, um beide Seiten zu spielen.',
+      'Diese Mitglieder sind erfunden und leben nur auf diesem Rechner. Wähle eines: Die anderen antworten von selbst.',
     badge: 'Test',
     create: 'Neues Testprofil',
   },

@@ -28,7 +28,7 @@ export const welcome = {
     open: 'Try as a sample member',
     title: 'Sample members',
     intro:
-      'These members are made up and live only on this machine. Pick another in a second window to play both sides.',
+      'These members are made up and live only on this machine. Pick one: the others answer by themselves.',
     badge: 'Sample',
     create: 'New sample member',
   },

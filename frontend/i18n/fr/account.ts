@@ -8,7 +8,7 @@ export const account: Catalogue<typeof en.account> = {
     title: 'Adresse e-mail',
     change: 'Changer d’adresse',
     question: 'Ta nouvelle adresse ?',
-    explanation: 'Nous y envoyons un code, et préviendrons l’ancienne une fois le changement fait.',
+    explanation: 'Nous y enverrons un code. Ton ancienne adresse sera prévenue du changement.',
     label: 'Nouvelle adresse e-mail',
     same: 'C’est déjà ton adresse.',
     taken: 'Cette adresse ne peut pas servir pour ton compte. Choisis-en une autre.',

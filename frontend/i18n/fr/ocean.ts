@@ -45,8 +45,8 @@ export const ocean: Catalogue<typeof en.ocean> = {
     start: 'Me prévenir s’il en passe une',
     arrived: 'Une bouteille passe au large',
     stop: 'Ne plus me prévenir',
-    mail: 'Nous te préviendrons par e-mail.',
-    push: 'Nous te préviendrons par notification.',
+    mail: 'Un e-mail quand une bouteille passe.',
+    push: 'Une notification quand une bouteille passe.',
     stillOn: 'Nous te signalerons aussi la prochaine.',
     unreachable: 'Nous prévenons par e-mail, et tu les as coupés.',
     turnOnMail: 'Activer les e-mails',
@@ -65,9 +65,9 @@ export const ocean: Catalogue<typeof en.ocean> = {
     unread_one: '{{count}} nouveau message',
     unread_other: '{{count}} nouveaux messages',
     myTurn: 'À toi d’écrire',
-    asked: 'Dévoilement proposé',
+    asked: 'L’autre veut se dévoiler',
     closed: {
-      partner_left: 'La conversation est terminée',
+      partner_left: 'L’autre personne est partie',
       silence: 'Conversation close après un silence',
     },
     bottleStays: 'Ta bouteille a trouvé sa conversation',
@@ -134,7 +134,7 @@ export const ocean: Catalogue<typeof en.ocean> = {
   ended: {
     returned: {
       title: 'Remise à l’eau',
-      message: 'Elle ne t’est pas décomptée.',
+      message: 'Cette bouteille ne t’est pas décomptée.',
     },
     lapsed: {
       title: 'La marée l’a reprise',

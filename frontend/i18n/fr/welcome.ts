@@ -14,8 +14,8 @@ export const welcome: Catalogue<typeof en.welcome> = {
   },
   steps: {
     throw: 'Lance un message à la mer.',
-    talk: 'Quelqu’un le trouve. Vous discutez, anonymes.',
-    reveal: 'Vous ne vous dévoilez que d’un commun accord.',
+    talk: 'Quelqu’un répond, anonyme.',
+    reveal: 'Dévoilez-vous d’un commun accord.',
   },
   joining:
     'L’inscription demande une vérification du visage et une photo, cachée jusqu’au dévoilement.',
@@ -32,7 +32,7 @@ export const welcome: Catalogue<typeof en.welcome> = {
     open: 'Essayer avec un membre fictif',
     title: 'Membres fictifs',
     intro:
-      'Ces membres sont inventés et n’existent que sur cette machine. Choisis-en un autre dans une deuxième fenêtre pour jouer les deux rôles.',
+      'Ces membres sont inventés et n’existent que sur cette machine. Choisis-en un : les autres répondent tout seuls.',
     badge: 'Fictif',
     create: 'Nouveau membre fictif',
   },

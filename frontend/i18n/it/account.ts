@@ -8,7 +8,7 @@ export const account: Catalogue<typeof en.account> = {
     title: 'Indirizzo e-mail',
     change: 'Cambia indirizzo',
     question: 'Qual è il nuovo indirizzo?',
-    explanation: 'Gli inviamo un codice, e avviseremo quello vecchio a cambio fatto.',
+    explanation: 'Ti invieremo un codice lì, e a cambio fatto avviseremo il vecchio indirizzo.',
     label: 'Nuovo indirizzo e-mail',
     same: 'È già il tuo indirizzo.',
     taken: 'Questo indirizzo non si può usare per il tuo account. Scegline un altro.',

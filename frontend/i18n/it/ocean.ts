@@ -45,8 +45,8 @@ export const ocean: Catalogue<typeof en.ocean> = {
     start: 'Avvisami quando ne passa una',
     arrived: 'Sta passando una bottiglia',
     stop: 'Non avvisarmi più',
-    mail: 'Ti avviseremo per e-mail.',
-    push: 'Ti avviseremo con una notifica.',
+    mail: 'Un’e-mail se passa una bottiglia.',
+    push: 'Una notifica se passa una bottiglia.',
     stillOn: 'Ti avviseremo anche della prossima.',
     unreachable: 'Avvisiamo per e-mail, ma le hai disattivate.',
     turnOnMail: 'Attiva le e-mail',
@@ -74,7 +74,7 @@ export const ocean: Catalogue<typeof en.ocean> = {
     reread: 'Rileggi i messaggi con {{name}}',
     writeForLater: 'Scrivi una bottiglia per dopo',
     revealed: 'Vi siete svelati',
-    unanswered: 'Nessuna risposta da {{days}} giorni. Puoi uscire.',
+    unanswered: 'Nessuna risposta da {{days}} giorni. Puoi andartene.',
   },
   holding: 'Hai una bottiglia in mano',
   write: {
@@ -129,7 +129,7 @@ export const ocean: Catalogue<typeof en.ocean> = {
     open: 'Apri e rispondi',
     throwBack: 'Rimetti in mare',
     leave: 'Torna all’oceano',
-    costs: 'Aprirla sospende la ricerca. Rimetterla in mare è gratis.',
+    costs: 'Aprirla sospende la ricerca. Rimetterla in mare non costa nulla.',
   },
   ended: {
     returned: {
@@ -205,7 +205,7 @@ export const ocean: Catalogue<typeof en.ocean> = {
       moderated: 'Rimossa dalla moderazione',
     },
     outlook: {
-      secondChance: 'Se una conversazione finisce senza svelarvi, torna in mare.',
+      secondChance: 'Se una conversazione finisce senza che vi sveliate, torna in mare.',
       conversation:
         'Riparte appena finisce la tua conversazione. Intanto i suoi {{days}} giorni scorrono.',
       trust:

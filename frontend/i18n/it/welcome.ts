@@ -10,7 +10,7 @@ export const welcome: Catalogue<typeof en.welcome> = {
   },
   bottle: {
     label: 'Una bottiglia di esempio',
-    text: 'Ho perso il treno e guardato il lago per un’ora. E il tuo ultimo bel caso?',
+    text: 'Ho perso il treno e guardato il lago per un’ora. E la tua ultima bella coincidenza?',
   },
   steps: {
     throw: 'Lancia un messaggio in mare.',
@@ -32,7 +32,7 @@ export const welcome: Catalogue<typeof en.welcome> = {
     open: 'Prova con un membro fittizio',
     title: 'Membri fittizi',
     intro:
-      'Questi membri sono inventati ed esistono solo su questo computer. Scegline un altro in una seconda finestra per fare entrambe le parti.',
+      'Questi membri sono inventati ed esistono solo su questo computer. Scegline uno: gli altri rispondono da soli.',
     badge: 'Fittizio',
     create: 'Nuovo membro fittizio',
   },

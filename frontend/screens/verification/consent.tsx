@@ -7,7 +7,6 @@ import { Choice } from '../../components/choice';
 import { LinkButton } from '../../components/link-button';
 import { Question } from '../../components/question';
 import { Row } from '../../components/row';
-import { useLargeText } from '../../theme/large-text';
 import { Page } from './page';
 import { StartButton, type StartProps } from './start-button';
 
@@ -21,25 +20,10 @@ export function Consent({ onStart }: StartProps): ReactElement {
   const { t } = useTranslation(['verification', 'common']);
   const navigation = useNavigation();
   const [agreed, setAgreed] = useState(false);
-  // With large text the sentence would leave no room for what it agrees to, so it scrolls too.
-  const large = useLargeText();
-  const agreement = (
-    <Choice
-      role="checkbox"
-      label={t('consent.agree')}
-      checked={agreed}
-      onPress={() => setAgreed(!agreed)}
-    />
-  );
 
   return (
     <Page
-      actions={
-        <>
-          {!large && agreement}
-          <StartButton label={t('common:continue')} disabled={!agreed} onStart={onStart} />
-        </>
-      }
+      actions={<StartButton label={t('common:continue')} disabled={!agreed} onStart={onStart} />}
     >
       <Question title={t('consent.heading')} message={t('consent.why')} />
       <Card rows>
@@ -57,7 +41,13 @@ export function Consent({ onStart }: StartProps): ReactElement {
         label={t('consent.privacy')}
         onPress={() => navigation.navigate('Page', { page: 'privacy' })}
       />
-      {large && agreement}
+      {/* It follows the facts, so that nobody agrees without having scrolled past them. */}
+      <Choice
+        role="checkbox"
+        label={t('consent.agree')}
+        checked={agreed}
+        onPress={() => setAgreed(!agreed)}
+      />
     </Page>
   );
 }

@@ -72,11 +72,11 @@ export function WelcomeScreen({ navigation, route }: ScreenProps<'Welcome'>): Re
         </Text>
       </View>
       <Steps />
-      <SampleBottle />
+      <Text variant="small" centred colour="white">
+        {t('joining')}
+      </Text>
       <View>
-        <Text variant="small" centred colour="white">
-          {t('joining')}
-        </Text>
+        <SampleBottle />
         {/* Its room is kept, so that nothing moves when the server says which mode it is in. */}
         <View style={styles.samples}>
           {isLocal && (
