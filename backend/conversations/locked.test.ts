@@ -35,9 +35,9 @@ onPostgres("while one conversation's row is locked", (app) => {
     await other.author.read(other.id, 1);
     expect(answered).toBe(0);
     for (const { status } of await Promise.all(calls)) expect(status).toBe(503);
-    // The one call that reached the database timed out there.
-    app.logs.length = 0;
     for (const answer of await Promise.all(waiting)) expect(answer.code).toBe('unavailable');
+    // Each member's first transaction reached the database, and timed out there.
+    app.logs.length = 0;
     expect(await app.db.selectFrom('cases').execute()).toEqual([]);
 
     await unlock();

@@ -14,6 +14,7 @@ afterEach(() => vi.restoreAllMocks());
 onBothDatabases('sockets', (app) => {
   test('a phone sends the bearer header; `ready` comes first, even to an eager client', async () => {
     const { token } = await app.member();
+    await app.server.context.bus.caughtUp(app.db);
     const ws = new WebSocket(socketUrl(app.url), { headers: { authorization: `Bearer ${token}` } });
     ws.on('open', () => ws.send('{"type":"ping"}'));
     const socket = await follow(ws);
