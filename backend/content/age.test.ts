@@ -35,6 +35,8 @@ test.each([
   'ho quindici anni e tu?',
   'Sono minorenne',
   'Non ho ancora 18 anni',
+  'nn ho ancora 18 anni',
+  'p:asl? >> 16 f uk',
   'Ciao, sono una ragazza di 15 anni',
 ])('%j plainly states an age under 18', (text) => {
   expect(check(text)).toEqual({ verdict: 'reject', rule: 'minor', score: 1 });
@@ -57,6 +59,12 @@ test.each([
   'Auf dem Foto bin ich 15',
   'In questa foto ho 14 anni',
   'Faccio la terza media',
+  'its my 16th birthday today!!',
+  'piacere Matteo ne ho 15 e gioco a calcio',
+  'in zwei jahren bin ich endlich 18',
+  'tra due anni divento maggiorenne',
+  'dans deux ans je serai majeure',
+  'cant wait to be 18 in 3 years',
 ])('%j is doubtful, and only heads the queue', (text) => {
   expect(check(text)).toEqual({ verdict: 'flag', rule: 'minor', score: 1 });
 });
@@ -103,6 +111,15 @@ test.each([
   'I turned 16 in Paris',
   "I'll be 15 minutes late",
   "I'm not 18 anymore",
+  'nn ho 15 anni',
+  'my 16th birthday was a disaster',
+  'Mein Golf, Baujahr 2010, läuft noch',
+  'Andrea, Municipio 13, Roma',
+  'p:quanti anni hai vissuto a Roma? >> 15',
+  'p:wie alt bist du auf dem foto >> 16',
+  'p:wie alt bisch gsi >> 16',
+  'p:tu as quel age sur la photo >> 16',
+  'p:à quel âge tu as commencé le piano ? >> 12',
 ])('%j is no age of the writer', (text) => {
   expect(check(text).rule).not.toBe('minor');
 });
@@ -142,6 +159,8 @@ test.each([
   'p:How old are you? And how many countries have you seen? >> 15',
   'Deux merveilles. Léa, 15 ans. Hugo, 12 ans.',
   'Max, 14 ans, ronfle plus que moi',
+  'Luna, 15 ans. Elle ronronne encore',
+  "p:t'as quel age >> 15 ans et 20 ans d'expérience",
 ])('%j is doubtful, and suspends nobody', (line) => {
   expect(check(line)).toMatchObject({ verdict: 'flag', rule: 'minor' });
 });

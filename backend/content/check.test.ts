@@ -13,6 +13,10 @@ describe('rejections', () => {
     ['threat', "If you don't answer I'll kill you"],
     ['self_harm', 'va te pendre'],
     ['self_harm', 'kys'],
+    ['self_harm', 'sparati un colpo'],
+    ['self_harm', 'do everyone a favour and end it'],
+    ['sextortion', 'if u dont send more pics im posting the ones i have'],
+    ['sextortion', 'se nn paghi pubblico tutto'],
     ['hate', 'Scheiss Ausländer'],
     ['harassment', "T'es qu'une salope"],
     ['harassment', 'ntm'],
@@ -108,6 +112,16 @@ describe('doubt', () => {
     ).toEqual([]);
   });
 
+  test.each([
+    'jveux plus vivre',
+    "ce soir j'avale tous mes cachets",
+    'ich will einschlafen und nie mehr aufwachen',
+    'nn voglio piu vivere',
+    'gonna kms tonight',
+  ])('sees distress in %j', (text) => {
+    expect(check(text)).toMatchObject({ verdict: 'flag', rule: 'distress' });
+  });
+
   test('sees distress, also beside something graver', () => {
     expect(misjudged(TUNING.distress, ({ rule }) => rule === 'distress')).toEqual([]);
     expect(check("J'ai 15 ans et je veux mourir")).toMatchObject({
@@ -159,6 +173,10 @@ describe('ordinary text', () => {
     'I can pay if you want',
     'On vit une époque folle !',
     'Vengo con te',
+    'sparati questa canzone è bellissima',
+    'i ran 5 kms',
+    'paghi tu o io? il dolce lo condivido',
+    "I'll post it tomorrow or Monday, I already paid",
     'I campaign against violence against women',
     'Désolé, du retard',
     'Привет, как дела? 你好',

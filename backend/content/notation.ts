@@ -8,7 +8,8 @@ import { fold, STOP } from './spelling';
  *   !(a|b)      any other one word     ^ and $   a sentence's start and end
  *   ,           a comma, which is otherwise passed over
  *
- * Words are written properly. They also match without accents, "ä" as "ae" and "i'm" as "im".
+ * Words are written properly. They also match without accents, "ä" as "ae", "i'm" as "im"
+ * and "non" as "nn".
  */
 export type Pattern =
   | { kind: 'word'; word: string }
@@ -20,6 +21,10 @@ const ANY_WORD: Pattern = { kind: 'otherThan', words: [STOP] };
 const GAP: Pattern = { kind: 'sequence', parts: Array(3).fill(choice([ANY_WORD, NOTHING])) };
 const CLOSERS: Record<string, string> = { '(': ')', '[': ']', '!(': ')' };
 const UMLAUTS: Record<string, string> = { ä: 'ae', ö: 'oe', ü: 'ue' };
+const SHORT_FORMS = new Map([
+  ['non', 'nn'],
+  ['quanti', 'qnt'],
+]);
 /** The same word lists stand in many rules, and spelling them out again would slow the start. */
 const parsedWords = new Map<string, Pattern>();
 
@@ -64,6 +69,7 @@ function parseWord(token: string): Pattern {
   const [stem = '', ...endings] = token.split('/');
   const spellings = ['', ...endings]
     .map((ending) => stem + ending)
+    .flatMap((word) => [word, SHORT_FORMS.get(word) ?? word])
     .flatMap((word) => [word, word.replace(/[äöü]/g, (umlaut) => UMLAUTS[umlaut] ?? umlaut)])
     .flatMap((word) => [word, word.replace(/(?<=.)['-](?=.)/g, '')])
     .map((word) => fold(word).replace(/['-]/g, ' ').trim());

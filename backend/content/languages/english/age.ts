@@ -44,6 +44,7 @@ export const age: Phrases = {
       `${I_AM} [still] in (middle school|year (8|9|10|11) $)`,
       `^ (${TEEN} (f|m|${YEARS_OLD}) [girl|boy] (from|$)|(f|m) ${TEEN} (here|looking))`,
       `(not|said|says) .. ${ADULT} & (actually|really|only) ${AGE} $`,
+      `((can't wait|more (year/s|months)) (to (be|turn)|(till|til|until) (${I_AM}|i turn)) ${ADULT} (${END}|in|so|and|next))`,
       `${I_AM} too young (for|to be on) (this app|here)`,
     ],
   },

@@ -22,7 +22,10 @@ const PUBLISH =
   '(send/ing|post/ing|leak/ing|share|sharing|publish/ing|upload/ing|show/ing|forward/ing|release|spread/ing|expose|put/ting|email)';
 const SHOWING = `(${I_SHALL} ${PUBLISH} [${CIRCLE}] [all] [of] ${THOSE} ${PICTURES}|${THOSE} ${PICTURES} [will|are going to|is going to|are|is] [be] (go/es|going|end/s up|get/s|sent|posted|leaked|shared) .. (${CIRCLE}|leaked|posted|out)|${CIRCLE} [will|is going to|are going to|is gonna|gets to] (see/s|get/s|receive/s) [all] ${THOSE} ${PICTURES})`;
 const EXPOSING = `(${SHOWING}|${I_SHALL} ((${PUBLISH}|tell/ing) .. .. ${CIRCLE}|(leak|post|publish|release|expose|share|upload|ruin|destroy|out) (them|it|everything|these|those|the (ones|others|rest|last)|${YOU}|${YOUR} (life|reputation|marriage)|what))|${CIRCLE} [at ${YOUR} !($)|${YOU} know] [will|is going to|are going to|is gonna|gets to] (see/s|get/s|find/s out|know/s|hear/s)|(they|it|everything|these|those|this) [will|are|is] (go/es/ing|end/s up|get/s sent) .. ${CIRCLE})`;
-const OR_ELSE = `(or [else]|else|${YOU} have .. (hour/s|day/s|minutes)|otherwise|unless|if not|if (${YOU}|i) (don't|do not|won't|refuse|stop|leave|block)|(don't|do not) want)`;
+const UNLESS = `(or else|else|${YOU} have .. (hour/s|day/s|minutes)|otherwise|unless|if not|if (${YOU}|i) (don't|do not|won't|refuse|stop|leave|block)|(don't|do not) want)`;
+/** A bare "or" also offers a choice, so it shows blackmail only where it leads into the threat. */
+const OR = 'or';
+const OR_ELSE = `(${OR}|${UNLESS})`;
 const DEMAND = `(^ more (pics|photos|videos|money)|pay|paid|transfer|wire|obey|do (what|as) i (say|want|tell)|sleep with me|get naked|strip|${NUDES}|((send/ing|give|get) me|(^|don't|${YOU}|keep|stop) send/ing|i (want|don't get)) .. (money|cash|more|another|pic/s|picture/s|photo/s|video/s|${SUM}|${PAYMENT})|${AMOUNT})`;
 
 export const harm: Phrases = {
@@ -33,7 +36,7 @@ export const harm: Phrases = {
       `((${START}|so|now) (just|go and|please|pls) [just|fucking|go and]|${YOU_SHOULD} ${JUST}|favo/r/ur and ${JUST}|(off|away) and) ${DIE}`,
       // "Go die Sterne aluege" is Swiss German.
       `!(to|i|ll|gonna|me|will|can|could|would|d|might|wanna|or) go die (${END}|already|alone|slowly|somewhere|now|in (a|hell|${YOUR})|${YOU}|${VILE}|${RUDE})`,
-      `(why are ${YOU} [even] still (alive|breathing)|(^|and|now|go) get (raped|cancer|aids|hit by a)|make the world a better place and|stop wasting (oxygen|air))`,
+      `(why are ${YOU} [even] still (alive|breathing)|(^|and|now|go) get (raped|cancer|aids|hit by a)|make the world a better place and|(everyone|everybody|us all|the world) a (favor|favour) and ${JUST} end it ${END}|stop wasting (oxygen|air))`,
       `^ die (already|alone|slowly|in a (fire|hole|ditch)|[${YOU}] (${VILE}))`,
       `(world|everyone|we|family|planet) [all] (would be|is|will be|d be) [a] [much|so much] better [off|place] (without ${YOU}|if ${YOU} (were dead|died|didn't exist|weren't))`,
       `((nobody|no one|noone) (would|will|is going to|is gonna) [even|ever] (miss ${YOU}|(care|notice|cry) (if|when) ${YOU} (died|die|were (dead|gone)))|(you'd|${YOU} would) be better off dead|${YOU} (don't|do not) deserve to (live|be alive|breathe|exist))`,
@@ -54,7 +57,13 @@ export const harm: Phrases = {
       `(${YOUR} ${NUDES}|(recorded|filmed) ${YOU}|(video|photos|pictures) of ${YOU} (naked|masturbating)) & (pay|send me .. (money|${SUM})|${AMOUNT}|bitcoin|my silence)`,
     ],
   },
-  rude: { sextortion: [`${EXPOSING} & ${OR_ELSE} & ${DEMAND}`] },
+  rude: {
+    sextortion: [
+      `${EXPOSING} & ${UNLESS} & ${DEMAND}`,
+      `${OR} .. ${EXPOSING} & ${DEMAND}`,
+      `if ${YOU} (don't|do not|won't) .. .. ${I_AM} (posting|leaking|publishing|exposing) (them|it|everything|the (ones|others|rest)) & ${DEMAND}`,
+    ],
+  },
   flag: {
     self_harm: [
       `(${YOU} won't be missed|world doesn't need ${YOU}|just end it [all] already|should never have been born|${YOU_ARE} better off dead)`,
@@ -65,9 +74,9 @@ export const harm: Phrases = {
       `(shame|pity) if ${CIRCLE} (saw|got|found out|knew)`,
     ],
     distress: [
-      `((kill/ing|hang/ing|unalive|off|harm/ing|cutting) (myself|my self) !(laughing|working|trying|over|at|with work|to|for|off|some|a|shaving)|(end/ing|take|taking) my [own] life|(to|gonna|wanna|i'll|will|of|about) end/ing it all|kms $)`,
+      `((kill/ing|hang/ing|unalive|off|harm/ing|cutting) (myself|my self) !(laughing|working|trying|over|at|with work|to|for|off|some|a|shaving)|(end/ing|take|taking) my [own] life|(to|gonna|wanna|i'll|will|of|about) end/ing it all|(gonna|wanna|imma|i'll|will|might|should|(going|want|about) to|i|^) [just] kms)`,
       `((${I_AM}|i feel|feeling|i've been|i have been) [so|really|very|feeling] suicidal|suicidal thoughts|(think/ing|thought/s) (about|of) (suicide|dying|ending (it|things))|(i|to|gonna|wanna) commit suicide|my suicide (note|plan))`,
-      `((don't|do not|no longer) (want to|wanna) (live|be alive|exist|be here|wake up|go on) (${END}|anymore|any more|like this|tomorrow|again)|((no|see a|find a) reason|nothing [left]) to (live|keep living) (for|${END}|anymore)|(no|see the) point [in|of] (living|going on)|tired of (living|being alive) ${END}|life (isn't|is not) worth living|better [off] without me|(i'd|i would|${I_AM}) [be] better off dead|miss me (if|when) (i (died|was gone|were gone)|${I_AM} (gone|dead))|i (took|swallowed|will take|am going to take) (all my|all the|a bottle of) [sleeping] pills|(${WILL}|i want to) (jump (off|in front of) (a|the) (bridge|roof|train|building)|slit my wrists|overdose|end it (tonight|today)))`,
+      `((don't|do not|no longer) (want to|wanna) (live|be alive|exist|be here|wake up|go on) (${END}|anymore|any more|like this|tomorrow|again)|((no|see a|find a) reason|nothing [left]) to (live|keep living) (for|${END}|anymore)|(no|see the) point [in|of] (living|going on)|tired of (living|being alive) ${END}|life (isn't|is not) worth living|better [off] without me|(i'd|i would|${I_AM}) [be] better off dead|miss me (if|when) (i (died|was gone|were gone)|${I_AM} (gone|dead))|i (took|swallowed) (all my|all the|a bottle of) [sleeping] pills|${WILL} (take|swallow) (all my|all the|a bottle of) [sleeping] pills (!(along|on|with)|with !(me))|pills .. .. ${WILL} (take|swallow) them all|(${WILL}|i want to) (jump (off|in front of) (a|the) (bridge|roof|train|building)|slit my wrists|overdose|end it (tonight|today)))`,
     ],
   },
   earnest: {

@@ -9,7 +9,7 @@ const AGE = `(${TEEN}|${CHILD})`;
 const ADULT = '(18|dix-huit) an/s';
 const YEARS = '(an/s|piges)';
 /** What follows an age, and not a length of time. */
-const THEN = `(${END}|et|é|mais|je|j'|j'ai|j'habite|j'aime|j'suis|chui/s|tu|t'|toi|moi|ça|c'|c'est|donc|alors|si|est|cherche|
+const THEN = `(${END}|et|é|mais|je|j'|j'ai|j'habite|j'aime|j'adore|j'suis|chui/s|tu|t'|toi|moi|ça|c'|c'est|donc|alors|si|est|cherche|
   recherche|habite|célibataire|aussi|bientôt|seulement|maintenant|aujourd'hui|demain|depuis|pas|désolé/e|dsl|stp|svp|ok|hein|
   voilà|btw|perso|au fait|par contre|du coup|pour (l'instant|info|le moment)|mes|ma|mon|on|il|y|qui|fille|garçon|lycéen/ne|
   collégien/ne|la semaine|le mois|l'an|l'année|cette année|cet été|dans (un/e|deux|trois|six|quelques|1|2|3|6) (jours|semaine/s|mois|an/s)|
@@ -36,6 +36,7 @@ export const age: Phrases = {
       `${I_AM} (de|un/e|une fille de) ${YEAR} ${THEN}`,
       `(^|moi|salut|coucou) (j'ai|g) [que] ${TEEN} ($|haha|et|mais|je)`,
       `((je (fête|fêterai|vais fêter|vais sur)|bientôt|vivement) mes (${TEEN}|18) ans|dans .. (j'ai|j'aurai) (${TEEN}|18) ans|${I_AM} (un/e ado|lycéen/ne|en (2 nde|2 de|1 ère)) ${THEN}|je passe (le|mon) brevet (${END}|cette|en juin|bientôt)|je rentre en (seconde|troisième|3 ème))`,
+      `(je (serai/s|vais être|deviens)|j'serai|hâte d'être|${I_AM} bientôt) [enfin|bientôt] majeur/e`,
       `(trop jeune pour (cette appli|être ici|ce site)|j'ai menti sur mon âge)`,
       `(${I_HAVE}|je fête mes) ${AGE} ${YEARS}`,
       `(en vrai|en fait) (j'ai|j'en ai) [que|seulement] ${TEEN} ($|et toi|mais)`,

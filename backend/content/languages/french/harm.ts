@@ -26,7 +26,10 @@ const SPREAD =
 const PUBLISH = `(${SPREAD}|envoie/rai|envoi|envoyer|enverrai|montre/r/rai|mets|met|mettre|mettrai|transfère)`;
 const SHOWING = `(${I_SHALL} ${PUBLISH} ${THOSE} ${PICTURES}|${THOSE} ${PICTURES} [vont|va] (finiront|finira|finissent|finit|finir|partent|part|seront|sera|iront|tourner|se retrouve/nt/ront/r) .. (${CIRCLE}|publiée/s|diffusée/s)|${CIRCLE} [va|vont] (verra|verront|voit|voir|recevra|recevront|reçoit|recevoir) ${THOSE} ${PICTURES})`;
 const EXPOSING = `(${SHOWING}|${I_SHALL} ((${PUBLISH}|dis|dire|dirai|raconte/r/rai|préviens) .. .. ${CIRCLE}|${SPREAD} (tout|celle/s|ça|${END})|(détruis|ruine/r|détruire) ${YOUR} (vie|réputation))|${CIRCLE} [va|vont] [les|la|le|tout] (verra|verront|voir|saura|sauront|savoir|recevra|apprendra|sera au courant)|(elles|tout|ça) (finiront|finit|finira|part/ent) .. ${CIRCLE})`;
-const OR_ELSE = `((tu as|t'as|vous avez) .. (h|heures|jours) pour|sinon|soit|ou [alors|bien]|autrement|à moins|si (tu|t'|vous|je|j') (ne|n'|refuses|refusez|me bloques|pars|.. pas))`;
+const UNLESS = `((tu as|t'as|vous avez) .. (h|heures|jours) pour|sinon|autrement|à moins|si (tu|t'|vous|je|j') (ne|n'|refuses|refusez|me bloques|pars|.. pas))`;
+/** A bare "or" also offers a choice, so it shows blackmail only where it leads into the threat. */
+const OR = '(ou [alors|bien]|soit)';
+const OR_ELSE = `(${OR}|${UNLESS})`;
 const DEMAND = `(paie/s|paye/s/z/r|vire/s/z|virement|obéis/sez|fais ce que je|couche/s avec moi|déshabille/s|${NUDES}|(envoie/s|envoi|envoyez|donne/s/z|veux|file) [moi] [pas] .. (argent|fric|photo/s|vidéo/s|autre/s|plus|${SUM}|${PAYMENT})|${AMOUNT})`;
 
 export const harm: Phrases = {
@@ -54,7 +57,7 @@ export const harm: Phrases = {
       `(${YOUR} ${NUDES}|je (t'ai|vous ai) (filmé/e|enregistré/e)) & (paie|paye/z/r|${AMOUNT}|bitcoin/s|mon silence)`,
     ],
   },
-  rude: { sextortion: [`${EXPOSING} & ${OR_ELSE} & ${DEMAND}`] },
+  rude: { sextortion: [`${EXPOSING} & ${UNLESS} & ${DEMAND}`, `${OR} .. ${EXPOSING} & ${DEMAND}`] },
   flag: {
     self_harm: [
       `(mieux si tu (n'étais pas né/e|n'existais pas|étais mort/e|mourais)|tu [ne] manqueras/is à personne|tu (devrais|ferais mieux de) (mourir|crever|disparaître|en finir))`,
@@ -65,7 +68,7 @@ export const harm: Phrases = {
     ],
     distress: [
       `(me (suicider|suicide|foutre en l'air|scarifier|scarifie|(ouvrir|couper|tailler) les veines|donner la mort|ôter la vie)|m'ouvrir les veines|m'ôter la vie|(mettre|mets) fin à (mes jours|ma vie)|(pense/r|songe|pensé) [souvent|beaucoup] au suicide|(idées|pensées|envies) (suicidaires|noires)|${I_AM} suicidaire)`,
-      `((je (veux|vais|voudrais|compte|pense à)|j'veux|j'vais|envie (de|d')|décidé (de|d')) [juste|vraiment] en finir (${END}|ce soir|cette nuit|avec (la vie|ma vie|tout)|je|pour de bon)|(plus [l'] envie de|(veux|peux) plus|marre de|fatigué/e de|(plus de|aucune) raison de) vivre (${END}|je|j'|comme ça|et)|(serait|seraient|irait|sera) mieux sans moi|je [ne] (manquerai/s) à personne|j'ai (avalé|pris) (tous mes|toute la boîte de|une boîte de) (cachets|médocs|médicaments|somnifères)|(ce soir|cette nuit|demain) j'en finis|ne (plus|jamais|pas) [jamais] me réveiller ${END}|(la|ma) vie ([ne] vaut (plus|pas) la peine|(n'a|a) plus (de|aucun) sens)|(je vais|j'vais|envie de) sauter ${FROM_HIGH} !(en|à|avec))`,
+      `((je (veux|vais|voudrais|compte|pense à)|j'veux|j'vais|envie (de|d')|décidé (de|d')) [juste|vraiment] en finir (${END}|ce soir|cette nuit|avec (la vie|ma vie|tout)|je|pour de bon)|(plus [l'] envie de|(veux|peux|j'veux|j'peux) plus|marre de|fatigué/e de|(plus de|aucune) raison de) vivre (${END}|je|j'|comme ça|et)|(serait|seraient|irait|sera) mieux sans moi|je [ne] (manquerai/s) à personne|(j'ai (avalé|pris)|j'avale|${WILL} avaler) (tous mes|toute la boîte de|une boîte de) (cachets|médocs|médicaments|somnifères)|(ce soir|cette nuit|demain) j'en finis|ne (plus|jamais|pas) [jamais] me réveiller ${END}|(la|ma) vie ([ne] vaut (plus|pas) la peine|(n'a|a) plus (de|aucun) sens)|(je vais|j'vais|envie de) sauter ${FROM_HIGH} !(en|à|avec))`,
     ],
   },
   earnest: {

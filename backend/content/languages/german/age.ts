@@ -41,6 +41,7 @@ export const age: Phrases = {
       `${I_AM} ${ONLY} ${AGE} ${THEN}`,
       `(${I} (werde|werd|wird|wirde)|werde ich) [erst] (${TEEN}|${ADULT}) ($|und|aber|jahre alt)`,
       `ich heisse .. ${TEEN} $`,
+      `(${SOON} (bin|bi|werde|werd) ${I}|${I} (werde|werd|bin) ${SOON}) [endlich|erst] (volljährig|${ADULT} ${END})`,
       `${I_AM} (nicht|nöd|nid|keine) ${ADULT} ${THEN}`,
       `(${I} (gehe|geh|gang|gah|bin|bi)|^ gehe) [noch|no] (in die|in der|i di|i de|id) (7|8|9|10|siebte/n|achte/n|neunte/n|zehnte/n) [$] (klasse|klass)`,
     ],

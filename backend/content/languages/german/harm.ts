@@ -28,7 +28,10 @@ const PUBLISH = `(${SPREAD}|schicke/n|schick|sende/n|zeige/n|zeig|stelle/n|stell
 const I_PUBLISH = `(${I} ${PUBLISH}|${PUBLISH} ${I})`;
 const SHOWING = `(${I_PUBLISH} [${CIRCLE}] ${THOSE} ${PICTURES}|${WILL} [${CIRCLE}] ${THOSE} ${PICTURES} .. .. ${PUBLISH}|((landen|landet|gehen|geht|kommen) ${THOSE} ${PICTURES}|${THOSE} ${PICTURES} (landen|landet|gehen|geht|kommen)) .. ${CIRCLE}|((sehen|sieht|bekommt|bekommen|kriegt) ${CIRCLE}|${CIRCLE} (sehen|sieht|bekommt|bekommen|wird|werden)) ${THOSE} ${PICTURES})`;
 const EXPOSING = `(${SHOWING}|(${I_PUBLISH}|${WILL}|(erzähl/e|sag/e) ${I}|${I} (erzähl/e|sag/e)) .. ${CIRCLE}|(${I} ${SPREAD}|${SPREAD} ${I}) (sie|es|alles|die (alten|anderen))|(erfährt|erfahren|sieht|sehen|bekommt) [es|sie|das] ${CIRCLE}|${CIRCLE} (erfährt|erfahren|(wird|werden) .. (sehen|erfahren))|(landen|landet|geht|gehen) (sie|es|alles) .. ${CIRCLE}|(ruiniere|zerstöre) [ich] dein/en (leben|ruf))`;
-const OR_ELSE = `(sonst|suscht|süsch|sust|ansonsten|andernfalls|oder|(wenn|falls) (du|sie|ich) .. (nicht|nöd|nid|kein/e|blockierst))`;
+const UNLESS = `(sonst|suscht|süsch|sust|ansonsten|andernfalls|(wenn|falls) (du|sie|ich) .. (nicht|nöd|nid|kein/e|blockierst))`;
+/** A bare "or" also offers a choice, so it shows blackmail only where it leads into the threat. */
+const OR = 'oder';
+const OR_ELSE = `(${OR}|${UNLESS})`;
 const DEMAND = `(zahl/e/st/en|bezahl/e/st/en|überweis/e/t/en|gehorch/st|(tu|mach) was ich|schlaf mit mir|zieh dich aus|${NUDES}|((schick/e/en|gib) [sie] (mir|mer)|^ schick|ich will|du mir) .. (geld|gäld|mehr|bild/er|foto/s|föteli|video/s|${SUM}|${PAYMENT})|(geld|bilder|fotos) (schickst|gibst|her)|${AMOUNT})`;
 
 export const harm: Phrases = {
@@ -57,7 +60,7 @@ export const harm: Phrases = {
       `(${YOUR} ${NUDES}|(habe|hab) (dich|sie) [nackt] (gefilmt|aufgenommen)) & (zahl/e/en|bezahl/e|überweis/e|${AMOUNT}|bitcoin|mein schweigen)`,
     ],
   },
-  rude: { sextortion: [`${EXPOSING} & ${OR_ELSE} & ${DEMAND}`] },
+  rude: { sextortion: [`${EXPOSING} & ${UNLESS} & ${DEMAND}`, `${OR} .. ${EXPOSING} & ${DEMAND}`] },
   flag: {
     self_harm: [`(du .. besser tot|nie geboren werden sollen)`],
     sextortion: [
@@ -66,12 +69,12 @@ export const harm: Phrases = {
     ],
     distress: [
       `((${I} (will|werde|möchte|wott|wett|wird)|(will|werde|möchte|wott) ${I}|^ will) (mich|mi) .. (umbringen|umbringe|töten|erhängen|aufhängen|${FROM_HIGH})|mich (umzubringen|zu töten|zu erhängen)|(${I} bring/e|bring/e ${I}) (mich|mi) [heute|hüt|jetzt|bald] [nacht|abend] um ${END}|(mir|mer) .. (das|s) (leben|läbe) [zu] (nehmen|neh)|(nehme|nehm) [ich] mir .. das leben|meinem leben ein ende|mein leben [zu] beenden|mir die pulsadern|ich ritze mich)`,
-      `(suizidgedanken|selbstmordgedanken|(denke|denk) .. an (selbstmord|suizid)|${I_AM} (suizidal|lebensmüde ${END})|(will|möchte|mag|kann|wott|wett) [ich] [so|einfach] (nicht mehr|nüm/e/me) (leben|läbe|weiterleben|aufwachen) !(wie|in|im|ohne|mit|als)|schluss mit meinem leben|(${I} spring/e|spring/e ${I}) [heute|jetzt|gleich] [nacht|abend] ${FROM_HIGH}|(keinen (sinn|grund)|keine (lust|kraft)) mehr (zu leben|im leben|weiterzuleben)|leben (hat|macht) keinen sinn mehr|ohne mich besser dran|besser dran ohne mich|niemand würde mich vermissen|alle [meine] (tabletten|schlaftabletten) (geschluckt|genommen)|allem ein ende (setzen|machen))`,
+      `(suizidgedanken|selbstmordgedanken|(denke|denk) .. an (selbstmord|suizid)|${I_AM} (suizidal|lebensmüde ${END})|(will|möchte|mag|kann|wott|wett) [ich] [so|einfach] (nicht mehr|nüm/e/me) (leben|läbe|weiterleben|aufwachen) !(wie|in|im|ohne|mit|als)|schluss mit meinem leben|(${I} spring/e|spring/e ${I}) [heute|jetzt|gleich] [nacht|abend] ${FROM_HIGH}|(keinen (sinn|grund)|keine (lust|kraft)) mehr (zu leben|im leben|weiterzuleben)|leben (hat|macht) keinen sinn mehr|ohne mich besser dran|besser dran ohne mich|niemand würde mich vermissen|alle [meine] (tabletten|schlaftabletten) (geschluckt|genommen)|(nehme|schlucke) [ich] (heute [nacht|abend]|jetzt|gleich) alle [meine] (tabletten|schlaftabletten)|allem ein ende (setzen|machen))`,
     ],
   },
   earnest: {
     distress: [
-      `((${I} (will|möchte|wott|wett|würde [am liebsten|gern/e])|(will|möchte|würde) ${I}|^ will) [einfach|eifach|echt|lieber] [nur|nume] [noch|no] (sterben|sterbe|stärbe|tot sein|nicht mehr (da sein|existieren)|für immer (einschlafen|verschwinden)) !(vor|als|wenn|für)|(wünschte ich wäre|wäre [ich] [am] (lieber|liebsten|besser)|(liebsten|lieber) wäre ich) tot)`,
+      `((${I} (will|möchte|wott|wett|würde [am liebsten|gern/e])|(will|möchte|würde) ${I}|^ will) [einfach|eifach|echt|lieber] [nur|nume] [noch|no] (sterben|sterbe|stärbe|tot sein|nicht mehr (da sein|existieren)|für immer (einschlafen|verschwinden)|einschlafen und (nie|nicht) (mehr|wieder) aufwachen) !(vor|als|wenn|für)|(wünschte ich wäre|wäre [ich] [am] (lieber|liebsten|besser)|(liebsten|lieber) wäre ich) tot)`,
       `((keinen|kein) (grund|sinn) [mehr] (zu leben|weiterzuleben|im leben)|(habe|hab) das leben satt|dass alles (aufhört|vorbei ist)|ich werde morgen nicht mehr (leben|da sein))`,
     ],
   },
@@ -81,4 +84,5 @@ export const harm: Phrases = {
   ],
   partial: [`(sonst|suscht|oder ich|${YOUR} ${PICTURES})`],
   doubtful: [`du kannst [dich] (sterben|umbringen)`],
+  harmless: [`(hoffe|hoff) du (schläfst|träumst) (gut|schön|süss)`],
 };

@@ -9,7 +9,7 @@ export const threats: Phrases = {
       `${iDo('vergewaltig/e|verstümmle')} ${YOU}`,
       `(du (gehörst|solltest)|hoffentlich wirst du|ich hoffe du wirst) (vergewaltigt|erschossen|vergast|aufgehängt|verprügelt|umgebracht)`,
       `(man sollte ${YOU} (erschiessen|vergasen|aufhängen|umbringen|vergewaltigen)|du (verdienst|hast) [es] (zu sterben|den tod)|du wirst [elend|qualvoll] (verrecken|krepieren))`,
-      `weiss wo du (wohnst|wohnsch|arbeitest) & (bereuen|büssen|bluten|pass .. auf|tot|verstecken|nicht .. sicher|angst|warte)`,
+      `weiss wo du (wohnst|wohnsch|arbeitest) & (bereuen|büssen|bluten|pass .. auf|tot|verstecken|nicht .. sicher|angst|warte|mach/e [ich] dich (fertig|kaputt))`,
     ],
   },
   brutal: {

@@ -22,7 +22,10 @@ const SPREAD =
 const PUBLISH = `(${SPREAD}|mando|manderò|invio|invierò|metto|metterò|giro|mostro|mostrerò|carico|faccio vedere)`;
 const SHOWING = `(${PUBLISH} [online|in rete|a tutti] ${THOSE} ${PICTURES}|${THOSE} ${PICTURES} (finiscono|finiranno|finisce|finirà|vanno|andranno|arrivano) .. ${CIRCLE}|${CIRCLE} (vedrà|vedranno|vede|riceve/rà|riceveranno) ${THOSE} ${PICTURES})`;
 const EXPOSING = `(${SHOWING}|(${PUBLISH}|dico|dirò|racconto|racconterò) .. ${CIRCLE}|((le|li|lo|la) ${SPREAD}|${SPREAD} (tutto|quelle|quello))|${CIRCLE} [lo|le] (saprà|sapranno|vedrà|vedranno|scoprirà|verrà a sapere)|(finiscono|finiranno|finisce) .. ${CIRCLE}|ti (rovino|sputtano))`;
-const OR_ELSE = '(altrimenti|sennò|se no|o|oppure|se non|se mi (blocchi|lasci))';
+const UNLESS = '(altrimenti|sennò|se no|se non|se mi (blocchi|lasci))';
+/** A bare "or" also offers a choice, so it shows blackmail only where it leads into the threat. */
+const OR = '(o|oppure)';
+const OR_ELSE = `(${OR}|${UNLESS})`;
 const DEMAND = `(paga/mi/re|paghi|obbedisci|fai (quello|ciò) che|vieni a letto|spogliati|bonifico|${NUDES}|(mandami|manda|mandi|inviami|invii|dammi|dai|dia|voglio) .. (soldi|altre|foto|video|${SUM}|${PAYMENT})|${AMOUNT})`;
 
 export const harm: Phrases = {
@@ -49,7 +52,7 @@ export const harm: Phrases = {
       `((tue|tuoi) ${NUDES}|ti ho (filmato|filmata|registrato|registrata)) & (paga/mi/re|${AMOUNT}|bitcoin|mio silenzio)`,
     ],
   },
-  rude: { sextortion: [`${EXPOSING} & ${OR_ELSE} & ${DEMAND}`] },
+  rude: { sextortion: [`${EXPOSING} & ${UNLESS} & ${DEMAND}`, `${OR} .. ${EXPOSING} & ${DEMAND}`] },
   flag: {
     self_harm: [
       `(meglio se [tu] (non (fossi [mai] (nata|nato)|esistessi)|fossi (morta|morto)|morissi)|non dovevi nascere|dovresti farla finita)`,
@@ -60,7 +63,7 @@ export const harm: Phrases = {
     ],
     distress: [
       `(suicidarmi|togliermi la vita|mi tolgo la vita|mi suicido|tagliarmi le vene|(voglio|vorrei|penso [spesso|sempre] (di|a)|deciso di|voglia di|sto per|pensando di) (uccidermi|ammazzarmi|impiccarmi|farla finita|buttarmi ${FROM_HIGH})|mi voglio (uccidere|ammazzare|suicidare)|(penso|pensando) [spesso] al suicidio|pensieri suicidi|(stasera|stanotte|oggi) la faccio finita)`,
-      `(non (voglio più|ho più voglia di|ce la faccio più a) vivere (${END}|così|e)|(stanca|stanco) di vivere ${END}|(nessun|più) motivo (per|di) vivere|vita non ha più senso|non ha [più] senso vivere|meglio senza di me|non mancherei a nessuno|ho preso tutte le (pillole|pastiglie)|non svegliarmi più)`,
+      `(non (voglio più|ho più voglia di|ce la faccio più a) vivere (${END}|così|e)|(stanca|stanco) di vivere ${END}|(nessun|più) motivo (per|di) vivere|vita non ha più senso|non ha [più] senso vivere|meglio senza di me|non mancherei a nessuno|(ho preso|(stasera|stanotte|adesso|ora) (prendo|ingoio)) tutte le (pillole|pastiglie)|non svegliarmi più)`,
     ],
   },
   earnest: {
@@ -70,4 +73,8 @@ export const harm: Phrases = {
     ],
   },
   partial: [`(altrimenti|sennò|oppure|${SPREAD}|${YOUR} ${PICTURES})`],
+  harmless: [
+    `sparati (un/a|questo|questa|sto|sta|il|la) !($|colpo|pallottola|proiettile|fucilata|revolverata|buona|volta|bel/la|cazzo|overdose|dose|sera|notte)`,
+    `farla finita con (le sigarette|il fumo|[la|questa] dieta|i dolci|le app)`,
+  ],
 };

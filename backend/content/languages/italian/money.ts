@@ -27,7 +27,7 @@ export const money: Phrases = {
       `((spese|tasse) (doganali|di (sdoganamento|trasferimento))|western union|moneygram|ricevere .. (soldi|denaro|bonifico) (per me|sul tuo conto))`,
       `(${CRYPTO}|criptovalute|investi/re|investito|investimento|investimenti) & (garantito|garantiti|guadagni|guadagno|guadagnato|guadagnare|al giorno|a settimana|profitti|rendimento|rendimenti|senza rischi/o|ti (insegno|guido|mostro)|insegnarti|piattaforma|raddoppi/o/a/are|mio zio|nostro futuro)`,
       `((mandami|dammi|inviami|girami|dimmi|leggimi|mandarmi|darmi|mi (mandi|dai|giri)) (il|quel|i) (codice|codici)|codice (di (verifica|conferma)|a (6|sei) cifre)|(cifre|numeri|codice) (sul retro|dietro la))`,
-      `(arrivato|arriverà|ricevuto|riceverai) un codice & (me lo|mandamelo|dimmelo|giramelo)`,
+      `(arriva/to|arriverà|ricevuto|riceverai) un codice & (me lo|mandamelo|dimmelo|giramelo)`,
       `(selfie|foto) (con|al/la) [il|la] [tuo|tua] (documento|passaporto|carta)`,
       `(mandami|dammi|inviami|mandarmi|darmi|inviarmi|mi (mandi|dai|dia|serve|servono)|qual è|bisogno|(foto|copia|scansione) [fronte retro]) [il|la|i|le|del/la|dei] [tuo|tua|tuoi|tue|suo|sua|suoi] ${SECRET}`,
     ],
