@@ -23,6 +23,18 @@ export default defineConfig(
     ignores: tests,
     rules: { '@typescript-eslint/explicit-module-boundary-types': 'error' },
   },
+  {
+    files: ['{backend,protocol}/**/*.{ts,tsx}'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'date-fns',
+          message: 'Import date-fns/<name>. The index loads 300 files at start-up.',
+        },
+      ],
+    },
+  },
   { ...oneWayImports, ignores: tests },
   { ...hermesBuiltIns, ignores: tests },
   {

@@ -1,4 +1,4 @@
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 import { button, dialogButton } from './support/chat';
 import { expect, expectAccessible, test } from './support/fixtures';
 import { installAuthenticator } from './support/passkeys';

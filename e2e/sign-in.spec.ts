@@ -1,4 +1,5 @@
-import { format, subYears } from 'date-fns';
+import { format } from 'date-fns/format';
+import { subYears } from 'date-fns/subYears';
 import { PATHS } from '../backend/back-office/paths';
 import { browser, MODERATOR } from '../backend/back-office/testing/moderator';
 import { button, dialogButton, enterConversation, faultyLink, say } from './support/chat';

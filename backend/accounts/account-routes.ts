@@ -6,7 +6,7 @@ import {
   ownAddress,
 } from '@bottle/protocol/sign-in';
 import type { Context } from '../context/context';
-import { reading, transact } from '../context/transaction';
+import { databaseScope, transact } from '../context/transaction';
 import type { Api } from '../http/topic';
 import { endSession, endSessions, renewSession } from '../members/sessions';
 import { confirmNewAddress, readAddress, requestNewAddress } from './address-change';
@@ -69,7 +69,7 @@ export function accountRoutes(api: Api, context: Context): void {
       config: SIGNED_IN,
       schema: { summary: "The caller's address", response: { 200: ownAddress } },
     },
-    ({ caller }) => readAddress(reading(context), caller.id),
+    ({ caller }) => readAddress(databaseScope(context), caller.id),
   );
 
   api.post(

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { transact } from '../context/transaction';
-import { lockMailboxes } from '../members/mailboxes';
+import { lockPeople } from '../members/mailboxes';
 import { sanction } from '../members/sanctions';
 import { joinAs } from '../members/testing/joining';
 import { DAY_MS, MINUTE_MS } from '../platform/calendar';
@@ -30,7 +30,7 @@ onBothDatabases("a member's address and sessions", (app) => {
 
   const moveByModerator = ({ id }, email) =>
     transact(app.server.context, async (tx) => {
-      await lockMailboxes(tx, [id]);
+      await lockPeople(tx, [id]);
       return changeAddress(tx, id, email, 'moderator');
     });
 

@@ -6,9 +6,9 @@ import { forgetDeadAddress } from '../mail/dead-addresses';
 import { mailMember } from '../members/account-mail';
 import { accountsAt, linkToFormerAccounts, keepStanding } from '../members/former-accounts';
 import { lockActiveMember } from '../members/locks';
-import { accountAt, lockAddress, lockMailboxes, mailboxOf } from '../members/mailboxes';
+import { accountAt, lockAddress, lockPeople, mailboxOf } from '../members/mailboxes';
 import { requireRecentSignIn, type Caller } from '../members/sessions';
-import { mailboxStanding } from '../members/standing';
+import { personStanding } from '../members/standing';
 import { setEmail } from '../members/users';
 import { Refusal } from '../platform/errors';
 import { addressChangedMail, addressTakenMail } from './address-mail';
@@ -73,7 +73,7 @@ export async function confirmNewAddress(
     .executeTakeFirstOrThrow(() => codeExpired('new_address'));
 
   await spendCode(context, { audience: 'new_address', tokenHash, code }, async (tx, asked) => {
-    await lockMailboxes(tx, [caller.id]);
+    await lockPeople(tx, [caller.id]);
     await lockActiveMember(tx, caller.id);
     await changeAddress(tx, caller.id, asked.email, 'member');
     // The code is put back, so that a repeat after a lost answer succeeds and changes nothing.
@@ -84,7 +84,7 @@ export async function confirmNewAddress(
   });
 }
 
-/** Moves an account and tells its old address. Call `lockMailboxes` first. False if it is there. */
+/** Moves an account and tells its old address. Call `lockPeople` first. False if it is there. */
 export async function changeAddress(
   tx: Tx,
   memberId: string,
@@ -101,7 +101,7 @@ export async function changeAddress(
   // Moving is no way to make the old mailbox a fresh start. But one that a moderator moves a member
   // from may be in other hands, whose conduct must not count as the member's.
   const forgetOldMailbox =
-    by === 'moderator' && (await mailboxStanding(tx, memberId)).status === 'active';
+    by === 'moderator' && (await personStanding(tx, memberId)).status === 'active';
   if (!forgetOldMailbox && !(await isSameMailbox(tx, old, email)))
     await keepStanding(tx, memberId, old);
   await mailMember(tx, memberId, (language, contact) => addressChangedMail(language, by, contact));
@@ -129,7 +129,7 @@ async function isFreeFor(tx: Tx, memberId: string, email: string): Promise<boole
   }
 
   for (const formerId of await accountsAt(tx, email)) {
-    const { status, face_declined } = await mailboxStanding(tx, formerId);
+    const { status, face_declined } = await personStanding(tx, formerId);
     if (status !== 'active' || face_declined) return false;
   }
   return true;

@@ -8,7 +8,7 @@ import {
 import { decodeClientDataJSON } from '@simplewebauthn/server/helpers';
 import { sql } from 'kysely';
 import type { Context } from '../context/context';
-import { reading, transact, type Scope, type Tx } from '../context/transaction';
+import { databaseScope, transact, type Scope, type Tx } from '../context/transaction';
 import { CREATED_AT, iso } from '../database/instants';
 import { lockActiveMember } from '../members/locks';
 import { endSessions, requireRecentSignIn, startSession, type Caller } from '../members/sessions';
@@ -55,8 +55,8 @@ export async function endSessionsAndPasskeys(tx: Tx, memberId: string): Promise<
 /** Takes a recent sign-in, or a stolen session could add a passkey and sign in afresh with it. */
 export async function newPasskeyOptions(context: Context, caller: Caller): Promise<object> {
   const memberId = caller.id;
-  await requireRecentSignIn(reading(context), caller);
-  const { email } = await readAddress(reading(context), memberId);
+  await requireRecentSignIn(databaseScope(context), caller);
+  const { email } = await readAddress(databaseScope(context), memberId);
   const excludeCredentials = await context.db
     .selectFrom('passkeys')
     .select('id')

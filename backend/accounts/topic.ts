@@ -9,7 +9,7 @@ import {
   signInConfirmation,
 } from '@bottle/protocol/sign-in';
 import type { Context } from '../context/context';
-import { reading } from '../context/transaction';
+import { databaseScope } from '../context/transaction';
 import type { Api, Topic } from '../http/topic';
 import { bearerToken } from '../members/access';
 import { accountRoutes, sessionRoutes } from './account-routes';
@@ -84,7 +84,7 @@ function passkeyRoutes(api: Api, context: Context): void {
       schema: { summary: "The caller's passkeys", response: { 200: passkeyList } },
     },
     async ({ caller }) => {
-      const passkeys = await listPasskeys(reading(context), caller.id);
+      const passkeys = await listPasskeys(databaseScope(context), caller.id);
       return { count: passkeys.length, passkeys };
     },
   );
@@ -93,7 +93,7 @@ function passkeyRoutes(api: Api, context: Context): void {
     '/me/passkeys/:id',
     { config: JOINING, schema: { summary: 'Remove a passkey', params: idParams } },
     async ({ caller, params }, reply) => {
-      await removePasskey(reading(context), caller.id, params.id);
+      await removePasskey(databaseScope(context), caller.id, params.id);
       return reply.code(204).send();
     },
   );
@@ -126,7 +126,7 @@ export const accounts: Topic = {
     app.get('/.well-known/assetlinks.json', () => androidAssociation(settings));
   },
   jobs: {
-    dropExpiredSignIns: (context) => dropExpiredSignIns(reading(context)),
+    dropExpiredSignIns: (context) => dropExpiredSignIns(databaseScope(context)),
   },
   personalData,
 };

@@ -6,7 +6,7 @@ import { readCase } from '../cases/cases';
 import { caseMessages, type CaseMessage } from '../cases/evidence';
 import type { Case } from '../cases/tables';
 import type { Context } from '../context/context';
-import { reading, type Scope } from '../context/transaction';
+import { databaseScope, type Scope } from '../context/transaction';
 import { notFound } from '../platform/errors';
 import type { CaseFileContents } from './case-details';
 import { CaseFile } from './pages/case-file';
@@ -38,13 +38,13 @@ export async function* caseFileParts(
 
   yield head;
   for (let after = -1; after < Infinity;) {
-    const messages = await nextPart(reading(context), found, after);
+    const messages = await nextPart(databaseScope(context), found, after);
     const upTo = messages.at(-1)?.seq ?? Infinity;
     yield renderToString(<Lines {...{ found, messages, rejected, after, upTo }} />);
     after = upTo;
   }
   // If its words were erased meanwhile the download fails, so that a part isn't taken for the whole.
-  const { evidence } = await readCase(reading(context), found.id);
+  const { evidence } = await readCase(databaseScope(context), found.id);
   if (evidence.conversationId !== found.evidence.conversationId) throw notFound();
   yield tail;
 }

@@ -4,7 +4,7 @@ import { id, idParams } from '@bottle/protocol/fields';
 import type { FastifyRequest } from 'fastify';
 import { Readable } from 'node:stream';
 import type { Context } from '../context/context';
-import { reading, transact } from '../context/transaction';
+import { databaseScope, transact } from '../context/transaction';
 import type { Api } from '../http/topic';
 import { decideCase } from '../moderation/decisions';
 import { statusLines } from '../status/lines';
@@ -29,7 +29,7 @@ const TOO_LATE =
 
 export function caseRoutes(app: Api, context: Context): void {
   const recordOf = async (memberId?: string): Promise<MemberRecord | undefined> =>
-    memberId ? readMemberRecord(reading(context), memberId) : undefined;
+    memberId ? readMemberRecord(databaseScope(context), memberId) : undefined;
 
   const sessionOf = (request: FastifyRequest): string => request.cookies[COOKIES.session] ?? '';
 
@@ -52,7 +52,7 @@ export function caseRoutes(app: Api, context: Context): void {
   ] as const) {
     app.get(path, { schema: { querystring: queueQuery } }, async (request, reply) => {
       const { viewer, query } = request;
-      const scope = reading(context);
+      const scope = databaseScope(context);
       const queue = await readQueue(scope, state, query.page);
       const status = state === 'open' ? await statusLines(scope) : undefined;
       const decided = await recordOf(query.decided);
@@ -67,7 +67,10 @@ export function caseRoutes(app: Api, context: Context): void {
   app.get(PATHS.next, async (request, reply) => reply.redirect(await nextPage(request), 303));
 
   app.get(PATHS.log, { schema: { querystring: pageQuery } }, async ({ viewer, query }, reply) =>
-    sendPage(reply, <LogPage viewer={viewer} log={await readLog(reading(context), query.page)} />),
+    sendPage(
+      reply,
+      <LogPage viewer={viewer} log={await readLog(databaseScope(context), query.page)} />,
+    ),
   );
 
   app.get(

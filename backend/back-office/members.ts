@@ -6,7 +6,7 @@ import { unsettledCases } from '../cases/cases';
 import type { Case } from '../cases/tables';
 import type { Scope, Tx } from '../context/transaction';
 import { accountsOf, currentAccountOf } from '../members/mailboxes';
-import { mailboxStanding, readStanding, type Standing } from '../members/standing';
+import { personStanding, readStanding, type Standing } from '../members/standing';
 import { logAction } from '../moderation/log';
 import { memberVersion } from '../moderation/member-decisions';
 import type { LogLine } from '../moderation/tables';
@@ -69,7 +69,7 @@ export async function readMemberRecord(scope: Scope, anyAccountId: string): Prom
     ...(await readStanding(scope, id)),
     id,
     deleted: user.status === 'deleted',
-    faceDeclined: (await mailboxStanding(scope, id)).face_declined,
+    faceDeclined: (await personStanding(scope, id)).face_declined,
     trustScore: user.trust_score,
     country: user.country,
     declaredAge: user.birth_date === null ? null : ageAt(user.birth_date, scope.now),

@@ -1,8 +1,10 @@
 import { TZDate } from '@date-fns/tz';
-import { setHours, startOfDay, subDays } from 'date-fns';
+import { setHours } from 'date-fns/setHours';
+import { startOfDay } from 'date-fns/startOfDay';
+import { subDays } from 'date-fns/subDays';
 import { takeDueAlerts } from '../cases/cases';
 import type { ComposedMail, Context } from '../context/context';
-import { reading, type Scope, type Tx } from '../context/transaction';
+import { databaseScope, type Scope, type Tx } from '../context/transaction';
 import { queueComposedMail, queueMail } from '../mail/queue';
 import { ZONE } from '../platform/calendar';
 import { PATHS } from './paths';
@@ -51,7 +53,7 @@ export async function queueDailyDigest(tx: Tx): Promise<void> {
 
 /** It counts as it is sent, so an outage of several days leaves one digest, and a true one. */
 export async function composeDigest(context: Context, to: string): Promise<ComposedMail> {
-  const { count } = await countOpenCases(reading(context));
+  const { count } = await countOpenCases(databaseScope(context));
   if (count === 0 || !isModerator(context, to)) return { mail: null };
   const cases = counted(count, 'case');
   const text = withLink(context.publicUrl(), `Today’s digest: the queue holds ${cases} to decide.`);

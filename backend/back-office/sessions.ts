@@ -1,5 +1,5 @@
 import type { Context } from '../context/context';
-import { reading } from '../context/transaction';
+import { databaseScope } from '../context/transaction';
 import { minutesAfter } from '../platform/calendar';
 import { hashToken, newToken } from '../platform/secrets';
 
@@ -7,7 +7,7 @@ import { hashToken, newToken } from '../platform/secrets';
 export const SESSION_MINUTES = 12 * 60;
 
 export async function startModeratorSession(context: Context, email: string): Promise<string> {
-  const { db, now } = reading(context);
+  const { db, now } = databaseScope(context);
   const token = newToken();
   await db
     .insertInto('moderator_sessions')
@@ -22,7 +22,7 @@ export function isModerator({ settings }: Context, email: string): boolean {
 
 /** The list is read at every request, so taking a moderator off it ends their session. */
 export async function findModerator(context: Context, token: string): Promise<string | null> {
-  const { db, now } = reading(context);
+  const { db, now } = databaseScope(context);
   const session = await db
     .selectFrom('moderator_sessions')
     .select('email')
@@ -37,6 +37,6 @@ export async function endModeratorSession({ db }: Context, token: string): Promi
 }
 
 export async function dropModeratorSessions(context: Context): Promise<void> {
-  const { db, now } = reading(context);
+  const { db, now } = databaseScope(context);
   await db.deleteFrom('moderator_sessions').where('expires_at', '<=', now).execute();
 }

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { expect, test, vi } from 'vitest';
 import { onBothDatabases } from '../testing/harness';
 import { sharedRead } from './shared-read';
-import { reading, transact } from './transaction';
+import { databaseScope, transact } from './transaction';
 
 onBothDatabases('shared reads', (app) => {
   const scoreOf = (_now, member) => sql`select trust_score from users where id = ${member}`;
@@ -13,7 +13,7 @@ onBothDatabases('shared reads', (app) => {
     const [low, high] = await Promise.all([40, 90].map((trustScore) => app.member({ trustScore })));
     const ids = [high.id, crypto.randomUUID(), low.id, high.id];
 
-    const rows = await Promise.all(ids.map((id) => read(reading(app.server.context), id)));
+    const rows = await Promise.all(ids.map((id) => read(databaseScope(app.server.context), id)));
 
     expect(rows).toEqual([[{ trust_score: 90 }], [], [{ trust_score: 40 }], [{ trust_score: 90 }]]);
     expect(query).toHaveBeenCalledOnce();

@@ -30,7 +30,7 @@ export interface Tx extends Scope {
 const DEADLOCK = '40P01';
 const ATTEMPTS = 3;
 
-export function reading(context: Context): Scope {
+export function databaseScope(context: Context): Scope {
   return { db: context.db, now: context.clock.now() };
 }
 

@@ -3,7 +3,7 @@ import type { Tx } from '../context/transaction';
 import { block } from '../members/blocks';
 import type { Hooks } from '../context/hooks';
 import { lockActiveMember } from '../members/locks';
-import { accountsOf, lockMailboxes } from '../members/mailboxes';
+import { accountsOf, lockPeople } from '../members/mailboxes';
 import { removeCards } from './card-removal';
 import { closeConversation } from './closing';
 import { visibleConversation, type Participant } from './sides';
@@ -15,14 +15,14 @@ export async function blockPartner(tx: Tx, participant: Participant): Promise<vo
   const { memberId } = participant;
   const row = await visibleConversation(tx, participant);
   const partnerId = row[`user_${row.theirs}`];
-  await lockMailboxes(tx, [memberId, partnerId]);
+  await lockPeople(tx, [memberId, partnerId]);
   await lockActiveMember(tx, memberId);
   await blockAndLeave(tx, memberId, partnerId, 'left');
 }
 
 /**
  * Blocks someone, and closes the conversation with them if there is one, under any account of
- * theirs. Call `lockMailboxes` first.
+ * theirs. Call `lockPeople` first.
  */
 export async function blockAndLeave(
   tx: Tx,

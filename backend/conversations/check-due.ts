@@ -1,4 +1,5 @@
-import { addMilliseconds, min } from 'date-fns';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
+import { min } from 'date-fns/min';
 import { sql } from 'kysely';
 import type { Context } from '../context/context';
 import { transact, type Tx } from '../context/transaction';

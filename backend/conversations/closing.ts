@@ -5,7 +5,7 @@ import { activeConversationId } from '../members/active-conversation';
 import type { ShutOut } from '../members/hooks';
 import { lockWithPartners } from '../members/locks';
 import { addNotices, dropNotices, dropSeenNotices, REMINDERS } from '../notices/notices';
-import { refloatBottle, settleBottles } from '../ocean/availability';
+import { returnBottleToSea, updateBottleAvailability } from '../ocean/availability';
 import { noClosingUntil } from '../uptime/outages';
 import { closesAt } from './deadlines';
 import { noticeTo, seenEverything, readPositions, SIDES, unreadNotice } from './notices';
@@ -51,8 +51,8 @@ export async function closeConversation(tx: Tx, closing: Closing): Promise<void>
   if (!row) return;
 
   const members = [row.user_a, row.user_b];
-  if (row.bottle_id) await refloatBottle(tx, row.bottle_id, dueAt);
-  await settleBottles(tx, members, dueAt);
+  if (row.bottle_id) await returnBottleToSea(tx, row.bottle_id, dueAt);
+  await updateBottleAvailability(tx, members, dueAt);
   for (const id of members) {
     if (memberId && memberId !== id) tx.tell(id, { type: 'partner.left', conversationId });
     await tellSummary(tx, 'conversation.closed', { conversationId, memberId: id });

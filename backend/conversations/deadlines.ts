@@ -1,5 +1,5 @@
 import { SILENCE_HOURS, UNANSWERED_DAYS, UNDER_WAY_MESSAGES } from '@bottle/protocol/limits';
-import { max } from 'date-fns';
+import { max } from 'date-fns/max';
 import { daysAfter, hoursAfter } from '../platform/calendar';
 import type { ConversationRow } from './sides';
 

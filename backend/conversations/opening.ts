@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto';
 import type { Tx } from '../context/transaction';
 import { lockActiveMember } from '../members/locks';
-import { lockBottlesOf, settleBottles } from '../ocean/availability';
+import { lockBottlesOf, updateBottleAvailability } from '../ocean/availability';
 import { refuseIfTalking } from '../ocean/finding';
 import { endHold, readFind, type Hold } from '../ocean/holds';
 import { tellSummary } from './views';
@@ -54,7 +54,7 @@ async function startConversation(tx: Tx, pairing: Pairing): Promise<string> {
   for (const memberId of [authorId, finderId]) {
     await tellSummary(tx, 'conversation.opened', { conversationId, memberId });
   }
-  await settleBottles(tx, [authorId, finderId]);
+  await updateBottleAvailability(tx, [authorId, finderId]);
   return conversationId;
 }
 

@@ -1,7 +1,7 @@
 import type { Tx } from '../context/transaction';
 import { lockWithPartners } from '../members/locks';
 import { addNotices, dropNotices } from '../notices/notices';
-import { lockBottlesOf, recallBottle, settleBottles } from '../ocean/availability';
+import { lockBottlesOf, recallBottle, updateBottleAvailability } from '../ocean/availability';
 import { isFree } from '../ocean/eligibility';
 import { noticeTo, SIDES } from './notices';
 import type { ConversationRow } from './sides';
@@ -62,7 +62,7 @@ export async function reopenConversation(tx: Tx, closed: ConversationRow): Promi
   const members = [user_a, user_b];
   await lockBottlesOf(tx, members);
   if (row.bottle_id) await recallBottle(tx, row.bottle_id);
-  await settleBottles(tx, members);
+  await updateBottleAvailability(tx, members);
   for (const memberId of members) {
     await tellSummary(tx, 'conversation.opened', { conversationId, memberId });
   }

@@ -1,7 +1,7 @@
 import { SOCKET_LIMITS } from '@bottle/protocol/socket';
 import { setTimeout } from 'node:timers/promises';
 import type { Context } from '../context/context';
-import { reading } from '../context/transaction';
+import { databaseScope } from '../context/transaction';
 import { inBatches } from '../platform/batches';
 import { hasConsequences, screenText, type Screening } from '../trust/screening';
 import { seenByWriter, withLine, type Line, type RecentLines } from './recent-lines';
@@ -52,7 +52,7 @@ export function createSender(context: Context, recent: RecentLines): SendNext {
     for (let attempt = 0; ; attempt += 1) {
       const hasFreshLines = attempt > 0 || !recent.get(conversationId);
       const lines = hasFreshLines
-        ? await recent.read(reading(context), conversationId)
+        ? await recent.read(databaseScope(context), conversationId)
         : recent.get(conversationId);
       const run = screenRun({ senderId, hasFreshLines }, queue, lines ?? [], context.clock.now());
       if (await store(run)) return run.length;
@@ -114,7 +114,7 @@ async function storeBatch(
     if (fresh.has(message.conversationId)) continue;
     message.expectedCount = recent.get(message.conversationId)?.at(-1)?.seq ?? 0;
   }
-  const outcomes = await despiteRacingRepeat(() => storeMessages(reading(context), batch));
+  const outcomes = await despiteRacingRepeat(() => storeMessages(databaseScope(context), batch));
 
   batch.forEach(({ conversationId, senderId, clientId, text }, place) => {
     const seq = outcomes[place];

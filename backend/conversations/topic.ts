@@ -10,7 +10,7 @@ import {
 import { idParams } from '@bottle/protocol/fields';
 import { openAnswer } from '@bottle/protocol/ocean';
 import type { FastifyReply } from 'fastify';
-import { reading, transact, type Tx } from '../context/transaction';
+import { databaseScope, transact, type Tx } from '../context/transaction';
 import type { Topic } from '../http/topic';
 import type { Caller } from '../members/sessions';
 import { applyBlock, blockPartner } from './blocking';
@@ -70,7 +70,7 @@ export const conversations: Topic = {
           response: { 200: conversationPage },
         },
       },
-      ({ caller, query }) => listConversations(reading(context), caller.id, query.cursor),
+      ({ caller, query }) => listConversations(databaseScope(context), caller.id, query.cursor),
     );
 
     api.get(
@@ -78,7 +78,7 @@ export const conversations: Topic = {
       {
         schema: { summary: 'One conversation', params: idParams, response: { 200: conversation } },
       },
-      (request) => viewConversation(reading(context), participantOf(request)),
+      (request) => viewConversation(databaseScope(context), participantOf(request)),
     );
 
     api.get(
@@ -92,7 +92,7 @@ export const conversations: Topic = {
         },
       },
       async (request) => ({
-        messages: await listMessages(reading(context), participantOf(request), request.query),
+        messages: await listMessages(databaseScope(context), participantOf(request), request.query),
       }),
     );
 
@@ -100,7 +100,7 @@ export const conversations: Topic = {
       '/conversations/:id/photo',
       { schema: { summary: "The partner's photo as a JPEG, after the reveal", params: idParams } },
       async (request, reply) => {
-        const photo = await readCardPhoto(reading(context), participantOf(request));
+        const photo = await readCardPhoto(databaseScope(context), participantOf(request));
         return reply.type('image/jpeg').send(photo);
       },
     );
@@ -113,7 +113,7 @@ export const conversations: Topic = {
           response: { 200: revealCard },
         },
       },
-      ({ caller }) => previewCard(reading(context), caller.id),
+      ({ caller }) => previewCard(databaseScope(context), caller.id),
     );
 
     api.post(

@@ -7,7 +7,7 @@ import {
   type SampleMembers,
 } from '@bottle/protocol/local';
 import { checkContent } from '../content/check';
-import { reading, transact } from '../context/transaction';
+import { databaseScope, transact } from '../context/transaction';
 import type { Topic } from '../http/topic';
 import { startSession } from '../members/sessions';
 import { notFound } from '../platform/errors';
@@ -56,7 +56,7 @@ export function localControls({ clock, mailbox, runJobs }: LocalParts): Topic {
       );
 
       app.get('/local/samples', async (): Promise<SampleMembers> => {
-        const samples = await listSamples(reading(context));
+        const samples = await listSamples(databaseScope(context));
         return {
           samples: samples.map((sample) => ({
             ...sample,
@@ -69,7 +69,7 @@ export function localControls({ clock, mailbox, runJobs }: LocalParts): Topic {
         '/local/samples/:id/photo',
         { schema: { params: idParams } },
         async ({ params }, reply) => {
-          const { photo } = await readSample(reading(context), params.id);
+          const { photo } = await readSample(databaseScope(context), params.id);
           return reply.type('image/jpeg').send(photo);
         },
       );
@@ -78,8 +78,8 @@ export function localControls({ clock, mailbox, runJobs }: LocalParts): Topic {
         '/local/samples/:id/session',
         { schema: { params: idParams } },
         async ({ params }) => {
-          await readSample(reading(context), params.id);
-          return { token: await startSession(reading(context), params.id) };
+          await readSample(databaseScope(context), params.id);
+          return { token: await startSession(databaseScope(context), params.id) };
         },
       );
     },

@@ -1,7 +1,7 @@
 import { pickLanguage, type Language } from '@bottle/protocol/languages';
 import { sql } from 'kysely';
 import type { Context } from '../context/context';
-import { reading, transact, type Tx } from '../context/transaction';
+import { databaseScope, transact, type Tx } from '../context/transaction';
 import { openBottle } from '../conversations/opening';
 import { setReveal } from '../conversations/reveal';
 import { revealSeenBy, sidesOf, type ConversationRow } from '../conversations/sides';
@@ -48,7 +48,7 @@ export const sampleReplies: Topic = {
 };
 
 export async function playSamples(context: Context): Promise<void> {
-  const sampleIds = await unattendedSamples(reading(context));
+  const sampleIds = await unattendedSamples(databaseScope(context));
   for (const id of sampleIds) await transact(context, (tx) => openWaitingBottle(tx, id, sampleIds));
   await reply(context, sampleIds);
 }
@@ -87,7 +87,7 @@ async function reply(context: Context, sampleIds: string[]): Promise<void> {
       const sent = row[`sent_${sides.mine}`];
       const text = script[Math.min(sent, script.length - 1)] ?? '';
       const message = { conversationId, senderId: memberId, clientId: `script-${sent}`, text };
-      await storeMessages(reading(context), [
+      await storeMessages(databaseScope(context), [
         { ...message, contact: null, breaksRules: false, expectedCount: row.message_count },
       ]);
     }

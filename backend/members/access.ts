@@ -1,5 +1,5 @@
 import type { Context } from '../context/context';
-import { reading, transact } from '../context/transaction';
+import { databaseScope, transact } from '../context/transaction';
 import { inBatches } from '../platform/batches';
 import { Refusal, TryLater } from '../platform/errors';
 import { markReturned } from './absence';
@@ -43,7 +43,8 @@ const lookUps = new WeakMap<Context, (tokens: string[]) => ReturnType<typeof fin
 /** Calls that arrive together share one query, which halves the work when all apps reconnect. */
 async function findCaller(context: Context, token: string): Promise<Caller | undefined> {
   const lookUp =
-    lookUps.get(context) ?? inBatches((tokens: string[]) => findCallers(reading(context), tokens));
+    lookUps.get(context) ??
+    inBatches((tokens: string[]) => findCallers(databaseScope(context), tokens));
   lookUps.set(context, lookUp);
   return (await lookUp([token])).get(token);
 }

@@ -4,7 +4,7 @@ import type { Tx } from '../context/transaction';
 import { recheckStanding } from './lapsed-standings';
 import { accountsOf } from './mailboxes';
 
-/** Keeps two people apart for as long as the blocker has an account. Call `lockMailboxes` first. */
+/** Keeps two people apart for as long as the blocker has an account. Call `lockPeople` first. */
 export async function block(tx: Tx, blockerId: string, blockedId: string): Promise<void> {
   await sql`
     insert into blocks (blocker_id, blocked_id, created_at)

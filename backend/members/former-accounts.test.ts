@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { signIn } from '../accounts/testing/sign-in';
 import { moderator } from '../back-office/testing/moderator';
-import { reading, transact } from '../context/transaction';
+import { databaseScope, transact } from '../context/transaction';
 import { DAY_MS } from '../platform/calendar';
 import { tracesOf } from '../privacy/testing/traces';
 import { onBothDatabases } from '../testing/harness';
@@ -85,12 +85,12 @@ onBothDatabases('rejoining after a deletion', (app) => {
   test('a decision made after the deletion reaches the next account', async () => {
     const member = await leaver();
     const { context } = app.server;
-    expect(await currentAccountOf(reading(context), member.id)).toBe(member.id);
+    expect(await currentAccountOf(databaseScope(context), member.id)).toBe(member.id);
     await transact(context, (tx) => sanction(tx, member.id, 'banned', WHY));
     await transact(context, (tx) => sanction(tx, member.id, 'suspended', WHY));
 
     const { account } = await (await rejoin(member)).ok('GET', '/me/export');
     expect(account.status).toBe('banned');
-    expect(await currentAccountOf(reading(context), member.id)).toBe(account.id);
+    expect(await currentAccountOf(databaseScope(context), member.id)).toBe(account.id);
   });
 });

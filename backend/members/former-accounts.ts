@@ -5,9 +5,9 @@ import { sql } from 'kysely';
 import { runHook } from '../context/hooks';
 import type { Tx } from '../context/transaction';
 import { daysAfter, zurichDay } from '../platform/calendar';
-import { accountsOf, lockMailboxes, mailboxOf } from './mailboxes';
+import { accountsOf, lockPeople, mailboxOf } from './mailboxes';
 import { likelySpellings } from './spellings';
-import { isRecent, mailboxStanding } from './standing';
+import { isRecent, personStanding } from './standing';
 
 const BATCH = 500;
 
@@ -22,7 +22,7 @@ export async function keepStanding(tx: Tx, memberId: string, email: string): Pro
     .where('month', '=', month)
     .executeTakeFirst();
   const kept = {
-    ...(await mailboxStanding(tx, memberId)),
+    ...(await personStanding(tx, memberId)),
     quota: quota ?? null,
     left_at: now,
     check_at: quota ? nextMonth : daysAfter(now, STANDING_KEPT_DAYS),
@@ -44,7 +44,7 @@ export async function keepStanding(tx: Tx, memberId: string, email: string): Pro
 export async function restoreStanding(tx: Tx, memberId: string, email: string): Promise<void> {
   if (!(await linkToFormerAccounts(tx, memberId, email))) return;
 
-  const standing = await mailboxStanding(tx, memberId);
+  const standing = await personStanding(tx, memberId);
   const recent = await tx.db
     .selectFrom('standings')
     .select('quota')
@@ -95,7 +95,7 @@ export async function linkToFormerAccounts(
   if (others.length === 0) return false;
 
   const all = [memberId, ...others];
-  await lockMailboxes(tx, all);
+  await lockPeople(tx, all);
   await sql`
     update users set mailbox_id = (select mailbox_id from users where id = ${others[0]})
     where mailbox_id = any(array(select mailbox_id from users where id = any(${all}::uuid[])))

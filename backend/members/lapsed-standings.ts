@@ -3,8 +3,8 @@ import { sql } from 'kysely';
 import type { Context } from '../context/context';
 import { transact, type Tx } from '../context/transaction';
 import { daysAfter, zurichDay } from '../platform/calendar';
-import { accountsOf, lockMailboxes } from './mailboxes';
-import { GOOD_STANDING, mailboxStanding, SANCTION_HOLDS_PAST_90_DAYS } from './standing';
+import { accountsOf, lockPeople } from './mailboxes';
+import { GOOD_STANDING, personStanding, SANCTION_HOLDS_PAST_90_DAYS } from './standing';
 
 /** Forgets what members left behind at a mailbox, each part when its time is up. */
 export async function dropLapsedStandings(context: Context): Promise<void> {
@@ -22,7 +22,7 @@ export async function dropLapsedStandings(context: Context): Promise<void> {
 }
 
 async function dropLapsedParts(tx: Tx, hash: string, memberId: string): Promise<void> {
-  await lockMailboxes(tx, [memberId]);
+  await lockPeople(tx, [memberId]);
   const kept = await tx.db
     .selectFrom('standings')
     .select(['quota', 'left_at', SANCTION_HOLDS_PAST_90_DAYS.as('sanctioned')])
@@ -48,7 +48,7 @@ async function isHashNeeded(tx: Tx, memberId: string): Promise<boolean> {
     union all
     select true from cases where subject_id in ${accountsOf(memberId)} and state in ('open', 'escalated')
     limit 1`.execute(tx.db);
-  return rows.length > 0 || (await mailboxStanding(tx, memberId)).status !== 'active';
+  return rows.length > 0 || (await personStanding(tx, memberId)).status !== 'active';
 }
 
 /** Has the next run of the job look again at what this person left behind. */

@@ -7,7 +7,7 @@ import { onBothDatabases, onPostgres } from '../testing/harness';
 import { drawFace } from '../verification/testing/stand-in-models';
 import { formOf } from '../verification/testing/joining';
 import { lockActiveMember } from './locks';
-import { lockMailboxes } from './mailboxes';
+import { lockPeople } from './mailboxes';
 import { sanction, suspendForAgeCheck, suspendForModeratorsAgeCheck } from './sanctions';
 import { emptyAccount } from './users';
 
@@ -76,7 +76,7 @@ onPostgres('actions that have passed the guard', (app) => {
       const member = await app.member();
       let answer;
       await transact(app.server.context, async (tx) => {
-        await lockMailboxes(tx, [member.id]);
+        await lockPeople(tx, [member.id]);
         answer = action(member);
         await expect.poll(waiting, { interval: 10, timeout: 10_000 }).toBe(1);
         await change(tx, member.id);

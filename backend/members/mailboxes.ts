@@ -54,7 +54,7 @@ export async function currentAccountOf({ db }: Scope, memberId: string): Promise
 }
 
 /** As `lockWithPartners`, for every account of these members. Rejoining has to wait for it too. */
-export async function lockMailboxes(tx: Tx, memberIds: string[]): Promise<void> {
+export async function lockPeople(tx: Tx, memberIds: string[]): Promise<void> {
   const { rows } = await sql<{ id: string }>`
     select id from users
     where mailbox_id = any(array(select mailbox_id from users where id = any(${memberIds}::uuid[])))

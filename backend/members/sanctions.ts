@@ -2,7 +2,7 @@ import { runHook } from '../context/hooks';
 import type { Tx } from '../context/transaction';
 import { mailMember } from './account-mail';
 import { shutOut } from './hooks';
-import { accountsOf, lockMailboxes } from './mailboxes';
+import { accountsOf, lockPeople } from './mailboxes';
 import { describeStanding } from './sanction-words';
 import type { Standing } from './standing';
 import type { StandingStatus, StoredSanction } from './tables';
@@ -74,7 +74,7 @@ export async function changeStandingWithoutMail(
   after: Standing,
   replaces: (before: Standing) => boolean,
 ): Promise<ChangedAccount[]> {
-  await lockMailboxes(tx, [memberId]);
+  await lockPeople(tx, [memberId]);
   const left = await tx.db
     .selectFrom('standings')
     .select(['address_hash', 'status', 'sanction'])

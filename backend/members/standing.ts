@@ -36,14 +36,14 @@ export async function readStanding(scope: Scope, memberId: string): Promise<Stan
     .where('id', '=', memberId)
     .executeTakeFirstOrThrow(notFound);
   if (own.status !== 'deleted') return { status: own.status, sanction: own.sanction };
-  const { status, sanction } = await mailboxStanding(scope, memberId);
+  const { status, sanction } = await personStanding(scope, memberId);
   return { status, sanction };
 }
 
 type MailboxStanding = Standing & { face_declined: boolean };
 
 /** The worst that holds against any account of a member's mailbox. */
-export async function mailboxStanding(
+export async function personStanding(
   { db, now }: Scope,
   memberId: string,
 ): Promise<MailboxStanding> {

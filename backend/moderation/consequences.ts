@@ -20,7 +20,12 @@ import { warn } from './warnings';
 
 // What settling a case does. `memberId` is the account that answers for its subject today.
 
-export async function clear(tx: Tx, found: Case, memberId: string, ruling: Ruling): Promise<void> {
+export async function dismissCase(
+  tx: Tx,
+  found: Case,
+  memberId: string,
+  ruling: Ruling,
+): Promise<void> {
   // It may have been decided otherwise before it was escalated.
   if (found.state === 'escalated') await undoDecision(tx, found, memberId);
   await settle(tx, found, ruling);
@@ -37,7 +42,12 @@ export async function clear(tx: Tx, found: Case, memberId: string, ruling: Rulin
     await dismissOtherReports(tx, found, ruling);
 }
 
-export async function uphold(tx: Tx, found: Case, memberId: string, ruling: Ruling): Promise<void> {
+export async function upholdCase(
+  tx: Tx,
+  found: Case,
+  memberId: string,
+  ruling: Ruling,
+): Promise<void> {
   const { action, note } = ruling;
   const { id: caseId, kind } = found;
   const why = { note: note || null, caseId, automatic: false };
@@ -99,7 +109,12 @@ async function dismissOtherReports(tx: Tx, found: Case, { moderator }: Ruling): 
       caseId,
       memberId: subject_id,
     });
-    await clear(tx, other, memberId, { moderator, action: 'dismiss', note: '', onlyReportsBy });
+    await dismissCase(tx, other, memberId, {
+      moderator,
+      action: 'dismiss',
+      note: '',
+      onlyReportsBy,
+    });
     await eraseDeletedParties(tx, memberId);
   }
 }

@@ -1,7 +1,7 @@
 import { findCase, markAgeCheck, markChanged, type AgeCheckChange } from '../cases/cases';
 import type { Case, CaseState, Escalation } from '../cases/tables';
 import type { Tx } from '../context/transaction';
-import { currentAccountOf, lockMailboxes } from '../members/mailboxes';
+import { currentAccountOf, lockPeople } from '../members/mailboxes';
 import { suspendForModeratorsAgeCheck } from '../members/sanctions';
 import { zurichDay } from '../platform/calendar';
 import { notFound } from '../platform/errors';
@@ -15,10 +15,10 @@ import {
   type Ruling,
 } from './actions';
 import { openReportsBy, reportersOf, reportsOf, tellReporters } from './case-reports';
-import { clear, uphold } from './consequences';
+import { dismissCase, upholdCase } from './consequences';
 import { latestDecision, logAction } from './log';
 import { eraseDeletedParties } from './personal-data';
-import { reverse, tellOfReview } from './reversing';
+import { reverse, mailAppealOutcome } from './reversing';
 
 export interface Decision extends Ruling, Partial<Escalation> {
   /** The state and the revision that the moderator was looking at. */
@@ -55,8 +55,8 @@ export async function decideCase(
   else if (action === 'reverse') await reverse(tx, found, decision);
   else if (action === 'refuse_appeal') await refuseAppeal(tx, found, note);
   else if (startsAgeCheck(found, action)) await holdForAgeCheck(tx, found, { note: note || null });
-  else if (CLEARING.includes(action)) await clear(tx, found, memberId, decision);
-  else await uphold(tx, found, memberId, decision);
+  else if (CLEARING.includes(action)) await dismissCase(tx, found, memberId, decision);
+  else await upholdCase(tx, found, memberId, decision);
   await eraseDeletedParties(tx, memberId);
   return found.subject_id;
 }
@@ -67,7 +67,7 @@ async function lockCase(tx: Tx, caseId: string, { dismissAll }: Ruling): Promise
   if (!found) return undefined;
   const reporters = reportersOf(await reportsOf(tx, caseId));
   const others = dismissAll ? await openReportsBy(tx, reporters) : [];
-  await lockMailboxes(tx, [
+  await lockPeople(tx, [
     found.subject_id,
     ...reporters,
     ...others.map(({ target_id }) => target_id),
@@ -80,7 +80,7 @@ function isAsSeen(found: Case, { seen, revision = found.revision }: Decision): b
 }
 
 async function refuseAppeal(tx: Tx, settled: Case, note: string): Promise<void> {
-  await tellOfReview(tx, settled, 'appeal_refused', note);
+  await mailAppealOutcome(tx, settled, 'appeal_refused', note);
   // A double click then finds the case changed, and sends no second mail.
   await markChanged(tx, settled.id);
 }

@@ -3,7 +3,7 @@ import type { Case } from '../cases/tables';
 import { runHook } from '../context/hooks';
 import type { Scope, Tx } from '../context/transaction';
 import { shutOut } from '../members/hooks';
-import { lockMailboxes } from '../members/mailboxes';
+import { lockPeople } from '../members/mailboxes';
 import { setFaceDeclined } from '../members/standing';
 import { setVerification } from '../members/users';
 import { removePhoto, settlePhotoReview } from '../profiles/photo';
@@ -22,7 +22,7 @@ export async function settleFaceCase(
 ): Promise<string[]> {
   const found = await readCase(tx, caseId);
   const { subject_id: memberId } = found;
-  await lockMailboxes(tx, [memberId]);
+  await lockPeople(tx, [memberId]);
 
   const [first] = await readCasePictures(tx, caseId);
   await dropCasePictures(tx, caseId);

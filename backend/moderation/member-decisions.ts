@@ -1,9 +1,9 @@
 import { endSessionsAndPasskeys } from '../accounts/passkeys';
 import { changeAddress } from '../accounts/address-change';
 import type { Scope, Tx } from '../context/transaction';
-import { currentAccountOf, lockMailboxes } from '../members/mailboxes';
+import { currentAccountOf, lockPeople } from '../members/mailboxes';
 import { sanction } from '../members/sanctions';
-import { mailboxStanding, readStanding } from '../members/standing';
+import { personStanding, readStanding } from '../members/standing';
 import { zurichDay } from '../platform/calendar';
 import { grantPremium, readSubscription } from '../premium/subscriptions';
 import { grantNewTries, passFace } from '../verification/review';
@@ -78,14 +78,14 @@ const ACTIONS: Record<
   },
 
   async pass(tx, memberId, { note }) {
-    if (!(await mailboxStanding(tx, memberId)).face_declined) return false;
+    if (!(await personStanding(tx, memberId)).face_declined) return false;
     await passFace(tx, memberId);
     await mailDecision(tx, memberId, 'face_passed', note);
     return true;
   },
 
   async new_tries(tx, memberId, { note }) {
-    if (!(await mailboxStanding(tx, memberId)).face_declined) return false;
+    if (!(await personStanding(tx, memberId)).face_declined) return false;
     await grantNewTries(tx, memberId);
     await mailDecision(tx, memberId, 'new_tries', note);
     return true;
@@ -114,7 +114,7 @@ export async function decideMember(
   decision: MemberDecision,
 ): Promise<boolean> {
   const { moderator, action, until, formKey, version } = decision;
-  await lockMailboxes(tx, [subjectId]);
+  await lockPeople(tx, [subjectId]);
   const memberId = await currentAccountOf(tx, subjectId);
   const isStale = version !== undefined && version !== (await memberVersion(tx, memberId));
   if (isStale || !(await ACTIONS[action](tx, memberId, decision))) {

@@ -11,7 +11,7 @@ import { backdateAgeCheck } from '../members/users';
 import { changeTrust, readTrust } from '../trust/score';
 import { latestDecision, loggedSanction } from './log';
 
-// The ways in which a sanction ends. Each needs `lockMailboxes` first.
+// The ways in which a sanction ends. Each needs `lockPeople` first.
 
 /**
  * Grants an appeal, which also answers any case about low trust. An age check has to be decided.

@@ -11,7 +11,7 @@ import { keepIdentity } from '../cases/evidence';
 import type { Scope, Tx } from '../context/transaction';
 import { blockAndLeave } from '../conversations/blocking';
 import { lockActiveMember } from '../members/locks';
-import { accountsOf, lockMailboxes } from '../members/mailboxes';
+import { accountsOf, lockPeople } from '../members/mailboxes';
 import { suspendForAgeCheck } from '../members/sanctions';
 import { Refusal } from '../platform/errors';
 import { comparable } from '../trust/event-keys';
@@ -44,7 +44,7 @@ export async function fileReport(
   const targetId =
     (await withThisReason())[0]?.target_id ??
     (await readReportable(tx, reporterId, request)).targetId;
-  await lockMailboxes(tx, [reporterId, targetId]);
+  await lockPeople(tx, [reporterId, targetId]);
   await lockActiveMember(tx, reporterId);
 
   const earlier = await withThisReason();

@@ -3,7 +3,7 @@
 import { reopenCase } from '../cases/cases';
 import type { Case } from '../cases/tables';
 import type { Tx } from '../context/transaction';
-import { currentAccountOf, lockMailboxes } from '../members/mailboxes';
+import { currentAccountOf, lockPeople } from '../members/mailboxes';
 import { sanction } from '../members/sanctions';
 import { rewardClearedWeeks } from '../trust/clean-weeks';
 import { reverseTrustChanges } from '../trust/score';
@@ -27,7 +27,7 @@ export function whoIsTold({ kind, state }: Case): 'member' | 'reporters' | null 
   return kind === 'flag' || kind === 'second_look' ? null : 'member';
 }
 
-export async function tellOfReview(
+export async function mailAppealOutcome(
   tx: Tx,
   settled: Case,
   mail: 'reversed' | 'appeal_refused',
@@ -43,7 +43,7 @@ export async function tellOfReview(
 
 /** Reverses a settled case's decision, with those of the other cases that it settled. */
 export async function reverse(tx: Tx, settled: Case, { moderator, note }: Ruling): Promise<void> {
-  await tellOfReview(tx, settled, 'reversed', note);
+  await mailAppealOutcome(tx, settled, 'reversed', note);
   const decision = await latestDecision(tx, { caseId: settled.id }, ['ban', 'bad_faith']);
   if (decision) await reopenSettledBy(tx, decision, moderator);
   await reopen(tx, settled);
@@ -51,7 +51,7 @@ export async function reverse(tx: Tx, settled: Case, { moderator, note }: Ruling
 
 export async function reopenSettledBy(tx: Tx, decision: LogLine, moderator: string): Promise<void> {
   const cases = await casesSettledBy(tx, decision);
-  await lockMailboxes(
+  await lockPeople(
     tx,
     cases.map(({ subject_id }) => subject_id),
   );

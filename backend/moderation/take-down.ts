@@ -3,7 +3,7 @@ import { recordRemoved, unsettledCases } from '../cases/cases';
 import type { Case } from '../cases/tables';
 import { bottlesIn, textsOf } from '../cases/texts';
 import type { Scope, Tx } from '../context/transaction';
-import { removeBottle, restoreBottle, setBottleHidden } from '../ocean/availability';
+import { removeBottle, restoreBottle, setBottleAwaitsReview } from '../ocean/availability';
 import { clearBio, readProfile, storeProfile } from '../profiles/profile';
 
 // What a decision does to the bottles and the bio that its case is about.
@@ -64,7 +64,7 @@ export async function updateHeldBottles(tx: Tx, { subject_id, evidence }: Case):
   const held = (await unsettledCases(tx, subject_id))
     .filter((other) => other.evidence.rule === 'minor')
     .flatMap((other) => bottlesIn(other.evidence));
-  for (const id of bottlesIn(evidence)) await setBottleHidden(tx, id, held.includes(id));
+  for (const id of bottlesIn(evidence)) await setBottleAwaitsReview(tx, id, held.includes(id));
 }
 
 /** The bottle that began a reported conversation, if its subject wrote it and it could drift again. */

@@ -6,7 +6,7 @@ import {
   reportTarget,
   unreadWarnings,
 } from '@bottle/protocol/reports';
-import { reading, transact } from '../context/transaction';
+import { databaseScope, transact } from '../context/transaction';
 import { transactInTurn } from '../conversations/turns';
 import type { Topic } from '../http/topic';
 import { personalData } from './personal-data';
@@ -37,7 +37,7 @@ export const moderation: Topic = {
           response: { 200: reportPreview },
         },
       },
-      ({ caller, query }) => previewReport(reading(context), caller.id, query),
+      ({ caller, query }) => previewReport(databaseScope(context), caller.id, query),
     );
 
     api.get(
@@ -49,7 +49,7 @@ export const moderation: Topic = {
         },
       },
       async ({ caller }) => ({
-        warnings: await listWarnings(reading(context), caller.id, 'unread'),
+        warnings: await listWarnings(databaseScope(context), caller.id, 'unread'),
       }),
     );
 

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { reading } from '../context/transaction';
+import { databaseScope } from '../context/transaction';
 import { startSession } from '../members/sessions';
 import { connect } from '../realtime/testing/socket';
 import { introduce } from '../testing/client';
@@ -31,7 +31,7 @@ onBothDatabases('devices', (app) => {
     ['POST', '/auth/sign-out'],
   ])('%s %s stops the pushes of that session alone', async (method, path) => {
     const author = await app.member();
-    const tablet = app.client(await startSession(reading(app.server.context), author.id));
+    const tablet = app.client(await startSession(databaseScope(app.server.context), author.id));
     await author.ok('PUT', '/me/device', { ...PHONE, pushToken: 'an-older-token' });
     await author.ok('PUT', '/me/device', PHONE);
     await tablet.ok('PUT', '/me/device', { pushToken: 'token-of-a-tablet', platform: 'android' });

@@ -1,5 +1,5 @@
 import { device, preferences, preferencesChange } from '@bottle/protocol/preferences';
-import { reading, transact } from '../context/transaction';
+import { databaseScope, transact } from '../context/transaction';
 import type { Topic } from '../http/topic';
 import { forgetDevice, registerDevice } from './devices';
 import { personalData } from './personal-data';
@@ -16,7 +16,7 @@ export const notices: Topic = {
         config: { access: 'joining' },
         schema: { summary: 'Language and notifications', response: { 200: preferences } },
       },
-      ({ caller }) => readPreferences(reading(context), caller),
+      ({ caller }) => readPreferences(databaseScope(context), caller),
     );
 
     api.put(
@@ -47,7 +47,7 @@ export const notices: Topic = {
       '/me/device',
       { schema: { summary: "Stop pushes to this session's device" } },
       async ({ caller }, reply) => {
-        await forgetDevice(reading(context), caller);
+        await forgetDevice(databaseScope(context), caller);
         return reply.code(204).send();
       },
     );

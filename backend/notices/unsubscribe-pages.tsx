@@ -4,7 +4,7 @@ import { pickLanguage, type Language } from '@bottle/protocol/languages';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { render } from 'preact-render-to-string';
 import type { Context } from '../context/context';
-import { reading } from '../context/transaction';
+import { databaseScope } from '../context/transaction';
 import type { Api } from '../http/topic';
 import { setPreferences } from '../members/users';
 import { readMailPreference } from './preferences';
@@ -31,8 +31,9 @@ export function unsubscribePages(app: Api, context: Context): void {
     (change: { mail?: boolean }) => async (request: LinkRequest, reply: FastifyReply) => {
       const { token } = request.params;
       const memberId = readLinkToken(context, token);
-      if (memberId && 'mail' in change) await setPreferences(reading(context), memberId, change);
-      const member = memberId && (await readMailPreference(reading(context), memberId));
+      if (memberId && 'mail' in change)
+        await setPreferences(databaseScope(context), memberId, change);
+      const member = memberId && (await readMailPreference(databaseScope(context), memberId));
       reply.type('text/html; charset=utf-8').header('cache-control', 'no-store');
 
       if (!member) {

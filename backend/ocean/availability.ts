@@ -1,5 +1,5 @@
 import type { RemovalReason } from '@bottle/protocol/ocean';
-import { max } from 'date-fns';
+import { max } from 'date-fns/max';
 import { sql, type Updateable } from 'kysely';
 import type { Tx } from '../context/transaction';
 import type { Row, Tables } from '../database/tables';
@@ -24,7 +24,11 @@ export async function lockBottlesOf(tx: Tx, memberIds: string[]): Promise<string
  * locked, after any change to their status, trust, blocks or conversation. A job that runs late
  * passes the time of the change as `at`, so that watchers aren't told later still.
  */
-export async function settleBottles(tx: Tx, memberIds: string[], at = tx.now): Promise<void> {
+export async function updateBottleAvailability(
+  tx: Tx,
+  memberIds: string[],
+  at = tx.now,
+): Promise<void> {
   const bottleIds = await lockBottlesOf(tx, memberIds);
   if (bottleIds.length === 0) return;
 
@@ -59,9 +63,9 @@ export async function spendBottle(tx: Tx, bottleId: string): Promise<void> {
 
 /**
  * For a conversation that closed at `at`: sends its bottle back out with its first expiry date.
- * Follow it with `settleBottles`.
+ * Follow it with `updateBottleAvailability`.
  */
-export async function refloatBottle(tx: Tx, bottleId: string, at = tx.now): Promise<void> {
+export async function returnBottleToSea(tx: Tx, bottleId: string, at = tx.now): Promise<void> {
   const bottle = await lockBottle(tx, bottleId);
   if (bottle?.state !== 'opened' || bottle.spent) return;
 
@@ -84,7 +88,7 @@ export async function refloatBottle(tx: Tx, bottleId: string, at = tx.now): Prom
   }
 }
 
-/** Undoes `refloatBottle`, for a conversation that opens again. */
+/** Undoes `returnBottleToSea`, for a conversation that opens again. */
 export async function recallBottle(tx: Tx, bottleId: string): Promise<void> {
   const bottle = await lockBottle(tx, bottleId);
   if (bottle?.state === 'drifting' || bottle?.state === 'held') {
@@ -126,11 +130,15 @@ export async function restoreBottle(tx: Tx, bottleId: string): Promise<void> {
     .executeTakeFirst();
   if (!bottle) return;
   tx.tell(bottle.author_id, { type: 'bottles.changed' });
-  await settleBottles(tx, [bottle.author_id]);
+  await updateBottleAvailability(tx, [bottle.author_id]);
 }
 
 /** Keeps a bottle from being found, or lets it be again. Its author must be locked. */
-export async function setBottleHidden(tx: Tx, bottleId: string, hidden: boolean): Promise<void> {
+export async function setBottleAwaitsReview(
+  tx: Tx,
+  bottleId: string,
+  hidden: boolean,
+): Promise<void> {
   const bottle = await tx.db
     .updateTable('bottles')
     .set({ hidden })
@@ -140,7 +148,7 @@ export async function setBottleHidden(tx: Tx, bottleId: string, hidden: boolean)
     .executeTakeFirst();
   if (!bottle) return;
   tx.tell(bottle.author_id, { type: 'bottles.changed' });
-  await settleBottles(tx, [bottle.author_id]);
+  await updateBottleAvailability(tx, [bottle.author_id]);
 }
 
 function lockBottle({ db }: Tx, bottleId: string): Promise<Row<'bottles'> | undefined> {

@@ -1,7 +1,7 @@
 import type { HeldBottle } from '@bottle/protocol/ocean';
 import { sql, type RawBuilder } from 'kysely';
 import type { Tx } from '../context/transaction';
-import { AFLOAT, findableBy, LANGUAGES_AFLOAT, skippedBy, thrownBackBy } from './eligibility';
+import { REACHABLE, findableBy, REACHABLE_LANGUAGES, skippedBy, thrownBackBy } from './eligibility';
 
 export interface Drawn extends Pick<HeldBottle, 'id' | 'text' | 'language' | 'caution'> {
   authorId: string;
@@ -50,7 +50,7 @@ export async function drawBottle(tx: Tx, finderId: string): Promise<Drawn | unde
 async function readReach({ db }: Tx, finderId: string): Promise<Reach | undefined> {
   const { rows } = await sql<Reach>`
     select array_agg(language) as languages, min(first) as first, max(last) as last
-    from ${LANGUAGES_AFLOAT} as afloat, lateral (${slotsOf(sql`afloat.language`)}) as slots
+    from ${REACHABLE_LANGUAGES} as afloat, lateral (${slotsOf(sql`afloat.language`)}) as slots
     where language <> all(${skippedBy(finderId)}) and language is not null
     having count(*) > 0`.execute(db);
   return rows[0];
@@ -59,9 +59,9 @@ async function readReach({ db }: Tx, finderId: string): Promise<Reach | undefine
 /** With `=` in place of `>=`, the planner could walk the index by slot, past every other language. */
 function slotsOf(language: RawBuilder<unknown>): RawBuilder<unknown> {
   return sql`select
-    (select slot from bottles b where ${AFLOAT} and b.language >= ${language}
+    (select slot from bottles b where ${REACHABLE} and b.language >= ${language}
       order by b.language, slot limit 1) as first,
-    (select slot from bottles b where ${AFLOAT} and b.language <= ${language}
+    (select slot from bottles b where ${REACHABLE} and b.language <= ${language}
       order by b.language desc, slot desc limit 1) as last`;
 }
 

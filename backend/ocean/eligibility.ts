@@ -8,18 +8,18 @@ import { keptApartFrom } from '../members/kept-apart';
 export const ADRIFT = sql<boolean>`b.state in ('drifting', 'held')`;
 
 /** Adrift with an author who can be reached: the rows of the `bottles_afloat` index. */
-export const AFLOAT = sql<boolean>`${ADRIFT} and not b.anchored`;
+export const REACHABLE = sql<boolean>`${ADRIFT} and not b.anchored`;
 
 /**
  * Each language that has a bottle afloat, as `language`, with a last row of null. It hops along an
  * index, so it takes one step for each language, however many bottles there are.
  */
-export const LANGUAGES_AFLOAT = sql`(
+export const REACHABLE_LANGUAGES = sql`(
   with recursive afloat (language) as (
-    (select language from bottles b where ${AFLOAT} order by language limit 1)
+    (select language from bottles b where ${REACHABLE} order by language limit 1)
     union all
     select (
-      select language from bottles b where ${AFLOAT} and b.language > afloat.language
+      select language from bottles b where ${REACHABLE} and b.language > afloat.language
       order by language limit 1
     ) from afloat where language is not null
   )
@@ -52,14 +52,14 @@ export function skippedBy(finder: Member): RawBuilder<string[]> {
 }
 
 export function findableBy(finder: Member, now: Date): RawBuilder<boolean> {
-  return sql`${AFLOAT} and b.language <> all(${skippedBy(finder)}) and ${isOpenTo(finder, now)}`;
+  return sql`${REACHABLE} and b.language <> all(${skippedBy(finder)}) and ${mayBeOfferedTo(finder, now)}`;
 }
 
 /**
  * Whether a bottle that is afloat may go to this finder, whatever its language. Holds and expiry
  * are judged by the clock here, whether or not a job has swept them.
  */
-export function isOpenTo(finder: Member, now: Date): RawBuilder<boolean> {
+export function mayBeOfferedTo(finder: Member, now: Date): RawBuilder<boolean> {
   return sql`(b.held_until is null or b.held_until <= ${now})
     and b.expires_at > ${now}
     and b.author_id not in ${keptApartFrom(finder)}

@@ -18,7 +18,7 @@ export async function pickUpBottle(tx: Tx, finderId: string): Promise<PickupAnsw
   const held = await currentHold(tx, finderId);
   if (held) return { bottle: held };
 
-  await refuseIfSpent(tx, finderId);
+  await refuseIfNoPickupLeft(tx, finderId);
   await releaseLapsedHolds(tx, finderId);
 
   const bottle = await drawBottle(tx, finderId);
@@ -68,7 +68,7 @@ export async function refuseIfTalking(tx: Tx, memberId: string): Promise<void> {
   }
 }
 
-async function refuseIfSpent(tx: Tx, finderId: string): Promise<void> {
+async function refuseIfNoPickupLeft(tx: Tx, finderId: string): Promise<void> {
   const { pickupsLeft, findsLeft, pickupsRefillAt } = await readQuota(tx, finderId);
   const wait = secondsUntil(pickupsRefillAt, tx.now);
   if (pickupsLeft === 0) throw new TryLater('pickup_quota', 'You have no pickup left today.', wait);

@@ -2,7 +2,7 @@ import { BOTTLE_LANGUAGES } from '@bottle/protocol/languages';
 import { eld } from 'eld/extrasmall';
 import { expect, test } from 'vitest';
 import { onBothDatabases } from '../testing/harness';
-import { tellLanguage } from './language';
+import { detectLanguage } from './language';
 import { TEXTS } from './testing/texts';
 
 test.each([
@@ -16,7 +16,7 @@ test.each([
   ['sq', 'Përshëndetje, kërkoj dikë për të biseduar'],
   ['ru', 'Привет, ищу с кем поговорить'],
 ])('%s: %s', async (language, text) => {
-  expect([await tellLanguage(text, 'en'), await tellLanguage(text, 'it')]).toEqual([
+  expect([await detectLanguage(text, 'en'), await detectLanguage(text, 'it')]).toEqual([
     language,
     language,
   ]);
@@ -25,7 +25,10 @@ test.each([
 test.each(['😀😀😀 123 456 ??? !!! ...', 'hahaha lol ok ok ok hihi', 'pizza sushi tacos netflix'])(
   "what is unclear takes the language of its author's app: %s",
   async (text) =>
-    expect([await tellLanguage(text, 'fr'), await tellLanguage(text, 'de')]).toEqual(['fr', 'de']),
+    expect([await detectLanguage(text, 'fr'), await detectLanguage(text, 'de')]).toEqual([
+      'fr',
+      'de',
+    ]),
 );
 
 test('every language that the detector knows can be named and skipped', () => {

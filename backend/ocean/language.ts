@@ -15,7 +15,7 @@ const SWISS_GERMAN_WORDS = new Set(
 );
 
 /** The language that a text is written in, or that of its author's app where that is unclear. */
-export async function tellLanguage(text: string, appLanguage: Language): Promise<BottleLanguage> {
+export async function detectLanguage(text: string, appLanguage: Language): Promise<BottleLanguage> {
   const words = new Set(text.toLowerCase().match(/\p{L}+/gu));
   const swissWords = [...words].filter((word) => SWISS_GERMAN_WORDS.has(word));
   if (swissWords.length > 1) return 'de';

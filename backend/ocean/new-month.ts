@@ -18,7 +18,7 @@ const BATCH = 1000;
  * Deletes the quotas of past months. In the daytime of the 1st, whoever used up last month's
  * bottles is told of the new one as their row goes, which is what makes it happen once.
  */
-export async function closePastMonths(context: Context): Promise<void> {
+export async function startNewMonth(context: Context): Promise<void> {
   while ((await transact(context, closeBatch)) === BATCH);
 }
 

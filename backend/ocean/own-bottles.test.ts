@@ -4,7 +4,7 @@ import { DAY_MS, HOUR_MS } from '../platform/calendar';
 import { chatting } from '../realtime/testing/chat';
 import { connect } from '../realtime/testing/socket';
 import { onBothDatabases } from '../testing/harness';
-import { removeBottle, restoreBottle, setBottleHidden } from './availability';
+import { removeBottle, restoreBottle, setBottleAwaitsReview } from './availability';
 
 onBothDatabases("a bottle's fate", (app) => {
   const own = async (author) => (await author.bottles())[0];
@@ -54,7 +54,7 @@ onBothDatabases("a bottle's fate", (app) => {
   test('its author reads the true cause of a wait', async () => {
     const [trusted, distrusted] = [await app.member(), await app.member({ trustScore: 25 })];
     await distrusted.throw();
-    await apply(setBottleHidden, (await trusted.throw()).id, true);
+    await apply(setBottleAwaitsReview, (await trusted.throw()).id, true);
     expect([(await own(trusted)).waitsFor, (await own(distrusted)).waitsFor]).toEqual([
       'review',
       'trust',

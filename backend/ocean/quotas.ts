@@ -1,6 +1,6 @@
 import { FREE_PLAN, PREMIUM_PLAN } from '@bottle/protocol/limits';
 import { tz } from '@date-fns/tz';
-import { startOfMonth } from 'date-fns';
+import { startOfMonth } from 'date-fns/startOfMonth';
 import { sql, type RawBuilder } from 'kysely';
 import type { Hooks } from '../context/hooks';
 import { sharedRead } from '../context/shared-read';

@@ -6,13 +6,13 @@ import { lockActiveMember } from '../members/locks';
 import { dropNotices } from '../notices/notices';
 import { daysAfter, secondsUntil } from '../platform/calendar';
 import { Refusal, TryLater } from '../platform/errors';
-import { screenText, submitTexts, type Delivery, type Ruling } from '../trust/screening';
+import { screenText, submitTexts, type Delivery, type TextRuling } from '../trust/screening';
 import { isAnchored } from './eligibility';
-import { tellLanguage } from './language';
+import { detectLanguage } from './language';
 import { countThrow, readQuota } from './quotas';
 
 /** What the content check leaves on a bottle that it lets through. */
-type Marks = Pick<Ruling, 'hold' | 'caution'> & { help: boolean };
+type Marks = Pick<TextRuling, 'hold' | 'caution'> & { help: boolean };
 
 export async function throwBottle(
   context: Context,
@@ -36,7 +36,7 @@ async function storeThrow(
   tx: Tx,
   authorId: string,
   request: ThrowRequest,
-  ruling: Ruling & Marks,
+  ruling: TextRuling & Marks,
 ): Promise<Delivery<ThrownBottle>> {
   await lockActiveMember(tx, authorId);
   const underReview = ruling.hold || undefined;
@@ -92,7 +92,7 @@ export async function setAdrift(
       author_id: authorId,
       client_id: clientId,
       text,
-      language: await tellLanguage(text, author.language),
+      language: await detectLanguage(text, author.language),
       caution,
       help,
       hidden: hold,

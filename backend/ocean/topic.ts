@@ -7,14 +7,14 @@ import {
   thrownBottle,
   throwRequest,
 } from '@bottle/protocol/ocean';
-import { reading, transact } from '../context/transaction';
+import { databaseScope, transact } from '../context/transaction';
 import type { Topic } from '../http/topic';
 import { dropNotices } from '../notices/notices';
-import { settleBottles } from './availability';
-import { callWatchers, recheckCall } from './call-watchers';
+import { updateBottleAvailability } from './availability';
+import { notifyWatchers, recheckCall } from './notify-watchers';
 import { pickUpBottle, returnBottle } from './finding';
 import { releaseLapsedHolds } from './holds';
-import { closePastMonths, recheckNewBottle } from './new-month';
+import { startNewMonth, recheckNewBottle } from './new-month';
 import { listOwnBottles, takeBack } from './own-bottles';
 import { personalData } from './personal-data';
 import { restoreQuota } from './quotas';
@@ -31,7 +31,7 @@ export const ocean: Topic = {
       {
         schema: { summary: 'Roughly how many bottles can be found', response: { 200: oceanView } },
       },
-      ({ caller }) => viewOcean(reading(context), caller.id),
+      ({ caller }) => viewOcean(databaseScope(context), caller.id),
     );
 
     api.post(
@@ -45,14 +45,14 @@ export const ocean: Topic = {
     api.get(
       '/bottles/mine',
       { schema: { summary: "The fate of the caller's bottles", response: { 200: ownBottles } } },
-      async ({ caller }) => ({ bottles: await listOwnBottles(reading(context), caller.id) }),
+      async ({ caller }) => ({ bottles: await listOwnBottles(databaseScope(context), caller.id) }),
     );
 
     api.post(
       '/bottles/mine/read',
       { schema: { summary: 'Say that the caller has seen what became of their bottles' } },
       async ({ caller }, reply) => {
-        await dropNotices(reading(context), [caller.id], ['bottle_expired']);
+        await dropNotices(databaseScope(context), [caller.id], ['bottle_expired']);
         return reply.code(204).send();
       },
     );
@@ -107,15 +107,15 @@ export const ocean: Topic = {
     );
   },
   jobs: {
-    releaseLapsedHolds: (context) => releaseLapsedHolds(reading(context)),
+    releaseLapsedHolds: (context) => releaseLapsedHolds(databaseScope(context)),
     sweepExpiredBottles,
-    dropEndedWatches: (context) => dropEndedWatches(reading(context)),
-    callWatchers,
-    closePastMonths,
+    dropEndedWatches: (context) => dropEndedWatches(databaseScope(context)),
+    notifyWatchers,
+    startNewMonth,
     purgeOldFinds,
   },
   hooks: {
-    standingChanged: settleBottles,
+    standingChanged: updateBottleAvailability,
     memberRejoined: restoreQuota,
     memberReturned: forgiveMissedCalls,
     preferencesChanged: changeSkippedLanguages,

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { migrate, migrator } from '../database/migrate';
-import { reading } from '../context/transaction';
+import { databaseScope } from '../context/transaction';
 import { daysAfter, minutesAfter, zurichDay } from '../platform/calendar';
 import { onBothDatabases } from '../testing/harness';
 import { listOwnBottles } from './own-bottles';

@@ -2,7 +2,13 @@ import type { OceanView } from '@bottle/protocol/ocean';
 import { sql } from 'kysely';
 import { sharedRead } from '../context/shared-read';
 import type { Scope } from '../context/transaction';
-import { AFLOAT, isOpenTo, LANGUAGES_AFLOAT, skippedBy, thrownBackBy } from './eligibility';
+import {
+  REACHABLE,
+  mayBeOfferedTo,
+  REACHABLE_LANGUAGES,
+  skippedBy,
+  thrownBackBy,
+} from './eligibility';
 
 /** From this many findable bottles on, the app draws a full sea. */
 const MANY = 6;
@@ -20,15 +26,15 @@ const sampleEachLanguage = sharedRead<Sample>((now, finder) => {
   const open = sql`
     select true from (
       select * from bottles b
-      where ${AFLOAT} and b.language between afloat.language and afloat.language
+      where ${REACHABLE} and b.language between afloat.language and afloat.language
       order by b.language desc, slot desc offset 0
     ) as b
-    where ${isOpenTo(finder, now)}`;
+    where ${mayBeOfferedTo(finder, now)}`;
   return sql`
     select language = any(${skippedBy(finder)}) as skipped,
       (select count(*) from (${open} limit ${sql.lit(MANY)}) as sample),
       (${open} and not ${thrownBackBy(finder)} limit 1) as "hasNew"
-    from ${LANGUAGES_AFLOAT} as afloat where language is not null`;
+    from ${REACHABLE_LANGUAGES} as afloat where language is not null`;
 });
 
 export async function viewOcean(scope: Scope, finderId: string): Promise<OceanView> {

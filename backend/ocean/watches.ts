@@ -8,7 +8,7 @@ import { dropNotices } from '../notices/notices';
 // second call that day.
 
 /** Spelled out, so that the planner can match the `watches_ending` index. */
-export const NOT_CALLED = sql<boolean>`(not active or missed_calls >= ${sql.lit(WATCH.missedCalls)})`;
+export const WATCH_HAS_ENDED = sql<boolean>`(not active or missed_calls >= ${sql.lit(WATCH.missedCalls)})`;
 
 export async function startWatch(tx: Tx, memberId: string): Promise<void> {
   await lockActiveMember(tx, memberId);
@@ -24,7 +24,11 @@ export async function startWatch(tx: Tx, memberId: string): Promise<void> {
 
 export async function endWatch(tx: Tx, memberId: string): Promise<void> {
   await lockActiveMember(tx, memberId);
-  await tx.db.updateTable('watches').set({ active: false }).where('user_id', '=', memberId).execute();
+  await tx.db
+    .updateTable('watches')
+    .set({ active: false })
+    .where('user_id', '=', memberId)
+    .execute();
   await dropNotices(tx, [memberId], ['bottle_adrift']);
   tx.tell(memberId, { type: 'me.changed' });
 }
@@ -36,10 +40,10 @@ export function isWatching(member: string | Expression<string>): RawBuilder<bool
 /** Coming back within a day of the last call keeps the watch going. */
 export async function forgiveMissedCalls({ db, now }: Tx, memberId: string): Promise<void> {
   await sql`
-    update watches set missed_calls = 0, active = active and not (${NOT_CALLED} and next_call_at <= ${now})
+    update watches set missed_calls = 0, active = active and not (${WATCH_HAS_ENDED} and next_call_at <= ${now})
     where user_id = ${memberId}`.execute(db);
 }
 
 export async function dropEndedWatches({ db, now }: Scope): Promise<void> {
-  await sql`delete from watches where ${NOT_CALLED} and next_call_at <= ${now}`.execute(db);
+  await sql`delete from watches where ${WATCH_HAS_ENDED} and next_call_at <= ${now}`.execute(db);
 }

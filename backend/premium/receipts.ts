@@ -1,6 +1,7 @@
 import type { ReceiptProblem } from '@bottle/protocol/premium';
 import { localReceiptProduct, PREMIUM_MONTHLY } from '@bottle/protocol/products';
-import { addMonths, max } from 'date-fns';
+import { addMonths } from 'date-fns/addMonths';
+import { max } from 'date-fns/max';
 import type { Tx } from '../context/transaction';
 import { lockActiveMember } from '../members/locks';
 import { Refusal } from '../platform/errors';

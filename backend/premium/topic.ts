@@ -1,5 +1,5 @@
 import { receiptRequest, subscriptionAnswer } from '@bottle/protocol/premium';
-import { reading, transact } from '../context/transaction';
+import { databaseScope, transact } from '../context/transaction';
 import type { Topic } from '../http/topic';
 import { personalData } from './personal-data';
 import { redeemReceipt } from './receipts';
@@ -10,7 +10,9 @@ export const premium: Topic = {
     api.get(
       '/me/subscription',
       { schema: { summary: "The caller's subscription", response: { 200: subscriptionAnswer } } },
-      async ({ caller }) => ({ subscription: await readSubscription(reading(context), caller.id) }),
+      async ({ caller }) => ({
+        subscription: await readSubscription(databaseScope(context), caller.id),
+      }),
     );
 
     api.post(

@@ -3,7 +3,7 @@ import type { PersonalData } from '../context/personal-data';
 import type { Tx } from '../context/transaction';
 import { keepStanding } from '../members/former-accounts';
 import { shutOut } from '../members/hooks';
-import { lockMailboxes } from '../members/mailboxes';
+import { lockPeople } from '../members/mailboxes';
 import { emptyAccount } from '../members/users';
 import { daysAfter } from '../platform/calendar';
 
@@ -12,7 +12,7 @@ export async function deleteMember(
   owners: PersonalData[],
   memberId: string,
 ): Promise<void> {
-  await lockMailboxes(tx, [memberId]);
+  await lockPeople(tx, [memberId]);
   const { email, status } = await tx.db
     .selectFrom('users')
     .select(['email', 'status'])

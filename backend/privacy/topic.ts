@@ -1,7 +1,7 @@
 import { memberExport } from '@bottle/protocol/export';
 import type { FastifyReply } from 'fastify';
 import type { PersonalData } from '../context/personal-data';
-import { reading, transact } from '../context/transaction';
+import { databaseScope, transact } from '../context/transaction';
 import type { Topic } from '../http/topic';
 import { deleteMember } from './deletion';
 import { exportMember } from './export';
@@ -17,7 +17,7 @@ export const privacy = (owners: PersonalData[]): Topic => ({
         schema: { summary: 'Everything held about the caller', response: { 200: memberExport } },
       },
       async ({ caller }, reply) => {
-        const json = await exportMember(reading(context), owners, caller);
+        const json = await exportMember(databaseScope(context), owners, caller);
         // The schema documents the answer. Fastify's types don't know that a stream bypasses it.
         return (reply as FastifyReply).type('application/json; charset=utf-8').send(json);
       },

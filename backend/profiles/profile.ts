@@ -1,7 +1,7 @@
 import type { OwnProfile, ProfileRequest } from '@bottle/protocol/profile';
 import { sql } from 'kysely';
 import type { Context } from '../context/context';
-import { reading, transact, type Scope } from '../context/transaction';
+import { databaseScope, transact, type Scope } from '../context/transaction';
 import { lockActiveMember } from '../members/locks';
 import type { Caller } from '../members/sessions';
 import { Refusal } from '../platform/errors';
@@ -48,7 +48,7 @@ export async function saveProfile(
   profile: ProfileRequest,
 ): Promise<void> {
   requireVerified(caller);
-  const scope = reading(context);
+  const scope = databaseScope(context);
   const saved = await readProfile(scope, caller.id);
   // Changing a link must not put the same bio before a moderator again.
   const screenings = TEXTS.filter(({ field }) => profile[field] !== saved[field]).map(

@@ -1,6 +1,6 @@
 import { PHOTO_SIDE } from '@bottle/protocol/picture-sizes';
 import { ownProfile, profileRequest } from '@bottle/protocol/profile';
-import { reading } from '../context/transaction';
+import { databaseScope } from '../context/transaction';
 import type { Topic } from '../http/topic';
 import { notFound } from '../platform/errors';
 import { pictureReader } from '../verification/uploads';
@@ -18,7 +18,7 @@ export const profiles: Topic = {
     api.get(
       '/me/profile',
       { config, schema: { summary: "The caller's own profile", response: { 200: ownProfile } } },
-      ({ caller }) => readOwnProfile(reading(context), caller.id),
+      ({ caller }) => readOwnProfile(databaseScope(context), caller.id),
     );
 
     api.put(
@@ -34,7 +34,7 @@ export const profiles: Topic = {
       '/me/photo',
       { config, schema: { summary: "The caller's own photo", produces: ['image/jpeg'] } },
       async ({ caller }, reply) => {
-        const photo = await readPhoto(reading(context), caller.id);
+        const photo = await readPhoto(databaseScope(context), caller.id);
         if (!photo) throw notFound();
         return reply.type('image/jpeg').send(photo);
       },

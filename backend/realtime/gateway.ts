@@ -5,7 +5,7 @@ import type { IncomingMessage } from 'node:http';
 import type { Duplex } from 'node:stream';
 import { WebSocketServer, type ServerOptions } from 'ws';
 import type { Context } from '../context/context';
-import { reading } from '../context/transaction';
+import { databaseScope } from '../context/transaction';
 import { unpackAnswers } from '../conversations/packed-answers';
 import { RecentLines } from '../conversations/recent-lines';
 import type { Delivery } from '../database/bus';
@@ -41,7 +41,9 @@ export function createGateway(context: Context): Gateway {
   const { bus, log, settings } = context;
   const server = new WebSocketServer(SERVER_OPTIONS);
   const connections = new Connections();
-  const stillAdmitted = inBatches((ids: string[]) => activeSessionsAmong(reading(context), ids));
+  const stillAdmitted = inBatches((ids: string[]) =>
+    activeSessionsAmong(databaseScope(context), ids),
+  );
   const recentLines = new RecentLines();
   const services = createInboxServices(context, recentLines);
   let probing: NodeJS.Timeout | undefined;

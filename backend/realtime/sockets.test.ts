@@ -2,7 +2,7 @@ import { SOCKET_LIMITS } from '@bottle/protocol/socket';
 import { once } from 'node:events';
 import { afterEach, expect, test, vi } from 'vitest';
 import { WebSocket, WebSocketServer } from 'ws';
-import { reading, transact } from '../context/transaction';
+import { databaseScope, transact } from '../context/transaction';
 import { startSession } from '../members/sessions';
 import { onBothDatabases } from '../testing/harness';
 import { chatting } from './testing/chat';
@@ -63,7 +63,7 @@ onBothDatabases('sockets', (app) => {
       .selectFrom('sessions')
       .select('id')
       .executeTakeFirstOrThrow();
-    const token = await startSession(reading(app.server.context), member.id);
+    const token = await startSession(databaseScope(app.server.context), member.id);
     const [first, second] = await Promise.all([connect(member), connect({ ...member, token })]);
 
     await transact(app.server.context, async (tx) => tx.disconnect(member.id, sessionId));

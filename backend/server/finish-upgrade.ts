@@ -4,10 +4,10 @@ import type { Context } from '../context/context';
 import { transact, type Tx } from '../context/transaction';
 import { linkAllToFormerAccounts } from '../members/former-accounts';
 import { lockMember } from '../members/locks';
-import { lockMailboxes } from '../members/mailboxes';
+import { lockPeople } from '../members/mailboxes';
 import { changeStandingWithoutMail } from '../members/sanctions';
-import { mailboxStanding, type Standing } from '../members/standing';
-import { setBottleHidden } from '../ocean/availability';
+import { personStanding, type Standing } from '../members/standing';
+import { setBottleAwaitsReview } from '../ocean/availability';
 import { declineFace } from '../verification/review';
 
 /**
@@ -39,8 +39,8 @@ async function sharedMailboxes({ db }: Tx): Promise<string[]> {
 
 /** Gives every account of a mailbox the sanction and declined face check of any of them. */
 async function alignMailbox(tx: Tx, memberId: string): Promise<void> {
-  await lockMailboxes(tx, [memberId]);
-  const { face_declined, ...worst } = await mailboxStanding(tx, memberId);
+  await lockPeople(tx, [memberId]);
+  const { face_declined, ...worst } = await personStanding(tx, memberId);
   if (face_declined) await declineFace(tx, memberId);
   const isMilder = ({ status }: Standing): boolean =>
     status !== worst.status && status !== 'banned';
@@ -59,6 +59,6 @@ async function hideMinorsBottles(tx: Tx): Promise<void> {
     const { verdict, rule } = checkContent(evidence.text ?? '', tx.now);
     if (!evidence.bottleId || verdict !== 'reject' || rule !== 'minor') continue;
     await lockMember(tx, subject_id);
-    await setBottleHidden(tx, evidence.bottleId, true);
+    await setBottleAwaitsReview(tx, evidence.bottleId, true);
   }
 }

@@ -2,7 +2,7 @@ import { me as meAnswer, type Me } from '@bottle/protocol/me';
 import { sql } from 'kysely';
 import type { Context } from '../context/context';
 import { sharedRead } from '../context/shared-read';
-import { reading } from '../context/transaction';
+import { databaseScope } from '../context/transaction';
 import type { Topic } from '../http/topic';
 import type { Caller } from '../members/sessions';
 import { currentHold, latestEndedHold } from '../ocean/holds';

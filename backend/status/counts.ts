@@ -2,7 +2,7 @@ import { UNDER_WAY_MESSAGES } from '@bottle/protocol/limits';
 import { sql, type RawBuilder } from 'kysely';
 import type { Scope } from '../context/transaction';
 import type { Database } from '../database/tables';
-import { AFLOAT } from '../ocean/eligibility';
+import { REACHABLE } from '../ocean/eligibility';
 import { minutesAfter } from '../platform/calendar';
 
 export interface Totals {
@@ -43,7 +43,7 @@ export async function countTotals({ db, now }: Scope): Promise<Totals> {
       count(sql`users where status <> 'deleted'`).as('accounts'),
       // The profile is the last step of getting in, and goes with the account.
       count(sql`profiles where first_name is not null and photo is not null`).as('members'),
-      count(sql`bottles b where ${AFLOAT} and b.expires_at > ${now}
+      count(sql`bottles b where ${REACHABLE} and b.expires_at > ${now}
         and (b.held_until is null or b.held_until <= ${now})`).as('findable'),
       count(sql`watches where active`).as('watchers'),
       count(sql`bottles`).as('bottles'),

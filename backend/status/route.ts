@@ -1,6 +1,6 @@
 import type { FastifyRequest } from 'fastify';
 import { timingSafeEqual } from 'node:crypto';
-import { reading } from '../context/transaction';
+import { databaseScope } from '../context/transaction';
 import type { Topic } from '../http/topic';
 import { bearerToken } from '../members/access';
 import { notFound } from '../platform/errors';
@@ -21,7 +21,7 @@ export const statusRoute = (isTrusted?: (request: FastifyRequest) => boolean): T
       const given = hashToken(bearerToken(request.headers.authorization) ?? '');
       if (!timingSafeEqual(given, expected) && !isTrusted?.(request)) throw notFound();
       reply.header('cache-control', 'no-store');
-      return [...(await statusLines(reading(context))), ...(await setupLines(context))];
+      return [...(await statusLines(databaseScope(context))), ...(await setupLines(context))];
     });
   },
 });

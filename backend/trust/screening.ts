@@ -20,7 +20,7 @@ export interface Screening {
 }
 
 /** What the caller is to do with the texts. */
-export interface Ruling {
+export interface TextRuling {
   /** Store nothing, unless the two have revealed themselves. */
   contact: ContactKind | null;
   /** Store nothing. */
@@ -69,7 +69,7 @@ export function hasConsequences({ judgement }: Screening): boolean {
 export async function submitTexts<Answer>(
   tx: Tx,
   screenings: Screening[],
-  deliver: (ruling: Ruling) => Promise<Delivery<Answer>>,
+  deliver: (ruling: TextRuling) => Promise<Delivery<Answer>>,
 ): Promise<Answer | Refusal> {
   const suspect = screenings.filter(hasConsequences);
   if (suspect[0]) await lockActiveMember(tx, suspect[0].writing.authorId);

@@ -1,5 +1,5 @@
 import { trustRecord } from '@bottle/protocol/trust';
-import { reading } from '../context/transaction';
+import { databaseScope } from '../context/transaction';
 import type { Topic } from '../http/topic';
 import { rewardCleanWeeks } from './clean-weeks';
 import { personalData } from './personal-data';
@@ -15,7 +15,7 @@ export const trust: Topic = {
           response: { 200: trustRecord },
         },
       },
-      ({ caller }) => readTrust(reading(context), caller.id),
+      ({ caller }) => readTrust(databaseScope(context), caller.id),
     );
   },
   jobs: { rewardCleanWeeks },

@@ -2,7 +2,7 @@ import type { Tx } from '../context/transaction';
 import { setFaceDeclined } from '../members/standing';
 import { setVerification } from '../members/users';
 
-// A moderator's decisions on a face check. Each needs `lockMailboxes` first.
+// A moderator's decisions on a face check. Each needs `lockPeople` first.
 
 /** Lets an account in, unless it has been deleted. Others of its mailbox may take their own check. */
 export async function passFace(tx: Tx, memberId: string): Promise<void> {

@@ -5,7 +5,7 @@ import {
   verificationStatus,
   verificationSteps,
 } from '@bottle/protocol/verification';
-import { reading, transact } from '../context/transaction';
+import { databaseScope, transact } from '../context/transaction';
 import type { Topic } from '../http/topic';
 import { attemptsLeft, beginAttempt, submitFrames } from './attempts';
 import { dropUnreadableFaces } from './lost-key';
@@ -29,7 +29,9 @@ export const verification: Topic = {
         config,
         schema: { summary: 'How many face checks are left', response: { 200: verificationStatus } },
       },
-      async ({ caller }) => ({ attemptsLeft: await attemptsLeft(reading(context), caller.id) }),
+      async ({ caller }) => ({
+        attemptsLeft: await attemptsLeft(databaseScope(context), caller.id),
+      }),
     );
 
     api.post(

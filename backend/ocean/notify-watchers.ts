@@ -4,16 +4,16 @@ import { min } from 'date-fns/min';
 import { sql, type RawBuilder } from 'kysely';
 import type { Context } from '../context/context';
 import type { Hooks } from '../context/hooks';
-import { reading, transact, type Tx } from '../context/transaction';
+import { databaseScope, transact, type Tx } from '../context/transaction';
 import { awaitReturn } from '../members/absence';
 import { activeConversationId } from '../members/active-conversation';
 import { lockMember } from '../members/locks';
 import { addNotices, dropNotices } from '../notices/notices';
 import { daysAfter, hoursAfter, minutesAfter } from '../platform/calendar';
-import { AFLOAT, findableBy, isFree, thrownBackBy } from './eligibility';
+import { REACHABLE, findableBy, isFree, thrownBackBy } from './eligibility';
 import { readQuota } from './quotas';
 import { viewOcean } from './view';
-import { NOT_CALLED } from './watches';
+import { WATCH_HAS_ENDED } from './watches';
 
 /** These two bound a run's work, whatever the size of the ocean. */
 const BOTTLES_A_RUN = 100;
@@ -28,15 +28,15 @@ const HAS_DEVICE = sql<boolean>`exists (select from devices where user_id = w.us
 
 /** The watch rests during a conversation. With mail and pushes off, a call would waste its turn. */
 function isCallable(now: Date): RawBuilder<boolean> {
-  return sql`w.next_call_at <= ${now} and not ${NOT_CALLED} and ${isFree(WATCHER)}
+  return sql`w.next_call_at <= ${now} and not ${WATCH_HAS_ENDED} and ${isFree(WATCHER)}
     and (${HAS_DEVICE} or (select mail_notifications from users where id = w.user_id))`;
 }
 
 /** Tells watchers of the bottles that they could find. A throw leaves this to the job. */
-export async function callWatchers(context: Context): Promise<void> {
-  const { db, now } = reading(context);
+export async function notifyWatchers(context: Context): Promise<void> {
+  const { db, now } = databaseScope(context);
   const { rows: bottles } = await sql<{ id: string }>`
-    select id from bottles b where ${AFLOAT} and announce_at <= ${now} and held_by is null
+    select id from bottles b where ${REACHABLE} and announce_at <= ${now} and held_by is null
     order by announce_at limit ${sql.lit(BOTTLES_A_RUN)}`.execute(db);
   if (bottles.length === 0) return;
 
