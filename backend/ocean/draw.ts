@@ -11,7 +11,7 @@ export interface Drawn extends Pick<HeldBottle, 'id' | 'text' | 'language' | 'ca
   counted: boolean;
 }
 
-/** The languages afloat that a finder doesn't skip, and the slots that their bottles lie between. */
+/** The languages in reach that a finder doesn't skip, and the slots that their bottles lie between. */
 interface Reach {
   languages: string[];
   first: number;

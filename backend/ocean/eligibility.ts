@@ -11,7 +11,7 @@ export const ADRIFT = sql<boolean>`b.state in ('drifting', 'held')`;
 export const REACHABLE = sql<boolean>`${ADRIFT} and not b.anchored`;
 
 /**
- * Each language that has a bottle afloat, as `language`, with a last row of null. It hops along an
+ * Each language that has a reachable bottle, as `language`, with a last row of null. It hops along an
  * index, so it takes one step for each language, however many bottles there are.
  */
 export const REACHABLE_LANGUAGES = sql`(
@@ -56,7 +56,7 @@ export function findableBy(finder: Member, now: Date): RawBuilder<boolean> {
 }
 
 /**
- * Whether a bottle that is afloat may go to this finder, whatever its language. Holds and expiry
+ * Whether a reachable bottle may go to this finder, whatever its language. Holds and expiry
  * are judged by the clock here, whether or not a job has swept them.
  */
 export function mayBeOfferedTo(finder: Member, now: Date): RawBuilder<boolean> {

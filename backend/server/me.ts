@@ -40,7 +40,7 @@ export const me: Topic = {
 };
 
 async function describeMe(context: Context, caller: Caller): Promise<Me> {
-  const scope = { ...reading(context), context };
+  const scope = { ...databaseScope(context), context };
   const { settings } = context;
   const [[member], left, heldBottle] = await Promise.all([
     readMember(scope, caller.id),
