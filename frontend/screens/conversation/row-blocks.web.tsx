@@ -10,7 +10,7 @@ const NEAR = { rootMargin: '2000px 0px' };
 
 /**
  * The browser holds still the first element that is wholly in view. That must be a row, since a
- * block grows at its top, so each block sticks out of the list by a pixel.
+ * block grows at its top, so each block sticks out of the list by a pixel, and a gap is never held.
  */
 const OVERHANG = { marginInline: -1, paddingInline: 1 };
 
@@ -72,7 +72,7 @@ function Block({ first, alwaysDrawn, children }: BlockProps): ReactElement {
 
   const height = alwaysDrawn ? undefined : gap;
   return (
-    <div ref={element} data-first={first} style={{ ...OVERHANG, height }}>
+    <div ref={element} data-first={first} style={height === undefined ? OVERHANG : { height, overflowAnchor: 'none' }}>
       {height === undefined && children()}
     </div>
   );
