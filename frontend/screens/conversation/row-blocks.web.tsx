@@ -39,7 +39,12 @@ export function RowBlocks({ rows, from, renderRow }: RowBlocksProps): ReactEleme
   });
 
   return blocks.map(({ number, first, rows: own }, index) => (
-    <Block key={number} first={first} alwaysDrawn={index >= blocks.length - ALWAYS_DRAWN}>
+    <Block
+      key={number}
+      first={first}
+      size={own.length}
+      alwaysDrawn={index >= blocks.length - ALWAYS_DRAWN}
+    >
       {() => own.map((row) => <Fragment key={row.key}>{renderRow(row)}</Fragment>)}
     </Block>
   ));
@@ -47,13 +52,14 @@ export function RowBlocks({ rows, from, renderRow }: RowBlocksProps): ReactEleme
 
 interface BlockProps {
   first: number;
+  size: number;
   alwaysDrawn: boolean;
   children: () => ReactElement[];
 }
 
-function Block({ first, alwaysDrawn, children }: BlockProps): ReactElement {
+function Block({ first, size, alwaysDrawn, children }: BlockProps): ReactElement {
   const element = useRef<HTMLDivElement>(null);
-  const [gap, setGap] = useState<number>();
+  const [gap, setGap] = useState<{ height: number; size: number } | null>(null);
 
   useEffect(() => {
     const block = element.current;
@@ -62,17 +68,23 @@ function Block({ first, alwaysDrawn, children }: BlockProps): ReactElement {
       (entries) => {
         // On a covered screen nothing has a height.
         if (block.offsetHeight === 0) return;
-        setGap(entries.at(-1)?.isIntersecting ? undefined : block.getBoundingClientRect().height);
+        const { height } = block.getBoundingClientRect();
+        setGap(entries.at(-1)?.isIntersecting ? null : { height, size });
       },
       { ...NEAR, root: block.closest('[role=log]') },
     );
     observer.observe(block);
     return () => observer.disconnect();
-  }, [alwaysDrawn]);
+  }, [alwaysDrawn, size]);
 
-  const height = alwaysDrawn ? undefined : gap;
+  // A block that has gained rows is drawn again, to learn its height.
+  const height = !alwaysDrawn && gap?.size === size ? gap.height : undefined;
   return (
-    <div ref={element} data-first={first} style={height === undefined ? OVERHANG : { height, overflowAnchor: 'none' }}>
+    <div
+      ref={element}
+      data-first={first}
+      style={height === undefined ? OVERHANG : { height, overflowAnchor: 'none' }}
+    >
       {height === undefined && children()}
     </div>
   );
