@@ -3,16 +3,10 @@ import type { TimelineRow } from '../../chat/timeline';
 
 const BLOCK_MESSAGES = 50;
 
-/** The newest blocks are always drawn, or a screen reader would take their return for news. */
-const ALWAYS_DRAWN = 3;
+/** The newest rows are always drawn, or a screen reader would take their return for news. */
+const ALWAYS_DRAWN = 110;
 
 const NEAR = { rootMargin: '2000px 0px' };
-
-/**
- * The browser holds still the first element that is wholly in view. That must be a row, since a
- * block grows at its top, so each block sticks out of the list by a pixel, and a gap is never held.
- */
-const OVERHANG = { marginInline: -1, paddingInline: 1 };
 
 interface RowBlocksProps {
   rows: TimelineRow[];
@@ -26,25 +20,27 @@ interface RowBlocksProps {
  * view. The page then stays as light after ten thousand messages as after a hundred.
  */
 export function RowBlocks({ rows, from, renderRow }: RowBlocksProps): ReactElement[] {
-  // By message number, so that a row stays in its block as older pages arrive.
-  const blocks: { number: number; first: number; rows: TimelineRow[] }[] = [];
-  rows.forEach((row, index) => {
-    if (index < from) return;
+  // A divider goes with the message under it.
+  const seqAt = (index: number) =>
+    rows.slice(index, index + 3).find((row) => row.kind === 'message')?.seq;
+
+  // Each message that has been the top one starts a block. If a block grew at its top instead, the
+  // browser might hold that edge still, and push away what is being read.
+  const top = seqAt(from) ?? 0;
+  const [tops, setTops] = useState([top]);
+  if (!tops.includes(top)) setTops([...tops, top]);
+
+  const blocks: { seq: number; first: number; rows: TimelineRow[] }[] = [];
+  rows.slice(from).forEach((row, offset) => {
     const last = blocks.at(-1);
-    // A divider goes with the message under it, and a message that has no number yet with the one above.
-    const seq = rows.slice(index, index + 3).find((next) => next.kind === 'message')?.seq;
-    const number = seq ? Math.floor(seq / BLOCK_MESSAGES) : (last?.number ?? 0);
-    if (last?.number === number) last.rows.push(row);
-    else blocks.push({ number, first: index, rows: [row] });
+    const seq = seqAt(from + offset) ?? 0;
+    const starts = seq > (last?.seq ?? 0) && (seq % BLOCK_MESSAGES === 0 || tops.includes(seq));
+    if (last && !starts) last.rows.push(row);
+    else blocks.push({ seq, first: from + offset, rows: [row] });
   });
 
-  return blocks.map(({ number, first, rows: own }, index) => (
-    <Block
-      key={number}
-      first={first}
-      size={own.length}
-      alwaysDrawn={index >= blocks.length - ALWAYS_DRAWN}
-    >
+  return blocks.map(({ seq, first, rows: own }) => (
+    <Block key={seq} first={first} alwaysDrawn={first + own.length > rows.length - ALWAYS_DRAWN}>
       {() => own.map((row) => <Fragment key={row.key}>{renderRow(row)}</Fragment>)}
     </Block>
   ));
@@ -52,14 +48,13 @@ export function RowBlocks({ rows, from, renderRow }: RowBlocksProps): ReactEleme
 
 interface BlockProps {
   first: number;
-  size: number;
   alwaysDrawn: boolean;
   children: () => ReactElement[];
 }
 
-function Block({ first, size, alwaysDrawn, children }: BlockProps): ReactElement {
+function Block({ first, alwaysDrawn, children }: BlockProps): ReactElement {
   const element = useRef<HTMLDivElement>(null);
-  const [gap, setGap] = useState<{ height: number; size: number } | null>(null);
+  const [gap, setGap] = useState<number>();
 
   useEffect(() => {
     const block = element.current;
@@ -69,22 +64,17 @@ function Block({ first, size, alwaysDrawn, children }: BlockProps): ReactElement
         // On a covered screen nothing has a height.
         if (block.offsetHeight === 0) return;
         const { height } = block.getBoundingClientRect();
-        setGap(entries.at(-1)?.isIntersecting ? null : { height, size });
+        setGap(entries.at(-1)?.isIntersecting ? undefined : height);
       },
       { ...NEAR, root: block.closest('[role=log]') },
     );
     observer.observe(block);
     return () => observer.disconnect();
-  }, [alwaysDrawn, size]);
+  }, [alwaysDrawn]);
 
-  // A block that has gained rows is drawn again, to learn its height.
-  const height = !alwaysDrawn && gap?.size === size ? gap.height : undefined;
+  const height = alwaysDrawn ? undefined : gap;
   return (
-    <div
-      ref={element}
-      data-first={first}
-      style={height === undefined ? OVERHANG : { height, overflowAnchor: 'none' }}
-    >
+    <div ref={element} data-first={first} style={{ height }}>
       {height === undefined && children()}
     </div>
   );
