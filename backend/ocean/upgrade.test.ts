@@ -61,7 +61,7 @@ onBothDatabases('bottles of schema 16', (app) => {
     await insert('quotas', { user_id: holder, month, pickups_day: day, pickups_used: 1 });
 
     await migrate(app.db);
-    const scope = { ...reading(app.server.context), now };
+    const scope = { ...databaseScope(app.server.context), now };
     const lists = await Promise.all(bottles.map(({ author }) => listOwnBottles(scope, author)));
     expect(lists.flat().map((own) => [own.state, own.spent, own.openings[0].driftedAgain])).toEqual(
       [
