@@ -19,7 +19,6 @@ const BOUNDARIES = [
   {
     target: 'frontend/screens',
     from: 'frontend/api',
-    except: ['failure.ts'],
     message: 'A screen reaches the server through store/.',
   },
 ];

@@ -6,7 +6,8 @@ import { onBothDatabases } from '../testing/harness';
 onBothDatabases('blocking without a report', (app) => {
   test('closes an active conversation as a leave does, and can be repeated', async () => {
     const { author, finder, path, a, b, settle } = await chatting(app);
-    for (const _time of [1, 2]) expect((await finder.post(`${path}/block`)).status).toBe(204);
+    for (let time = 0; time < 2; time += 1)
+      expect((await finder.post(`${path}/block`)).status).toBe(204);
     await settle();
 
     const closed = { state: 'closed', partnerLeft: true, blocked: false };

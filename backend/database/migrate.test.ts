@@ -94,7 +94,7 @@ test.each(Object.keys(ENGINES))(
       notice_from: null,
     });
     expect(remindsAt(row)).toBeNull();
-    expect((closesAt(row) - Date.now()) / HOUR_MS).toBeCloseTo(72, 1);
+    expect((closesAt(row, null) - Date.now()) / HOUR_MS).toBeCloseTo(72, 1);
   },
 );
 

@@ -117,7 +117,7 @@ onBothDatabases(
     }
 
     /** `eachEvening` is what the moderators do. Gives the harm done. */
-    async function month(seed, eachEvening = async (_day) => {}) {
+    async function month(seed, eachEvening = async () => {}) {
       const members = await crowd();
       app.server.mailbox.clear();
       const [suspended, hidden, reported] = [new Set(), new Set(), []];

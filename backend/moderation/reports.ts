@@ -1,4 +1,4 @@
-import { MAX_TEXT_BYTES, REPORT_WINDOW_DAYS } from '@bottle/protocol/limits';
+import { REPORT_WINDOW_DAYS } from '@bottle/protocol/limits';
 import {
   reportReason,
   type ReportAnswer,

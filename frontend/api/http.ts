@@ -1,7 +1,7 @@
 import { ERROR_STATUS, type ErrorBody } from '@bottle/protocol/errors';
 import { REQUEST_TIMEOUT_MS } from '@bottle/protocol/limits';
 import { SERVER_TIME_HEADER } from '@bottle/protocol/wire';
-import { RequestError, type Failure } from './failure';
+import { RequestError, type Failure } from '../errors/failure';
 import type { ServerClock } from './server-clock';
 import { serverUrl } from './server-url';
 

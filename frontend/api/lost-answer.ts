@@ -1,4 +1,4 @@
-import { isAnswerLost, RequestError } from './failure';
+import { isAnswerLost, RequestError } from '../errors/failure';
 
 /** The member may already have waited out a time-out. A later answer still corrects the screen. */
 const FIND_OUT_MS = 3000;

@@ -1,6 +1,6 @@
 import type { ErrorCode } from '@bottle/protocol/errors';
 import type { ServerEvent } from '@bottle/protocol/socket';
-import type { Failure } from '../api/failure';
+import type { Failure } from '../errors/failure';
 import type { KeyValueStorage } from '../storage/storage';
 import { retryDelay } from './backoff';
 import type { ChatSocket } from './socket';

@@ -1,5 +1,5 @@
 import { REQUEST_TIMEOUT_MS } from '@bottle/protocol/limits';
-import { RequestError, type Failure } from '../api/failure';
+import { RequestError, type Failure } from '../errors/failure';
 import type { ChatSocket } from './socket';
 
 export interface RevealRequest {

@@ -1,5 +1,5 @@
 import type { Conversation, Message } from '@bottle/protocol/conversations';
-import type { Failure } from '../api/failure';
+import type { Failure } from '../errors/failure';
 import type { ReadMark } from './summary';
 
 /** What this device keeps of one conversation, beside the server's summary of it. */

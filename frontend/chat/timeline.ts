@@ -1,7 +1,7 @@
 import type { Message } from '@bottle/protocol/conversations';
 import { isSameDay } from 'date-fns/isSameDay';
 import { isSameMinute } from 'date-fns/isSameMinute';
-import type { Failure } from '../api/failure';
+import type { Failure } from '../errors/failure';
 import type { Outgoing } from './outbox';
 
 export type Delivery =

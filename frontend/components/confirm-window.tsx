@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Failure } from '../api/failure';
+import type { Failure } from '../errors/failure';
 import { Button } from './button';
 import { ErrorText } from './error-text';
 import { Text } from './text';

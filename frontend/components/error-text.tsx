@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { Failure } from '../api/failure';
+import type { Failure } from '../errors/failure';
 import { describeFailure } from '../i18n/describe-failure';
 import { Text, type TextProps } from './text';
 

@@ -1,7 +1,7 @@
 import { useLayoutEffect, useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
-import type { Failure } from '../api/failure';
+import type { Failure } from '../errors/failure';
 import { CONTROL_HEIGHT, RADIUS, SPACE } from '../theme/measures';
 import { themedStyles, useTheme } from '../theme/theme';
 import { TYPE } from '../theme/typography';

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
-import { isUnreachable, type Failure } from '../api/failure';
+import { isUnreachable, type Failure } from '../errors/failure';
 import { describeFailure } from '../i18n/describe-failure';
 import { useLargeText } from '../theme/large-text';
 import { SPACE } from '../theme/measures';

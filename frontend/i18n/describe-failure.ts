@@ -1,4 +1,4 @@
-import type { Failure } from '../api/failure';
+import type { Failure } from '../errors/failure';
 import { i18n } from './i18n';
 
 /** One message for a failure, in the member's language, as precise as its details allow. */

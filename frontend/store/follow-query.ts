@@ -1,5 +1,5 @@
 import { isAnyOf, isFulfilled } from '@reduxjs/toolkit';
-import { isAnswerLost } from '../api/failure';
+import { isAnswerLost } from '../errors/failure';
 import { retryDelay } from '../chat/backoff';
 import { createTimer } from '../chat/timer';
 import { refetch } from './refetch';

@@ -7,7 +7,7 @@ import {
   type EndpointDefinitions,
   type QueryDefinition,
 } from '@reduxjs/toolkit/query/react';
-import { toFailure, type Failure } from '../api/failure';
+import { toFailure, type Failure } from '../errors/failure';
 import type { Http } from '../api/http';
 import type { Services, Tools } from './services';
 

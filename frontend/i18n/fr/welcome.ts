@@ -32,7 +32,7 @@ export const welcome: Catalogue<typeof en.welcome> = {
     open: 'Essayer avec un membre fictif',
     title: 'Membres fictifs',
     intro:
-      'Ces membres sont inventés et n’existent que sur cette machine. Choisis-en un : les autres répondent tout seuls.',
+      'Ces membres sont inventés et n’existent que sur cette machine. Choisis-en un : les autres répondent tout seuls.',
     badge: 'Fictif',
     create: 'Nouveau membre fictif',
   },

@@ -2,7 +2,7 @@ import { readEmail } from '@bottle/protocol/credentials';
 import { SIGN_IN_CODE } from '@bottle/protocol/limits';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Failure } from '../../api/failure';
+import type { Failure } from '../../errors/failure';
 import { Button } from '../../components/button';
 import { Question } from '../../components/question';
 import { Screen } from '../../components/screen';

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
-import type { Failure } from '../../api/failure';
+import type { Failure } from '../../errors/failure';
 import { describeTime } from '../../chat/describe-day';
 import type { MessageRow } from '../../chat/timeline';
 import { Caution } from '../../components/caution';

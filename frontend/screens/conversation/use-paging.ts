@@ -1,7 +1,7 @@
 import type { Conversation, Message } from '@bottle/protocol/conversations';
 import { MESSAGE_PAGE } from '@bottle/protocol/limits';
 import { useMemo, useState } from 'react';
-import type { Failure } from '../../api/failure';
+import type { Failure } from '../../errors/failure';
 import type { Thread } from '../../chat/thread';
 import { failureOf } from '../../store/server';
 import { useLoadOlderMutation } from '../../store/conversation/actions';

@@ -1,6 +1,6 @@
 import type { SerializedError } from '@reduxjs/toolkit';
 import { useState, type ReactElement } from 'react';
-import type { Failure } from '../../api/failure';
+import type { Failure } from '../../errors/failure';
 import { LinkButton } from '../../components/link-button';
 import { useDoubleTapGuard } from '../../components/use-double-tap-guard';
 import { describeFailure } from '../../i18n/describe-failure';

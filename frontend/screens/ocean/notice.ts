@@ -1,6 +1,6 @@
 import { REPORT_WINDOW_DAYS } from '@bottle/protocol/limits';
 import type { EndedHold } from '@bottle/protocol/ocean';
-import { isAnswerLost, type Failure } from '../../api/failure';
+import { isAnswerLost, type Failure } from '../../errors/failure';
 import { selectMe } from '../../store/session/me';
 import { selectOceanFailure } from '../../store/ocean/queries';
 import type { RootState } from '../../store/store';

@@ -1,7 +1,7 @@
 import type { EndedHold, Quota } from '@bottle/protocol/ocean';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isUnreachable } from '../../api/failure';
+import { isUnreachable } from '../../errors/failure';
 import { LinkButton } from '../../components/link-button';
 import { useWait } from '../../components/time-left';
 import { describeFailure } from '../../i18n/describe-failure';

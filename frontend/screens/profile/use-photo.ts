@@ -4,7 +4,7 @@ import type { PictureCause } from '@bottle/protocol/verification';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Failure } from '../../api/failure';
+import type { Failure } from '../../errors/failure';
 import { shrink } from '../../pictures/shrink';
 import { useTemporaryFiles } from '../../pictures/use-temporary-files';
 import { useSavePhotoMutation } from '../../store/account/profile';

@@ -4,7 +4,7 @@ import { checkSocialLink } from '@bottle/protocol/social-links';
 import { checkText, measureText } from '@bottle/protocol/text';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Failure } from '../../api/failure';
+import type { Failure } from '../../errors/failure';
 import { useSaveProfileMutation } from '../../store/account/profile';
 import { failureOf } from '../../store/server';
 

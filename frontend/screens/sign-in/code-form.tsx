@@ -1,7 +1,7 @@
 import { SIGN_IN_CODE } from '@bottle/protocol/limits';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Failure } from '../../api/failure';
+import type { Failure } from '../../errors/failure';
 import { Button } from '../../components/button';
 import { ErrorText } from '../../components/error-text';
 import { LinkButton } from '../../components/link-button';

@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Failure } from '../../api/failure';
+import type { Failure } from '../../errors/failure';
 import { Button } from '../../components/button';
 import { ErrorText } from '../../components/error-text';
 import { Screen } from '../../components/screen';

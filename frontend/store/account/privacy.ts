@@ -1,4 +1,4 @@
-import { toFailure } from '../../api/failure';
+import { toFailure } from '../../errors/failure';
 import type { Http } from '../../api/http';
 import { checkIfLost } from '../../api/lost-answer';
 import { getMe } from '../../api/session';

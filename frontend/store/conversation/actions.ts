@@ -1,7 +1,7 @@
 import type { RevealCard } from '@bottle/protocol/conversations';
 import type { ReportAnswer, ReportPreview, ReportRequest } from '@bottle/protocol/reports';
 import * as calls from '../../api/conversations';
-import { toFailure } from '../../api/failure';
+import { toFailure } from '../../errors/failure';
 import { checkIfLost } from '../../api/lost-answer';
 import { deleteBottle } from '../../api/ocean';
 import { requestReveal, type RevealRequest } from '../../chat/reveal-request';

@@ -3,7 +3,7 @@ import type { ServerEvent } from '@bottle/protocol/socket';
 import { createSelector } from '@reduxjs/toolkit';
 import { randomUUID } from 'expo-crypto';
 import { getConversation, postRead } from '../../api/conversations';
-import { isAnswerLost, toFailure, type Failure } from '../../api/failure';
+import { isAnswerLost, toFailure, type Failure } from '../../errors/failure';
 import { retryDelay } from '../../chat/backoff';
 import { catchUp, olderPage } from '../../chat/catch-up';
 import { createOutbox, type Outbox } from '../../chat/outbox';

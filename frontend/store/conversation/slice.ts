@@ -2,7 +2,7 @@ import type { Conversation } from '@bottle/protocol/conversations';
 import type { ServerEvent } from '@bottle/protocol/socket';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
-import type { Failure } from '../../api/failure';
+import type { Failure } from '../../errors/failure';
 import type { Page } from '../../chat/catch-up';
 import type { Outgoing } from '../../chat/outbox';
 import type { SavedThread } from '../../chat/saved-thread';

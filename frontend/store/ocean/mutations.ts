@@ -2,7 +2,7 @@ import type { BottleLanguage } from '@bottle/protocol/languages';
 import type { Me } from '@bottle/protocol/me';
 import type { HeldBottle, PickupAnswer } from '@bottle/protocol/ocean';
 import { randomUUID } from 'expo-crypto';
-import { isAnswerLost, RequestError, toFailure } from '../../api/failure';
+import { isAnswerLost, RequestError, toFailure } from '../../errors/failure';
 import { checkIfLost } from '../../api/lost-answer';
 import * as calls from '../../api/ocean';
 import { getPreferences, putPreferences } from '../../api/settings';

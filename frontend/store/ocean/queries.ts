@@ -1,5 +1,5 @@
 import type { OceanView, OwnBottle, OwnBottles } from '@bottle/protocol/ocean';
-import type { Failure } from '../../api/failure';
+import type { Failure } from '../../errors/failure';
 import { getOcean, getOwnBottles } from '../../api/ocean';
 import { failureOf, server } from '../server';
 import type { RootState } from '../store';

@@ -1,6 +1,6 @@
 import type { ThrowRequest } from '@bottle/protocol/ocean';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { Failure } from '../../api/failure';
+import type { Failure } from '../../errors/failure';
 import { meApi } from '../session/me';
 import { oceanApi } from './queries';
 

@@ -1,4 +1,4 @@
-import type { Failure } from '../../api/failure';
+import type { Failure } from '../../errors/failure';
 import { createHttp, type Fetch } from '../../api/http';
 import { createServerClock } from '../../api/server-clock';
 import { createSocket } from '../../chat/socket';

@@ -1,7 +1,7 @@
 import { FREE_PLAN } from '@bottle/protocol/limits';
 import type { Me, ServerConfig } from '@bottle/protocol/me';
 import type { Quota } from '@bottle/protocol/ocean';
-import type { Failure } from '../../api/failure';
+import type { Failure } from '../../errors/failure';
 import { getConfig, getMe } from '../../api/session';
 import { followQuery } from '../follow-query';
 import { refetch, type Refetch } from '../refetch';

@@ -1,4 +1,4 @@
-import { toFailure } from '../../api/failure';
+import { toFailure } from '../../errors/failure';
 import type { Http } from '../../api/http';
 import { postSignOut } from '../../api/session';
 import { createTimer } from '../../chat/timer';

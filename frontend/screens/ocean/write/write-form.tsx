@@ -4,7 +4,7 @@ import { checkText } from '@bottle/protocol/text';
 import { useEffect, useRef, useState, type ComponentRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, useWindowDimensions, View } from 'react-native';
-import { isAnswerLost } from '../../../api/failure';
+import { isAnswerLost } from '../../../errors/failure';
 import { Button } from '../../../components/button';
 import { ContactWords } from '../../../components/contact-words';
 import { ErrorText } from '../../../components/error-text';
