@@ -4,6 +4,7 @@ export default defineConfig({
   test: {
     include: ['{protocol,backend,scripts}/**/*.test.ts'],
     globalSetup: 'backend/testing/global-setup.ts',
+    setupFiles: 'backend/testing/setup.ts',
     // Importing the server takes longer than most files' tests, so a worker does it only once.
     isolate: false,
     restoreMocks: true,

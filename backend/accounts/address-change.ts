@@ -98,8 +98,9 @@ export async function changeAddress(
     throw refusal('address_taken', 'belongs to a mailbox that has an account or a sanction');
   }
 
-  // Moving is no way to make the old mailbox a fresh start. But one that a moderator moves a member
-  // from may be in other hands, whose conduct must not count as the member's.
+  // The old mailbox stays linked to the member, or they could rejoin there with a clean record.
+  // The exception is a mailbox that a moderator moves a member
+  // from. It may be in other hands, whose conduct must not count as the member's.
   const forgetOldMailbox =
     by === 'moderator' && (await personStanding(tx, memberId)).status === 'active';
   if (!forgetOldMailbox && !(await isSameMailbox(tx, old, email)))

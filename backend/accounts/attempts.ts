@@ -28,7 +28,7 @@ export const LIMITS = {
   codesByAsker: { by: ['asker', 'mailbox'], allowed: 5, minutes: 10 },
   codesByAskerDaily: { by: ['asker', 'mailbox'], allowed: 20, minutes: DAY },
   codesByMailbox: { by: ['mailbox'], allowed: 15, minutes: 10 },
-  // With five tries and two spare ones each, guessers have one chance in 2,800 a day in all.
+  // Each code takes seven guesses at most, so all guessers together have one chance in 2,800 a day.
   codesByMailboxDaily: { by: ['mailbox'], allowed: 50, minutes: DAY },
 } satisfies Record<string, Limit>;
 

@@ -34,7 +34,7 @@ export interface NewCode {
   network: string | null;
   /** A signed-in caller, whose codes are counted by member instead. */
   caller?: { id: string; sessionId: string };
-  /** Sent in the code's place, so that nobody ever learns the code. */
+  /** A mail to send instead of the code, when the caller must not be able to confirm. */
   instead?: Mail;
 }
 
@@ -102,7 +102,7 @@ export async function waitForMail(
   return outcome ?? 'sent';
 }
 
-/** A code that has been guessed at stays counted, or an outage would give guesses without end. */
+/** An unsent code still counts once someone has guessed at it, or a mail outage would allow endless guesses. */
 async function cancelCode(tx: Tx, tokenHash: Buffer, attempts: Attempt[]): Promise<void> {
   const untried = await tx.db
     .updateTable('sign_in_codes')

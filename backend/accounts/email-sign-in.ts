@@ -58,8 +58,8 @@ export function signInWithCode(
     const account = await accountAt(tx.db, asked.email).forNoKeyUpdate().executeTakeFirst();
     if (!account) return startSession(tx, await join(tx, asked, create));
 
-    // Another spelling joined after this code was sent. Two at once share their draft, but an
-    // account that has been lived in opens only to a code sent to its own address.
+    // Someone joined under another spelling after this code was sent. A draft may be shared, but an
+    // account past the age gate opens only to a code sent to its own address.
     if (account.email !== asked.email && account.birth_date) throw codeExpired('member');
     await changePreferences(tx, account.id, { language: asked.language });
     return startSession(tx, account.id);

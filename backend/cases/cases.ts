@@ -229,7 +229,7 @@ export async function markAgeCheck(tx: Tx, found: Case, change: AgeCheckChange):
   await keepIdentity(tx, found);
 }
 
-/** For something that was added to a case outside its own row. */
+/** Makes open pages of a case stale, after something was added to it in another table. */
 export async function markChanged(tx: Tx, caseId: string): Promise<void> {
   await changeCase(tx, caseId, {});
 }

@@ -20,7 +20,7 @@ export async function keepRejectedMessage(
     .execute();
 }
 
-/** Resending a text with other spacing or capitals costs no trust, so there can be any number. */
+/** Resending a rejected text costs no trust, so without a limit a member could store any number. */
 const MOST_SHOWN = 200;
 
 /** What a reported member tried to send in the reported conversation, oldest first. */

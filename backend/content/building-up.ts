@@ -23,7 +23,7 @@ export function withEarlierLines(
   if (!BUILT_UP.some((concern) => raises(joined, concern))) return findings;
 
   const known = applyRules(readWords(before), setting);
-  // An age is only continued, never completed from the other side of the partner's reply.
+  // Pieces of an age are joined only if the partner wrote nothing between them.
   const added = BUILT_UP.filter(
     (concern) =>
       raises(joined, concern) &&

@@ -20,7 +20,7 @@ import { parsePattern, singleWordsOf } from './notation';
 import { createPhraseFinder } from './phrases';
 import { YEAR_FORM, type Vocabulary } from './spelling';
 
-/** A language is known by its place here. When a text's words don't decide, the earliest is taken. */
+/** A language's number is its index here. When a text's words don't decide, the first is taken. */
 const LANGUAGES = [french, german, italian, english];
 const EVERY_LANGUAGE = (1 << LANGUAGES.length) - 1;
 /** People swear in other languages than the one they write in. */

@@ -75,7 +75,7 @@ function isMeant(around: Surroundings): boolean {
   return around.near('deadly') || around.near('menacing');
 }
 
-/** A laugh alone excuses no real insult: it takes a sentence that gives the joke. */
+/** "lol" alone doesn't excuse a real insult. The rest of the sentence has to show that it is a joke. */
 function isJoke(around: Surroundings): boolean {
   return isLight(around) && around.otherWords() >= WORDS_OF_A_JOKE;
 }

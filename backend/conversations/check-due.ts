@@ -40,7 +40,7 @@ async function checkBatch(tx: Tx): Promise<Checked[]> {
     for no key update skip locked`.execute(tx.db);
   if (rows.length === 0) return [];
 
-  // Once the hours after an outage are over, `check_at` still says until when they ran.
+  // If an outage delayed this closing, `check_at` holds the delayed deadline.
   const notBefore = await noClosingUntil(tx);
   const batch = rows.map((row) => check(row, closesAt(row, notBefore ?? row.check_at), tx.now));
   const changes = batch.map((checked) => ({ ...checked.row, check_at: nextCheck(checked) }));

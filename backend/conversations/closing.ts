@@ -18,7 +18,7 @@ export interface Closing {
   /** Who leaves, reports or is sanctioned. The other is told that they left. Null for silence. */
   memberId: string | null;
   reason: CloseReason;
-  /** When it fell due, if that was before a job came to it. */
+  /** The deadline, where the job that closes the conversation runs late. */
   dueAt?: Date;
 }
 

@@ -36,7 +36,7 @@ export function createSender(context: Context, recent: RecentLines): SendNext {
     if (!hasConsequences(first.screening)) {
       return !(await storeTogether(run)).some((deferred) => isSameSide(deferred, first));
     }
-    // Nobody is charged or suspended by remembered lines, since one could be missing.
+    // Cached lines may be incomplete, so they are read again before anyone is charged or suspended.
     if (!first.hasFreshLines) return false;
     const isAnswered = await despiteRacingRepeat(() =>
       transactInTurn(context, first.senderId, (tx) => submitSuspect(tx, first, first.screening)),

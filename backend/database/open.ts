@@ -8,7 +8,7 @@ import type { Engine } from './engine';
 import { migrate } from './migrate';
 import type { Database, Tables } from './tables';
 
-/** The second is what a user gets who may not even look into the schema. */
+/** PostgreSQL's codes for a missing privilege, and for a schema that the user can't see. */
 const MISSING_RIGHTS = ['42501', '3F000'];
 
 export interface OpenDatabase {

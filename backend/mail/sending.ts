@@ -9,7 +9,7 @@ import { markAddressDead } from './dead-addresses';
 
 type Queued = Row<'mail_queue'>;
 
-/** Mail that was written when it was queued (alerts, sanctions) has senders of its own, so it never waits behind notices. */
+/** Prewritten mail (alerts, sanctions) has its own senders, so it never waits behind notices. */
 interface Lane {
   isPrewritten: boolean;
   limit: LimitFunction;
@@ -50,7 +50,7 @@ function addSender(context: Context, lane: Lane): void {
     if (!queued) return;
     addSender(context, lane);
     await deliver(context, queued);
-    // The same reader's next mail couldn't be claimed until now.
+    // Mail to one reader goes out in order, so their next one has been waiting for this.
     addSender(context, lane);
   });
   lane.underWay.add(sending);

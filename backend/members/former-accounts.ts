@@ -11,7 +11,7 @@ import { isRecent, personStanding } from './standing';
 
 const BATCH = 500;
 
-/** Remembers what a locked member must not shed by leaving this address and rejoining with it. */
+/** Stores a locked member's sanction, face check and quota, in case they rejoin with this address. */
 export async function keepStanding(tx: Tx, memberId: string, email: string): Promise<void> {
   const { db, now } = tx;
   const { month, nextMonth } = zurichDay(now);

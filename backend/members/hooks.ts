@@ -19,7 +19,7 @@ declare module '../context/hooks' {
     memberBanned: string;
     /** The first signed-in call since `markAbsent` or `awaitReturn`. The member is locked. */
     memberReturned: string;
-    /** A draft that can't simply be dropped must be deleted as any account is. */
+    /** An unfinished sign-up that a moderator's decision has reached needs a full deletion. */
     draftNeedsDeletion: string;
     /** A new account has the mailbox of an earlier one. */
     memberRejoined: { memberId: string; quota: KeptQuota | null };

@@ -41,7 +41,7 @@ async function dropLapsedParts(tx: Tx, hash: string, memberId: string): Promise<
   } else await tx.db.deleteFrom('standings').where('address_hash', '=', hash).execute();
 }
 
-/** A block, an unsettled case or a sanction needs it. Whatever ends one sets `check_at` again. */
+/** The row is kept while a block, a case or a sanction needs it. Ending one sets `check_at` again. */
 async function isHashNeeded(tx: Tx, memberId: string): Promise<boolean> {
   const { rows } = await sql`
     select true from blocks where blocked_id in ${accountsOf(memberId)}

@@ -41,7 +41,7 @@ export async function requireRecentSignIn({ db, now }: Scope, caller: Caller): P
     .executeTakeFirstOrThrow(() => new Refusal('sign_in_again', 'Sign in again first.'));
 }
 
-/** Folds a member's newer session into the caller's, which so keeps its sockets and its device. */
+/** Spends a newer session to mark the caller's as just signed in, so it keeps its sockets and device. */
 export async function renewSession(tx: Tx, caller: Caller, newerToken: string): Promise<void> {
   const newer = await tx.db
     .deleteFrom('sessions')

@@ -17,7 +17,7 @@ export interface Notice {
   conversationId?: string;
   /** It has been seen once the member's read position in that conversation is past this. */
   afterSeq?: number;
-  /** When it happened, if that was before a job came to it. */
+  /** When the change happened, where the job that stores its notice runs late. */
   at?: Date;
   channels?: NoticeChannel[];
 }

@@ -6,7 +6,7 @@ import { checkOutgoing, deleteNotices } from './outgoing';
 
 /** A push is tried once, by the node that deletes its row. If it fails, the mail still follows. */
 export async function sendPushes(context: Context): Promise<void> {
-  // Those with nowhere to go are deleted here, and the members of the others are given.
+  // Deletes the pushes of members with no device, and gives the members who have one.
   const { rows: members } = await sql<{ id: string }>`
     with due as (
       select id, user_id, exists (

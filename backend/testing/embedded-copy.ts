@@ -1,29 +1,37 @@
 import { PGlite } from '@electric-sql/pglite';
 import { Kysely } from 'kysely';
-import { vi } from 'vitest';
+import { existsSync } from 'node:fs';
 import { openEmbedded } from '../database/embedded';
 import { migrate } from '../database/migrate';
 import type { Tables } from '../database/tables';
 
 // Creating an embedded database takes seconds, and loading a copy of one takes a fraction of that.
+// So within the tests' own processes, every new one starts as a copy.
 
+const create = PGlite.create.bind(PGlite);
+let blank: Promise<Blob> | undefined;
 let migrated: Promise<Blob> | undefined;
+let nextCopy: Blob | undefined;
+let latest: PGlite;
+
+PGlite.create = async (folder, options) => {
+  // PGlite calls this itself, with options alone, while it creates the first.
+  if (typeof folder === 'object' || existsSync(folder ?? '')) return create(folder, options);
+  blank ??= create().then((pglite) => pglite.dumpDataDir('none').finally(() => pglite.close()));
+  const loadDataDir = nextCopy ?? (await blank);
+  nextCopy = undefined;
+  return (latest = await create({ ...options, dataDir: folder, loadDataDir }));
+};
 
 async function dumpMigrated() {
-  const create = vi.spyOn(PGlite, 'create');
   const engine = await openEmbedded(null);
-  const pglite = await create.mock.results[0].value;
-  create.mockRestore();
-
   const db = new Kysely<Tables>({ dialect: engine.dialect });
   await migrate(db);
   await db.destroy();
-  return pglite.dumpDataDir('none').finally(engine.close);
+  return latest.dumpDataDir('none').finally(engine.close);
 }
 
-/** Has the in-memory database that `start` opens begin as a copy of an empty, migrated one. */
-export async function onEmbeddedCopy<Started>(start: () => Promise<Started>) {
-  const copy = await PGlite.create({ loadDataDir: await (migrated ??= dumpMigrated()) });
-  const create = vi.spyOn(PGlite, 'create').mockResolvedValueOnce(copy);
-  return start().finally(() => create.mockRestore());
+/** Has the next new embedded database start with its migrations done. */
+export async function migrateNextEmbedded() {
+  nextCopy = await (migrated ??= dumpMigrated());
 }

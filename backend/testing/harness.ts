@@ -2,7 +2,7 @@ import { afterAll, afterEach, beforeAll, beforeEach, describe, expect } from 'vi
 import { startStandIn, type LocalServer } from '../local/start';
 import { useStandInModels } from '../verification/testing/stand-in-models';
 import { httpClient, introduce, newMember } from './client';
-import { onEmbeddedCopy } from './embedded-copy';
+import { migrateNextEmbedded } from './embedded-copy';
 import { emptyTables } from './empty-tables';
 import { scratchDatabase, TEST_DATABASE_URL } from './postgres';
 
@@ -74,13 +74,12 @@ function useServer(engine: Engine, environment: object) {
   };
 
   beforeAll(async () => {
-    if (engine === 'PostgreSQL') database = await scratchDatabase();
-    const start = () =>
-      startStandIn(
-        { PORT: '0', LOG_LEVEL: 'info', DATABASE_URL: database?.url, ...environment },
-        { print() {}, scheduled: false, logTo: { write: (line) => void logs.push(line) } },
-      );
-    server = await (database ? start() : onEmbeddedCopy(start));
+    if (engine === 'PostgreSQL') database = await scratchDatabase(process.env.MIGRATED_DATABASE);
+    else await migrateNextEmbedded();
+    server = await startStandIn(
+      { PORT: '0', LOG_LEVEL: 'info', DATABASE_URL: database?.url, ...environment },
+      { print() {}, scheduled: false, logTo: { write: (line) => void logs.push(line) } },
+    );
     useStandInModels(server.context);
   });
   beforeEach(async () => {

@@ -13,10 +13,10 @@ export async function query(url: string | undefined, statement: string) {
 
 const administer = (statement: string) => query(TEST_DATABASE_URL, statement).then(() => {});
 
-export async function scratchDatabase() {
+export async function scratchDatabase(template = 'template1') {
   const name = `bottle_test_${randomBytes(6).toString('hex')}`;
-  await administer(`create database ${name}`);
+  await administer(`create database ${name} template ${template}`);
   const url = new URL(TEST_DATABASE_URL ?? '');
   url.pathname = name;
-  return { url: url.href, drop: () => administer(`drop database ${name} with (force)`) };
+  return { name, url: url.href, drop: () => administer(`drop database ${name} with (force)`) };
 }
