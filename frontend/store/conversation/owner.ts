@@ -127,7 +127,9 @@ export class ConversationOwner {
     if (!summary || lacksFirstUnread(thread, summary)) return;
     // A deleted account's messages are erased, so the last one may be short of the end.
     const atEnd = seqOnScreen >= (thread.messages.at(-1)?.seq ?? 0);
-    const seq = Math.min(atEnd ? Infinity : seqOnScreen, lastUnbrokenSeq(thread));
+    // The messages can be a moment ahead of the summary, whose read position stops at its own count.
+    const known = Math.min(lastUnbrokenSeq(thread), summary.messageCount);
+    const seq = Math.min(atEnd ? Infinity : seqOnScreen, known);
     const news = seq >= summary.messageCount ? summary.news : null;
     if (seq <= summary.readSeq && !news) return;
 

@@ -2,6 +2,7 @@ import { CONVERSATION_ID, createChatEmitter } from '../../chat/testing/chat-emit
 import { pass, startChat } from '../../chat/testing/start-chat';
 import { offline } from '../../testing/fake-server';
 import { settle } from '../../testing/test-app';
+import { conversationSlice } from './slice';
 
 const READ = `POST /conversations/${CONVERSATION_ID}/read`;
 
@@ -42,6 +43,16 @@ test.each([
   await app.read(0);
   await app.read(0);
   expect([app.badge(), chat.reads]).toEqual([0, [0]]);
+});
+
+test('reading again changes nothing while the messages are ahead of the summary', async () => {
+  const { app } = await withUnread('1', '2');
+  const summary = { ...app.summary(), messageCount: 1 };
+  app.store.dispatch(conversationSlice.actions.caughtUp({ id: summary.id, summary, page: null }));
+  app.owner.markRead(summary.id, 2);
+  const thread = app.thread();
+  app.owner.markRead(summary.id, 2);
+  expect(app.thread()).toBe(thread);
 });
 
 test('a lost read is sent again', async () => {
