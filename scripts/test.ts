@@ -21,10 +21,13 @@ const STEPS = {
 };
 type Step = keyof typeof STEPS;
 
-/** The steps of a lane run in turn. Those that need the web build come after it. */
+/**
+ * The steps of a lane run in turn. Those that need the web build come after it, and those that use
+ * one core come early, so that no core is idle at the end.
+ */
 const LANES: Step[][] = [
-  ['build', 'browser', 'webkit', 'package'],
-  ['types', 'server', 'app', 'lint'],
+  ['build', 'package', 'webkit', 'browser'],
+  ['types', 'lint', 'app', 'server'],
 ];
 
 const names = Object.keys(STEPS);
@@ -39,6 +42,8 @@ const SKIPPED = join(ROOT, '.cache/skipped-tests.txt');
 mkdirSync(join(ROOT, '.cache'), { recursive: true });
 writeFileSync(SKIPPED, '');
 process.env.SKIPPED_TESTS_FILE = SKIPPED;
+// With Node's default, the compilers and test runners spend much of their time collecting garbage.
+process.env.NODE_OPTIONS = `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ''}`;
 
 const failed: Step[] = [];
 
