@@ -56,9 +56,9 @@ export const conversation: Catalogue<typeof en.conversation> = {
     remove: 'Entfernen',
   },
   reveal: {
-    none: 'Uns zeigen?',
+    none: 'Zeigen vorschlagen',
     waiting: 'Antwort offen',
-    asked: 'Anfrage, euch zu zeigen – annehmen',
+    asked: 'Will sich zeigen – annehmen',
     revealed: 'Gezeigt',
     withdraw: 'Zurückziehen',
     seeCard: 'Karte ansehen',
@@ -76,7 +76,7 @@ export const conversation: Catalogue<typeof en.conversation> = {
     title: '{{firstName}}, {{age}}',
     photo: 'Foto von {{firstName}}',
     own: 'Deine Karte',
-    next: 'Jetzt könnt ihr Kontaktdaten tauschen. Trefft euch an einem öffentlichen Ort.',
+    next: 'Jetzt könnt ihr Kontaktdaten tauschen. Falls ihr euch trefft, wählt einen öffentlichen Ort.',
     photoFailed: 'Foto nicht geladen. Neuer Versuch …',
     linkFailed: 'Dieser Link liess sich nicht öffnen.',
   },
@@ -129,7 +129,8 @@ export const conversation: Catalogue<typeof en.conversation> = {
     deleteTitle: 'Gespräch mit {{name}} löschen?',
     deleteWarning:
       'Es verschwindet endgültig aus deinem Verlauf. Dein Gegenüber behält die eigene Kopie.',
-    deleteCard: 'Auch die Karte mit Foto und Links verschwindet.',
+    deleteCard: 'Du verlierst auch die Karte mit Foto und Links.',
     deleted: 'Gespräch gelöscht',
+    deleteBlock: 'Blockieren kannst du die Person danach nicht mehr.',
   },
 };

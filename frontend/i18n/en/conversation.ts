@@ -123,5 +123,6 @@ export const conversation = {
     deleteWarning: 'It leaves your History for good. They keep their own copy.',
     deleteCard: 'Their card goes too, with its photo and links.',
     deleted: 'Conversation deleted',
+    deleteBlock: 'You won’t be able to block them afterwards.',
   },
 } as const;

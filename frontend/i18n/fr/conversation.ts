@@ -33,8 +33,8 @@ export const conversation: Catalogue<typeof en.conversation> = {
     theirs: 'Sa bouteille',
     gone: 'Cette bouteille a disparu avec le compte qui l’a lancée.',
     mineDrifts:
-      'Si ça s’arrête sans vous être dévoilés, ta bouteille repart à la dérive. Ses {{days}} jours continuent de courir.',
-    theirsDrifts: 'Si ça s’arrête sans vous être dévoilés, la bouteille peut repartir à la dérive.',
+      'Sans dévoilement, ta bouteille repartira à la dérive. Ses {{days}} jours continuent de courir.',
+    theirsDrifts: 'Sans dévoilement, la bouteille pourra repartir à la dérive.',
     wait: 'Quelqu’un a ouvert ta bouteille. Dis bonjour, ou attends son premier mot.',
     reply: 'Vous êtes anonymes. Dis-lui bonjour.',
   },
@@ -58,7 +58,7 @@ export const conversation: Catalogue<typeof en.conversation> = {
   reveal: {
     none: 'Proposer de se dévoiler',
     waiting: 'En attente',
-    asked: 'L’autre veut se dévoiler – accepter',
+    asked: 'Accepter de se dévoiler',
     revealed: 'Dévoilés',
     withdraw: 'Retirer ma demande',
     seeCard: 'Voir sa carte',
@@ -91,11 +91,11 @@ export const conversation: Catalogue<typeof en.conversation> = {
     title: 'Bloquer {{name}} ?',
     closes: 'La conversation se termine pour vous deux.',
     takesCard: 'Cette personne n’aura plus ta carte.',
-    forGood: 'Vous ne vous recroiserez jamais ici, et personne ne l’en avertit. C’est définitif.',
+    forGood: 'Vous ne vous recroiserez jamais ici, et nous ne lui dirons rien. C’est définitif.',
     done: 'Tu as bloqué {{name}}',
   },
   keepOut: {
-    label: 'Garder ma bouteille à terre',
+    label: 'Garder ma bouteille hors de l’eau',
     off: 'Sinon, elle repart à la dérive.',
     on: 'Elle ne repartira pas.',
   },
@@ -114,7 +114,7 @@ export const conversation: Catalogue<typeof en.conversation> = {
     opened_again: 'Depuis, quelqu’un d’autre a ouvert ta bouteille.',
     expired: 'Ta bouteille a fait son temps en mer.',
     kept_out: 'Ta bouteille n’est plus en mer.',
-    keptOut: 'Tu as gardé ta bouteille à terre.',
+    keptOut: 'Tu as gardé ta bouteille hors de l’eau.',
     spent: 'Le voyage de ta bouteille s’est achevé ici.',
   },
   history: {
@@ -128,7 +128,8 @@ export const conversation: Catalogue<typeof en.conversation> = {
     deleteTitle: 'Supprimer ta conversation avec {{name}} ?',
     deleteWarning:
       'Elle disparaîtra de ton historique pour de bon. L’autre personne garde sa copie.',
-    deleteCard: 'Sa carte disparaît aussi, avec sa photo et ses liens.',
+    deleteCard: 'Tu perds aussi sa carte, avec sa photo et ses liens.',
     deleted: 'Conversation supprimée',
+    deleteBlock: 'Tu ne pourras plus bloquer cette personne.',
   },
 };

@@ -23,7 +23,7 @@ export const common: Catalogue<typeof en.common> = {
   caution: 'Attenzione: non mandare mai soldi, codici o documenti a chi non hai mai incontrato.',
   help: {
     message:
-      'Se la vita ti pesa troppo, non devi affrontarlo senza aiuto. Qualcuno ti ascolta, giorno e notte.',
+      'Se la vita ti pesa troppo, non devi affrontarla senza aiuto. Qualcuno ti ascolta, giorno e notte.',
     CH: 'Svizzera: chiama il {{number}}',
     FR: 'Francia: chiama il {{number}}',
   },

@@ -15,7 +15,7 @@ export const conversation: Catalogue<typeof en.conversation> = {
   socketBlocked:
     'Questa rete blocca la chat dal vivo (WebSocket). Prova un altro Wi-Fi o i dati mobili.',
   newMessages: 'Nuovi messaggi',
-  noAnswer: 'Nessuna risposta da giorni. Puoi aspettare o lasciare.',
+  noAnswer: 'Nessuna risposta da giorni. Puoi aspettare o andartene.',
   news: {
     asked: '{{name}} propone di svelarvi',
     revealed: '{{name}} ha accettato di svelarsi',
@@ -33,8 +33,8 @@ export const conversation: Catalogue<typeof en.conversation> = {
     theirs: 'La sua bottiglia',
     gone: 'Questa bottiglia è sparita con l’account che l’ha lanciata.',
     mineDrifts:
-      'Se finisce senza svelarvi, la tua bottiglia torna in mare. I suoi {{days}} giorni continuano a scorrere.',
-    theirsDrifts: 'Se finisce senza svelarvi, la bottiglia può tornare in mare.',
+      'Se finisce senza che vi sveliate, la tua bottiglia torna in mare. I suoi {{days}} giorni continuano a scorrere.',
+    theirsDrifts: 'Se finisce senza che vi sveliate, la bottiglia può tornare in mare.',
     wait: 'Qualcuno ha aperto la tua bottiglia. Saluta, o aspetta che ti scriva.',
     reply: 'Siete in incognito. Inizia con un ciao.',
   },
@@ -126,7 +126,8 @@ export const conversation: Catalogue<typeof en.conversation> = {
     delete: 'Elimina',
     deleteTitle: 'Eliminare la conversazione con {{name}}?',
     deleteWarning: 'Sparisce per sempre dal tuo Archivio. L’altra persona tiene la sua copia.',
-    deleteCard: 'Sparisce anche la sua scheda, con foto e link.',
+    deleteCard: 'Perdi anche la sua scheda, con foto e link.',
     deleted: 'Conversazione eliminata',
+    deleteBlock: 'Dopo non potrai più bloccare questa persona.',
   },
 };

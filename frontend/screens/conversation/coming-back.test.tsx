@@ -166,7 +166,7 @@ test('in German, a request to reveal says what is asked', async () => {
   const { chat } = await open();
   await happen(() => chat.partner.setReveal(true));
 
-  expect(button('Anfrage, euch zu zeigen – annehmen')).toBeOnTheScreen();
+  expect(button('Will sich zeigen – annehmen')).toBeOnTheScreen();
 });
 
 test('the bottle is marked up with its own language', async () => {

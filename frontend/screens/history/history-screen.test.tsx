@@ -123,6 +123,7 @@ test('deleting warns that the card goes too, where there is one', async () => {
     await press(`Options for ${name}`);
     await press('Delete');
     expect(screen.queryByText(/card goes too/) !== null).toBe(warned);
+    expect(screen.getByText(/won’t be able to block them/)).toBeOnTheScreen();
     await press('Cancel');
   }
 });

@@ -65,9 +65,13 @@ export function HistoryWindows({ name, conversation, onOpen }: HistoryWindowsPro
     <ConfirmWindow
       danger
       title={t('history.deleteTitle', { name: partner })}
-      message={
-        t('history.deleteWarning') + (conversation.card ? ` ${t('history.deleteCard')}` : '')
-      }
+      message={[
+        t('history.deleteWarning'),
+        conversation.card && t('history.deleteCard'),
+        !conversation.blocked && t('history.deleteBlock'),
+      ]
+        .filter(Boolean)
+        .join(' ')}
       confirmLabel={t('history.delete')}
       busy={deletion.isLoading}
       error={failureOf(deletion.error)}
