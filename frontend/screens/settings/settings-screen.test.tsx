@@ -33,6 +33,8 @@ async function press(role: 'button' | 'switch', name: string | RegExp) {
 test('the export goes to the share sheet, and its copy goes with the session', async () => {
   const { services } = await open({ 'GET /me/export': { account: { email: 'lea@example.ch' } } });
   await press('button', 'Export my data');
+  // The store tells the screen that the export is done only at the next frame.
+  await act(() => new Promise(requestAnimationFrame));
 
   const file = new File(Paths.cache, 'bottle-data.json');
   expect(shareAsync).toHaveBeenCalledWith(file.uri, expect.anything());
