@@ -25,16 +25,17 @@ function open(routes = {}, me = {}) {
   });
 }
 
+/** The store tells the screen of a request's progress only at the next frame. */
+const nextFrame = () => act(() => settle().then(() => new Promise(requestAnimationFrame)));
+
 async function press(role: 'button' | 'switch', name: string | RegExp) {
   fireEvent.press(screen.getByRole(role, { name }));
-  await act(settle);
+  await nextFrame();
 }
 
 test('the export goes to the share sheet, and its copy goes with the session', async () => {
   const { services } = await open({ 'GET /me/export': { account: { email: 'lea@example.ch' } } });
   await press('button', 'Export my data');
-  // The store tells the screen that the export is done only at the next frame.
-  await act(() => new Promise(requestAnimationFrame));
 
   const file = new File(Paths.cache, 'bottle-data.json');
   expect(shareAsync).toHaveBeenCalledWith(file.uri, expect.anything());
@@ -52,7 +53,7 @@ test('an export that arrives after a sign-out is handed to nobody', async () => 
   await press('button', 'Export my data');
   await act(() => services.account.end());
   answer({ account: {} });
-  await act(settle);
+  await nextFrame();
 
   expect(new File(Paths.cache, 'bottle-data.json').exists).toBe(false);
 });
