@@ -1,6 +1,6 @@
 import { addMinutes } from 'date-fns/addMinutes';
 import { button, dialogButton } from './support/chat';
-import { expect, expectAccessible, test } from './support/fixtures';
+import { expect, expectAccessible, reload, test } from './support/fixtures';
 import { installAuthenticator } from './support/passkeys';
 import { askForCode, latestCode, signIn } from './support/sign-in';
 
@@ -59,7 +59,7 @@ test('a member goes from a shared link to a new address, and signs a second devi
     await button(page, 'Sign out everywhere else').click();
     await dialogButton(page, 'Sign them out').click();
     await expect(button(lostPhone, 'Create account')).toBeVisible();
-    await page.reload();
+    await reload(page);
     await expect(button(page, /^Your account/)).toBeVisible();
   });
 

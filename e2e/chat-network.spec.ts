@@ -7,7 +7,7 @@ import {
   faultyLink,
   say,
 } from './support/chat';
-import { expect, test as base } from './support/fixtures';
+import { expect, reload, test as base } from './support/fixtures';
 
 /** Two browsers in one conversation. The test controls the second one's link. */
 const test = base.extend<{ chat: Awaited<ReturnType<typeof openChat>> }>({
@@ -55,7 +55,7 @@ test('queued messages keep their order across a restart', async ({ chat }) => {
   const { steady, flaky, link } = chat;
   await link.cut();
   for (const text of ['1', '2', '3']) await say(flaky, text);
-  await flaky.reload();
+  await reload(flaky);
   await expect(exactly(flaky, 'sending')).toHaveCount(3);
 
   link.restore();

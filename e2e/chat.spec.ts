@@ -11,7 +11,7 @@ import {
   longConversation,
   say,
 } from './support/chat';
-import { expect, expectAccessible, test } from './support/fixtures';
+import { expect, expectAccessible, reload, test } from './support/fixtures';
 
 test('acceptance 6: a reveal request reaches the other screen without reloading', async ({
   app,
@@ -162,7 +162,7 @@ test('Enter sends, unless it comes with Shift, an input method or contact detail
   await input(page).fill('Call me on 079 123 45 67');
   await expect(page.getByText('Phone numbers stay hidden until you both reveal.')).toBeVisible();
   await page.keyboard.press('Enter');
-  await page.reload();
+  await reload(page);
   await expect(input(page)).toHaveValue('Call me on 079 123 45 67');
   await expect(bubbles(page)).toHaveCount(1);
 });

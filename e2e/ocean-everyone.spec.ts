@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { expect, expectAccessible, test } from './support/fixtures';
+import { expect, expectAccessible, reload, test } from './support/fixtures';
 import {
   button,
   expectLeft,
@@ -18,7 +18,7 @@ test('the first visit explains the idea, once', async ({ app, openApp }) => {
   await expect(page.getByText('A stranger finds it, and you talk.')).toBeVisible();
   await button(page, 'Got it').click();
 
-  await page.reload();
+  await reload(page);
   await expectLeft(page, 'Bottles', 1);
   await expect(page.getByText('How it works')).toBeHidden();
 });

@@ -1,5 +1,5 @@
 import { dialogButton } from './support/chat';
-import { expect, test as base } from './support/fixtures';
+import { expect, reload, test as base } from './support/fixtures';
 import { button, expectLeft, foundText, lookAgain, TEXT, textField } from './support/ocean';
 
 const ALIAS = /\w+ #\d{4}/;
@@ -77,7 +77,7 @@ test('the hold comes back after a restart, keeps the server’s time and lapses'
   await expect(page.getByRole('timer')).toHaveText(/Yours to read for (10|9):\d\d/);
 
   await app.setClock(new Date(Date.now() + 5 * 60_000));
-  await page.reload();
+  await reload(page);
   await expect(foundText(page)).toHaveText(TEXT);
   await expect(page.getByRole('timer')).toHaveText(/ [34]:\d\d/);
 
@@ -243,7 +243,7 @@ test('with nothing new, a bottle is marked as seen before and the watch is offer
   await button(page, 'Tell me when a bottle drifts by').click();
   await expect(page.getByText('We’ll e-mail you when a bottle drifts by.')).toBeVisible();
   await (await app.member()).throw();
-  await page.reload();
+  await reload(page);
   await expect(page.getByText('A bottle is drifting by')).toBeVisible();
   await button(page, 'Stop telling me').click();
   await expect(page.getByText('A bottle is drifting by')).toBeHidden();

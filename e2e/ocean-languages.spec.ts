@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { TEXTS } from '../backend/ocean/testing/texts';
 import { connect } from '../backend/realtime/testing/socket';
-import { expect, expectAccessible, test } from './support/fixtures';
+import { expect, expectAccessible, reload, test } from './support/fixtures';
 import { button, expectLeft } from './support/ocean';
 
 test('a language is skipped, and undone on the Ocean and in Settings', async ({ app, openApp }) => {
@@ -69,7 +69,7 @@ test('in French at 320 by 568 with a notch, no card is cut above the buttons', a
   await expectWhole('Mode d’emploi');
   await member.throw(TEXTS.fr);
   await expectWhole(/écran d’accueil/);
-  await page.reload();
+  await reload(page);
   await expectWhole('Mode d’emploi');
   await button(page, 'Compris').click();
   await button(page, 'Trouver une bouteille').click();
@@ -77,7 +77,7 @@ test('in French at 320 by 568 with a notch, no card is cut above the buttons', a
 
   await member.ok('PUT', '/me/preferences', { mail: false });
   await member.ok('PUT', '/me/watch');
-  await page.reload();
+  await reload(page);
   await expectWhole('Activer les e-mails');
 
   await (await app.member()).throw(TEXTS.de);
@@ -90,7 +90,7 @@ test('in French at 320 by 568 with a notch, no card is cut above the buttons', a
   await member.ok('PUT', '/me/preferences', { skippedLanguages: [] });
   await member.find();
   await app.setClock(new Date(Date.now() + 11 * 60_000));
-  await page.reload();
+  await reload(page);
   await expectWhole('La marée l’a reprise');
 
   const finder = await app.member();
@@ -100,7 +100,7 @@ test('in French at 320 by 568 with a notch, no card is cut above the buttons', a
   await socket.say(conversationId, 'Bonjour');
   socket.reveal(conversationId);
   await app.setClock(new Date(Date.now() + 60 * 3_600_000));
-  await page.reload();
+  await reload(page);
   await expectWhole(/Sans ta réponse/);
 
   await finder.leave(conversationId);

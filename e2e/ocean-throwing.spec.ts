@@ -1,4 +1,4 @@
-import { expect, test } from './support/fixtures';
+import { expect, reload, test } from './support/fixtures';
 import {
   button,
   expectLeft,
@@ -62,7 +62,7 @@ test('a draft survives dismissal, no connection and a restart', async ({ app, op
 
   await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
   await expect(page.getByRole('dialog')).toBeHidden();
-  await page.reload();
+  await reload(page);
   await button(page, 'Throw a bottle').click();
   await expect(textField(page)).toHaveValue(TEXT);
 });

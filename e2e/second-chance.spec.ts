@@ -1,6 +1,6 @@
 import { connect } from '../backend/realtime/testing/socket';
 import { enterConversation, say } from './support/chat';
-import { expect, test } from './support/fixtures';
+import { expect, reload, test } from './support/fixtures';
 import { button, expectLeft, foundText, TEXT, write } from './support/ocean';
 
 test('a bottle goes from a silent finder to a second one', async ({ app, openApp }) => {
@@ -125,14 +125,14 @@ test('the banner warns of a closing within a day, and offers to leave after five
   await expect(banner).toContainText('1 new message');
   await expect(banner).not.toContainText('Closes');
   await inDays(2.5);
-  await page.reload();
+  await reload(page);
   await expect(banner).toContainText(/Closes (today|tomorrow) at .* unless you reply/);
 
   for (const socket of [mine, theirs, mine, theirs, mine])
     await socket.say(conversationId, 'Go on');
   await expect(banner).toContainText('Go to the conversation');
   await inDays(7.6);
-  await page.reload();
+  await reload(page);
   await expect(banner).toContainText('No answer for 5 days. You can leave.');
 });
 

@@ -1,6 +1,6 @@
 import { json } from 'node:stream/consumers';
 import manifest from '../frontend/package.json' with { type: 'json' };
-import { expect, expectAccessible, test } from './support/fixtures';
+import { expect, expectAccessible, reload, test } from './support/fixtures';
 
 const button = (page, name) => page.getByRole('button', { name });
 const heading = (page, name) => page.getByRole('heading', { name, exact: true });
@@ -61,7 +61,7 @@ test('the language outlasts a restart, and mail follows it', async ({ app, openA
   await expect(heading(page, 'Réglages')).toBeVisible();
   await expect.poll(preferencesOf(member)).toMatchObject({ language: 'fr' });
 
-  await page.reload();
+  await reload(page);
   await expect(page.getByRole('tab', { name: 'Océan' })).toBeVisible();
 });
 

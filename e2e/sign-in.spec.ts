@@ -3,7 +3,7 @@ import { subYears } from 'date-fns/subYears';
 import { PATHS } from '../backend/back-office/paths';
 import { browser, MODERATOR } from '../backend/back-office/testing/moderator';
 import { button, dialogButton, enterConversation, faultyLink, say } from './support/chat';
-import { expect, expectAccessible, test } from './support/fixtures';
+import { expect, expectAccessible, reload, test } from './support/fixtures';
 import { installAuthenticator } from './support/passkeys';
 import { askForCode, giveBirthDate, latestCode, signIn } from './support/sign-in';
 
@@ -80,11 +80,11 @@ test('a reload while reading the mail keeps the code screen, and a late first co
   const page = await openApp();
   await askForCode(page, 'Léa Muster <lea@example.ch>', 'Create account');
   const first = await latestCode(app, 'lea@example.ch');
-  await page.reload();
+  await reload(page);
 
   await button(page, 'Send a new code').click();
   await expect(page.getByText('A new code is on its way.')).toBeVisible();
-  await page.reload();
+  await reload(page);
 
   await expect(page.getByLabel('Sign-in code')).toBeFocused();
   expect(page.url()).not.toMatch(/lea|token/i);
@@ -96,12 +96,12 @@ test('a reload while reading the mail keeps the code screen, and a late first co
 test('someone who goes back from the code screen isn’t sent there again', async ({ openApp }) => {
   const page = await openApp();
   await askForCode(page, 'lea@exmaple.ch');
-  await page.reload();
+  await reload(page);
   await expect(page.getByLabel('Sign-in code')).toBeFocused();
   await button(page, 'Back').click();
   await expect(page.getByLabel('E-mail address')).toBeVisible();
 
-  await page.reload();
+  await reload(page);
   await expect(button(page, 'Create account')).toBeVisible();
   expect(await storedValues(page)).not.toContain('lea@');
 });
@@ -141,7 +141,7 @@ test('a reinstated member is back in when the app comes to the front', async ({ 
   await finder.ok('POST', '/reports', { conversationId, reason: 'minor', text: '', block: false });
   const page = await openApp(author);
   await expect(page.getByRole('heading', { name: /suspended/ })).toBeVisible();
-  await page.reload();
+  await reload(page);
   await expect(page.getByText(/a moderator needs to check your age/)).toBeVisible();
   await expect(page.getByText('contact@bottle.example')).toBeVisible();
 
@@ -155,7 +155,7 @@ test('a reinstated member is back in when the app comes to the front', async ({ 
 
   await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
   await expect(oceanTab(page)).toBeVisible();
-  await page.reload();
+  await reload(page);
   await expect(oceanTab(page)).toBeVisible();
 });
 
@@ -195,7 +195,7 @@ test('the age gate resumes after a restart, refuses 31 April, and asks before it
   const page = await openApp();
   await signIn(app, page, 'lea@example.ch', 'Create account');
   await expect(ageGate(page)).toBeVisible();
-  await page.reload();
+  await reload(page);
 
   await page.getByLabel('Day').fill('31');
   await page.getByLabel('Month').fill('4');
@@ -283,7 +283,7 @@ test('the next member on a phone gets none of the last one’s draft, outbox, ch
   await button(page, 'Write a bottle for later').click();
   await page.getByLabel('Your message').fill('A private draft, not thrown yet');
   await expect.poll(() => storedValues(page)).toContain('private draft');
-  await page.reload();
+  await reload(page);
 
   await enterConversation(page);
   await link.cut();
@@ -363,7 +363,7 @@ test('after as many codes as may be sent, the same address leads back to the cod
   }).toPass({ intervals: [0] });
   await button(page, 'Back').click();
   await expect(page.getByLabel('E-mail address')).toBeVisible();
-  await page.reload();
+  await reload(page);
 
   await signIn(app, page, 'lea@example.ch', 'Create account');
   await expect(ageGate(page)).toBeVisible();
@@ -394,7 +394,7 @@ test('two windows of one browser can be two sample members, and stay so after a 
   }
   for (const page of [first, second]) {
     const asked = page.waitForRequest('/me');
-    await page.reload();
+    await reload(page);
     tokens.push((await asked).headers().authorization);
     await expect(oceanTab(page)).toBeVisible();
   }

@@ -2,7 +2,7 @@ import { BOTTLE_TEXT } from '../backend/testing/client';
 import { HEIC_FILE } from '../backend/verification/testing/pictures';
 import { drawFace } from '../backend/verification/testing/stand-in-models';
 import { followPrompts, installCamera } from './support/camera';
-import { expect, expectAccessible, test } from './support/fixtures';
+import { expect, expectAccessible, reload, test } from './support/fixtures';
 import { installAuthenticator } from './support/passkeys';
 
 const EMAIL = 'lea@example.ch';
@@ -75,14 +75,14 @@ test('a newcomer goes from Welcome to a thrown bottle, and returns with a passke
     await fill('First name', 'Léa');
     await press('Continue');
     await see('Where can they find you?');
-    await page.reload();
+    await reload(page);
     await fill('Link 1', 'instagram.com/lea');
     await expectAccessible(page);
     await press('Continue');
     await see('A few words about you');
     await press('Continue');
     await see('Add your photo');
-    await page.reload();
+    await reload(page);
 
     await choosePhoto(HEIC_FILE);
     await see(/HEIC/);

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { connect } from '../backend/realtime/testing/socket';
 import { button, enterConversation, input } from './support/chat';
-import { expect, expectAccessible, test } from './support/fixtures';
+import { expect, expectAccessible, reload, test } from './support/fixtures';
 import { write } from './support/ocean';
 import { askForCode, latestCode } from './support/sign-in';
 
@@ -28,7 +28,7 @@ test('each address opens its screen, and Back leads from there to the Ocean', as
     const page = await openApp(finder, { path: `${path}?from=mail` });
     await expect(sign(page)).toBeVisible();
     await expect(page).toHaveURL(path);
-    await page.reload();
+    await reload(page);
     await expect(sign(page)).toBeVisible();
     await expectSteps(page, 1);
 
@@ -86,7 +86,7 @@ for (const session of ['none', 'one that has ended']) {
     await page.goto('/conversation');
     await askForCode(page, author.email);
     await expectSteps(page, 2);
-    await page.reload();
+    await reload(page);
     await page.getByLabel('Sign-in code').fill(await latestCode(app, author.email));
     await button(page, 'Not now').click();
 
@@ -147,7 +147,7 @@ test('the tab and the title count what waits, until it is read', async ({ app, o
   await expect(tab(page, 'Ocean')).toHaveAccessibleName('Ocean 2 new');
   await expect(page).toHaveTitle('(2) Bottle');
   await expectAccessible(page);
-  await page.reload();
+  await reload(page);
   await expect(page).toHaveTitle('(2) Bottle');
 
   await tab(page, 'Ocean').click();
@@ -168,7 +168,7 @@ test('a screen that opened as a reload began doesn’t lead out of the app', asy
   const page = await openApp(await app.member());
   await expect(button(page, 'Find a bottle')).toBeVisible();
   await page.evaluate(() => history.replaceState({ depth: 1 }, ''));
-  await page.reload();
+  await reload(page);
 
   await button(page, 'Your bottles').click();
   await expect(page).toHaveURL('/my-bottles');

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { installCamera } from './support/camera';
 import { button, dialogButton } from './support/chat';
-import { expect, expectAccessible, test } from './support/fixtures';
+import { expect, expectAccessible, reload, test } from './support/fixtures';
 import { TEXT, write } from './support/ocean';
 import { giveBirthDate, signIn } from './support/sign-in';
 
@@ -93,7 +93,7 @@ test.describe('the way to the home screen', () => {
     await expect(button(page, /Your bottle is drifting/)).toBeVisible();
     await expectAccessible(page);
 
-    await page.reload();
+    await reload(page);
     await expect(button(page, /Your bottle is drifting/)).toBeVisible();
     await expect(hint(page)).toHaveCount(0);
   });

@@ -89,6 +89,14 @@ export const test = base.extend<Fixtures, { server: ServerProcess }>({
   },
 });
 
+/** Closing a window steps back in the browser's history, which aborts a reload begun in that instant. */
+export async function reload(page: Page) {
+  await page.reload().catch((error) => {
+    if (!error.message.includes('ERR_ABORTED')) throw error;
+    return page.reload();
+  });
+}
+
 /** Fails on anything that axe calls serious or critical. */
 export async function expectAccessible(page: Page) {
   const { violations } = await new AxeBuilder({ page }).analyze();
